@@ -1,0 +1,11 @@
+/** The sizes that the app accepts. */
+
+export const LIMITS = {
+  sumLength: 400,
+  bracketDepth: 20,
+  typedDigits: 30,
+  percentRate: 1000,
+  taxRate: 100,
+  /** The largest bottom that is drawn as a pie. */
+  pieBottom: 12,
+} as const;

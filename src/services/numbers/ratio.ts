@@ -1,0 +1,65 @@
+/** Exact values: ratios of BigInts, always in lowest terms with a positive bottom. */
+
+export interface Ratio {
+  readonly top: bigint;
+  readonly bottom: bigint;
+}
+
+export const sizeOf = (whole: bigint): bigint => (whole < 0n ? -whole : whole);
+
+export const tenTo = (exponent: number): bigint => 10n ** BigInt(exponent);
+
+export function commonFactor(first: bigint, second: bigint): bigint {
+  let a = sizeOf(first);
+  let b = sizeOf(second);
+  while (b !== 0n) {
+    const rest = a % b;
+    a = b;
+    b = rest;
+  }
+  return a;
+}
+
+/** The caller makes sure that `bottom` is not zero. */
+export function ratio(top: bigint, bottom: bigint = 1n): Ratio {
+  if (bottom === 1n) return { top, bottom };
+  const factor = bottom < 0n ? -commonFactor(top, bottom) : commonFactor(top, bottom);
+  return { top: top / factor, bottom: bottom / factor };
+}
+
+export const ZERO: Ratio = ratio(0n);
+export const ONE: Ratio = ratio(1n);
+export const HUNDRED: Ratio = ratio(100n);
+
+export const plus = (a: Ratio, b: Ratio): Ratio =>
+  a.bottom === b.bottom
+    ? ratio(a.top + b.top, a.bottom)
+    : ratio(a.top * b.bottom + b.top * a.bottom, a.bottom * b.bottom);
+
+export const opposite = (a: Ratio): Ratio => ({ top: -a.top, bottom: a.bottom });
+
+export const minus = (a: Ratio, b: Ratio): Ratio => plus(a, opposite(b));
+
+export const times = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.top, a.bottom * b.bottom);
+
+/** The caller makes sure that `b` is not zero. */
+export const dividedBy = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.bottom, a.bottom * b.top);
+
+export const unsigned = (a: Ratio): Ratio => (a.top < 0n ? opposite(a) : a);
+
+export const isWhole = (a: Ratio): boolean => a.bottom === 1n;
+
+export function compare(a: Ratio, b: Ratio): -1 | 0 | 1 {
+  const gap = a.top * b.bottom - b.top * a.bottom;
+  if (gap === 0n) return 0;
+  return gap < 0n ? -1 : 1;
+}
+
+/** The value counted in units of its last kept place, rounded half away from zero. */
+export function roundedUnits(value: Ratio, places: number): bigint {
+  const units = (2n * sizeOf(value.top) * tenTo(places) + value.bottom) / (2n * value.bottom);
+  return value.top < 0n ? -units : units;
+}
+
+export const rounded = (value: Ratio, places: number): Ratio =>
+  ratio(roundedUnits(value, places), tenTo(places));

@@ -1,0 +1,30 @@
+/** The calculator's keys, and the plain-form character that each one types. */
+
+export const KEY_SIGNS = {
+  add: '+',
+  subtract: '-',
+  multiply: '*',
+  divide: '/',
+  power: '^',
+  equals: '=',
+  open: '(',
+  close: ')',
+  unknown: '?',
+  point: '.',
+  fraction: '|',
+  percent: '%',
+} as const;
+
+export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
+
+export type DigitKey = (typeof DIGITS)[number];
+export type SignKey = keyof typeof KEY_SIGNS;
+export type NamedKey = SignKey | 'delete' | 'clear' | 'undo';
+export type KeyName = DigitKey | NamedKey;
+
+export const isDigit = (text: string | undefined): text is DigitKey =>
+  DIGITS.includes(text as DigitKey);
+
+export const KEY_FOR_SIGN = Object.fromEntries(
+  Object.entries(KEY_SIGNS).map(([key, sign]) => [sign, key])
+) as Readonly<Record<string, SignKey | undefined>>;

@@ -1,0 +1,72 @@
+/** What a user can choose. Each list of choices starts with its default. */
+
+export const CHOICES = {
+  language: ['en', 'mi', 'de'],
+  font: ['lexend', 'system', 'dyslexic'],
+  textSize: ['normal', 'large', 'largest'],
+  shadeColor: ['none', 'yellow', 'blue', 'green', 'pink', 'peach', 'grey'],
+  layout: ['magnitude', 'traditional'],
+  digitKeys: ['ramp', 'level', 'wide'],
+  signs: ['cross', 'dot'],
+  decimalMode: ['auto', 'fixed'],
+  decimalSeparator: ['point', 'comma'],
+  clock: ['device', 'h12', 'h24'],
+  afterEquals: ['workings', 'stay', 'stepsFirst'],
+} as const;
+
+export type Choices = { readonly [Name in keyof typeof CHOICES]: (typeof CHOICES)[Name][number] };
+export type Language = Choices['language'];
+export type Separator = Choices['decimalSeparator'];
+
+export interface Settings extends Choices {
+  readonly id: number;
+  readonly greeting: string;
+  readonly shadeStrength: number;
+  readonly readAloud: boolean;
+  readonly speechRate: number;
+  readonly decimalPlaces: number;
+  /** The user picked the separator, so it no longer follows the language. */
+  readonly separatorChosen: boolean;
+  readonly simpleKeypad: boolean;
+  readonly wordsOnKeys: boolean;
+  readonly numbersInWords: boolean;
+  readonly vibration: boolean;
+  readonly onboarded: boolean;
+}
+
+/** The keys whose word the user can choose. */
+export const WORDED_KEYS = [
+  'add',
+  'subtract',
+  'multiply',
+  'divide',
+  'power',
+  'equals',
+  'open',
+  'close',
+  'unknown',
+] as const;
+
+export type WordedKey = (typeof WORDED_KEYS)[number];
+
+export interface KeyLabel {
+  readonly key: WordedKey;
+  readonly label: string;
+  readonly language: Language;
+}
+
+/** Rates are decimals in plain form, so that no float touches them. */
+export interface TaxPreset {
+  readonly id: number;
+  readonly name: string;
+  readonly ratePercent: string;
+  readonly sortOrder: number;
+}
+
+export interface PercentPreset {
+  readonly id: number;
+  readonly value: string;
+  readonly sortOrder: number;
+}
+
+export const LONGEST_TEXT = { greeting: 40, keyWord: 12, presetName: 20 } as const;
