@@ -1,6 +1,7 @@
 /** Everything that is kept on the device, by storage key. */
-import type { Explained, Question } from './question';
+import type { Question } from './question';
 import type { KeyLabel, PercentPreset, Settings, TaxPreset } from './settings';
+import type { Explained } from './working';
 
 export interface HistoryEntry {
   readonly id: number;

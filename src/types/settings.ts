@@ -31,6 +31,8 @@ export interface Settings extends Choices {
   readonly wordsOnKeys: boolean;
   readonly numbersInWords: boolean;
   readonly vibration: boolean;
+  /** The languages whose missing voice the user has been told about. */
+  readonly toldNoVoice: readonly Language[];
   readonly onboarded: boolean;
 }
 

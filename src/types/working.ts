@@ -1,5 +1,7 @@
-/** The shapes that every kind of question shares: steps, answers and refusals. */
-import type { Phrase, PhraseValues } from './phrase';
+/** What the engine gives back: an answer with its steps, or a refusal with its mends. */
+import type { MessageKey, Phrase, PhraseValue, PhraseValues } from './phrase';
+import type { Picture } from './pictures';
+import type { Question } from './question';
 
 /** Offsets into plain text; `end` is exclusive. */
 export interface Span {
@@ -9,12 +11,11 @@ export interface Span {
 
 export type Pictogram = 'none' | 'pie' | 'grid100' | 'clock' | 'balance';
 
+export type Basic = 'add' | 'subtract' | 'multiply' | 'divide';
+
 /** The arithmetic inside a step. The comments give its operands. */
 export type Work =
-  | 'add' // a, b
-  | 'subtract' // a, b
-  | 'multiply' // a, b
-  | 'divide' // a, b
+  | Basic // left, right
   | 'power' // base, exponent
   | 'percentOf' // percentage with its %, whole
   | 'hundredths' // percentage with its %
@@ -22,14 +23,14 @@ export type Work =
   | 'simplify' // fraction
   | 'round'; // value, decimal places
 
-export interface StepOf<Rule extends string> {
+export interface Step {
   /** Counts from 0. */
   readonly index: number;
   readonly before: string;
   readonly highlightStart: number;
   readonly highlightEnd: number;
   /** The message that gives the step's reason. */
-  readonly ruleKey: Rule;
+  readonly ruleKey: MessageKey;
   readonly ruleValues?: PhraseValues;
   readonly after: string;
   /** Where, in `after`, the highlighted part's replacement sits. */
@@ -40,31 +41,62 @@ export interface StepOf<Rule extends string> {
   readonly work: Work | null;
   /** Exact numbers in plain form. */
   readonly operands: readonly string[];
+  /** For a step that is not a sum: its sentence, whose `result` value is the outcome. */
+  readonly line?: Phrase;
 }
 
-export interface AnswerOf<Kind extends string, Rule extends string> {
+/** The answer to a question asked in words, rounded and ready to show. */
+export interface Report {
+  /** The question and its answer in brief, for history. */
+  readonly asked: PhraseValue;
+  readonly found: PhraseValue;
+  readonly headlines: readonly PhraseValue[];
+  readonly notes?: readonly Phrase[];
+  /** Amounts that add up to the last one. */
+  readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];
+  readonly pictures: readonly Picture[];
+  /** The number that can be sent to the calculator. */
+  readonly onward?: string;
+}
+
+export const ANSWER_KINDS = [
+  'arithmetic',
+  'unknown',
+  'time',
+  'percent',
+  'tax',
+  'everyday',
+] as const;
+
+export interface Explained {
   readonly ok: true;
-  readonly kind: Kind;
+  readonly kind: (typeof ANSWER_KINDS)[number];
   /** Unrounded, in plain form. */
   readonly result: string;
-  readonly steps: readonly StepOf<Rule>[];
+  readonly steps: readonly Step[];
+  /** Fractions were typed, so values are shown as fractions. */
+  readonly inFractions?: boolean;
+  /** An equation with its solution put back in. */
+  readonly check?: string;
+  /** For a time of day: how many midnights were passed, negative when counting back. */
+  readonly daysLater?: number;
+  readonly report?: Report;
 }
 
-export interface RefusalOf<Key extends string> extends Phrase<Key> {
+export interface Refusal extends Phrase {
   /** The part of the sum that the message is about. */
   readonly place?: Span;
   /** The field of the question that the message is about. */
   readonly field?: string;
 }
 
-export interface RefusedOf<Key extends string, Mend> {
+export interface Refused<Mend = Question> {
   readonly ok: false;
-  readonly refusal: RefusalOf<Key>;
+  readonly refusal: Refusal;
   readonly mends: readonly Mend[];
 }
 
-/** A question and its answer in a line each, for history. */
-export interface SummaryOf<Key extends string> {
-  readonly asked: Phrase<Key>;
-  readonly found: Phrase<Key>;
-}
+export type Outcome = Explained | Refused;
+
+/** What typed text was read as. Where it is ambiguous, the mends are its possible readings. */
+export type Reading<Value> = { readonly ok: true; readonly value: Value } | Refused<Value>;

@@ -6,6 +6,9 @@ export const LIMITS = {
   typedDigits: 30,
   percentRate: 1000,
   taxRate: 100,
+  people: 1000,
+  hours: 999,
+  durationRows: 50,
   /** The largest bottom that is drawn as a pie. */
   pieBottom: 12,
 } as const;

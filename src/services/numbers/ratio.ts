@@ -1,4 +1,5 @@
 /** Exact values: ratios of BigInts, always in lowest terms with a positive bottom. */
+import type { Basic } from '@/types/working';
 
 export interface Ratio {
   readonly top: bigint;
@@ -45,6 +46,13 @@ export const times = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.top, a.botto
 /** The caller makes sure that `b` is not zero. */
 export const dividedBy = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.bottom, a.bottom * b.top);
 
+export const OPERATE: Readonly<Record<Basic, (a: Ratio, b: Ratio) => Ratio>> = {
+  add: plus,
+  subtract: minus,
+  multiply: times,
+  divide: dividedBy,
+};
+
 export const unsigned = (a: Ratio): Ratio => (a.top < 0n ? opposite(a) : a);
 
 export const isWhole = (a: Ratio): boolean => a.bottom === 1n;
@@ -63,3 +71,28 @@ export function roundedUnits(value: Ratio, places: number): bigint {
 
 export const rounded = (value: Ratio, places: number): Ratio =>
   ratio(roundedUnits(value, places), tenTo(places));
+
+/** One unit of a place: 0 is ones, 2 hundreds, −1 tenths. */
+export const unitOf = (place: number): Ratio =>
+  place < 0 ? { top: 1n, bottom: tenTo(-place) } : ratio(tenTo(place));
+
+/** The place of the first digit that is not zero. */
+export function leadingPlace({ top, bottom }: Ratio): number {
+  if (top === 0n) return 0;
+  const size = sizeOf(top);
+  const place = String(size).length - String(bottom).length;
+  return compare({ top: size, bottom }, unitOf(place)) < 0 ? place - 1 : place;
+}
+
+export function toPlace(value: Ratio, place: number): Ratio {
+  if (place <= 0) return rounded(value, -place);
+  const unit = tenTo(place);
+  return ratio(roundedUnits({ top: value.top, bottom: value.bottom * unit }, 0) * unit);
+}
+
+export const toSignificant = (value: Ratio, digits: number): Ratio =>
+  toPlace(value, leadingPlace(value) - digits + 1);
+
+/** How much of `whole` the part is, for sizing a drawing. It never feeds back into a value. */
+export const shareOf = (part: Ratio, whole: Ratio): number =>
+  whole.top === 0n ? 0 : Number(roundedUnits(dividedBy(part, whole), 6)) / 1e6;

@@ -1,30 +1,27 @@
 /** The one reader of numbers as people type or paste them. */
+import type { MessageKey } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
-import type { RefusedOf } from '@/types/working';
+import type { Reading } from '@/types/working';
 
 import { LIMITS } from './limits';
-
-export type NumberFault =
-  `number.${'empty' | 'unreadable' | 'ambiguous' | 'tooLong' | 'zeroBottom'}`;
-
-/** An ambiguous number's mends are its two readings, in plain form. */
-export type NumberReading =
-  | { readonly ok: true; readonly plain: string; readonly hadPercent: boolean }
-  | RefusedOf<NumberFault, string>;
 
 const CURRENCY =
   /(?:\b(?:NZ|AU|US|A))?\$|[€£¥₹]|(?<![a-z])(?:NZD|AUD|USD|GBP|CHF|EUROS?|EUR)(?![a-z])/gi;
 
 /** Evens out what differs between keyboards and web pages, and drops currency marks. */
 export function tidyTyping(text: string): string {
-  return text
-    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
-    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')} `)
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(CURRENCY, ' ')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return (
+    text
+      .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+      .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+      .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')} `)
+      .replace(/[\u2010-\u2015\u2212]/g, '-')
+      .replace(CURRENCY, ' ')
+      // Numbers from separate lines or cells must not run together as one.
+      .replace(/(\d) *[\t\r\n]\s*(?=\d)/g, '$1¶')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
 }
 
 /** Threes with one kind of mark, or the Indian 1,23,456. */
@@ -48,8 +45,8 @@ function readingsOf(text: string, separator: Separator): string[] {
   return [wholeDigits(figures), withDecimals].filter((reading) => reading !== null);
 }
 
-export function readNumber(typed: string, separator: Separator): NumberReading {
-  const refuse = (key: NumberFault, mends: string[] = []): NumberReading => ({
+export function readNumber(typed: string, separator: Separator): Reading<string> {
+  const refuse = (key: MessageKey, mends: string[] = []): Reading<string> => ({
     ok: false,
     refusal: { key, values: { typed: { text: typed.trim() }, most: String(LIMITS.typedDigits) } },
     mends,
@@ -59,7 +56,7 @@ export function readNumber(typed: string, separator: Separator): NumberReading {
 
   // A price such as "5,-" has no cents.
   const tidy = tidyTyping(typed).replace(/(\d)[.,]-+$/, '$1');
-  const [, sign, figures, percent] = /^([-+]?) ?(.*?) ?(%?)$/.exec(tidy) ?? [];
+  const [, sign, figures] = /^([-+]?) ?(.*?) ?%?$/.exec(tidy) ?? [];
   const readings = readingsOf(figures, separator).map((reading) =>
     sign === '-' && /[1-9]/.test(reading) ? `-${reading}` : reading
   );
@@ -69,5 +66,5 @@ export function readNumber(typed: string, separator: Separator): NumberReading {
   const [plain] = readings;
   if (plain.replace(/\D/g, '').length > LIMITS.typedDigits) return refuse('number.tooLong');
   if (/\|0+$/.test(plain)) return refuse('number.zeroBottom');
-  return { ok: true, plain, hadPercent: percent !== '' };
+  return { ok: true, value: plain };
 }

@@ -1,18 +1,14 @@
 /** Rounding for display. Plain form goes in and comes out, with `~` where the value changed. */
 import { LIMITS } from './limits';
 import { decimalText, figuresValue, fractionText, partsOf, placesOf } from './plain';
-import { compare, type Ratio, rounded, tenTo } from './ratio';
+import { compare, leadingPlace, type Ratio, rounded } from './ratio';
 
 const PLACES_SHOWN_WHOLE = 12;
 const ROUNDED_DIGITS = 4;
 
 /** Four places, or more where that is needed to reach four significant digits. */
-function placesToShow({ top, bottom }: Ratio): number {
-  if (top === 0n || top >= bottom) return ROUNDED_DIGITS;
-  const gap = String(bottom).length - String(top).length;
-  const leadingZeros = top * tenTo(gap) >= bottom ? gap - 1 : gap;
-  return ROUNDED_DIGITS + leadingZeros;
-}
+const placesToShow = (size: Ratio): number =>
+  Math.max(ROUNDED_DIGITS, ROUNDED_DIGITS - 1 - leadingPlace(size));
 
 function autoPlaces(size: Ratio, about: boolean): number {
   const places = placesOf(size);

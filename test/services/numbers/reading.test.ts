@@ -32,7 +32,7 @@ describe.each(['point', 'comma'])('with the %s setting', (separator) => {
     ['-0', '0'],
     ['１２', '12'],
   ])('%j is %s', (typed, plain) => {
-    expect(readNumber(typed, separator)).toMatchObject({ ok: true, plain });
+    expect(readNumber(typed, separator)).toMatchObject({ ok: true, value: plain });
   });
 
   test.each([
@@ -58,5 +58,5 @@ test.each([
   ['1.234', 'comma', 'point'],
 ])('%s is ambiguous with the %s setting only', (typed, other, own) => {
   expect(readNumber(typed, other)).toMatchObject({ ok: false, mends: ['1234', '1.234'] });
-  expect(readNumber(typed, own)).toMatchObject({ ok: true, plain: '1.234' });
+  expect(readNumber(typed, own)).toMatchObject({ ok: true, value: '1.234' });
 });

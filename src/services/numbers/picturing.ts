@@ -1,0 +1,107 @@
+/** Pictures of plain numbers that several kinds of question share. */
+import type { PhraseValue } from '@/types/phrase';
+import type { Fill, PictureOf, PieAmount, Portion } from '@/types/pictures';
+
+import { LIMITS } from './limits';
+import { exactText, fractionParts, partsOf, valueOf } from './plain';
+import { compare, minus, ONE, type Ratio, ratio, shareOf, unsigned } from './ratio';
+
+export const listOf = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: ',' });
+
+export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
+  new Array<Item>(Number(count)).fill(item);
+
+export function fitsPie(plain: string): boolean {
+  const { negative, percent, figures } = partsOf(plain);
+  const fraction = fractionParts(figures);
+  return !negative && !percent && fraction !== null && Number(fraction.bottom) <= LIMITS.pieBottom;
+}
+
+export const fitsSquare = (plain: string): boolean =>
+  plain[plain.length - 1] === '%' && plain[0] !== '-' && compare(valueOf(plain), ONE) <= 0;
+
+/** Keeps the pieces as they were written, so two quarters is not drawn as a half. */
+function pieAmount(text: string): PieAmount {
+  const pieces = BigInt(fractionParts(text)?.bottom ?? 1);
+  const { top, bottom } = valueOf(text);
+  const count = (top * pieces) / bottom;
+  return {
+    text,
+    wholes: String(count / pieces),
+    filled: Number(count % pieces),
+    pieces: Number(pieces),
+  };
+}
+
+export function piesOf(fractions: readonly string[], sign?: string): PictureOf<'pies'> | undefined {
+  if (fractions.length === 0 || !fractions.every(fitsPie)) return undefined;
+  return {
+    kind: 'pies',
+    amounts: fractions.map(pieAmount),
+    sign,
+    says: { key: 'picture.pies', values: { amounts: listOf(fractions) } },
+  };
+}
+
+export function squareOf(
+  percent: string,
+  shown: string = percent
+): PictureOf<'square'> | undefined {
+  if (!fitsSquare(percent)) return undefined;
+  return {
+    kind: 'square',
+    portions: [{ share: shareOf(valueOf(percent), ONE), fill: 'first' }],
+    says: { key: 'picture.square', values: { shaded: shown.slice(0, -1) } },
+  };
+}
+
+export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'frames'> {
+  const counters = amounts.flatMap(([count, fill]) => repeated(fill, count));
+  const gone = String(counters.filter((fill) => fill === 'gone').length);
+  const key = gone === '0' ? 'picture.frames' : 'picture.framesCrossed';
+  return {
+    kind: 'frames',
+    counters,
+    says: { key, values: { all: String(counters.length), gone } },
+  };
+}
+
+/** A number line through the stops, given in the order they are visited. */
+export function jumpsThrough(
+  route: readonly Ratio[],
+  textOf: (value: Ratio) => string = exactText
+): PictureOf<'jumps'> {
+  const backwards = compare(route[0], route[route.length - 1]) > 0;
+  const stops = backwards ? [...route].reverse() : route;
+  const length = minus(stops[stops.length - 1], stops[0]);
+  return {
+    kind: 'jumps',
+    backwards,
+    stops: stops.map((stop) => textOf(stop)),
+    hops: gapsIn(stops).map((gap) => ({
+      sign: backwards ? '-' : '+',
+      size: textOf(gap),
+      share: shareOf(gap, length),
+    })),
+    says: { key: 'picture.jumps', values: { stops: listOf(route.map((stop) => textOf(stop))) } },
+  };
+}
+
+export const gapsIn = (stops: readonly Ratio[]): Ratio[] =>
+  stops.slice(1).map((stop, at) => unsigned(minus(stop, stops[at])));
+
+export function lineBetween(low: string, value: string, high: string): PictureOf<'between'> {
+  const start = valueOf(low);
+  const share = shareOf(minus(valueOf(value), start), minus(valueOf(high), start));
+  const says = { key: 'picture.between', values: { low, value, high } } as const;
+  return { kind: 'between', low, high, value, share, says };
+}
+
+/** More cuts than this would blur together, so the run is drawn uncut. */
+const MOST_CUTS = 24;
+
+/** `count` equal portions of a bar that is `outOf` portions long. */
+export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion[] {
+  if (outOf <= MOST_CUTS) return repeated({ share: 1 / Number(outOf), fill }, count);
+  return count === 0n ? [] : [{ share: shareOf(ratio(count), ratio(outOf)), fill }];
+}

@@ -1,0 +1,47 @@
+/** Cuts a sum in plain form into numbers and single signs. The sum may be unfinished. */
+import type { Span } from '@/types/working';
+
+export interface Token extends Span {
+  readonly text: string;
+  /** `sign` is a minus that makes what follows negative; `mark` is any other character. */
+  readonly kind: 'number' | 'sign' | 'mark';
+}
+
+const isFigure = (character: string): boolean =>
+  (character >= '0' && character <= '9') || character === '.' || character === '|';
+
+export const isOperator = (text: string | undefined): boolean =>
+  text === '+' || text === '-' || text === '*' || text === '/' || text === '^';
+
+export const startsValue = (token: Token | undefined): boolean =>
+  token !== undefined && (token.kind !== 'mark' || token.text === '(' || token.text === '?');
+
+export const endsValue = (token: Token | undefined): boolean =>
+  token !== undefined &&
+  (token.kind === 'number' || token.text === ')' || token.text === '?' || token.text === '%');
+
+export function tokensOf(text: string): Token[] {
+  const tokens: Token[] = [];
+  let previous: Token | undefined;
+  for (let start = 0; start < text.length; start = previous.end) {
+    let end = start + 1;
+    let kind: Token['kind'] = 'mark';
+    if (isFigure(text[start]) || text[start] === '~') {
+      kind = 'number';
+      while (end < text.length && isFigure(text[end])) end++;
+      if (end < text.length && text[end] === '%') end++;
+    } else if (text[start] === '-' && !endsValue(previous)) {
+      kind = 'sign';
+    }
+    previous = { text: text.slice(start, end), kind, start, end };
+    tokens.push(previous);
+  }
+  return tokens;
+}
+
+/** A number as it stands after an operator: a negative one goes in brackets. */
+export const asTerm = (plain: string): string => (plain[0] === '-' ? `(${plain})` : plain);
+
+/** The earlier answer inside a sum, with any % that was typed after it. */
+export const carriedToken = (tokens: readonly Token[], carried?: string): Token | undefined =>
+  carried ? tokens.find(({ text }) => text === carried || text === `${carried}%`) : undefined;

@@ -1,0 +1,4 @@
+export { faultInFigures } from './checking';
+export { pansFor } from './pans';
+export { glanceAt, otherFormOf, stepPictures } from './presenting';
+export { workSum } from './working';

@@ -1,0 +1,60 @@
+/** x to the power y as exp(y · ln x), in binary fixed point, for powers that are not exact. */
+import { type Ratio, sizeOf } from '@/services/numbers';
+
+/** About 43 digits: 30 to keep, and the rest as guards. */
+const PRECISION = 144n;
+/** Enough for the precision plus the largest exponent. */
+const LN2_BITS = 512n;
+/** A little over ln(10^100). */
+const LARGEST_LOG = 231n;
+
+export const bitsIn = (whole: bigint): bigint => BigInt(whole.toString(2).length);
+
+/** ln(top ÷ bottom) by the series for atanh, which is quick when the two are close. */
+function lnNearOne(top: bigint, bottom: bigint, bits: bigint): bigint {
+  const z = (sizeOf(top - bottom) << bits) / (top + bottom);
+  const zSquared = (z * z) >> bits;
+  let total = 0n;
+  for (let term = z, odd = 1n; term > 0n; term = (term * zSquared) >> bits, odd += 2n) {
+    total += term / odd;
+  }
+  return top < bottom ? -2n * total : 2n * total;
+}
+
+let fullLn2: bigint | undefined;
+
+function ln2(bits: bigint): bigint {
+  fullLn2 ??= lnNearOne(2n, 1n, LN2_BITS);
+  return fullLn2 >> (LN2_BITS - bits);
+}
+
+function ln({ top, bottom }: Ratio, bits: bigint): bigint {
+  const doublings = bitsIn(top) - bitsIn(bottom);
+  const rest =
+    doublings < 0n
+      ? lnNearOne(top << -doublings, bottom, bits)
+      : lnNearOne(top, bottom << doublings, bits);
+  return doublings * ln2(bits) + rest;
+}
+
+function exp(log: bigint): Ratio {
+  const size = sizeOf(log);
+  const doublings = size / ln2(PRECISION);
+  const rest = size % ln2(PRECISION);
+  const one = 1n << PRECISION;
+  let total = 0n;
+  for (let term = one, n = 1n; term > 0n; term = ((term * rest) >> PRECISION) / n, n += 1n) {
+    total += term;
+  }
+  const grown = total << doublings;
+  return log < 0n ? { top: one, bottom: grown } : { top: grown, bottom: one };
+}
+
+/** For a positive base. The result is not in lowest terms: round it before using it. */
+export function seriesPower(base: Ratio, exponent: Ratio): Ratio | 'sum.tooBig' | 'sum.tooSmall' {
+  // A large exponent magnifies any error in the logarithm, so that gets more bits.
+  const extra = bitsIn(sizeOf(exponent.top) / exponent.bottom);
+  const log = (ln(base, PRECISION + extra) * exponent.top) / (exponent.bottom << extra);
+  if (sizeOf(log) > LARGEST_LOG << PRECISION) return log > 0n ? 'sum.tooBig' : 'sum.tooSmall';
+  return exp(log);
+}

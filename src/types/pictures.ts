@@ -1,0 +1,82 @@
+/** What each picture draws. The engine works the amounts out; a picture does no arithmetic. */
+import type { Phrase, PhraseValue } from './phrase';
+
+/** How an amount is filled. Each has its own pattern, so colour never stands alone. */
+export type Fill = 'first' | 'second' | 'gone' | 'empty';
+
+export interface Hop {
+  readonly sign?: '+' | '-';
+  readonly size: PhraseValue;
+  /** Its part of the line's length, from 0 to 1. */
+  readonly share: number;
+}
+
+export interface PieAmount {
+  readonly text: string;
+  readonly wholes: string;
+  readonly filled: number;
+  readonly pieces: number;
+}
+
+export interface Portion {
+  /** From 0 to 1. */
+  readonly share: number;
+  readonly fill: Fill;
+}
+
+export interface LegendRow {
+  readonly fill: Fill;
+  readonly title: PhraseValue;
+  readonly detail?: PhraseValue;
+}
+
+export interface Column {
+  readonly place: number;
+  /** What was carried into this column, or what its top digit became by exchanging. */
+  readonly above: string;
+  readonly top: string;
+  readonly bottom: string;
+  readonly result: string;
+}
+
+interface Drawings {
+  frames: { counters: readonly Fill[] };
+  /** Stops run from left to right, with a hop, or none, between each two. */
+  jumps: { stops: readonly PhraseValue[]; hops: readonly (Hop | null)[]; backwards: boolean };
+  between: { low: string; high: string; value: string; share: number };
+  columns: { sign: '+' | '-'; columns: readonly Column[] };
+  dots: { rows: number; inRow: number; firstRows: number };
+  grid: {
+    across: readonly string[];
+    down: readonly string[];
+    cells: readonly (readonly string[])[];
+  };
+  /** One digit, or none, for each place. */
+  shift: { places: readonly number[]; from: readonly string[]; to: readonly string[]; by: number };
+  groups: { groups: number; each: number; left: number };
+  pies: { amounts: readonly PieAmount[]; sign?: string };
+  square: { portions: readonly Portion[] };
+  bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
+  blocks: { thousands: number; hundreds: number; tens: number; ones: number };
+  /** Angles are in degrees, clockwise from 12. */
+  clock: { hand: 'hour' | 'minute'; from: number; sweep: number };
+}
+
+export type PictureOf<Kind extends keyof Drawings> = Readonly<Drawings[Kind]> & {
+  readonly kind: Kind;
+  /** The picture as one spoken sentence. */
+  readonly says: Phrase;
+  readonly captions?: readonly Phrase[];
+  readonly legend?: readonly LegendRow[];
+};
+
+export type Picture = { [Kind in keyof Drawings]: PictureOf<Kind> }[keyof Drawings];
+
+/** One thing on a pan of the balance. */
+export type Load =
+  | { readonly kind: 'counter'; readonly fill: Fill }
+  | { readonly kind: 'unknown' }
+  | { readonly kind: 'block' | 'change'; readonly text: string; readonly gone?: boolean };
+
+/** The left and right pans, each holding rows of loads. */
+export type Pans = readonly (readonly (readonly Load[])[])[];
