@@ -1,0 +1,72 @@
+/** Pay for hours and minutes worked. */
+import {
+  amountIn,
+  equalPortions,
+  exactText,
+  markedMoney,
+  moneyText,
+  roundMoney,
+  valueOf,
+  Worksheet,
+} from '@/services/numbers';
+import { HOUR, hoursAndMinutes, lengthIn } from '@/services/time';
+import type { LegendRow, Picture } from '@/types/pictures';
+import type { Asking } from '@/types/question';
+import type { Explained } from '@/types/working';
+
+function hoursBar(length: number, rate: string): Picture {
+  const [hours, minutes] = hoursAndMinutes(length);
+  const wholeShare = length === 0 ? 0 : (hours * HOUR) / length;
+  const portions = equalPortions(BigInt(hours), BigInt(hours), 'first').map((hour) => ({
+    ...hour,
+    share: hour.share * wholeShare,
+  }));
+  const legend: LegendRow[] = [
+    { fill: 'first', title: { key: 'ask.pay.eachHour', values: { rate } } },
+  ];
+  if (minutes > 0) {
+    portions.push({ share: 1 - wholeShare, fill: 'second' });
+    legend.push({
+      fill: 'second',
+      title: { key: 'ask.pay.partHour', values: { length: { minutes } } },
+    });
+  }
+  const label = { minutes: length };
+  const says = { key: 'picture.hoursBar', values: { length: label } } as const;
+  return { kind: 'bars', bars: [{ label, portions }], legend, says };
+}
+
+export function workOutPay(question: Asking<'pay'>, fixed: number | null): Explained {
+  const length = lengthIn('durationMin', question.durationMin);
+  const rate = moneyText(amountIn('hourlyRate', question.hourlyRate));
+  const [whole, minutes] = hoursAndMinutes(length).map(String);
+
+  const sheet = new Worksheet();
+  let hours = whole;
+  if (minutes !== '0') {
+    hours = sheet.work('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
+    if (whole !== '0') hours = sheet.work('ask.pay.addHours', whole, 'add', hours);
+  }
+  const exact = sheet.work('ask.pay.timesRate', hours, 'multiply', rate);
+  const onward = roundMoney(sheet, exact, fixed);
+
+  const values = {
+    length: { minutes: length },
+    rate,
+    pay: markedMoney(onward, valueOf(exact), fixed),
+  };
+  return {
+    ok: true,
+    kind: 'everyday',
+    result: exactText(valueOf(exact)),
+    steps: sheet.steps,
+    report: {
+      asked: { key: 'ask.pay.asked', values },
+      found: values.pay,
+      headlines: [{ key: 'ask.pay.answer', values }],
+      notes: [{ key: 'ask.pay.note' }],
+      pictures: [hoursBar(length, rate)],
+      onward,
+    },
+  };
+}
