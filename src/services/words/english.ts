@@ -1,0 +1,66 @@
+/** Numbers as they are said in New Zealand and Britain. */
+import { groupsOf, spaced, type Speller } from './speller';
+
+const SMALL = (
+  'zero one two three four five six seven eight nine ten ' +
+  'eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
+).split(' ');
+const TENS = 'zero ten twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const SCALES = ['', 'thousand', 'million', 'billion', 'trillion'];
+const ODD_ORDINALS: Readonly<Record<string, string>> = {
+  one: 'first',
+  two: 'second',
+  three: 'third',
+  five: 'fifth',
+  eight: 'eighth',
+  nine: 'ninth',
+  twelve: 'twelfth',
+};
+
+function belowThousand(count: number): string {
+  if (count < 20) return SMALL[count];
+  if (count < 100)
+    return TENS[Math.floor(count / 10)] + (count % 10 ? `-${SMALL[count % 10]}` : '');
+  const rest = count % 100;
+  return spaced(
+    SMALL[Math.floor(count / 100)],
+    'hundred',
+    rest > 0 && `and ${belowThousand(rest)}`
+  );
+}
+
+function whole(digits: string): string {
+  // Commas help only once a number is long enough to lose one's place in.
+  const pause = digits.length > 4 ? ', ' : ' ';
+  const words = groupsOf(digits).map(({ count, scale }, at) => {
+    const link = scale === 0 && count < 100 ? ' and ' : pause;
+    return (at > 0 ? link : '') + spaced(belowThousand(count), SCALES[scale]);
+  });
+  return words.join('') || SMALL[0];
+}
+
+export const english: Speller = {
+  digits: SMALL,
+  longest: 15,
+  point: 'point',
+  minus: 'minus',
+  about: 'about',
+  percent: 'percent',
+  whole,
+  pieces(bottom, many) {
+    if (bottom === 2) return many ? 'halves' : 'half';
+    const ordinal = whole(String(bottom))
+      .replace(/^one (?=\w+$)/, '')
+      .replace(/\w+$/, (last) => ODD_ORDINALS[last] ?? `${last.replace(/y$/, 'ie')}th`);
+    return (bottom === 4 ? 'quarter' : ordinal) + (many ? 's' : '');
+  },
+  fraction({ whole: wholes, top, bottom, pieces }) {
+    const count = wholes && top === 'one' && pieces === 'half' ? 'a' : top;
+    return spaced(wholes && `${wholes} and`, count, pieces ?? `over ${bottom}`);
+  },
+  counting: belowThousand,
+  clock(hour, minute) {
+    if (minute === 0) return `${SMALL[hour]} o'clock`;
+    return spaced(SMALL[hour], minute < 10 && 'oh', belowThousand(minute));
+  },
+};

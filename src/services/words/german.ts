@@ -1,0 +1,70 @@
+/** German numbers. The parts of a long word are joined by soft hyphens, so that it can wrap. */
+import { groupsOf, spaced, type Speller } from './speller';
+
+export const SOFT_HYPHEN = '\u00ad';
+
+const SMALL = (
+  'null eins zwei drei vier fünf sechs sieben acht neun zehn ' +
+  'elf zwölf dreizehn vierzehn fünfzehn sechzehn siebzehn achtzehn neunzehn'
+).split(' ');
+const TENS = 'null zehn zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig'.split(' ');
+const NOUNS = [
+  ['Million', 'Millionen'],
+  ['Milliarde', 'Milliarden'],
+  ['Billion', 'Billionen'],
+];
+const ODD_PIECES: Readonly<Record<number, string>> = { 3: 'Drittel', 7: 'Siebtel', 8: 'Achtel' };
+
+const joined = (...parts: readonly (string | false)[]): string =>
+  parts.filter(Boolean).join(SOFT_HYPHEN);
+
+/** A final "eins" takes the ending that the next word asks for. */
+const ending = (words: string, one: 'ein' | 'eine'): string => words.replace(/eins$/, one);
+
+function belowThousand(count: number): string {
+  if (count < 20) return SMALL[count];
+  if (count < 100) {
+    const units = count % 10 > 0 && `${ending(SMALL[count % 10], 'ein')}und`;
+    return joined(units, TENS[Math.floor(count / 10)]);
+  }
+  const hundreds = ending(SMALL[Math.floor(count / 100)], 'ein');
+  return joined(hundreds, 'hundert', count % 100 > 0 && belowThousand(count % 100));
+}
+
+function whole(digits: string): string {
+  const nouns: string[] = [];
+  const lastWord: string[] = [];
+  for (const { count, scale } of groupsOf(digits)) {
+    const words = belowThousand(count);
+    if (scale > 1) nouns.push(ending(words, 'eine'), NOUNS[scale - 2][count === 1 ? 0 : 1]);
+    else lastWord.push(scale === 1 ? joined(ending(words, 'ein'), 'tausend') : words);
+  }
+  return spaced(...nouns, joined(...lastWord)) || SMALL[0];
+}
+
+export const german: Speller = {
+  digits: SMALL,
+  longest: 15,
+  point: 'Komma',
+  minus: 'minus',
+  about: 'ungefähr',
+  percent: 'Prozent',
+  whole,
+  pieces(bottom, many) {
+    if (bottom === 2) return many ? 'Halbe' : 'halb';
+    const stem = whole(String(bottom)).replace(`ein${SOFT_HYPHEN}`, '');
+    const name = stem[0].toUpperCase() + stem.slice(1) + (bottom < 20 ? 'tel' : 'stel');
+    return ODD_PIECES[bottom] ?? name;
+  },
+  fraction({ whole: wholes, top, bottom, pieces }) {
+    const count = ending(top, 'ein');
+    if (wholes && pieces === 'halb') return joined(ending(wholes, 'ein'), `${count}halb`);
+    return spaced(
+      wholes && `${wholes} und`,
+      pieces ? `${count} ${pieces}` : `${top} durch ${bottom}`
+    );
+  },
+  counting: (count) => ending(belowThousand(count), 'eine'),
+  clock: (hour, minute) =>
+    spaced(ending(SMALL[hour], 'ein'), 'Uhr', minute > 0 && belowThousand(minute)),
+};

@@ -1,0 +1,55 @@
+/** Numbers in te reo Māori. No word for a trillion is attested, so names stop at the billions. */
+import { groupsOf, spaced, type Speller } from './speller';
+
+const DIGIT_WORDS = 'kore tahi rua toru whā rima ono whitu waru iwa'.split(' ');
+const SCALES = ['', 'mano', 'miriona', 'piriona'];
+
+/** One of something is "kotahi". */
+const asCount = (words: string): string => (words === 'tahi' ? 'kotahi' : words);
+
+function belowThousand(count: number): string {
+  const [hundreds, tens, units] = [...String(count).padStart(3, '0')].map(Number);
+  return spaced(
+    hundreds > 0 && `${asCount(DIGIT_WORDS[hundreds])} rau`,
+    tens > 1 && DIGIT_WORDS[tens],
+    tens > 0 && 'tekau',
+    count > 10 && units > 0 && 'mā',
+    (units > 0 || count === 0) && DIGIT_WORDS[units]
+  );
+}
+
+function whole(digits: string): string {
+  const words = groupsOf(digits).map(({ count, scale }, at) => {
+    const group =
+      scale > 0 ? `${asCount(belowThousand(count))} ${SCALES[scale]}` : belowThousand(count);
+    if (at === 0) return group;
+    return (scale === 0 && count < 10 ? ' mā ' : ', ') + group;
+  });
+  return words.join('') || DIGIT_WORDS[0];
+}
+
+/** A number that opens a sum or counts something: "kotahi", "e whitu". */
+export const opening = (words: string): string =>
+  DIGIT_WORDS.indexOf(words) > 1 ? `e ${words}` : asCount(words);
+
+export const maori: Speller = {
+  digits: DIGIT_WORDS,
+  longest: 12,
+  point: 'ira',
+  minus: 'tōraro',
+  about: 'tata ki te',
+  percent: 'ōrau',
+  whole,
+  pieces: (bottom) =>
+    `hau${whole(String(bottom)).replace('kotahi ', '')}`.replace(/^hau(?=\S+ tekau)/, 'hau '),
+  fraction({ whole: wholes, top, bottom, pieces }) {
+    const count = top === 'tahi' && pieces === 'haurua' ? '' : asCount(top);
+    const part = pieces ? spaced(count, pieces) : `${top} i runga i te ${bottom}`;
+    return spaced(wholes && `${wholes} me te`, part);
+  },
+  counting: (count) => opening(belowThousand(count)),
+  clock: (hour, minute) =>
+    minute === 0
+      ? `${asCount(belowThousand(hour))} karaka`
+      : `${belowThousand(hour)} me te ${belowThousand(minute)} meneti`,
+};

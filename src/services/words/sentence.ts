@@ -1,0 +1,53 @@
+/** A whole sum in words, finished or not. */
+import { type Token, tokensOf } from '@/services/numbers';
+import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
+import type { Language } from '@/types/settings';
+
+import { opening } from './maori';
+import { printedNumber, SPELLERS } from './spelling';
+
+export type LinkName =
+  Exclude<SignKey, 'point' | 'fraction'> | 'negative' | 'squared' | 'cubed' | 'aboutEquals';
+
+export interface Spoken {
+  readonly words: string;
+  /** An operator or bracket, which is set apart from the numbers in print and in speech. */
+  readonly link: boolean;
+}
+
+const NAMED_POWERS: Readonly<Record<string, LinkName | undefined>> = { 2: 'squared', 3: 'cubed' };
+
+/** "Squared" or "cubed", where the token at `at` starts a power that ends right there. */
+const namedPower = (tokens: readonly Token[], at: number): LinkName | undefined =>
+  tokens[at]?.text === '^' && tokens[at + 2]?.text !== '^' && tokens[at - 2]?.text !== '^'
+    ? NAMED_POWERS[tokens[at + 1]?.text]
+    : undefined;
+
+export function sumInWords(
+  text: string,
+  language: Language,
+  linkWords: (name: LinkName) => string
+): Spoken[] {
+  const tokens = tokensOf(text);
+  const spoken: Spoken[] = [];
+  // A sign is said together with the number that it belongs to.
+  let sign = '';
+  tokens.forEach((token, at) => {
+    if (namedPower(tokens, at - 1)) return;
+    if (token.kind === 'sign' && tokens[at + 1]?.kind === 'number') {
+      sign = `${linkWords('negative')} `;
+    } else if (token.kind === 'number') {
+      const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
+      const about = token.text[0] === '~' && !afterEquals ? `${SPELLERS[language].about} ` : '';
+      const words = about + sign + printedNumber(token.text.replace('~', ''), language);
+      const opens = language === 'mi' && at === 0 && tokens.length > 1;
+      spoken.push({ words: opens ? opening(words) : words, link: false });
+      sign = '';
+    } else {
+      const roughly = /^=-?~/.test(text.slice(token.start, token.start + 3)) && 'aboutEquals';
+      const name = token.kind === 'sign' ? 'negative' : (KEY_FOR_SIGN[token.text] as LinkName);
+      spoken.push({ words: linkWords(roughly || namedPower(tokens, at) || name), link: true });
+    }
+  });
+  return spoken;
+}
