@@ -1,0 +1,82 @@
+/** Dividing by taking away easy multiples, on into decimals. */
+import {
+  asDecimal,
+  dividedBy,
+  equalPortions,
+  exactText,
+  floorTo,
+  jumpsThrough,
+  leadingPlace,
+  minus,
+  placeParts,
+  placesOf,
+  type Ratio,
+  times,
+  ZERO,
+} from '@/services/numbers';
+import type { Picture } from '@/types/pictures';
+
+import { fact, fitting, line, type Method, totalFact, whole } from './method';
+import { shiftChart, shifted } from './scaling';
+
+/** `a ÷ b` with its answer as the result line shows it. */
+export const shownDivision = (a: Ratio, b: Ratio): string =>
+  `${exactText(a)}/${exactText(b)}=${asDecimal(exactText(dividedBy(a, b)))}`;
+
+/** One chunk for each digit of the answer. A lone digit over 5 is taken as 5 and the rest. */
+function chunksOf(lots: Ratio): Ratio[] {
+  const parts = placeParts(lots);
+  const five = shifted(whole(5), leadingPlace(lots));
+  const overFive = minus(lots, five);
+  return parts.length === 1 && overFive.top > 0n ? [five, overFive] : parts;
+}
+
+const cutBar = (a: Ratio, parts: Ratio, size: Ratio): Picture => ({
+  kind: 'bars',
+  bars: [{ label: exactText(a), portions: equalPortions(parts.top, parts.top, 'first') }],
+  legend: [{ fill: 'first', title: line('picture.eachPart', { size }) }],
+  says: line('picture.cutBar', { whole: a, parts }),
+});
+
+/** For an answer with one digit that is not 0, such as 4, 20 or 0.3. */
+function byTurningRound(a: Ratio, b: Ratio): Method {
+  const lots = dividedBy(a, b);
+  const place = leadingPlace(lots);
+  const digit = shifted(lots, -place);
+  return {
+    name: 'methodName.turnRound',
+    picture: place === 0 ? cutBar(a, lots, b) : shiftChart(times(digit, b), place),
+    lines: fitting(
+      line('method.whatTimes', { a, b }),
+      place !== 0 && line('method.easyFact', { sum: fact(digit, 'multiply', b) }),
+      line(place === 0 ? 'method.thisFits' : 'method.moveToMatch', {
+        sum: fact(lots, 'multiply', b),
+      }),
+      line('method.so', { sum: fact(a, 'divide', b) })
+    ),
+  };
+}
+
+export function byChunks(a: Ratio, b: Ratio): Method {
+  const exact = dividedBy(a, b);
+  const shown = asDecimal(exactText(exact));
+  const ends = shown[0] !== '~';
+  const places = ends ? placesOf(exact) : shown.split('.')[1].length;
+  const chunks = chunksOf(floorTo(exact, -places));
+  if (ends && chunks.length === 1) return byTurningRound(a, b);
+
+  const route = [a];
+  const lines = chunks.map((lots) => {
+    const left = route[route.length - 1];
+    route.push(minus(left, times(lots, b)));
+    const sum = fact(left, 'subtract', times(lots, b));
+    return line('method.takeChunk', { chunk: fact(lots, 'multiply', b), sum });
+  });
+  if (chunks.length > 1) lines.push(line('method.countLots', { b, sum: totalFact(chunks) }));
+  if (!ends) lines.push(line('method.tinyLeft', { sum: shownDivision(a, b) }));
+  return {
+    name: 'methodName.chunks',
+    picture: jumpsThrough(route),
+    lines: [line('method.takeLots', { a, b }), ...lines],
+  };
+}

@@ -1,0 +1,160 @@
+/** Chooses how to multiply two decimals that are not negative. */
+import { exactText, lastPlace, ONE, placeParts, type Ratio, times } from '@/services/numbers';
+import type { Picture } from '@/types/pictures';
+
+import { amountPicture } from './amounts';
+import {
+  around,
+  fact,
+  fitting,
+  isSame,
+  isWholeUpTo,
+  isZero,
+  line,
+  type Method,
+  type MethodLine,
+  smallerFirst,
+  totalFact,
+  whole,
+} from './method';
+import { byMovingDigits, shifted, shiftFact } from './scaling';
+
+export const LARGEST_TABLE = 12;
+const MOST_CELLS = 30;
+const MOST_CELL_LINES = 6;
+
+export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
+  const says = line('picture.dots', { rows: String(rows), size: String(inRow), times: '*' });
+  return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
+}
+
+export function groupsOf(groups: Ratio, each: bigint, left: bigint): Picture | undefined {
+  if (isZero(groups) || !isWholeUpTo(groups, LARGEST_TABLE)) return undefined;
+  const says = line('picture.groups', { groups, each: String(each), left: String(left) });
+  return {
+    kind: 'groups',
+    groups: Number(groups.top),
+    each: Number(each),
+    left: Number(left),
+    says,
+  };
+}
+
+export function gridOf(down: readonly Ratio[], across: readonly Ratio[], sum: string): Picture {
+  return {
+    kind: 'grid',
+    down: down.map(exactText),
+    across: across.map(exactText),
+    cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
+    says: { key: 'picture.grid', values: { sum } },
+  };
+}
+
+/** Every table fact is built from doubles, fives and tens. */
+function rowLines(rows: number, size: Ratio, firstRows: number): MethodLine[] {
+  const lots = (count: number): Ratio => times(whole(count), size);
+  const double = line('method.double', { sum: fact(size, 'add', size) });
+  const rowsOf = (count: number): MethodLine => ({
+    ...line('method.rows', { rows: String(count), sum: fact(whole(count), 'multiply', size) }),
+    count,
+  });
+  if (rows === 2) return [double];
+  if (rows === 4)
+    return [double, line('method.doubleAgain', { sum: fact(lots(2), 'add', lots(2)) })];
+  if (rows === 5)
+    return [rowsOf(10), line('method.halfOfTen', { sum: fact(lots(10), 'divide', whole(2)) })];
+  return [
+    rowsOf(firstRows),
+    rowsOf(rows - firstRows),
+    line('method.putTogether', { sum: fact(lots(firstRows), 'add', lots(rows - firstRows)) }),
+  ];
+}
+
+function byRows(small: Ratio, big: Ratio): Method | undefined {
+  if (small.bottom !== 1n || !isWholeUpTo(big, LARGEST_TABLE)) return undefined;
+  const [count, size] = small.top <= 5n ? [small, big] : [big, small];
+  const rows = Number(count.top);
+  const firstRows = rows === 5 ? rows : ([10, 5, 2].find((easy) => easy < rows) ?? 1);
+  return {
+    name: 'methodName.rows',
+    picture: dotsOf(rows, Number(size.top), firstRows),
+    lines: rowLines(rows, size, firstRows),
+  };
+}
+
+function byGrid(a: Ratio, b: Ratio): Method | undefined {
+  const [long, short] = placeParts(a).length >= placeParts(b).length ? [a, b] : [b, a];
+  const [down, across] = [placeParts(long), placeParts(short)];
+  const cells = down.length * across.length;
+  if (cells < 2 || cells > MOST_CELLS) return undefined;
+  const products = down.map((row) => across.map((column) => times(row, column)));
+  const lines =
+    cells <= MOST_CELL_LINES || across.length === 1
+      ? [
+          ...down.flatMap((row) =>
+            across.map((column) => line('method.box', { sum: fact(row, 'multiply', column) }))
+          ),
+          line('method.addBoxes', { sum: totalFact(products.flat()) }),
+        ]
+      : [
+          ...products.map((row, at) =>
+            line('method.boxRow', { row: down[at], sum: totalFact(row) })
+          ),
+          line('method.addRows', { sum: totalFact(down.map((row) => times(row, short))) }),
+        ];
+  return {
+    name: 'methodName.grid',
+    picture: gridOf(down, across, fact(a, 'multiply', b)),
+    lines: [line('method.splitByPlace'), ...lines],
+  };
+}
+
+/** Leaves out points and trailing zeros, multiplies, and scales back. */
+function byScaling(a: Ratio, b: Ratio): Method | undefined {
+  const scaled = [a, b].filter((factor) => lastPlace(factor) !== 0);
+  if (scaled.length === 0) return undefined;
+  const [first, second] = [a, b].map((factor) => shifted(factor, -lastPlace(factor)));
+  const back = lastPlace(a) + lastPlace(b);
+  return around(
+    'methodName.easier',
+    scaled.map((factor) =>
+      line(lastPlace(factor) < 0 ? 'method.makeWhole' : 'method.makeSmaller', {
+        sum: shiftFact(factor, -lastPlace(factor)),
+      })
+    ),
+    multiplyMethods(first, second)[0],
+    [
+      back === 0
+        ? line('method.changesCancel', { sum: fact(a, 'multiply', b) })
+        : line('method.scaleBack', { sum: shiftFact(times(first, second), back) }),
+    ]
+  );
+}
+
+export function multiplyMethods(a: Ratio, b: Ratio): Method[] {
+  const [small, big] = smallerFirst(a, b);
+  const sum = fact(a, 'multiply', b);
+  if (isZero(small)) {
+    const lines = [line('method.emptyGroups', { sum })];
+    return [
+      { name: 'methodName.zero', picture: groupsOf(big, 0n, 0n) ?? amountPicture(small), lines },
+    ];
+  }
+  if (isSame(a, ONE) || isSame(b, ONE)) {
+    const lines = [
+      line('method.oneGroup', { size: times(a, b) }),
+      line('method.staysSame', { sum }),
+    ];
+    return [{ name: 'methodName.one', picture: amountPicture(times(a, b)), lines }];
+  }
+  const rows = byRows(small, big);
+  const moved = byMovingDigits(small, 'multiply', big) ?? byMovingDigits(big, 'multiply', small);
+  if (moved) return fitting(moved);
+  const grid = byGrid(a, b);
+  const scaled = byScaling(a, b);
+  const scaleFirst =
+    scaled?.picture?.kind === 'dots' ||
+    (a.bottom !== 1n && b.bottom !== 1n) ||
+    small.top < small.bottom;
+  return scaleFirst ? fitting(scaled, grid) : fitting(rows, grid, scaled);
+}
