@@ -54,7 +54,8 @@ interface Drawings {
   /** One digit, or none, for each place. */
   shift: { places: readonly number[]; from: readonly string[]; to: readonly string[]; by: number };
   groups: { groups: number; each: number; left: number };
-  pies: { amounts: readonly PieAmount[]; sign?: string };
+  /** `bare` leaves out the fractions, where they already stand beside the picture. */
+  pies: { amounts: readonly PieAmount[]; sign?: string; bare?: boolean };
   square: { portions: readonly Portion[] };
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
   blocks: { thousands: number; hundreds: number; tens: number; ones: number };

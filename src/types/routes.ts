@@ -1,7 +1,9 @@
 /** The screens of the stack and the tabs inside its root. */
-import type { Question } from './question';
+import type { EverydayQuestion, Question } from './question';
 
-export type TabName = 'calculator' | 'time' | 'percent' | 'history' | 'settings';
+export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
+
+export type TabName = (typeof TABS)[number];
 
 export type Routes = {
   Welcome: undefined;
@@ -11,6 +13,7 @@ export type Routes = {
   /** `number` is an answer as it was shown, in plain form. */
   Meaning: { number: string };
   Everyday: undefined;
+  Errand: { mode: EverydayQuestion['mode'] };
 };
 
 declare global {

@@ -71,4 +71,10 @@ export interface PercentPreset {
   readonly sortOrder: number;
 }
 
-export const LONGEST_TEXT = { greeting: 40, keyWord: 12, presetName: 20 } as const;
+export const LONGEST_TEXT = { greeting: 40, name: 30, keyWord: 12, presetName: 20 } as const;
+
+export const RANGES = {
+  shadeStrength: { least: 0, most: 100, by: 10 },
+  speechRate: { least: 0.5, most: 1.5, by: 0.25 },
+  decimalPlaces: { least: 0, most: 4, by: 1 },
+} as const;

@@ -1,6 +1,8 @@
 /** Cuts a sum in plain form into numbers and single signs. The sum may be unfinished. */
 import type { Span } from '@/types/working';
 
+import { isPlainNumber } from './plain';
+
 export interface Token extends Span {
   readonly text: string;
   /** `sign` is a minus that makes what follows negative; `mark` is any other character. */
@@ -44,4 +46,6 @@ export const asTerm = (plain: string): string => (plain[0] === '-' ? `(${plain})
 
 /** The earlier answer inside a sum, with any % that was typed after it. */
 export const carriedToken = (tokens: readonly Token[], carried?: string): Token | undefined =>
-  carried ? tokens.find(({ text }) => text === carried || text === `${carried}%`) : undefined;
+  carried && isPlainNumber(carried)
+    ? tokens.find(({ text }) => text === carried || text === `${carried}%`)
+    : undefined;

@@ -1,15 +1,24 @@
 /** Finding a percentage of an amount, which most percent questions start with. */
 import {
   type AmountRules,
+  amountIn,
   exactText,
   isWhole,
   LIMITS,
+  orRefused,
   type Ratio,
   type Worksheet,
 } from '@/services/numbers';
+import type { Refused } from '@/types/working';
 
 export const PERCENT_RULES: AmountRules = { most: [LIMITS.percentRate, 'percent.rateTooHigh'] };
 export const TAX_RULES: AmountRules = { most: [LIMITS.taxRate, 'percent.taxTooHigh'] };
+
+/** Why a rate in plain form cannot be a preset; null if it can. */
+export function faultInRate(plain: string, isTax: boolean): Refused<never> | null {
+  const checked = orRefused(() => amountIn('rate', plain, isTax ? TAX_RULES : PERCENT_RULES));
+  return 'refusal' in checked ? { ...checked, mends: [] } : null;
+}
 
 /** Percentages that one easy division finds. */
 const EASY = [50n, 25n, 10n];

@@ -53,9 +53,14 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
   if (left && right) {
     const place = { start: left.start, end: right.end };
     if (endsValue(left)) {
-      refuse({ key: 'sum.missingTimes', values: { left: left.text, right: right.text }, place }, [
-        spliced(question, left.end, left.end, '*'),
-      ]);
+      refuse(
+        {
+          key: 'sum.missingTimes',
+          values: { left: left.text, right: right.text, times: '*' },
+          place,
+        },
+        [spliced(question, left.end, left.end, '*')]
+      );
     }
     if (left.text === '(' && right.text === ')') refuse({ key: 'sum.emptyBrackets', place });
   }

@@ -1,4 +1,4 @@
 export { faultInFigures } from './checking';
 export { pansFor } from './pans';
 export { glanceAt, otherFormOf, stepPictures } from './presenting';
-export { workSum } from './working';
+export { hasTypedFraction, workSum } from './working';

@@ -45,7 +45,9 @@ export function otherFormOf(answer: Explained, shown: string): Phrase | null {
 
 /** The answer at a glance, where it is small enough to draw. */
 export function glanceAt(shown: string): Picture | undefined {
-  if (!/^\d+(\.0+)?$/.test(shown)) return piesOf([shown]) ?? squareOf(shown);
+  const pies = piesOf([shown]);
+  if (pies) return { ...pies, bare: true };
+  if (!/^\d+(\.0+)?$/.test(shown)) return squareOf(shown);
   const count = valueOf(shown).top;
   return count <= MOST_COUNTERS ? framesOf([count, 'first']) : undefined;
 }

@@ -1,5 +1,5 @@
 /** The way into the arithmetic: text in, answer and steps out, or a refusal thrown. */
-import { carriedToken, LIMITS, refuse, type Token, tokensOf } from '@/services/numbers';
+import { carriedToken, LIMITS, refuse, tokensOf } from '@/services/numbers';
 import type { SumQuestion } from '@/types/question';
 import type { Explained } from '@/types/working';
 
@@ -17,11 +17,11 @@ function refuseLength(): never {
   return refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
 }
 
-function hasTypedFraction({ text, carried }: SumQuestion, tokens: readonly Token[]): boolean {
+export function hasTypedFraction({ text, carried }: SumQuestion): boolean {
+  if (!text.includes('|')) return false;
+  const tokens = tokensOf(text);
   const earlier = carriedToken(tokens, carried);
-  return (
-    text.includes('|') && tokens.some((token) => token !== earlier && token.text.includes('|'))
-  );
+  return tokens.some((token) => token !== earlier && token.text.includes('|'));
 }
 
 export function workSum(question: SumQuestion): Explained {
@@ -31,7 +31,7 @@ export function workSum(question: SumQuestion): Explained {
   if (tokens.length > MOST_TOKENS) refuseLength();
   checkSum(question, tokens);
 
-  const inFractions = hasTypedFraction(question, tokens);
+  const inFractions = hasTypedFraction(question);
   if (text.includes('?') || text.includes('=')) return solve(question, tokens, inFractions);
   const slate = new Slate(text, tokens, inFractions);
   const result = finish(slate, reduce(slate, treeOf(tokens)) as Known);

@@ -33,13 +33,15 @@ export function moveAlong(question: Asking<'elapsed' | 'countBack'>): Explained 
 
   const sheet = new Worksheet();
   for (const leg of legs) {
-    const jump: Phrase = {
-      key: `time.${mode}.line`,
-      values: { from: atTime(leg.from), length: { minutes: leg.minutes }, result: atTime(leg.to) },
-    };
-    const left = { minutes: Math.abs(end - leg.to) };
-    const line: Phrase = leg.to === end ? jump : { key: 'time.stillToGo', values: { jump, left } };
-    noteLeg(sheet, `time.${mode}.${leg.name}`, leg, line);
+    noteLeg(sheet, `time.${mode}.${leg.name}`, leg, {
+      key: leg.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`,
+      values: {
+        from: atTime(leg.from),
+        length: { minutes: leg.minutes },
+        result: atTime(leg.to),
+        left: { minutes: Math.abs(end - leg.to) },
+      },
+    });
   }
 
   const daysLater = Math.floor(end / DAY);

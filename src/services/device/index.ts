@@ -1,0 +1,4 @@
+export * from './access';
+export { afterPaint } from './frames';
+export { deviceLanguage, deviceUses24Hours } from './locale';
+export { tick } from './touch';

@@ -1,0 +1,86 @@
+/** Questions, answers and steps as they are shown and spoken. */
+import {
+  asAnswer,
+  asDecimal,
+  asWorking,
+  carriedToken,
+  isPlainNumber,
+  tokensOf,
+} from '@/services/numbers';
+import { hasTypedFraction } from '@/services/sums';
+import type { Phrase, PhraseValue } from '@/types/phrase';
+import type { SumQuestion } from '@/types/question';
+import type { HistoryEntry } from '@/types/saved';
+import type { Explained, Report, Step } from '@/types/working';
+
+import { explainTo } from './explain';
+
+/** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
+export function shownSum(question: SumQuestion): string {
+  const { text, carried } = question;
+  const earlier = carried && carriedToken(tokensOf(text), carried);
+  if (!earlier) return text;
+  return text.slice(0, earlier.start) + asDecimal(earlier.text) + text.slice(earlier.end);
+}
+
+export const shownAnswer = (
+  { result, inFractions = false }: Explained,
+  places: number | null
+): string => asAnswer(result, inFractions, places);
+
+/** "= 14" or "? = 2", in plain form. */
+export const answerLine = (answer: Explained, places: number | null): string =>
+  `${answer.kind === 'unknown' ? '?' : ''}=${shownAnswer(answer, places)}`;
+
+/** A sum with its answer, as one sentence. */
+export const answerSentence = (
+  question: SumQuestion,
+  answer: Explained,
+  places: number | null
+): PhraseValue =>
+  answer.kind === 'unknown'
+    ? { key: 'workings.missingIs', values: { number: shownAnswer(answer, places) } }
+    : shownSum(question) + answerLine(answer, places);
+
+export function ruleOf({ ruleKey, ruleValues = {} }: Step, inFractions: boolean): Phrase {
+  const values = Object.entries(ruleValues).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? asWorking(value, inFractions) : value,
+  ]);
+  return { key: ruleKey, values: Object.fromEntries(values) };
+}
+
+/** What a step does, and what the sum is afterwards. */
+export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
+  if (step.line) return [step.line];
+  const now: Phrase = {
+    key: 'workings.nowWeHave',
+    values: { sum: asWorking(step.after, inFractions) },
+  };
+  if (step.pictogram === 'balance') return [now];
+  const part = step.before.slice(step.highlightStart, step.highlightEnd);
+  const result = step.after.slice(step.resultStart, step.resultEnd);
+  const change = `${asWorking(part, inFractions)}=${step.work === 'round' ? '~' : ''}${asWorking(result, inFractions)}`;
+  return result === step.after ? [change] : [change, now];
+}
+
+export type Brief = Pick<Report, 'asked' | 'found' | 'onward'>;
+
+/** A history entry in two lines. A sum's saved result spares working it out again for every row. */
+export function briefOf({ tokens, result, kind }: HistoryEntry, places: number | null): Brief {
+  const sumBrief = (question: SumQuestion, onward: string): Brief => ({
+    asked: shownSum(question),
+    found: (kind === 'unknown' ? '?=' : '') + asAnswer(onward, hasTypedFraction(question), places),
+    onward,
+  });
+  if (tokens.mode === 'sum' && isPlainNumber(result)) return sumBrief(tokens, result);
+  const outcome = explainTo(places, tokens);
+  if (!outcome.ok) return { asked: outcome.refusal, found: '' };
+  return outcome.report ?? sumBrief(tokens as SumQuestion, outcome.result);
+}
+
+export const reportSentences = ({ headlines, notes = [], receipt = [] }: Report): PhraseValue[] => [
+  ...headlines,
+  ...notes,
+  ...receipt.flatMap(({ label, amount }) => [label, amount]),
+];

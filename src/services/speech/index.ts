@@ -1,0 +1,2 @@
+export { Reader } from './reader';
+export type { Speaker } from './speaker';

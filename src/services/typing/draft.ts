@@ -1,0 +1,91 @@
+/** The sum while it is being typed, and the edits that it allows. */
+import { carriedToken, endsValue, LIMITS, refuse, type Token, tokensOf } from '@/services/numbers';
+import { faultInFigures } from '@/services/sums';
+import { isDigit } from '@/types/keys';
+
+export interface Draft {
+  readonly text: string;
+  readonly cursor: number;
+  /** An earlier answer that is shown rounded, and so is edited only as a whole. */
+  readonly carried?: string;
+}
+
+export const draftOf = (text: string, carried?: string): Draft => ({
+  text,
+  cursor: text.length,
+  carried,
+});
+
+const carriedIn = ({ text, carried }: Draft): Token | undefined =>
+  carried ? carriedToken(tokensOf(text), carried) : undefined;
+
+function checkLimits(next: Draft, place: Token | undefined): void {
+  if (next.text.length - (next.carried?.length ?? 0) > LIMITS.sumLength) {
+    refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+  }
+  const tokens = tokensOf(next.text);
+  const earlier = carriedToken(tokens, next.carried);
+  let depth = 0;
+  for (const token of tokens) {
+    depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
+    if (depth > LIMITS.bracketDepth) {
+      refuse({ key: 'sum.tooDeep', values: { most: String(LIMITS.bracketDepth) }, place });
+    }
+    if (token.kind !== 'number' || token === earlier) continue;
+    const fault = faultInFigures(token.text);
+    if (fault) refuse({ key: fault, place });
+    if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
+      refuse({ key: 'number.tooLong', values: { most: String(LIMITS.typedDigits) }, place });
+    }
+  }
+}
+
+/** Puts text at the cursor, in place of the `over` characters before it. */
+export function inserted(draft: Draft, put: string, over: number = 0): Draft {
+  const { text, cursor } = draft;
+  const front = text.slice(0, cursor - over) + put;
+  const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
+  if (draft.carried && !carriedIn(next))
+    refuse({ key: 'typing.carriedWhole', place: carriedIn(draft) });
+  checkLimits(
+    next,
+    tokensOf(text).find(({ start, end }) => start < cursor && cursor <= end)
+  );
+  return next;
+}
+
+export function deleted(draft: Draft): Draft {
+  if (draft.cursor === 0) return draft;
+  const earlier = carriedIn(draft);
+  if (earlier?.end !== draft.cursor) return inserted(draft, '', 1);
+  return inserted({ ...draft, carried: undefined }, '', earlier.text.length);
+}
+
+export function withCursor(draft: Draft, wanted: number): Draft {
+  const cursor = Math.max(0, Math.min(draft.text.length, wanted));
+  const earlier = carriedIn(draft);
+  if (!earlier || cursor <= earlier.start || cursor >= earlier.end) return { ...draft, cursor };
+  return { ...draft, cursor: cursor < draft.cursor ? earlier.start : earlier.end };
+}
+
+/** A second operator replaces the first, except for a minus that can be a sign. */
+export function withOperator(draft: Draft, operator: string, simple: boolean): Draft {
+  const front = draft.text.slice(0, draft.cursor);
+  const kept = front.replace(/[-+*/^]+$/, '');
+  const pending = front.length - kept.length;
+  const followsValue = endsValue(tokensOf(kept).pop());
+  if (operator !== '-' && !followsValue)
+    refuse({ key: 'sum.numberBefore', values: { sign: operator } });
+  const isSign = operator === '-' && followsValue && pending > 0 && !simple;
+  return inserted(draft, operator, isSign ? pending - 1 : pending);
+}
+
+export function withCharacter(draft: Draft, character: string): Draft {
+  const front = draft.text.slice(0, draft.cursor);
+  if (character === '.' && !/[\d.|]$/.test(front)) return inserted(draft, '0.');
+  if (character === '|' && !/\d$/.test(front)) refuse({ key: 'typing.topFirst' });
+  if (character === '%' && !/[\d.?]$/.test(front))
+    refuse({ key: 'sum.numberBefore', values: { sign: '%' } });
+  const afterLoneZero = isDigit(character) && /(^|[^\d.])0$/.test(front);
+  return inserted(draft, character, afterLoneZero ? 1 : 0);
+}

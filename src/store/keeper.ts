@@ -1,0 +1,61 @@
+/** Reads saved data, and writes each change through in order. */
+import type { Shelf } from '@/services/storage';
+import type { Saved, SavedKey } from '@/types/saved';
+
+import { salvage } from './salvage';
+
+export const SAVED_KEYS: readonly SavedKey[] = [
+  'settings',
+  'keyLabels',
+  'taxPresets',
+  'percentPresets',
+  'history',
+];
+
+export class Keeper {
+  /** Keys whose read was rejected. They may hold good data, so nothing is written over them. */
+  private readonly unread = new Set<SavedKey>();
+  /** For each key that is being written, the newest value still to write. */
+  private readonly waiting = new Map<SavedKey, unknown>();
+
+  constructor(private readonly shelf: Shelf) {}
+
+  /** A key that cannot be read is left out. It is not tried again: iOS would then report it empty. */
+  async read(keys: readonly SavedKey[]): Promise<Partial<Saved>> {
+    const entries = await Promise.all(
+      keys
+        .filter((key) => !this.unread.has(key))
+        .map((key) =>
+          this.shelf.getItem(key).then(
+            (json) => [[key, salvage(key, json)]],
+            () => (this.unread.add(key), [])
+          )
+        )
+    );
+    return Object.fromEntries(entries.flat());
+  }
+
+  /** The user has cleared or reset these keys, so what they held may go. */
+  release(keys: readonly SavedKey[]): void {
+    keys.forEach((key) => this.unread.delete(key));
+  }
+
+  /** Resolves to whether the change is safe. Quick changes share one write. */
+  async write(key: SavedKey, value: unknown): Promise<boolean> {
+    if (this.unread.has(key)) return false;
+    const busy = this.waiting.has(key);
+    this.waiting.set(key, value);
+    if (busy) return true;
+    let written: unknown;
+    let kept = true;
+    while (written !== this.waiting.get(key)) {
+      written = this.waiting.get(key);
+      kept = await this.shelf.setItem(key, JSON.stringify(written)).then(
+        () => true,
+        () => false
+      );
+    }
+    this.waiting.delete(key);
+    return kept;
+  }
+}

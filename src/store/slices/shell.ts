@@ -1,0 +1,25 @@
+/** What surrounds the screens: the open tab, a notice, and what screen readers are told. */
+import type { StateCreator } from 'zustand';
+
+import type { MessageKey } from '@/types/phrase';
+import type { TabName } from '@/types/routes';
+
+export interface ShellPart {
+  readonly tab: TabName;
+  readonly notice: MessageKey | null;
+  /** `turn` makes the same words count as new. */
+  readonly announcement: { readonly words: string; readonly turn: number };
+  openTab(tab: TabName): void;
+  notify(notice: MessageKey | null): void;
+  announce(words: string): void;
+}
+
+export const shellPart: StateCreator<ShellPart> = (set) => ({
+  tab: 'calculator',
+  notice: null,
+  announcement: { words: '', turn: 0 },
+  openTab: (tab) => set({ tab }),
+  notify: (notice) => set({ notice }),
+  announce: (words) =>
+    set(({ announcement }) => ({ announcement: { words, turn: announcement.turn + 1 } })),
+});
