@@ -1,0 +1,50 @@
+/** The one text component: it applies the chosen font, size and colours. */
+import type { ReactElement, ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { DIGIT_GAP, NO_BREAK } from '@/i18n';
+import { type Palette, TYPE, useLook } from '@/theme';
+
+export interface PrintProps extends TextProps {
+  /** One of TYPE. It grows with the user's text size. */
+  readonly size?: number;
+  /** An exact size, for text that has already been fitted. */
+  readonly points?: number;
+  readonly strong?: boolean;
+  readonly tone?: keyof Palette;
+}
+
+/** In ems. Neither bundled font has a narrow space, and one has a very wide no-break space. */
+const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.2, [NO_BREAK]: 0.3 };
+
+function withGaps(text: string, points: number, noBreakWidth: number): ReactNode {
+  const parts = text.split(noBreakWidth > GAP_WIDTHS[NO_BREAK] ? /([\u202f\u00a0])/ : /(\u202f)/);
+  if (parts.length === 1) return text;
+  return parts.map((part, at) =>
+    at % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={at} style={{ fontSize: (points * GAP_WIDTHS[part]) / noBreakWidth }}>
+        {NO_BREAK}
+      </Text>
+    )
+  );
+}
+
+export function Print({
+  size = TYPE.body,
+  points,
+  strong = false,
+  tone = 'ink',
+  style,
+  children,
+  ...rest
+}: PrintProps): ReactElement {
+  const look = useLook();
+  const shown = points ?? look.sized(size);
+  return (
+    <Text allowFontScaling={false} style={[look.lettering(shown, strong, tone), style]} {...rest}>
+      {typeof children === 'string' ? withGaps(children, shown, look.face.noBreak) : children}
+    </Text>
+  );
+}

@@ -1,0 +1,38 @@
+/** The base of everything that can be tapped. It cannot be used without a spoken name. */
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { onKeys } from '@/services/device';
+import { MOTION, TARGET } from '@/theme';
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+export function Tap({ label, role = 'button', onPress, style, ...rest }: TapProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      // A browser presses only buttons with the space bar.
+      {...(role !== 'button' && onKeys({ ' ': onPress }))}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, userSelect: 'none' },
+  pressed: { transform: [{ scale: MOTION.pressScale }], opacity: 0.8 },
+});

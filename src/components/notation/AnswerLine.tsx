@@ -1,0 +1,49 @@
+/** "= 14", large. Tapping it shows what the number means. */
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Sideways } from '@/components/common/Sideways';
+import { Tap } from '@/components/common/Tap';
+import { useRoom } from '@/hooks/useRoom';
+import { useWording } from '@/i18n';
+import { TYPE, useLook } from '@/theme';
+
+import { glyphsOf } from './glyphs';
+import { OPERATOR_GAP, sizeThatFits } from './measure';
+import { Notation } from './Notation';
+
+interface Props {
+  /** `=14` or `?=2`, as shown. */
+  readonly line: string;
+  readonly largest?: number;
+}
+
+export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
+  const look = useLook();
+  const { say } = useWording();
+  const navigation = useNavigation();
+  const glyphs = glyphsOf(line);
+  const fitting = sizeThatFits(glyphs, [largest, TYPE.big, TYPE.title], useRoom(), look);
+  const points = fitting ?? look.sized(TYPE.big);
+  const answer = (
+    <Tap
+      label={say(line, { key: 'meaning.open' })}
+      onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
+      style={styles.answer}
+    >
+      <Notation
+        glyphs={glyphs}
+        points={points}
+        tone="accent"
+        style={[styles.whole, line[0] === '=' && { marginLeft: -points * OPERATOR_GAP }]}
+      />
+    </Tap>
+  );
+  return fitting ? answer : <Sideways key={line}>{answer}</Sideways>;
+}
+
+const styles = StyleSheet.create({
+  answer: { alignSelf: 'flex-start', justifyContent: 'center' },
+  whole: { flexWrap: 'nowrap', maxWidth: undefined },
+});

@@ -1,0 +1,108 @@
+/** A phrase in the user's language, with its numbers in bold and its fractions stacked. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Print } from '@/components/common/Print';
+import { Voiced } from '@/components/common/Voiced';
+import { type Run, useWording } from '@/i18n';
+import { type Palette, TYPE, useLook } from '@/theme';
+import type { PhraseValue } from '@/types/phrase';
+
+import { glyphsOf } from './glyphs';
+import { Marked, Notation } from './Notation';
+
+interface Props {
+  readonly value: PhraseValue;
+  readonly size?: number;
+  readonly points?: number;
+  readonly strong?: boolean;
+  readonly tone?: keyof Palette;
+  /** Marks the value named `result` as a step's outcome. */
+  readonly marksResult?: boolean;
+  /** It stands inside something that already has a spoken name. */
+  readonly silent?: boolean;
+}
+
+const needsDrawing = (run: Run): run is { name: string; value: string } =>
+  typeof run === 'object' && typeof run.value === 'string' && /\||.\^/.test(run.value);
+
+export function Sentence({
+  value,
+  size = TYPE.body,
+  strong,
+  tone,
+  marksResult,
+  silent,
+  ...rest
+}: Props): ReactElement {
+  const wording = useWording();
+  const look = useLook();
+  const points = rest.points ?? look.sized(size);
+  const isPhrase = typeof value === 'object' && 'key' in value;
+  const runs = isPhrase ? wording.runs(value) : [{ name: '', value }];
+
+  const print = (run: Run, key: number): ReactElement => (
+    <Print
+      key={key}
+      points={points}
+      tone={tone}
+      strong={strong || (isPhrase && typeof run === 'object')}
+      style={styles.part}
+    >
+      {typeof run === 'string' ? run : wording.write(run.value)}
+    </Print>
+  );
+
+  /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
+  function laidOut(run: Run, at: number): ReactElement | ReactElement[] {
+    if (typeof run === 'string')
+      return run
+        .replace(/^[.,:?]/, '')
+        .split(' ')
+        .filter(Boolean)
+        .map(print);
+    const next = runs[at + 1];
+    const stop = typeof next === 'string' ? /^[.,:?]/.exec(next)?.[0] : undefined;
+    const drawn = needsDrawing(run) ? (
+      <Notation
+        glyphs={glyphsOf(run.value)}
+        points={points}
+        tone={tone}
+        light={!strong && !isPhrase}
+        style={styles.part}
+      />
+    ) : (
+      print(run, 0)
+    );
+    return (
+      <View key={at} style={styles.value}>
+        {marksResult && run.name === 'result' ? <Marked as="became">{drawn}</Marked> : drawn}
+        {stop && !(stop === '.' && next === stop) && print(stop, 1)}
+      </View>
+    );
+  }
+
+  const byWord = marksResult || runs.some(needsDrawing);
+  const style = byWord ? [styles.words, { columnGap: points * 0.3 }] : styles.part;
+  const content = byWord ? (
+    runs.map(laidOut)
+  ) : (
+    <Print points={points} tone={tone} strong={strong}>
+      {isPhrase && !strong
+        ? runs.map((run, at) => (typeof run === 'string' ? run : print(run, at)))
+        : wording.write(value)}
+    </Print>
+  );
+  if (silent) return <View style={style}>{content}</View>;
+  return (
+    <Voiced words={wording.say(value)} style={style}>
+      {content}
+    </Voiced>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { flexShrink: 1 },
+  words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  value: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+});

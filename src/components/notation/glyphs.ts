@@ -1,0 +1,130 @@
+/** Lays a sum in plain form out as a row of things to draw. The sum may be unfinished. */
+import {
+  asDecimal,
+  asWorking,
+  carriedToken,
+  isOperator,
+  type Token,
+  tokensOf,
+} from '@/services/numbers';
+import type { SumQuestion } from '@/types/question';
+import type { Span } from '@/types/working';
+
+export interface Glyph extends Span {
+  /** A number in plain form, or one character. */
+  readonly text: string;
+  /** An `operator` has space around it and may start a line. An `added` bracket was not typed. */
+  readonly kind: 'number' | 'operator' | 'tight' | 'added';
+  /** How many exponents deep it stands. */
+  readonly level: number;
+}
+
+/** How a number is rounded for display. */
+type ShownAs = (token: Token) => string;
+
+/** The index after the signed number, bracket or power that starts at `from`. */
+function termEnd(tokens: readonly Token[], from: number): number {
+  let at = from;
+  while (tokens[at]?.kind === 'sign') at++;
+  if (tokens[at]?.text === '(') {
+    let depth = 0;
+    do {
+      depth += Number(tokens[at].text === '(') - Number(tokens[at].text === ')');
+      at++;
+    } while (depth > 0 && at < tokens.length && tokens[at].text !== '=');
+  } else if (tokens[at]?.kind === 'number' || tokens[at]?.text === '?') {
+    at++;
+  }
+  return tokens[at]?.text === '^' ? termEnd(tokens, at + 1) : at;
+}
+
+/** "≈" goes before a sign, and takes the place of an "=" that it follows. */
+function markAbout(glyphs: Glyph[], number: Glyph): void {
+  const signed =
+    glyphs[glyphs.length - 1]?.kind === 'tight' && glyphs[glyphs.length - 1].text === '-';
+  const at = glyphs.length - Number(signed);
+  if (glyphs[at - 1]?.text === '=') glyphs[at - 1] = { ...glyphs[at - 1], text: '~' };
+  else
+    glyphs.splice(at, 0, {
+      ...number,
+      start: (glyphs[at] ?? number).start,
+      text: '~',
+      kind: 'added',
+    });
+}
+
+export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
+  const tokens = tokensOf(text);
+  const glyphs: Glyph[] = [];
+  // Exponents and added brackets that are still open, innermost last.
+  const open: { readonly until: number; readonly bracket?: Glyph }[] = [];
+  let level = 0;
+
+  function addBrackets(from: number, until: number): void {
+    const span = { start: tokens[from].start, end: tokens[until - 1].end };
+    const bracket: Glyph = { ...span, text: '(', kind: 'added', level };
+    glyphs.push(bracket);
+    open.push({ until, bracket: { ...bracket, text: ')' } });
+  }
+
+  tokens.forEach((token, at) => {
+    const { start, end } = token;
+    if (token.text === '^') {
+      const until = termEnd(tokens, at + 1);
+      open.push({ until });
+      level++;
+      // An exponent that is still to be typed shows as an empty box.
+      if (until === at + 1) glyphs.push({ start, end, text: '^', kind: 'tight', level });
+    } else if (token.kind === 'number') {
+      const shown = shownAs?.(token) ?? token.text;
+      if (shown.includes('|') && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
+      const number: Glyph = { start, end, text: shown.replace('~', ''), kind: 'number', level };
+      if (shown[0] === '~') markAbout(glyphs, number);
+      glyphs.push(number);
+    } else {
+      const before = tokens[at - 1]?.text;
+      if (token.kind === 'sign' && isOperator(before) && before !== '^')
+        addBrackets(at, termEnd(tokens, at));
+      const spaced = token.kind === 'mark' && (isOperator(token.text) || token.text === '=');
+      glyphs.push({ start, end, text: token.text, kind: spaced ? 'operator' : 'tight', level });
+    }
+    while (open.length > 0 && open[open.length - 1].until <= at + 1) {
+      const bracket = open.pop()?.bracket;
+      if (bracket) glyphs.push(bracket);
+      else level--;
+    }
+  });
+  return glyphs;
+}
+
+/** A typed sum. Only an earlier answer inside it is rounded. */
+export function typedGlyphs({ text, carried }: Omit<SumQuestion, 'mode'>): Glyph[] {
+  const earlier = carried ? carriedToken(tokensOf(text), carried) : undefined;
+  return glyphsOf(text, (token) =>
+    token.start === earlier?.start ? asDecimal(token.text) : token.text
+  );
+}
+
+export const workingGlyphs = (text: string, inFractions: boolean): Glyph[] =>
+  glyphsOf(text, (token) => asWorking(token.text, inFractions));
+
+/** The glyphs before a span, inside it, and after it. */
+export function splitAround(glyphs: readonly Glyph[], span?: Span): [Glyph[], Glyph[], Glyph[]] {
+  const inside = glyphs.map(
+    ({ start, end }) => span !== undefined && start >= span.start && end <= span.end
+  );
+  const first = inside.indexOf(true);
+  if (first < 0) return [[...glyphs], [], []];
+  const after = inside.lastIndexOf(true) + 1;
+  return [glyphs.slice(0, first), glyphs.slice(first, after), glyphs.slice(after)];
+}
+
+/** Runs that stay on one line: an operator with the term after it. */
+export function termsOf(glyphs: readonly Glyph[]): Glyph[][] {
+  const terms: Glyph[][] = [];
+  for (const glyph of glyphs) {
+    if (terms.length === 0 || (glyph.kind === 'operator' && glyph.level === 0)) terms.push([]);
+    terms[terms.length - 1].push(glyph);
+  }
+  return terms;
+}

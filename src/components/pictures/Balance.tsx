@@ -1,0 +1,115 @@
+/** An equation as a level balance. What is taken away is crossed out; dashes mean "unknown". */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { workingGlyphs } from '@/components/notation/glyphs';
+import { Notation } from '@/components/notation/Notation';
+import { useRoom } from '@/hooks/useRoom';
+import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import type { Load, Pans } from '@/types/pictures';
+
+import { Canvas, Shape } from './Canvas';
+import { Spots } from './Counters';
+import { stroke } from './paths';
+
+const LIP = 8;
+
+interface LoadProps {
+  readonly load: Load;
+  readonly cell: number;
+  readonly inFractions: boolean;
+}
+
+function Weight({ load, cell, inFractions }: LoadProps): ReactElement {
+  const { palette, sized } = useLook();
+  if (load.kind === 'counter') {
+    return (
+      <Canvas width={cell} height={cell}>
+        <Spots spots={[{ at: [cell / 2, cell / 2], fill: load.fill }]} radius={cell * 0.4} />
+      </Canvas>
+    );
+  }
+  const label = (
+    <Notation
+      glyphs={workingGlyphs(load.kind === 'unknown' ? '?' : load.text, inFractions)}
+      points={sized(TYPE.body + 2)}
+    />
+  );
+  if (load.kind === 'unknown') return label;
+  const changing = load.kind === 'change' || load.gone;
+  const colours = {
+    backgroundColor: palette[changing ? 'working' : 'wash'],
+    borderColor: palette[changing ? 'workingEdge' : 'accent'],
+  };
+  return (
+    <View style={[styles.block, colours]}>
+      {label}
+      {load.gone && <View style={[styles.crossing, { backgroundColor: palette.ink }]} />}
+    </View>
+  );
+}
+
+export function Balance({
+  pans,
+  inFractions,
+}: {
+  readonly pans: Pans;
+  readonly inFractions: boolean;
+}): ReactElement {
+  const width = Math.min(useRoom(), 380);
+  const pan = width / 2 - SPACE.tight;
+  const cell = Math.min(24, Math.floor((pan - 2 * LIP) / 5.6));
+  const dish = (left: number): string =>
+    stroke([left + 2, 2], [left + LIP, LIP + 2], [left + pan - LIP, LIP + 2], [left + pan - 2, 2]);
+  const beam = stroke(
+    [pan / 2, LIP + 2],
+    [pan / 2, 24],
+    [width - pan / 2, 24],
+    [width - pan / 2, LIP + 2]
+  );
+  return (
+    <View testID="picture-balance" style={{ width }}>
+      <View style={styles.pans}>
+        {pans.map((rows, side) => (
+          <View key={side} style={[styles.pan, { width: pan }]}>
+            {rows.map((loads, row) => (
+              <View key={row} style={styles.row}>
+                {loads.map((load, at) => (
+                  <Weight key={at} load={load} cell={cell} inFractions={inFractions} />
+                ))}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <Canvas width={width} height={48}>
+        <Shape d={[dish(0), dish(width - pan), beam]} weight={3} />
+        <Shape
+          d={`${stroke([width / 2, 26], [width / 2 + 14, 46], [width / 2 - 14, 46])}z`}
+          fill="quiet"
+          stroke="quiet"
+        />
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pans: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    marginBottom: 1 - LIP,
+  },
+  pan: { paddingHorizontal: LIP, gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'flex-end' },
+  block: { maxWidth: '100%', paddingHorizontal: 6, borderWidth: 2, borderRadius: ROUND.small },
+  crossing: {
+    position: 'absolute',
+    left: -4,
+    right: -4,
+    top: '48%',
+    height: 2,
+    transform: [{ rotate: '-18deg' }],
+  },
+});

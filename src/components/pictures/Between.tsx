@@ -1,0 +1,46 @@
+/** Where a number lies on the line between two round numbers. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { arrange } from '@/components/common/arrange';
+import { Sentence } from '@/components/notation/Sentence';
+import { useRoom } from '@/hooks/useRoom';
+import { TYPE } from '@/theme';
+import type { PictureOf } from '@/types/pictures';
+
+import { Canvas, Shape } from './Canvas';
+import { disc, each, stroke } from './paths';
+
+const MARGIN = 8;
+const LINE = 24;
+
+export function Between({ low, high, value, share }: PictureOf<'between'>): ReactElement {
+  const width = Math.min(useRoom(), 460);
+  const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
+  const ticks = each(11, (at) => {
+    const reach = at % 5 === 0 ? 9 : 4;
+    return stroke([xOf(at / 10), LINE - reach], [xOf(at / 10), LINE + reach]);
+  });
+  return (
+    <View style={{ width }}>
+      <View style={{ flexDirection: 'row' }}>
+        <View style={{ flexGrow: share }} />
+        <Sentence value={value} strong tone="accent" silent />
+        <View style={{ flexGrow: 1 - share }} />
+      </View>
+      <Canvas width={width} height={LINE + 12}>
+        <Shape d={[stroke([xOf(0), LINE], [xOf(1), LINE]), ...ticks]} weight={2} />
+        <Shape
+          d={stroke([xOf(share), 2], [xOf(share), LINE]) + disc([xOf(share), LINE], 5)}
+          fill="accent"
+          stroke="accent"
+          weight={3}
+        />
+      </Canvas>
+      <View style={[arrange.row, arrange.spread]}>
+        <Sentence value={low} size={TYPE.small} strong silent />
+        <Sentence value={high} size={TYPE.small} strong silent />
+      </View>
+    </View>
+  );
+}

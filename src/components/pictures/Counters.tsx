@@ -1,0 +1,111 @@
+/** Pictures made of counters: ten-frames, rows of dots and equal groups. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { arrange } from '@/components/common/arrange';
+import { useRoom } from '@/hooks/useRoom';
+import { SPACE } from '@/theme';
+import type { Fill, PictureOf } from '@/types/pictures';
+
+import { Canvas, Shape } from './Canvas';
+import { box, disc, each, lattice, type Point, stroke, towards } from './paths';
+
+interface Spot {
+  readonly at: Point;
+  readonly fill: Fill;
+}
+
+/** The first amount is solid, the second is ringed, and what is taken away is crossed out. */
+export function Spots({
+  spots,
+  radius,
+}: {
+  readonly spots: readonly Spot[];
+  readonly radius: number;
+}): ReactElement {
+  const at = (...fills: Fill[]): Point[] =>
+    spots.filter(({ fill }) => fills.includes(fill)).map((spot) => spot.at);
+  const crossing = (centre: Point): string =>
+    stroke(towards(centre, radius * 1.25, 45), towards(centre, radius * 1.25, 225));
+  return (
+    <>
+      <Shape d={at('first').map((centre) => disc(centre, radius))} fill="accent" stroke="accent" />
+      <Shape
+        d={at('second', 'gone').map((centre) => disc(centre, radius))}
+        fill="working"
+        stroke="workingEdge"
+      />
+      <Shape d={at('gone').map(crossing)} weight={2.5} />
+    </>
+  );
+}
+
+const cellCentre = (index: number, inRow: number, cell: number, margin: number): Point => [
+  margin + ((index % inRow) + 0.5) * cell,
+  margin + (Math.floor(index / inRow) + 0.5) * cell,
+];
+
+export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
+  const cell = Math.max(21, Math.min(32, Math.floor((useRoom() - SPACE.tight - 4) / 10)));
+  return (
+    <View style={[arrange.wrap, arrange.middle]}>
+      {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
+        <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
+          <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
+          <Spots
+            radius={cell * 0.32}
+            spots={counters
+              .slice(frame * 10, frame * 10 + 10)
+              .map((fill, at) => ({ fill, at: cellCentre(at, 5, cell, 1) }))}
+          />
+        </Canvas>
+      ))}
+    </View>
+  );
+}
+
+export function Dots({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElement {
+  const cell = Math.min(24, Math.floor(useRoom() / inRow));
+  const gap = firstRows < rows ? SPACE.tight : 0;
+  const spots = each(rows * inRow, (index): Spot => {
+    const [x, y] = cellCentre(index, inRow, cell, 0);
+    return index < firstRows * inRow
+      ? { at: [x, y], fill: 'first' }
+      : { at: [x, y + gap], fill: 'second' };
+  });
+  return (
+    <Canvas width={inRow * cell} height={rows * cell + gap}>
+      <Spots spots={spots} radius={cell * 0.32} />
+    </Canvas>
+  );
+}
+
+const GROUP_CELL = 17;
+const GROUP_MARGIN = 5;
+
+function Heap({ count, fill }: { readonly count: number; readonly fill: Fill }): ReactElement {
+  const inRow = count > 10 ? 5 : 2;
+  const width = inRow * GROUP_CELL + 2 * GROUP_MARGIN;
+  const height = Math.max(1, Math.ceil(count / inRow)) * GROUP_CELL + 2 * GROUP_MARGIN;
+  return (
+    <Canvas width={width} height={height}>
+      {fill === 'first' && <Shape d={box(1, 1, width - 2, height - 2)} stroke="edge" />}
+      <Spots
+        radius={5.5}
+        spots={each(count, (at) => ({ fill, at: cellCentre(at, inRow, GROUP_CELL, GROUP_MARGIN) }))}
+      />
+    </Canvas>
+  );
+}
+
+/** What is left over lies outside the boxes. */
+export function Groups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
+  return (
+    <View style={[arrange.wrap, arrange.middle]}>
+      {each(groups, (group) => (
+        <Heap key={group} count={size} fill="first" />
+      ))}
+      {left > 0 && <Heap count={left} fill="second" />}
+    </View>
+  );
+}

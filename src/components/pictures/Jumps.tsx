@@ -1,0 +1,131 @@
+/** A number line or timeline with jumps. It runs downwards when its labels would not fit across. */
+import type { ReactElement } from 'react';
+
+import { useRoom } from '@/hooks/useRoom';
+import { useWording } from '@/i18n';
+import { type Look, useLook } from '@/theme';
+import type { PictureOf } from '@/types/pictures';
+
+import { Canvas, type Label, labelHeight, labelPoints, labelWidth, Shape } from './Canvas';
+import { arrowhead, disc, type Point, stroke } from './paths';
+
+const ARC = 30;
+const LEAST_HOP = 38;
+const WIDEST = 460;
+
+interface Texts {
+  readonly stops: readonly string[];
+  /** Empty where there is no jump. */
+  readonly hops: readonly string[];
+  readonly shares: readonly number[];
+}
+
+interface Plan {
+  readonly width: number;
+  readonly height: number;
+  readonly line: string;
+  readonly points: readonly Point[];
+  readonly labels: readonly Label[];
+  /** How far, and which way, an arc's control point stands from the line. */
+  readonly bulge: Point;
+}
+
+function across({ stops, hops, shares }: Texts, room: number, look: Look): Plan | null {
+  const widths = stops.map((text) => labelWidth(text, look));
+  const least = hops.map((text, at) =>
+    Math.max(LEAST_HOP, labelWidth(text, look), (widths[at] + widths[at + 1]) / 2 + 4)
+  );
+  const needed = least.reduce((a, b) => a + b, (widths[0] + widths[widths.length - 1]) / 2);
+  const width = Math.min(room, Math.max(WIDEST, needed));
+  if (needed > width) return null;
+
+  const text = labelHeight(look);
+  const y = text + ARC + 4;
+  const xs = [widths[0] / 2];
+  least.forEach((gap, at) => xs.push(xs[at] + gap + (width - needed) * shares[at]));
+  return {
+    width,
+    height: y + 8 + text,
+    line: stroke([1, y], [width - 1, y]),
+    points: xs.map((x) => [x, y]),
+    bulge: [0, -2 * ARC],
+    labels: [
+      ...stops.map((stop, at) => ({ text: stop, x: xs[at], y: y + 8 + text / 2 })),
+      ...hops.map((hop, at): Label => ({
+        text: hop,
+        x: (xs[at] + xs[at + 1]) / 2,
+        y: text / 2,
+        tone: 'accent',
+      })),
+    ],
+  };
+}
+
+function downwards({ stops, hops }: Texts, room: number, look: Look): Plan {
+  const [left, right] = [stops, hops].map((texts) =>
+    Math.max(...texts.map((text) => labelWidth(text, look)))
+  );
+  const squeeze = Math.min(1, (room - ARC - 12) / (left + right));
+  const points = Math.floor(labelPoints(look) * squeeze);
+  const half = (text: string): number => (labelWidth(text, look) * squeeze) / 2;
+  const pitch = Math.max(LEAST_HOP + 6, labelHeight(look) + 12);
+  const x = left * squeeze + 8;
+  const yOf = (at: number): number => labelHeight(look) / 2 + at * pitch;
+  const height = yOf(hops.length) + yOf(0);
+  return {
+    width: x + ARC + 4 + right * squeeze,
+    height,
+    line: stroke([x, 1], [x, height - 1]),
+    points: stops.map((_, at) => [x, yOf(at)]),
+    bulge: [2 * ARC, 0],
+    labels: [
+      ...stops.map((text, at) => ({ text, points, x: x - 8 - half(text), y: yOf(at) })),
+      ...hops.map((text, at): Label => ({
+        text,
+        points,
+        x: x + ARC + 4 + half(text),
+        y: yOf(at + 0.5),
+        tone: 'accent',
+      })),
+    ],
+  };
+}
+
+function hopPath(from: Point, to: Point, bulge: Point): string {
+  const [x, y] = [0, 1].map((axis) => (from[axis] + to[axis]) / 2 + bulge[axis]);
+  const heading = (Math.atan2(to[0] - x, y - to[1]) * 180) / Math.PI;
+  return `M${from.join(' ')}Q${x} ${y} ${to.join(' ')}${arrowhead(to, heading, 12)}`;
+}
+
+const reversed = ({ stops, hops, shares }: Texts): Texts => ({
+  stops: [...stops].reverse(),
+  hops: [...hops].reverse(),
+  shares,
+});
+
+export function Jumps({ stops, hops, backwards }: PictureOf<'jumps'>): ReactElement {
+  const look = useLook();
+  const room = useRoom();
+  const { write } = useWording();
+  const texts = {
+    stops: stops.map(write),
+    hops: hops.map((hop) => (hop ? write(hop.sign ?? '') + write(hop.size) : '')),
+    shares: hops.map((hop) => (hops.includes(null) ? 1 / hops.length : (hop?.share ?? 0))),
+  };
+  const flat = across(texts, room, look);
+  // Downwards, the journey always starts at the top.
+  const drawn = !flat && backwards ? reversed(texts) : texts;
+  const { width, height, line, points, labels, bulge } = flat ?? downwards(drawn, room, look);
+  const arcs = drawn.hops.map((text, at) => {
+    const [from, to] =
+      flat && backwards ? [points[at + 1], points[at]] : [points[at], points[at + 1]];
+    return text && hopPath(from, to, bulge);
+  });
+  return (
+    <Canvas width={width} height={height} labels={labels}>
+      <Shape d={line} weight={2} />
+      <Shape d={arcs} stroke="accent" weight={2.5} />
+      <Shape d={points.map((point) => disc(point, 3))} fill="ink" />
+    </Canvas>
+  );
+}

@@ -1,0 +1,84 @@
+/** Fractions as pies. Seven quarters is two pies, and past six pies the wholes are a numeral. */
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { arrange } from '@/components/common/arrange';
+import { Print } from '@/components/common/Print';
+import { glyphsOf } from '@/components/notation/glyphs';
+import { Notation } from '@/components/notation/Notation';
+import { useWording } from '@/i18n';
+import { TYPE, useLook } from '@/theme';
+import type { PictureOf, PieAmount } from '@/types/pictures';
+
+import { Canvas, Shape } from './Canvas';
+import { disc, each, type Point, stroke, towards, wedge } from './paths';
+
+const MOST_PIES = 6;
+
+function Pie({
+  filled,
+  pieces,
+  size,
+}: Pick<PieAmount, 'filled' | 'pieces'> & { readonly size: number }): ReactElement {
+  const centre: Point = [size / 2, size / 2];
+  const radius = size / 2 - 1;
+  const cuts = each(pieces > 1 ? pieces : 0, (at) =>
+    stroke(centre, towards(centre, radius, (at * 360) / pieces))
+  );
+  return (
+    <Canvas width={size} height={size}>
+      {filled > 0 && (
+        <Shape d={wedge(centre, radius, 0, (filled * 360) / pieces)} fill="fill" weight={0} />
+      )}
+      <Shape d={[disc(centre, radius), ...cuts]} />
+    </Canvas>
+  );
+}
+
+function PieRow({
+  amount,
+  large,
+}: {
+  readonly amount: PieAmount;
+  readonly large?: boolean;
+}): ReactElement {
+  const { write } = useWording();
+  const { wholes, filled, pieces } = amount;
+  const partPies = filled > 0 || wholes === '0' ? 1 : 0;
+  const pies = Number(wholes) + partPies;
+  const counted = pies > MOST_PIES;
+  const size = large && pies === 1 ? 96 : 48;
+  return (
+    <View style={[arrange.wrap, arrange.shrink, { gap: 4 }]}>
+      {counted && <Print strong>{`${write(wholes)} ${write('*')}`}</Print>}
+      {each(counted ? 1 : Number(wholes), (at) => (
+        <Pie key={at} filled={pieces} pieces={pieces} size={size} />
+      ))}
+      {counted && partPies > 0 && <Print strong>+</Print>}
+      {partPies > 0 && <Pie filled={filled} pieces={pieces} size={size} />}
+    </View>
+  );
+}
+
+export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
+  const { write } = useWording();
+  const points = useLook().sized(TYPE.title);
+  if (bare) return <PieRow amount={amounts[0]} large />;
+  return (
+    <View style={[arrange.wrap, arrange.middle, { columnGap: 14, maxWidth: '100%' }]}>
+      {amounts.map((amount, at) => (
+        <Fragment key={at}>
+          {at > 0 && sign && (
+            <Print points={points} strong>
+              {write(sign)}
+            </Print>
+          )}
+          <View style={[arrange.row, arrange.shrink]}>
+            <Notation glyphs={glyphsOf(amount.text)} points={points} />
+            <PieRow amount={amount} />
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+/** Turns the settings and the device's own choices into the look and the wording. */
+import { isLoaded, loadAsync } from 'expo-font';
+import { useEffect, useMemo, useState } from 'react';
+import { AppState, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Wording, wordingFor } from '@/i18n';
+import { declareLanguage, deviceUses24Hours } from '@/services/device';
+import { useSumlight } from '@/store';
+import { FACES, type Look, lookFor } from '@/theme';
+
+/** Null until the first font is ready. After that, the old font stays until the new one is. */
+export function useChosenLook(): Look | null {
+  const [wanted, textSize, shadeColor, shadeStrength] = useSumlight(
+    useShallow(
+      ({ settings }) =>
+        [settings.font, settings.textSize, settings.shadeColor, settings.shadeStrength] as const
+    )
+  );
+  const { fontScale } = useWindowDimensions();
+  const [font, setFont] = useState(() =>
+    Object.keys(FACES[wanted].files).every(isLoaded) ? wanted : null
+  );
+
+  useEffect(() => {
+    let current = true;
+    const show = (): void => (current ? setFont(wanted) : undefined);
+    loadAsync(FACES[wanted].files).then(show, show);
+    return () => void (current = false);
+  }, [wanted]);
+
+  return useMemo(
+    () => font && lookFor({ font, textSize, shadeColor, shadeStrength }, fontScale),
+    [font, textSize, shadeColor, shadeStrength, fontScale]
+  );
+}
+
+export function useChosenWording(): Wording {
+  const [language, decimalSeparator, signs, clock, keyLabels] = useSumlight(
+    useShallow(
+      ({ settings, keyLabels: words }) =>
+        [
+          settings.language,
+          settings.decimalSeparator,
+          settings.signs,
+          settings.clock,
+          words,
+        ] as const
+    )
+  );
+  const [device24Hours, setDevice24Hours] = useState(deviceUses24Hours);
+
+  // Android gives no signal when its clock setting changes.
+  useEffect(() => {
+    const watching = AppState.addEventListener('change', () =>
+      setDevice24Hours(deviceUses24Hours())
+    );
+    return () => watching.remove();
+  }, []);
+  useEffect(() => declareLanguage(language), [language]);
+
+  const uses24Hours = clock === 'device' ? device24Hours : clock === 'h24';
+  return useMemo(
+    () => wordingFor({ language, decimalSeparator, signs, uses24Hours, keyLabels }),
+    [language, decimalSeparator, signs, uses24Hours, keyLabels]
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { type Preset, type PresetList, useSumlight } from '@/store';
+import type { Settings } from '@/types/settings';
+
+export function useSetting<Name extends keyof Settings>(
+  name: Name
+): [value: Settings[Name], set: (value: Settings[Name]) => void] {
+  const choose = useSumlight((state) => state.choose);
+  return [useSumlight((state) => state.settings[name]), (value) => choose({ [name]: value })];
+}
+
+export function usePresets(list: PresetList): Preset[] {
+  const saved = useSumlight((state) => state[list]);
+  return useMemo(
+    () =>
+      [...saved]
+        .sort((a, b) => a.sortOrder - b.sortOrder)
+        .map((preset) =>
+          'value' in preset
+            ? { id: preset.id, name: '', rate: preset.value }
+            : { id: preset.id, name: preset.name, rate: preset.ratePercent }
+        ),
+    [saved]
+  );
+}

@@ -1,0 +1,51 @@
+/** Read-aloud, and what screen readers are told. */
+import { createContext, useContext, useMemo } from 'react';
+
+import { useWording, type Wording, wordingFor } from '@/i18n';
+import { screenReaderIsOn } from '@/services/device';
+import type { Reader } from '@/services/speech';
+import { useSumlightStore } from '@/store';
+
+/** What to say. It is a function because a device with no voice for a language needs it in English. */
+export type Script = (wording: Wording) => string;
+
+export interface Voice {
+  /** On request: speaks whatever the read-aloud setting is. */
+  read(script: Script): void;
+  /** Speaks if read-aloud is on and no screen reader is already talking. */
+  echo(script: Script): void;
+  /** For answers and messages: tells screen readers, and echoes. */
+  tell(script: Script): void;
+  hush(): void;
+}
+
+export const ReaderScope = createContext<Reader>(null as never);
+
+export function useVoice(): Voice {
+  const reader = useContext(ReaderScope);
+  const store = useSumlightStore();
+  const wording = useWording();
+
+  return useMemo(() => {
+    async function read(script: Script): Promise<void> {
+      const result = await reader.read(
+        (language) => script(wordingFor({ ...wording, language })),
+        wording.language,
+        store.getState().settings.speechRate
+      );
+      const { settings, notify, choose } = store.getState();
+      if (result === 'spoken' || result === 'overtaken') return;
+      if (settings.toldNoVoice.includes(wording.language)) return;
+      choose({ toldNoVoice: [...settings.toldNoVoice, wording.language] });
+      notify(`notice.${result}`);
+    }
+    async function echo(script: Script): Promise<void> {
+      if (store.getState().settings.readAloud && !(await screenReaderIsOn())) await read(script);
+    }
+    function tell(script: Script): void {
+      store.getState().announce(script(wording));
+      void echo(script);
+    }
+    return { read, echo, tell, hush: () => reader.hush() };
+  }, [reader, store, wording]);
+}

@@ -1,0 +1,25 @@
+/** The words on the keys, and the form that each takes inside a spoken sum. */
+import type { LinkName } from '@/services/words';
+import type { NamedKey } from '@/types/keys';
+import { type KeyLabel, type Language, WORDED_KEYS, type WordedKey } from '@/types/settings';
+
+import { template } from './messages';
+
+const isWorded = (name: string): name is WordedKey => WORDED_KEYS.includes(name as WordedKey);
+
+/** The default comes first. */
+export const suggestedWords = (language: Language, key: NamedKey): string[] =>
+  template(language, `keyWord.${key}`).split('/');
+
+export const wordOnKey = (language: Language, chosen: readonly KeyLabel[], key: NamedKey): string =>
+  chosen.find((word) => word.key === key && word.language === language)?.label ??
+  suggestedWords(language, key)[0];
+
+/** "Divide" on a key is "divided by" in a sum. */
+export function wordInSum(language: Language, chosen: readonly KeyLabel[], name: LinkName): string {
+  const forms = template(language, `inSum.${name}`).split('/');
+  // A Māori sum follows one sentence frame, whatever the keys say.
+  if (!isWorded(name) || language === 'mi') return forms[0];
+  const word = wordOnKey(language, chosen, name);
+  return forms[suggestedWords(language, name).indexOf(word)] ?? word;
+}

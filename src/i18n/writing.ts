@@ -1,0 +1,46 @@
+/** Plain form as running text, with the user's separator and signs. */
+import { fractionParts, isOperator, partsOf, tokensOf } from '@/services/numbers';
+import type { Settings } from '@/types/settings';
+
+/** Stands between groups of three digits. The text component draws it as a narrow gap. */
+export const DIGIT_GAP = '\u202f';
+export const NO_BREAK = '\u00a0';
+
+export type Marks = Readonly<Record<string, string | undefined>>;
+
+/** What each plain-form character is drawn as, where that differs. */
+export const marksFor = ({
+  decimalSeparator,
+  signs,
+}: Pick<Settings, 'decimalSeparator' | 'signs'>): Marks => ({
+  '.': decimalSeparator === 'comma' ? ',' : '.',
+  '*': signs === 'dot' ? '·' : '×',
+  '/': signs === 'dot' ? ':' : '÷',
+  '-': '−',
+  '~': '≈',
+});
+
+export const grouped = (digits: string): string => digits.replace(/\B(?=(\d{3})+$)/g, DIGIT_GAP);
+
+export function writeFigures(figures: string, marks: Marks): string {
+  const fraction = fractionParts(figures);
+  if (!fraction) return figures.replace(/^\d+/, grouped).replace('.', marks['.'] ?? '.');
+  const whole = fraction.whole && grouped(fraction.whole) + NO_BREAK;
+  return `${whole}${grouped(fraction.top)}/${grouped(fraction.bottom)}`;
+}
+
+export function writeSum(text: string, marks: Marks): string {
+  const tokens = tokensOf(text);
+  const written = tokens.map((token) => {
+    if (token.kind === 'number') {
+      const { about, percent, figures } = partsOf(token.text);
+      return (about ? '≈' : '') + writeFigures(figures, marks) + (percent ? '%' : '');
+    }
+    const mark = marks[token.text] ?? token.text;
+    const joins =
+      token.kind === 'mark' && tokens.length > 1 && (isOperator(token.text) || token.text === '=');
+    return joins ? ` ${mark}${NO_BREAK}` : mark;
+  });
+  // "≈" goes before a sign, and takes the place of an "=" that it follows.
+  return written.join('').replace(/(?:=\u00a0)?(−?)≈/g, `≈${NO_BREAK}$1`);
+}

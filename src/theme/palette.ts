@@ -1,0 +1,55 @@
+/** Colours, and how shading tints them. */
+import type { Settings } from '@/types/settings';
+
+const BASE = {
+  page: '#F7F5EF',
+  card: '#FFFFFF',
+  ink: '#1B2437',
+  quiet: '#3B4456',
+  accent: '#1B389B',
+  onAccent: '#FFFFFF',
+  wash: '#E3EAFB',
+  edge: '#6F798B',
+  rule: '#D9DCE3',
+  fill: '#6F8FE8',
+  working: '#FFE08A',
+  workingEdge: '#8A5A00',
+  workingWash: '#FFF3CF',
+  became: '#CDEFDF',
+  becameEdge: '#0B5D45',
+  veil: '#1B2437B3',
+};
+
+export type Palette = Readonly<typeof BASE>;
+
+export const TINTS: Readonly<Record<Settings['shadeColor'], string>> = {
+  none: BASE.page,
+  yellow: '#FBEFB0',
+  blue: '#CFE3FA',
+  green: '#D2EDD3',
+  pink: '#FAD9E4',
+  peach: '#FCDDC4',
+  grey: '#DFE1E5',
+};
+
+/** Cards take less of the tint than the page, so that they still stand out from it. */
+const CARD_SHARE = 0.5;
+
+function mixed(from: string, to: string, share: number): string {
+  const channels = [1, 3, 5].map((at) => {
+    const [start, end] = [from, to].map((colour) => parseInt(colour.slice(at, at + 2), 16));
+    return Math.round(start + (end - start) * share)
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+export function paletteFor(tint: Settings['shadeColor'], strength: number): Palette {
+  if (tint === 'none') return BASE;
+  return {
+    ...BASE,
+    page: mixed(BASE.page, TINTS[tint], strength / 100),
+    card: mixed(BASE.card, TINTS[tint], (CARD_SHARE * strength) / 100),
+  };
+}

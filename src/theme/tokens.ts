@@ -1,0 +1,22 @@
+/** Sizes and motion that never change with the settings. */
+
+export const SPACE = { hair: 4, tight: 8, snug: 12, base: 16, loose: 24, wide: 32 } as const;
+export const ROUND = { small: 8, key: 12, card: 16, dialog: 24, pill: 999 } as const;
+export const TYPE = {
+  tiny: 12,
+  small: 14,
+  body: 16,
+  lead: 20,
+  title: 24,
+  big: 32,
+  huge: 40,
+} as const;
+
+/** The least height and width of anything that can be tapped. */
+export const TARGET = 48;
+export const WIDEST_PAGE = 640;
+
+export const MOTION = {
+  pressScale: 0.95,
+  snap: { damping: 22, stiffness: 260, mass: 0.7, overshootClamping: true },
+} as const;
