@@ -1,0 +1,47 @@
+/** The sum in words. Lines break at operators, whose words are set apart from the numbers. */
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Print } from '@/components/common/Print';
+import { useWording } from '@/i18n';
+
+interface TermWords {
+  link: string;
+  number: string;
+}
+
+const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactElement {
+  return (
+    <Print tone="quiet" style={styles.term}>
+      {link !== '' && (
+        <Print strong tone="accent">
+          {link}
+        </Print>
+      )}
+      {number}
+    </Print>
+  );
+});
+
+export function SumWords({ text }: { readonly text: string }): ReactElement {
+  const terms: TermWords[] = [];
+  for (const { words, link } of useWording().sumWords(text)) {
+    if (terms.length === 0 || terms[terms.length - 1].number !== '')
+      terms.push({ link: '', number: '' });
+    const last = terms[terms.length - 1];
+    if (link) last.link += `${words} `;
+    else last.number = words;
+  }
+  return (
+    <View testID="sum-words" style={styles.words}>
+      {terms.map((term, at) => (
+        <SpeltTerm key={at} {...term} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  term: { maxWidth: '100%' },
+});

@@ -1,0 +1,39 @@
+/** A scrolling page with a form on top, and its answer and steps below. */
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { Body } from '@/components/common/Page';
+import { ReportCard } from '@/components/workings/ReportCard';
+import { StepCard } from '@/components/workings/StepCard';
+import type { QuestionForm } from '@/hooks/useQuestionForm';
+import { useStillness } from '@/hooks/useStillness';
+import { SPACE } from '@/theme';
+
+interface Props {
+  readonly form: QuestionForm;
+  readonly children: ReactNode;
+}
+
+export function FormBody({ form: { answer }, children }: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useStillness();
+  return (
+    <Body ref={scroller}>
+      {children}
+      {answer?.report && (
+        <>
+          <View
+            onLayout={({ nativeEvent }) =>
+              scroller.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.wide, animated })
+            }
+          >
+            <ReportCard answer={answer} report={answer.report} />
+          </View>
+          {answer.steps.map((step) => (
+            <StepCard key={step.index} step={step} answer={answer} readable />
+          ))}
+        </>
+      )}
+    </Body>
+  );
+}

@@ -1,0 +1,93 @@
+/** A grid of questions in plain words, for someone who does not know which sum to do. */
+import type { LucideIcon } from 'lucide-react-native';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Coins from 'lucide-react-native/icons/coins';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Percent from 'lucide-react-native/icons/percent';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Tag from 'lucide-react-native/icons/tag';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Print } from '@/components/common/Print';
+import { Roundel } from '@/components/common/Roundel';
+import { Tap } from '@/components/common/Tap';
+import { useWording } from '@/i18n';
+import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+
+const ICONS = {
+  of: Percent,
+  whatPercent: ChartPie,
+  change: TrendingUp,
+  percentOff: Tag,
+  percentOn: CirclePlus,
+  findWhole: Grid2x2,
+  split: Users,
+  enough: Wallet,
+  pay: Coins,
+  recipe: CookingPot,
+  cheaper: ShoppingBasket,
+} as const satisfies Record<string, LucideIcon>;
+
+interface Props<Mode> {
+  readonly modes: readonly Mode[];
+  readonly onChoose: (mode: Mode) => void;
+}
+
+export function QuestionCards<Mode extends keyof typeof ICONS>({
+  modes,
+  onChoose,
+}: Props<Mode>): ReactElement {
+  const { t } = useWording();
+  const { palette, sized } = useLook();
+  const card = {
+    flexBasis: sized(TYPE.body) * 16,
+    backgroundColor: palette.card,
+    borderColor: palette.rule,
+  };
+  return (
+    <View style={styles.grid}>
+      {modes.map((mode: Mode) => {
+        const [title, example] = (['title', 'example'] as const).map((part) =>
+          t(`ask.${mode as keyof typeof ICONS}.${part}`)
+        );
+        return (
+          <Tap
+            key={mode}
+            label={`${title} ${example}`}
+            onPress={() => onChoose(mode)}
+            style={[styles.card, card]}
+          >
+            <Roundel icon={ICONS[mode]} />
+            <View style={styles.words}>
+              <Print strong>{title}</Print>
+              <Print size={TYPE.small} tone="quiet">
+                {example}
+              </Print>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.snug,
+    padding: SPACE.snug,
+    borderWidth: 1,
+    borderRadius: ROUND.card,
+  },
+  words: { flex: 1 },
+});

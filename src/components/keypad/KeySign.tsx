@@ -1,0 +1,62 @@
+/** The sign on a key. Operators are drawn, because fonts make + × ÷ small and alike. */
+import Delete from 'lucide-react-native/icons/delete';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { disc } from '@/components/pictures/paths';
+import { useWording } from '@/i18n';
+import { KEY_SIGNS, type NamedKey, type SignKey } from '@/types/keys';
+
+const ring = (x: number, y: number, radius: number = 0.7): string => disc([x, y], radius);
+
+const STROKES: Readonly<Record<SignKey, string>> = {
+  add: 'M3 12h18M12 3v18',
+  subtract: 'M3 12h18',
+  multiply: 'M5 5l14 14M19 5L5 19',
+  divide: `M3 12h18${ring(12, 5)}${ring(12, 19)}`,
+  power: 'M5 15l7-8 7 8',
+  equals: 'M4 8h16M4 16h16',
+  open: 'M15 3q-10 9 0 18',
+  close: 'M9 3q10 9 0 18',
+  unknown: `M7.5 6.5c1.5-5 10-4.5 9.5 1c-.3 3.5-5 3-5 7${ring(12, 20, 0.4)}`,
+  point: ring(12, 17, 1),
+  fraction: 'M5 12h14M9.5 2.5h5v5.5h-5zM9.5 16h5v5.5h-5z',
+  percent: `M18.5 4l-13 16${ring(6, 6.5, 3)}${ring(18, 17.5, 3)}`,
+};
+
+/** For the signs that a setting changes, by the mark that is written. */
+const OTHER_STROKES: Readonly<Record<string, string>> = {
+  '·': ring(12, 12, 1.2),
+  ':': ring(12, 7, 1) + ring(12, 17, 1),
+  ',': `${ring(12, 14, 1)}M13 14.5q0 4-3 6`,
+};
+
+const ICONS = { delete: Delete, clear: Eraser, undo: Undo2 } as const;
+
+interface Props {
+  readonly name: NamedKey;
+  readonly size: number;
+  readonly colour: string;
+}
+
+export function KeySign({ name, size, colour }: Props): ReactElement {
+  const { marks } = useWording();
+  if (name === 'delete' || name === 'clear' || name === 'undo') {
+    const Icon = ICONS[name];
+    return <Icon size={size} color={colour} />;
+  }
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={OTHER_STROKES[marks[KEY_SIGNS[name]] ?? ''] ?? STROKES[name]}
+        stroke={colour}
+        strokeWidth={name === 'fraction' ? 2 : 2.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        fill="none"
+      />
+    </Svg>
+  );
+}

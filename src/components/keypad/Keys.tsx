@@ -1,0 +1,84 @@
+/** The keypad. Its size comes from the window alone, so keys never move while someone types. */
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tap } from '@/components/common/Tap';
+import { useRoom } from '@/hooks/useRoom';
+import { useSetting } from '@/hooks/useSetting';
+import { useWording } from '@/i18n';
+import { TARGET } from '@/theme';
+import { isDigit, type KeyName } from '@/types/keys';
+
+import { Keycap } from './Keycap';
+import { hasDigitRow, keyRows } from './layouts';
+import { Ramp } from './Ramp';
+
+const TALLEST_KEY = 76;
+/** The height of the row of digits, in ordinary rows. */
+const RAMP_ROWS = 1.7;
+
+interface Props {
+  /** The height to aim for. Keys never go under the least target size to meet it. */
+  readonly height: number;
+  readonly onKey: (key: KeyName) => void;
+}
+
+export const Keys = memo(function Keys({ height, onKey }: Props): ReactElement {
+  const { t, keyWord } = useWording();
+  const room = useRoom();
+  const [layout] = useSetting('layout');
+  const [digitKeys] = useSetting('digitKeys');
+  const [simpleKeypad] = useSetting('simpleKeypad');
+  const choices = { layout, digitKeys, simpleKeypad };
+  const rows = keyRows(choices);
+  const rampRows = hasDigitRow(choices) ? RAMP_ROWS : 0;
+  const rowHeight = Math.max(
+    TARGET,
+    Math.min(TALLEST_KEY, Math.floor(height / (rows.length + rampRows)))
+  );
+  const padding = rowHeight > 52 ? 3 : 2;
+
+  function spokenName(key: KeyName): string {
+    if (isDigit(key)) return key;
+    const needsMore = key === 'open' || key === 'close' || key === 'unknown';
+    return needsMore
+      ? t(`calculator.keyName.${key}`, { word: { text: keyWord(key) } })
+      : keyWord(key);
+  }
+
+  return (
+    <View>
+      {rampRows > 0 && (
+        <Ramp
+          height={Math.floor(rowHeight * rampRows)}
+          rising={digitKeys === 'ramp'}
+          onKey={onKey}
+        />
+      )}
+      {rows.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {[...new Set(row)].map((key) => {
+            const share = row.filter((name) => name === key).length / row.length;
+            return (
+              <Tap
+                key={key}
+                label={spokenName(key)}
+                testID={`key-${key}`}
+                onPress={() => onKey(key)}
+                style={{ width: `${share * 100}%`, padding }}
+              >
+                <Keycap
+                  name={key}
+                  width={room * share - 2 * padding}
+                  height={rowHeight - 2 * padding}
+                />
+              </Tap>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

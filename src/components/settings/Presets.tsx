@@ -1,0 +1,137 @@
+/** A list of tax or percent presets, with a dialog to add, change or delete one. */
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Advice } from '@/components/common/Advice';
+import { arrange } from '@/components/common/arrange';
+import { Button } from '@/components/common/Button';
+import { Field } from '@/components/common/Field';
+import { Print } from '@/components/common/Print';
+import { Prompt } from '@/components/common/Prompt';
+import { presetName } from '@/components/forms/Shortcuts';
+import { MendButton } from '@/components/notation/MendButton';
+import { usePresets } from '@/hooks/useSetting';
+import { useVoice } from '@/hooks/useVoice';
+import { useWording } from '@/i18n';
+import { readNumber } from '@/services/numbers';
+import { faultInRate } from '@/services/percent';
+import { type Preset, type PresetList, useSumlight } from '@/store';
+import { LONGEST_TEXT } from '@/types/settings';
+import type { Refused } from '@/types/working';
+
+import { LimitedField } from './LimitedField';
+
+interface EditorProps {
+  readonly list: PresetList;
+  readonly preset: Preset;
+  readonly onSave: (preset: Preset) => void;
+  readonly onClose: () => void;
+}
+
+function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElement {
+  const { t, typed, decimalSeparator } = useWording();
+  const voice = useVoice();
+  const [name, setName] = useState(preset.name);
+  const [rate, setRate] = useState(typed(preset.rate));
+  const [fault, setFault] = useState<Refused<string> | null>(null);
+  const isTax = list === 'taxPresets';
+
+  function changeRate(text: string): void {
+    setRate(text);
+    setFault(null);
+  }
+
+  function save(): void {
+    const reading = readNumber(rate, decimalSeparator);
+    const found = reading.ok ? faultInRate(reading.value, isTax) : reading;
+    setFault(found);
+    if (found) voice.tell(({ say }) => say(found.refusal));
+    else if (reading.ok) onSave({ id: preset.id, name: name.trim(), rate: reading.value });
+  }
+
+  return (
+    <Prompt
+      title={t(`settings.${list}.${preset.rate ? 'change' : 'add'}`)}
+      onClose={onClose}
+      confirm={{ label: t('common.save'), onPress: save }}
+    >
+      <Field
+        figures
+        label={t(isTax ? 'field.taxRate' : 'field.percent')}
+        value={rate}
+        inputMode="decimal"
+        after="%"
+        onChangeText={changeRate}
+        onSubmitEditing={save}
+      />
+      {fault && (
+        <Advice message={fault.refusal}>
+          {fault.mends.map((reading) => (
+            <MendButton key={reading} value={reading} onPress={() => changeRate(typed(reading))} />
+          ))}
+        </Advice>
+      )}
+      {isTax && (
+        <LimitedField
+          label={t('settings.presetName')}
+          value={name}
+          longest={LONGEST_TEXT.presetName}
+          onChangeText={setName}
+        />
+      )}
+    </Prompt>
+  );
+}
+
+export function Presets({ list }: { readonly list: PresetList }): ReactElement {
+  const wording = useWording();
+  const presets = usePresets(list);
+  const keepPresets = useSumlight((state) => state.keepPresets);
+  const [editing, setEditing] = useState<Preset | null>(null);
+  const nextId = Math.max(0, ...presets.map(({ id }) => id)) + 1;
+
+  function save(saved: Preset): void {
+    const changed = presets.map((preset) => (preset.id === saved.id ? saved : preset));
+    keepPresets(list, changed.includes(saved) ? changed : [...presets, saved]);
+    setEditing(null);
+  }
+
+  return (
+    <View>
+      {presets.map((preset) => {
+        const name = { text: presetName(preset, wording) };
+        const others = presets.filter((other) => other !== preset);
+        return (
+          <View key={preset.id} style={arrange.row}>
+            <Print style={arrange.fill}>{name.text}</Print>
+            <Button
+              kind="bare"
+              iconOnly
+              icon={Pencil}
+              label={wording.t('common.edit', { name })}
+              onPress={() => setEditing(preset)}
+            />
+            <Button
+              kind="bare"
+              iconOnly
+              icon={Trash}
+              label={wording.t('common.delete', { name })}
+              onPress={() => keepPresets(list, others)}
+            />
+          </View>
+        );
+      })}
+      <Button
+        icon={Plus}
+        label={wording.t(`settings.${list}.add`)}
+        onPress={() => setEditing({ id: nextId, name: '', rate: '' })}
+      />
+      {editing && (
+        <PresetEditor list={list} preset={editing} onSave={save} onClose={() => setEditing(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+/** An endless wheel of five rows with the middle one bold. */
+import { type ReactElement, useMemo, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import { arrange } from '@/components/common/arrange';
+import { Print } from '@/components/common/Print';
+import { useStillness } from '@/hooks/useStillness';
+import { onKeys } from '@/services/device';
+import { wrapped } from '@/services/time';
+import { MOTION, ROUND, TYPE, useLook } from '@/theme';
+
+const ROW = 40;
+const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+/** A flick faster than this, in points a second, coasts on for a few rows. */
+const FLICK = 900;
+const COAST_SECONDS = 0.12;
+
+function turning(
+  slide: Animated.Value,
+  still: boolean,
+  onTurn: (rows: number) => void
+): PanGesture {
+  let grabbedAt = 0;
+  let turned = 0;
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(2)
+    .onBegin(({ absoluteY }) => {
+      grabbedAt = absoluteY;
+      turned = 0;
+    })
+    .onUpdate(({ absoluteY }) => {
+      const rows = Math.round((grabbedAt - absoluteY) / ROW);
+      if (rows !== turned) onTurn(rows - turned);
+      turned = rows;
+      slide.setValue(absoluteY - grabbedAt + rows * ROW);
+    })
+    .onEnd(({ velocityY }) => {
+      if (Math.abs(velocityY) > FLICK) onTurn(Math.round((-velocityY * COAST_SECONDS) / ROW));
+      if (still) slide.setValue(0);
+      else
+        Animated.spring(slide, {
+          toValue: 0,
+          useNativeDriver: Platform.OS !== 'web',
+          ...MOTION.snap,
+        }).start();
+    });
+}
+
+interface Props {
+  readonly label: string;
+  readonly value: number;
+  readonly count: number;
+  readonly nameOf: (value: number) => string;
+  readonly onTurn: (rows: number) => void;
+}
+
+export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElement {
+  const { palette } = useLook();
+  const still = useStillness();
+  const [slide] = useState(() => new Animated.Value(0));
+  const gesture = useMemo(
+    () => turning(slide, still, onTurn).withTestId(label),
+    [slide, still, onTurn, label]
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onTurn(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={count - 1}
+        aria-valuenow={value}
+        aria-valuetext={nameOf(value)}
+        tabIndex={0}
+        {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
+        style={styles.wheel}
+      >
+        <View
+          style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
+        />
+        <Animated.View style={{ marginTop: -ROW, transform: [{ translateY: slide }] }}>
+          {OFFSETS.map((offset) => (
+            <View key={offset} style={[arrange.middle, styles.row]}>
+              <Print
+                points={offset === 0 ? TYPE.title : TYPE.lead}
+                strong={offset === 0}
+                tone={offset === 0 ? 'accent' : 'quiet'}
+              >
+                {nameOf(wrapped(value + offset, count))}
+              </Print>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { flex: 1, maxWidth: 130, height: 5 * ROW, overflow: 'hidden' },
+  band: {
+    position: 'absolute',
+    top: 2 * ROW,
+    left: 0,
+    right: 0,
+    height: ROW,
+    borderWidth: 1,
+    borderRadius: ROUND.key,
+  },
+  row: { height: ROW },
+});

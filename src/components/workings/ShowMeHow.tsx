@@ -1,0 +1,99 @@
+/** The methods for one step. They are worked out only when this is opened. */
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { arrange } from '@/components/common/arrange';
+import { Button } from '@/components/common/Button';
+import { Chip, OneOf } from '@/components/common/Chip';
+import { ReadButton } from '@/components/common/ReadButton';
+import { Sentence } from '@/components/notation/Sentence';
+import { Illustration } from '@/components/pictures/Illustration';
+import { useVoice } from '@/hooks/useVoice';
+import { useWording } from '@/i18n';
+import { type Method, methodsFor, sizeCheckFor } from '@/services/methods';
+import { SPACE, TYPE, useLook } from '@/theme';
+import type { Step } from '@/types/working';
+
+/** This many lines can be taken in at once. The rest come one at a time. */
+const FIRST_LINES = 3;
+
+function Lines({ method: { picture, lines } }: { readonly method: Method }): ReactElement {
+  const { t } = useWording();
+  const voice = useVoice();
+  const [count, setCount] = useState(FIRST_LINES);
+  const shown = lines.slice(0, count);
+
+  function reveal(upTo: number): void {
+    setCount(upTo);
+    voice.tell(({ say }) => say(...lines.slice(count, upTo)));
+  }
+
+  return (
+    <>
+      {picture && <Illustration picture={picture} />}
+      {shown.map((line, at) => (
+        <Fragment key={at}>
+          <Sentence value={line} />
+          {line.picture && <Illustration picture={line.picture} />}
+        </Fragment>
+      ))}
+      <View style={[arrange.wrap, styles.buttons]}>
+        {count < lines.length && (
+          <>
+            <Button
+              icon={ArrowDown}
+              label={t('workings.thenWhat')}
+              onPress={() => reveal(count + 1)}
+            />
+            <Button
+              kind="bare"
+              label={t('workings.showAll')}
+              onPress={() => reveal(lines.length)}
+            />
+          </>
+        )}
+        <ReadButton
+          label={t('workings.readMethod')}
+          script={({ say }) => say(...shown)}
+          style={styles.read}
+        />
+      </View>
+    </>
+  );
+}
+
+export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
+  const { t } = useWording();
+  const { palette } = useLook();
+  const methods = useMemo(() => methodsFor(step), [step]);
+  const sizeCheck = useMemo(() => sizeCheckFor(step), [step]);
+  const [chosen, setChosen] = useState(0);
+  return (
+    <View testID="method" style={styles.panel}>
+      {sizeCheck && (
+        <View style={arrange.row}>
+          <Ruler size={20} color={palette.quiet} />
+          <View style={arrange.fill}>
+            <Sentence value={sizeCheck} size={TYPE.small} tone="quiet" />
+          </View>
+        </View>
+      )}
+      {methods.length > 1 && (
+        <OneOf label={t('workings.whichWay')}>
+          {methods.map(({ name }, at) => (
+            <Chip key={name} label={t(name)} chosen={at === chosen} onPress={() => setChosen(at)} />
+          ))}
+        </OneOf>
+      )}
+      {methods[chosen] && <Lines key={chosen} method={methods[chosen]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 10 },
+  buttons: { columnGap: SPACE.base },
+  read: { marginLeft: 'auto' },
+});

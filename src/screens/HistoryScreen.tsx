@@ -1,0 +1,105 @@
+/** Past questions, newest first under their dates. */
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { type ReactElement, useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from '@/components/common/Button';
+import { Confirm } from '@/components/common/Confirm';
+import { Empty } from '@/components/common/Empty';
+import { Heading } from '@/components/common/Heading';
+import { pageStyles, TabPage } from '@/components/common/Page';
+import { Strip } from '@/components/common/Strip';
+import { EntryRow } from '@/components/history/EntryRow';
+import { dayName, useWording } from '@/i18n';
+import { useSumlight, useSumlightStore } from '@/store';
+import { SPACE } from '@/theme';
+import type { HistoryEntry } from '@/types/saved';
+
+const dayOf = (entry?: HistoryEntry): string | undefined =>
+  entry && new Date(entry.createdAt).toDateString();
+
+export default function HistoryScreen(): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useNavigation();
+  const history = useSumlight((state) => state.history);
+  const { forget, forgetAll, bringBack, announce, openTab } = useSumlightStore().getState();
+  // Newest first, so that undo can take back several deletions in turn.
+  const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
+
+  const open = useCallback(
+    ({ kind, tokens }: HistoryEntry) =>
+      navigation.navigate(kind === 'unknown' ? 'Solve' : 'Workings', { question: tokens }),
+    [navigation]
+  );
+  const remove = useCallback(
+    (entry: HistoryEntry) => {
+      forget(entry.id);
+      setDeleted((earlier) => [entry, ...earlier]);
+      announce(t('history.deleted'));
+    },
+    [forget, announce, t]
+  );
+
+  function undo(): void {
+    bringBack(deleted[0]);
+    setDeleted(deleted.slice(1));
+  }
+
+  function clear(): void {
+    forgetAll();
+    setDeleted([]);
+  }
+
+  function row({ item, index }: { item: HistoryEntry; index: number }): ReactElement {
+    const first = dayOf(item) !== dayOf(history[index - 1]);
+    return (
+      <>
+        {first && (
+          <View style={styles.day}>
+            <Heading level={2}>{dayName(new Date(item.createdAt), new Date(), wording)}</Heading>
+          </View>
+        )}
+        <EntryRow
+          entry={item}
+          first={first}
+          last={dayOf(item) !== dayOf(history[index + 1])}
+          onOpen={open}
+          onDelete={remove}
+        />
+      </>
+    );
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <TabPage
+        title={t('tab.history')}
+        action={
+          history.length > 0 && <Confirm about="history.clear" kind="bare" onConfirm={clear} />
+        }
+      >
+        <FlatList
+          data={history}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={row}
+          initialNumToRender={8}
+          windowSize={5}
+          contentContainerStyle={[pageStyles.body, styles.list]}
+          ListEmptyComponent={
+            <Empty icon={History} text={t('history.empty')}>
+              <Button label={t('history.start')} onPress={() => openTab('calculator')} />
+            </Empty>
+          }
+        />
+        {deleted.length > 0 && (
+          <Strip text={t('history.deleted')} action={t('history.undo')} onAction={undo} />
+        )}
+      </TabPage>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 0 }, day: { paddingBottom: SPACE.tight } });

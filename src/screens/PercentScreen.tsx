@@ -1,0 +1,87 @@
+/** The Percent & Tax tab. */
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+
+import { arrange } from '@/components/common/arrange';
+import { Button } from '@/components/common/Button';
+import { Chip, OneOf } from '@/components/common/Chip';
+import { Heading } from '@/components/common/Heading';
+import { TabPage } from '@/components/common/Page';
+import { Prompt } from '@/components/common/Prompt';
+import { Segments } from '@/components/common/Segments';
+import { FormBody } from '@/components/forms/FormBody';
+import { FormCard } from '@/components/forms/FormCard';
+import { QuestionCards } from '@/components/forms/QuestionCards';
+import { useQuestionForm } from '@/hooks/useQuestionForm';
+import { useWording } from '@/i18n';
+
+const PERCENT_MODES = [
+  'of',
+  'percentOff',
+  'percentOn',
+  'whatPercent',
+  'change',
+  'findWhole',
+] as const;
+const TAX_MODES = ['addTax', 'removeTax'] as const;
+
+export function PercentScreen(): ReactElement {
+  const { t } = useWording();
+  const [topic, setTopic] = useState<'percent' | 'tax'>('percent');
+  const [percentMode, setPercentMode] = useState<(typeof PERCENT_MODES)[number]>('of');
+  const [taxMode, setTaxMode] = useState<(typeof TAX_MODES)[number]>('addTax');
+  const [choosing, setChoosing] = useState(false);
+  const mode = topic === 'percent' ? percentMode : taxMode;
+  const form = useQuestionForm(mode);
+  const title = t(`ask.${mode}.title`);
+
+  function choose(chosen: typeof percentMode): void {
+    setPercentMode(chosen);
+    setChoosing(false);
+  }
+
+  return (
+    <TabPage title={t('percent.title')}>
+      <FormBody form={form}>
+        <Segments
+          label={t('form.kind')}
+          choices={['percent', 'tax']}
+          chosen={topic}
+          nameOf={(name) => t(`percent.topic.${name}`)}
+          onChoose={setTopic}
+        />
+        <FormCard form={form}>
+          {topic === 'percent' ? (
+            <Button
+              icon={ChevronDown}
+              iconAfter
+              label={title}
+              aria-label={`${title} ${t('form.changeQuestion')}`}
+              onPress={() => setChoosing(true)}
+              style={arrange.spread}
+            />
+          ) : (
+            <>
+              <Heading level={2}>{title}</Heading>
+              <OneOf label={t('percent.topic.tax')}>
+                {TAX_MODES.map((way) => (
+                  <Chip
+                    key={way}
+                    label={t(`ask.${way}.way`)}
+                    chosen={way === taxMode}
+                    onPress={() => setTaxMode(way)}
+                  />
+                ))}
+              </OneOf>
+            </>
+          )}
+        </FormCard>
+      </FormBody>
+      {choosing && (
+        <Prompt title={t('form.whichQuestion')} onClose={() => setChoosing(false)}>
+          <QuestionCards modes={PERCENT_MODES} onChoose={choose} />
+        </Prompt>
+      )}
+    </TabPage>
+  );
+}
