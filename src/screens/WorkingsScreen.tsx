@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import { Advice } from '@/components/common/Advice';
 import { arrange } from '@/components/common/arrange';
 import { Card } from '@/components/common/Card';
-import { Body, PushedPage } from '@/components/common/Page';
+import { Body, PushedPage, SideBySide } from '@/components/common/Page';
 import { Print } from '@/components/common/Print';
 import { ReportCard } from '@/components/workings/ReportCard';
 import { StepBar } from '@/components/workings/StepBar';
 import { stepScript } from '@/components/workings/StepCard';
 import { StepList } from '@/components/workings/StepList';
 import { AskedSum, CheckCard, SumCard } from '@/components/workings/SumCard';
+import { useStage } from '@/hooks/useRoom';
 import { useSetting } from '@/hooks/useSetting';
 import { type Script, useVoice } from '@/hooks/useVoice';
 import { useWording } from '@/i18n';
@@ -25,10 +26,12 @@ import type { Explained } from '@/types/working';
 interface WalkProps {
   readonly question: Question;
   readonly answer: Explained;
-  readonly onDone: () => void;
+  /** The answer and buttons stand beside the steps, not above and below them. */
+ readonly split: boolean;
+ readonly onDone: () => void;
 }
 
-function Walkthrough({ question, answer, onDone }: WalkProps): ReactElement {
+function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactElement {
   const { t } = useWording();
   const voice = useVoice();
   const places = useSumlight(fixedPlaces);
@@ -53,7 +56,7 @@ function Walkthrough({ question, answer, onDone }: WalkProps): ReactElement {
   const answerCard = useMemo(
     () =>
       report ? (
-        <ReportCard answer={answer} report={report} withQuestion />
+        <ReportCard answer={answer} report={report}  />
       ) : (
         <SumCard question={sum} answer={answer} />
       ),
@@ -66,30 +69,36 @@ function Walkthrough({ question, answer, onDone }: WalkProps): ReactElement {
       <CheckCard answer={answer} />
     </View>
   );
+  const opening = answerLast ? (
+    <Card>
+      <AskedSum question={sum} />
+    </Card>
+  ) : (
+    answerCard
+  );
+  const list = (
+    <StepList
+      answer={answer}
+      steps={answerLast ? steps.slice(0, current + 1) : steps}
+      current={current}
+      header={split ? undefined : opening}
+      footer={answerLast && current < end ? null : footer}
+    />
+  );
+  const bar = (
+    <StepBar
+      script={scriptAt(current)}
+      onPrevious={current > 0 ? () => moveTo(current - 1) : undefined}
+      onNext={current < end ? () => moveTo(current + 1) : undefined}
+      onDone={onDone}
+    />
+  );
+  if (!split) return <>{list}{bar}</>;
   return (
-    <>
-      <StepList
-        answer={answer}
-        steps={answerLast ? steps.slice(0, current + 1) : steps}
-        current={current}
-        header={
-          answerLast ? (
-            <Card>
-              <AskedSum question={sum} />
-            </Card>
-          ) : (
-            answerCard
-          )
-        }
-        footer={answerLast && current < end ? null : footer}
-      />
-      <StepBar
-        script={scriptAt(current)}
-        onPrevious={current > 0 ? () => moveTo(current - 1) : undefined}
-        onNext={current < end ? () => moveTo(current + 1) : undefined}
-        onDone={onDone}
-      />
-    </>
+    <SideBySide right={list}>
+      <Body>{opening}</Body>
+      {bar}
+    </SideBySide>
   );
 }
 
@@ -99,12 +108,13 @@ export function WorkingsScreen({
 }: NativeStackScreenProps<Routes, 'Workings' | 'Solve'>): ReactElement {
   const { t } = useWording();
   const { question } = route.params;
+ const split = useStage().shape !== 'tall';
   const places = useSumlight(fixedPlaces);
   const outcome = useMemo(() => explainTo(places, question), [places, question]);
   return (
-    <PushedPage title={t(route.name === 'Solve' ? 'workings.solve' : 'workings.title')}>
+    <PushedPage broad={split} title={t(route.name === 'Solve' ? 'workings.solve' : 'workings.title')}>
       {outcome.ok ? (
-        <Walkthrough question={question} answer={outcome} onDone={navigation.goBack} />
+        <Walkthrough question={question} answer={outcome} split={split} onDone={navigation.goBack} />
       ) : (
         <Body>
           <Advice message={outcome.refusal} />

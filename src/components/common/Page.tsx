@@ -14,17 +14,39 @@ import { arrange } from './arrange';
 import { Heading } from './Heading';
 import { Tap } from './Tap';
 
-export function Column({ children }: { readonly children: ReactNode }): ReactElement {
+interface ColumnProps {
+  /** Uses the whole width, for a screen that splits itself in two. */
+  readonly broad?: boolean;
+  readonly children: ReactNode;
+}
+
+export function Column({ broad, children }: ColumnProps): ReactElement {
+  const maxWidth = Math.min(useRoom(), (broad ? 2 : 1) * WIDEST_PAGE);
   return (
-    <View style={styles.column}>
-      <RoomScope value={Math.min(useRoom(), WIDEST_PAGE) - 2 * SPACE.base}>{children}</RoomScope>
+    <View style={[styles.column, { maxWidth }]}>
+      <RoomScope value={maxWidth - 2 * SPACE.base}>{children}</RoomScope>
     </View>
   );
 }
 
-interface PageProps {
-  readonly title: string;
-  readonly children: ReactNode;
+const LEFT_SHARE = 0.45;
+
+/** Two columns inside a broad page. */
+export function SideBySide({ children, right }: Record<'children' | 'right', ReactNode>): ReactElement {
+  const width = useRoom() + 2 * SPACE.base;
+  return (
+    <View style={styles.sides}>
+      {[LEFT_SHARE, 1 - LEFT_SHARE].map((flex, side) => (
+        <View key={side} style={{ flex }}>
+          <RoomScope value={Math.floor(width * flex) - 2 * SPACE.base}>{side === 0 ? children : right}</RoomScope>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface PageProps extends ColumnProps {
+ readonly title: string;
 }
 
 export function TabPage({
@@ -44,7 +66,7 @@ export function TabPage({
 }
 
 /** A screen on top of the tabs. It takes focus, gives it back, and stops any speech on leaving. */
-export function PushedPage({ title, children }: PageProps): ReactElement {
+export function PushedPage({ title, broad, children }: PageProps): ReactElement {
   const { t } = useWording();
   const { hush } = useVoice();
   const navigation = useNavigation();
@@ -65,8 +87,8 @@ export function PushedPage({ title, children }: PageProps): ReactElement {
   );
 
   return (
-    <Column>
-      <View style={styles.header}>
+    <Column broad={broad}>
+<View style={styles.header}>
         <Tap
           label={t('common.back')}
           onPress={navigation.goBack}
@@ -76,7 +98,7 @@ export function PushedPage({ title, children }: PageProps): ReactElement {
           <ChevronLeft size={28} color={useLook().palette.ink} />
         </Tap>
         <View ref={heading} accessible tabIndex={-1} style={arrange.shrink}>
-          <Heading level={1} beside={TARGET}>
+          <Heading level={1} beside={TARGET - SPACE.base}>
             {title}
           </Heading>
         </View>
@@ -101,12 +123,13 @@ export const pageStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
-  header: {
+  column: { flex: 1, width: '100%',  alignSelf: 'center' },
+  sides: { flex: 1, flexDirection: 'row' },
+ header: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: SPACE.hair,
   },
-  tabHeader: { flexWrap: 'wrap', columnGap: SPACE.base, paddingHorizontal: SPACE.base },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center', columnGap: SPACE.base, paddingHorizontal: SPACE.base },
 });

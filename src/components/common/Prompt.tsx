@@ -16,6 +16,8 @@ const WIDEST = 420;
 
 interface Props {
   readonly title: string;
+ /** Twice as wide, for content in two columns. */
+ readonly broad?: boolean;
   /** The button that closes it, if that is not a plain Cancel. */
   readonly decline?: ButtonProps;
   readonly confirm?: ButtonProps;
@@ -23,11 +25,11 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-export function Prompt({ title, decline, confirm, onClose, children }: Props): ReactElement {
+export function Prompt({ title, broad, decline, confirm, onClose, children }: Props): ReactElement {
   const { t } = useWording();
   const { palette } = useLook();
   const { top, bottom } = useSafeAreaInsets();
-  const width = Math.min(WIDEST, useStage().width - 2 * SPACE.snug);
+  const width = Math.min((broad ? 2 : 1) * WIDEST, useStage().width - 2 * SPACE.snug);
   const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
   return (
     <Modal

@@ -19,7 +19,7 @@ import { useWording } from '@/i18n';
 import { answerSentence, shownSum } from '@/services/questions';
 import { questionOf } from '@/services/typing';
 import { fixedPlaces, useSumlight, useSumlightStore } from '@/store';
-import { SPACE, TARGET, TYPE, useLook } from '@/theme';
+import { ROUND, SPACE, TARGET, TYPE, useLook } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
 import { ResultLine } from './ResultLine';
@@ -45,13 +45,17 @@ const ReadSum = memo(function ReadSum(): ReactElement {
   );
 });
 
-interface SumProps {
-  readonly actions: CalculatorActions;
+interface Props {
+ readonly actions: CalculatorActions;
+ readonly compact: boolean;
+}
+
+interface SumProps extends Props {
   readonly lineRef: Ref<View>;
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
-function TypedSum({ actions, lineRef, onLayout }: SumProps): ReactElement {
+function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactElement {
   const look = useLook();
   const { t, say } = useWording();
   const room = useRoom() - TARGET;
@@ -62,7 +66,7 @@ function TypedSum({ actions, lineRef, onLayout }: SumProps): ReactElement {
   const shown = shownSum(questionOf(draft));
   const glyphs = typedGlyphs(draft);
   const points =
-    (shown.length < LONGEST_LINE && sizeThatFits(glyphs, [TYPE.big], room, look)) ||
+    (shown.length < LONGEST_LINE && sizeThatFits(glyphs, [TYPE.huge, TYPE.big].slice(compact ? 1 : 0), room, look)) ||
     look.sized(TYPE.title);
   return (
     <>
@@ -80,6 +84,7 @@ function TypedSum({ actions, lineRef, onLayout }: SumProps): ReactElement {
             actions.moveCursor((cursor) => cursor + (nativeEvent.actionName === 'left' ? -1 : 1))
           }
           style={styles.sum}
+
         >
           {shown ? (
             <Notation
@@ -105,10 +110,7 @@ function TypedSum({ actions, lineRef, onLayout }: SumProps): ReactElement {
   );
 }
 
-interface Props {
-  readonly actions: CalculatorActions;
-  readonly compact: boolean;
-}
+
 
 export function Display({ actions, compact }: Props): ReactElement {
   const store = useSumlightStore();
@@ -137,7 +139,7 @@ export function Display({ actions, compact }: Props): ReactElement {
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => (heights.current.view = nativeEvent.layout.height)}
       >
-        <TypedSum actions={actions} lineRef={sumLine} onLayout={onSumLayout} />
+        <TypedSum actions={actions} compact={compact} lineRef={sumLine} onLayout={onSumLayout} />
         <View style={[arrange.fill, styles.gap]} />
         <View onLayout={({ nativeEvent }) => follow(nativeEvent.layout.y)}>
           <ResultLine actions={actions} compact={compact} />
@@ -151,7 +153,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
-  sum: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center' },
+  sum: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.tight, paddingLeft: SPACE.tight, borderRadius: ROUND.key },
   // A tap past the end of the sum puts the cursor at the end.
   beyond: { flex: 1, alignSelf: 'stretch' },
   read: { marginRight: -SPACE.tight },

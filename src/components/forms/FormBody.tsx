@@ -6,8 +6,11 @@ import { Body } from '@/components/common/Page';
 import { ReportCard } from '@/components/workings/ReportCard';
 import { StepCard } from '@/components/workings/StepCard';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
+import { useStage } from '@/hooks/useRoom';
 import { useStillness } from '@/hooks/useStillness';
 import { SPACE } from '@/theme';
+
+const ANSWER_ROOM = 440;
 
 interface Props {
   readonly form: QuestionForm;
@@ -16,7 +19,9 @@ interface Props {
 
 export function FormBody({ form: { answer }, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const animated = !useStillness();
+  // As much of the form stays in view as still leaves room for the answer.
+ const above = Math.max(SPACE.tight, useStage().height - ANSWER_ROOM);
+ const animated = !useStillness();
   return (
     <Body ref={scroller}>
       {children}
@@ -24,7 +29,7 @@ export function FormBody({ form: { answer }, children }: Props): ReactElement {
         <>
           <View
             onLayout={({ nativeEvent }) =>
-              scroller.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.wide, animated })
+              scroller.current?.scrollTo({ y: nativeEvent.layout.y - above, animated })
             }
           >
             <ReportCard answer={answer} report={answer.report} />

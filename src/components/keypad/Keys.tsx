@@ -16,6 +16,7 @@ import { Ramp } from './Ramp';
 const TALLEST_KEY = 76;
 /** The height of the row of digits, in ordinary rows. */
 const RAMP_ROWS = 1.7;
+const LOWEST_RAMP = 68;
 
 interface Props {
   /** The height to aim for. Keys never go under the least target size to meet it. */
@@ -50,7 +51,7 @@ export const Keys = memo(function Keys({ height, onKey }: Props): ReactElement {
     <View>
       {rampRows > 0 && (
         <Ramp
-          height={Math.floor(rowHeight * rampRows)}
+          height={Math.max(LOWEST_RAMP, Math.min(rowHeight * rampRows, height - rowHeight * rows.length))}
           rising={digitKeys === 'ramp'}
           onKey={onKey}
         />

@@ -30,13 +30,13 @@ export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
     <Tap
       label={say(line, { key: 'meaning.open' })}
       onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
-      style={styles.answer}
+      style={[styles.answer, fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null]}
     >
       <Notation
         glyphs={glyphs}
         points={points}
         tone="accent"
-        style={[styles.whole, line[0] === '=' && { marginLeft: -points * OPERATOR_GAP }]}
+        found style={styles.whole}
       />
     </Tap>
   );
@@ -45,5 +45,5 @@ export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   answer: { alignSelf: 'flex-start', justifyContent: 'center' },
-  whole: { flexWrap: 'nowrap', maxWidth: undefined },
+  whole: { flexWrap: 'nowrap' },
 });

@@ -54,7 +54,7 @@ function Drawn({ glyph, pen }: GlyphProps): ReactElement {
     return <Figures text={text} start={start} pen={{ ...pen, onPlace: undefined }} />;
   if (kind === 'operator')
     return <Figures text={text} start={start} pen={pen} padding={points * OPERATOR_GAP} />;
-  if (text !== '?' && text.length === end - start) return <Numeral glyph={glyph} pen={pen} />;
+  if ((text !== '?' || pen.found) && text.length === end - start) return <Numeral glyph={glyph} pen={pen} />;
 
   // The cursor stands beside a "?" or a rounded number, never inside.
   const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));

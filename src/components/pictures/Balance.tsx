@@ -32,7 +32,7 @@ function Weight({ load, cell, inFractions }: LoadProps): ReactElement {
   const label = (
     <Notation
       glyphs={workingGlyphs(load.kind === 'unknown' ? '?' : load.text, inFractions)}
-      points={sized(TYPE.body + 2)}
+      points={sized(load.kind !== 'unknown' && load.text.length > 7 ? TYPE.small : TYPE.lead)}
     />
   );
   if (load.kind === 'unknown') return label;

@@ -91,10 +91,12 @@ function downwards({ stops, hops }: Texts, room: number, look: Look): Plan {
   };
 }
 
-function hopPath(from: Point, to: Point, bulge: Point): string {
-  const [x, y] = [0, 1].map((axis) => (from[axis] + to[axis]) / 2 + bulge[axis]);
+/** The arc of a jump, and its arrowhead. Both stand a little off the line, clear of the stops. */
+function hopPaths(start: Point, end: Point, bulge: Point): [arc: string, head: string] {
+  const [from, to] = [start, end].map(([x, y]): Point => [x + bulge[0] / 10, y + bulge[1] / 10]);
+  const [x, y] = [0, 1].map((axis) => (from[axis] + to[axis]) / 2 + bulge[axis] * 0.8);
   const heading = (Math.atan2(to[0] - x, y - to[1]) * 180) / Math.PI;
-  return `M${from.join(' ')}Q${x} ${y} ${to.join(' ')}${arrowhead(to, heading, 12)}`;
+  return [`M${from.join(' ')}Q${x} ${y} ${to.join(' ')}`, `${arrowhead(to, heading)}z`];
 }
 
 const reversed = ({ stops, hops, shares }: Texts): Texts => ({
@@ -116,15 +118,16 @@ export function Jumps({ stops, hops, backwards }: PictureOf<'jumps'>): ReactElem
   // Downwards, the journey always starts at the top.
   const drawn = !flat && backwards ? reversed(texts) : texts;
   const { width, height, line, points, labels, bulge } = flat ?? downwards(drawn, room, look);
-  const arcs = drawn.hops.map((text, at) => {
+  const arcs = drawn.hops.flatMap((text, at) => {
     const [from, to] =
       flat && backwards ? [points[at + 1], points[at]] : [points[at], points[at + 1]];
-    return text && hopPath(from, to, bulge);
+    return text ? [hopPaths(from, to, bulge)] : [];
   });
   return (
     <Canvas width={width} height={height} labels={labels}>
       <Shape d={line} weight={2} />
-      <Shape d={arcs} stroke="accent" weight={2.5} />
+      <Shape d={arcs.map(([arc]) => arc)} stroke="accent" weight={2.5} />
+<Shape d={arcs.map(([, head]) => head)} stroke="accent" fill="accent" />
       <Shape d={points.map((point) => disc(point, 3))} fill="ink" />
     </Canvas>
   );

@@ -10,6 +10,7 @@ import { Nudger } from '@/components/common/Nudger';
 import { Print } from '@/components/common/Print';
 import { Prompt } from '@/components/common/Prompt';
 import { Segments } from '@/components/common/Segments';
+import { useStage } from '@/hooks/useRoom';
 import { useSetting } from '@/hooks/useSetting';
 import { useWording } from '@/i18n';
 import { tick } from '@/services/device';
@@ -90,7 +91,8 @@ interface Props {
 
 export default function TimeSetter({ title, start, onSet, onClose }: Props): ReactElement {
   const { t } = useWording();
-  const [vibration] = useSetting('vibration');
+  const onSide = useStage().shape === 'side';
+ const [vibration] = useSetting('vibration');
   const [held] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
   useEffect(() => (vibration ? held.subscribe(tick) : undefined), [held, vibration]);
@@ -105,17 +107,13 @@ export default function TimeSetter({ title, start, onSet, onClose }: Props): Rea
     onClose();
   }
 
-  return (
-    <Prompt title={title} onClose={onClose} confirm={{ label: t('common.done'), onPress: finish }}>
-      <Segments
-        label={t('time.howToSet')}
-        choices={['wheels', 'clock']}
-        chosen={view}
-        nameOf={(name) => t(`time.${name}`)}
-        onChoose={setView}
-      />
-      {/* An Android dialog is a window of its own, and needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.controls}>
+  const chooser = <Segments label={t('time.howToSet')} choices={['wheels', 'clock']} chosen={view} nameOf={(name) => t(`time.${name}`)} onChoose={setView} />;
+return (<Prompt broad={onSide} title={title} onClose={onClose} confirm={{ label: t('common.done'), onPress: finish }}>
+      
+      <View style={onSide ? arrange.row : arrange.stack}>
+{!onSide && chooser}
+{/* An Android dialog is a window of its own, and needs its own gesture root. */}
+      <GestureHandlerRootView style={[styles.controls, onSide && arrange.fill]}>
         {view === 'clock' ? (
           <HandClock held={held} />
         ) : (
@@ -125,13 +123,14 @@ export default function TimeSetter({ title, start, onSet, onClose }: Props): Rea
           </>
         )}
       </GestureHandlerRootView>
+<View style={[arrange.stack, onSide && arrange.fill]}>{onSide && chooser}
       <View style={arrange.row}>
         <Readout held={held} />
         <Chip label={t('time.now')} onPress={setToNow} />
       </View>
       <Unit held={held} unit="hours" as="steps" />
       <Unit held={held} unit="minutes" as="steps" />
-    </Prompt>
+    </View></View></Prompt>
   );
 }
 

@@ -16,6 +16,7 @@ import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useRoom } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
+import { asDecimal, asWorking } from '@/services/numbers';
 import { reportSentences } from '@/services/questions';
 import { afterReceiving } from '@/services/typing';
 import { useSumlightStore } from '@/store';
@@ -73,11 +74,10 @@ function Receipt({ rows }: { readonly rows: NonNullable<Report['receipt']> }): R
 interface Props {
   readonly answer: Explained;
   readonly report: Report;
-  /** Says the question too, where its form is not on the screen. */
-  readonly withQuestion?: boolean;
+  
 }
 
-export function ReportCard({ answer, report, withQuestion }: Props): ReactElement {
+export function ReportCard({ answer, report }: Props): ReactElement {
   const { t } = useWording();
   const navigation = useNavigation();
   const { changePad, openTab } = useSumlightStore().getState();
@@ -92,7 +92,7 @@ export function ReportCard({ answer, report, withQuestion }: Props): ReactElemen
   return (
     <Card testID="answer-card">
       <View>
-        {withQuestion && <Sentence value={report.asked} />}
+        <Sentence value={report.asked} />
         <View style={styles.top}>
           <Headlines report={report} />
           <ReadButton
@@ -112,7 +112,7 @@ export function ReportCard({ answer, report, withQuestion }: Props): ReactElemen
       {onward && (
         <Button
           icon={Calculator}
-          label={t('form.toCalculator')}
+          label={t('form.toCalculator', { number: answer.inFractions || !onward.includes('|') ? asWorking(onward, true) : asDecimal(onward) })}
           onPress={() => sendToCalculator(onward)}
         />
       )}

@@ -6,11 +6,11 @@ import {
   compare,
   exactText,
   leadingPlace,
+  moneySheet,
   moneyText,
   type Ratio,
   rounded,
   valueOf,
-  Worksheet,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
 import type { Asking } from '@/types/question';
@@ -34,7 +34,7 @@ export function findCheaper(question: Asking<'cheaper'>): Explained {
   // Grams and millilitres are easier to compare by the hundred.
   const unit = packs.every(({ size }) => leadingPlace(size) >= 2) ? '100' : '1';
 
-  const sheet = new Worksheet(moneyText);
+  const sheet = moneySheet();
   const [first, second] = packs.map(({ name, size, price }) => {
     const forOne = sheet.work(`ask.cheaper.${name}ForOne`, price, 'divide', exactText(size));
     const cost =

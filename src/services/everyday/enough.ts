@@ -5,10 +5,10 @@ import {
   gapsIn,
   jumpsThrough,
   minus,
+  moneySheet,
   moneyText,
   stopsUpTo,
   unsigned,
-  Worksheet,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
 import type { Asking } from '@/types/question';
@@ -25,7 +25,7 @@ export function countChange(question: Asking<'enough'>): Explained {
   const jumps = gapsIn(stops).map(moneyText);
   const gap = moneyText(unsigned(minus(paid, price)));
 
-  const sheet = new Worksheet(moneyText);
+  const sheet = moneySheet();
   jumps.forEach((jump, at) => {
     const rule: Phrase = {
       key: 'ask.enough.countUp',

@@ -4,10 +4,10 @@ import {
   equalPortions,
   exactText,
   floorTo,
+  moneySheet,
   moneyText,
   roundedUnits,
   valueOf,
-  Worksheet,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
@@ -34,7 +34,7 @@ export function splitBill(question: Asking<'split'>): Explained {
   const total = moneyText(bill);
   const people = String(count);
 
-  const sheet = new Worksheet(moneyText);
+  const sheet = moneySheet();
   const exact = sheet.work('ask.split.share', total, 'divide', people);
   const share = moneyText(floorTo(valueOf(exact), -CENT_PLACES));
   const spareCents = roundedUnits(bill, CENT_PLACES) % count;

@@ -5,7 +5,8 @@ import { LIMITS } from './limits';
 import { decimalText, exactText, isPlainNumber, placesOf, valueOf } from './plain';
 import { compare, type Ratio, ratio } from './ratio';
 import { refuse } from './refusing';
-import type { Worksheet } from './worksheet';
+import { asDecimal } from './showing';
+import { Worksheet } from './worksheet';
 
 export const CENT_PLACES = 2;
 
@@ -34,6 +35,10 @@ export function amountIn(field: string, plain: string, { zero, most }: AmountRul
 /** Exact, with the cents written even when they are 0. */
 export const moneyText = (value: Ratio): string =>
   placesOf(value) <= CENT_PLACES ? decimalText(value, CENT_PLACES) : exactText(value);
+
+/** Nobody pays 33⅓, so these steps show a value that does not end as a rounded decimal. */
+export const moneySheet = (): Worksheet =>
+ new Worksheet(moneyText, (sum) => sum.replace(/\d+(\|\d+)+/g, (fraction) => asDecimal(fraction)));
 
 /** Rounds to the cent, or to the user's fixed places, as a step if that changes the value. */
 export function roundMoney(sheet: Worksheet, exact: string, fixed: number | null): string {

@@ -9,11 +9,13 @@ import { OPERATE, type Ratio } from './ratio';
 export class Worksheet {
   readonly steps: Step[] = [];
 
-  constructor(private readonly textOf: (value: Ratio) => string = exactText) {}
+  /** `textOf` writes a result exactly; `shown` is how the step's card then shows its sum. */
+ constructor(private readonly textOf: (value: Ratio) => string = exactText, private readonly shown: (sum: string) => string = (sum) => sum) {}
 
-  note(rule: MessageKey | Phrase, before: string, after: string, more: Partial<Step> = {}): string {
+  note(rule: MessageKey | Phrase, sum: string, result: string, more: Partial<Step> = {}): string {
     const { key, values }: Phrase = typeof rule === 'string' ? { key: rule } : rule;
-    this.steps.push({
+    const [before, after] = [sum, result].map(this.shown);
+ this.steps.push({
       index: this.steps.length,
       before,
       highlightStart: 0,
@@ -28,7 +30,7 @@ export class Worksheet {
       operands: [],
       ...more,
     });
-    return after;
+    return result;
   }
 
   work(rule: MessageKey | Phrase, a: string, work: Basic, b: string): string {

@@ -9,6 +9,7 @@ import {
   HUNDRED,
   markedMoney,
   minus,
+  moneySheet,
   moneyText,
   plus,
   type Ratio,
@@ -16,7 +17,6 @@ import {
   squareOf,
   unsigned,
   valueOf,
-  Worksheet,
 } from '@/services/numbers';
 import type { MessageKey } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
@@ -114,7 +114,7 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
   const given = amountIn('amount', question.amount);
   const rate = amountIn('rate', question.rate, RATE_RULES[mode]);
 
-  const sheet = new Worksheet(moneyText);
+  const sheet = moneySheet();
   const exact = noteExact(sheet, mode, moneyText(given), rate);
   const exactGap = unsigned(minus(valueOf(exact), given));
   const answer = roundMoney(sheet, exact, fixed);
