@@ -13,6 +13,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     hasTouch: true,
+    actionTimeout: 15_000,
     launchOptions,
   },
   webServer: { command: `npx sirv dist --dev --quiet --port ${port}`, port, cwd: __dirname },

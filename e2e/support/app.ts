@@ -3,15 +3,19 @@ import { expect } from '@playwright/test';
 
 import { keyIdsFor } from '../../test/support/keys';
 
-/** Opens the app past the welcome page. What is seeded does not overwrite later changes. */
-export async function openApp(page, { settings = {}, ...lists } = {}) {
-  const saved = { settings: { onboarded: true, ...settings }, ...lists };
-  await page.addInitScript((seed) => {
-    for (const [key, value] of Object.entries(seed)) {
+/** Opens the app with saved data. What is seeded does not overwrite later changes. */
+export async function seed(page, saved) {
+  await page.addInitScript((data) => {
+    for (const [key, value] of Object.entries(data)) {
       if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
     }
   }, saved);
   await page.goto('./');
+}
+
+/** Opens the app past the welcome page. */
+export async function openApp(page, { settings = {}, ...lists } = {}) {
+  await seed(page, { settings: { onboarded: true, ...settings }, ...lists });
   await expect(page.getByTestId('key-5')).toBeVisible();
 }
 

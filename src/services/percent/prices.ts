@@ -17,6 +17,7 @@ import {
   squareOf,
   unsigned,
   valueOf,
+  type Worksheet,
 } from '@/services/numbers';
 import type { MessageKey } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
