@@ -1,8 +1,12 @@
-import { useEffect, useState } from 'react';
+/** Whether the user has asked the device for reduced motion. */
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Whether the user has asked the device for reduced motion. */
-export function useStillness(): boolean {
+export const StillScope = createContext(false);
+
+export const useStillness = (): boolean => useContext(StillScope);
+
+export function useDeviceStillness(): boolean {
   const [still, setStill] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced && setStill(true));

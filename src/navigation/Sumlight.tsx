@@ -15,8 +15,10 @@ import { arrange } from '@/components/common/arrange';
 import { SafetyNet } from '@/components/common/SafetyNet';
 import { useChosenLook, useChosenWording } from '@/hooks/useChoices';
 import { RoomScope, useStage } from '@/hooks/useRoom';
+import { StillScope, useDeviceStillness } from '@/hooks/useStillness';
 import { ReaderScope } from '@/hooks/useVoice';
 import { WordingScope } from '@/i18n';
+import { afterPaint, keepForOffline } from '@/services/device';
 import { Reader, type Speaker } from '@/services/speech';
 import type { Shelf } from '@/services/storage';
 import { storeOver, StoreScope } from '@/store';
@@ -28,7 +30,10 @@ import { Screens } from './Screens';
 function Frame(): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
-  useEffect(() => hide(), []);
+  useEffect(() => {
+    hide();
+    afterPaint(keepForOffline);
+  }, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -39,7 +44,9 @@ function Frame(): ReactElement {
         <RoomScope value={useStage().width}>
           <NoticeStrip />
           <SafetyNet>
-            <Screens />
+            <StillScope value={useDeviceStillness()}>
+              <Screens />
+            </StillScope>
           </SafetyNet>
           <Announcer />
         </RoomScope>

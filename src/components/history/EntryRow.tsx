@@ -52,7 +52,7 @@ export const EntryRow = memo(function EntryRow({
   const { asked, found } = briefOf(entry, useSumlight(fixedPlaces));
   return (
     <View testID="history-row" style={[styles.clip, first && styles.first, last && styles.last]}>
-      <SwipeAway onSwiped={() => onDelete(entry)}>
+      <SwipeAway testID={`swipe-${entry.id}`} onSwiped={() => onDelete(entry)}>
         <View
           style={[
             styles.row,

@@ -1,28 +1,60 @@
+/** A row that can be swiped off to either side. Up and down still scrolls the list. */
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useLook } from '@/theme';
+import { arrange } from '@/components/common/arrange';
+import { useSlide } from '@/hooks/useSlide';
+import { SPACE, useLook } from '@/theme';
 
-export function SwipeAway({
-  onSwiped,
-  children,
-}: {
-  onSwiped: () => void;
-  children: ReactNode;
-}): ReactElement {
+const STARTS_AFTER = 12;
+const DELETES_AFTER = 80;
+
+interface Props {
+  readonly testID: string;
+  readonly onSwiped: () => void;
+  readonly children: ReactNode;
+}
+
+export function SwipeAway({ testID, onSwiped, children }: Props): ReactElement {
   const { palette } = useLook();
+  const slide = useSlide();
+  const [touched, setTouched] = useState(false);
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(testID)
+    .activeOffsetX([-STARTS_AFTER, STARTS_AFTER])
+    .failOffsetY([-STARTS_AFTER, STARTS_AFTER])
+    .onStart(() => setTouched(true))
+    .onUpdate(({ translationX }) => slide.offset.setValue(translationX))
+    .onEnd(({ translationX }, finished) =>
+      finished && Math.abs(translationX) > DELETES_AFTER ? onSwiped() : slide.springBack()
+    );
+
   return (
-    <Swipeable
-      onSwipeableOpen={onSwiped}
-      renderRightActions={() => (
-        <View style={{ width: 120, backgroundColor: palette.ink }}>
+    <>
+      {touched && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            arrange.row,
+            arrange.spread,
+            styles.behind,
+            { backgroundColor: palette.ink },
+          ]}
+        >
+          <Trash color={palette.onAccent} />
           <Trash color={palette.onAccent} />
         </View>
       )}
-    >
-      {children}
-    </Swipeable>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: slide.offset }] }}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ behind: { paddingHorizontal: SPACE.loose } });

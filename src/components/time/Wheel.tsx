@@ -1,14 +1,14 @@
 /** An endless wheel of five rows with the middle one bold. */
-import { type ReactElement, useMemo, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { arrange } from '@/components/common/arrange';
 import { Print } from '@/components/common/Print';
-import { useStillness } from '@/hooks/useStillness';
+import { type Slide, useSlide } from '@/hooks/useSlide';
 import { onKeys } from '@/services/device';
 import { wrapped } from '@/services/time';
-import { MOTION, ROUND, TYPE, useLook } from '@/theme';
+import { ROUND, TYPE, useLook } from '@/theme';
 
 const ROW = 40;
 const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
@@ -16,11 +16,7 @@ const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const FLICK = 900;
 const COAST_SECONDS = 0.12;
 
-function turning(
-  slide: Animated.Value,
-  still: boolean,
-  onTurn: (rows: number) => void
-): PanGesture {
+function turning(slide: Slide, onTurn: (rows: number) => void): PanGesture {
   let grabbedAt = 0;
   let turned = 0;
   return Gesture.Pan()
@@ -34,17 +30,11 @@ function turning(
       const rows = Math.round((grabbedAt - absoluteY) / ROW);
       if (rows !== turned) onTurn(rows - turned);
       turned = rows;
-      slide.setValue(absoluteY - grabbedAt + rows * ROW);
+      slide.offset.setValue(absoluteY - grabbedAt + rows * ROW);
     })
     .onEnd(({ velocityY }) => {
       if (Math.abs(velocityY) > FLICK) onTurn(Math.round((-velocityY * COAST_SECONDS) / ROW));
-      if (still) slide.setValue(0);
-      else
-        Animated.spring(slide, {
-          toValue: 0,
-          useNativeDriver: Platform.OS !== 'web',
-          ...MOTION.snap,
-        }).start();
+      slide.springBack();
     });
 }
 
@@ -58,12 +48,8 @@ interface Props {
 
 export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElement {
   const { palette } = useLook();
-  const still = useStillness();
-  const [slide] = useState(() => new Animated.Value(0));
-  const gesture = useMemo(
-    () => turning(slide, still, onTurn).withTestId(label),
-    [slide, still, onTurn, label]
-  );
+  const slide = useSlide();
+  const gesture = useMemo(() => turning(slide, onTurn).withTestId(label), [slide, onTurn, label]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -86,7 +72,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         <View
           style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
         />
-        <Animated.View style={{ marginTop: -ROW, transform: [{ translateY: slide }] }}>
+        <Animated.View style={{ marginTop: -ROW, transform: [{ translateY: slide.offset }] }}>
           {OFFSETS.map((offset) => (
             <View key={offset} style={[arrange.middle, styles.row]}>
               <Print

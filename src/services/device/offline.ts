@@ -1,0 +1,2 @@
+/** A phone app is offline by nature. */
+export const keepForOffline = (): void => undefined;

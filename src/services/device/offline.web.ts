@@ -1,0 +1,4 @@
+/** Browsers offer service workers only on https and localhost. */
+export function keepForOffline(): void {
+  if (!__DEV__) void navigator.serviceWorker?.register('sw.js');
+}
