@@ -75,7 +75,8 @@ export function wordingFor(choices: WordingChoices): Wording {
       return piecesName(value.pieces, language, true) ?? again(unnamed);
     }
     const plus = inWords ? `, ${again('+')} ` : ` +${NO_BREAK}`;
-    return value.list.map(again).join(value.joiner === '+' ? plus : ', ');
+    const then = `, ${template(language, 'common.then')} `;
+    return value.list.map(again).join({ ',': ', ', '+': plus, then }[value.joiner]);
   }
 
   return {

@@ -20,7 +20,7 @@ import type { Routes } from '@/types/routes';
 export function MeaningScreen({ route }: NativeStackScreenProps<Routes, 'Meaning'>): ReactElement {
   const { t, spell, language } = useWording();
   const { number } = route.params;
-  const { digits, lastPair, amount, line } = meaningOf(number);
+  const { digits, swapped, amount, line } = meaningOf(number);
   return (
     <PushedPage title={t('meaning.title')}>
       <Body>
@@ -36,7 +36,7 @@ export function MeaningScreen({ route }: NativeStackScreenProps<Routes, 'Meaning
           <Card>
             <Heading level={2}>{t('meaning.digits')}</Heading>
             <PlaceChart digits={digits} />
-            {language === 'de' && lastPair && <Crossover {...lastPair} />}
+            {language === 'de' && swapped && <Crossover number={swapped} />}
           </Card>
         )}
         {amount && (

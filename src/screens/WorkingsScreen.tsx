@@ -27,8 +27,8 @@ interface WalkProps {
   readonly question: Question;
   readonly answer: Explained;
   /** The answer and buttons stand beside the steps, not above and below them. */
- readonly split: boolean;
- readonly onDone: () => void;
+  readonly split: boolean;
+  readonly onDone: () => void;
 }
 
 function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactElement {
@@ -56,7 +56,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   const answerCard = useMemo(
     () =>
       report ? (
-        <ReportCard answer={answer} report={report}  />
+        <ReportCard answer={answer} report={report} />
       ) : (
         <SumCard question={sum} answer={answer} />
       ),
@@ -93,7 +93,13 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
       onDone={onDone}
     />
   );
-  if (!split) return <>{list}{bar}</>;
+  if (!split)
+    return (
+      <>
+        {list}
+        {bar}
+      </>
+    );
   return (
     <SideBySide right={list}>
       <Body>{opening}</Body>
@@ -108,13 +114,21 @@ export function WorkingsScreen({
 }: NativeStackScreenProps<Routes, 'Workings' | 'Solve'>): ReactElement {
   const { t } = useWording();
   const { question } = route.params;
- const split = useStage().shape !== 'tall';
+  const split = useStage().shape !== 'tall';
   const places = useSumlight(fixedPlaces);
   const outcome = useMemo(() => explainTo(places, question), [places, question]);
   return (
-    <PushedPage broad={split} title={t(route.name === 'Solve' ? 'workings.solve' : 'workings.title')}>
+    <PushedPage
+      broad={split}
+      title={t(route.name === 'Solve' ? 'workings.solve' : 'workings.title')}
+    >
       {outcome.ok ? (
-        <Walkthrough question={question} answer={outcome} split={split} onDone={navigation.goBack} />
+        <Walkthrough
+          question={question}
+          answer={outcome}
+          split={split}
+          onDone={navigation.goBack}
+        />
       ) : (
         <Body>
           <Advice message={outcome.refusal} />

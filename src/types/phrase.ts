@@ -27,7 +27,7 @@ export type PhraseValue =
   | { readonly place: number }
   /** Text that is shown untouched, such as what a user typed. */
   | { readonly text: string }
-  | { readonly list: readonly PhraseValue[]; readonly joiner: ',' | '+' }
+  | { readonly list: readonly PhraseValue[]; readonly joiner: ',' | '+' | 'then' }
   | Phrase;
 
 export type PhraseValues = Readonly<Record<string, PhraseValue>>;

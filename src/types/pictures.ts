@@ -43,7 +43,7 @@ interface Drawings {
   frames: { counters: readonly Fill[] };
   /** Stops run from left to right, with a hop, or none, between each two. */
   jumps: { stops: readonly PhraseValue[]; hops: readonly (Hop | null)[]; backwards: boolean };
-  between: { low: string; high: string; value: string; share: number };
+  between: { low: string; high: string; value: string; share: number; parts: number };
   columns: { sign: '+' | '-'; columns: readonly Column[] };
   dots: { rows: number; inRow: number; firstRows: number };
   grid: {

@@ -14,16 +14,25 @@ interface Props {
   readonly label: string;
   readonly icon?: LucideIcon;
   readonly startsOpen?: boolean;
+  /** Shown above it until it is opened. */
+  readonly whileShut?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** Children are not drawn until it is opened. */
-export function Fold({ label, icon: Icon, startsOpen = false, children }: Props): ReactElement {
+export function Fold({
+  label,
+  icon: Icon,
+  startsOpen = false,
+  whileShut,
+  children,
+}: Props): ReactElement {
   const { palette } = useLook();
   const [open, setOpen] = useState(startsOpen);
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <>
+      {!open && whileShut}
       <Tap
         label={label}
         aria-expanded={open}

@@ -32,13 +32,18 @@ export function Column({ broad, children }: ColumnProps): ReactElement {
 const LEFT_SHARE = 0.45;
 
 /** Two columns inside a broad page. */
-export function SideBySide({ children, right }: Record<'children' | 'right', ReactNode>): ReactElement {
+export function SideBySide({
+  children,
+  right,
+}: Record<'children' | 'right', ReactNode>): ReactElement {
   const width = useRoom() + 2 * SPACE.base;
   return (
     <View style={styles.sides}>
       {[LEFT_SHARE, 1 - LEFT_SHARE].map((flex, side) => (
         <View key={side} style={{ flex }}>
-          <RoomScope value={Math.floor(width * flex) - 2 * SPACE.base}>{side === 0 ? children : right}</RoomScope>
+          <RoomScope value={Math.floor(width * flex) - 2 * SPACE.base}>
+            {side === 0 ? children : right}
+          </RoomScope>
         </View>
       ))}
     </View>
@@ -46,7 +51,7 @@ export function SideBySide({ children, right }: Record<'children' | 'right', Rea
 }
 
 interface PageProps extends ColumnProps {
- readonly title: string;
+  readonly title: string;
 }
 
 export function TabPage({
@@ -88,7 +93,7 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
 
   return (
     <Column broad={broad}>
-<View style={styles.header}>
+      <View style={styles.header}>
         <Tap
           label={t('common.back')}
           onPress={navigation.goBack}
@@ -123,13 +128,18 @@ export const pageStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%',  alignSelf: 'center' },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
   sides: { flex: 1, flexDirection: 'row' },
- header: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: SPACE.hair,
   },
-  tabHeader: { flexWrap: 'wrap', alignContent: 'center', columnGap: SPACE.base, paddingHorizontal: SPACE.base },
+  tabHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACE.base,
+    paddingHorizontal: SPACE.base,
+  },
 });

@@ -16,8 +16,8 @@ const WIDEST = 420;
 
 interface Props {
   readonly title: string;
- /** Twice as wide, for content in two columns. */
- readonly broad?: boolean;
+  /** Twice as wide, for content in two columns. */
+  readonly broad?: boolean;
   /** The button that closes it, if that is not a plain Cancel. */
   readonly decline?: ButtonProps;
   readonly confirm?: ButtonProps;

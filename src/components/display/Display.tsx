@@ -46,8 +46,8 @@ const ReadSum = memo(function ReadSum(): ReactElement {
 });
 
 interface Props {
- readonly actions: CalculatorActions;
- readonly compact: boolean;
+  readonly actions: CalculatorActions;
+  readonly compact: boolean;
 }
 
 interface SumProps extends Props {
@@ -66,7 +66,8 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
   const shown = shownSum(questionOf(draft));
   const glyphs = typedGlyphs(draft);
   const points =
-    (shown.length < LONGEST_LINE && sizeThatFits(glyphs, [TYPE.huge, TYPE.big].slice(compact ? 1 : 0), room, look)) ||
+    (shown.length < LONGEST_LINE &&
+      sizeThatFits(glyphs, [TYPE.huge, TYPE.big].slice(compact ? 1 : 0), room, look)) ||
     look.sized(TYPE.title);
   return (
     <>
@@ -84,7 +85,6 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
             actions.moveCursor((cursor) => cursor + (nativeEvent.actionName === 'left' ? -1 : 1))
           }
           style={styles.sum}
-
         >
           {shown ? (
             <Notation
@@ -109,8 +109,6 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
     </>
   );
 }
-
-
 
 export function Display({ actions, compact }: Props): ReactElement {
   const store = useSumlightStore();
@@ -153,7 +151,15 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
-  sum: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.tight, paddingLeft: SPACE.tight, borderRadius: ROUND.key },
+  sum: {
+    flex: 1,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACE.tight,
+    paddingLeft: SPACE.tight,
+    borderRadius: ROUND.key,
+  },
   // A tap past the end of the sum puts the cursor at the end.
   beyond: { flex: 1, alignSelf: 'stretch' },
   read: { marginRight: -SPACE.tight },

@@ -20,8 +20,8 @@ interface Props {
 export function FormBody({ form: { answer }, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   // As much of the form stays in view as still leaves room for the answer.
- const above = Math.max(SPACE.tight, useStage().height - ANSWER_ROOM);
- const animated = !useStillness();
+  const above = Math.max(SPACE.tight, useStage().height - ANSWER_ROOM);
+  const animated = !useStillness();
   return (
     <Body ref={scroller}>
       {children}

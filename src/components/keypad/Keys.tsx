@@ -51,7 +51,10 @@ export const Keys = memo(function Keys({ height, onKey }: Props): ReactElement {
     <View>
       {rampRows > 0 && (
         <Ramp
-          height={Math.max(LOWEST_RAMP, Math.min(rowHeight * rampRows, height - rowHeight * rows.length))}
+          height={Math.max(
+            LOWEST_RAMP,
+            Math.min(rowHeight * rampRows, height - rowHeight * rows.length)
+          )}
           rising={digitKeys === 'ramp'}
           onKey={onKey}
         />

@@ -30,14 +30,12 @@ export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
     <Tap
       label={say(line, { key: 'meaning.open' })}
       onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
-      style={[styles.answer, fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null]}
+      style={[
+        styles.answer,
+        fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null,
+      ]}
     >
-      <Notation
-        glyphs={glyphs}
-        points={points}
-        tone="accent"
-        found style={styles.whole}
-      />
+      <Notation glyphs={glyphs} points={points} tone="accent" found style={styles.whole} />
     </Tap>
   );
   return fitting ? answer : <Sideways key={line}>{answer}</Sideways>;

@@ -10,8 +10,8 @@ export interface Pen {
   readonly points: number;
   readonly tone?: keyof Palette;
   readonly light?: boolean;
- /** The "?" has been found, so it loses its dashed box. */
- readonly found?: boolean;
+  /** The "?" has been found, so it loses its dashed box. */
+  readonly found?: boolean;
   /** The cursor's offset in the sum, if it falls in what this pen draws. */
   readonly cursor?: number;
   readonly onPlace?: (offset: number) => void;

@@ -55,12 +55,12 @@ export function Sentence({
 
   /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
   function laidOut(run: Run, at: number): ReactElement | ReactElement[] {
-    if (typeof run === 'string')
-      return run
-        .replace(/^[.,:?]/, '')
-        .split(' ')
-        .filter(Boolean)
-        .map(print);
+    if (typeof run === 'string') {
+      const words = run.replace(/^[.,:?]/, '').match(/[^ \n]+|\n/g) ?? [];
+      return words.map((word, key) =>
+        word === '\n' ? <View key={key} style={styles.newLine} /> : print(word, key)
+      );
+    }
     const next = runs[at + 1];
     const stop = typeof next === 'string' ? /^[.,:?]/.exec(next)?.[0] : undefined;
     const drawn = needsDrawing(run) ? (
@@ -102,6 +102,7 @@ export function Sentence({
 }
 
 const styles = StyleSheet.create({
+  newLine: { width: '100%' },
   part: { flexShrink: 1 },
   words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

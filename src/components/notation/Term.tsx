@@ -54,7 +54,8 @@ function Drawn({ glyph, pen }: GlyphProps): ReactElement {
     return <Figures text={text} start={start} pen={{ ...pen, onPlace: undefined }} />;
   if (kind === 'operator')
     return <Figures text={text} start={start} pen={pen} padding={points * OPERATOR_GAP} />;
-  if ((text !== '?' || pen.found) && text.length === end - start) return <Numeral glyph={glyph} pen={pen} />;
+  if ((text !== '?' || pen.found) && text.length === end - start)
+    return <Numeral glyph={glyph} pen={pen} />;
 
   // The cursor stands beside a "?" or a rounded number, never inside.
   const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));
@@ -98,7 +99,9 @@ function TermOf({ glyphs, holder, ...pen }: Props): ReactElement {
           />
         );
         if (glyph.level === 0) return drawn;
-        const paddingBottom = pen.points * 0.7 * Math.min(glyph.level, 4);
+        // A fraction goes wholly above the line, or it would read as a mixed number.
+        const paddingBottom =
+          pen.points * (0.7 * Math.min(glyph.level, 4) + (glyph.text.includes('|') ? 1.3 : 0));
         return (
           <View key={at} style={[styles.term, { paddingBottom }]}>
             {drawn}

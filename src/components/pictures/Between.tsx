@@ -14,12 +14,12 @@ import { disc, each, stroke } from './paths';
 const MARGIN = 8;
 const LINE = 24;
 
-export function Between({ low, high, value, share }: PictureOf<'between'>): ReactElement {
+export function Between({ low, high, value, share, parts }: PictureOf<'between'>): ReactElement {
   const width = Math.min(useRoom(), 460);
   const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
-  const ticks = each(11, (at) => {
-    const reach = at % 5 === 0 ? 9 : 4;
-    return stroke([xOf(at / 10), LINE - reach], [xOf(at / 10), LINE + reach]);
+  const ticks = each(parts + 1, (at) => {
+    const reach = (2 * at) % parts === 0 ? 9 : 4;
+    return stroke([xOf(at / parts), LINE - reach], [xOf(at / parts), LINE + reach]);
   });
   return (
     <View style={{ width }}>

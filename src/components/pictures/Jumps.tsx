@@ -127,7 +127,7 @@ export function Jumps({ stops, hops, backwards }: PictureOf<'jumps'>): ReactElem
     <Canvas width={width} height={height} labels={labels}>
       <Shape d={line} weight={2} />
       <Shape d={arcs.map(([arc]) => arc)} stroke="accent" weight={2.5} />
-<Shape d={arcs.map(([, head]) => head)} stroke="accent" fill="accent" />
+      <Shape d={arcs.map(([, head]) => head)} stroke="accent" fill="accent" />
       <Shape d={points.map((point) => disc(point, 3))} fill="ink" />
     </Canvas>
   );

@@ -1,5 +1,5 @@
 /** Fractions as pies. Seven quarters is two pies, and past six pies the wholes are a numeral. */
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
@@ -50,7 +50,7 @@ function PieRow({
   const size = large && pies === 1 ? 96 : 48;
   return (
     <View style={[arrange.wrap, arrange.shrink, { gap: 4 }]}>
-      {counted && <Print strong>{`${write(wholes)} ${write('*')}`}</Print>}
+      {counted && <Print strong>{`= ${write(wholes)} ${write('*')}`}</Print>}
       {each(counted ? 1 : Number(wholes), (at) => (
         <Pie key={at} filled={pieces} pieces={pieces} size={size} />
       ))}
@@ -65,19 +65,17 @@ export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
   const points = useLook().sized(TYPE.title);
   if (bare) return <PieRow amount={amounts[0]} large />;
   return (
-    <View style={[arrange.wrap, arrange.middle, { columnGap: 14, maxWidth: '100%' }]}>
+    <View style={[arrange.wrap, arrange.middle, { columnGap: sign ? 8 : 24, maxWidth: '100%' }]}>
       {amounts.map((amount, at) => (
-        <Fragment key={at}>
+        <View key={at} style={[arrange.row, arrange.shrink]}>
           {at > 0 && sign && (
             <Print points={points} strong>
               {write(sign)}
             </Print>
           )}
-          <View style={[arrange.row, arrange.shrink]}>
-            <Notation glyphs={glyphsOf(amount.text)} points={points} />
-            <PieRow amount={amount} />
-          </View>
-        </Fragment>
+          <Notation glyphs={glyphsOf(amount.text)} points={points} />
+          <PieRow amount={amount} />
+        </View>
       ))}
     </View>
   );

@@ -92,7 +92,7 @@ interface Props {
 export default function TimeSetter({ title, start, onSet, onClose }: Props): ReactElement {
   const { t } = useWording();
   const onSide = useStage().shape === 'side';
- const [vibration] = useSetting('vibration');
+  const [vibration] = useSetting('vibration');
   const [held] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
   useEffect(() => (vibration ? held.subscribe(tick) : undefined), [held, vibration]);
@@ -107,30 +107,46 @@ export default function TimeSetter({ title, start, onSet, onClose }: Props): Rea
     onClose();
   }
 
-  const chooser = <Segments label={t('time.howToSet')} choices={['wheels', 'clock']} chosen={view} nameOf={(name) => t(`time.${name}`)} onChoose={setView} />;
-return (<Prompt broad={onSide} title={title} onClose={onClose} confirm={{ label: t('common.done'), onPress: finish }}>
-      
+  const chooser = (
+    <Segments
+      label={t('time.howToSet')}
+      choices={['wheels', 'clock']}
+      chosen={view}
+      nameOf={(name) => t(`time.${name}`)}
+      onChoose={setView}
+    />
+  );
+  return (
+    <Prompt
+      broad={onSide}
+      title={title}
+      onClose={onClose}
+      confirm={{ label: t('common.done'), onPress: finish }}
+    >
       <View style={onSide ? arrange.row : arrange.stack}>
-{!onSide && chooser}
-{/* An Android dialog is a window of its own, and needs its own gesture root. */}
-      <GestureHandlerRootView style={[styles.controls, onSide && arrange.fill]}>
-        {view === 'clock' ? (
-          <HandClock held={held} />
-        ) : (
-          <>
-            <Unit held={held} unit="hours" as="wheel" />
-            <Unit held={held} unit="minutes" as="wheel" />
-          </>
-        )}
-      </GestureHandlerRootView>
-<View style={[arrange.stack, onSide && arrange.fill]}>{onSide && chooser}
-      <View style={arrange.row}>
-        <Readout held={held} />
-        <Chip label={t('time.now')} onPress={setToNow} />
+        {!onSide && chooser}
+        {/* An Android dialog is a window of its own, and needs its own gesture root. */}
+        <GestureHandlerRootView style={[styles.controls, onSide && arrange.fill]}>
+          {view === 'clock' ? (
+            <HandClock held={held} />
+          ) : (
+            <>
+              <Unit held={held} unit="hours" as="wheel" />
+              <Unit held={held} unit="minutes" as="wheel" />
+            </>
+          )}
+        </GestureHandlerRootView>
+        <View style={[arrange.stack, onSide && arrange.fill]}>
+          {onSide && chooser}
+          <View style={arrange.row}>
+            <Readout held={held} />
+            <Chip label={t('time.now')} onPress={setToNow} />
+          </View>
+          <Unit held={held} unit="hours" as="steps" />
+          <Unit held={held} unit="minutes" as="steps" />
+        </View>
       </View>
-      <Unit held={held} unit="hours" as="steps" />
-      <Unit held={held} unit="minutes" as="steps" />
-    </View></View></Prompt>
+    </Prompt>
   );
 }
 

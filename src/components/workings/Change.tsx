@@ -31,7 +31,10 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   const heightOf = (line: Thirds): number => {
     const glyphs = line.flat();
     const lines = glyphs.some(({ text }) => text.includes('|')) ? 1.6 : 1;
-    const raised = Math.min(4, Math.max(...glyphs.map(({ level }) => level)));
+    const raised = Math.min(
+      4,
+      Math.max(...glyphs.map(({ level, text }) => level && level + (text.includes('|') ? 3 : 0)))
+    );
     return points * (look.face.leading * lines + raised * 0.45) + 8;
   };
   const [top, bottom] = [above, below].map((line) => rowWidth(line[1], points, look) + MARK_WIDTH);

@@ -9,7 +9,7 @@ import { Canvas, type Label, labelHeight, Shape } from '@/components/pictures/Ca
 import { stroke } from '@/components/pictures/paths';
 import { useRoom } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
-import type { Meaning, PlacedDigit } from '@/services/methods';
+import type { PlacedDigit } from '@/services/methods';
 import { ROUND, SPACE, TYPE, useLook } from '@/theme';
 
 export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[] }): ReactElement {
@@ -52,27 +52,39 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
 }
 
 /** German says the ones before the tens, so the lines from digits to words cross. */
-export function Crossover({ tens, ones }: NonNullable<Meaning['lastPair']>): ReactElement {
+export function Crossover({ number }: { readonly number: string }): ReactElement {
   const look = useLook();
   const { t, spell, say } = useWording();
   const width = Math.min(useRoom(), 300);
-  const number = tens.digit + ones.digit;
-  const second = say(tens.worth);
-  const first = say(number).slice(0, -second.length);
-  const points = look.fitted(say(number), TYPE.lead, width - SPACE.loose);
-  const [firstWidth, secondWidth] = [first, second].map((word) => look.widthOf(word, points));
+  const tensWord = say(`${number[0]}0`);
+  // "Sieben", "und", "sechzig"; the teens have no "und".
+  const words = [
+    ...say(number)
+      .slice(0, -tensWord.length)
+      .split(/(?=und$)/),
+    tensWord,
+  ];
+  const points = look.fitted(say(number), TYPE.lead, width - SPACE.wide);
+  const widths = words.map((word) => look.widthOf(word, points) + SPACE.tight);
+  const upTo = (count: number): number => widths.slice(0, count).reduce((a, b) => a + b, 0);
+  const centres = widths.map((own, at) => (width - upTo(words.length)) / 2 + upTo(at) + own / 2);
   const row = labelHeight(look) * 2;
   const xs = {
     tens: width / 2 - 16,
     ones: width / 2 + 16,
-    first: (width - secondWidth) / 2 - 3,
-    second: (width + firstWidth) / 2 + 3,
+    first: centres[0],
+    second: centres[words.length - 1],
   };
   const labels: Label[] = [
-    { text: tens.digit, x: xs.tens, y: row / 2, points: TYPE.big, tone: 'accent' },
-    { text: ones.digit, x: xs.ones, y: row / 2, points: TYPE.big },
-    { text: first, x: xs.first, y: row * 2.4, points },
-    { text: second, x: xs.second, y: row * 2.4, points, tone: 'accent' },
+    { text: number[0], x: xs.tens, y: row / 2, points: TYPE.big, tone: 'accent' },
+    { text: number[1], x: xs.ones, y: row / 2, points: TYPE.big },
+    ...words.map((text, at): Label => ({
+      text,
+      x: centres[at],
+      y: row * 2.4,
+      points,
+      tone: text === tensWord ? 'accent' : 'ink',
+    })),
   ];
   return (
     <View style={arrange.stack}>

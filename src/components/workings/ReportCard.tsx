@@ -74,7 +74,6 @@ function Receipt({ rows }: { readonly rows: NonNullable<Report['receipt']> }): R
 interface Props {
   readonly answer: Explained;
   readonly report: Report;
-  
 }
 
 export function ReportCard({ answer, report }: Props): ReactElement {
@@ -112,7 +111,12 @@ export function ReportCard({ answer, report }: Props): ReactElement {
       {onward && (
         <Button
           icon={Calculator}
-          label={t('form.toCalculator', { number: answer.inFractions || !onward.includes('|') ? asWorking(onward, true) : asDecimal(onward) })}
+          label={t('form.toCalculator', {
+            number:
+              answer.inFractions || !onward.includes('|')
+                ? asWorking(onward, true)
+                : asDecimal(onward),
+          })}
           onPress={() => sendToCalculator(onward)}
         />
       )}

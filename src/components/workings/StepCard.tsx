@@ -51,8 +51,9 @@ export const StepCard = memo(function StepCard({
   const wording = useWording();
   const { inFractions = false } = answer;
   const script = stepScript(step, answer);
-  const hasMethod = offersMethod(step);
-  const startsOpen = hasMethod && answer.steps.length === 1;
+  const pictures = stepPictures(step).map((picture, at) => (
+    <Illustration key={at} picture={picture} />
+  ));
   return (
     <Card testID="step-card" outlined={current} aria-current={current ? 'step' : undefined}>
       <Voiced words={script(wording)} style={styles.body}>
@@ -79,13 +80,17 @@ export const StepCard = memo(function StepCard({
           style={styles.read}
         />
       )}
-      {/* An open method draws these amounts itself. */}
-      {!startsOpen &&
-        stepPictures(step).map((picture, at) => <Illustration key={at} picture={picture} />)}
-      {hasMethod && (
-        <Fold label={wording.t('workings.showMeHow')} icon={Lightbulb} startsOpen={startsOpen}>
+      {offersMethod(step) ? (
+        <Fold
+          label={wording.t('workings.showMeHow')}
+          icon={Lightbulb}
+          startsOpen={answer.steps.length === 1}
+          whileShut={pictures}
+        >
           <ShowMeHow step={step} />
         </Fold>
+      ) : (
+        pictures
       )}
     </Card>
   );

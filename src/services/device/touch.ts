@@ -1,9 +1,11 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
-/** A light tick. On Android this kind needs no permission. */
-export function tick(): void {
-  if (Platform.OS === 'android')
-    void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Keyboard_Tap);
-  if (Platform.OS === 'ios') void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-}
+const lightTap = Platform.select({
+  // This kind needs no permission.
+  android: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Keyboard_Tap),
+  ios: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+});
+
+/** Marks a key or a snap. A phone that cannot do it rejects, and nothing is lost. */
+export const tick = (): void => void lightTap?.().catch(() => undefined);

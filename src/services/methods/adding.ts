@@ -51,6 +51,9 @@ function bestFirst(
   if (frames) return fitting(frames, jumps);
   const units = inUnits(a, work, b);
   if (units?.picture?.kind === 'frames') return fitting(units, columns);
+  // A small gap, or change from a round amount, is far easier counted up than exchanged.
+  const close = compare(shifted(minus(a, b), 1), a) < 0 || (a.bottom === 1n && b.bottom !== 1n);
+  if (jumps?.name === 'methodName.countUp' && close) return fitting(jumps, columns);
   if (a.bottom !== 1n || b.bottom !== 1n) return fitting(columns, units);
   return placeParts(b).length > MOST_EASY_PARTS ? fitting(columns, jumps) : fitting(jumps, columns);
 }

@@ -48,5 +48,7 @@ export function methodsFor(step: Step): Method[] {
 /** "About 20 × 5, so about 100", where the numbers are awkward. */
 export function sizeCheckFor({ work, operands }: Step): Phrase | undefined {
   // Rounding a fraction to a decimal would be a harder sum than the one it checks.
- return isBasic(work) && !operands.join().includes('|') ? sizeCheck(valueOf(operands[0]), work, valueOf(operands[1])) : undefined;
+  return isBasic(work) && !operands.join().includes('|')
+    ? sizeCheck(valueOf(operands[0]), work, valueOf(operands[1]))
+    : undefined;
 }

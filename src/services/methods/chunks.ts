@@ -7,6 +7,7 @@ import {
   floorTo,
   jumpsThrough,
   leadingPlace,
+  LIMITS,
   minus,
   placeParts,
   placesOf,
@@ -16,12 +17,8 @@ import {
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { fact, fitting, line, type Method, totalFact, whole } from './method';
+import { fact, fitting, line, type Method, type MethodLine, totalFact, whole } from './method';
 import { shiftChart, shifted } from './scaling';
-
-/** `a ÷ b` with its answer as the result line shows it. */
-export const shownDivision = (a: Ratio, b: Ratio): string =>
-  `${exactText(a)}/${exactText(b)}=${asDecimal(exactText(dividedBy(a, b)))}`;
 
 /** One chunk for each digit of the answer. A lone digit over 5 is taken as 5 and the rest. */
 function chunksOf(lots: Ratio): Ratio[] {
@@ -45,7 +42,7 @@ function byTurningRound(a: Ratio, b: Ratio): Method {
   const digit = shifted(lots, -place);
   return {
     name: 'methodName.turnRound',
-    picture: place === 0 ? cutBar(a, lots, b) : shiftChart(times(digit, b), place),
+    picture: place === 0 ? cutBar(a, lots, b) : shiftChart(digit, place),
     lines: fitting(
       line('method.whatTimes', { a, b }),
       place !== 0 && line('method.easyFact', { sum: fact(digit, 'multiply', b) }),
@@ -57,12 +54,25 @@ function byTurningRound(a: Ratio, b: Ratio): Method {
   };
 }
 
+/** Cuts up what is left after `each` whole ones have gone to every group. */
+export function leftoverLines(a: Ratio, b: Ratio, each: Ratio): MethodLine[] {
+  const left = minus(a, times(each, b));
+  const exact = exactText(dividedBy(a, b));
+  return fitting(
+    line('method.shareRest', { sum: fact(left, 'divide', b) }),
+    line('method.putTogether', { sum: fact(each, 'add', dividedBy(left, b)) }),
+    exact.includes('|') && line('method.asDecimal', { sum: `${exact}=${asDecimal(exact)}` })
+  );
+}
+
 export function byChunks(a: Ratio, b: Ratio): Method {
   const exact = dividedBy(a, b);
   const shown = asDecimal(exactText(exact));
   const ends = shown[0] !== '~';
+  // A step shows such an answer as a mixed number, so the chunks stop at its wholes.
+  const asMixed = !ends && exact.bottom <= LIMITS.pieBottom && exact.top > exact.bottom;
   const places = ends ? placesOf(exact) : shown.split('.')[1].length;
-  const chunks = chunksOf(floorTo(exact, -places));
+  const chunks = chunksOf(floorTo(exact, asMixed ? 0 : -places));
   if (ends && chunks.length === 1) return byTurningRound(a, b);
 
   const route = [a];
@@ -73,7 +83,9 @@ export function byChunks(a: Ratio, b: Ratio): Method {
     return line('method.takeChunk', { chunk: fact(lots, 'multiply', b), sum });
   });
   if (chunks.length > 1) lines.push(line('method.countLots', { b, sum: totalFact(chunks) }));
-  if (!ends) lines.push(line('method.tinyLeft', { sum: shownDivision(a, b) }));
+  if (asMixed) lines.push(...leftoverLines(a, b, floorTo(exact, 0)));
+  else if (!ends)
+    lines.push(line('method.keepsGoing', { sum: `${exactText(a)}/${exactText(b)}=${shown}` }));
   return {
     name: 'methodName.chunks',
     picture: jumpsThrough(route),

@@ -10,7 +10,7 @@ import {
 } from '@/services/numbers';
 
 import { amountPicture } from './amounts';
-import { byChunks, shownDivision } from './chunks';
+import { byChunks, leftoverLines } from './chunks';
 import {
   around,
   fact,
@@ -20,12 +20,26 @@ import {
   isZero,
   line,
   type Method,
+  type MethodLine,
   whole,
 } from './method';
-import { groupsOf, LARGEST_TABLE } from './multiplying';
+import { groupsOf, LARGEST_TABLE, lotsOf } from './multiplying';
 import { byMovingDigits, shifted } from './scaling';
 
 const MOST_TO_SHARE = 60;
+
+/** Five each is an easy first deal. */
+function dealingLines(groups: Ratio, each: Ratio): MethodLine[] {
+  const deals = each.top > 5n && each.top !== 10n ? [each.top > 10n ? 10n : 5n] : [];
+  const [first, more] = [...deals, each.top - (deals[0] ?? 0n)].map(whole);
+  const opening = line('method.giveEach', lotsOf(groups, first));
+  if (!more) return [opening];
+  return [
+    opening,
+    line('method.giveMore', lotsOf(groups, more)),
+    line('method.eachGets', { sum: fact(first, 'add', more) }),
+  ];
+}
 
 function bySharing(a: Ratio, b: Ratio): Method | undefined {
   if (!isWholeUpTo(a, MOST_TO_SHARE) || !isWholeUpTo(b, LARGEST_TABLE)) return undefined;
@@ -45,19 +59,12 @@ function bySharing(a: Ratio, b: Ratio): Method | undefined {
     ? [line('method.noneLeft', { sum: fact(a, 'divide', b) })]
     : [
         line('method.seeLeft', { sum: fact(a, 'subtract', whole(a.top - left.top)) }),
-        line('method.shareRest', { sum: shownDivision(left, b) }),
-        line('method.eachGets', {
-          sum: `${each.top}+${asDecimal(exactText(dividedBy(left, b)))}=${answer}`,
-        }),
+        ...leftoverLines(a, b, each),
       ];
   return {
     name: 'methodName.share',
     picture: groupsOf(b, each.top, left.top),
-    lines: [
-      line('method.shareInto', { a, b }),
-      line('method.giveEach', { each, sum: fact(b, 'multiply', each) }),
-      ...rest,
-    ],
+    lines: [line('method.shareInto', { a, b }), ...dealingLines(b, each), ...rest],
   };
 }
 

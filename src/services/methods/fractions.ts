@@ -2,6 +2,7 @@
 import {
   dividedBy,
   equalPortions,
+  fractionParts,
   fractionText,
   OPERATE,
   piesOf,
@@ -11,7 +12,7 @@ import {
 import { KEY_SIGNS } from '@/types/keys';
 import type { Basic } from '@/types/working';
 
-import { fact, fitting, line, type Method, type MethodLine, whole } from './method';
+import { around, fact, fitting, isZero, line, type Method, type MethodLine, whole } from './method';
 import { type Pieces, piecesOf, piecesText, readyLines, sameSize, tidyLines } from './pieces';
 
 type Move = 'add' | 'subtract';
@@ -53,7 +54,8 @@ function ofAnAmount(fraction: string, amountText: string): Method | undefined {
   const { count, size } = piecesOf(fraction);
   const amount = valueOf(amountText);
   const part = dividedBy(amount, whole(size));
-  if (count === 0n || count > size || placesOf(part) > placesOf(amount)) return undefined;
+  if (isZero(amount) || count === 0n || count > size || placesOf(part) > placesOf(amount))
+    return undefined;
   const portions = [
     ...equalPortions(count, size, 'first'),
     ...equalPortions(size - count, size, 'empty'),
@@ -98,11 +100,7 @@ function byFitting(a: string, b: string): Method | undefined {
   const sum = fact(whole(cut[0].count), 'divide', whole(cut[1].count));
   return {
     name: 'methodName.howManyFit',
-    lines: [
-      line('method.howManyFit', { a, b }),
-      ...lines,
-      line('method.countPieces', { pieces: { pieces: String(cut[0].size) }, sum }),
-    ],
+    lines: [line('method.howManyFit', { a, b }), ...lines, line('method.seeHowManyFit', { sum })],
   };
 }
 
@@ -116,19 +114,77 @@ function byFlipping(a: string, b: string): Method {
   };
 }
 
+const EASY_FRACTIONS: Readonly<Record<string, string | undefined>> = {
+  '0.5': '1|2',
+  '0.25': '1|4',
+  '0.75': '3|4',
+};
+
+/** × 0.5 is a half of something, and ÷ 0.5 asks how many halves fit. */
+export function asEasyFraction(a: string, work: Basic, b: string): Method | undefined {
+  const [decimal, other] = work === 'multiply' && EASY_FRACTIONS[a] ? [a, b] : [b, a];
+  const fraction = EASY_FRACTIONS[decimal];
+  if (!fraction || work === 'add' || work === 'subtract' || isZero(valueOf(other)))
+    return undefined;
+  const inner = work === 'multiply' ? ofAnAmount(fraction, other) : byFitting(other, fraction);
+  return (
+    inner &&
+    around(inner.name, [line('method.asOneFraction', { sum: `${decimal}=${fraction}` })], inner, [])
+  );
+}
+
+/** Mixed numbers are worked as wholes and then parts, unless a whole would have to be cut up. */
+function wholesThenParts(a: string, work: Move, b: string): Method | undefined {
+  const [first, second] = [a, b].map(fractionParts);
+  if (!first?.whole || !second?.whole) return undefined;
+  const parts = [first, second].map(({ top, bottom }) => `${top}|${bottom}`);
+  const part = OPERATE[work](valueOf(parts[0]), valueOf(parts[1]));
+  const wholes = OPERATE[work](valueOf(first.whole), valueOf(second.whole));
+  if (part.top < 0n || wholes.top < 0n) return undefined;
+  const opening = line('method.wholesFirst', {
+    sum: fact(valueOf(first.whole), work, valueOf(second.whole)),
+  });
+  const closing = line('method.putTogether', { sum: fact(wholes, 'add', part, fractionText) });
+  return {
+    name: 'methodName.mixed',
+    picture: piesOf([a, b], KEY_SIGNS[work]),
+    lines: [opening, ...bySameSize(parts[0], work, parts[1]).lines, closing],
+  };
+}
+
+/** Sharing a fraction among a whole number cuts each of its pieces smaller. */
+function byCutting(a: string, b: string): Method | undefined {
+  if (!/^\d+$/.test(b)) return undefined;
+  const { count, size } = piecesOf(a);
+  const result = { count, size: size * BigInt(b) };
+  const cut = piecesText({ ...result, count: count * BigInt(b) });
+  return {
+    name: 'methodName.share',
+    lines: [
+      line('method.cutEachPiece', { b, sum: `${a}=${cut}` }, piesOf([a, cut], '=')),
+      line(
+        'method.sharePieces',
+        { sum: `${cut}/${b}=${piecesText(result)}` },
+        piesOf([piecesText(result)])
+      ),
+      ...tidyLines(result),
+    ],
+  };
+}
+
 export function fractionMethods(a: string, work: Basic, b: string): Method[] {
   switch (work) {
     case 'add':
-      return [sideBySide(a, b) ?? bySameSize(a, work, b)];
+      return [sideBySide(a, b) ?? wholesThenParts(a, work, b) ?? bySameSize(a, work, b)];
     case 'subtract':
-      return [bySameSize(a, work, b)];
+      return [wholesThenParts(a, work, b) ?? bySameSize(a, work, b)];
     case 'multiply':
       return fitting<Method>(ofAnAmount(a, b) ?? ofAnAmount(b, a), {
         name: 'methodName.across',
         lines: [...readyLines([a, b]), ...acrossLines(piecesOf(a), piecesOf(b))],
       });
     case 'divide':
-      return fitting(byFitting(a, b), byFlipping(a, b));
+      return fitting(byFitting(a, b) ?? byCutting(a, b), byFlipping(a, b));
   }
 }
 

@@ -47,10 +47,19 @@ export function addOnFrames(big: Ratio, small: Ratio): Method | undefined {
   };
 }
 
+const crossingOut = (a: Ratio, b: Ratio): MethodLine[] => [
+  line('method.crossOut', { a, b }),
+  line('method.seeLeft', { sum: fact(a, 'subtract', b) }),
+];
+
 export function takeOnFrames(a: Ratio, b: Ratio): Method | undefined {
   if (b.bottom !== 1n || !isWholeUpTo(a, MOST_ON_FRAMES)) return undefined;
   const left = a.top - b.top;
   const overTen = minus(a, TEN);
+  if (b.top >= 10n) {
+    const picture = framesOf([b.top, 'gone'], [left, 'first']);
+    return { name: 'methodName.frames', picture, lines: crossingOut(a, b) };
+  }
   const lines =
     overTen.top > 0n && left < 10n
       ? [
@@ -58,9 +67,6 @@ export function takeOnFrames(a: Ratio, b: Ratio): Method | undefined {
           line('method.downTo', { mark: TEN, sum: fact(a, 'subtract', overTen) }),
           line('method.takeRest', { sum: fact(TEN, 'subtract', minus(b, overTen)) }),
         ]
-      : [
-          line('method.crossOut', { a, b }),
-          line('method.seeLeft', { sum: fact(a, 'subtract', b) }),
-        ];
+      : crossingOut(a, b);
   return { name: 'methodName.frames', picture: framesOf([left, 'first'], [b.top, 'gone']), lines };
 }

@@ -1,6 +1,7 @@
 /** Adding and subtracting along a number line, in chunks. */
 import {
   compare,
+  exactText,
   floorTo,
   gapsIn,
   jumpsThrough,
@@ -12,10 +13,11 @@ import {
   type Ratio,
   stopsUpTo,
   unitOf,
+  withLandmark,
 } from '@/services/numbers';
 
 import { setAside } from './frames';
-import { fact, isZero, line, type Method, type MethodLine, totalFact } from './method';
+import { fact, isSame, isZero, line, type Method, type MethodLine, totalFact } from './method';
 
 type Move = 'add' | 'subtract';
 
@@ -31,30 +33,36 @@ function routeFor(a: Ratio, work: Move, b: Ratio): Ratio[] {
 }
 
 /** A single jump would only repeat the sum, so the lines show the one place that changes. */
-function singleJumpLines(a: Ratio, work: Move, b: Ratio): MethodLine[] | undefined {
+function bySingleJump(a: Ratio, work: Move, b: Ratio): Method | undefined {
+  const name = `methodName.jumps.${work}` as const;
+  const picture = jumpsThrough([a, OPERATE[work](a, b)]);
   const place = leadingPlace(b);
   const digit = minus(floorTo(a, place), floorTo(a, place + 1));
   if (work === 'add' && isZero(digit)) {
-    return [line('method.emptyPlace', { a, b, place: { place }, sum: fact(a, work, b) })];
+    return {
+      name,
+      picture,
+      lines: [line('method.emptyPlace', { a, b, place: { place }, sum: fact(a, work, b) })],
+    };
   }
   const borrows = work === 'subtract' && compare(digit, b) < 0;
   const kept = minus(a, borrows ? plus(digit, unitOf(place + 1)) : digit);
-  return isZero(kept) ? undefined : setAside(a, kept, work, b);
+  if (isZero(kept)) return undefined;
+  const marked = isSame(kept, OPERATE[work](a, b))
+    ? picture
+    : withLandmark(picture, 'left', exactText(kept));
+  return { name, picture: marked, lines: setAside(a, kept, work, b) };
 }
 
 export function byJumps(a: Ratio, work: Move, b: Ratio): Method | undefined {
   const route = routeFor(a, work, b);
   const jumps = gapsIn(route);
-  const lines =
-    jumps.length === 1
-      ? singleJumpLines(a, work, b)
-      : [
-          line('method.cutIntoJumps', { a, b, sum: totalFact(jumps) }),
-          ...jumps.map((jump, at) =>
-            line(`method.jump.${work}`, { sum: fact(route[at], work, jump) })
-          ),
-        ];
-  return lines && { name: `methodName.jumps.${work}`, picture: jumpsThrough(route), lines };
+  if (jumps.length === 1) return bySingleJump(a, work, b);
+  const lines = [
+    line('method.cutIntoJumps', { a, b, sum: totalFact(jumps) }),
+    ...jumps.map((jump, at) => line(`method.jump.${work}`, { sum: fact(route[at], work, jump) })),
+  ];
+  return { name: `methodName.jumps.${work}`, picture: jumpsThrough(route), lines };
 }
 
 export function countUp(a: Ratio, b: Ratio): Method | undefined {

@@ -4,7 +4,9 @@ import {
   exactText,
   floorTo,
   fractionParts,
+  lastPlace,
   leadingPlace,
+  LIMITS,
   lineBetween,
   minus,
   partsOf,
@@ -21,7 +23,7 @@ import {
 import type { Picture } from '@/types/pictures';
 
 import { amountPicture } from './amounts';
-import { isSame } from './method';
+import { isZero } from './method';
 
 export interface PlacedDigit {
   readonly place: number;
@@ -35,8 +37,8 @@ export interface PlacedDigit {
 export interface Meaning {
   /** Empty for a fraction. */
   readonly digits: readonly PlacedDigit[];
-  /** The last two whole digits, where a language may say them in the other order. */
-  readonly lastPair?: { readonly tens: PlacedDigit; readonly ones: PlacedDigit };
+  /** A tens digit and the digit after it, which a language may say in the other order. */
+  readonly swapped?: string;
   readonly amount?: Picture;
   readonly line: Picture;
 }
@@ -55,28 +57,32 @@ function digitsOf(figures: string): PlacedDigit[] {
 function lineAround(shown: string): Picture {
   const unit = shown.endsWith('%') ? '%' : '';
   const value = valueOf(shown.replace('%', ''));
-  const leading = leadingPlace(unsigned(value));
-  // 67 lies between tens, 1402 between hundreds, and a fraction between whole numbers.
-  const place = shown.includes('|') ? 0 : Math.max(leading - 1, Math.min(leading, 2));
-  const floor = floorTo(value, place);
-  const low = isSame(floor, value) ? minus(floor, unitOf(place)) : floor;
-  const [from, to] = [low, plus(floor, unitOf(place))].map((end) => exactText(end) + unit);
-  const picture = lineBetween(from, shown, to);
+  const size = unsigned(value);
+  const pieces = Number(fractionParts(partsOf(shown).figures)?.bottom);
+  // 67 lies between tens and 1402 between hundreds, but a round 60 between 0 and 100.
+  const near = Math.max(leadingPlace(size) - 1, Math.min(leadingPlace(size), 2));
+  const place = pieces ? 0 : Math.max(near, lastPlace(size) + 1);
+  const low = floorTo(value, place);
+  const [from, to] = [low, plus(low, unitOf(place))].map((end) => exactText(end) + unit);
+  const picture = isZero(value)
+    ? lineBetween(`-5${unit}`, shown, `5${unit}`)
+    : lineBetween(from, shown, to, pieces <= LIMITS.pieBottom ? pieces : undefined);
   return { ...picture, captions: [picture.says] };
 }
 
 export function meaningOf(shown: string): Meaning {
   const { figures, percent } = partsOf(shown);
   const digits = digitsOf(figures);
-  const [tens, ones] = [1, 0].map((place) => digits.find((digit) => digit.place === place));
-  const paired = tens && ones && ones.digit !== '0' && Number(tens.digit + ones.digit) > 12;
+  const groups = figures.includes('|') ? [] : figures.split('.')[0].split(/(?=(?:\d{3})+$)/);
   const value = valueOf(shown);
   const hundredths = `${exactText(times(value, unitOf(2)))}%`;
   const square =
     figures.includes('|') && !percent ? undefined : squareOf(hundredths, asDecimal(hundredths));
   return {
     digits,
-    lastPair: paired ? { tens, ones } : undefined,
+    swapped: groups
+      .map((group) => group.slice(-2))
+      .find((pair) => Number(pair) > 12 && pair[1] !== '0'),
     amount:
       (percent ? undefined : (piesOf([shown]) ?? amountPicture(value))) ??
       (square && { ...square, captions: [square.says] }),

@@ -26,11 +26,9 @@ export interface Method {
   readonly lines: readonly MethodLine[];
 }
 
-export function line(
-  key: MessageKey,
-  values: Readonly<Record<string, PhraseValue | Ratio>> = {},
-  picture?: Picture
-): MethodLine {
+export type LineValues = Readonly<Record<string, PhraseValue | Ratio>>;
+
+export function line(key: MessageKey, values: LineValues = {}, picture?: Picture): MethodLine {
   const written = Object.entries(values).map(([name, value]) => [
     name,
     typeof value === 'object' && 'top' in value ? exactText(value) : value,
@@ -74,4 +72,11 @@ export const around = (
   inner: Method | undefined,
   closing: readonly MethodLine[]
 ): Method | undefined =>
-  inner && { name, picture: inner.picture, lines: [...opening, ...inner.lines, ...closing] };
+  inner && {
+    name,
+    picture:
+      inner.picture && name !== inner.name
+        ? { ...inner.picture, captions: [line('picture.easierSum')] }
+        : inner.picture,
+    lines: [...opening, ...inner.lines, ...closing],
+  };

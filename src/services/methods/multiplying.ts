@@ -1,5 +1,15 @@
 /** Chooses how to multiply two decimals that are not negative. */
-import { exactText, lastPlace, ONE, placeParts, type Ratio, times } from '@/services/numbers';
+import {
+  exactText,
+  jumpsThrough,
+  lastPlace,
+  ONE,
+  placeParts,
+  plus,
+  type Ratio,
+  times,
+  unitOf,
+} from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
 import { amountPicture } from './amounts';
@@ -11,6 +21,7 @@ import {
   isWholeUpTo,
   isZero,
   line,
+  type LineValues,
   type Method,
   type MethodLine,
   smallerFirst,
@@ -50,12 +61,22 @@ export function gridOf(down: readonly Ratio[], across: readonly Ratio[], sum: st
   };
 }
 
+/** The parts of "3 lots of 4". Māori writes it as 4 × 3, so each language orders them itself. */
+export const lotsOf = (lots: Ratio, size: Ratio): LineValues => ({
+  lots,
+  size,
+  times: '*',
+  is: '=',
+  total: times(lots, size),
+  sum: fact(lots, 'multiply', size),
+});
+
 /** Every table fact is built from doubles, fives and tens. */
 function rowLines(rows: number, size: Ratio, firstRows: number): MethodLine[] {
   const lots = (count: number): Ratio => times(whole(count), size);
   const double = line('method.double', { sum: fact(size, 'add', size) });
   const rowsOf = (count: number): MethodLine => ({
-    ...line('method.rows', { rows: String(count), sum: fact(whole(count), 'multiply', size) }),
+    ...line('method.rows', lotsOf(whole(count), size)),
     count,
   });
   if (rows === 2) return [double];
@@ -63,6 +84,8 @@ function rowLines(rows: number, size: Ratio, firstRows: number): MethodLine[] {
     return [double, line('method.doubleAgain', { sum: fact(lots(2), 'add', lots(2)) })];
   if (rows === 5)
     return [rowsOf(10), line('method.halfOfTen', { sum: fact(lots(10), 'divide', whole(2)) })];
+  if (rows === 9)
+    return [rowsOf(10), line('method.oneRowLess', { sum: fact(lots(10), 'subtract', size) })];
   return [
     rowsOf(firstRows),
     rowsOf(rows - firstRows),
@@ -74,7 +97,7 @@ function byRows(small: Ratio, big: Ratio): Method | undefined {
   if (small.bottom !== 1n || !isWholeUpTo(big, LARGEST_TABLE)) return undefined;
   const [count, size] = small.top <= 5n ? [small, big] : [big, small];
   const rows = Number(count.top);
-  const firstRows = rows === 5 ? rows : ([10, 5, 2].find((easy) => easy < rows) ?? 1);
+  const firstRows = rows === 5 || rows === 9 ? rows : ([10, 5, 2].find((easy) => easy < rows) ?? 1);
   return {
     name: 'methodName.rows',
     picture: dotsOf(rows, Number(size.top), firstRows),
@@ -106,6 +129,29 @@ function byGrid(a: Ratio, b: Ratio): Method | undefined {
     name: 'methodName.grid',
     picture: gridOf(down, across, fact(a, 'multiply', b)),
     lines: [line('method.splitByPlace'), ...lines],
+  };
+}
+
+/** 99 × 6 is 100 sixes less one six, and 4.99 is a cent short of 5. */
+function byRoundingUp(near: Ratio, other: Ratio): Method | undefined {
+  const extra = unitOf(lastPlace(near));
+  const round = plus(near, extra);
+  if (
+    placeParts(near).length < 2 ||
+    placeParts(round).length > 1 ||
+    !isWholeUpTo(other, LARGEST_TABLE)
+  )
+    return undefined;
+  return {
+    name: 'methodName.roundUp',
+    picture: jumpsThrough([times(round, other), times(near, other)]),
+    lines: [
+      line('method.almost', { near, round, sum: fact(round, 'multiply', other) }),
+      line('method.tooMuch', { sum: fact(extra, 'multiply', other) }),
+      line('method.takeOffExtra', {
+        sum: fact(times(round, other), 'subtract', times(extra, other)),
+      }),
+    ],
   };
 }
 
@@ -156,5 +202,7 @@ export function multiplyMethods(a: Ratio, b: Ratio): Method[] {
     scaled?.picture?.kind === 'dots' ||
     (a.bottom !== 1n && b.bottom !== 1n) ||
     small.top < small.bottom;
-  return scaleFirst ? fitting(scaled, grid) : fitting(rows, grid, scaled);
+  return scaleFirst
+    ? fitting(scaled, grid)
+    : fitting(rows, byRoundingUp(a, b) ?? byRoundingUp(b, a), grid, scaled);
 }

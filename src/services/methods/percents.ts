@@ -8,6 +8,7 @@ import {
   ONE,
   opposite,
   type Ratio,
+  ratio,
   shareOf,
   squareOf,
   times,
@@ -42,7 +43,9 @@ function easyParts(rate: Ratio): EasyPart[] {
   const quarters = [100n, 50n, 25n].map(whole).find((easy) => dividedBy(rate, easy).bottom === 1n);
   if (quarters) return [{ easy: quarters, lots: dividedBy(rate, quarters) }];
   let rest = rate;
-  const parts = [10n, 5n].map(whole).map((easy) => {
+  // Each is half of the one before. 2.5% helps only where it finishes the job.
+  const halves = dividedBy(rate, ratio(5n, 2n)).bottom === 1n ? [ratio(5n, 2n)] : [];
+  const parts = [whole(10), whole(5), ...halves].map((easy) => {
     const part = { easy, lots: floorTo(dividedBy(rest, easy), 0) };
     rest = minus(rest, rateOf(part));
     return part;
@@ -50,13 +53,21 @@ function easyParts(rate: Ratio): EasyPart[] {
   return [...parts, { easy: ONE, lots: rest }].filter(({ lots }) => !isZero(lots));
 }
 
-function partLines(part: EasyPart, amount: Ratio): MethodLine[] {
+function partLines(part: EasyPart, amount: Ratio, last?: EasyPart): MethodLine[] {
   const parts = dividedBy(HUNDRED, part.easy);
   const easy = percentText(part.easy);
+  const finding =
+    last && isSame(last.easy, times(part.easy, whole(2)))
+      ? line('method.halfPercent', {
+          easy,
+          double: percentText(last.easy),
+          sum: fact(shareAt(last.easy, amount), 'divide', whole(2)),
+        })
+      : line('method.easyPercent', { easy, parts, sum: fact(amount, 'divide', parts) });
   return fitting(
     isSame(parts, ONE)
       ? line('method.allOfIt', { sum: `100%*${exactText(amount)}=${exactText(amount)}` })
-      : line('method.easyPercent', { easy, parts, sum: fact(amount, 'divide', parts) }),
+      : finding,
     !isSame(part.lots, ONE) &&
       line('method.lotsOfPercent', {
         percent: percentText(rateOf(part)),
@@ -95,7 +106,7 @@ export function percentOfMethods(percent: string, wholeText: string): Method[] {
   const lines = fitting(
     several &&
       line('method.easyParts', { sum: `${percentText(rate)}=${rates.map(percentText).join('+')}` }),
-    ...parts.flatMap((part) => partLines(part, amount)),
+    ...parts.flatMap((part, at) => partLines(part, amount, parts[at - 1])),
     several &&
       line('method.putTogether', { sum: totalFact(rates.map((part) => shareAt(part, amount))) }),
     result.top < 0n &&

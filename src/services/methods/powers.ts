@@ -5,6 +5,7 @@ import {
   exactText,
   fractionText,
   ONE,
+  piesOf,
   type Ratio,
   repeated,
   times,
@@ -63,16 +64,27 @@ export function powerMethods(base: string, exponent: string): Method[] {
   const power = repeated(valueOf(root), count).reduce(times);
   const lines = fitting(
     exponent[0] === '-' && line('method.negativePower'),
+    degree > 1n && line('method.meansRoot'),
     degree > 1n &&
       line('method.findRoot', {
         base,
         lots: String(degree),
         sum: `${writtenOut(root, degree)}=${base}`,
       }),
-    degree > 1n && line('method.so', { sum: `${asTerm(base)}^1|${degree}=${root}` }),
+    degree > 1n &&
+      line('method.so', {
+        sum: `${asTerm(base)}^${count === 1n ? exponent.replace('-', '') : `1|${degree}`}=${root}`,
+      }),
     ...(degree > 1n && count === 1n ? [] : repeatLines(root, count, textOf)),
     exponent[0] === '-' && line('method.oneOver', { sum: fact(ONE, 'divide', power, textOf) })
   );
   const isSquare = count === 2n || (degree === 2n && count === 1n);
-  return [{ name, picture: isSquare ? squarePicture(valueOf(root)) : amountPicture(power), lines }];
+  const picture = isSquare ? squarePicture(valueOf(root)) : amountPicture(power);
+  return [
+    {
+      name,
+      picture: exponent[0] === '-' ? piesOf([fractionText(dividedBy(ONE, power))]) : picture,
+      lines,
+    },
+  ];
 }

@@ -9,6 +9,7 @@ import {
   type Ratio,
   unsigned,
   valueOf,
+  withLandmark,
   ZERO,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
@@ -16,9 +17,10 @@ import type { MessageKey } from '@/types/phrase';
 import type { Basic } from '@/types/working';
 
 import { addMethods, byNothing, subtractMethods } from './adding';
+import { MOST_ON_FRAMES } from './amounts';
 import { divideMethods } from './dividing';
-import { fractionMethods, simplifyMethod } from './fractions';
-import { fact, fitting, isZero, line, type Method, type MethodLine } from './method';
+import { asEasyFraction, fractionMethods, simplifyMethod } from './fractions';
+import { fact, fitting, isWholeUpTo, isZero, line, type Method, type MethodLine } from './method';
 import { multiplyMethods } from './multiplying';
 
 type Move = 'add' | 'subtract';
@@ -35,7 +37,8 @@ const sizeText = (text: string): string => text.replace('-', '');
 function sizeMethods(a: string, work: Basic, b: string): Method[] {
   const [first, second] = [sizeText(a), sizeText(b)];
   if (a.includes('|') || b.includes('|')) return fractionMethods(first, work, second);
-  return DECIMAL_METHODS[work](valueOf(first), valueOf(second));
+  const methods = DECIMAL_METHODS[work](valueOf(first), valueOf(second));
+  return fitting(asEasyFraction(first, work, second), ...methods).slice(0, 2);
 }
 
 const opened = (opening: readonly MethodLine[], method: Method): Method => ({
@@ -69,9 +72,7 @@ function alongLine(start: Ratio, work: Move, size: Ratio): Method {
   const distance = fact(unsigned(start), work === 'add' ? 'subtract' : 'add', size);
   return {
     name,
-    picture: touchesZero
-      ? jump
-      : { ...jump, stops: [...jump.stops, '0'], hops: [...jump.hops, null] },
+    picture: touchesZero ? jump : withLandmark(jump, 'right', '0'),
     lines: [
       opening,
       line(`method.distance.${work}`, { sum: distance }),
@@ -85,6 +86,11 @@ function moveMethods(a: string, work: Move, b: string): Method[] {
   const [start, size] = [valueOf(a), valueOf(b)];
   const end = OPERATE[work](start, size);
   if (start.top >= 0n && end.top >= 0n) return sizeMethods(a, work, b);
+
+  const onLine = !`${a}${b}`.includes('|') && alongLine(start, work, size);
+  // For small numbers the sign rule only invites turning 3 − 8 into 8 − 3.
+  const easy = [unsigned(start), size].every((value) => isWholeUpTo(value, MOST_ON_FRAMES));
+  if (onLine && (easy || isZero(start) || isZero(end))) return [onLine];
 
   const together = start.top <= 0n && work === 'subtract';
   const [big, small] = compare(unsigned(start), size) < 0 ? [b, a] : [a, b];
@@ -101,7 +107,7 @@ function moveMethods(a: string, work: Move, b: string): Method[] {
       end.top < 0n
     )
   );
-  return fitting(!`${a}${b}`.includes('|') && alongLine(start, work, size), bySizes);
+  return fitting(onLine, bySizes);
 }
 
 export function basicMethods(a: string, work: Basic, b: string): Method[] {

@@ -38,7 +38,7 @@ export const moneyText = (value: Ratio): string =>
 
 /** Nobody pays 33⅓, so these steps show a value that does not end as a rounded decimal. */
 export const moneySheet = (): Worksheet =>
- new Worksheet(moneyText, (sum) => sum.replace(/\d+(\|\d+)+/g, (fraction) => asDecimal(fraction)));
+  new Worksheet(moneyText, (sum) => sum.replace(/\d+(\|\d+)+/g, (fraction) => asDecimal(fraction)));
 
 /** Rounds to the cent, or to the user's fixed places, as a step if that changes the value. */
 export function roundMoney(sheet: Worksheet, exact: string, fixed: number | null): string {

@@ -8,6 +8,9 @@ import { compare, minus, ONE, type Ratio, ratio, shareOf, unsigned } from './rat
 
 export const listOf = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: ',' });
 
+/** "Then" keeps "one thousand, nine hundred" from being heard as one number. */
+export const inTurn = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: 'then' });
+
 export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
   new Array<Item>(Number(count)).fill(item);
 
@@ -39,7 +42,7 @@ export function piesOf(fractions: readonly string[], sign?: string): PictureOf<'
     kind: 'pies',
     amounts: fractions.map(pieAmount),
     sign,
-    says: { key: 'picture.pies', values: { amounts: listOf(fractions) } },
+    says: { key: 'picture.pies', values: { amounts: inTurn(fractions) } },
   };
 }
 
@@ -83,18 +86,33 @@ export function jumpsThrough(
       size: textOf(gap),
       share: shareOf(gap, length),
     })),
-    says: { key: 'picture.jumps', values: { stops: listOf(route.map((stop) => textOf(stop))) } },
+    says: { key: 'picture.jumps', values: { stops: inTurn(route.map((stop) => textOf(stop))) } },
   };
 }
+
+/** Marks one more number on the line, with no jump to it. */
+export const withLandmark = (
+  line: PictureOf<'jumps'>,
+  side: 'left' | 'right',
+  stop: string
+): PictureOf<'jumps'> =>
+  side === 'left'
+    ? { ...line, stops: [stop, ...line.stops], hops: [null, ...line.hops] }
+    : { ...line, stops: [...line.stops, stop], hops: [...line.hops, null] };
 
 export const gapsIn = (stops: readonly Ratio[]): Ratio[] =>
   stops.slice(1).map((stop, at) => unsigned(minus(stop, stops[at])));
 
-export function lineBetween(low: string, value: string, high: string): PictureOf<'between'> {
+export function lineBetween(
+  low: string,
+  value: string,
+  high: string,
+  parts: number = 10
+): PictureOf<'between'> {
   const start = valueOf(low);
   const share = shareOf(minus(valueOf(value), start), minus(valueOf(high), start));
   const says = { key: 'picture.between', values: { low, value, high } } as const;
-  return { kind: 'between', low, high, value, share, says };
+  return { kind: 'between', low, high, value, share, parts, says };
 }
 
 /** More cuts than this would blur together, so the run is drawn uncut. */

@@ -10,12 +10,15 @@ export class Worksheet {
   readonly steps: Step[] = [];
 
   /** `textOf` writes a result exactly; `shown` is how the step's card then shows its sum. */
- constructor(private readonly textOf: (value: Ratio) => string = exactText, private readonly shown: (sum: string) => string = (sum) => sum) {}
+  constructor(
+    private readonly textOf: (value: Ratio) => string = exactText,
+    private readonly shown: (sum: string) => string = (sum) => sum
+  ) {}
 
   note(rule: MessageKey | Phrase, sum: string, result: string, more: Partial<Step> = {}): string {
     const { key, values }: Phrase = typeof rule === 'string' ? { key: rule } : rule;
     const [before, after] = [sum, result].map(this.shown);
- this.steps.push({
+    this.steps.push({
       index: this.steps.length,
       before,
       highlightStart: 0,

@@ -57,7 +57,12 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
     key: 'workings.nowWeHave',
     values: { sum: asWorking(step.after, inFractions) },
   };
-  if (step.pictogram === 'balance') return [now];
+  if (step.pictogram === 'balance') {
+    const [left, right] = asWorking(step.before, inFractions).split('=');
+    return [{ key: 'picture.balance', values: { left, right } }, now];
+  }
+  // "10% equals 8" would be false, and the rule has already said it in full.
+  if (step.ruleKey === 'rule.share') return [now];
   const part = step.before.slice(step.highlightStart, step.highlightEnd);
   const result = step.after.slice(step.resultStart, step.resultEnd);
   const change = `${asWorking(part, inFractions)}=${step.work === 'round' ? '~' : ''}${asWorking(result, inFractions)}`;

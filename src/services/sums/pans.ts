@@ -39,7 +39,11 @@ function counterPans(hidden: string, total: number): Pans | null {
   }
   const each = total / known;
   if (!Number.isInteger(each) || each > ROW || known > ROW) return null;
-  return [repeated([UNKNOWN], known), repeated(counters(each, 'first'), known)];
+  // One row for each "?", with one share picked out.
+  return [
+    repeated([UNKNOWN], known),
+    [counters(each, 'second'), ...repeated(counters(each, 'first'), known - 1)],
+  ];
 }
 
 function blockPans(step: Step, hidden: string, total: string): Pans {

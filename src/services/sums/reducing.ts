@@ -31,11 +31,18 @@ export function asHundredths<Part extends Branch>(slate: Slate, part: Part): Par
   );
 }
 
-function asShare(slate: Slate, percent: Known, whole: Known): Known {
-  const share = combined('multiply', percent, whole, slate.placeOf(percent));
+/** Works out a percentage of an amount, in place of `part`. */
+function asShare(
+  slate: Slate,
+  percent: Known,
+  whole: Known,
+  part: Branch,
+  ruleKey: MessageKey | null
+): Known {
+  const share = combined('multiply', percent, whole, slate.placeOf(part));
   const operands = [percent.text, whole.text];
-  return slate.replace(percent, share, {
-    ruleKey: 'rule.share',
+  return slate.replace(part, share, {
+    ruleKey: ruleKey ?? 'rule.share',
     ruleValues: {
       percent: percent.text,
       whole: whole.text,
@@ -54,7 +61,7 @@ function withPercentsRead(slate: Slate, both: Pair): Pair {
     return pair(work, asHundredths(slate, left), asHundredths(slate, right));
   }
   if (left.kind !== 'known' || left.percent) return both;
-  return pair(work, left, asShare(slate, right, left));
+  return pair(work, left, asShare(slate, right, left, right, null));
 }
 
 function loneRule(slate: Slate, work: Pair['work'], operands: readonly string[]): MessageKey {
@@ -66,6 +73,21 @@ function loneRule(slate: Slate, work: Pair['work'], operands: readonly string[])
 }
 
 function reducePair(slate: Slate, both: Pair, setting: Setting): Branch {
+  const { left: a, right: b } = both;
+  if (
+    both.work === 'multiply' &&
+    a.kind === 'known' &&
+    b.kind === 'known' &&
+    a.percent !== b.percent
+  ) {
+    return asShare(
+      slate,
+      a.percent ? a : b,
+      a.percent ? b : a,
+      both,
+      orderRule(both.work, setting)
+    );
+  }
   const read = withPercentsRead(slate, both);
   const { work, left, right } = read;
   if (right.kind !== 'known') return read;

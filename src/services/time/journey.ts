@@ -1,5 +1,5 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
-import { listOf } from '@/services/numbers';
+import { inTurn } from '@/services/numbers';
 import type { Phrase, PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
@@ -60,7 +60,7 @@ export function timelineOf(
     size: { minutes: stop - stops[at] },
     share: (stop - stops[at]) / (stops[stops.length - 1] - stops[0]),
   }));
-  const says: Phrase = { key: 'picture.jumps', values: { stops: listOf(route.map(labelOf)) } };
+  const says: Phrase = { key: 'picture.jumps', values: { stops: inTurn(route.map(labelOf)) } };
   return [{ kind: 'jumps', stops: stops.map(labelOf), hops, backwards, says }];
 }
 

@@ -7,7 +7,13 @@ import { opening } from './maori';
 import { printedNumber, SPELLERS } from './spelling';
 
 export type LinkName =
-  Exclude<SignKey, 'point' | 'fraction'> | 'negative' | 'squared' | 'cubed' | 'aboutEquals';
+  | Exclude<SignKey, 'point' | 'fraction'>
+  | 'negative'
+  | 'negativeOf'
+  | 'firstUnknown'
+  | 'squared'
+  | 'cubed'
+  | 'aboutEquals';
 
 export interface Spoken {
   readonly words: string;
@@ -33,8 +39,16 @@ export function sumInWords(
   // A sign is said together with the number that it belongs to.
   let sign = '';
   tokens.forEach((token, at) => {
-    if (namedPower(tokens, at - 1)) return;
-    if (token.kind === 'sign' && tokens[at + 1]?.kind === 'number') {
+    const power = namedPower(tokens, at);
+    if (at > 1 && namedPower(tokens, at - 1)) return;
+    if (token.kind === 'sign' && tokens[at + 2]?.text === '^') {
+      spoken.push({ words: linkWords('negativeOf'), link: true });
+    } else if (token.text === '?') {
+      spoken.push({
+        words: linkWords(language === 'mi' && at === 0 ? 'firstUnknown' : 'unknown'),
+        link: false,
+      });
+    } else if (token.kind === 'sign' && tokens[at + 1]?.kind === 'number') {
       sign = `${linkWords('negative')} `;
     } else if (token.kind === 'number') {
       const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
@@ -43,10 +57,14 @@ export function sumInWords(
       const opens = language === 'mi' && at === 0 && tokens.length > 1;
       spoken.push({ words: opens ? opening(words) : words, link: false });
       sign = '';
+    } else if (power && spoken.length > 0) {
+      // "Squared" stays with what it squares.
+      const { words, link } = spoken[spoken.length - 1];
+      spoken[spoken.length - 1] = { words: `${words} ${linkWords(power)}`, link };
     } else {
       const roughly = /^=-?~/.test(text.slice(token.start, token.start + 3)) && 'aboutEquals';
       const name = token.kind === 'sign' ? 'negative' : (KEY_FOR_SIGN[token.text] as LinkName);
-      spoken.push({ words: linkWords(roughly || namedPower(tokens, at) || name), link: true });
+      spoken.push({ words: linkWords(roughly || name), link: true });
     }
   });
   return spoken;
