@@ -1,12 +1,14 @@
 /** The state of a form: what is typed, what is wrong with it, and its answer. */
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useWording } from '@/i18n';
 import { afterPaint } from '@/services/device';
 import { explainTo, reportSentences } from '@/services/questions';
 import {
   blankEntry,
+  type Entries,
   type Entry,
   type FormMode,
   FORMS,
@@ -19,7 +21,6 @@ import type { Explained, Refused } from '@/types/working';
 
 import { useVoice } from './useVoice';
 
-export type Entries = Partial<Record<Slot['label'], Entry>>;
 export type SlotFault = Refused<unknown> & { readonly row?: number };
 
 export interface QuestionForm {
@@ -32,12 +33,14 @@ export interface QuestionForm {
   entryOf(slot: Slot): Entry;
   /** Any change takes the answer and the messages away. */
   enter(changes: Entries): void;
-  submit(changes?: Entries): void;
+  /** `assumed` holds for this one answer, and lapses at the next change. */
+  submit(changes?: Entries, assumed?: Entries): void;
 }
 
 interface Attempt extends Pick<QuestionForm, 'faults' | 'doubt'> {
   readonly mode?: FormMode;
   readonly question?: Question;
+  readonly assumed?: Entries;
 }
 
 const UNTRIED: Attempt = { faults: {}, doubt: null };
@@ -47,9 +50,15 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const { decimalSeparator } = useWording();
   const places = useSumlight(fixedPlaces);
   const remember = useSumlight((state) => state.remember);
-  const [entries, setEntries] = useState<Entries>({});
+  const changeEntries = useSumlight((state) => state.changeEntries);
+  const own = useSumlight(
+    useShallow((state) => FORMS[mode].map(({ label }) => state.entries[label]))
+  );
   const [last, setLast] = useState(UNTRIED);
-  const { faults, doubt, question: answered } = last.mode === mode ? last : UNTRIED;
+  const attempt = last.mode === mode ? last : UNTRIED;
+  const { faults, doubt, question: answered } = attempt;
+  const entryOf = (slot: Slot): Entry =>
+    attempt.assumed?.[slot.label] ?? own[FORMS[mode].indexOf(slot)] ?? blankEntry(slot);
 
   const answer = useMemo(() => {
     const outcome = answered && explainTo(places, answered);
@@ -57,7 +66,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   }, [answered, places]);
 
   function enter(changes: Entries): void {
-    setEntries((before) => ({ ...before, ...changes }));
+    changeEntries(changes);
     setLast(UNTRIED);
   }
 
@@ -72,13 +81,13 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     );
   }
 
-  function submit(changes?: Entries): void {
-    const typed = { ...entries, ...changes };
-    setEntries(typed);
+  function submit(changes: Entries = {}, assumed = attempt.assumed): void {
+    const fresh = { ...changes, ...assumed };
+    changeEntries(changes);
     const fields: Record<string, unknown> = { mode };
     const unread: [Slot, SlotFault][] = [];
     for (const slot of FORMS[mode]) {
-      const reading = readSlot(slot, typed[slot.label] ?? blankEntry(slot), decimalSeparator);
+      const reading = readSlot(slot, fresh[slot.label] ?? entryOf(slot), decimalSeparator);
       if (!reading.ok) unread.push([slot, reading]);
       else if (reading.value !== undefined) fields[slot.name] = reading.value;
     }
@@ -93,7 +102,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       return setLast({ ...UNTRIED, mode, doubt: outcome });
     }
     Keyboard.dismiss();
-    setLast({ ...UNTRIED, mode, question });
+    setLast({ ...UNTRIED, mode, question, assumed });
     if (!answered) afterPaint(() => remember(question, outcome));
     const { report } = outcome;
     if (report) voice.tell(({ say }) => say(...reportSentences(report)));
@@ -106,6 +115,6 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     doubt,
     enter,
     submit,
-    entryOf: (slot) => entries[slot.label] ?? blankEntry(slot),
+    entryOf,
   };
 }

@@ -1,6 +1,6 @@
 /** Plain form as running text, with the user's separator and signs. */
 import { fractionParts, isOperator, partsOf, tokensOf } from '@/services/numbers';
-import type { Settings } from '@/types/settings';
+import { DECIMAL_MARKS, type Settings } from '@/types/settings';
 
 /** Stands between groups of three digits. The text component draws it as a narrow gap. */
 export const DIGIT_GAP = '\u202f';
@@ -13,20 +13,23 @@ export const marksFor = ({
   decimalSeparator,
   signs,
 }: Pick<Settings, 'decimalSeparator' | 'signs'>): Marks => ({
-  '.': decimalSeparator === 'comma' ? ',' : '.',
+  '.': DECIMAL_MARKS[decimalSeparator],
   '*': signs === 'dot' ? '·' : '×',
   '/': signs === 'dot' ? ':' : '÷',
   '-': '−',
   '~': '≈',
 });
 
-export const grouped = (digits: string): string => digits.replace(/\B(?=(\d{3})+$)/g, DIGIT_GAP);
+/** Groups the whole part in threes. */
+export const grouped = (figures: string): string =>
+  figures.replace(/^\d{4,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, DIGIT_GAP));
 
-export function writeFigures(figures: string, marks: Marks): string {
+function writeFigures(figures: string, marks: Marks): string {
+  const decimal = (text: string): string => grouped(text).replace('.', marks['.'] ?? '.');
   const fraction = fractionParts(figures);
-  if (!fraction) return figures.replace(/^\d+/, grouped).replace('.', marks['.'] ?? '.');
-  const whole = fraction.whole && grouped(fraction.whole) + NO_BREAK;
-  return `${whole}${grouped(fraction.top)}/${grouped(fraction.bottom)}`;
+  if (!fraction) return decimal(figures);
+  const whole = fraction.whole && decimal(fraction.whole) + NO_BREAK;
+  return `${whole}${decimal(fraction.top)}/${decimal(fraction.bottom)}`;
 }
 
 export function writeSum(text: string, marks: Marks): string {

@@ -18,6 +18,8 @@ export type Choices = { readonly [Name in keyof typeof CHOICES]: (typeof CHOICES
 export type Language = Choices['language'];
 export type Separator = Choices['decimalSeparator'];
 
+export const DECIMAL_MARKS: Readonly<Record<Separator, string>> = { point: '.', comma: ',' };
+
 export interface Settings extends Choices {
   readonly id: number;
   readonly greeting: string;

@@ -20,12 +20,14 @@ const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.2, [NO_BRE
 function withGaps(text: string, points: number, noBreakWidth: number): ReactNode {
   const parts = text.split(noBreakWidth > GAP_WIDTHS[NO_BREAK] ? /([\u202f\u00a0])/ : /(\u202f)/);
   if (parts.length === 1) return text;
+  // A number too long for any line may wrap, but only between its groups.
+  const gap = /(\u202f\d{3}){5}/.test(text) ? ' ' : NO_BREAK;
   return parts.map((part, at) =>
     at % 2 === 0 ? (
       part
     ) : (
       <Text key={at} style={{ fontSize: (points * GAP_WIDTHS[part]) / noBreakWidth }}>
-        {NO_BREAK}
+        {gap}
       </Text>
     )
   );

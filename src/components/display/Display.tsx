@@ -65,6 +65,10 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
 
   const shown = shownSum(questionOf(draft));
   const glyphs = typedGlyphs(draft);
+  const spoken = shown ? say(shown) : t('calculator.prompt');
+  // Once there is an answer or a message, long words give way so that the digits stay in view.
+  const crowded =
+    (answer || message) && look.widthOf(spoken, look.sized(TYPE.body)) > room * (compact ? 1.2 : 3);
   const points =
     (shown.length < LONGEST_LINE &&
       sizeThatFits(glyphs, [TYPE.huge, TYPE.big].slice(compact ? 1 : 0), room, look)) ||
@@ -76,7 +80,7 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
           ref={lineRef}
           testID="sum-line"
           tabIndex={0}
-          words={shown ? say(shown) : t('calculator.prompt')}
+          words={spoken}
           accessibilityActions={[
             { name: 'left', label: t('calculator.cursorLeft') },
             { name: 'right', label: t('calculator.cursorRight') },
@@ -102,7 +106,7 @@ function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactEleme
         <ReadSum />
       </View>
       {shown ? (
-        inWords && <SumWords text={shown} />
+        inWords && !crowded && <SumWords text={shown} />
       ) : (
         <Print tone="quiet">{t('calculator.prompt')}</Print>
       )}

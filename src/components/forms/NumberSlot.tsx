@@ -7,7 +7,7 @@ import { Chip } from '@/components/common/Chip';
 import { Field } from '@/components/common/Field';
 import { useSetting } from '@/hooks/useSetting';
 import { useWording } from '@/i18n';
-import { asDecimal, readNumber } from '@/services/numbers';
+import { asDecimal, CENT_PLACES, readNumber } from '@/services/numbers';
 import { briefOf } from '@/services/questions';
 import { useSumlight } from '@/store';
 
@@ -16,9 +16,10 @@ import type { SlotProps } from './slots';
 function LastAnswer({ slot, form }: SlotProps): ReactElement | null {
   const { t, typed } = useWording();
   const newest = useSumlight(({ history }) => history[0]);
-  const result = newest && briefOf(newest, null).onward;
+  // Decimal hours are no price or amount.
+  const result = newest && newest.kind !== 'time' && briefOf(newest, null).onward;
   if (!result || result[0] === '-') return null;
-  const value = asDecimal(result);
+  const value = asDecimal(result, slot.kind === 'cash' ? CENT_PLACES : null);
   const isRate = slot.kind === 'percent' || slot.kind === 'tax';
   const suits = slot.kind === 'count' ? /^\d+$/.test(value) : isRate === value.endsWith('%');
   if (!suits) return null;

@@ -1,5 +1,5 @@
 /** Chips under a row of fields that fill one of them: preset rates, and a cook's fractions. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
@@ -23,6 +23,16 @@ function Rates({ slot, form, list }: SlotProps & { readonly list: PresetList }):
   const presets = usePresets(list);
   const openTab = useSumlight((state) => state.openTab);
   const reading = readNumber(form.entryOf(slot) as string, wording.decimalSeparator);
+  const [tapped, setTapped] = useState<number>();
+  // Two presets may have the same rate.
+  const matches = presets.filter(({ rate }) => reading.ok && reading.value === rate);
+  const chosen = matches.find(({ id }) => id === tapped) ?? matches[0];
+
+  function pick({ id, rate }: Preset): void {
+    setTapped(id);
+    form.enter({ [slot.label]: wording.typed(rate) });
+  }
+
   if (presets.length === 0) {
     return (
       <Button kind="bare" label={wording.t('form.noRates')} onPress={() => openTab('settings')} />
@@ -34,8 +44,8 @@ function Rates({ slot, form, list }: SlotProps & { readonly list: PresetList }):
         <Chip
           key={preset.id}
           label={presetName(preset, wording)}
-          chosen={reading.ok && reading.value === preset.rate}
-          onPress={() => form.enter({ [slot.label]: wording.typed(preset.rate) })}
+          chosen={preset === chosen}
+          onPress={() => pick(preset)}
           style={styles.rate}
         />
       ))}

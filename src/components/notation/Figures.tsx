@@ -51,7 +51,7 @@ export function Figures({ text, start, pen, padding = 0 }: Props): ReactElement 
   const { marks } = useWording();
   const look = useLook();
   // One piece for each character, with any gap that goes before it.
-  const pieces = (text.replace(/^\d+/, grouped).match(new RegExp(`${DIGIT_GAP}?.`, 'g')) ?? []).map(
+  const pieces = (grouped(text).match(new RegExp(`${DIGIT_GAP}?.`, 'g')) ?? []).map(
     (piece) => marks[piece] ?? piece
   );
 

@@ -23,7 +23,7 @@ function glyphWidth({ text, kind, level }: Glyph, full: number, look: Look): num
   if (kind !== 'number')
     return look.widthOf(text, points) + (kind === 'operator' ? 2 * OPERATOR_GAP * points : 0);
   const fraction = fractionParts(text);
-  if (!fraction) return look.widthOf(text.replace(/^\d+/, grouped), points);
+  if (!fraction) return look.widthOf(grouped(text), points);
   const stacked = [fraction.top, fraction.bottom].map((part) =>
     look.widthOf(grouped(part), fractionPoints(points))
   );

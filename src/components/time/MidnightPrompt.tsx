@@ -22,11 +22,13 @@ export function MidnightPrompt({ form, doubt }: Props): ReactElement {
   const close = (): void => form.enter({});
 
   const take = ({ start, end, nextDay }: Asking<'difference'>): void =>
-    form.submit({
-      'field.from': typed({ time: start }),
-      'field.to': typed({ time: end }),
-      'field.nextDay': nextDay,
-    });
+    form.submit(
+      {
+        'field.from': typed({ time: start }),
+        'field.to': typed({ time: end }),
+      },
+      { 'field.nextDay': nextDay }
+    );
 
   // English says "5:00 pm" here whatever the clock setting is.
   const afternoon = wordingFor({

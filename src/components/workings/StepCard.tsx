@@ -14,7 +14,7 @@ import { Illustration } from '@/components/pictures/Illustration';
 import type { Script } from '@/hooks/useVoice';
 import { useWording } from '@/i18n';
 import { offersMethod } from '@/services/methods';
-import { changeIn, ruleOf } from '@/services/questions';
+import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { ROUND, SPACE, TYPE, useLook } from '@/theme';
 import type { Phrase } from '@/types/phrase';
@@ -50,6 +50,7 @@ export const StepCard = memo(function StepCard({
   const { palette, sized } = useLook();
   const wording = useWording();
   const { inFractions = false } = answer;
+  const decimal = closingDecimal(step, answer);
   const script = stepScript(step, answer);
   const pictures = stepPictures(step).map((picture, at) => (
     <Illustration key={at} picture={picture} />
@@ -72,6 +73,7 @@ export const StepCard = memo(function StepCard({
         ) : (
           <Change step={step} inFractions={inFractions} />
         )}
+        {decimal && <Sentence value={decimal} tone="quiet" silent />}
       </Voiced>
       {readable && (
         <ReadButton

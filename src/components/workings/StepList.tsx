@@ -1,6 +1,6 @@
 /** A virtualised list of step cards that keeps the current one in view. */
-import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { FlatList, type ScrollView } from 'react-native';
 
 import { pageStyles } from '@/components/common/Page';
 import { useStillness } from '@/hooks/useStillness';
@@ -32,14 +32,14 @@ export function StepList({
   const animated = !useStillness();
   const count = steps.length;
 
-  useEffect(() => {
-    // A card that has only just been revealed must be laid out before it can be scrolled to.
-    afterPaint(() => {
-      if (!current) list.current?.scrollToOffset({ offset: 0, animated });
-      else if (current < count) list.current?.scrollToIndex({ index: current, animated });
-      else list.current?.scrollToEnd({ animated });
-    });
+  const showCurrent = useCallback(() => {
+    if (!current) list.current?.scrollToOffset({ offset: 0, animated });
+    else if (current < count) list.current?.scrollToIndex({ index: current, animated });
+    else (list.current?.getNativeScrollRef() as ScrollView | null)?.scrollToEnd({ animated });
   }, [current, count, animated]);
+
+  // A card that has only just been revealed must be laid out before it can be scrolled to.
+  useEffect(() => afterPaint(() => afterPaint(showCurrent)), [showCurrent]);
 
   return (
     <FlatList

@@ -18,9 +18,9 @@ import type { Explained } from '@/types/working';
 
 import { barsComparing } from './comparing';
 
-/** Cents, or as many more places as it takes to tell two different prices apart. */
+/** Cents, or as many more places as it takes to tell two prices from 0 and from each other. */
 function placesApart(a: Ratio, b: Ratio): number {
-  let places = CENT_PLACES;
+  let places = Math.max(CENT_PLACES, -leadingPlace(a), -leadingPlace(b));
   while (compare(a, b) !== compare(rounded(a, places), rounded(b, places))) places++;
   return places;
 }

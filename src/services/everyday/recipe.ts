@@ -7,6 +7,8 @@ import {
   exactText,
   fractionText,
   listOf,
+  ratio,
+  times,
   Worksheet,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
@@ -15,18 +17,20 @@ import type { Explained } from '@/types/working';
 
 import { peopleIn } from './fields';
 
-export function scaleRecipe(question: Asking<'recipe'>, places: number | null): Explained {
+export function scaleRecipe(question: Asking<'recipe'>): Explained {
   const { amount } = question;
-  amountIn('amount', amount);
+  const size = amountIn('amount', amount);
   const serves = peopleIn('serves', question.serves);
   const eating = peopleIn('cookingFor', question.cookingFor);
-  const inFractions = amount.includes('|');
+  // A cook measures ⅔ of a cup, not 0.6667.
+  const { top, bottom } = times(size, ratio(eating, serves));
+  const inFractions = amount.includes('|') || (bottom === 3n && top < 10n * bottom);
 
   const sheet = new Worksheet(inFractions ? fractionText : exactText);
   const forOne = sheet.work('ask.recipe.forOne', amount, 'divide', String(serves));
   const result = sheet.work('ask.recipe.forAll', forOne, 'multiply', String(eating));
 
-  const found = asAnswer(result, inFractions, places);
+  const found = asAnswer(result, inFractions, null);
   const most = serves > eating ? serves : eating;
   const bars = (
     [

@@ -35,7 +35,7 @@ export interface PlacedDigit {
 }
 
 export interface Meaning {
-  /** Empty for a fraction. */
+  /** Empty for a fraction, and for a number too long to take in digit by digit. */
   readonly digits: readonly PlacedDigit[];
   /** A tens digit and the digit after it, which a language may say in the other order. */
   readonly swapped?: string;
@@ -43,10 +43,14 @@ export interface Meaning {
   readonly line: Picture;
 }
 
+const MOST_PLACES = 15;
+
 function digitsOf(figures: string): PlacedDigit[] {
   if (fractionParts(figures)) return [];
   const size = valueOf(figures);
-  return placesIn(size).map((place) => {
+  const places = placesIn(size);
+  if (places.length > MOST_PLACES) return [];
+  return places.map((place) => {
     const digit = writtenAt(size, place);
     const worth = exactText(times(valueOf(digit), unitOf(place)));
     const named = place < 0 && place >= -3 && digit !== '0';

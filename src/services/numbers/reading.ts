@@ -1,6 +1,6 @@
 /** The one reader of numbers as people type or paste them. */
 import type { MessageKey } from '@/types/phrase';
-import type { Separator } from '@/types/settings';
+import { DECIMAL_MARKS, type Separator } from '@/types/settings';
 import type { Reading } from '@/types/working';
 
 import { LIMITS } from './limits';
@@ -33,7 +33,7 @@ function wholeDigits(text: string): string | null {
 }
 
 /** Every way to read unsigned figures: none, one, or two where a mark could mean either thing. */
-function readingsOf(text: string, separator: Separator): string[] {
+function readingsOf(text: string, ownMark: string | null): string[] {
   const fraction = /^(?:(\d+) )?(\d+) ?[/⁄] ?(\d+)$/.exec(text);
   if (fraction) return [fraction.slice(1).filter(Boolean).join('|')];
 
@@ -41,7 +41,7 @@ function readingsOf(text: string, separator: Separator): string[] {
   const [, front, mark, decimals] = /^(.*)([.,])(\d*|(?:\d{3} )+\d{1,3})$/.exec(figures) ?? [];
   const whole = mark && !front.includes(mark) ? wholeDigits(front || (decimals && '0')) : null;
   const withDecimals = whole && (decimals ? `${whole}.${decimals.replace(/ /g, '')}` : whole);
-  if (withDecimals && mark === (separator === 'comma' ? ',' : '.')) return [withDecimals];
+  if (withDecimals && mark === ownMark) return [withDecimals];
   return [wholeDigits(figures), withDecimals].filter((reading) => reading !== null);
 }
 
@@ -57,10 +57,13 @@ export function readNumber(typed: string, separator: Separator): Reading<string>
   // A price such as "5,-" has no cents.
   const tidy = tidyTyping(typed).replace(/(\d)[.,]-+$/, '$1');
   const [, sign, figures] = /^([-+]?) ?(.*?) ?%?$/.exec(tidy) ?? [];
-  const readings = readingsOf(figures, separator).map((reading) =>
+  // A pasted price follows its shop's habits, and seldom has three decimals.
+  const ownMark = typed.match(CURRENCY) ? null : DECIMAL_MARKS[separator];
+  const readings = readingsOf(figures, ownMark).map((reading) =>
     sign === '-' && /[1-9]/.test(reading) ? `-${reading}` : reading
   );
-  if (readings.length === 0) return refuse('number.unreadable');
+  if (readings.length === 0)
+    return refuse(/\d ?[a-z]+$/i.test(tidy) ? 'number.hasUnit' : 'number.unreadable');
   if (readings.length > 1) return refuse('number.ambiguous', readings);
 
   const [plain] = readings;

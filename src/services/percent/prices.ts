@@ -123,7 +123,8 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
   const [low, high] =
     mode === 'percentOff' || mode === 'removeTax' ? [answer, amount] : [amount, answer];
   const gap = minus(valueOf(high), valueOf(low));
-  if (mode === 'removeTax' || compare(gap, exactGap) !== 0) {
+  // With fewer places than cents, that subtraction would be of two rounded numbers.
+  if (places >= CENT_PLACES && (mode === 'removeTax' || compare(gap, exactGap) !== 0)) {
     sheet.work(`ask.${mode}.findGap`, high, 'subtract', low);
   }
 

@@ -15,9 +15,9 @@ function answerTo(question: Question, places: number | null): Explained {
     case 'countBack':
       return moveAlong(question);
     case 'difference':
-      return measureBetween(question, places);
+      return measureBetween(question);
     case 'addDurations':
-      return addLengths(question, places);
+      return addLengths(question);
     case 'of':
       return findPart(question, places);
     case 'whatPercent':
@@ -38,7 +38,7 @@ function answerTo(question: Question, places: number | null): Explained {
     case 'pay':
       return workOutPay(question, places);
     case 'recipe':
-      return scaleRecipe(question, places);
+      return scaleRecipe(question);
     case 'cheaper':
       return findCheaper(question);
   }

@@ -69,6 +69,15 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
   return result === step.after ? [change] : [change, now];
 }
 
+/** Links a last step that ends in a fraction to the decimal that is given as the answer. */
+export function closingDecimal(step: Step, { steps, inFractions }: Explained): Phrase | null {
+  if (inFractions || step.line || step.index < steps.length - 1) return null;
+  const result = step.after.slice(step.resultStart, step.resultEnd).replace(/[()]/g, '');
+  return asWorking(result, false).includes('|')
+    ? { key: 'workings.asDecimal', values: { number: asDecimal(result) } }
+    : null;
+}
+
 export type Brief = Pick<Report, 'asked' | 'found' | 'onward'>;
 
 /** A history entry in two lines. A sum's saved result spares working it out again for every row. */

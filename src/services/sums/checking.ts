@@ -16,12 +16,13 @@ const DEEPEST = 2 * LIMITS.bracketDepth;
 
 /** What is wrong with a number that more digits cannot put right. */
 export function faultInFigures(text: string): MessageKey | null {
-  if (/\..*\./.test(text)) return 'sum.secondPoint';
-  return /\|.*\.|\..*\||\|.*\|.*\|/.test(text) ? 'sum.fractionParts' : null;
+  if (/\.\d*\./.test(text)) return 'sum.secondPoint';
+  return /\|.*\|.*\|/.test(text) ? 'sum.fractionParts' : null;
 }
 
 function numberFault(text: string): MessageKey {
   if (!text.includes('|')) return faultInFigures(text) ?? 'sum.strange';
+  if (text.includes('.')) return 'sum.fractionParts';
   const finished = /^~?\d+(\|\d+)+%?$/.test(text);
   return faultInFigures(text) ?? (finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
 }
@@ -36,9 +37,23 @@ const spliced = (question: SumQuestion, start: number, end: number, put: string)
   text: question.text.slice(0, start) + put + question.text.slice(end),
 });
 
-function checkToken(token: Token): void {
+/** A bar beside a decimal, a "?" or a bracket can only mean "divide". */
+function asDivision(question: SumQuestion, { text, start, end }: Token): SumQuestion[] {
+  const [top, bottom, third] = text.split('|');
+  const complete =
+    (top || /[?)]/.test(question.text.charAt(start - 1))) &&
+    (bottom || /[?(]/.test(question.text.charAt(end)));
+  if (bottom === undefined || third !== undefined || !complete || /^\d+\|\d+$|%/.test(text))
+    return [];
+  const bindsElsewhere = /[/^]/.test(question.text.charAt(start - 1));
+  if (top && bottom) return [spliced(question, start, end, `(${top}/${bottom})`)];
+  return bindsElsewhere ? [] : [spliced(question, start, end, `${top}/${bottom}`)];
+}
+
+function checkToken(question: SumQuestion, token: Token): void {
   if (token.kind === 'number') {
-    if (!isPlainNumber(token.text)) refuseAt(numberFault(token.text), token);
+    if (!isPlainNumber(token.text))
+      refuseAt(numberFault(token.text), token, asDivision(question, token));
   } else if (!'+-*/^()?=%'.includes(token.text)) {
     refuseAt('sum.strange', token);
   }
@@ -79,7 +94,11 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
     if (token.text === '(' && open.push(token) > DEEPEST) {
       refuse({ key: 'sum.tooDeep', values: { most: String(LIMITS.bracketDepth) }, place: token });
     } else if (token.text === ')' && !open.pop()) {
-      refuseAt('sum.unopened', token, [spliced(question, token.start, token.end, '')]);
+      const sideStart = question.text.lastIndexOf('=', token.start) + 1;
+      refuseAt('sum.unopened', token, [
+        spliced(question, sideStart, sideStart, '('),
+        spliced(question, token.start, token.end, ''),
+      ]);
     } else if (token.text === '=' && open.length > 0) {
       sideEnd = token.start;
       break;
@@ -93,7 +112,7 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
 export function checkSum(question: SumQuestion, tokens: readonly Token[]): void {
   let previous: Token | undefined;
   for (const token of tokens) {
-    checkToken(token);
+    checkToken(question, token);
     checkPair(question, previous, token);
     previous = token;
   }

@@ -29,11 +29,10 @@ function lengthAnswer(
   minutes: number,
   sheet: Worksheet,
   asked: PhraseValue,
-  pictures: Picture[],
-  places: number | null
+  pictures: Picture[]
 ): Explained {
   const onward = exactText(ratio(BigInt(minutes), BigInt(HOUR)));
-  const values = { hours: asDecimal(onward, places) };
+  const values = { hours: asDecimal(onward) };
   return {
     ok: true,
     kind: 'time',
@@ -51,16 +50,17 @@ function lengthAnswer(
 }
 
 function askAboutMidnight(question: Asking<'difference'>, start: number, end: number): never {
-  const afternoon = end + HALF_DAY;
-  const couldBeAfternoon = afternoon < DAY && afternoon > start;
+  // 9:00 to 5:00 may end in the afternoon, and 23:00 to 12:30 just after midnight.
+  const otherHalf = end + HALF_DAY;
+  const plausible = otherHalf > start && otherHalf < DAY + HOUR;
   return refuse({ key: 'time.midnight' }, [
     { ...question, nextDay: true },
-    ...(couldBeAfternoon ? [{ ...question, end: timeText(afternoon) }] : []),
+    ...(plausible ? [{ ...question, end: timeText(otherHalf), nextDay: otherHalf >= DAY }] : []),
     { ...question, start: question.end, end: question.start },
   ]);
 }
 
-export function measureBetween(question: Asking<'difference'>, places: number | null): Explained {
+export function measureBetween(question: Asking<'difference'>): Explained {
   const start = timeIn('start', question.start);
   const end = timeIn('end', question.end) + (question.nextDay ? DAY : 0);
   const rest = lengthIn('breakMin', question.breakMin ?? 0);
@@ -96,7 +96,7 @@ export function measureBetween(question: Asking<'difference'>, places: number | 
     });
     asked = { key: 'time.difference.askedWithBreak', values: { asked, rest: lasting(rest) } };
   }
-  return lengthAnswer(span - rest, sheet, asked, journeyPictures(start, legs), places);
+  return lengthAnswer(span - rest, sheet, asked, journeyPictures(start, legs));
 }
 
 /** Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step. */
@@ -120,10 +120,7 @@ function noteMinutes(sheet: Worksheet, all: readonly number[]): void {
   }
 }
 
-export function addLengths(
-  { durationsMin }: Asking<'addDurations'>,
-  places: number | null
-): Explained {
+export function addLengths({ durationsMin }: Asking<'addDurations'>): Explained {
   const field = 'durationsMin';
   if (durationsMin.length === 0) refuse({ key: 'time.noLength', field });
   if (durationsMin.length > LIMITS.durationRows) {
@@ -141,5 +138,5 @@ export function addLengths(
 
   const running = new Set([0, ...lengths.map((_, row) => totalOf(lengths.slice(0, row + 1)))]);
   const pictures = [clockOf(0, total), ...timelineOf([...running], lasting)];
-  return lengthAnswer(total, sheet, added(lengths), pictures, places);
+  return lengthAnswer(total, sheet, added(lengths), pictures);
 }

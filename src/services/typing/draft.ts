@@ -74,16 +74,15 @@ export function withOperator(draft: Draft, operator: string, simple: boolean): D
   const kept = front.replace(/[-+*/^]+$/, '');
   const pending = front.length - kept.length;
   const followsValue = endsValue(tokensOf(kept).pop());
-  if (operator !== '-' && !followsValue)
-    refuse({ key: 'sum.numberBefore', values: { sign: operator } });
+
   const isSign = operator === '-' && followsValue && pending > 0 && !simple;
   return inserted(draft, operator, isSign ? pending - 1 : pending);
 }
 
 export function withCharacter(draft: Draft, character: string): Draft {
   const front = draft.text.slice(0, draft.cursor);
-  if (character === '.' && !/[\d.|]$/.test(front)) return inserted(draft, '0.');
-  if (character === '|' && !/\d$/.test(front)) refuse({ key: 'typing.topFirst' });
+  if (character === '.' && !/[\d.]$/.test(front)) return inserted(draft, '0.');
+  if (character === '|' && !/[\d?)]$/.test(front)) refuse({ key: 'typing.topFirst' });
   if (character === '%' && !/[\d.?]$/.test(front))
     refuse({ key: 'sum.numberBefore', values: { sign: '%' } });
   const afterLoneZero = isDigit(character) && /(^|[^\d.])0$/.test(front);

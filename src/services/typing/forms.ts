@@ -1,5 +1,5 @@
 /** Every question that is asked in a form, described as data, and how its entries are read. */
-import { readNumber } from '@/services/numbers';
+import { fractionText, HUNDRED, readNumber, times, valueOf } from '@/services/numbers';
 import { readLength, readTime, type TypedLength } from '@/services/time';
 import type { MessageKey } from '@/types/phrase';
 import type { Question } from '@/types/question';
@@ -8,7 +8,7 @@ import type { Reading } from '@/types/working';
 
 export type FormMode = Exclude<Question['mode'], 'sum'>;
 
-export type NumberKind = 'number' | 'count' | 'measure' | 'percent' | 'tax';
+type NumberKind = 'number' | 'cash' | 'count' | 'measure' | 'percent' | 'tax';
 export type SlotKind = NumberKind | 'time' | 'switch' | 'length' | 'break' | 'lengths';
 
 export interface Slot {
@@ -20,6 +20,8 @@ export interface Slot {
 }
 
 export type Entry = string | boolean | readonly TypedLength[];
+
+export type Entries = Partial<Record<Slot['label'], Entry>>;
 
 const slot = (name: string, kind: SlotKind, label: Slot['label']): Slot => ({ name, kind, label });
 
@@ -39,9 +41,9 @@ export const FORMS: Readonly<Record<FormMode, readonly Slot[]>> = {
     slot('breakMin', 'break', 'field.break'),
   ],
   addDurations: [slot('durationsMin', 'lengths', 'field.length')],
-  of: [WHOLE, PERCENT],
+  of: [PERCENT, slot('whole', 'number', 'field.ofNumber')],
   whatPercent: [PART, WHOLE],
-  findWhole: [PART, PERCENT],
+  findWhole: [PERCENT, PART],
   change: [slot('from', 'number', 'field.before'), slot('to', 'number', 'field.after')],
   percentOff: [
     slot('amount', 'number', 'field.price'),
@@ -50,8 +52,8 @@ export const FORMS: Readonly<Record<FormMode, readonly Slot[]>> = {
   percentOn: [slot('amount', 'number', 'field.price'), slot('rate', 'percent', 'field.percentOn')],
   addTax: TAX,
   removeTax: TAX,
-  split: [slot('total', 'number', 'field.bill'), slot('people', 'count', 'field.people')],
-  enough: [slot('price', 'number', 'field.costs'), slot('paid', 'number', 'field.have')],
+  split: [slot('total', 'cash', 'field.bill'), slot('people', 'count', 'field.people')],
+  enough: [slot('price', 'cash', 'field.costs'), slot('paid', 'cash', 'field.have')],
   pay: [
     slot('durationMin', 'length', 'field.worked'),
     slot('hourlyRate', 'number', 'field.hourlyRate'),
@@ -101,5 +103,13 @@ function readLengths(
 export function readSlot({ kind }: Slot, entry: Entry, separator: Separator): SlotReading {
   if (typeof entry === 'boolean') return { ok: true, value: entry };
   if (typeof entry !== 'string') return readLengths(kind, entry, separator);
-  return kind === 'time' ? readTime(entry) : readNumber(entry, separator);
+  if (kind === 'time') return readTime(entry);
+  const reading = readNumber(entry, separator);
+  if (kind !== 'percent' || !reading.ok || entry.includes('%') || !/^\d+\|\d+$/.test(reading.value))
+    return reading;
+  // "1/3" is more often a third off than a third of one percent.
+  const mends = [fractionText(times(valueOf(reading.value), HUNDRED)), reading.value].map(
+    (rate) => `${rate}%`
+  );
+  return { ok: false, refusal: { key: 'percent.fractionOfWhat' }, mends };
 }

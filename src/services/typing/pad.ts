@@ -9,6 +9,7 @@ import {
 } from '@/services/numbers';
 import { explain } from '@/services/questions';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
+import type { MessageKey } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { Separator } from '@/types/settings';
 import type { Explained, Refused } from '@/types/working';
@@ -48,6 +49,11 @@ function edited(pad: Pad, edit: () => Draft): Pad {
   return { draft, answer: null, message: null, past };
 }
 
+const hinted = (pad: Pad, key: MessageKey): Pad => ({
+  ...pad,
+  message: { ok: false, refusal: { key }, mends: [] },
+});
+
 function workedOut(pad: Pad): Pad {
   const outcome = explain(questionOf(pad.draft));
   return outcome.ok ? { ...pad, answer: outcome, message: null } : { ...pad, message: outcome };
@@ -66,8 +72,7 @@ function afterEquals(pad: Pad): Pad {
   const lone = isPlainNumber(text);
   if (!text.includes('=') && (lone || /\?(.*[\d.)%])?$/.test(text))) {
     const next = edited(pad, () => inserted(draftOf(text, carried), '='));
-    const refusal = { key: lone ? 'typing.otherSideOrEquals' : 'sum.otherSide' } as const;
-    return next.message ? next : { ...next, message: { ok: false, refusal, mends: [] } };
+    return next.message ? next : hinted(next, lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
   }
   const number = text.slice(0, -1);
   const loneTwice = text.endsWith('=') && isPlainNumber(number);
@@ -131,7 +136,7 @@ export function afterReceiving(pad: Pad, answer: Explained): Pad {
   const { text, carried } = pad.draft;
   const joins = !pad.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
-  return edited(pad, () =>
-    joins && fits ? draftOf(text + sent.text, carried ?? sent.carried) : sent
-  );
+  if (joins && fits) return edited(pad, () => draftOf(text + sent.text, carried ?? sent.carried));
+  const next = edited(pad, () => sent);
+  return pad.answer || text === '' ? next : hinted(next, 'typing.undoRestores');
 }

@@ -45,7 +45,7 @@ export const english: Speller = {
   point: 'point',
   minus: 'minus',
   about: 'about',
-  percent: 'percent',
+  percent: (words) => `${words} percent`,
   whole,
   pieces(bottom, many) {
     if (bottom === 2) return many ? 'halves' : 'half';

@@ -48,7 +48,7 @@ export const german: Speller = {
   point: 'Komma',
   minus: 'minus',
   about: 'ungefähr',
-  percent: 'Prozent',
+  percent: (words) => `${words === SMALL[1] ? 'ein' : words} Prozent`,
   whole,
   pieces(bottom, many) {
     if (bottom === 2) return many ? 'Halbe' : 'halb';

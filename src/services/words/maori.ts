@@ -38,7 +38,7 @@ export const maori: Speller = {
   point: 'ira',
   minus: 'tōraro',
   about: 'tata ki te',
-  percent: 'ōrau',
+  percent: (words) => `${words} ōrau`,
   whole,
   pieces: (bottom) =>
     `hau${whole(String(bottom)).replace('kotahi ', '')}`.replace(/^hau(?=\S+ tekau)/, 'hau '),

@@ -7,7 +7,7 @@ export interface Speller {
   readonly point: string;
   readonly minus: string;
   readonly about: string;
-  readonly percent: string;
+  percent(words: string): string;
   whole(digits: string): string;
   /** The name of the pieces that a bottom makes, or null where it has no handy one. */
   pieces(bottom: number, many: boolean): string | null;

@@ -30,9 +30,9 @@ function figureWords(figures: string, language: Language): string {
   const fraction = fractionParts(figures);
   if (fraction) {
     const spoken = speller.fraction({
-      whole: wholeWords(fraction.whole, speller),
-      top: wholeWords(fraction.top, speller),
-      bottom: wholeWords(fraction.bottom, speller),
+      whole: fraction.whole && figureWords(fraction.whole, language),
+      top: fraction.top && figureWords(fraction.top, language),
+      bottom: fraction.bottom && figureWords(fraction.bottom, language),
       pieces: piecesName(fraction.bottom, language, Number(fraction.top) !== 1),
     });
     return spoken.trim();
@@ -48,11 +48,11 @@ function figureWords(figures: string, language: Language): string {
 export function printedNumber(plain: string, language: Language): string {
   const { negative, about, percent, figures } = partsOf(plain);
   const speller = SPELLERS[language];
+  const words = figureWords(figures, language);
   return spaced(
     about && speller.about,
     negative && speller.minus,
-    figureWords(figures, language),
-    percent && speller.percent
+    percent ? speller.percent(words) : words
   );
 }
 
