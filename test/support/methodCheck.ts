@@ -75,7 +75,7 @@ function faultsInMethod(step, { lines, picture }) {
   const texts = lines.flatMap(({ values }) =>
     Object.values(values).filter((value) => typeof value === 'string')
   );
-  for (const sum of texts.filter((text) => text.includes('='))) {
+  for (const sum of texts.filter((text) => /.=./.test(text))) {
     if (!agree(...sum.split('='))) faults.push(`${sum} is false`);
   }
   for (const { key, values } of lines) {

@@ -41,6 +41,8 @@ describe.each(['point', 'comma'])('with the %s setting', (separator) => {
     ['$', 'unreadable'],
     ['abc', 'unreadable'],
     ['1e5', 'unreadable'],
+    ['500g', 'hasUnit'],
+    ['$1,299', 'ambiguous'],
     ['5²', 'unreadable'],
     ['½5', 'unreadable'],
     ['12 34', 'unreadable'],

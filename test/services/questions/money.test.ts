@@ -1,0 +1,129 @@
+import * as fc from 'fast-check';
+
+import { explain, explainTo, reportSentences } from '@/services/questions';
+import { FORMS } from '@/services/typing';
+
+import { faultsIn } from '../../support/methodCheck';
+import { exactly } from '../../support/reference';
+import { check, decimals, fractions, joined, upTo, wordingIn, written } from '../../support/sums';
+
+/** A question with its fields in the order of its form. */
+function asking(text) {
+  const [mode, ...values] = text.split(' ');
+  const fields = FORMS[mode].map(({ name, kind }, at) => [
+    name,
+    kind === 'length' ? parseInt(values[at]) : values[at],
+  ]);
+  return { mode, ...Object.fromEntries(fields) };
+}
+
+test.each([
+  ['of 15 80', '12', '15% of 80 is 12'],
+  ['whatPercent 1 3', '33|1|3%', '1 is ≈ 33.3333% of 3'],
+  ['findWhole 20 14', '70', 'The whole is 70'],
+  ['change 40 50', '25%', 'It went up by 25%'],
+  ['change 50 40', '-20%', 'It went down by 20%'],
+  ['percentOff 79.99 30', '55.993', 'You pay 55.99; You save 24.00.'],
+  ['percentOn 42 12.5', '47.25', 'The new total is 47.25; That is 5.25 more.'],
+  ['addTax 129 7.5', '138.675', 'Before tax; 129.00; Tax at 7.5%; 9.68; With tax; 138.68'],
+  ['removeTax 40 5', '38|2|21', 'Before tax; 38.10; Tax at 5%; 1.90; With tax; 40.00'],
+  ['split 100 3', '33|1|3', '1 person pays 33.34; 2 people pay 33.33'],
+  ['split 100 4', '25', 'Each person pays 25.00'],
+  ['enough 12.35 20', '7.65', 'Yes, it is enough.; Your change is 7.65'],
+  ['enough 12.35 10', '-2.35', 'No, it is not enough.; You need 2.35 more'],
+  ['pay 465 23.50', '182.125', 'Your pay is 182.13'],
+  ['recipe 4 6 3|4', '1|1|8', 'You need 1 1/8'],
+  ['recipe 6 4 1', '2|3', 'You need 2/3'],
+  ['cheaper 750 4.20 1200 6.50', '13|2400', 'The second is cheaper'],
+  ['cheaper 2 1 4 2', '0.5', 'They are the same value'],
+])('%s', (text, result, sentences) => {
+  const answer = explain(asking(text));
+  expect(answer.result).toBe(result);
+  expect(reportSentences(answer.report).map(written).join('; ')).toContain(sentences);
+});
+
+test('rounding to the cent is a step', () => {
+  expect(explain(asking('percentOff 79.99 30')).steps).toContainEqual(
+    expect.objectContaining({ ruleKey: 'rule.roundToCent', before: '55.993', after: '55.99' })
+  );
+});
+
+test('the 100-square is left out beyond 100%', () => {
+  expect(explain(asking('of 12.5 80')).report.pictures).toMatchObject([
+    { portions: [{ share: 0.125 }] },
+  ]);
+  expect(explain(asking('of 150 80')).report.pictures).toEqual([]);
+});
+
+test('prices that differ by less than a cent are shown apart', () => {
+  const [{ bars }] = explain(asking('cheaper 1000 5.01 1000 5.02')).report.pictures;
+  expect(bars.map(({ label }) => label.values.cost)).toEqual(['0.501', '0.502']);
+});
+
+test.each([
+  ['change 0 5', 'from', 'A change from 0'],
+  ['whatPercent 5 0', 'whole', 'more than 0'],
+  ['findWhole 0 5', 'percent', 'above 0'],
+  ['of 1001 5', 'percent', 'from 0 to 1 000'],
+  ['addTax 5 101', 'rate', 'from 0 to 100'],
+  ['percentOff 5 101', 'rate', 'more than 100%'],
+  ['percentOff -5 10', 'amount', '0 or more'],
+  ['percentOff abc 10', 'amount', "can't be read"],
+  ['split 10 0', 'people', 'at least 1 person'],
+  ['split 10 2.5', 'people', 'whole number'],
+  ['split 1.234 2', 'total', '2 digits for the cents'],
+  ['cheaper 1 1 0 1', 'secondSize', 'more than 0'],
+])('%s is refused at %s', (text, field, message) => {
+  const { refusal } = explain(asking(text));
+  expect(refusal.field).toBe(field);
+  expect(written(refusal)).toContain(message);
+});
+
+const places = fc.constantFrom(null, 0, 1, 2, 3, 4);
+
+test('shown parts add up to the shown total, at any places', () => {
+  const modes = fc.constantFrom('percentOff', 'percentOn', 'addTax', 'removeTax');
+  check(
+    fc.property(
+      joined(modes, ' ', decimals, ' ', upTo(99), '.', upTo(9)),
+      places,
+      (text, fixed) => {
+        const { amount, answer, gap } = explainTo(fixed, asking(text)).report.headlines[0].values;
+        const [part, whole] = /Off|remove/.test(text) ? [answer, amount] : [amount, answer];
+        expect(exactly(`${part}+${gap}`)).toBe(exactly(whole));
+      }
+    )
+  );
+});
+
+test('the shares of a bill add up to the cent', () => {
+  check(
+    fc.property(joined(upTo(999), '.', upTo(99)), upTo(40, 1), (total, people) => {
+      const [{ legend }] = explain({ mode: 'split', total, people }).report.pictures;
+      expect(exactly(legend.map(({ title }) => title).join('+'))).toBe(exactly(total));
+    })
+  );
+});
+
+test('any amounts give true methods and a report that each language can say', () => {
+  const modes = Object.keys(FORMS).filter(
+    (mode) => !FORMS[mode].some(({ kind }) => /time|lengths/.test(kind))
+  );
+  const amount = joined(' ', fc.oneof(upTo(12), upTo(120), decimals, fractions));
+  const wordings = ['en', 'mi', 'de'].map((language) => wordingIn(language));
+  check(
+    fc.property(
+      joined(fc.constantFrom(...modes), amount, amount, amount, amount),
+      places,
+      fc.constantFrom(...wordings),
+      (text, fixed, { say }) => {
+        const { report, refusal, steps = [] } = explainTo(fixed, asking(text));
+        const values = report
+          ? [report.asked, ...reportSentences(report), ...report.pictures.map(({ says }) => says)]
+          : [refusal];
+        expect(say(...values)).not.toMatch(/NaN|undefined/);
+        expect(steps.flatMap(faultsIn)).toEqual([]);
+      }
+    )
+  );
+});

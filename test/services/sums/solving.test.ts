@@ -1,0 +1,90 @@
+import * as fc from 'fast-check';
+
+import { pansFor } from '@/services/sums';
+
+import { exactly } from '../../support/reference';
+import { check, joined, numbers, operators, sum, written } from '../../support/sums';
+
+const TRICKY = 'This one is too tricky to solve here.';
+
+test.each([
+  ['3+?=5', ['?=5-3', '?=2'], '3+2=5'],
+  ['5=3+?', ['5-3=?', '2=?'], '5=3+2'],
+  ['10-?=4', ['?=10-4', '?=6'], '10-6=4'],
+  ['?/0.3=-24', ['?=-24*0.3', '?=-7.2'], '-7.2/0.3=-24'],
+  ['?+-3=5', ['?=5+3', '?=8'], '8+-3=5'],
+  ['-?=6', ['?=-6'], '-(-6)=6'],
+  ['?+10%=110', ['?*1.1=110', '?=110/1.1', '?=100'], '100+10%=110'],
+  ['2*3*(?-1)=18', ['6*(?-1)=18', '?-1=18/6', '?-1=3', '?=3+1', '?=4'], '2*3*(4-1)=18'],
+])('%s is solved by inverse steps', (text, steps, checkLine) => {
+  const outcome = sum(text);
+  expect(outcome.steps.map((step) => step.after)).toEqual(steps);
+  expect(outcome.check).toBe(checkLine);
+});
+
+test.each([
+  ['0*?=0', 'Any number works'],
+  ['0*?=5', 'No number works'],
+  ['2+3=5', 'Put a ?'],
+  ['?/0=5', "You can't share into 0 groups"],
+  ['0*(?/(2-2))=0', "You can't share into 0 groups"],
+  ['?+?=4', TRICKY],
+  ['?^2=9', TRICKY],
+  ['2^?=8', TRICKY],
+  ['?%*50=5', 'Percent & Tax'],
+  ['?+10%=15%', 'Percent & Tax'],
+  ['24/?=6', TRICKY, '6*?=24'],
+  ['?+5=8+4', TRICKY, '?+5=12'],
+  ['24/?=0', TRICKY],
+  ['0/?=6', TRICKY],
+  ['?+1=2^0.5', TRICKY],
+])('%s is refused: %s', (text, message, ...mends) => {
+  const outcome = sum(text);
+  expect(written(outcome.refusal)).toContain(message);
+  expect(outcome.mends.map((mend) => mend.text)).toEqual(mends);
+});
+
+test('small whole numbers are counters on the balance, and others are blocks', () => {
+  const loads = (text) =>
+    pansFor(sum(text).steps[0]).map((pan) =>
+      pan.flat().map((load) => load.fill ?? load.text ?? '?')
+    );
+  expect(loads('2+?=3')).toEqual([
+    ['gone', 'gone', '?'],
+    ['gone', 'gone', 'first'],
+  ]);
+  expect(loads('60=2.5*?')).toEqual([
+    ['/2.5', '60'],
+    ['/2.5', '2.5*?'],
+  ]);
+});
+
+const signed = joined(fc.constantFrom('', '', '-'), numbers);
+const { hidden } = fc.letrec((tie) => ({
+  hidden: fc.oneof(
+    { maxDepth: 4 },
+    fc.constant('?'),
+    joined(tie('hidden'), operators, signed),
+    joined(signed, operators, tie('hidden')),
+    joined(fc.constantFrom('(', '-('), tie('hidden'), ')')
+  ),
+}));
+
+test('a solution satisfies its equation, every step of it, and the equation before any mend', () => {
+  const total = fc.oneof(signed, signed, joined(signed, operators, signed));
+  check(
+    fc.property(fc.oneof(joined(hidden, '=', total), joined(total, '=', hidden)), (text) => {
+      const first = sum(text);
+      const outcome = first.mends?.[0] ? sum(first.mends[0].text) : first;
+      fc.pre(outcome.ok);
+      for (const equation of [text, outcome.check, ...outcome.steps.map((step) => step.after)]) {
+        const [left, right] = equation.replace('?', `(${outcome.result})`).split('=');
+        expect(exactly(left)).toBe(exactly(right));
+      }
+      outcome.steps
+        .slice(1)
+        .forEach((step, at) => expect(step.before).toBe(outcome.steps[at].after));
+    }),
+    2000
+  );
+});

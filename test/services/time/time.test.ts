@@ -1,0 +1,138 @@
+import * as fc from 'fast-check';
+
+import { explain, reportSentences } from '@/services/questions';
+import { DAY, draggedTo, minutesOf, readLength, readTime, timeText } from '@/services/time';
+import { legsOf } from '@/services/time/journey';
+
+import { check, written } from '../../support/sums';
+
+const between = (start, end, more) =>
+  explain({ mode: 'difference', start, end, nextDay: false, ...more });
+const after = (start, durationMin) => explain({ mode: 'elapsed', start, durationMin });
+const before = (end, durationMin) => explain({ mode: 'countBack', end, durationMin });
+const total = (durationsMin) => explain({ mode: 'addDurations', durationsMin });
+
+test.each([
+  ['2 h 15 min; As a decimal: 2.25 hours', between('09:45', '12:00')],
+  ['0 min; As a decimal: 0 hours', between('09:45', '09:45')],
+  ['2 min; As a decimal: ≈ 0.03333 hours', between('23:59', '00:01', { nextDay: true })],
+  [
+    '7 h 45 min; As a decimal: 7.75 hours',
+    between('22:00', '06:15', { nextDay: true, breakMin: 30 }),
+  ],
+  ['It ends at 17:42; 5:42 in the evening', after('15:30', 132)],
+  ['It ends at 12:00; noon', after('11:00', 60)],
+  ['It ends at 00:00; the next day; midnight', after('23:00', 60)],
+  ['It ends at 08:00; 3 days later; 8:00 in the morning', after('08:00', 3 * DAY)],
+  ['Leave at 08:25; 8:25 in the morning', before('09:10', 45)],
+  ['Leave at 23:40; the day before; 11:40 at night', before('00:10', 30)],
+  ['6 h 8 min; As a decimal: ≈ 6.1333 hours', total([285, 83])],
+])('%s', (sentences, { report }) => {
+  expect(reportSentences(report).map(written).join('; ')).toBe(sentences);
+});
+
+test('steps go to the hour, by hours, then by minutes, leaving out what is empty or overshoots', () => {
+  const lines = ({ steps }) => steps.map(({ line }) => written(line));
+  expect(lines(between('09:10', '09:40'))).toEqual(['09:10 to 09:40 is 30 min']);
+  expect(lines(between('09:45', '12:05'))).toEqual([
+    '09:45 to 10:00 is 15 min',
+    '10:00 to 12:00 is 2 h',
+    '12:00 to 12:05 is 5 min',
+    '15 min + 2 h + 5 min is 2 h 20 min',
+  ]);
+});
+
+test('an end before the start asks about midnight, and offers the afternoon where that fits', () => {
+  expect(written(between('23:59', '00:01').refusal)).toBe('Did it go past midnight?');
+  expect(between('23:59', '00:01').mends).toMatchObject([
+    { nextDay: true },
+    { start: '00:01', end: '23:59' },
+  ]);
+  expect(between('09:00', '05:00').mends[1]).toMatchObject({ start: '09:00', end: '17:00' });
+  expect(between('23:00', '12:30').mends[1]).toMatchObject({ end: '00:30', nextDay: true });
+});
+
+test.each([
+  ['durationMin', '999 h', after('09:00', 999 * 60 + 1)],
+  ['durationMin', 'whole minutes', after('09:00', NaN)],
+  ['breakMin', 'The break is longer', between('09:00', '09:20', { breakMin: 30 })],
+  ['start', 'not on the clock', between('25:70', '09:20')],
+  ['durationsMin', 'up to 50', total(Array(51).fill(1))],
+])('%s is refused: %s', (field, message, { refusal }) => {
+  expect(refusal.field).toBe(field);
+  expect(written(refusal)).toContain(message);
+});
+
+test.each([
+  [10, { hand: 'minute', from: 270, sweep: 60 }],
+  [135, { hand: 'hour', from: 292.5, sweep: 67.5 }],
+  [720, { hand: 'hour', sweep: 360 }],
+  [1800, { hand: 'hour', sweep: 180, captions: [{}, { values: { turns: '2' } }] }],
+])('the clock for %i minutes', (minutes, clock) => {
+  expect(after('09:45', minutes).report.pictures[0]).toMatchObject(clock);
+});
+
+test('for every pair of minutes in a day, the jumps join up and add up', () => {
+  let wrong = 0;
+  for (let start = 0; start < DAY; start++) {
+    for (let length = 0; length < DAY; length++) {
+      let at = start;
+      for (const leg of legsOf(start, length, 1))
+        at = leg.from === at && leg.minutes > 0 ? at + leg.minutes : -DAY;
+      if (at !== start + length) wrong++;
+    }
+  }
+  expect(wrong).toBe(0);
+});
+
+test('Elapsed and counting back both undo Difference', () => {
+  const time = fc.nat(DAY - 1).map(timeText);
+  check(
+    fc.property(time, time, (start, end) => {
+      const minutes = Number(between(start, end, { nextDay: end < start }).result);
+      expect([before(end, minutes).result, after(start, minutes).result]).toEqual([start, end]);
+    })
+  );
+});
+
+test.each([
+  ['9:45', '09:45'],
+  ['09.45', '09:45'],
+  ['945', '09:45'],
+  ['1742', '17:42'],
+  [' 9:45 PM ', '21:45'],
+  ['9.45p.m.', '21:45'],
+  ['12 am', '00:00'],
+  ['12:30pm', '12:30'],
+  ['17', '17:00'],
+  ['9,45 Uhr', '09:45'],
+  ['24:00', '00:00'],
+  ['noon', '12:00'],
+  ['25:70', undefined],
+  ['9:5', undefined],
+  ['13:00 am', undefined],
+])('the time %j is %s', (text, time) => {
+  expect(readTime(text).value).toBe(time);
+});
+
+test.each([
+  ['7', '45', { value: 465 }],
+  ['', '90', { value: 90 }],
+  ['1,5', '', { value: 90 }],
+  ['7.75', '', { value: 465 }],
+  ['1:30', '', { value: 90 }],
+  ['2 h', '5 min', { value: 125 }],
+  ['1.30', '', { ok: false, mends: [90, 78] }],
+  ['', '1.5', { ok: false }],
+  ['1000', '', { ok: false }],
+])('%j hours and %j minutes', (hours, minutes, reading) => {
+  expect(readLength({ hours, minutes }, 'point')).toMatchObject(reading);
+});
+
+test.each([
+  ['09:55', 'minute', 30, '10:05'],
+  ['00:05', 'minute', -30, '23:55'],
+  ['11:20', 'hour', 40, '13:20'],
+])('dragging from %s, the %s hand carries across 12', (from, hand, angle, to) => {
+  expect(timeText(draggedTo(minutesOf(from), hand, angle))).toBe(to);
+});

@@ -1,0 +1,143 @@
+import { explain } from '@/services/questions';
+import { storeOver } from '@/store';
+import { entryFor } from '@/store/slices/history';
+
+import fixture from '../fixtures/saved-1.0.json';
+import { MemoryShelf } from '../support/memoryShelf';
+
+const pause = (time = 0) => new Promise((done) => setTimeout(done, time));
+const asked = (text) => [{ mode: 'sum', text }, explain({ mode: 'sum', text })];
+const entries = (count, textOf = (at) => `${at}+1`) =>
+  Array.from({ length: count }, (_, at) => entryFor(count - at, ...asked(textOf(at))));
+
+async function start(saved, switches) {
+  const shelf = Object.assign(
+    saved instanceof MemoryShelf ? saved : new MemoryShelf(saved),
+    switches
+  );
+  const { getState } = storeOver(shelf);
+  await getState().load();
+  return { shelf, state: getState };
+}
+
+test('data saved by version 1.0 loads whole, and every entry reopens', async () => {
+  const { state } = await start(fixture);
+  for (const [key, value] of Object.entries(fixture)) expect(state()[key]).toEqual(value);
+  for (const { tokens, result } of state().history) expect(explain(tokens).result).toBe(result);
+});
+
+test.each([
+  ['missing', undefined],
+  ['broken JSON', '[{"id":'],
+  ['the wrong shape', '{"a":1}'],
+  ['null', 'null'],
+  ['a number', '7'],
+])('a key that is %s gets its defaults silently, and costs no other key', async (_, json) => {
+  const bad = json && { settings: json, taxPresets: json, history: json };
+  const { state, shelf } = await start({ ...bad, keyLabels: fixture.keyLabels });
+  expect(state()).toMatchObject({
+    history: [],
+    notice: null,
+    keyLabels: fixture.keyLabels,
+    settings: { onboarded: false },
+  });
+  expect(state().taxPresets.map((preset) => preset.ratePercent)).toEqual(['10', '15', '20']);
+  expect(shelf.writes).toEqual([]);
+});
+
+test('one bad field or entry costs only itself', async () => {
+  const history = entries(500);
+  history[250] = { ...history[250], tokens: { mode: 'sum' } };
+  const taxPresets = [
+    ...fixture.taxPresets,
+    { id: 9, name: '', ratePercent: 'lots', sortOrder: 1 },
+  ];
+  const { state } = await start({
+    history,
+    taxPresets,
+    settings: { ...fixture.settings, shadeStrength: 900 },
+  });
+  expect(state().history).toHaveLength(499);
+  expect(state().taxPresets).toEqual(fixture.taxPresets);
+  expect(state().settings).toEqual({ ...fixture.settings, shadeStrength: 60 });
+});
+
+test('a key whose read was rejected is not written over until it is cleared or reset', async () => {
+  const { state, shelf } = await start(fixture, { rejectReadsOf: ['history', 'settings'] });
+  expect(state()).toMatchObject({ notice: null, settings: { onboarded: true } });
+  state().remember(...asked('1+1'));
+  state().choose({ greeting: 'Hi' });
+  await pause();
+  expect(state()).toMatchObject({ notice: 'notice.notKept', history: [{ result: '2' }] });
+  expect(shelf.writes).toEqual([]);
+
+  state().resetChoices();
+  await pause();
+  expect([shelf.saved('settings').greeting, shelf.saved('history')]).toEqual(['', fixture.history]);
+  state().forgetAll();
+  await pause();
+  expect(shelf.saved('history')).toEqual([]);
+});
+
+test('after a rejected write the change still applies, and the next write saves it too', async () => {
+  const { state, shelf } = await start({}, { rejectWrites: true });
+  state().remember(...asked('1+1'));
+  await pause();
+  expect(state().notice).toBe('notice.notKept');
+  shelf.rejectWrites = false;
+  state().remember(...asked('2+2'));
+  await pause();
+  expect(shelf.saved('history')).toMatchObject([{ result: '4' }, { result: '2' }]);
+});
+
+test('50 quick changes end with the last one saved, even if earlier writes are slower', async () => {
+  let delay = 30;
+  const { state, shelf } = await start({}, { delay: () => (delay /= 3) });
+  for (let shadeStrength = 1; shadeStrength <= 50; shadeStrength++)
+    state().choose({ shadeStrength });
+  await pause(20);
+  await pause(20);
+  expect(shelf.saved('settings').shadeStrength).toBe(50);
+});
+
+test('history keeps the newest 500', async () => {
+  const { state, shelf } = await start({ history: entries(500) });
+  state().remember(...asked('7*7'));
+  await pause();
+  const saved = shelf.saved('history');
+  expect([saved.length, saved[0].result, saved[499].id]).toEqual([500, '49', 2]);
+});
+
+test('500 of the longest sums stay under 1 MB, and all reopen', async () => {
+  const longest = (at) => `${1000 + at}${`/7+${'9'.repeat(30)}`.repeat(12)}`;
+  const { state, shelf } = await start({ history: entries(500, longest) });
+  expect(longest(0)).toHaveLength(400);
+  expect(shelf.items.get('history').length).toBeLessThan(1_000_000);
+  expect(
+    state().history.filter(({ tokens, result }) => explain(tokens).result === result)
+  ).toHaveLength(500);
+});
+
+test('no entry passes 1,900 bytes, and one that would is saved without its steps', () => {
+  const saved = entries(199, (at) => `1${'+1'.repeat(at + 1)}`);
+  expect(
+    Math.max(...saved.map((entry) => Buffer.byteLength(JSON.stringify(entry))))
+  ).toBeLessThanOrEqual(1900);
+  expect([saved[1].steps.length, saved[198].steps.length]).toEqual([2, 0]);
+});
+
+test('an emptied preset list stays empty', async () => {
+  const { state, shelf } = await start({});
+  state().keepPresets('taxPresets', []);
+  await pause();
+  expect((await start(shelf)).state().taxPresets).toEqual([]);
+});
+
+test('the separator follows the language until the user picks one', async () => {
+  const { state } = await start({});
+  state().choose({ language: 'de' });
+  expect(state().settings.decimalSeparator).toBe('comma');
+  state().choose({ decimalSeparator: 'comma' });
+  state().choose({ language: 'en' });
+  expect(state().settings.decimalSeparator).toBe('comma');
+});

@@ -1,0 +1,65 @@
+/** Starts the whole app over the stand-ins, and uses it as a person would. */
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { Sumlight } from '@/navigation/Sumlight';
+
+import { keyIdsFor } from './keys';
+import { MemoryShelf } from './memoryShelf';
+import { Recorder } from './recorder';
+
+jest.useFakeTimers();
+
+/** Lets frames, saves and speech finish. */
+export async function settle() {
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(60));
+}
+
+export const resize = (width, height) =>
+  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+
+export async function launch(shelf = new MemoryShelf(), speaker = new Recorder()) {
+  resize(390, 844);
+  render(<Sumlight shelf={shelf} speaker={speaker} />);
+  await settle();
+  return { shelf, speaker };
+}
+
+export const open = (settings = {}, lists = {}) =>
+  launch(new MemoryShelf({ settings: { onboarded: true, ...settings }, ...lists }));
+
+export function restart({ shelf }) {
+  screen.unmount();
+  return launch(shelf);
+}
+
+export async function tapId(id) {
+  fireEvent.press(screen.getByTestId(id));
+  await settle();
+}
+
+export async function tapKeys(text) {
+  for (const id of keyIdsFor(text)) fireEvent.press(screen.getByTestId(id));
+  await settle();
+}
+
+export async function tap(name, role = /button|radio|switch/) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settle();
+}
+
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText(
+      screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput'),
+      text
+    );
+  }
+  await settle();
+}
+
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+
+/** What an element shows, without spaces: a sum's gaps are layout, not text. */
+export const shown = (node) =>
+  textIn(typeof node === 'string' ? screen.getByTestId(node) : node).replace(/[\s\u00ad]/g, '');

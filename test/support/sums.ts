@@ -1,0 +1,56 @@
+/** Shorthands and generators for tests of the maths. */
+import * as fc from 'fast-check';
+
+import { wordingFor } from '@/i18n';
+import { explain } from '@/services/questions';
+
+export const sum = (text) => explain({ mode: 'sum', text });
+
+export const check = (property, numRuns = 1000) => fc.assert(property, { seed: 2027, numRuns });
+
+export const wordingIn = (language, more = {}) =>
+  wordingFor({
+    language,
+    decimalSeparator: 'point',
+    signs: 'cross',
+    uses24Hours: true,
+    keyLabels: [],
+    ...more,
+  });
+
+/** As English text, with ordinary spaces. */
+export const written = (value) => wordingIn('en').write(value).replace(/\s/g, ' ');
+
+export const upTo = (most, least = 0) => fc.integer({ min: least, max: most }).map(String);
+export const joined = (...parts) =>
+  fc
+    .tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part)))
+    .map((texts) => texts.join(''));
+
+export const decimals = joined(upTo(300), '.', fc.constantFrom('', '0'), upTo(99));
+export const fractions = fc.oneof(
+  joined(upTo(15), '|', upTo(15, 1)),
+  joined(upTo(9), '|', upTo(9), '|', upTo(12, 1))
+);
+export const numbers = fc.oneof(
+  upTo(12),
+  upTo(9999),
+  decimals,
+  fractions,
+  joined(fc.oneof(upTo(120), decimals), '%')
+);
+export const operators = fc.constantFrom('+', '-', '*', '/');
+
+export const { sums } = fc.letrec((tie) => ({
+  single: fc.oneof({ maxDepth: 3 }, numbers, numbers, joined('(', tie('sums'), ')')),
+  term: joined(
+    fc.constantFrom('', '', '', '-'),
+    tie('single'),
+    fc.constantFrom('', '', '', '', '', '^2', '^-1', '^0')
+  ),
+  sums: fc.oneof(
+    tie('term'),
+    joined(tie('term'), operators, tie('term')),
+    joined(tie('term'), operators, tie('term'), operators, numbers)
+  ),
+}));
