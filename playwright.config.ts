@@ -5,6 +5,7 @@ import { launchOptions, port } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -4,13 +4,13 @@ import { expect } from '@playwright/test';
 import { keyIdsFor } from '../../test/support/keys';
 
 /** Opens the app with saved data. What is seeded does not overwrite later changes. */
-export async function seed(page, saved) {
+export async function seed(page, saved, address = './') {
   await page.addInitScript((data) => {
     for (const [key, value] of Object.entries(data)) {
       if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
     }
   }, saved);
-  await page.goto('./');
+  await page.goto(address);
 }
 
 /** Opens the app past the welcome page. */
@@ -28,7 +28,23 @@ export function savedValue(page, key) {
   return page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 }
 
-export async function expectNoAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+export async function axeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 120)}`);
+}
+
+/** Gives the page voices, and keeps what it says in `window.spoken`. */
+export function recordSpeech(page) {
+  return page.addInitScript(() => {
+    window.spoken = [];
+    window.SpeechSynthesisUtterance = class {};
+    speechSynthesis.getVoices = () => [
+      { voiceURI: 'remote', lang: 'en-GB', localService: false },
+      { voiceURI: 'local', lang: 'en-US', localService: true },
+    ];
+    speechSynthesis.speak = ({ text, voice }) => window.spoken.push(`${voice.voiceURI}: ${text}`);
+  });
 }

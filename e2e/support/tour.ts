@@ -6,7 +6,7 @@ import { seed } from './app';
 
 export const MESSAGES = { en, mi, de };
 
-export async function tour(page, settings, pause) {
+export async function tour(page, settings, pause, address) {
   const words = MESSAGES[settings.language];
   // A label locator is far quicker than a role locator, and the tour runs many times.
   const named = (name) =>
@@ -32,7 +32,7 @@ export async function tour(page, settings, pause) {
   };
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await seed(page, { settings: { afterEquals: 'stay', ...settings } });
+  await seed(page, { settings: { afterEquals: 'stay', ...settings } }, address);
   await page.getByTestId('welcome-skip').waitFor();
   await fill('Sam');
   await pause('welcome');

@@ -23,11 +23,14 @@ export interface Label {
   readonly points?: number;
 }
 
+const widestLine = (text: string, points: number, look: Look): number =>
+  Math.max(...text.split('\n').map((line) => look.widthOf(line, points)));
+
 export const labelPoints = (look: Look): number => look.sized(TYPE.small);
 export const labelHeight = (look: Look): number =>
   Math.round(labelPoints(look) * look.face.leading);
 export const labelWidth = (text: string, look: Look): number =>
-  look.widthOf(text, labelPoints(look)) + 6;
+  widestLine(text, labelPoints(look), look) + 6;
 
 interface CanvasProps {
   readonly width: number;
@@ -44,8 +47,12 @@ export function Canvas({ width, height, labels = [], children }: CanvasProps): R
         {children}
       </Svg>
       {labels.map(({ text, x, y, tone, points = labelPoints(look) }, at) => {
-        const box = look.widthOf(text, points) + points;
-        const place = { width: box, left: x - box / 2, top: y - (points * look.face.leading) / 2 };
+        const box = widestLine(text, points, look) + points;
+        const place = {
+          width: box,
+          left: x - box / 2,
+          top: y - (text.split('\n').length * points * look.face.leading) / 2,
+        };
         return (
           <Print key={at} points={points} strong tone={tone} style={[styles.label, place]}>
             {text}

@@ -61,16 +61,22 @@ function across({ stops, hops, shares }: Texts, room: number, look: Look): Plan 
   };
 }
 
-function downwards({ stops, hops }: Texts, room: number, look: Look): Plan {
-  const [left, right] = [stops, hops].map((texts) =>
-    Math.max(...texts.map((text) => labelWidth(text, look)))
+function downwards(texts: Texts, room: number, look: Look): Plan {
+  const widest = (labels: readonly string[]): number =>
+    Math.max(...labels.map((text) => labelWidth(text, look)));
+  // "2 h 15 min" takes two lines before any label gets smaller.
+  const tight = widest(texts.stops) + widest(texts.hops) > room - ARC - 12;
+  const [stops, hops] = [texts.stops, texts.hops].map((labels) =>
+    labels.map((text) => (tight ? text.replace(' ', '\n') : text))
   );
+  const [left, right] = [stops, hops].map(widest);
+  const lines = labelHeight(look) * (tight ? 2 : 1);
   const squeeze = Math.min(1, (room - ARC - 12) / (left + right));
   const points = Math.floor(labelPoints(look) * squeeze);
   const half = (text: string): number => (labelWidth(text, look) * squeeze) / 2;
-  const pitch = Math.max(LEAST_HOP + 6, labelHeight(look) + 12);
+  const pitch = Math.max(LEAST_HOP + 6, lines + 12);
   const x = left * squeeze + 8;
-  const yOf = (at: number): number => labelHeight(look) / 2 + at * pitch;
+  const yOf = (at: number): number => lines / 2 + at * pitch;
   const height = yOf(hops.length) + yOf(0);
   return {
     width: x + ARC + 4 + right * squeeze,

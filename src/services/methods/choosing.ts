@@ -10,7 +10,7 @@ import { roundMethods, sizeCheck } from './rounding';
 import { basicMethods, negateMethods, simplifyMethods } from './signs';
 
 /** Nobody works longer numbers than this by hand. */
-const LONGEST_OPERAND = 16;
+const LONGEST_OPERAND = 14;
 
 const isBasic = (work: Work | null): work is Basic => work !== null && work in OPERATE;
 

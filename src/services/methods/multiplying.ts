@@ -31,7 +31,7 @@ import {
 import { byMovingDigits, shifted, shiftFact } from './scaling';
 
 export const LARGEST_TABLE = 12;
-const MOST_CELLS = 30;
+
 const MOST_CELL_LINES = 6;
 
 export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
@@ -109,7 +109,7 @@ function byGrid(a: Ratio, b: Ratio): Method | undefined {
   const [long, short] = placeParts(a).length >= placeParts(b).length ? [a, b] : [b, a];
   const [down, across] = [placeParts(long), placeParts(short)];
   const cells = down.length * across.length;
-  if (cells < 2 || cells > MOST_CELLS) return undefined;
+  if (cells < 2) return undefined;
   const products = down.map((row) => across.map((column) => times(row, column)));
   const lines =
     cells <= MOST_CELL_LINES || across.length === 1

@@ -1,0 +1,99 @@
+import { existsSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { readLines } from '../dev/corpus/lines';
+import { openApp, savedValue, tapKeys } from './support/app';
+import { layoutFaults } from './support/layoutFaults';
+
+const STAY = { settings: { afterEquals: 'stay' } };
+const OPENSTAX = '../shared/corpus/openstax.jsonl';
+
+test('a hundred textbook sums, typed on the keys, show the right answer', async ({ page }) => {
+  test.skip(!existsSync(OPENSTAX), 'The published sums are absent.');
+  test.slow();
+  const lines = readLines(OPENSTAX).filter(
+    (line) => line.exact && !line.needsMend && !line.mayRefuse
+  );
+  await openApp(page, STAY);
+  for (let at = 0; at < 100; at++) {
+    const { question, exact } = lines[Math.floor((at * lines.length) / 100)];
+    await page.getByTestId('key-clear').click();
+    await tapKeys(page, `${question.text}=`);
+    const shown = await page.getByTestId('result-line').getByRole('button').first().textContent();
+    const [top, bottom] = exact.split('/').map(Number);
+    const number = Number(shown.replace('−', '-').replace(/[^-\d.]/g, ''));
+    expect(number, question.text).toBeCloseTo(top / bottom, shown.includes('≈') ? 4 : 12);
+  }
+});
+
+test('a tap in a number puts the cursor there', async ({ page }) => {
+  await openApp(page);
+  await tapKeys(page, '250+4');
+  await page
+    .getByTestId('sum-line')
+    .getByText('250')
+    .tap({ position: { x: 24, y: 20 } });
+  await tapKeys(page, '7');
+  await expect(page.getByTestId('sum-line')).toHaveText('2 750+4');
+});
+
+test('a sum is pasted, and its answer copied', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, STAY);
+  await page.evaluate(() => navigator.clipboard.writeText('1.234,50 € × 2²'));
+  await page.keyboard.press('ControlOrMeta+v');
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Copy the answer').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('4938');
+});
+
+test('keys never move while someone types', async ({ page }) => {
+  await openApp(page, STAY);
+  const before = await page.getByTestId('key-5').boundingBox();
+  await page.keyboard.type(`${'1|2+345^2-'.repeat(20)}=`);
+  await expect(page.getByTestId('result-line')).toBeInViewport();
+  expect(await page.getByTestId('key-5').boundingBox()).toEqual(before);
+});
+
+test('a long answer starts at its first digit and scrolls sideways', async ({ page }) => {
+  await openApp(page, STAY);
+  await tapKeys(page, '2^100=');
+  const digits = page.getByTestId('result-line').getByText(/^1.267.650/);
+  await expect(digits).toHaveText('1 267 650 600 228 229 401 496 703 205 376');
+  const { x, height } = await digits.boundingBox();
+  expect([x > 0, height < 60]).toEqual([true, true]);
+  await page.getByLabel('See the rest').click();
+  await expect.poll(async () => (await digits.boundingBox()).x).toBeLessThan(0);
+});
+
+test('the highlight stays right when a long sum wraps', async ({ page }) => {
+  await openApp(page);
+  await page.keyboard.type(`${'1234+'.repeat(9)}56*78+9=`);
+  await expect(
+    page
+      .getByTestId('step-card')
+      .first()
+      .getByTestId(/^mark-/)
+  ).toHaveText(['56×78', '4 368']);
+  expect(await page.evaluate(layoutFaults, 'Lexend')).toEqual([]);
+});
+
+test("focus moves into the workings and back, also by the browser's Back", async ({ page }) => {
+  await openApp(page);
+  const address = page.url();
+  await page.keyboard.type('2+3=');
+  await expect(page.locator(':focus')).toHaveText('Workings');
+  expect(page.url()).toBe(address);
+  await page.goBack();
+  await expect(page.getByTestId('sum-line')).toBeFocused();
+});
+
+test("two browser tabs keep each other's sums", async ({ page, context }) => {
+  const tabs = [page, await context.newPage()];
+  for (const tab of tabs) await openApp(tab, STAY);
+  for (const number of [1, 2, 3, 4]) await tapKeys(tabs[number % 2], `${number}*1=`);
+  await expect
+    .poll(async () => (await savedValue(page, 'history')).map(({ result }) => result))
+    .toEqual([...'4321']);
+});
