@@ -1,11 +1,11 @@
 /** Turns the settings and the device's own choices into the look and the wording. */
 import { isLoaded, loadAsync } from 'expo-font';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type Wording, wordingFor } from '@/i18n';
-import { declareLanguage, deviceUses24Hours } from '@/services/device';
+import { afterPaint, declareLanguage, deviceUses24Hours } from '@/services/device';
 import { useSumlight } from '@/store';
 import { FACES, type Look, lookFor } from '@/theme';
 
@@ -48,13 +48,14 @@ export function useChosenWording(): Wording {
         ] as const
     )
   );
-  const [device24Hours, setDevice24Hours] = useState(deviceUses24Hours);
+  const [device24Hours, setDevice24Hours] = useState(true);
 
-  // Android gives no signal when its clock setting changes.
+  // The calculator shows no times, so the slow first asking waits until it is painted. Android
+  // gives no signal when its setting changes, so it is asked again on coming to the front.
   useEffect(() => {
-    const watching = AppState.addEventListener('change', () =>
-      setDevice24Hours(deviceUses24Hours())
-    );
+    const ask = (): void => startTransition(() => setDevice24Hours(deviceUses24Hours()));
+    afterPaint(() => afterPaint(ask));
+    const watching = AppState.addEventListener('change', ask);
     return () => watching.remove();
   }, []);
   useEffect(() => declareLanguage(language), [language]);

@@ -2,7 +2,7 @@
 import { createContext, useContext } from 'react';
 
 import { exactText, unitOf } from '@/services/numbers';
-import { piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
+import { type LinkName, piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
 import type { NamedKey } from '@/types/keys';
 import type { MessageKey, Phrase, PhraseValue, PhraseValues } from '@/types/phrase';
 import type { KeyLabel, Language, Settings } from '@/types/settings';
@@ -44,8 +44,13 @@ export function wordingFor(choices: WordingChoices): Wording {
   const { language, keyLabels } = choices;
   const marks = marksFor(choices);
   const links: Record<string, string> = {};
-  const sumWords = (text: string): Spoken[] =>
-    sumInWords(text, language, (name) => (links[name] ??= wordInSum(language, keyLabels, name)));
+  // The display asks twice for each key: once for its words and once for its spoken name.
+  let last = { text: '', spoken: [] as Spoken[] };
+  function sumWords(text: string): Spoken[] {
+    const link = (name: LinkName): string => (links[name] ??= wordInSum(language, keyLabels, name));
+    if (text !== last.text) last = { text, spoken: sumInWords(text, language, link) };
+    return last.spoken;
+  }
 
   /** The pause keeps "one hundred, and five" apart from 105. */
   const spellSum = (text: string): string =>

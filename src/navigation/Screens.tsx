@@ -1,22 +1,28 @@
 /** The stack: the welcome page until it is done, then the tabs with screens pushed over them. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, Suspense } from 'react';
 
 import { useSetting } from '@/hooks/useSetting';
 import { useStillness } from '@/hooks/useStillness';
-import { ErrandScreen } from '@/screens/ErrandScreen';
-import { EverydayScreen } from '@/screens/EverydayScreen';
-import { MeaningScreen } from '@/screens/MeaningScreen';
+
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';
 import { useLook } from '@/theme';
 import type { Routes } from '@/types/routes';
 
+import { loadLater } from './loadLater';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+const Meaning = loadLater('MeaningScreen');
+const Everyday = loadLater('EverydayScreen');
+const Errand = loadLater('ErrandScreen');
+
+/** Without this the web loads the library's own header at start-up, only to hide it. */
+const noHeader = (): null => null;
 
 export function Screens(): ReactElement {
   const { palette } = useLook();
@@ -28,15 +34,18 @@ export function Screens(): ReactElement {
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
     >
-      <Navigator screenOptions={{ headerShown: false, animation }}>
+      <Navigator
+        screenOptions={{ headerShown: false, header: noHeader, animation }}
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      >
         {onboarded ? (
           <>
-            <Screen name="Tabs" getComponent={() => Tabs} />
+            <Screen name="Tabs" component={Tabs} />
             <Screen name="Workings" getComponent={() => WorkingsScreen} />
             <Screen name="Solve" getComponent={() => WorkingsScreen} />
-            <Screen name="Meaning" getComponent={() => MeaningScreen} />
-            <Screen name="Everyday" getComponent={() => EverydayScreen} />
-            <Screen name="Errand" getComponent={() => ErrandScreen} />
+            <Screen name="Meaning" component={Meaning} />
+            <Screen name="Everyday" component={Everyday} />
+            <Screen name="Errand" component={Errand} />
           </>
         ) : (
           <Screen name="Welcome" getComponent={() => WelcomeScreen} />

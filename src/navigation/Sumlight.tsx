@@ -42,13 +42,15 @@ function Frame(): ReactElement {
       <StatusBar style="dark" />
       <View role="main" style={[arrange.fill, clear]}>
         <RoomScope value={useStage().width}>
-          <NoticeStrip />
-          <SafetyNet>
-            <StillScope value={useDeviceStillness()}>
-              <Screens />
-            </StillScope>
-          </SafetyNet>
-          <Announcer />
+          <WordingScope value={useChosenWording()}>
+            <NoticeStrip />
+            <SafetyNet>
+              <StillScope value={useDeviceStillness()}>
+                <Screens />
+              </StillScope>
+            </SafetyNet>
+            <Announcer />
+          </WordingScope>
         </RoomScope>
       </View>
     </KeyboardAvoidingView>
@@ -57,13 +59,11 @@ function Frame(): ReactElement {
 
 function Dressed(): ReactElement | null {
   const look = useChosenLook();
-  const wording = useChosenWording();
+
   return (
     look && (
       <LookScope value={look}>
-        <WordingScope value={wording}>
-          <Frame />
-        </WordingScope>
+        <Frame />
       </LookScope>
     )
   );

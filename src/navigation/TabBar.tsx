@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Percent from 'lucide-react-native/icons/percent';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
@@ -31,13 +31,59 @@ const TAB_ICONS: Readonly<Record<TabName, LucideIcon>> = {
 
 const SMALLEST_WORD = 10;
 
-export function TabBar(): ReactElement {
+interface TabProps {
+  readonly tab: TabName;
+  /** The size of its word, or 0 for none. */
+  readonly points: number;
+  readonly width?: number;
+}
+
+function Tab({ tab, points, width }: TabProps): ReactElement {
+  const { t } = useWording();
+  const { palette } = useLook();
+  const { hush } = useVoice();
+  const chosen = useSumlight((state) => state.tab === tab);
+  const openTab = useSumlight((state) => state.openTab);
+  const Icon = TAB_ICONS[tab];
+  const tone = chosen ? 'accent' : 'quiet';
+
+  function open(): void {
+    hush();
+    openTab(tab);
+  }
+
+  return (
+    <Tap
+      role="tab"
+      aria-selected={chosen}
+      testID={`tab-${tab}`}
+      label={t(`tab.${tab}`)}
+      onPress={open}
+      style={[arrange.middle, styles.tab, { flexBasis: width }]}
+    >
+      <View
+        style={[
+          arrange.middle,
+          styles.pill,
+          chosen && { backgroundColor: palette.wash, borderColor: palette.accent },
+        ]}
+      >
+        <Icon size={22} color={palette[tone]} />
+      </View>
+      {points > 0 && (
+        <Print points={points} strong={chosen} tone={tone} style={arrange.centred}>
+          {t(`tab.${tab}`)}
+        </Print>
+      )}
+    </Tap>
+  );
+}
+
+export const TabBar = memo(function TabBar(): ReactElement {
   const { t } = useWording();
   const { palette, sized, widthOf } = useLook();
   const { shape, width } = useStage();
-  const { hush } = useVoice();
-  const current = useSumlight((state) => state.tab);
-  const openTab = useSumlight((state) => state.openTab);
+
   const rail = shape === 'side';
 
   // Tabs share the bar by the length of their words. If those cannot fit, the icons stand alone.
@@ -52,11 +98,6 @@ export function TabBar(): ReactElement {
   const worded = points >= SMALLEST_WORD;
   const widths = widthsAt(worded ? points : 0);
 
-  function open(tab: TabName): void {
-    hush();
-    openTab(tab);
-  }
-
   return (
     <View
       role="tablist"
@@ -66,40 +107,17 @@ export function TabBar(): ReactElement {
       ]}
       {...arrowsMoveFocus}
     >
-      {TABS.map((tab, at) => {
-        const Icon = TAB_ICONS[tab];
-        const chosen = tab === current;
-        const tone = chosen ? 'accent' : 'quiet';
-        return (
-          <Tap
-            key={tab}
-            role="tab"
-            aria-selected={chosen}
-            testID={`tab-${tab}`}
-            label={t(`tab.${tab}`)}
-            onPress={() => open(tab)}
-            style={[arrange.middle, styles.tab, !rail && { flexBasis: widths[at] }]}
-          >
-            <View
-              style={[
-                arrange.middle,
-                styles.pill,
-                chosen && { backgroundColor: palette.wash, borderColor: palette.accent },
-              ]}
-            >
-              <Icon size={22} color={palette[tone]} />
-            </View>
-            {worded && (
-              <Print points={points} strong={chosen} tone={tone} style={arrange.centred}>
-                {t(`tab.${tab}`)}
-              </Print>
-            )}
-          </Tap>
-        );
-      })}
+      {TABS.map((tab, at) => (
+        <Tab
+          key={tab}
+          tab={tab}
+          points={worded ? points : 0}
+          width={rail ? undefined : widths[at]}
+        />
+      ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

@@ -1,13 +1,13 @@
-/** The root screen. A tab is built when it is first opened, and then keeps what was typed in it. */
+/** The root screen. Once a tab is built it stays, so it keeps its answer and its place. */
 import { useFocusEffect } from '@react-navigation/native';
 import {
   type ComponentType,
-  createElement,
-  lazy,
   memo,
   type ReactElement,
+  startTransition,
   Suspense,
   useCallback,
+  useEffect,
   useState,
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
@@ -15,28 +15,30 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { arrange } from '@/components/common/arrange';
 import { RoomScope, useStage } from '@/hooks/useRoom';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
-import { PercentScreen } from '@/screens/PercentScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
-import { TimeScreen } from '@/screens/TimeScreen';
-import { useSumlight } from '@/store';
-import type { TabName } from '@/types/routes';
 
+import { useSumlight } from '@/store';
+import { TABS, type TabName } from '@/types/routes';
+
+import { loadLater } from './loadLater';
 import { RAIL_WIDTH, TabBar } from './TabBar';
 
-// History brings the gesture library, which stays off the start-up path.
-const HistoryScreen = lazy(() => import('@/screens/HistoryScreen'));
-
-// Functions, so that a screen's module does not run until its tab is opened.
-const SCREENS: Readonly<Record<TabName, () => ComponentType>> = {
-  calculator: () => CalculatorScreen,
-  time: () => TimeScreen,
-  percent: () => PercentScreen,
-  history: () => HistoryScreen,
-  settings: () => SettingsScreen,
+const SCREENS: Readonly<Record<TabName, ComponentType>> = {
+  calculator: CalculatorScreen,
+  time: loadLater('TimeScreen'),
+  percent: loadLater('PercentScreen'),
+  history: loadLater('HistoryScreen'),
+  settings: loadLater('SettingsScreen'),
 };
 
+const BUILD_PAUSE_MS = 400;
+
 const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): ReactElement {
-  return <Suspense>{createElement(SCREENS[tab]())}</Suspense>;
+  const Content = SCREENS[tab];
+  return (
+    <Suspense>
+      <Content />
+    </Suspense>
+  );
 });
 
 export function Tabs(): ReactElement {
@@ -45,6 +47,15 @@ export function Tabs(): ReactElement {
   const openTab = useSumlight((state) => state.openTab);
   const [opened, setOpened] = useState<readonly TabName[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
+
+  // The other tabs are built one by one in the background, so that opening one only shows it.
+  useEffect(() => {
+    const next = TABS.find((tab) => !opened.includes(tab));
+    if (!next) return undefined;
+    const build = (): void => setOpened((built) => [...new Set([...built, next])]);
+    const timer = setTimeout(() => startTransition(build), BUILD_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [opened]);
 
   // Android's Back goes to the calculator before it leaves the app.
   useFocusEffect(
@@ -61,15 +72,24 @@ export function Tabs(): ReactElement {
   return (
     <View style={[arrange.fill, shape === 'side' && styles.sideways]}>
       <RoomScope value={shape === 'side' ? width - RAIL_WIDTH : width}>
-        {opened.map((tab) => (
-          <View key={tab} style={tab === current ? arrange.fill : arrange.hidden}>
-            <TabScreen tab={tab} />
-          </View>
-        ))}
+        <View style={arrange.fill}>
+          {opened.map((tab) => (
+            <View key={tab} style={[StyleSheet.absoluteFill, tab !== current && styles.away]}>
+              <TabScreen tab={tab} />
+            </View>
+          ))}
+        </View>
       </RoomScope>
       <TabBar />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ sideways: { flexDirection: 'row-reverse' } });
+const styles = StyleSheet.create({
+  // A browser keeps the layout of what is hidden this way, so it shows again at once.
+  away: Platform.select<object>({
+    web: { contentVisibility: 'hidden', zIndex: -1 },
+    default: { display: 'none' },
+  }),
+  sideways: { flexDirection: 'row-reverse' },
+});

@@ -20,7 +20,7 @@ import type { HistoryEntry } from '@/types/saved';
 const dayOf = (entry?: HistoryEntry): string | undefined =>
   entry && new Date(entry.createdAt).toDateString();
 
-export default function HistoryScreen(): ReactElement {
+export function HistoryScreen(): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const navigation = useNavigation();

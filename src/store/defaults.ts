@@ -33,8 +33,7 @@ export const freshSettings = (language: Language = deviceLanguage()): Settings =
   onboarded: false,
 });
 
-export const freshData = (): Saved => ({
-  settings: freshSettings(),
+export const FRESH_LISTS: Omit<Saved, 'settings'> = {
   keyLabels: [],
   taxPresets: ['10', '15', '20'].map((ratePercent, at) => ({
     id: at + 1,
@@ -48,4 +47,4 @@ export const freshData = (): Saved => ({
     sortOrder: at,
   })),
   history: [],
-});
+};

@@ -6,7 +6,7 @@ import type { HistoryEntry, Saved, SavedKey } from '@/types/saved';
 import { CHOICES, LONGEST_TEXT, RANGES, type Settings, WORDED_KEYS } from '@/types/settings';
 import { ANSWER_KINDS } from '@/types/working';
 
-import { freshData, freshSettings } from './defaults';
+import { FRESH_LISTS, freshSettings } from './defaults';
 import { questionShape } from './questionShape';
 
 const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z.maxLength(length));
@@ -102,5 +102,11 @@ function parsed(json: string): unknown {
 }
 
 export function salvage<Key extends SavedKey>(key: Key, json: string | null): Saved[Key] {
-  return (json === null ? undefined : SALVAGE[key](parsed(json))) ?? freshData()[key];
+  const found = json === null ? undefined : SALVAGE[key](parsed(json));
+  return (
+    found ??
+    ((key === 'settings'
+      ? freshSettings()
+      : FRESH_LISTS[key as keyof typeof FRESH_LISTS]) as Saved[Key])
+  );
 }

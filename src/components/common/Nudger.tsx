@@ -11,7 +11,7 @@ import { Print } from './Print';
 
 interface Props {
   readonly label: string;
-  readonly shown: string;
+  readonly shown?: string;
   readonly onNudge: (direction: 1 | -1) => void;
 }
 
@@ -29,9 +29,11 @@ export function Nudger({ label, shown, onNudge }: Props): ReactElement {
           label={t('common.less', values)}
           onPress={() => onNudge(-1)}
         />
-        <Print strong aria-live="polite" style={styles.value}>
-          {shown}
-        </Print>
+        {shown && (
+          <Print strong aria-live="polite" style={styles.value}>
+            {shown}
+          </Print>
+        )}
         <Button iconOnly icon={Plus} label={t('common.more', values)} onPress={() => onNudge(1)} />
       </View>
     </View>

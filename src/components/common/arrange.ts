@@ -12,5 +12,4 @@ export const arrange = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   middle: { alignItems: 'center', justifyContent: 'center' },
   centred: { textAlign: 'center' },
-  hidden: { display: 'none' },
 });

@@ -37,7 +37,7 @@ function Readout({ held }: { readonly held: Held }): ReactElement {
   const minutes = useStore(held);
   return (
     <View style={arrange.fill}>
-      <Print testID="picked-time" size={TYPE.title} strong tone="accent">
+      <Print testID="picked-time" aria-live="polite" size={TYPE.title} strong tone="accent">
         {write({ time: timeText(minutes) })}
       </Print>
       <Print size={TYPE.small} tone="quiet">
@@ -50,10 +50,9 @@ function Readout({ held }: { readonly held: Held }): ReactElement {
 interface UnitProps {
   readonly held: Held;
   readonly unit: 'hours' | 'minutes';
-  readonly as: 'wheel' | 'steps';
 }
 
-function Unit({ held, unit, as }: UnitProps): ReactElement {
+function UnitWheel({ held, unit }: UnitProps): ReactElement {
   const { t, uses24Hours } = useWording();
   const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
   const value = useStore(held, (minutes) => hoursAndMinutes(minutes)[part]);
@@ -70,15 +69,8 @@ function Unit({ held, unit, as }: UnitProps): ReactElement {
       }),
     [held, part, count, size]
   );
-  const label = t(`time.${unit}`);
-  if (as === 'wheel')
-    return <Wheel label={label} value={value} count={count} nameOf={nameOf} onTurn={turn} />;
   return (
-    <Nudger
-      label={label}
-      shown={nameOf(value)}
-      onNudge={(way) => held.setState((minutes) => wrapped(minutes + way * size, DAY))}
-    />
+    <Wheel label={t(`time.${unit}`)} value={value} count={count} nameOf={nameOf} onTurn={turn} />
   );
 }
 
@@ -89,13 +81,16 @@ interface Props {
   readonly onClose: () => void;
 }
 
-export default function TimeSetter({ title, start, onSet, onClose }: Props): ReactElement {
+export function TimeSetter({ title, start, onSet, onClose }: Props): ReactElement {
   const { t } = useWording();
   const onSide = useStage().shape === 'side';
   const [vibration] = useSetting('vibration');
   const [held] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
   useEffect(() => (vibration ? held.subscribe(tick) : undefined), [held, vibration]);
+
+  const moveBy = (change: number): void =>
+    held.setState((minutes) => wrapped(minutes + change, DAY));
 
   function setToNow(): void {
     const now = new Date();
@@ -131,8 +126,8 @@ export default function TimeSetter({ title, start, onSet, onClose }: Props): Rea
             <HandClock held={held} />
           ) : (
             <>
-              <Unit held={held} unit="hours" as="wheel" />
-              <Unit held={held} unit="minutes" as="wheel" />
+              <UnitWheel held={held} unit="hours" />
+              <UnitWheel held={held} unit="minutes" />
             </>
           )}
         </GestureHandlerRootView>
@@ -142,8 +137,8 @@ export default function TimeSetter({ title, start, onSet, onClose }: Props): Rea
             <Readout held={held} />
             <Chip label={t('time.now')} onPress={setToNow} />
           </View>
-          <Unit held={held} unit="hours" as="steps" />
-          <Unit held={held} unit="minutes" as="steps" />
+          <Nudger label={t('time.hours')} onNudge={(way) => moveBy(way * HOUR)} />
+          <Nudger label={t('time.minutes')} onNudge={moveBy} />
         </View>
       </View>
     </Prompt>

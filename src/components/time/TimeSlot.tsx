@@ -1,6 +1,6 @@
 /** A time of day: typed in any usual way, or set on wheels or a clock. */
 import Clock from 'lucide-react-native/icons/clock';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -9,8 +9,7 @@ import type { SlotProps } from '@/components/forms/slots';
 import { useWording } from '@/i18n';
 import { HALF_DAY, minutesOf, plainly, readTime, timeText } from '@/services/time';
 
-// The gesture library is loaded only when someone opens the picker.
-const TimeSetter = lazy(() => import('./TimeSetter'));
+import { TimeSetter } from './TimeSetter';
 
 export function TimeSlot({ slot, form }: SlotProps): ReactElement {
   const { t, write, typed, uses24Hours } = useWording();
@@ -52,14 +51,12 @@ export function TimeSlot({ slot, form }: SlotProps): ReactElement {
         />
       )}
       {picking && (
-        <Suspense>
-          <TimeSetter
-            title={label}
-            start={minutes ?? HALF_DAY}
-            onSet={set}
-            onClose={() => setPicking(false)}
-          />
-        </Suspense>
+        <TimeSetter
+          title={label}
+          start={minutes ?? HALF_DAY}
+          onSet={set}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

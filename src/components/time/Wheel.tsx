@@ -1,9 +1,8 @@
 /** An endless wheel of five rows with the middle one bold. */
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
-import { arrange } from '@/components/common/arrange';
 import { Print } from '@/components/common/Print';
 import { type Slide, useSlide } from '@/hooks/useSlide';
 import { onKeys } from '@/services/device';
@@ -37,6 +36,25 @@ function turning(slide: Slide, onTurn: (rows: number) => void): PanGesture {
       slide.springBack();
     });
 }
+
+const Row = memo(function Row({
+  name,
+  middle,
+}: {
+  readonly name: string;
+  readonly middle: boolean;
+}): ReactElement {
+  return (
+    <Print
+      points={middle ? TYPE.title : TYPE.lead}
+      strong={middle}
+      tone={middle ? 'accent' : 'quiet'}
+      style={styles.row}
+    >
+      {name}
+    </Print>
+  );
+});
 
 interface Props {
   readonly label: string;
@@ -73,16 +91,8 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
           style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
         />
         <Animated.View style={{ marginTop: -ROW, transform: [{ translateY: slide.offset }] }}>
-          {OFFSETS.map((offset) => (
-            <View key={offset} style={[arrange.middle, styles.row]}>
-              <Print
-                points={offset === 0 ? TYPE.title : TYPE.lead}
-                strong={offset === 0}
-                tone={offset === 0 ? 'accent' : 'quiet'}
-              >
-                {nameOf(wrapped(value + offset, count))}
-              </Print>
-            </View>
+          {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (
+            <Row key={shown} name={nameOf(shown)} middle={shown === value} />
           ))}
         </Animated.View>
       </View>
@@ -101,5 +111,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: ROUND.key,
   },
-  row: { height: ROW },
+  row: { height: ROW, lineHeight: ROW, textAlign: 'center' },
 });

@@ -5,7 +5,8 @@ import type * as Phone from './access';
 
 export const lendFocus: typeof Phone.lendFocus = (view) => {
   const before = document.activeElement as HTMLElement | null;
-  (view as unknown as HTMLElement).focus({ preventScroll: true });
+  const element = view as unknown as HTMLElement;
+  if (element !== before) element.focus({ preventScroll: true });
   return () => before?.focus({ preventScroll: true });
 };
 

@@ -33,7 +33,9 @@ export function placesIn(...values: readonly Ratio[]): number[] {
 
 /** The digit that is written in a place, or nothing beyond the number's ends. */
 export const writtenAt = (value: Ratio, place: number): string =>
-  placesIn(value).includes(place) ? String(digitAt(value, place)) : '';
+  place <= Math.max(0, leadingPlace(value)) && -place <= placesOf(value)
+    ? String(digitAt(value, place))
+    : '';
 
 /** 305.2 is 300, 5 and 0.2. */
 export const placeParts = (value: Ratio): Ratio[] =>

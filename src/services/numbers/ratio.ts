@@ -8,7 +8,10 @@ export interface Ratio {
 
 export const sizeOf = (whole: bigint): bigint => (whole < 0n ? -whole : whole);
 
-export const tenTo = (exponent: number): bigint => 10n ** BigInt(exponent);
+const powersOfTen: bigint[] = [];
+
+export const tenTo = (exponent: number): bigint =>
+  (powersOfTen[exponent] ??= 10n ** BigInt(exponent));
 
 export function commonFactor(first: bigint, second: bigint): bigint {
   let a = sizeOf(first);
@@ -32,19 +35,29 @@ export const ZERO: Ratio = ratio(0n);
 export const ONE: Ratio = ratio(1n);
 export const HUNDRED: Ratio = ratio(100n);
 
-export const plus = (a: Ratio, b: Ratio): Ratio =>
-  a.bottom === b.bottom
-    ? ratio(a.top + b.top, a.bottom)
-    : ratio(a.top * b.bottom + b.top * a.bottom, a.bottom * b.bottom);
+// Adding and multiplying cancel before they combine, which keeps the search for factors short.
+
+export function plus(a: Ratio, b: Ratio): Ratio {
+  if (a.bottom === b.bottom) return ratio(a.top + b.top, a.bottom);
+  const shared = commonFactor(a.bottom, b.bottom);
+  const aOnly = a.bottom / shared;
+  const bOnly = b.bottom / shared;
+  const { top, bottom } = ratio(a.top * bOnly + b.top * aOnly, shared);
+  return { top, bottom: bottom * aOnly * bOnly };
+}
 
 export const opposite = (a: Ratio): Ratio => ({ top: -a.top, bottom: a.bottom });
 
 export const minus = (a: Ratio, b: Ratio): Ratio => plus(a, opposite(b));
 
-export const times = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.top, a.bottom * b.bottom);
+export function times(a: Ratio, b: Ratio): Ratio {
+  const first = ratio(a.top, b.bottom);
+  const second = ratio(b.top, a.bottom);
+  return { top: first.top * second.top, bottom: first.bottom * second.bottom };
+}
 
 /** The caller makes sure that `b` is not zero. */
-export const dividedBy = (a: Ratio, b: Ratio): Ratio => ratio(a.top * b.bottom, a.bottom * b.top);
+export const dividedBy = (a: Ratio, b: Ratio): Ratio => times(a, { top: b.bottom, bottom: b.top });
 
 export const OPERATE: Readonly<Record<Basic, (a: Ratio, b: Ratio) => Ratio>> = {
   add: plus,
@@ -69,8 +82,23 @@ export function roundedUnits(value: Ratio, places: number): bigint {
   return value.top < 0n ? -units : units;
 }
 
+/** So many units of a decimal place. Only twos and fives can cancel, so no long search is needed. */
+export function fromUnits(units: bigint, places: number): Ratio {
+  let top = units;
+  let bottom = tenTo(places);
+  while (bottom % 2n === 0n && top % 2n === 0n) {
+    top /= 2n;
+    bottom /= 2n;
+  }
+  while (bottom % 5n === 0n && top % 5n === 0n) {
+    top /= 5n;
+    bottom /= 5n;
+  }
+  return { top, bottom };
+}
+
 export const rounded = (value: Ratio, places: number): Ratio =>
-  ratio(roundedUnits(value, places), tenTo(places));
+  fromUnits(roundedUnits(value, places), places);
 
 /** One unit of a place: 0 is ones, 2 hundreds, −1 tenths. */
 export const unitOf = (place: number): Ratio =>

@@ -7,6 +7,8 @@ export interface Token extends Span {
   readonly text: string;
   /** `sign` is a minus that makes what follows negative; `mark` is any other character. */
   readonly kind: 'number' | 'sign' | 'mark';
+  readonly startsValue: boolean;
+  readonly endsValue: boolean;
 }
 
 const isFigure = (character: string): boolean =>
@@ -14,13 +16,6 @@ const isFigure = (character: string): boolean =>
 
 export const isOperator = (text: string | undefined): boolean =>
   text === '+' || text === '-' || text === '*' || text === '/' || text === '^';
-
-export const startsValue = (token: Token | undefined): boolean =>
-  token !== undefined && (token.kind !== 'mark' || token.text === '(' || token.text === '?');
-
-export const endsValue = (token: Token | undefined): boolean =>
-  token !== undefined &&
-  (token.kind === 'number' || token.text === ')' || token.text === '?' || token.text === '%');
 
 export function tokensOf(text: string): Token[] {
   const tokens: Token[] = [];
@@ -32,10 +27,13 @@ export function tokensOf(text: string): Token[] {
       kind = 'number';
       while (end < text.length && isFigure(text[end])) end++;
       if (end < text.length && text[end] === '%') end++;
-    } else if (text[start] === '-' && !endsValue(previous)) {
+    } else if (text[start] === '-' && !previous?.endsValue) {
       kind = 'sign';
     }
-    previous = { text: text.slice(start, end), kind, start, end };
+    const own = text.slice(start, end);
+    const startsValue = kind !== 'mark' || own === '(' || own === '?';
+    const endsValue = kind === 'number' || own === ')' || own === '?' || own === '%';
+    previous = { text: own, kind, start, end, startsValue, endsValue };
     tokens.push(previous);
   }
   return tokens;

@@ -1,13 +1,5 @@
 /** Finds the first thing that stops a sum being read, marks it, and offers the obvious mend. */
-import {
-  endsValue,
-  isOperator,
-  isPlainNumber,
-  LIMITS,
-  refuse,
-  startsValue,
-  type Token,
-} from '@/services/numbers';
+import { isOperator, isPlainNumber, LIMITS, refuse, type Token } from '@/services/numbers';
 import type { MessageKey } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
@@ -64,10 +56,10 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
   if (right?.text === '%') {
     refuseAt(left?.text === '?' ? 'sum.tooTrickyPercent' : 'sum.numberBefore', right);
   }
-  if (endsValue(left) !== startsValue(right)) return;
+  if (!left?.endsValue !== !right?.startsValue) return;
   if (left && right) {
     const place = { start: left.start, end: right.end };
-    if (endsValue(left)) {
+    if (left.endsValue) {
       refuse(
         {
           key: 'sum.missingTimes',

@@ -7,14 +7,22 @@ import { raised } from './powers';
 import { combined, quantityText } from './quantity';
 import { ALONE, orderRule, type Setting } from './rules';
 import type { Slate } from './slate';
-import { type Branch, isAdditive, type Known, known, type Pair, pair, type Wrapped } from './tree';
+import {
+  type Branch,
+  isAdditive,
+  isPercent,
+  type Known,
+  known,
+  type Pair,
+  pair,
+  RANK,
+  type Wrapped,
+} from './tree';
 
-const RANK = { brackets: 0, power: 1, multiply: 2, divide: 2, add: 3, subtract: 3 } as const;
+const pieFor = (slate: Slate, operands: readonly string[]): Pictogram =>
+  slate.inFractions && operands.some(fitsPie) ? 'pie' : 'none';
 
-function pictogramFor(slate: Slate, operands: readonly string[]): Pictogram {
-  if (operands.some(fitsSquare)) return 'grid100';
-  return slate.inFractions && operands.some(fitsPie) ? 'pie' : 'none';
-}
+const squareFor = (percent: Known): Pictogram => (fitsSquare(percent.text) ? 'grid100' : 'none');
 
 export function asHundredths<Part extends Branch>(slate: Slate, part: Part): Part | Known {
   if (part.kind !== 'known' || !part.percent) return part;
@@ -26,7 +34,7 @@ export function asHundredths<Part extends Branch>(slate: Slate, part: Part): Par
       ruleKey: 'rule.hundredths',
       work: 'hundredths',
       operands,
-      pictogram: pictogramFor(slate, operands),
+      pictogram: squareFor(part),
     }
   );
 }
@@ -50,7 +58,7 @@ function asShare(
     },
     work: 'percentOf',
     operands,
-    pictogram: pictogramFor(slate, operands),
+    pictogram: squareFor(percent),
   });
 }
 
@@ -88,7 +96,7 @@ function reducePair(slate: Slate, both: Pair, setting: Setting): Branch {
       orderRule(both.work, setting)
     );
   }
-  const read = withPercentsRead(slate, both);
+  const read = isPercent(a) || isPercent(b) ? withPercentsRead(slate, both) : both;
   const { work, left, right } = read;
   if (right.kind !== 'known') return read;
   if (work === 'divide' && right.value.top === 0n) {
@@ -102,7 +110,7 @@ function reducePair(slate: Slate, both: Pair, setting: Setting): Branch {
     ruleKey: orderRule(work, setting) ?? loneRule(slate, work, operands),
     work,
     operands,
-    pictogram: pictogramFor(slate, operands),
+    pictogram: pieFor(slate, operands),
   });
 }
 
@@ -123,6 +131,7 @@ function applySign(slate: Slate, signed: Wrapped, inner: Known): Known {
 
 /** One pass from left to right that works out everything of one rank. */
 function sweep(slate: Slate, branch: Branch, rank: number, setting: Setting): Branch {
+  if (branch.kind === 'pair' && branch.soonest > rank) return branch;
   const { parent, waiting, enclosed } = setting;
   switch (branch.kind) {
     case 'known':
@@ -148,7 +157,8 @@ function sweep(slate: Slate, branch: Branch, rank: number, setting: Setting): Br
         waiting: isAdditive(branch) ? branch.work : waiting,
         enclosed,
       });
-      const both = pair(branch.work, left, right);
+      const both =
+        left === branch.left && right === branch.right ? branch : pair(branch.work, left, right);
       return RANK[branch.work] === rank ? reducePair(slate, both, setting) : both;
     }
   }
@@ -156,12 +166,14 @@ function sweep(slate: Slate, branch: Branch, rank: number, setting: Setting): Br
 
 export function reduce(slate: Slate, tree: Branch, setting: Setting = ALONE): Branch {
   let branch = tree;
-  for (let rank = 0; rank <= RANK.add; rank++) branch = sweep(slate, branch, rank, setting);
+  for (let rank = 0; rank <= RANK.add && branch.kind !== 'known'; rank++)
+    branch = sweep(slate, branch, rank, setting);
   return branch;
 }
 
 /** The text of the final value. A fraction that no step has touched may need one to tidy it. */
 export function finish(slate: Slate, last: Known): string {
+  if (slate.steps.length > 0) return last.text;
   const result = quantityText(last, slate.inFractions);
   if (!slate.inFractions || !last.text.includes('|') || result === last.text) return result;
   const sameBottom = last.text.endsWith(`|${last.value.bottom}`);
@@ -169,6 +181,6 @@ export function finish(slate: Slate, last: Known): string {
     ruleKey: sameBottom ? 'rule.takeOutWholes' : 'rule.simplify',
     work: 'simplify',
     operands: [last.text],
-    pictogram: pictogramFor(slate, [last.text]),
+    pictogram: pieFor(slate, [last.text]),
   }).text;
 }

@@ -6,7 +6,15 @@ import type { Explained } from '@/types/working';
 import { quantityText } from './quantity';
 import { asHundredths, finish, reduce } from './reducing';
 import { Slate } from './slate';
-import { type Branch, isAdditive, type Known, type Pair, treeOf, unwrapped } from './tree';
+import {
+  type Branch,
+  isAdditive,
+  isPercent,
+  type Known,
+  type Pair,
+  treeOf,
+  unwrapped,
+} from './tree';
 import { Scales } from './undoing';
 
 /** The operations still wrapped around the "?" once everything else is worked out. */
@@ -26,8 +34,7 @@ function pairsAround(branch: Branch): Pair[] {
 const isLinear = ({ work, left }: Pair): boolean =>
   work !== 'power' && !(work === 'divide' && left.kind === 'known');
 
-const isShare = (both: Pair): boolean =>
-  isAdditive(both) && both.right.kind === 'known' && both.right.percent;
+const isShare = (both: Pair): boolean => isAdditive(both) && isPercent(both.right);
 
 /** `24 ÷ ? = 6` has the same solution as `6 × ? = 24`, as long as neither number is 0. */
 function withoutDivisor(slate: Slate, hidden: Branch, total: Known): string | null {

@@ -21,6 +21,8 @@ export interface Pair extends Reach {
   readonly work: Basic | 'power';
   readonly left: Branch;
   readonly right: Branch;
+  /** The first rank that has anything to do in here. */
+  readonly soonest: number;
 }
 
 export interface Wrapped extends Reach {
@@ -40,6 +42,13 @@ export const known = (quantity: Quantity, text: string, from: number, to: number
   percent: quantity.percent,
 });
 
+export const RANK = { brackets: 0, power: 1, multiply: 2, divide: 2, add: 3, subtract: 3 } as const;
+
+function soonestIn(branch: Branch): number {
+  if (branch.kind === 'pair') return branch.soonest;
+  return branch.kind === 'known' ? RANK.add : RANK.brackets;
+}
+
 export const pair = (work: Pair['work'], left: Branch, right: Branch): Pair => ({
   kind: 'pair',
   from: left.from,
@@ -47,10 +56,13 @@ export const pair = (work: Pair['work'], left: Branch, right: Branch): Pair => (
   work,
   left,
   right,
+  soonest: Math.min(RANK[work], soonestIn(left), soonestIn(right)),
 });
 
 export const isAdditive = (branch: Branch | null): branch is Pair & { work: 'add' | 'subtract' } =>
   branch?.kind === 'pair' && (branch.work === 'add' || branch.work === 'subtract');
+
+export const isPercent = (branch: Branch): boolean => branch.kind === 'known' && branch.percent;
 
 export const unwrapped = (branch: Branch): Branch =>
   branch.kind === 'brackets' ? unwrapped(branch.inner) : branch;

@@ -1,5 +1,5 @@
 /** The sum while it is being typed, and the edits that it allows. */
-import { carriedToken, endsValue, LIMITS, refuse, type Token, tokensOf } from '@/services/numbers';
+import { carriedToken, LIMITS, refuse, type Token, tokensOf } from '@/services/numbers';
 import { faultInFigures } from '@/services/sums';
 import { isDigit } from '@/types/keys';
 
@@ -73,7 +73,7 @@ export function withOperator(draft: Draft, operator: string, simple: boolean): D
   const front = draft.text.slice(0, draft.cursor);
   const kept = front.replace(/[-+*/^]+$/, '');
   const pending = front.length - kept.length;
-  const followsValue = endsValue(tokensOf(kept).pop());
+  const followsValue = tokensOf(kept).pop()?.endsValue;
 
   const isSign = operator === '-' && followsValue && pending > 0 && !simple;
   return inserted(draft, operator, isSign ? pending - 1 : pending);

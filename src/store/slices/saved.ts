@@ -4,7 +4,7 @@ import type { StateCreator } from 'zustand';
 import type { Shelf } from '@/services/storage';
 import type { Saved, SavedKey } from '@/types/saved';
 
-import { freshData } from '../defaults';
+import { FRESH_LISTS, freshSettings } from '../defaults';
 import { Keeper, SAVED_KEYS } from '../keeper';
 import type { ShellPart } from './shell';
 
@@ -21,14 +21,17 @@ export const savedPart =
   (shelf: Shelf): StateCreator<SavedPart & ShellPart, [], [], SavedPart> =>
   (set, get) => {
     const keeper = new Keeper(shelf);
-    const fresh = freshData();
+
     return {
-      ...fresh,
-      // If settings cannot be read this is no fresh install, so there is no welcome.
-      settings: { ...fresh.settings, onboarded: true },
+      ...FRESH_LISTS,
+      // Asking the device for its language is slow, and is not needed where one is saved.
+      settings: freshSettings('en'),
       loaded: false,
       async load(only) {
         const found = await keeper.read(SAVED_KEYS.filter((key) => !only || key === only));
+        // If settings cannot be read this is no fresh install, so there is no welcome.
+        if (!get().loaded && !found.settings)
+          set({ settings: { ...freshSettings(), onboarded: true } });
         set({ ...found, loaded: true });
       },
       keep(change) {

@@ -3,7 +3,7 @@ import type { StateCreator } from 'zustand';
 
 import type { Settings, WordedKey } from '@/types/settings';
 
-import { freshData, separatorFor } from '../defaults';
+import { FRESH_LISTS, freshSettings, separatorFor } from '../defaults';
 import type { SavedPart } from './saved';
 
 export type PresetList = 'taxPresets' | 'percentPresets';
@@ -56,9 +56,9 @@ export const settingsPart: StateCreator<SavedPart, [], [], SettingsPart> = (_set
     );
   },
   resetChoices() {
-    const { settings, keyLabels, taxPresets, percentPresets } = freshData();
+    const { keyLabels, taxPresets, percentPresets } = FRESH_LISTS;
     get().overwrite({
-      settings: { ...settings, onboarded: true },
+      settings: { ...freshSettings(), onboarded: true },
       keyLabels,
       taxPresets,
       percentPresets,
