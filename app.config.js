@@ -1,8 +1,6 @@
 /** The parts of app.json that depend on the build. */
 const { version } = require('./package.json');
 
-const { SUMLIGHT_DEV, SUMLIGHT_BASE_URL } = process.env;
-
 module.exports = ({ config }) => ({
   ...config,
   version,
@@ -10,8 +8,8 @@ module.exports = ({ config }) => ({
     ...config.android,
     // A development build loads its code from Metro.
     blockedPermissions: config.android.blockedPermissions.filter(
-      (name) => !(SUMLIGHT_DEV && name.endsWith('.INTERNET'))
+      (name) => !(process.env.SUMLIGHT_DEV && name.endsWith('.INTERNET'))
     ),
   },
-  experiments: { baseUrl: SUMLIGHT_BASE_URL },
+  experiments: { baseUrl: process.env.SUMLIGHT_BASE_URL },
 });

@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 // A floor may import from itself and from the floors below it.
 const floors = [
@@ -23,13 +23,32 @@ const zones = floors.slice(1).map((floor, above) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'build/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist/', 'build/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      'import/internal-regex': '^@/',
+    },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: true,
+        },
+      ],
+    },
+  },
+  // The benchmark installs these for itself.
+  {
+    files: ['dev/bench/*.ts'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^math(js|steps)$'] }] },
   },
   {
-    files: ['*.js', 'plugins/*.js'],
+    files: ['*.js', '**/metro.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { readLines } from '../dev/corpus/lines';
 import { openApp, savedValue, tapKeys } from './support/app';
 import { layoutFaults } from './support/layoutFaults';
+import { readLines } from '../dev/corpus/lines';
 
 const STAY = { settings: { afterEquals: 'stay' } };
 const OPENSTAX = '../shared/corpus/openstax.jsonl';

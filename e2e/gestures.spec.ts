@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import fixture from '../test/fixtures/saved-1.0.json';
 import { openApp } from './support/app';
 import { drag } from './support/touch';
 import { touch } from './support/users';
+import fixture from '../test/fixtures/saved-1.0.json';
 
 const byWheel = (page, name, rows) =>
   drag(page, page.getByRole('slider', { name }), (part) => [

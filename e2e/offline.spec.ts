@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import sirv from 'sirv';
 
 import { recordSpeech } from './support/app';

@@ -1,6 +1,7 @@
 /** From Android 12, turning backup off no longer stops a copy to a new phone. These rules do. */
 const { mkdir, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
+
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const NAME = 'data_extraction_rules';

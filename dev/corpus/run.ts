@@ -6,8 +6,8 @@ import { valueOf } from '@/services/numbers';
 import { explain } from '@/services/questions';
 import { spellNumber } from '@/services/words';
 
-import { faultsIn } from '../../test/support/methodCheck';
 import { readFolder } from './lines';
+import { faultsIn } from '../../test/support/methodCheck';
 
 const LEAST_METHOD_SHARE = 0.95;
 const steps = { all: 0, withMethod: 0 };

@@ -1,8 +1,8 @@
 /** Walks through every screen and dialog in any language, pausing at each. */
+import { seed } from './app';
 import de from '../../src/i18n/de.json';
 import en from '../../src/i18n/en.json';
 import mi from '../../src/i18n/mi.json';
-import { seed } from './app';
 
 export const MESSAGES = { en, mi, de };
 

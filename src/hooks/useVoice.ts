@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo } from 'react';
 
 import { useWording, type Wording, wordingFor } from '@/i18n';
 import { screenReaderIsOn } from '@/services/device';
-import type { Reader } from '@/services/speech';
+import type { Reader, ReadingResult } from '@/services/speech';
 import { useSumlightStore } from '@/store';
 
 /** What to say. It is a function because a device with no voice for a language needs it in English. */
@@ -27,20 +27,24 @@ export function useVoice(): Voice {
   const wording = useWording();
 
   return useMemo(() => {
-    async function read(script: Script): Promise<void> {
+    async function speak(script: Script): Promise<ReadingResult> {
       const result = await reader.read(
         (language) => script(wordingFor({ ...wording, language })),
         wording.language,
         store.getState().settings.speechRate
       );
       const { settings, notify, choose } = store.getState();
-      if (result === 'spoken' || result === 'overtaken') return;
-      if (settings.toldNoVoice.includes(wording.language)) return;
-      choose({ toldNoVoice: [...settings.toldNoVoice, wording.language] });
-      notify(`notice.${result}`);
+      if (result === 'inEnglish' && !settings.toldNoVoice.includes(wording.language)) {
+        choose({ toldNoVoice: [...settings.toldNoVoice, wording.language] });
+        notify('notice.inEnglish');
+      }
+      return result;
+    }
+    async function read(script: Script): Promise<void> {
+      if ((await speak(script)) === 'silent') store.getState().notify('notice.silent');
     }
     async function echo(script: Script): Promise<void> {
-      if (store.getState().settings.readAloud && !(await screenReaderIsOn())) await read(script);
+      if (store.getState().settings.readAloud && !(await screenReaderIsOn())) await speak(script);
     }
     function tell(script: Script): void {
       store.getState().announce(script(wording));

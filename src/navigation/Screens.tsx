@@ -5,7 +5,6 @@ import { type ReactElement, Suspense } from 'react';
 
 import { useSetting } from '@/hooks/useSetting';
 import { useStillness } from '@/hooks/useStillness';
-
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';

@@ -17,7 +17,7 @@ import { useWording } from '@/i18n';
 import { arrowsMoveFocus } from '@/services/device';
 import { useSumlight } from '@/store';
 import { ROUND, TARGET, TYPE, useLook } from '@/theme';
-import { TABS, type TabName } from '@/types/routes';
+import { type TabName, TABS } from '@/types/routes';
 
 export const RAIL_WIDTH = 96;
 

@@ -15,9 +15,8 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { arrange } from '@/components/common/arrange';
 import { RoomScope, useStage } from '@/hooks/useRoom';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
-
 import { useSumlight } from '@/store';
-import { TABS, type TabName } from '@/types/routes';
+import { type TabName, TABS } from '@/types/routes';
 
 import { loadLater } from './loadLater';
 import { RAIL_WIDTH, TabBar } from './TabBar';

@@ -26,6 +26,8 @@ export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const history = useSumlight((state) => state.history);
   const { forget, forgetAll, bringBack, announce, openTab } = useSumlightStore().getState();
+  // Read on every change to the store, so that "Today" is still right after midnight.
+  const today = useSumlight(() => new Date().setHours(0, 0, 0, 0));
   // Newest first, so that undo can take back several deletions in turn.
   const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
 
@@ -59,7 +61,9 @@ export function HistoryScreen(): ReactElement {
       <>
         {first && (
           <View style={styles.day}>
-            <Heading level={2}>{dayName(new Date(item.createdAt), new Date(), wording)}</Heading>
+            <Heading level={2}>
+              {dayName(new Date(item.createdAt), new Date(today), wording)}
+            </Heading>
           </View>
         )}
         <EntryRow

@@ -1,10 +1,10 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
 import { type ReactElement, useState } from 'react';
 
+import { Chip, OneOf } from '@/components/common/Chip';
 import { Heading } from '@/components/common/Heading';
 import { TabPage } from '@/components/common/Page';
 import { Segments } from '@/components/common/Segments';
-import { Chip, OneOf } from '@/components/common/Chip';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
 import { MidnightPrompt } from '@/components/time/MidnightPrompt';

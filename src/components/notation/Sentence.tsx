@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Print } from '@/components/common/Print';
 import { Voiced } from '@/components/common/Voiced';
-import { type Run, useWording } from '@/i18n';
+import { useRoom } from '@/hooks/useRoom';
+import { NO_BREAK, type Run, useWording } from '@/i18n';
 import { type Palette, TYPE, useLook } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
@@ -23,6 +24,9 @@ interface Props {
   readonly silent?: boolean;
 }
 
+/** Leaves room for an icon beside the sentence. */
+const UNBROKEN_SHARE = 0.85;
+
 const needsDrawing = (run: Run): run is { name: string; value: string } =>
   typeof run === 'object' && typeof run.value === 'string' && /\||.\^/.test(run.value);
 
@@ -37,9 +41,17 @@ export function Sentence({
 }: Props): ReactElement {
   const wording = useWording();
   const look = useLook();
+  const room = useRoom();
   const points = rest.points ?? look.sized(size);
   const isPhrase = typeof value === 'object' && 'key' in value;
   const runs = isPhrase ? wording.runs(value) : [{ name: '', value }];
+
+  /** A sum that fits on a line of its own is not split over two. */
+  function written(part: PhraseValue): string {
+    const text = wording.write(part);
+    const unbroken = typeof part === 'string' && look.widthOf(text, points) < room * UNBROKEN_SHARE;
+    return unbroken && !silent ? text.replace(/ /g, NO_BREAK) : text;
+  }
 
   const print = (run: Run, key: number): ReactElement => (
     <Print
@@ -49,7 +61,7 @@ export function Sentence({
       strong={strong || (isPhrase && typeof run === 'object')}
       style={styles.part}
     >
-      {typeof run === 'string' ? run : wording.write(run.value)}
+      {typeof run === 'string' ? run : written(run.value)}
     </Print>
   );
 

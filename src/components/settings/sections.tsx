@@ -22,13 +22,13 @@ import { fixedPlaces, useSumlight } from '@/store';
 import { ROUND, SPACE, TYPE, useLook } from '@/theme';
 import { LONGEST_TEXT, RANGES } from '@/types/settings';
 
-import { version } from '../../../package.json';
 import { ChipSetting, RangeSetting, Section, SwitchSetting } from './controls';
 import { KeyWords } from './KeyWords';
 import { LanguageChoice } from './LanguageChoice';
 import { LimitedField } from './LimitedField';
 import { Presets } from './Presets';
 import { LayoutChoice, TintChoice } from './TickedChoices';
+import { version } from '../../../package.json';
 
 function You(): ReactElement {
   const { t } = useWording();

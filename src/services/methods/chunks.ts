@@ -13,7 +13,6 @@ import {
   placesOf,
   type Ratio,
   times,
-  ZERO,
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 

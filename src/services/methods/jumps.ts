@@ -17,7 +17,7 @@ import {
 } from '@/services/numbers';
 
 import { setAside } from './frames';
-import { fact, isSame, isZero, line, type Method, type MethodLine, totalFact } from './method';
+import { fact, isSame, isZero, line, type Method, totalFact } from './method';
 
 type Move = 'add' | 'subtract';
 

@@ -8,7 +8,6 @@ import {
   leadingPlace,
   LIMITS,
   lineBetween,
-  minus,
   partsOf,
   piesOf,
   placesIn,

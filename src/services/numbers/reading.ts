@@ -34,7 +34,7 @@ function wholeDigits(text: string): string | null {
 
 /** Every way to read unsigned figures: none, one, or two where a mark could mean either thing. */
 function readingsOf(text: string, ownMark: string | null): string[] {
-  const fraction = /^(?:(\d+) )?(\d+) ?[/⁄] ?(\d+)$/.exec(text);
+  const fraction = /^(?:(\d+) (?!\d{3}))?(\d+) ?[/⁄] ?(\d+)$/.exec(text);
   if (fraction) return [fraction.slice(1).filter(Boolean).join('|')];
 
   const figures = text.replace(/ ?([.,]) ?/g, '$1');

@@ -1,5 +1,5 @@
 /** Parts, wholes and changes: the percent questions that are not about money. */
-import { amountIn, asDecimal, compare, exactText, squareOf, Worksheet } from '@/services/numbers';
+import { amountIn, asDecimal, compare, squareOf, Worksheet } from '@/services/numbers';
 import type { MessageKey, PhraseValues } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 import type { Asking } from '@/types/question';

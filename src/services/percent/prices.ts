@@ -1,7 +1,7 @@
 /** Discounts, tips and tax. The answer is rounded, and the other part comes by subtraction. */
 import {
-  type AmountRules,
   amountIn,
+  type AmountRules,
   CENT_PLACES,
   compare,
   decimalText,

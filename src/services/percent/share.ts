@@ -1,7 +1,7 @@
 /** Finding a percentage of an amount, which most percent questions start with. */
 import {
-  type AmountRules,
   amountIn,
+  type AmountRules,
   exactText,
   isWhole,
   LIMITS,

@@ -1,2 +1,2 @@
-export { Reader } from './reader';
+export { Reader, type ReadingResult } from './reader';
 export type { Speaker } from './speaker';

@@ -10,8 +10,12 @@ const LONGEST_PASTE = 5 * LIMITS.sumLength;
 const NUMBER =
   /(\d+ \d{1,2}\/\d+(?![\d.,])|(?:\d+ )?\d+⁄\d+|[.,]?\d+(?:(?: ?[.,] ?|['’ ])\d+)*[.,]?)/;
 
+const TIGHT_FRACTION = /(?<![\d.,/^])(\d{1,2})\/(\d+)(?![\d.,/])/g;
+
 function withPlainSigns(pasted: string): string {
-  const text = tidyTyping(pasted)
+  const tidy = tidyTyping(pasted);
+  // Beside a division sign of another kind, a tight slash makes a fraction: 3/4 ÷ 1/2.
+  const text = (/[÷:]| \/ /.test(tidy) ? tidy.replace(TIGHT_FRACTION, '$1⁄$2') : tidy)
     .replace(/⁻?[⁰¹²³⁴-⁹]+/g, (raised) => `^${raised.normalize('NFKC').replace('−', '-')}¶`)
     .replace(/¶(?! ?\d)/g, '')
     .replace(/\*\*/g, '^')

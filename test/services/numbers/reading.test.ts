@@ -45,6 +45,7 @@ describe.each(['point', 'comma'])('with the %s setting', (separator) => {
     ['$1,299', 'ambiguous'],
     ['5²', 'unreadable'],
     ['½5', 'unreadable'],
+    ['1 000/4', 'unreadable'],
     ['12 34', 'unreadable'],
     ['1.2.3', 'unreadable'],
     ['1,23.4', 'unreadable'],
