@@ -34,8 +34,14 @@
         box-shadow: 0 0 0 4px #ffe08a;
         z-index: 1;
       }
+      /* A field thickens its own box. */
+      input:focus-visible,
       [tabindex='-1']:focus-visible {
         outline: none;
+      }
+      /* The sum keeps focus all through typing, so its ring is quieter. */
+      [role='img']:focus-visible {
+        outline: 2px solid #6f8fe8;
       }
     </style>
   </head>

@@ -56,6 +56,7 @@ export async function tour(page, settings, pause, address) {
   await page.keyboard.type('1250+39*3=');
   await pause('calculator');
   await page.getByTestId('result-line').locator('button').first().click();
+  await page.getByTestId('place-chart').waitFor();
   await pause('meaning');
   await tapId('go-back');
 

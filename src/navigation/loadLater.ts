@@ -1,9 +1,15 @@
-import { type ComponentType, lazy } from 'react';
+import { type ComponentType, createElement, type ReactElement, use } from 'react';
 
 type Later = typeof import('@/screens/later');
 
-/** Keeps a screen, and the gesture library behind some of them, off the start-up path. */
-export const loadLater = <Name extends keyof Later>(name: Name): Later[Name] =>
-  lazy(async () => ({
-    default: (await import('@/screens/later'))[name] as ComponentType,
-  })) as unknown as Later[Name];
+let loading: Promise<Later> | undefined;
+
+/**
+ * Keeps a screen, and the gesture library behind some of them, off the start-up path. They share
+ * one promise, so once any of them has loaded, the others open with no blank moment.
+ */
+export const loadLater = (name: keyof Later): ComponentType =>
+  function Loaded(props: object): ReactElement {
+    const screens = use((loading ??= import('@/screens/later')));
+    return createElement(screens[name] as ComponentType, props);
+  };

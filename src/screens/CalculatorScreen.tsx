@@ -81,7 +81,7 @@ export function CalculatorScreen(): ReactElement {
         <RoomScope value={mainWidth - 2 * SPACE.tight}>
           <Greeting />
           <View style={[styles.display, onSide && styles.lifted]}>
-            <Display actions={actions} compact={height < COMPACT_BELOW} />
+            <Display actions={actions} compact={!onSide && height < COMPACT_BELOW} />
           </View>
         </RoomScope>
         {!onSide && keys}

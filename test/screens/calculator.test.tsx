@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { open, resize, shown, tap, tapId, tapKeys } from '../support/app';
+import { open, resize, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
 
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(),
@@ -89,7 +89,9 @@ test('a tap in the sum moves the cursor, and the sum survives a tab change and r
   await tapId('tab-calculator');
   resize(844, 390);
   expect(shown('sum-line')).toBe('312−(−4)');
-  expect(shown('sum-words')).toBe('threehundredandtwelveminusnegativefour');
+  expect(shown(screen.getByTestId('sum-words', SEEN_ONLY))).toBe(
+    'threehundredandtwelveminusnegativefour'
+  );
 });
 
 test('a key press redraws the display, not the keys', async () => {
@@ -154,6 +156,12 @@ test('with several steps, methods wait until they are opened', async () => {
   expect(screen.getByTestId('picture-square')).toBeVisible();
   await tap('Show me how');
   expect(screen.getAllByTestId('method')).toHaveLength(1);
+});
+
+test('a sentence with a stacked fraction keeps all its words', async () => {
+  await open();
+  await tapKeys('1|2+1|3=');
+  expect(shown('method')).toContain('Makesixths:12=36');
 });
 
 test('tapping an answer shows what it means, with German order', async () => {

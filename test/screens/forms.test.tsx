@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { fill, open, shown, tap, tapId, tapKeys } from '../support/app';
+import { fill, open, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
 
 async function ask(fields) {
   await fill(fields);
@@ -122,7 +122,7 @@ describe('Percent, tax and everyday', () => {
     await ask({ Percent: '1/3', 'Of this number': '30' });
     await tap('Use thirty-three and one third percent');
     await tap('Work it out');
-    expect(screen.getByText('ten')).toBeVisible();
+    expect(screen.getByText('ten', SEEN_ONLY)).toBeOnTheScreen();
   });
 
   test('a bill is split from the last answer', async () => {
@@ -146,9 +146,9 @@ describe('Percent, tax and everyday', () => {
     await tap(/^Scale a recipe/);
     await tap('three quarters');
     await ask({ 'Recipe is for': '4', 'Cooking for': '6' });
-    expect(screen.getByText('one and one eighth')).toBeVisible();
+    expect(screen.getByText('one and one eighth', SEEN_ONLY)).toBeOnTheScreen();
     await tap(/in the calculator/);
     await tapKeys('=');
-    expect(screen.getByText('two and one quarter')).toBeVisible();
+    expect(screen.getByText('two and one quarter', SEEN_ONLY)).toBeOnTheScreen();
   });
 });

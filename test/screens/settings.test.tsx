@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { paletteFor } from '@/theme';
 
-import { fill, launch, open, restart, shown, tap, tapId, tapKeys } from '../support/app';
+import { fill, launch, open, restart, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
 
 test('check 1: a fresh install shows the welcome, then the magnitude keys and no history', async () => {
   const app = await launch();
@@ -111,7 +111,10 @@ test('what a user types stays text, keeps to its limit, and belongs to its langu
   await tapId('tab-calculator');
   await tapKeys('1+');
   expect(screen.getByText('<b>{{x}}</b>')).toBeVisible();
-  expect([shown('key-add'), shown('sum-words')]).toEqual(['$t(a)', 'one$t(a)']);
+  expect([shown('key-add'), shown(screen.getByTestId('sum-words', SEEN_ONLY))]).toEqual([
+    '$t(a)',
+    'one$t(a)',
+  ]);
 });
 
 test('tax presets are added, changed and deleted', async () => {
@@ -142,11 +145,11 @@ test('the simple keypad, school signs and plain keys', async () => {
   await open({ simpleKeypad: true, signs: 'dot', wordsOnKeys: false, numbersInWords: false });
   expect(screen.queryAllByTestId(/key-(open|close|power|fraction|percent)/)).toEqual([]);
   await tapKeys('6*2/3');
-  expect([shown('sum-line'), shown('key-add'), screen.queryByTestId('sum-words')]).toEqual([
-    '6·2:3',
-    '',
-    null,
-  ]);
+  expect([
+    shown('sum-line'),
+    shown('key-add'),
+    screen.queryByTestId('sum-words', SEEN_ONLY),
+  ]).toEqual(['6·2:3', '', null]);
 });
 
 test('reset asks first, and keeps history', async () => {

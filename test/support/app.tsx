@@ -60,6 +60,9 @@ export async function fill(fields) {
 
 const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
 
+/** For finding text that screen readers skip. */
+export const SEEN_ONLY = { includeHiddenElements: true };
+
 /** What an element shows, without spaces: a sum's gaps are layout, not text. */
 export const shown = (node) =>
   textIn(typeof node === 'string' ? screen.getByTestId(node) : node).replace(/[\s\u00ad]/g, '');

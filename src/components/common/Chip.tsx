@@ -60,7 +60,7 @@ export function OneOf({ label, style = arrange.wrap, children }: GroupProps): Re
 export function TitledChoices(group: GroupProps): ReactElement {
   return (
     <View style={arrange.stack}>
-      <Print size={TYPE.small} strong>
+      <Print size={TYPE.small} strong aria-hidden>
         {group.label}
       </Print>
       <OneOf {...group} />

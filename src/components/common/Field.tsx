@@ -34,7 +34,7 @@ export function Field({
   };
   return (
     <View style={styles.field}>
-      <Print size={TYPE.small} strong>
+      <Print size={TYPE.small} strong aria-hidden>
         {label}
       </Print>
       <View style={[styles.box, focused && styles.focused, colours]}>
@@ -84,8 +84,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingLeft: SPACE.snug,
     paddingVertical: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unit: { paddingHorizontal: SPACE.snug },
 });

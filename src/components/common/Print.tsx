@@ -1,6 +1,6 @@
 /** The one text component: it applies the chosen font, size and colours. */
 import type { ReactElement, ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
 import { DIGIT_GAP, NO_BREAK } from '@/i18n';
 import { type Palette, TYPE, useLook } from '@/theme';
@@ -15,7 +15,10 @@ export interface PrintProps extends TextProps {
 }
 
 /** In ems. Neither bundled font has a narrow space, and one has a very wide no-break space. */
-const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.2, [NO_BREAK]: 0.3 };
+const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.24, [NO_BREAK]: 0.3 };
+
+/** In a browser, a smaller span with the full line height would lift its line off the baseline. */
+const GAP_STYLE = Platform.select({ web: { lineHeight: 1 } });
 
 function withGaps(text: string, points: number, noBreakWidth: number): ReactNode {
   const parts = text.split(noBreakWidth > GAP_WIDTHS[NO_BREAK] ? /([\u202f\u00a0])/ : /(\u202f)/);
@@ -26,7 +29,7 @@ function withGaps(text: string, points: number, noBreakWidth: number): ReactNode
     at % 2 === 0 ? (
       part
     ) : (
-      <Text key={at} style={{ fontSize: (points * GAP_WIDTHS[part]) / noBreakWidth }}>
+      <Text key={at} style={[GAP_STYLE, { fontSize: (points * GAP_WIDTHS[part]) / noBreakWidth }]}>
         {gap}
       </Text>
     )

@@ -49,21 +49,25 @@ export function Prompt({ title, broad, decline, confirm, onClose, children }: Pr
           onAccessibilityEscape={onClose}
           style={[styles.sheet, place, { backgroundColor: palette.card }]}
         >
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <RoomScope value={width - 2 * SPACE.base}>
               <Heading level={2}>{title}</Heading>
               {children}
-              <View style={arrange.wrap}>
-                <Button
-                  label={t('common.cancel')}
-                  onPress={onClose}
-                  style={styles.answer}
-                  {...decline}
-                />
-                {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
-              </View>
             </RoomScope>
           </ScrollView>
+          <View style={[arrange.wrap, styles.answers]}>
+            <Button
+              label={t('common.cancel')}
+              onPress={onClose}
+              style={styles.answer}
+              {...decline}
+            />
+            {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -72,6 +76,7 @@ export function Prompt({ title, broad, decline, confirm, onClose, children }: Pr
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderRadius: ROUND.dialog, overflow: 'hidden' },
-  content: { padding: SPACE.base, gap: SPACE.snug },
+  answers: { padding: SPACE.base, paddingTop: SPACE.tight },
+  content: { padding: SPACE.base, paddingBottom: SPACE.hair, gap: SPACE.snug },
   answer: { flexGrow: 1, minWidth: 110 },
 });

@@ -11,6 +11,7 @@ import { InWords } from '@/components/common/InWords';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton } from '@/components/notation/MendButton';
 import type { CalculatorActions } from '@/hooks/useCalculator';
+import { useRoom } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
 import { answerLine, shownAnswer, shownSum } from '@/services/questions';
 import { fixedPlaces, useSumlight } from '@/store';
@@ -19,14 +20,18 @@ import type { SumQuestion } from '@/types/question';
 
 import { CopyButton } from './CopyButton';
 
+/** Copy, and Steps without its word. */
+const BUTTONS_WIDTH = 84;
+
 interface Props {
   readonly actions: CalculatorActions;
   readonly compact: boolean;
 }
 
 export const ResultLine = memo(function ResultLine({ actions, compact }: Props): ReactElement {
-  const { t } = useWording();
-  const { palette } = useLook();
+  const { t, write } = useWording();
+  const { palette, widthOf, sized } = useLook();
+  const room = useRoom();
   const answer = useSumlight(({ pad }) => pad.answer);
   const message = useSumlight(({ pad }) => pad.message);
   const places = useSumlight(fixedPlaces);
@@ -54,15 +59,20 @@ export const ResultLine = memo(function ResultLine({ actions, compact }: Props):
     );
   }
   const shown = shownAnswer(answer, places);
+  const line = answerLine(answer, places);
+  // To stay on one row, the answer first gets smaller, and then "Steps" gives up its word.
+  const beside = room - BUTTONS_WIDTH - widthOf(t('calculator.steps'), sized(TYPE.body));
+  const fits = (size: number): boolean => widthOf(write(line), sized(size)) <= beside;
   return (
     <View testID="result-line" style={[styles.answered, { borderColor: palette.rule }]}>
       <View style={styles.line}>
-        <AnswerLine line={answerLine(answer, places)} largest={compact ? TYPE.big : TYPE.huge} />
+        <AnswerLine line={line} largest={compact || !fits(TYPE.huge) ? TYPE.big : TYPE.huge} />
         <View style={[arrange.row, styles.buttons]}>
           <CopyButton key={shown} number={shown} />
           <Button
             icon={ChevronRight}
             iconAfter
+            iconOnly={!fits(TYPE.big)}
             label={t('calculator.steps')}
             onPress={actions.openWorkings}
           />

@@ -33,7 +33,7 @@ export function SumWords({ text }: { readonly text: string }): ReactElement {
     else last.number = words;
   }
   return (
-    <View testID="sum-words" style={styles.words}>
+    <View testID="sum-words" aria-hidden style={styles.words}>
       {terms.map((term, at) => (
         <SpeltTerm key={at} {...term} />
       ))}

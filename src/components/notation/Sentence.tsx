@@ -27,6 +27,9 @@ interface Props {
 /** Leaves room for an icon beside the sentence. */
 const UNBROKEN_SHARE = 0.85;
 
+/** What follows a value with no space, such as a comma or the "-mal" of "3-mal". */
+const CLINGING = /^\S+/;
+
 const needsDrawing = (run: Run): run is { name: string; value: string } =>
   typeof run === 'object' && typeof run.value === 'string' && /\||.\^/.test(run.value);
 
@@ -68,13 +71,13 @@ export function Sentence({
   /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
   function laidOut(run: Run, at: number): ReactElement | ReactElement[] {
     if (typeof run === 'string') {
-      const words = run.replace(/^[.,:?]/, '').match(/[^ \n]+|\n/g) ?? [];
+      const words = (at > 0 ? run.replace(CLINGING, '') : run).match(/[^ \n]+|\n/g) ?? [];
       return words.map((word, key) =>
         word === '\n' ? <View key={key} style={styles.newLine} /> : print(word, key)
       );
     }
     const next = runs[at + 1];
-    const stop = typeof next === 'string' ? /^[.,:?]/.exec(next)?.[0] : undefined;
+    const stop = typeof next === 'string' ? CLINGING.exec(next)?.[0] : undefined;
     const drawn = needsDrawing(run) ? (
       <Notation
         glyphs={glyphsOf(run.value)}
@@ -101,7 +104,9 @@ export function Sentence({
   ) : (
     <Print points={points} tone={tone} strong={strong}>
       {isPhrase && !strong
-        ? runs.map((run, at) => (typeof run === 'string' ? run : print(run, at)))
+        ? runs.map((run, at) =>
+            typeof run === 'string' && !run.includes(NO_BREAK) ? run : print(run, at)
+          )
         : wording.write(value)}
     </Print>
   );

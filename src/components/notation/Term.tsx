@@ -51,7 +51,14 @@ function Drawn({ glyph, pen }: GlyphProps): ReactElement {
   const { points, cursor, onPlace } = pen;
   if (text === '^') return <Figures text="" start={end} pen={pen} />;
   if (kind === 'added')
-    return <Figures text={text} start={start} pen={{ ...pen, onPlace: undefined }} />;
+    return (
+      <Figures
+        text={text}
+        start={start}
+        pen={{ ...pen, onPlace: undefined }}
+        padding={text === '~' ? 3 : 0}
+      />
+    );
   if (kind === 'operator')
     return <Figures text={text} start={start} pen={pen} padding={points * OPERATOR_GAP} />;
   if ((text !== '?' || pen.found) && text.length === end - start)
@@ -100,8 +107,9 @@ function TermOf({ glyphs, holder, ...pen }: Props): ReactElement {
         );
         if (glyph.level === 0) return drawn;
         // A fraction goes wholly above the line, or it would read as a mixed number.
+        const besideBase = glyph.text.includes('|') && glyphs[at - 1]?.level !== glyph.level;
         const paddingBottom =
-          pen.points * (0.7 * Math.min(glyph.level, 4) + (glyph.text.includes('|') ? 1.3 : 0));
+          pen.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
         return (
           <View key={at} style={[styles.term, { paddingBottom }]}>
             {drawn}

@@ -8,11 +8,12 @@ import { Voiced } from '@/components/common/Voiced';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { Dial, HANDS } from '@/components/pictures/Dial';
 import { disc, type Point, stroke, towards } from '@/components/pictures/paths';
-import { useRoom } from '@/hooks/useRoom';
+import { useRoom, useStage } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
 import { draggedTo, type Hand, handAngle } from '@/services/time';
 import { SPACE } from '@/theme';
 
+const LARGEST = 260;
 const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
 const tipOf = (hand: Hand, minutes: number, size: number): Point =>
@@ -68,7 +69,7 @@ function Hands({ held, size }: Props & { readonly size: number }): ReactElement 
 
 export function HandClock({ held }: Props): ReactElement {
   const { t } = useWording();
-  const size = Math.min(260, useRoom() - SPACE.base);
+  const size = Math.min(LARGEST, useRoom() - SPACE.base, useStage().height * 0.58);
   const gesture = useMemo(() => dragging(held, size), [held, size]);
   return (
     <GestureDetector gesture={gesture}>

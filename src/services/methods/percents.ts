@@ -44,7 +44,8 @@ function easyParts(rate: Ratio): EasyPart[] {
   if (quarters) return [{ easy: quarters, lots: dividedBy(rate, quarters) }];
   let rest = rate;
   // Each is half of the one before. 2.5% helps only where it finishes the job.
-  const halves = dividedBy(rate, ratio(5n, 2n)).bottom === 1n ? [ratio(5n, 2n)] : [];
+  const halves =
+    dividedBy(minus(rate, ratio(15n, 2n)), whole(10)).bottom === 1n ? [ratio(5n, 2n)] : [];
   const parts = [whole(10), whole(5), ...halves].map((easy) => {
     const part = { easy, lots: floorTo(dividedBy(rest, easy), 0) };
     rest = minus(rest, rateOf(part));
