@@ -29,6 +29,8 @@ export interface Look {
   widthOf(text: string, points: number): number;
   /** The size, or less if that is what it takes for the longest word to fit a width. */
   fitted(text: string, size: number, width: number): number;
+  /** As `sized`, but text stops growing before its longest word would have to break. */
+  grown(text: string, size: number, width: number): number;
   /** How a short label fits a box on one line or two; null if it cannot at the least size. */
   boxed(text: string, size: number, least: number, width: number, height: number): Fit | null;
   lettering(points: number, strong: boolean, tone: keyof Palette): TextStyle;
@@ -43,7 +45,7 @@ export function lookFor(choices: LookChoices, systemScale: number): Look {
   const sized = (size: number): number =>
     Math.round(size + (scale - 1) * Math.min(size, TYPE.body));
   function fitted(text: string, size: number, width: number): number {
-    const longest = Math.max(...text.split(/[ \u00ad]/).map((word) => emsIn(word, face)));
+    const longest = Math.max(...text.split(/[ \n\u00ad]/).map((word) => emsIn(word, face)));
     return Math.min(sized(size), Math.floor(width / longest));
   }
   const made: Record<string, TextStyle> = {};
@@ -53,6 +55,7 @@ export function lookFor(choices: LookChoices, systemScale: number): Look {
     sized,
     widthOf: (text, points) => Math.ceil(emsIn(text, face) * points),
     fitted,
+    grown: (text, size, width) => (scale === 1 ? size : Math.max(size, fitted(text, size, width))),
     boxed(text, size, least, width, height) {
       const single = Math.floor(Math.min(sized(size), width / emsIn(text, face), height));
       const halves =

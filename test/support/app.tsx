@@ -33,20 +33,20 @@ export function restart({ shelf }) {
   return launch(shelf);
 }
 
-export async function tapId(id) {
-  fireEvent.press(screen.getByTestId(id));
+async function press(element) {
+  await act(async () => fireEvent.press(element));
   await settle();
 }
+
+export const tapId = (id) => press(screen.getByTestId(id));
 
 export async function tapKeys(text) {
   for (const id of keyIdsFor(text)) fireEvent.press(screen.getByTestId(id));
   await settle();
 }
 
-export async function tap(name, role = /button|radio|switch/) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await settle();
-}
+export const tap = (name, role = /button|radio|switch/) =>
+  press(screen.getAllByRole(role, { name }).at(-1));
 
 export async function fill(fields) {
   for (const [label, text] of Object.entries(fields)) {

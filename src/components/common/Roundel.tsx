@@ -2,19 +2,23 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ROUND, useLook } from '@/theme';
+import { useRoom } from '@/hooks/useRoom';
+import { ROUND, TYPE, useLook } from '@/theme';
 
 import { arrange } from './arrange';
 
-/** An icon on a pale disc. */
+const LEAST_EMS = 13;
+
+/** An icon on a pale disc. It gives way where large text needs the room. */
 export function Roundel({
   icon: Icon,
   size = 40,
 }: {
   readonly icon: LucideIcon;
   readonly size?: number;
-}): ReactElement {
-  const { palette } = useLook();
+}): ReactElement | null {
+  const { palette, sized } = useLook();
+  if (useRoom() < LEAST_EMS * sized(TYPE.body)) return null;
   return (
     <View
       style={[

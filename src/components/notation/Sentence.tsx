@@ -45,7 +45,7 @@ export function Sentence({
   const wording = useWording();
   const look = useLook();
   const room = useRoom();
-  const points = rest.points ?? look.sized(size);
+  const points = rest.points ?? look.grown(wording.write(value), size, room * UNBROKEN_SHARE);
   const isPhrase = typeof value === 'object' && 'key' in value;
   const runs = isPhrase ? wording.runs(value) : [{ name: '', value }];
 

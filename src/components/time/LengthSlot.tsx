@@ -18,7 +18,7 @@ import { LIMITS } from '@/services/numbers';
 import { hoursAndMinutes, readLength, type TypedLength } from '@/services/time';
 import { NO_LENGTH } from '@/services/typing';
 import { useSumlight } from '@/store';
-import { SPACE } from '@/theme';
+import { SPACE, TYPE, useLook } from '@/theme';
 
 function typedLength(length: number): TypedLength {
   const [hours, minutes] = hoursAndMinutes(length).map(String);
@@ -42,6 +42,7 @@ function LastLength({ onUse }: { readonly onUse: (minutes: number) => void }): R
 export function LengthSlot({ slot, form }: SlotProps): ReactElement {
   const { t, decimalSeparator } = useWording();
   const { kind } = slot;
+  const boxWidth = 5 * useLook().sized(TYPE.small);
   const rows = form.entryOf(slot) as readonly TypedLength[];
   const fault = form.faults[slot.name];
   const enter = (next: readonly TypedLength[]): void => form.enter({ [slot.label]: next });
@@ -80,9 +81,9 @@ export function LengthSlot({ slot, form }: SlotProps): ReactElement {
             />
           )}
         </View>
-        <View style={arrange.row}>
+        <View style={arrange.wrap}>
           {(['hours', 'minutes'] as const).map((unit) => (
-            <View key={unit} style={arrange.fill}>
+            <View key={unit} style={{ flexGrow: 1, flexShrink: 1, flexBasis: boxWidth }}>
               <Field
                 figures
                 label={t(`time.${unit}`)}

@@ -37,7 +37,7 @@ function Readout({ held }: { readonly held: Held }): ReactElement {
   const minutes = useStore(held);
   return (
     <View style={arrange.fill}>
-      <Print testID="picked-time" aria-live="polite" size={TYPE.title} strong tone="accent">
+      <Print testID="picked-time" aria-live="polite" points={TYPE.big} strong tone="accent">
         {write({ time: timeText(minutes) })}
       </Print>
       <Print size={TYPE.small} tone="quiet">
