@@ -20,19 +20,16 @@ export class Keeper {
 
   constructor(private readonly shelf: Shelf) {}
 
-  /** A key that cannot be read is left out. It is not tried again: iOS would then report it empty. */
+  /** A key that cannot be read is left out, and is not tried again. */
   async read(keys: readonly SavedKey[]): Promise<Partial<Saved>> {
-    const entries = await Promise.all(
-      keys
-        .filter((key) => !this.unread.has(key))
-        .map((key) =>
-          this.shelf.getItem(key).then(
-            (json) => [[key, salvage(key, json)]],
-            () => (this.unread.add(key), [])
-          )
-        )
-    );
-    return Object.fromEntries(entries.flat());
+    const found: Record<string, unknown> = {};
+    for (const key of keys.filter((wanted) => !this.unread.has(wanted))) {
+      const json = await this.shelf.getItem(key).catch(() => undefined);
+      // After one rejection iOS reports every key as empty, whatever it holds.
+      if (json === undefined || (json === null && this.unread.size > 0)) this.unread.add(key);
+      else found[key] = salvage(key, json);
+    }
+    return found;
   }
 
   /** The user has cleared or reset these keys, so what they held may go. */

@@ -79,6 +79,14 @@ test('a key whose read was rejected is not written over until it is cleared or r
   expect(shelf.saved('history')).toEqual([]);
 });
 
+test('an empty key after a rejected read is not taken for a fresh install', async () => {
+  const getItem = jest.fn().mockRejectedValueOnce(new Error('Read failed')).mockResolvedValue(null);
+  const { state, shelf } = await start(fixture, { getItem });
+  state().remember(...asked('1+1'));
+  await pause();
+  expect(shelf.saved('history')).toEqual(fixture.history);
+});
+
 test('after a rejected write the change still applies, and the next write saves it too', async () => {
   const { state, shelf } = await start({}, { rejectWrites: true });
   state().remember(...asked('1+1'));
