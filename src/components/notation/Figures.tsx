@@ -27,7 +27,7 @@ export function Caret({ points }: { readonly points: number }): ReactElement {
 }
 
 /** Where something has still to be typed. */
-export function Blank({ points }: { readonly points: number }): ReactElement {
+function Blank({ points }: { readonly points: number }): ReactElement {
   return (
     <View
       style={[

@@ -1,10 +1,11 @@
-/** Pictures of one amount by itself. */
-import { digitAt, framesOf, type Ratio } from '@/services/numbers';
+/** Pictures that several methods share. */
+import { digitAt, exactText, framesOf, type Ratio, times } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { isWholeUpTo } from './method';
+import { isWholeUpTo, isZero, line } from './method';
 
 export const MOST_ON_FRAMES = 20;
+export const LARGEST_TABLE = 12;
 const MOST_IN_BLOCKS = 9999;
 
 /** Ten-frames or base-ten blocks, for a whole number that is small enough. */
@@ -14,4 +15,31 @@ export function amountPicture(value: Ratio): Picture | undefined {
   const [ones, tens, hundreds, thousands] = [0, 1, 2, 3].map((place) => digitAt(value, place));
   const says = { key: 'picture.blocks', values: { number: String(value.top) } } as const;
   return { kind: 'blocks', thousands, hundreds, tens, ones, says };
+}
+
+export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
+  const says = line('picture.dots', { rows: String(rows), size: String(inRow), times: '*' });
+  return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
+}
+
+export function groupsOf(groups: Ratio, each: bigint, left: bigint): Picture | undefined {
+  if (isZero(groups) || !isWholeUpTo(groups, LARGEST_TABLE)) return undefined;
+  const says = line('picture.groups', { groups, each: String(each), left: String(left) });
+  return {
+    kind: 'groups',
+    groups: Number(groups.top),
+    each: Number(each),
+    left: Number(left),
+    says,
+  };
+}
+
+export function gridOf(down: readonly Ratio[], across: readonly Ratio[], sum: string): Picture {
+  return {
+    kind: 'grid',
+    down: down.map(exactText),
+    across: across.map(exactText),
+    cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
+    says: { key: 'picture.grid', values: { sum } },
+  };
 }

@@ -9,7 +9,7 @@ import {
   type Ratio,
 } from '@/services/numbers';
 
-import { amountPicture } from './amounts';
+import { amountPicture, groupsOf, LARGEST_TABLE } from './amounts';
 import { byChunks, leftoverLines } from './chunks';
 import {
   around,
@@ -23,7 +23,7 @@ import {
   type MethodLine,
   whole,
 } from './method';
-import { groupsOf, LARGEST_TABLE, lotsOf } from './multiplying';
+import { lotsOf } from './multiplying';
 import { byMovingDigits, shifted } from './scaling';
 
 const MOST_TO_SHARE = 60;

@@ -7,7 +7,7 @@ import { fact, isWholeUpTo, line, type Method, type MethodLine, whole } from './
 const FIVE = whole(5);
 const TEN = whole(10);
 
-export const splitLine = (number: Ratio, first: Ratio): MethodLine =>
+const splitLine = (number: Ratio, first: Ratio): MethodLine =>
   line('method.split', { number, first, second: minus(number, first) });
 
 /** Keeps a round part of `a` to one side, works on the rest, then joins them again. */

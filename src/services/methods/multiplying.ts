@@ -1,6 +1,5 @@
 /** Chooses how to multiply two decimals that are not negative. */
 import {
-  exactText,
   jumpsThrough,
   lastPlace,
   ONE,
@@ -10,9 +9,8 @@ import {
   times,
   unitOf,
 } from '@/services/numbers';
-import type { Picture } from '@/types/pictures';
 
-import { amountPicture } from './amounts';
+import { amountPicture, dotsOf, gridOf, groupsOf, LARGEST_TABLE } from './amounts';
 import {
   around,
   fact,
@@ -30,36 +28,7 @@ import {
 } from './method';
 import { byMovingDigits, shifted, shiftFact } from './scaling';
 
-export const LARGEST_TABLE = 12;
-
 const MOST_CELL_LINES = 6;
-
-export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
-  const says = line('picture.dots', { rows: String(rows), size: String(inRow), times: '*' });
-  return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
-}
-
-export function groupsOf(groups: Ratio, each: bigint, left: bigint): Picture | undefined {
-  if (isZero(groups) || !isWholeUpTo(groups, LARGEST_TABLE)) return undefined;
-  const says = line('picture.groups', { groups, each: String(each), left: String(left) });
-  return {
-    kind: 'groups',
-    groups: Number(groups.top),
-    each: Number(each),
-    left: Number(left),
-    says,
-  };
-}
-
-export function gridOf(down: readonly Ratio[], across: readonly Ratio[], sum: string): Picture {
-  return {
-    kind: 'grid',
-    down: down.map(exactText),
-    across: across.map(exactText),
-    cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
-    says: { key: 'picture.grid', values: { sum } },
-  };
-}
 
 /** The parts of "3 lots of 4". Māori writes it as 4 × 3, so each language orders them itself. */
 export const lotsOf = (lots: Ratio, size: Ratio): LineValues => ({

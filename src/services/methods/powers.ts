@@ -15,9 +15,8 @@ import {
 import { workSum } from '@/services/sums';
 import type { Picture } from '@/types/pictures';
 
-import { amountPicture } from './amounts';
+import { amountPicture, dotsOf, gridOf, LARGEST_TABLE } from './amounts';
 import { fact, fitting, isWholeUpTo, line, type Method, type MethodLine } from './method';
-import { dotsOf, gridOf, LARGEST_TABLE } from './multiplying';
 
 const MOST_FACTORS = 12n;
 

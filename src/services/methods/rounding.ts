@@ -25,8 +25,8 @@ import { KEY_SIGNS } from '@/types/keys';
 import type { Phrase } from '@/types/phrase';
 import type { Basic } from '@/types/working';
 
+import { LARGEST_TABLE } from './amounts';
 import { isSame, isWholeUpTo, isZero, line, type Method } from './method';
-import { LARGEST_TABLE } from './multiplying';
 
 export function roundMethods(text: string, placesText: string): Method[] {
   const places = Number(placesText);
