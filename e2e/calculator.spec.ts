@@ -48,6 +48,15 @@ test('a sum is pasted, and its answer copied', async ({ page, context }) => {
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('4938');
 });
 
+test('the calculator carries on if the other screens fail to download', async ({ page }) => {
+  await page.route('**/later-*.js', (route) => route.abort());
+  await openApp(page);
+  await tapKeys(page, '2+3');
+  await page.waitForTimeout(1500);
+  await tapKeys(page, '=');
+  await expect(page.getByTestId('answer-card')).toContainText('=5');
+});
+
 test('keys never move while someone types', async ({ page }) => {
   await openApp(page, STAY);
   const before = await page.getByTestId('key-5').boundingBox();

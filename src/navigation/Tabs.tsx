@@ -18,7 +18,7 @@ import { CalculatorScreen } from '@/screens/CalculatorScreen';
 import { useSumlight } from '@/store';
 import { type TabName, TABS } from '@/types/routes';
 
-import { loadLater } from './loadLater';
+import { laterScreens, loadLater } from './loadLater';
 import { RAIL_WIDTH, TabBar } from './TabBar';
 
 const SCREENS: Readonly<Record<TabName, ComponentType>> = {
@@ -52,7 +52,9 @@ export function Tabs(): ReactElement {
     const next = TABS.find((tab) => !opened.includes(tab));
     if (!next) return undefined;
     const build = (): void => setOpened((built) => [...new Set([...built, next])]);
-    const timer = setTimeout(() => startTransition(build), BUILD_PAUSE_MS);
+    // If the network drops before they arrive, the calculator must carry on undisturbed.
+    const arrived = laterScreens().catch(() => null);
+    const timer = setTimeout(async () => (await arrived) && startTransition(build), BUILD_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [opened]);
 
