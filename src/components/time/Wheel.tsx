@@ -90,7 +90,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         <View
           style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
         />
-        <Animated.View style={{ marginTop: -ROW, transform: [{ translateY: slide.offset }] }}>
+        <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
           {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (
             <Row key={shown} name={nameOf(shown)} middle={shown === value} />
           ))}
@@ -111,5 +111,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: ROUND.key,
   },
+  // Rows come and go as the wheel turns, and a touch that began on one would go with it.
+  rows: { marginTop: -ROW, pointerEvents: 'none' },
   row: { height: ROW, lineHeight: ROW, textAlign: 'center' },
 });
