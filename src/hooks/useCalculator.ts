@@ -16,6 +16,7 @@ import {
 import { fixedPlaces, useSumlightStore } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
 import type { SumQuestion } from '@/types/question';
+import { screenFor } from '@/types/routes';
 
 import { useVoice } from './useVoice';
 
@@ -45,7 +46,7 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
 
     function openWorkings(): void {
       const { draft, answer } = store.getState().pad;
-      navigation.navigate(answer?.kind === 'unknown' ? 'Solve' : 'Workings', {
+      navigation.navigate(screenFor(answer?.kind), {
         question: questionOf(draft),
       });
     }

@@ -1,5 +1,5 @@
 /** Plain form as running text, with the user's separator and signs. */
-import { fractionParts, isOperator, partsOf, tokensOf } from '@/services/numbers';
+import { fractionParts, inThrees, isOperator, partsOf, tokensOf } from '@/services/numbers';
 import { DECIMAL_MARKS, type Settings } from '@/types/settings';
 
 /** Stands between groups of three digits. The text component draws it as a narrow gap. */
@@ -22,7 +22,7 @@ export const marksFor = ({
 
 /** Groups the whole part in threes. */
 export const grouped = (figures: string): string =>
-  figures.replace(/^\d{4,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, DIGIT_GAP));
+  figures.replace(/^\d{4,}/, (whole) => inThrees(whole).join(DIGIT_GAP));
 
 function writeFigures(figures: string, marks: Marks): string {
   const decimal = (text: string): string => grouped(text).replace('.', marks['.'] ?? '.');

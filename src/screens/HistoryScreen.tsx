@@ -15,6 +15,7 @@ import { EntryRow } from '@/components/history/EntryRow';
 import { dayName, useWording } from '@/i18n';
 import { useSumlight, useSumlightStore } from '@/store';
 import { SPACE } from '@/theme';
+import { screenFor } from '@/types/routes';
 import type { HistoryEntry } from '@/types/saved';
 
 const dayOf = (entry?: HistoryEntry): string | undefined =>
@@ -32,8 +33,7 @@ export function HistoryScreen(): ReactElement {
   const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
 
   const open = useCallback(
-    ({ kind, tokens }: HistoryEntry) =>
-      navigation.navigate(kind === 'unknown' ? 'Solve' : 'Workings', { question: tokens }),
+    ({ kind, tokens }: HistoryEntry) => navigation.navigate(screenFor(kind), { question: tokens }),
     [navigation]
   );
   const remove = useCallback(

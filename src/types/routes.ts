@@ -1,5 +1,6 @@
 /** The screens of the stack and the tabs inside its root. */
 import type { EverydayQuestion, Question } from './question';
+import type { Explained } from './working';
 
 export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
 
@@ -15,6 +16,9 @@ export type Routes = {
   Everyday: undefined;
   Errand: { mode: EverydayQuestion['mode'] };
 };
+
+export const screenFor = (kind?: Explained['kind']): 'Solve' | 'Workings' =>
+  kind === 'unknown' ? 'Solve' : 'Workings';
 
 declare global {
   namespace ReactNavigation {

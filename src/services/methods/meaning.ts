@@ -4,6 +4,7 @@ import {
   exactText,
   floorTo,
   fractionParts,
+  inThrees,
   lastPlace,
   leadingPlace,
   LIMITS,
@@ -76,7 +77,7 @@ function lineAround(shown: string): Picture {
 export function meaningOf(shown: string): Meaning {
   const { figures, percent } = partsOf(shown);
   const digits = digitsOf(figures);
-  const groups = figures.includes('|') ? [] : figures.split('.')[0].split(/(?=(?:\d{3})+$)/);
+  const groups = figures.includes('|') ? [] : inThrees(figures.split('.')[0]);
   const value = valueOf(shown);
   const hundredths = `${exactText(times(value, unitOf(2)))}%`;
   const square =

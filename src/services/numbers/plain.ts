@@ -29,6 +29,9 @@ export function partsOf(plain: string): NumberParts {
   return { negative, about, percent, figures };
 }
 
+/** Whole digits in groups of three, counted from the right. */
+export const inThrees = (digits: string): string[] => digits.split(/(?=(?:\d{3})+$)/);
+
 export interface FractionParts {
   /** Empty unless it is a mixed number. */
   readonly whole: string;

@@ -1,4 +1,5 @@
 /** What each language has to be able to say. Whole numbers arrive as digits with no leading 0. */
+import { inThrees } from '@/services/numbers';
 
 export interface Speller {
   readonly digits: readonly string[];
@@ -28,7 +29,7 @@ export interface SpokenFraction {
 
 /** Groups of three digits that are not 0, largest first. Scale 1 is thousands, 2 millions. */
 export function groupsOf(digits: string): { count: number; scale: number }[] {
-  const groups = digits.split(/(?=(?:\d{3})+$)/).map(Number);
+  const groups = inThrees(digits).map(Number);
   return groups
     .map((count, at) => ({ count, scale: groups.length - 1 - at }))
     .filter(({ count }) => count > 0);
