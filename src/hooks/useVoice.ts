@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo } from 'react';
 
 import { useWording, type Wording, wordingFor } from '@/i18n';
 import { screenReaderIsOn } from '@/services/device';
-import type { Reader, ReadingResult } from '@/services/speech';
+import type { Reader, Trouble } from '@/services/speech';
 import { useSumlightStore } from '@/store';
 
 /** What to say. It is a function because a device with no voice for a language needs it in English. */
@@ -27,29 +27,29 @@ export function useVoice(): Voice {
   const wording = useWording();
 
   return useMemo(() => {
-    async function speak(script: Script): Promise<ReadingResult> {
-      const result = await reader.read(
-        (language) => script(wordingFor({ ...wording, language })),
-        wording.language,
-        store.getState().settings.speechRate
-      );
+    function report(trouble: Trouble, asked: boolean): void {
       const { settings, notify, choose } = store.getState();
-      if (result === 'inEnglish' && !settings.toldNoVoice.includes(wording.language)) {
+      if (trouble === 'silent' || (trouble === 'stillSilent' && asked)) notify('notice.silent');
+      if (trouble === 'inEnglish' && !settings.toldNoVoice.includes(wording.language)) {
         choose({ toldNoVoice: [...settings.toldNoVoice, wording.language] });
         notify('notice.inEnglish');
       }
-      return result;
     }
-    async function read(script: Script): Promise<void> {
-      if ((await speak(script)) === 'silent') store.getState().notify('notice.silent');
+    function speak(script: Script, asked: boolean): void {
+      void reader.read(
+        (language) => script(wordingFor({ ...wording, language })),
+        wording.language,
+        store.getState().settings.speechRate,
+        (trouble) => report(trouble, asked)
+      );
     }
     async function echo(script: Script): Promise<void> {
-      if (store.getState().settings.readAloud && !(await screenReaderIsOn())) await speak(script);
+      if (store.getState().settings.readAloud && !(await screenReaderIsOn())) speak(script, false);
     }
     function tell(script: Script): void {
       store.getState().announce(script(wording));
       void echo(script);
     }
-    return { read, echo, tell, hush: () => reader.hush() };
+    return { read: (script) => speak(script, true), echo, tell, hush: () => reader.hush() };
   }, [reader, store, wording]);
 }

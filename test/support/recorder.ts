@@ -4,17 +4,20 @@ export const ENGLISH = { id: 'english', tag: 'en_us' };
 export const GERMAN = { id: 'german', tag: 'de-DE' };
 
 export class Recorder {
-  defaultIsLocal = true;
+  needsVoice = false;
   voiceMissing = false;
+  /** Languages in which speech fails, though their voices are listed. */
+  failing = [];
   calls = [];
   /** What has been asked for since the last stop. */
   queue = [];
 
   voices = async () => (this.voiceMissing ? [ENGLISH] : [ENGLISH, GERMAN]);
 
-  speak(text, { language, rate }) {
+  speak(text, { language, rate }, onFail) {
     this.calls.push({ text, language, rate });
-    this.queue.push(text);
+    if (this.failing.includes(language)) Promise.resolve().then(onFail);
+    else this.queue.push(text);
   }
 
   stop() {

@@ -3,6 +3,7 @@ import {
   getAvailableVoicesAsync,
   maxSpeechInputLength,
   speak,
+  type SpeechOptions,
   stop,
   type Voice,
   type WebVoice,
@@ -11,11 +12,26 @@ import { Platform } from 'react-native';
 
 import type { Speaker } from './speaker';
 
+const START_WAIT_MS = 6000;
+
 const isLocal = (voice: Voice): boolean =>
   Platform.OS === 'web' ? (voice as WebVoice).localService : !voice.identifier.endsWith('-network');
 
+/** Android reports no error when its engine refuses a text, as it does once shut down. */
+function watchStart(onFail: () => void): SpeechOptions {
+  let failed = false;
+  const timer = setTimeout(onError, START_WAIT_MS);
+  const stopWaiting = (): void => clearTimeout(timer);
+  function onError(): void {
+    stopWaiting();
+    if (!failed) onFail();
+    failed = true;
+  }
+  return { onStart: stopWaiting, onDone: stopWaiting, onStopped: stopWaiting, onError };
+}
+
 export const deviceSpeaker: Speaker = {
-  defaultIsLocal: Platform.OS !== 'web',
+  needsVoice: Platform.OS === 'web',
   async voices() {
     const region = getLocales()[0].regionCode;
     const fromHere = (voice: Voice): number =>
@@ -25,14 +41,15 @@ export const deviceSpeaker: Speaker = {
       .sort((a, b) => fromHere(b) - fromHere(a))
       .map((voice) => ({ id: voice.identifier, tag: voice.language }));
   },
-  speak(text, { language, rate, voice }) {
+  speak(text, { language, rate, voice }, onFail) {
     speak(text.slice(0, maxSpeechInputLength), {
       rate,
       // Android takes only a bare language.
       language: Platform.OS === 'android' ? language : (voice?.tag ?? language),
-      // Every iOS voice is local, and its own choice avoids the novelty voices in its list.
-      voice: Platform.OS === 'ios' ? undefined : voice?.id,
+      // A phone chooses better: iOS lists novelty voices, and Android ones that are not installed.
+      voice: Platform.OS === 'web' ? voice?.id : undefined,
       useApplicationAudioSession: false,
+      ...(Platform.OS === 'android' ? watchStart(onFail) : { onError: onFail }),
     });
   },
   stop: () => void stop(),

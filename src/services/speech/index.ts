@@ -1,2 +1,2 @@
-export { Reader, type ReadingResult } from './reader';
+export { Reader, type Trouble } from './reader';
 export type { Speaker } from './speaker';

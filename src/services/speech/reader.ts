@@ -12,14 +12,18 @@ const SUBTAGS: Readonly<Record<Language, RegExp>> = {
   de: /^(de|deu|ger)([-_]|$)/i,
 };
 
-/** `inEnglish`: the device is known to lack the language. `silent`: it has no voice to use. */
-export type ReadingResult = 'spoken' | 'overtaken' | 'inEnglish' | 'silent';
+/**
+ * `inEnglish`: the device is known to lack the language. `silent`: it has no voice that works.
+ * `stillSilent`: the same, but not for the first time since the app started.
+ */
+export type Trouble = 'inEnglish' | 'silent' | 'stillSilent';
 
 export class Reader {
   private voices: readonly DeviceVoice[] = [];
   private patience = FIRST_WAIT_MS;
   private turn = 0;
   private speaking = false;
+  private wasSilent = false;
 
   constructor(private readonly speaker: Speaker) {}
 
@@ -45,24 +49,33 @@ export class Reader {
   async read(
     wordsIn: (language: Language) => string,
     wanted: Language,
-    rate: number
-  ): Promise<ReadingResult> {
+    rate: number,
+    onTrouble: (trouble: Trouble) => void
+  ): Promise<void> {
     this.hush();
-    const { turn } = this;
+    const { turn, speaker } = this;
+    // A browser swaps a voice that has gone for its first one, which may be remote.
+    if (speaker.needsVoice) this.voices = [];
     if (this.voices.length === 0) await this.askForVoices();
-    if (turn !== this.turn) return 'overtaken';
+    const { voices } = this;
+    const listKnown = voices.length > 0;
 
-    const voiceFor = (language: Language): DeviceVoice | undefined =>
-      this.voices.find(({ tag }) => SUBTAGS[language].test(tag));
-    const listKnown = this.voices.length > 0;
-    // With no list, German is very likely there and Māori very likely not.
-    const hasVoice = listKnown ? voiceFor(wanted) !== undefined : wanted !== 'mi';
-    const language = hasVoice ? wanted : 'en';
-    const voice = voiceFor(language);
-    if (!voice && !this.speaker.defaultIsLocal) return 'silent';
+    const speakIn = (language: Language, otherwise: () => void): void => {
+      const voice = voices.find(({ tag }) => SUBTAGS[language].test(tag));
+      // English is always worth a try. With no list, German is likely there and Māori is not.
+      const likely = language === 'en' || (language === 'de' && !listKnown);
+      if (!voice && (speaker.needsVoice || !likely)) return otherwise();
 
-    this.speaking = true;
-    this.speaker.speak(wordsIn(language), { language, rate, voice });
-    return listKnown && !hasVoice && wanted !== 'en' ? 'inEnglish' : 'spoken';
+      this.speaking = true;
+      speaker.speak(wordsIn(language), { language, rate, voice }, () => {
+        if (turn === this.turn) otherwise();
+      });
+      if (listKnown && language !== wanted) onTrouble('inEnglish');
+    };
+    const giveUp = (): void => {
+      onTrouble(this.wasSilent ? 'stillSilent' : 'silent');
+      this.wasSilent = true;
+    };
+    if (turn === this.turn) speakIn(wanted, wanted === 'en' ? giveUp : () => speakIn('en', giveUp));
   }
 }

@@ -13,10 +13,11 @@ export interface Manner {
 }
 
 export interface Speaker {
-  /** Whether speech with no named voice is known to stay on the device. */
-  readonly defaultIsLocal: boolean;
-  /** Only voices that work on the device itself, the preferred ones first. */
+  /** Whether it must be given a voice that it has right now, as its own choice may be remote. */
+  readonly needsVoice: boolean;
+  /** Leaves out voices known to need the network. The preferred ones come first. */
   voices(): Promise<readonly DeviceVoice[]>;
-  speak(text: string, manner: Manner): void;
+  /** `onFail` may also be called for speech that was stopped. */
+  speak(text: string, manner: Manner, onFail: () => void): void;
   stop(): void;
 }

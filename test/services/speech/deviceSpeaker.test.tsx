@@ -12,6 +12,15 @@ jest.mock('expo-speech', () => ({
   ],
 }));
 
+jest.useFakeTimers();
+
+function sayFive() {
+  const onFail = jest.fn();
+  const voice = { id: 'anna', tag: 'de-DE' };
+  deviceSpeaker.speak('fünf', { language: 'de', rate: 1, voice }, onFail);
+  return { onFail, options: Speech.speak.mock.lastCall[1] };
+}
+
 test('lists no network voice, and the local accent first', async () => {
   expect((await deviceSpeaker.voices()).map(({ id }) => id)).toEqual([
     'en-nz-x-local',
@@ -19,13 +28,34 @@ test('lists no network voice, and the local accent first', async () => {
   ]);
 });
 
-test('gives each phone the language in the form that it takes', () => {
-  deviceSpeaker.speak('fünf', { language: 'de', rate: 1, voice: { id: 'anna', tag: 'de-DE' } });
-  const manner =
-    Platform.OS === 'android' ? { language: 'de', voice: 'anna' } : { language: 'de-DE' };
-  expect(Speech.speak).toHaveBeenCalledWith('fünf', {
-    ...manner,
+test('gives each phone the language in the form that it takes, and lets it choose the voice', () => {
+  expect(sayFive().options).toMatchObject({
+    language: Platform.OS === 'android' ? 'de' : 'de-DE',
+    voice: undefined,
     rate: 1,
     useApplicationAudioSession: false,
   });
+});
+
+test('an error is one failure', () => {
+  const { onFail, options } = sayFive();
+  options.onError(new Error());
+  expect(onFail).toHaveBeenCalled();
+  jest.runAllTimers();
+  expect(onFail).toHaveBeenCalledTimes(1);
+});
+
+test('speech that never starts is one failure on Android, even if an error follows', () => {
+  const { onFail, options } = sayFive();
+  jest.runAllTimers();
+  expect(onFail).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  options.onError(new Error());
+  expect(onFail).toHaveBeenCalledTimes(1);
+});
+
+test('speech that starts may take as long as it likes', () => {
+  const { onFail, options } = sayFive();
+  options.onStart?.();
+  jest.runAllTimers();
+  expect(onFail).not.toHaveBeenCalled();
 });

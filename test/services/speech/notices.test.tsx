@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { open, tap, tapKeys } from '../../support/app';
+
+const SILENT = /cannot read aloud/;
+
+test('failed speech is told once for keys, and each time that it is asked for', async () => {
+  const { speaker } = await open({ readAloud: true });
+  speaker.failing = ['en'];
+  await tapKeys('7');
+  expect(screen.queryAllByText(SILENT)).not.toEqual([]);
+  await tap('OK');
+  await tapKeys('8');
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  await tap(/^Read/);
+  expect(screen.getByRole('button', { name: 'OK' })).toBeVisible();
+});
