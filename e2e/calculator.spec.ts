@@ -85,7 +85,7 @@ test('the highlight stays right when a long sum wraps', async ({ page }) => {
       .first()
       .getByTestId(/^mark-/)
   ).toHaveText(['56×78', '4 368']);
-  expect(await page.evaluate(layoutFaults, 'Lexend')).toEqual([]);
+  expect(await layoutFaults(page, 'Lexend')).toEqual([]);
 });
 
 test("focus moves into the workings and back, also by the browser's Back", async ({ page }) => {

@@ -8,7 +8,7 @@ import sirv from 'sirv';
 
 import { recordSpeech } from './support/app';
 import { CHECKS } from './support/checks';
-import { tour } from './support/tour';
+import { browserTour } from './support/tour';
 import { touch } from './support/users';
 
 const test = base.extend({
@@ -47,7 +47,7 @@ test('check 12, offline: every screen opens in the dyslexia font', async ({ page
   const failed = [];
   page.on('requestfailed', (request) => failed.push(request.url()));
   await site.goOffline();
-  await tour(page, { language: 'en', font: 'dyslexic' }, async () => {}, site.address);
+  await browserTour(page, { language: 'en', font: 'dyslexic' }, async () => {}, site.address);
   expect(failed).toEqual([]);
 });
 

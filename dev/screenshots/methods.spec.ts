@@ -2,7 +2,7 @@
 import { test } from '@playwright/test';
 
 import { openApp } from '../../e2e/support/app';
-import { MESSAGES } from '../../e2e/support/tour';
+import { MESSAGES } from '../../test/support/tour';
 
 const SHEETS = [
   '8+5 6+3 199+1 47+38 300+400 586+278 13-5 1000-1 1003-998 3-8 -17-42 5--3 0.1+0.2 20-13.45',

@@ -56,7 +56,7 @@ export const CHECKS = {
     await expect.poll(() => page.evaluate(loaded)).toContain('OpenDyslexic-Bold');
     for (const tab of ['Time', 'Percent & Tax', 'History', 'Calculator']) {
       await user.press(tab);
-      await expect.poll(() => page.evaluate(layoutFaults, 'OpenDyslexic')).toEqual([]);
+      await expect.poll(() => layoutFaults(page, 'OpenDyslexic')).toEqual([]);
       await expect(page.getByRole('tablist')).toHaveCSS('background-color', 'rgb(241, 247, 254)');
     }
   },

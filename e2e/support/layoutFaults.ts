@@ -1,5 +1,7 @@
-/** Runs in the page: lists text that is clipped, broken, overlapping or in the wrong font, and small targets. */
-export function layoutFaults(family) {
+import { ALWAYS_IN_VIEW } from '../../test/support/tour';
+
+/** Runs in the page: lists what is clipped, broken, overlapping, out of view or too small. */
+function faultsInPage([family, alwaysInView]) {
   const faults = new Set();
   const scope = document.querySelector('[aria-modal]') ?? document.body;
   const inView = (node) =>
@@ -77,6 +79,21 @@ export function layoutFaults(family) {
     if (spills(target.getBoundingClientRect(), target))
       faults.add(`clipped target: ${target.ariaLabel}`);
   }
+  const cues = [...scope.querySelectorAll('[data-testid=scroll-cue]')].filter(inView);
+  for (const part of scope.querySelectorAll('[data-testid]')) {
+    if (!alwaysInView.test(part.dataset.testid) || !inView(part)) continue;
+    const { top, bottom } = part.getBoundingClientRect();
+    let hidden = cues
+      .map((cue) => cue.getBoundingClientRect())
+      .some((cue) => cue.top < bottom - 1 && cue.bottom > top + 1);
+    for (let layer = layerOf(part); layer; layer = layerOf(layer.parentElement)) {
+      const edge = layer.getBoundingClientRect();
+      hidden ||= top < edge.top - 1 || bottom > edge.bottom + 1;
+    }
+    if (hidden) faults.add(`out of view: ${part.dataset.testid}`);
+  }
   if (document.documentElement.scrollWidth > innerWidth) faults.add('the page scrolls sideways');
   return [...faults];
 }
+
+export const layoutFaults = (page, family) => page.evaluate(faultsInPage, [family, ALWAYS_IN_VIEW]);

@@ -1,142 +1,22 @@
-/** Walks through every screen and dialog in any language, pausing at each. */
+/** Takes the tour in a browser. */
 import { seed } from './app';
-import de from '../../src/i18n/de.json';
-import en from '../../src/i18n/en.json';
-import mi from '../../src/i18n/mi.json';
+import { tour, TOUR_SETTINGS } from '../../test/support/tour';
 
-export const MESSAGES = { en, mi, de };
-
-export async function tour(page, settings, pause, address) {
-  const words = MESSAGES[settings.language];
+export async function browserTour(page, settings, pause, address) {
   // A label locator is far quicker than a role locator, and the tour runs many times.
   const named = (name) =>
     page.locator(`[aria-label^=${JSON.stringify(name)}]:is(button, [role=radio]):visible`);
-  const tap = (name) => named(name).first().click();
-  const tapLast = (name) => named(name).last().click();
-  const tapId = (id) => page.getByTestId(id).locator('visible=true').click();
-  const fill = async (...texts) => {
-    for (const [at, text] of texts.entries())
-      await page.locator('input:visible').nth(at).fill(text);
+  const withId = (id) => page.getByTestId(id).locator('visible=true').first();
+  const user = {
+    tap: (name) => named(name).first().click(),
+    tapLast: (name) => named(name).last().click(),
+    tapId: (id) => withId(id).click(),
+    type: (sum) => page.keyboard.type(sum),
+    fill: (at, text) => page.locator('input:visible').nth(at).fill(text),
+    waitForId: (id) => withId(id).waitFor(),
   };
-  const ask = async (name, ...texts) => {
-    await fill(...texts);
-    await tap(words.form.workItOut);
-    await pause(name);
-  };
-  const work = async (name, sum, more = async () => {}) => {
-    await page.keyboard.type(`${sum}=`);
-    await tap(words.calculator.steps);
-    await more();
-    await pause(name);
-    await tapId('go-back');
-  };
-
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await seed(page, { settings: { afterEquals: 'stay', ...settings } }, address);
-  await page.getByTestId('welcome-skip').waitFor();
-  await fill('Sam');
-  await pause('welcome');
-  await tap(words.welcome.start);
-  await pause('calculator-empty');
-  await tapId('tab-history');
-  await page.getByText(words.history.empty).waitFor();
-  await pause('history-empty');
-  await tapId('tab-calculator');
-
-  await page.keyboard.type('2(3)=');
-  await pause('calculator-message');
-  await tapId('key-clear');
-  await work('workings', '2+3*4');
-  await work('number-line', '52-27');
-  await work('columns', '4003-1278', () => tap(words.workings.showAll));
-  await work('fractions', '1|2+1|3', () => tap(words.workings.showAll));
-  await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
-  await work('solve', '3+?=5');
-  await work('solve-blocks', '2.5*(?-14)=60');
-  await page.keyboard.type('1250+39*3=');
-  await pause('calculator');
-  await page.getByTestId('result-line').locator('button').first().click();
-  await page.getByTestId('place-chart').waitFor();
-  await pause('meaning');
-  await tapId('go-back');
-
-  await tap(words.everyday.title);
-  await pause('everyday');
-  const errands = {
-    split: ['100', '3'],
-    enough: ['12.35', '20'],
-    pay: ['7', '45', '23.50'],
-    recipe: ['4', '6', '3/4'],
-    cheaper: ['750', '4.20', '1200', '6.50'],
-  };
-  for (const [mode, texts] of Object.entries(errands)) {
-    await tap(words.ask[mode].title);
-    await ask(mode, ...texts);
-    await tapId('go-back');
-  }
-  await tapId('go-back');
-
-  await tapId('tab-time');
-  await fill('9:00', '5:00');
-  await pause('time-form');
-  await ask('midnight');
-  await tap(words.common.no);
-  await pause('midnight-offers');
-  await tap(words.common.cancel);
-  await tap(words.time.pick.split(':')[0]);
-  await page.getByTestId('picked-time').waitFor();
-  await pause('wheels');
-  await tapLast(words.time.clock);
-  await pause('clock');
-  await tap(words.common.done);
-  await ask('time', '9:45', '12:00');
-  await tap(words.time.elapsed.name);
-  await ask('elapsed', '21:50', '30', '25');
-  await tap(words.time.addDurations.name);
-  await ask('durations', '1', '50', '2', '35');
-
-  await tapId('tab-percent');
-  await ask('percent-message');
-  await tap(words.ask.of.title);
-  await pause('percent-questions');
-  await tap(words.ask.percentOff.title);
-  await fill('79.99', '30');
-  await pause('percent-form');
-  await ask('percent');
-  await tap(words.percent.topic.tax);
-  await tap(words.ask.removeTax.way);
-  await ask('tax', '115', '15');
-
-  await tapId('tab-history');
-  await page.getByTestId('history-row').nth(2).locator('button').last().click();
-  await pause('history');
-  await tap(words.history.clear.button);
-  await pause('history-confirm');
-  await tap(words.common.cancel);
-
-  await tapId('tab-settings');
-  await pause('settings');
-  await tap(words.settings.shadeColor.blue);
-  await tap(words.settings.moreKeys);
-  await pause('settings-keys');
-  await tap(words.settings.keyWords.own);
-  await pause('own-word');
-  await tap(words.common.cancel);
-  await tap(words.settings.layout.traditional);
-  for (const fold of [
-    words.settings.decimalMode.fixed,
-    words.settings.moreNumbers,
-    words.settings.percentPresets.title,
-  ]) {
-    await tap(fold);
-  }
-  await pause('settings-numbers');
-  await tap(words.settings.taxPresets.add);
-  await pause('preset');
-  await tap(words.common.cancel);
-  await tap(words.settings.reset.button);
-  await pause('reset');
-  await tap(words.common.cancel);
-  await tapId('tab-calculator');
-  await pause('traditional');
+  await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
+  await seed(page, { settings: { ...TOUR_SETTINGS, ...settings } }, address);
+  await tour(user, settings.language, pause);
 }

@@ -15,11 +15,13 @@ export async function settle() {
   for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(60));
 }
 
-export const resize = (width, height) =>
-  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+const PHONE = { width: 390, height: 844, scale: 2, fontScale: 1 };
 
-export async function launch(shelf = new MemoryShelf(), speaker = new Recorder()) {
-  resize(390, 844);
+export const resize = (width, height) =>
+  act(() => Dimensions.set({ window: { ...PHONE, width, height } }));
+
+export async function launch(shelf = new MemoryShelf(), speaker = new Recorder(), window = PHONE) {
+  Dimensions.set({ window });
   render(<Sumlight shelf={shelf} speaker={speaker} />);
   await settle();
   return { shelf, speaker };

@@ -1,0 +1,90 @@
+/** Every screen and dialog of the real app, laid out as a phone lays it out. */
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { allIn } from './boxes';
+import { layOutWindows, settleLayout } from './device';
+import { faultsIn } from './faults';
+import { savePicture } from './picture';
+import { user } from './user';
+import { launch } from '../support/app';
+import { MemoryShelf } from '../support/memoryShelf';
+import { Recorder } from '../support/recorder';
+import { tour, TOUR_SETTINGS } from '../support/tour';
+
+const PIXEL_SCALES = Platform.select({ ios: [2, 3], android: [2.625, 2.75] });
+
+/** The window between the system's bars, the language, the font and the text scale. */
+const PHONES = Platform.select({
+  ios: [
+    [320, 548, 'en', 'lexend', 1],
+    [320, 548, 'de', 'dyslexic', 2],
+    [360, 568, 'mi', 'dyslexic', 1.5],
+    [390, 763, 'de', 'lexend', 2],
+    [750, 369, 'mi', 'dyslexic', 2],
+    [768, 980, 'en', 'lexend', 1.5],
+  ],
+  android: [
+    [320, 548, 'mi', 'dyslexic', 2],
+    [360, 568, 'en', 'lexend', 1],
+    [360, 568, 'de', 'dyslexic', 1.5],
+    [390, 763, 'en', 'dyslexic', 1],
+    [640, 336, 'de', 'lexend', 1.5],
+    [1024, 724, 'mi', 'lexend', 2],
+  ],
+});
+
+/** The screen as it is seen, and the whole of its page if that scrolls. */
+async function savePictures(path, windows) {
+  await savePicture(`${path}.png`, windows);
+  const page = allIn(windows.at(-1)).findLast(
+    ({ scroll, children, height }) => scroll && children[0].height > height + 1
+  );
+  if (page) await savePicture(`${path}.whole.png`, page.children);
+}
+
+const toured = new Set();
+
+function noteComponents({ type, props, children }) {
+  if (!type || props['aria-hidden']) return;
+  toured.add(type.name);
+  children.forEach(noteComponents);
+}
+
+test.each(PHONES)(
+  '%d × %d, %s, %s, text × %d',
+  async (width, height, language, font, fontScale) => {
+    const settings = { ...TOUR_SETTINGS, language, font };
+    const window = { width, height, fontScale, scale: PIXEL_SCALES[0] };
+    const speaker = Object.assign(new Recorder(), { failing: ['en', 'de'] });
+    await launch(new MemoryShelf({ settings }), speaker, window);
+
+    const folder = `build/layout/${[Platform.OS, width, language, font, fontScale].join('-')}`;
+    const faults = new Set();
+    await tour(user, language, async (stop) => {
+      await settleLayout();
+      noteComponents(screen.UNSAFE_root);
+      for (const scale of PIXEL_SCALES) {
+        for (const fault of faultsIn(layOutWindows(scale).at(-1))) faults.add(`${stop}: ${fault}`);
+      }
+      if (process.env.SUMLIGHT_PICTURES) await savePictures(`${folder}/${stop}`, layOutWindows());
+    });
+    expect([...faults]).toEqual([]);
+  }
+);
+
+test('the tour leaves out no screen and no dialog', () => {
+  const wanted = readdirSync('src', { recursive: true })
+    .filter((path) => path.endsWith('.tsx'))
+    .flatMap((path) =>
+      readFileSync(`src/${path}`, 'utf8')
+        .split(/\bfunction (?=[A-Z])/)
+        .slice(1)
+    )
+    .filter((component) => /^\w+Screen\(|<Prompt\b/.test(component))
+    .map((component) => /\w+/.exec(component)[0]);
+  expect(wanted.length).toBeGreaterThan(15);
+  expect(wanted.filter((name) => !toured.has(name))).toEqual([]);
+});

@@ -1,0 +1,156 @@
+/** Every screen and dialog, in any language. The browser audit and the layout test both take it. */
+import de from '../../src/i18n/de.json';
+import en from '../../src/i18n/en.json';
+import mi from '../../src/i18n/mi.json';
+
+export const MESSAGES = { en, mi, de };
+
+export const TOUR_SETTINGS = { afterEquals: 'stay' };
+
+/** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
+export const ALWAYS_IN_VIEW =
+  /^(sum-line|sum-words|result-line|picked-time|snackbar|step-next|key-\w+|tab-\w+)$/;
+
+/** Starts on the welcome page of a device with no voice, and pauses at each screen. */
+export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, language, pause) {
+  const words = MESSAGES[language];
+  const fill = async (...texts) => {
+    for (const [at, text] of texts.entries()) await user.fill(at, text);
+  };
+  const ask = async (name, ...texts) => {
+    await fill(...texts);
+    await tap(words.form.workItOut);
+    await pause(name);
+  };
+  const show = async (name, keys) => {
+    await tapId('key-clear');
+    await type(keys);
+    await pause(`calculator-${name}`);
+  };
+  const work = async (name, sum, more = async () => {}) => {
+    await show(name, `${sum}=`);
+    await tap(words.calculator.steps);
+    await more();
+    await pause(name);
+    await tapId('go-back');
+  };
+  const showAll = () => tap(words.workings.showAll);
+
+  await waitForId('welcome-skip');
+  await fill('Sam');
+  await pause('welcome');
+  await tap(words.welcome.start);
+  await pause('calculator-empty');
+  await tapId('tab-history');
+  await waitForId('history-list');
+  await pause('history-empty');
+  await tapId('tab-calculator');
+
+  await show('message', '2(3)=');
+  await show('two-mends', '2+3)=');
+  await show('long-message', '0*?=5=');
+  await show('typing', '52-27');
+  await tap(words.calculator.read);
+  await waitForId('snackbar');
+  await pause('notice');
+  await tap(words.common.close);
+  await work('workings', '2+3*4');
+  await work('number-line', '52-27');
+  await work('columns', '4003-1278', showAll);
+  await work('rows', '7*6');
+  await work('grid', '347*26');
+  await work('moving-digits', '3.5*100');
+  await work('sharing', '17/5', showAll);
+  await work('fractions', '1|2+1|3', showAll);
+  await work('mixed-numbers', '7|3|4-3|1|2', showAll);
+  await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
+  await work('long-numbers', '123456789012345*987654');
+  await work('solve', '3+?=5');
+  await work('solve-blocks', '2.5*(?-14)=60');
+  await show('answer', '1250+39*3=');
+  await tapId('answer-line');
+  await waitForId('place-chart');
+  await pause('meaning');
+  await tapId('go-back');
+
+  await tap(words.everyday.title);
+  await pause('everyday');
+  const errands = {
+    split: ['100', '3'],
+    enough: ['12.35', '20'],
+    pay: ['7', '45', '23.50'],
+    recipe: ['4', '6', '3/4'],
+    cheaper: ['750', '4.20', '1200', '6.50'],
+  };
+  for (const [mode, texts] of Object.entries(errands)) {
+    await tap(words.ask[mode].title);
+    await ask(mode, ...texts);
+    await tapId('go-back');
+  }
+  await tapId('go-back');
+
+  await tapId('tab-time');
+  await fill('9:00', '5:00');
+  await pause('time-form');
+  await ask('midnight');
+  await tap(words.common.no);
+  await pause('midnight-offers');
+  await tap(words.common.cancel);
+  await tap(words.time.pick.split(':')[0]);
+  await waitForId('picked-time');
+  await pause('wheels');
+  await tapLast(words.time.clock);
+  await pause('clock');
+  await tap(words.common.done);
+  await ask('time', '9:45', '12:00');
+  await tap(words.time.elapsed.name);
+  await ask('elapsed', '21:50', '30', '25');
+  await tap(words.time.addDurations.name);
+  await ask('durations', '1', '50', '2', '35');
+
+  await tapId('tab-percent');
+  await ask('percent-message');
+  await tap(words.ask.of.title);
+  await pause('percent-questions');
+  await tap(words.ask.percentOff.title);
+  await fill('79.99', '30');
+  await pause('percent-form');
+  await ask('percent');
+  await tap(words.percent.topic.tax);
+  await tap(words.ask.removeTax.way);
+  await ask('tax', '115', '15');
+
+  await tapId('tab-history');
+  await tapId('history-delete');
+  await pause('history');
+  await tap(words.history.clear.button);
+  await pause('history-confirm');
+  await tap(words.common.cancel);
+
+  await tapId('tab-settings');
+  await pause('settings');
+  await tap(words.settings.shadeColor.blue);
+  await tap(words.settings.moreKeys);
+  await pause('settings-keys');
+  await tap(words.settings.keyWords.own);
+  await pause('own-word');
+  await tap(words.common.cancel);
+  await tap(words.settings.layout.traditional);
+  for (const fold of [
+    words.settings.decimalMode.fixed,
+    words.settings.moreNumbers,
+    words.settings.percentPresets.title,
+  ]) {
+    await tap(fold);
+  }
+  await pause('settings-numbers');
+  await tap(words.settings.taxPresets.add);
+  await pause('preset');
+  await tap(words.common.cancel);
+  await tap(words.settings.reset.button);
+  await pause('reset');
+  await tap(words.common.cancel);
+  await tapId('tab-calculator');
+  await pause('traditional');
+  await show('traditional-message', '2(3)=');
+}
