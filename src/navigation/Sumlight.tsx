@@ -10,7 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Announcer, NoticeStrip } from '@/components/common/Announcer';
+import { Announcer } from '@/components/common/Announcer';
 import { arrange } from '@/components/common/arrange';
 import { SafetyNet } from '@/components/common/SafetyNet';
 import { useChosenLook, useChosenWording } from '@/hooks/useChoices';
@@ -43,7 +43,6 @@ function Frame(): ReactElement {
       <View role="main" style={[arrange.fill, clear]}>
         <RoomScope value={useStage().width}>
           <WordingScope value={useChosenWording()}>
-            <NoticeStrip />
             <SafetyNet>
               <StillScope value={useDeviceStillness()}>
                 <Screens />

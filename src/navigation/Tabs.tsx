@@ -75,7 +75,12 @@ export function Tabs(): ReactElement {
       <RoomScope value={shape === 'side' ? width - RAIL_WIDTH : width}>
         <View style={arrange.fill}>
           {opened.map((tab) => (
-            <View key={tab} style={[StyleSheet.absoluteFill, tab !== current && styles.away]}>
+            <View
+              key={tab}
+              aria-hidden={tab !== current}
+              collapsable={false}
+              style={[StyleSheet.absoluteFill, tab !== current && styles.away]}
+            >
               <TabScreen tab={tab} />
             </View>
           ))}
@@ -87,10 +92,11 @@ export function Tabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // A browser keeps the layout of what is hidden this way, so it shows again at once.
   away: Platform.select<object>({
+    // A browser keeps the layout of what is hidden this way, so it shows again at once.
     web: { contentVisibility: 'hidden', zIndex: -1 },
-    default: { display: 'none' },
+    // Under `display: 'none'` a phone has no views, so History's swipes could not attach.
+    default: { opacity: 0, pointerEvents: 'none' },
   }),
   sideways: { flexDirection: 'row-reverse' },
 });

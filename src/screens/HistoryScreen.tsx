@@ -86,6 +86,7 @@ export function HistoryScreen(): ReactElement {
         }
       >
         <FlatList
+          testID="history-list"
           data={history}
           keyExtractor={({ id }) => String(id)}
           renderItem={row}
@@ -99,7 +100,11 @@ export function HistoryScreen(): ReactElement {
           }
         />
         {deleted.length > 0 && (
-          <Strip text={t('history.deleted')} action={t('history.undo')} onAction={undo} />
+          <Strip
+            text={t('history.deleted')}
+            action={{ label: t('history.undo'), onPress: undo }}
+            onClose={() => setDeleted([])}
+          />
         )}
       </TabPage>
     </GestureHandlerRootView>

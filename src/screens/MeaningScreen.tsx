@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { arrange } from '@/components/common/arrange';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
+import { NumberWords } from '@/components/common/InWords';
 import { Body, PushedPage } from '@/components/common/Page';
 import { Print } from '@/components/common/Print';
 import { ReadButton } from '@/components/common/ReadButton';
@@ -27,7 +28,7 @@ export function MeaningScreen({ route }: NativeStackScreenProps<Routes, 'Meaning
         <Card style={arrange.row}>
           <View style={arrange.fill}>
             <Sentence value={number} size={TYPE.big} strong tone="accent" />
-            <Print tone="quiet">{spell(number)}</Print>
+            <NumberWords>{spell(number)}</NumberWords>
             {number[0] === '-' && <Print>{t('meaning.negative')}</Print>}
           </View>
           <ReadButton label={t('form.readAnswer')} script={({ say }) => say(number)} />

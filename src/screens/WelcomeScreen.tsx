@@ -10,6 +10,7 @@ import { Emblem } from '@/components/common/Emblem';
 import { Heading } from '@/components/common/Heading';
 import { Body, Column } from '@/components/common/Page';
 import { Print } from '@/components/common/Print';
+import { NoticeStrip } from '@/components/common/Strip';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { LimitedField } from '@/components/settings/LimitedField';
 import { LayoutChoice } from '@/components/settings/TickedChoices';
@@ -27,8 +28,9 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Column>
+      <NoticeStrip />
       <Body>
-        <View style={[arrange.row, arrange.spread, styles.top]}>
+        <View style={[arrange.wrap, arrange.spread, styles.top]}>
           <Emblem size={64} />
           <Button
             kind="bare"

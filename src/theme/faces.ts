@@ -12,7 +12,10 @@ export interface Face {
   readonly files: Readonly<Record<string, FontSource>>;
   readonly plain: Weight;
   readonly strong: Weight;
+  /** Line heights in ems: for running text, the least that clips no accent, and the font's own. */
   readonly leading: number;
+  readonly tightLeading: number;
+  readonly ownLeading: number;
   /** The width of its no-break space, in ems. */
   readonly noBreak: number;
   /** Generous widths of bold characters, in ems. */
@@ -27,6 +30,8 @@ export const FACES: Readonly<Record<Settings['font'], Face>> = {
     plain: { fontFamily: 'Lexend' },
     strong: { fontFamily: 'Lexend-SemiBold' },
     leading: 1.35,
+    tightLeading: 1.25,
+    ownLeading: 1.25,
     noBreak: 0.3,
     widths: { thin: 0.36, letter: 0.61, digit: 0.64, broad: 0.93 },
   },
@@ -35,6 +40,8 @@ export const FACES: Readonly<Record<Settings['font'], Face>> = {
     plain: { fontFamily: SYSTEM },
     strong: { fontFamily: SYSTEM, fontWeight: '600' },
     leading: 1.35,
+    tightLeading: 1.25,
+    ownLeading: 1.25,
     noBreak: 0.3,
     widths: { thin: 0.38, letter: 0.66, digit: 0.7, broad: 0.95 },
   },
@@ -46,6 +53,8 @@ export const FACES: Readonly<Record<Settings['font'], Face>> = {
     plain: { fontFamily: 'OpenDyslexic' },
     strong: { fontFamily: 'OpenDyslexic-Bold' },
     leading: 1.55,
+    tightLeading: 1.45,
+    ownLeading: 1.75,
     noBreak: 0.82,
     widths: { thin: 0.43, letter: 0.65, digit: 0.71, broad: 0.97 },
   },

@@ -1,19 +1,18 @@
 /** The colours and lettering that the settings add up to. */
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 import type { Settings } from '@/types/settings';
 
 import { emsIn, type Face, FACES } from './faces';
 import { type Palette, paletteFor } from './palette';
-import { TYPE } from './tokens';
+import { LARGEST_TEXT_SCALE, TYPE } from './tokens';
 
 const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
   normal: 1,
   large: 1.25,
   largest: 1.5,
 };
-const LARGEST_SCALE = 2;
 
 interface Fit {
   readonly points: number;
@@ -33,15 +32,21 @@ export interface Look {
   grown(text: string, size: number, width: number): number;
   /** How a short label fits a box on one line or two; null if it cannot at the least size. */
   boxed(text: string, size: number, least: number, width: number, height: number): Fit | null;
-  lettering(points: number, strong: boolean, tone: keyof Palette): TextStyle;
+  lettering(points: number, strong: boolean, tone: keyof Palette, tight: boolean): TextStyle;
+  /** The same look with text no larger than this scale. */
+  scaledUpTo(most: number): Look;
 }
 
 export type LookChoices = Pick<Settings, 'font' | 'textSize' | 'shadeColor' | 'shadeStrength'>;
 
-export function lookFor(choices: LookChoices, systemScale: number): Look {
-  const palette = paletteFor(choices.shadeColor, choices.shadeStrength);
-  const face = FACES[choices.font];
-  const scale = Math.min(LARGEST_SCALE, Math.max(1, systemScale) * TEXT_SCALES[choices.textSize]);
+function lineStyle(face: Face, points: number, tight: boolean): TextStyle {
+  const lineHeight = Math.round(points * (tight ? face.tightLeading : face.leading));
+  // iOS takes all that a line lacks of the font's own height off its top, so the text sits high.
+  const lift = Platform.OS === 'ios' ? (points * face.ownLeading - lineHeight) / 2 : 0;
+  return { fontSize: points, lineHeight, ...(lift >= 1 && { transform: [{ translateY: lift }] }) };
+}
+
+function scaledLook(palette: Palette, face: Face, scale: number): Look {
   const sized = (size: number): number =>
     Math.round(size + (scale - 1) * Math.min(size, TYPE.body));
   function fitted(text: string, size: number, width: number): number {
@@ -49,7 +54,8 @@ export function lookFor(choices: LookChoices, systemScale: number): Look {
     return Math.min(sized(size), Math.floor(width / longest));
   }
   const made: Record<string, TextStyle> = {};
-  return {
+  const smaller: Record<number, Look> = {};
+  const look: Look = {
     palette,
     face,
     sized,
@@ -65,17 +71,26 @@ export function lookFor(choices: LookChoices, systemScale: number): Look {
       const fit = halves > single ? { points: halves, lines: 2 } : { points: single, lines: 1 };
       return fit.points >= least ? fit : null;
     },
-    lettering: (points, strong, tone) =>
-      (made[`${points} ${strong} ${tone}`] ??= StyleSheet.create({
+    lettering: (points, strong, tone, tight) =>
+      (made[`${points} ${strong} ${tone} ${tight}`] ??= StyleSheet.create({
         text: {
           ...(strong ? face.strong : face.plain),
-          fontSize: points,
-          lineHeight: Math.round(points * face.leading),
+          ...lineStyle(face, points, tight),
           color: palette[tone],
         },
       }).text),
+    scaledUpTo: (most) =>
+      scale <= most ? look : (smaller[most] ??= scaledLook(palette, face, Math.max(1, most))),
   };
+  return look;
 }
+
+export const lookFor = (choices: LookChoices, systemScale: number): Look =>
+  scaledLook(
+    paletteFor(choices.shadeColor, choices.shadeStrength),
+    FACES[choices.font],
+    Math.min(LARGEST_TEXT_SCALE, Math.max(1, systemScale) * TEXT_SCALES[choices.textSize])
+  );
 
 export const LookScope = createContext<Look>(null as never);
 

@@ -12,6 +12,8 @@ export const TYPE = {
   huge: 40,
 } as const;
 
+export const LARGEST_TEXT_SCALE = 2;
+
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;
 export const WIDEST_PAGE = 640;

@@ -90,10 +90,10 @@ test('with no Māori voice it speaks English words and says so once', async () =
   const app = await open({ language: 'mi', readAloud: true });
   await tapKeys('7');
   expect(app.speaker.calls).toEqual([{ text: 'seven', language: 'en', rate: 1 }]);
-  await tap('Ka pai');
+  await tap('Katia tēnei karere');
   await restart(app);
   await tapKeys('7');
-  expect(screen.queryByRole('button', { name: 'Ka pai' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Katia tēnei karere' })).toBeNull();
 });
 
 test('what a user types stays text, keeps to its limit, and belongs to its language', async () => {

@@ -1,37 +1,26 @@
-/** Tells screen readers about answers and messages, and shows the app's one notice. */
+/** Tells screen readers about answers, messages and notices. */
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { NO_BREAK, useWording } from '@/i18n';
-import { useSumlight, useSumlightStore } from '@/store';
+import { useSumlight } from '@/store';
 
+import { LiveRegion } from './LiveRegion';
 import { Print } from './Print';
-import { Strip } from './Strip';
 
-export function Announcer(): ReactElement | null {
-  const { words, turn } = useSumlight((state) => state.announcement);
-  useEffect(() => {
-    if (Platform.OS === 'ios' && turn > 0)
-      AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
-  }, [words, turn]);
-  if (Platform.OS === 'ios') return null;
-  return (
-    <View aria-live="polite" collapsable={false} style={styles.unseen} testID="announcer">
-      {/* A live region speaks only when its text changes. */}
-      <Print>{turn % 2 === 0 ? words : words + NO_BREAK}</Print>
-    </View>
-  );
-}
-
-export function NoticeStrip(): ReactElement | null {
+export function Announcer(): ReactElement {
   const { t } = useWording();
-  const { notify, announce } = useSumlightStore().getState();
-  const notice = useSumlight((state) => state.notice);
-  const text = notice && t(notice);
-  useEffect(() => {
-    if (text) announce(text);
-  }, [text, announce]);
-  return text ? <Strip text={text} action={t('common.ok')} onAction={() => notify(null)} /> : null;
+  const { words, turn } = useSumlight((state) => state.announcement);
+  const announce = useSumlight((state) => state.announce);
+  const notice = useSumlight((state) => state.notice && t(state.notice));
+  useEffect(() => (notice ? announce(notice) : undefined), [notice, announce]);
+  // A live region speaks only when its text changes.
+  const text = turn % 2 === 0 ? words : words + NO_BREAK;
+  return (
+    <LiveRegion words={text} style={styles.unseen} testID="announcer">
+      {Platform.OS !== 'ios' && <Print>{text}</Print>}
+    </LiveRegion>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,15 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRoom } from '@/hooks/useRoom';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { ROUND, SPACE, useLook } from '@/theme';
 
 import { arrange } from './arrange';
 import { Print } from './Print';
 import { Tap, type TapProps } from './Tap';
-
-/** An icon, the padding and the border. */
-const AROUND_LABEL = 50;
 
 export interface ButtonProps extends TapProps {
   readonly kind?: 'filled' | 'outlined' | 'bare';
@@ -30,8 +26,7 @@ export function Button({
   children,
   ...tap
 }: ButtonProps): ReactElement {
-  const { palette, grown } = useLook();
-  const room = useRoom() - AROUND_LABEL;
+  const { palette } = useLook();
   const tone = kind === 'filled' ? 'onAccent' : 'accent';
   const box = kind !== 'bare' && [
     styles.boxed,
@@ -48,12 +43,7 @@ export function Button({
       {Icon && <Icon size={iconOnly ? 24 : 20} color={palette[tone]} style={styles.icon} />}
       {children ??
         (!iconOnly && (
-          <Print
-            points={grown(tap.label, TYPE.body, room)}
-            strong
-            tone={tone}
-            style={[arrange.shrink, arrange.centred]}
-          >
+          <Print strong tone={tone} style={[arrange.shrink, arrange.centred]}>
             {tap.label}
           </Print>
         ))}

@@ -7,7 +7,7 @@ import { ROUND, SPACE, TYPE, useLook } from '@/theme';
 
 import { arrange } from './arrange';
 import { Print } from './Print';
-import { Tap, type TapProps } from './Tap';
+import { GroupLabelContext, Tap, type TapProps } from './Tap';
 
 interface ChipProps extends TapProps {
   /** Leave it out for a chip that acts rather than chooses. */
@@ -51,7 +51,7 @@ interface GroupProps {
 export function OneOf({ label, style = arrange.wrap, children }: GroupProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={style} {...arrowsMoveFocus}>
-      {children}
+      <GroupLabelContext value={label}>{children}</GroupLabelContext>
     </View>
   );
 }
@@ -60,7 +60,7 @@ export function OneOf({ label, style = arrange.wrap, children }: GroupProps): Re
 export function TitledChoices(group: GroupProps): ReactElement {
   return (
     <View style={arrange.stack}>
-      <Print size={TYPE.small} strong aria-hidden>
+      <Print size={TYPE.small} strong>
         {group.label}
       </Print>
       <OneOf {...group} />

@@ -1,9 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useWording } from '@/i18n';
 import { ROUND, SPACE, TARGET, TYPE, useLook } from '@/theme';
 
+import { NumberWords } from './InWords';
 import { Print } from './Print';
+import { useScrollIntoView } from './ScrollArea';
 
 export interface FieldProps extends TextInputProps {
   readonly label: string;
@@ -12,6 +15,8 @@ export interface FieldProps extends TextInputProps {
   /** A unit or a button, inside the box after the text. */
   readonly after?: ReactNode;
   readonly helper?: string;
+  /** For a browser's Enter key. On a phone, Done only puts the keyboard away. */
+  readonly onEnter?: () => void;
 }
 
 export function Field({
@@ -19,9 +24,11 @@ export function Field({
   figures = false,
   after,
   helper,
+  onEnter,
   ...input
 }: FieldProps): ReactElement {
   const { palette, face, sized } = useLook();
+  const { t, language } = useWording();
   const [focused, setFocused] = useState(false);
   const lettering = {
     ...(figures ? face.strong : face.plain),
@@ -33,18 +40,23 @@ export function Field({
     borderColor: focused ? palette.accent : palette.edge,
   };
   return (
-    <View style={styles.field}>
+    <View ref={useScrollIntoView(focused)} style={styles.field}>
       <Print size={TYPE.small} strong aria-hidden>
         {label}
       </Print>
       <View style={[styles.box, focused && styles.focused, colours]}>
         <TextInput
+          // iOS makes a number pad's Done button only once.
+          key={language}
           aria-label={label}
+          accessibilityLanguage={language}
           allowFontScaling={false}
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
+          onSubmitEditing={Platform.select({ web: onEnter })}
           placeholderTextColor={palette.quiet}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -59,11 +71,7 @@ export function Field({
           after
         )}
       </View>
-      {helper ? (
-        <Print size={TYPE.small} tone="quiet">
-          {helper}
-        </Print>
-      ) : null}
+      {helper ? <NumberWords size={TYPE.small}>{helper}</NumberWords> : null}
     </View>
   );
 }

@@ -4,13 +4,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWording } from '@/i18n';
+import { TYPE } from '@/theme';
 
 import { arrange } from './arrange';
 import { Button } from './Button';
+import { LiveRegion } from './LiveRegion';
 import { Print } from './Print';
 
 interface Props {
   readonly label: string;
+  /** Without it the stepper is narrow, with its label above its buttons. */
   readonly shown?: string;
   readonly onNudge: (direction: 1 | -1) => void;
 }
@@ -20,8 +23,10 @@ export function Nudger({ label, shown, onNudge }: Props): ReactElement {
   const { t } = useWording();
   const values = { name: { text: label } };
   return (
-    <View style={[arrange.wrap, arrange.spread]}>
-      <Print style={arrange.shrink}>{label}</Print>
+    <View style={shown ? [arrange.wrap, arrange.spread] : arrange.middle}>
+      <Print size={shown ? TYPE.body : TYPE.small} style={arrange.shrink}>
+        {label}
+      </Print>
       <View style={[arrange.row, arrange.shrink]}>
         <Button
           iconOnly
@@ -30,9 +35,11 @@ export function Nudger({ label, shown, onNudge }: Props): ReactElement {
           onPress={() => onNudge(-1)}
         />
         {shown && (
-          <Print strong aria-live="polite" style={styles.value}>
-            {shown}
-          </Print>
+          <LiveRegion words={shown} style={styles.value}>
+            <Print strong style={arrange.centred}>
+              {shown}
+            </Print>
+          </LiveRegion>
         )}
         <Button iconOnly icon={Plus} label={t('common.more', values)} onPress={() => onNudge(1)} />
       </View>
@@ -40,4 +47,4 @@ export function Nudger({ label, shown, onNudge }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 56, flexShrink: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({ value: { minWidth: 56, flexShrink: 1 } });

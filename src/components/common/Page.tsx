@@ -1,8 +1,8 @@
 /** The frame of a screen: a centred column with a title, and a body that scrolls. */
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, type Ref, useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RoomScope, useRoom } from '@/hooks/useRoom';
 import { useVoice } from '@/hooks/useVoice';
@@ -12,6 +12,8 @@ import { SPACE, TARGET, useLook, WIDEST_PAGE } from '@/theme';
 
 import { arrange } from './arrange';
 import { Heading } from './Heading';
+import { ScrollArea } from './ScrollArea';
+import { NoticeStrip } from './Strip';
 import { Tap } from './Tap';
 
 interface ColumnProps {
@@ -61,6 +63,7 @@ export function TabPage({
 }: PageProps & { readonly action?: ReactNode }): ReactElement {
   return (
     <Column>
+      <NoticeStrip />
       <View style={[arrange.spread, styles.header, styles.tabHeader]}>
         <Heading level={1}>{title}</Heading>
         {action}
@@ -93,6 +96,7 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
 
   return (
     <Column broad={broad}>
+      <NoticeStrip />
       <View style={styles.header}>
         <Tap
           label={t('common.back')}
@@ -113,14 +117,8 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
   );
 }
 
-export function Body(props: ScrollViewProps & { readonly ref?: Ref<ScrollView> }): ReactElement {
-  return (
-    <ScrollView
-      contentContainerStyle={pageStyles.body}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
-  );
+export function Body({ children }: { readonly children: ReactNode }): ReactElement {
+  return <ScrollArea contentStyle={pageStyles.body}>{children}</ScrollArea>;
 }
 
 export const pageStyles = StyleSheet.create({

@@ -2,7 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
-import { DIGIT_GAP, NO_BREAK } from '@/i18n';
+import { useRoom } from '@/hooks/useRoom';
+import { DIGIT_GAP, NO_BREAK, useWording } from '@/i18n';
 import { type Palette, TYPE, useLook } from '@/theme';
 
 export interface PrintProps extends TextProps {
@@ -11,14 +12,22 @@ export interface PrintProps extends TextProps {
   /** An exact size, for text that has already been fitted. */
   readonly points?: number;
   readonly strong?: boolean;
+  /** A lower line, for a label on a key. */
+  readonly tight?: boolean;
   readonly tone?: keyof Palette;
 }
+
+/** Large text stops growing once a word takes this much of a line: icons may need the rest. */
+const WORD_SHARE = 0.72;
 
 /** In ems. Neither bundled font has a narrow space, and one has a very wide no-break space. */
 const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.24, [NO_BREAK]: 0.3 };
 
 /** In a browser, a smaller span with the full line height would lift its line off the baseline. */
 const GAP_STYLE = Platform.select({ web: { lineHeight: 1 } });
+
+/** Text that can be pressed is otherwise a link to screen readers. Here it only places a cursor. */
+const NOT_A_LINK: TextProps = { role: 'none', accessible: false, suppressHighlighting: true };
 
 function withGaps(text: string, points: number, noBreakWidth: number): ReactNode {
   const parts = text.split(noBreakWidth > GAP_WIDTHS[NO_BREAK] ? /([\u202f\u00a0])/ : /(\u202f)/);
@@ -40,15 +49,23 @@ export function Print({
   size = TYPE.body,
   points,
   strong = false,
+  tight = false,
   tone = 'ink',
   style,
   children,
   ...rest
 }: PrintProps): ReactElement {
   const look = useLook();
-  const shown = points ?? look.sized(size);
+  const room = useRoom() * WORD_SHARE;
+  const shown = points ?? look.grown(typeof children === 'string' ? children : '', size, room);
   return (
-    <Text allowFontScaling={false} style={[look.lettering(shown, strong, tone), style]} {...rest}>
+    <Text
+      accessibilityLanguage={useWording().language}
+      allowFontScaling={false}
+      style={[look.lettering(shown, strong, tone, tight), style]}
+      {...(rest.onPress && NOT_A_LINK)}
+      {...rest}
+    >
       {typeof children === 'string' ? withGaps(children, shown, look.face.noBreak) : children}
     </Text>
   );

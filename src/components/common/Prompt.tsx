@@ -1,6 +1,7 @@
 /** The one dialog. It is shown for as long as it is drawn. */
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoomScope, useStage } from '@/hooks/useRoom';
@@ -11,6 +12,8 @@ import { ROUND, SPACE, useLook } from '@/theme';
 import { arrange } from './arrange';
 import { Button, type ButtonProps } from './Button';
 import { Heading } from './Heading';
+import { LiveRegion } from './LiveRegion';
+import { ScrollArea } from './ScrollArea';
 
 const WIDEST = 420;
 
@@ -18,6 +21,8 @@ interface Props {
   readonly title: string;
   /** Twice as wide, for content in two columns. */
   readonly broad?: boolean;
+  /** Stays in view, with the title, while the rest scrolls. */
+  readonly pinned?: ReactNode;
   /** The button that closes it, if that is not a plain Cancel. */
   readonly decline?: ButtonProps;
   readonly confirm?: ButtonProps;
@@ -25,12 +30,21 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-export function Prompt({ title, broad, decline, confirm, onClose, children }: Props): ReactElement {
+export function Prompt({
+  title,
+  broad,
+  pinned,
+  decline,
+  confirm,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useWording();
   const { palette } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min((broad ? 2 : 1) * WIDEST, useStage().width - 2 * SPACE.snug);
   const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
+  const heading = <Heading level={2}>{title}</Heading>;
   return (
     <Modal
       transparent
@@ -41,42 +55,48 @@ export function Prompt({ title, broad, decline, confirm, onClose, children }: Pr
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[arrange.fill, arrange.middle, { backgroundColor: palette.veil }]}
-      >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, place, { backgroundColor: palette.card }]}
+      {/* An Android dialog is a window of its own. Inside the scroll, a root would lose its drags. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[arrange.fill, arrange.middle, { backgroundColor: palette.veil }]}
         >
-          <ScrollView
-            tabIndex={0}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, place, { backgroundColor: palette.card }]}
           >
             <RoomScope value={width - 2 * SPACE.base}>
-              <Heading level={2}>{title}</Heading>
-              {children}
+              {pinned && (
+                <View style={styles.pinned}>
+                  {heading}
+                  {pinned}
+                </View>
+              )}
+              <ScrollArea cued focusable contentStyle={styles.content}>
+                {!pinned && <LiveRegion words={title}>{heading}</LiveRegion>}
+                {children}
+              </ScrollArea>
             </RoomScope>
-          </ScrollView>
-          <View style={[arrange.wrap, styles.answers]}>
-            <Button
-              label={t('common.cancel')}
-              onPress={onClose}
-              style={styles.answer}
-              {...decline}
-            />
-            {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
+            <View style={[arrange.wrap, styles.answers]}>
+              <Button
+                label={t('common.cancel')}
+                onPress={onClose}
+                style={styles.answer}
+                {...decline}
+              />
+              {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderRadius: ROUND.dialog, overflow: 'hidden' },
+  sheet: { flexShrink: 1, borderRadius: ROUND.dialog, overflow: 'hidden', paddingTop: SPACE.snug },
   answers: { padding: SPACE.base, paddingTop: SPACE.tight },
-  content: { padding: SPACE.base, paddingBottom: SPACE.hair, gap: SPACE.snug },
+  content: { paddingHorizontal: SPACE.base, paddingVertical: SPACE.hair, gap: SPACE.snug },
+  pinned: { paddingHorizontal: SPACE.base, paddingBottom: SPACE.hair },
   answer: { flexGrow: 1, minWidth: 110 },
 });

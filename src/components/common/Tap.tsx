@@ -1,5 +1,5 @@
 /** The base of everything that can be tapped. It cannot be used without a spoken name. */
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useWording } from '@/i18n';
 import { onKeys } from '@/services/device';
 import { MOTION, TARGET } from '@/theme';
 
@@ -18,11 +19,16 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   readonly children?: ReactNode;
 }
 
+/** The label of the choices around a pressable. Phones do not read out a group's own label. */
+export const GroupLabelContext = createContext<string | undefined>(undefined);
+
 export function Tap({ label, role = 'button', onPress, style, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityHint={useContext(GroupLabelContext)}
+      accessibilityLanguage={useWording().language}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       // A browser presses only buttons with the space bar.

@@ -1,171 +1,62 @@
-/** The card above the keys. It scrolls to keep what was just typed, or the answer, in view. */
-import { memo, type ReactElement, type Ref, useCallback, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+/** Everything above the keys: the greeting, and the card with the sum and its answer. */
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
 import { Card } from '@/components/common/Card';
-import { Print } from '@/components/common/Print';
-import { ReadButton } from '@/components/common/ReadButton';
-import { Voiced } from '@/components/common/Voiced';
-import { Caret } from '@/components/notation/Figures';
-import { typedGlyphs } from '@/components/notation/glyphs';
-import { sizeThatFits } from '@/components/notation/measure';
-import { Notation } from '@/components/notation/Notation';
+import { ScrollArea } from '@/components/common/ScrollArea';
+import { NoticeStrip } from '@/components/common/Strip';
+import { TextScaleLimit } from '@/components/common/TextScaleLimit';
 import type { CalculatorActions } from '@/hooks/useCalculator';
-import { useHardwareKeys } from '@/hooks/useHardwareKeys';
-import { useRoom } from '@/hooks/useRoom';
-import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
-import { answerSentence, shownSum } from '@/services/questions';
-import { questionOf } from '@/services/typing';
-import { fixedPlaces, useSumlight, useSumlightStore } from '@/store';
-import { ROUND, SPACE, TARGET, TYPE, useLook } from '@/theme';
-import type { PhraseValue } from '@/types/phrase';
+import { useFirstThatFits } from '@/hooks/useFirstThatFits';
+import { useSumlight } from '@/store';
+import { SPACE } from '@/theme';
 
+import { Greeting } from './Greeting';
+import { DISPLAY_LAYOUTS } from './layouts';
 import { ResultLine } from './ResultLine';
-import { SumWords } from './SumWords';
+import { TypedSum } from './TypedSum';
 
-/** No sum longer than this fits one line, so it is not measured. */
-const LONGEST_LINE = 40;
+/** Any larger, and the greeting's row would take height from the sum. */
+const GREETING_SCALE = 1.5;
 
-const ReadSum = memo(function ReadSum(): ReactElement {
-  const store = useSumlightStore();
-  function sentence(): PhraseValue {
-    const state = store.getState();
-    const { draft, answer } = state.pad;
-    if (answer) return answerSentence(questionOf(draft), answer, fixedPlaces(state));
-    return shownSum(questionOf(draft)) || { key: 'calculator.prompt' };
-  }
-  return (
-    <ReadButton
-      label={useWording().t('calculator.read')}
-      script={({ say }) => say(sentence())}
-      style={styles.read}
-    />
-  );
-});
-
-interface Props {
-  readonly actions: CalculatorActions;
-  readonly compact: boolean;
+/** How often the sum has got shorter. Only then can a roomier layout have come to fit. */
+function useShortenings(length: number): number {
+  const [last, setLast] = useState({ length, count: 0 });
+  if (length !== last.length) setLast({ length, count: last.count + Number(length < last.length) });
+  return last.count;
 }
 
-interface SumProps extends Props {
-  readonly lineRef: Ref<View>;
-  readonly onLayout: (event: LayoutChangeEvent) => void;
-}
-
-function TypedSum({ actions, compact, lineRef, onLayout }: SumProps): ReactElement {
-  const look = useLook();
-  const { t, say } = useWording();
-  const room = useRoom() - TARGET;
-  const [inWords] = useSetting('numbersInWords');
+export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
   const { draft, answer, message } = useSumlight((state) => state.pad);
-  const place = useCallback((offset: number) => actions.moveCursor(() => offset), [actions]);
-
-  const shown = shownSum(questionOf(draft));
-  const glyphs = typedGlyphs(draft);
-  const spoken = shown ? say(shown) : t('calculator.prompt');
-  // Once there is an answer or a message, long words give way so that the digits stay in view.
-  const crowded =
-    (answer || message) && look.widthOf(spoken, look.sized(TYPE.body)) > room * (compact ? 1.2 : 3);
-  const points =
-    (shown.length < LONGEST_LINE &&
-      sizeThatFits(glyphs, [TYPE.huge, TYPE.big].slice(compact ? 1 : 0), room, look)) ||
-    look.sized(TYPE.title);
+  const notice = useSumlight((state) => state.notice);
+  const [layout, fit] = useFirstThatFits(
+    DISPLAY_LAYOUTS[message ? 'message' : answer ? 'answer' : 'typing'],
+    message ?? answer ?? draft.text === '',
+    useShortenings(draft.text.length),
+    notice,
+    useSumlight((state) => state.settings)
+  );
+  const greets = layout.greeting && !notice;
   return (
     <>
-      <View style={styles.top} onLayout={onLayout}>
-        <Voiced
-          ref={lineRef}
-          testID="sum-line"
-          tabIndex={0}
-          words={spoken}
-          accessibilityActions={[
-            { name: 'left', label: t('calculator.cursorLeft') },
-            { name: 'right', label: t('calculator.cursorRight') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.moveCursor((cursor) => cursor + (nativeEvent.actionName === 'left' ? -1 : 1))
-          }
-          style={styles.sum}
-        >
-          {shown ? (
-            <Notation
-              glyphs={glyphs}
-              points={points}
-              mark={message?.refusal.place}
-              cursor={answer ? undefined : draft.cursor}
-              onPlace={place}
-            />
-          ) : (
-            <Caret points={points} />
-          )}
-          <Print onPress={() => place(Infinity)} suppressHighlighting style={styles.beyond} />
-        </Voiced>
-        <ReadSum />
-      </View>
-      {shown ? (
-        inWords && !crowded && <SumWords text={shown} />
-      ) : (
-        <Print tone="quiet">{t('calculator.prompt')}</Print>
-      )}
+      <NoticeStrip />
+      <TextScaleLimit most={GREETING_SCALE}>{greets && <Greeting />}</TextScaleLimit>
+      <Card style={[styles.card, !greets && styles.topmost]}>
+        <TextScaleLimit most={layout.textScale}>
+          <ScrollArea cued fit={fit} contentStyle={styles.content}>
+            <TypedSum actions={actions} layout={layout} />
+            <View style={arrange.fill} />
+            <ResultLine actions={actions} layout={layout} />
+          </ScrollArea>
+        </TextScaleLimit>
+      </Card>
     </>
   );
 }
 
-export function Display({ actions, compact }: Props): ReactElement {
-  const store = useSumlightStore();
-  const scroller = useRef<ScrollView>(null);
-  const sumLine = useRef<View>(null);
-  const heights = useRef({ view: 0, sum: 0 });
-  useHardwareKeys(actions, sumLine);
-
-  function follow(resultTop?: number): void {
-    const { answer, message, draft } = store.getState().pad;
-    const typingAtEnd = draft.cursor === draft.text.length;
-    const sumEnd = Math.max(0, heights.current.sum + SPACE.wide - heights.current.view);
-    const y = answer || message ? resultTop : typingAtEnd ? sumEnd : undefined;
-    if (y !== undefined) scroller.current?.scrollTo({ y, animated: false });
-  }
-
-  function onSumLayout({ nativeEvent }: LayoutChangeEvent): void {
-    heights.current.sum = nativeEvent.layout.height;
-    follow();
-  }
-
-  return (
-    <Card style={styles.card}>
-      <ScrollView
-        ref={scroller}
-        contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent }) => (heights.current.view = nativeEvent.layout.height)}
-      >
-        <TypedSum actions={actions} compact={compact} lineRef={sumLine} onLayout={onSumLayout} />
-        <View style={[arrange.fill, styles.gap]} />
-        <View onLayout={({ nativeEvent }) => follow(nativeEvent.layout.y)}>
-          <ResultLine actions={actions} compact={compact} />
-        </View>
-      </ScrollView>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
-  top: { flexDirection: 'row', alignItems: 'flex-start' },
-  sum: {
-    flex: 1,
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: -SPACE.tight,
-    paddingLeft: SPACE.tight,
-    borderRadius: ROUND.key,
-  },
-  // A tap past the end of the sum puts the cursor at the end.
-  beyond: { flex: 1, alignSelf: 'stretch' },
-  read: { marginRight: -SPACE.tight },
-  gap: { minHeight: SPACE.hair },
+  card: { flex: 1, minHeight: 60, marginHorizontal: SPACE.tight, padding: 0, overflow: 'hidden' },
+  topmost: { marginTop: SPACE.hair },
+  content: { paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
 });

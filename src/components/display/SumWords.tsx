@@ -2,6 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NumberWords } from '@/components/common/InWords';
 import { Print } from '@/components/common/Print';
 import { useWording } from '@/i18n';
 
@@ -12,14 +13,14 @@ interface TermWords {
 
 const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactElement {
   return (
-    <Print tone="quiet" style={styles.term}>
+    <NumberWords style={styles.term}>
       {link !== '' && (
         <Print strong tone="accent">
           {link}
         </Print>
       )}
       {number}
-    </Print>
+    </NumberWords>
   );
 });
 

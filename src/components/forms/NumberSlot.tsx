@@ -44,7 +44,7 @@ export function NumberSlot({ slot, form }: SlotProps): ReactElement {
         after={unit || undefined}
         helper={inWords && reading.ok ? spell(reading.value + unit) : undefined}
         onChangeText={(typed) => form.enter({ [slot.label]: typed })}
-        onSubmitEditing={() => form.submit()}
+        onEnter={() => form.submit()}
       />
       {text === '' && <LastAnswer slot={slot} form={form} />}
     </View>

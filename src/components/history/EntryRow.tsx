@@ -14,10 +14,11 @@ import { arrange } from '@/components/common/arrange';
 import { Roundel } from '@/components/common/Roundel';
 import { Tap } from '@/components/common/Tap';
 import { Sentence } from '@/components/notation/Sentence';
+import { RoomScope, useRoom } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
 import { briefOf } from '@/services/questions';
 import { fixedPlaces, useSumlight } from '@/store';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { ROUND, SPACE, TARGET, TYPE, useLook } from '@/theme';
 import type { HistoryEntry } from '@/types/saved';
 
 import { SwipeAway } from './SwipeAway';
@@ -63,11 +64,14 @@ export const EntryRow = memo(function EntryRow({
           <Tap label={say(asked, found)} onPress={() => onOpen(entry)} style={styles.opener}>
             <Roundel icon={KIND_ICONS[entry.kind]} />
             <View style={arrange.fill}>
-              <Sentence value={asked} silent />
-              <Sentence value={found} size={TYPE.lead} strong tone="accent" silent />
+              <RoomScope value={useRoom() - 2 * TARGET}>
+                <Sentence value={asked} silent />
+                <Sentence value={found} size={TYPE.lead} strong tone="accent" silent />
+              </RoomScope>
             </View>
           </Tap>
           <Tap
+            testID="history-delete"
             label={say({ key: 'common.delete', values: { name: asked } })}
             onPress={() => onDelete(entry)}
             style={arrange.middle}

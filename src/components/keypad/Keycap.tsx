@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { arrange } from '@/components/common/arrange';
 import { Print } from '@/components/common/Print';
 import { useSetting } from '@/hooks/useSetting';
 import { useWording } from '@/i18n';
@@ -13,7 +14,6 @@ import { KeySign } from './KeySign';
 const SMALLEST_WORD = 10;
 const SMALLEST_SIGN = 18;
 const LARGEST_SIGN = 30;
-const LEADING = 1.25;
 
 const OPERATOR_KEYS: readonly KeyName[] = [
   'add',
@@ -61,17 +61,18 @@ export function Keycap({ name, width, height }: Props): ReactElement {
     );
   }
   const word = keyWord(name);
-  const inside = height - 6;
+  const inside = height - 4;
+  const { tightLeading } = look.face;
   const fit =
     worded &&
-    look.boxed(word, TYPE.small, SMALLEST_WORD, width - 4, (inside - SMALLEST_SIGN) / LEADING);
-  const lineHeight = fit ? Math.floor(fit.points * LEADING) : 0;
+    look.boxed(word, TYPE.small, SMALLEST_WORD, width - 4, (inside - SMALLEST_SIGN) / tightLeading);
+  const lineHeight = fit ? Math.round(fit.points * tightLeading) : 0;
   const signSize = Math.min(LARGEST_SIGN, inside - (fit ? fit.lines * lineHeight : 0));
   return (
     <View style={cap}>
       <KeySign name={name} size={signSize} colour={look.palette[ink]} />
       {fit && (
-        <Print points={fit.points} tone={ink} style={{ lineHeight, textAlign: 'center' }}>
+        <Print points={fit.points} tone={ink} tight style={arrange.centred}>
           {word}
         </Print>
       )}

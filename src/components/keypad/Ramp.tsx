@@ -18,11 +18,12 @@ interface Props {
 }
 
 export function Ramp({ height, rising, onKey }: Props): ReactElement {
-  const { palette, sized } = useLook();
+  const { palette, face, sized } = useLook();
   const keyWidth = useRoom() / DIGITS.length;
   const points = Math.min(sized(TYPE.title), Math.floor(height * 0.3));
-  const lineHeight = Math.round(points * 1.25);
+  const lineHeight = Math.round(points * face.tightLeading);
   const pitch = Math.min(14, keyWidth / 3, (height - lineHeight - 10) / 5);
+  const lowest = Math.max(TARGET, lineHeight + pitch);
   const colours = { backgroundColor: palette.card, borderColor: palette.edge };
 
   return (
@@ -34,7 +35,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
           (_, at) =>
             `M${((at % 2) + 0.5) * pitch} ${(rows - Math.floor(at / 2) - 0.5) * pitch}h0.01`
         );
-        const capHeight = rising ? TARGET + ((height - TARGET) * amount) / 9 : height;
+        const capHeight = rising ? lowest + ((height - lowest) * amount) / 9 : height;
         return (
           <Tap
             key={digit}
@@ -54,7 +55,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
                   />
                 </Svg>
               )}
-              <Print strong points={points} style={{ lineHeight }}>
+              <Print strong tight points={points}>
                 {digit}
               </Print>
             </View>

@@ -24,10 +24,12 @@ export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
   const { say } = useWording();
   const navigation = useNavigation();
   const glyphs = glyphsOf(line);
-  const fitting = sizeThatFits(glyphs, [largest, TYPE.big, TYPE.title], useRoom(), look);
-  const points = fitting ?? look.sized(TYPE.big);
+  const sizes = [TYPE.huge, TYPE.big, TYPE.title].map((size) => Math.min(size, largest));
+  const fitting = sizeThatFits(glyphs, sizes, useRoom(), look);
+  const points = fitting ?? look.sized(sizes[1]);
   const answer = (
     <Tap
+      testID="answer-line"
       label={say(line, { key: 'meaning.open' })}
       onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
       style={[
@@ -35,13 +37,12 @@ export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
         fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null,
       ]}
     >
-      <Notation glyphs={glyphs} points={points} tone="accent" found style={styles.whole} />
+      <Notation glyphs={glyphs} points={points} tone="accent" found />
     </Tap>
   );
   return fitting ? answer : <Sideways key={line}>{answer}</Sideways>;
 }
 
 const styles = StyleSheet.create({
-  answer: { alignSelf: 'flex-start', justifyContent: 'center' },
-  whole: { flexWrap: 'nowrap' },
+  answer: { marginRight: 'auto', justifyContent: 'center' },
 });

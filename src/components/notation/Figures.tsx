@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Print } from '@/components/common/Print';
+import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { DIGIT_GAP, grouped, useWording } from '@/i18n';
 import { type Palette, useLook } from '@/theme';
 
@@ -20,6 +21,7 @@ export interface Pen {
 export function Caret({ points }: { readonly points: number }): ReactElement {
   return (
     <View
+      ref={useScrollIntoView(points)}
       testID="cursor"
       style={[styles.caret, { height: points * 1.2, backgroundColor: useLook().palette.accent }]}
     />
@@ -70,7 +72,6 @@ export function Figures({ text, start, pen, padding = 0 }: Props): ReactElement 
         tone={tone}
         strong={!light}
         onPress={onPlace && place}
-        suppressHighlighting
         style={padding ? { paddingHorizontal: padding } : styles.run}
       >
         {shown}

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { arrange } from '@/components/common/arrange';
 import { Print } from '@/components/common/Print';
 import { Voiced } from '@/components/common/Voiced';
 import { useRoom } from '@/hooks/useRoom';
@@ -10,7 +11,7 @@ import { type Palette, TYPE, useLook } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
 import { glyphsOf } from './glyphs';
-import { Marked, Notation } from './Notation';
+import { Marked, NotationLabel } from './Notation';
 
 interface Props {
   readonly value: PhraseValue;
@@ -18,6 +19,8 @@ interface Props {
   readonly points?: number;
   readonly strong?: boolean;
   readonly tone?: keyof Palette;
+  /** Fills its parent's width, with its lines in the middle. */
+  readonly centred?: boolean;
   /** Marks the value named `result` as a step's outcome. */
   readonly marksResult?: boolean;
   /** It stands inside something that already has a spoken name. */
@@ -38,6 +41,7 @@ export function Sentence({
   size = TYPE.body,
   strong,
   tone,
+  centred,
   marksResult,
   silent,
   ...rest
@@ -79,12 +83,12 @@ export function Sentence({
     const next = runs[at + 1];
     const stop = typeof next === 'string' ? CLINGING.exec(next)?.[0] : undefined;
     const drawn = needsDrawing(run) ? (
-      <Notation
+      <NotationLabel
         glyphs={glyphsOf(run.value)}
         points={points}
+        room={room * UNBROKEN_SHARE}
         tone={tone}
         light={!strong && !isPhrase}
-        style={styles.part}
       />
     ) : (
       print(run, 0)
@@ -98,11 +102,15 @@ export function Sentence({
   }
 
   const byWord = marksResult || runs.some(needsDrawing);
-  const style = byWord ? [styles.words, { columnGap: points * 0.3 }] : styles.part;
+  const style = [
+    styles.part,
+    byWord && [styles.words, { columnGap: points * 0.3 }],
+    centred && styles.centred,
+  ];
   const content = byWord ? (
     runs.map(laidOut)
   ) : (
-    <Print points={points} tone={tone} strong={strong}>
+    <Print points={points} tone={tone} strong={strong} style={centred && arrange.centred}>
       {isPhrase && !strong
         ? runs.map((run, at) =>
             typeof run === 'string' && !run.includes(NO_BREAK) ? run : print(run, at)
@@ -121,6 +129,7 @@ export function Sentence({
 const styles = StyleSheet.create({
   newLine: { width: '100%' },
   part: { flexShrink: 1 },
-  words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -91,11 +91,13 @@ interface Props extends Pen {
   readonly glyphs: readonly Glyph[];
   /** The index of the glyph that holds the cursor, or −1. */
   readonly holder: number;
+  /** It is longer than a line, so it takes whole lines and breaks where it must. */
+  readonly overlong: boolean;
 }
 
-function TermOf({ glyphs, holder, ...pen }: Props): ReactElement {
+function TermOf({ glyphs, holder, overlong, ...pen }: Props): ReactElement {
   return (
-    <View style={styles.term}>
+    <View style={[styles.term, overlong && styles.overlong]}>
       {glyphs.map((glyph, at) => {
         const points = levelPoints(pen.points, glyph.level);
         const drawn = (
@@ -133,7 +135,8 @@ export const Term = memo(
 );
 
 const styles = StyleSheet.create({
-  term: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
+  term: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  overlong: { width: '100%', flexWrap: 'wrap' },
   stack: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: 3 },
   bar: { alignSelf: 'stretch', height: 2, borderRadius: 1 },
   unknown: {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { workingGlyphs } from '@/components/notation/glyphs';
-import { Notation } from '@/components/notation/Notation';
+import { NotationLabel } from '@/components/notation/Notation';
 import { useRoom } from '@/hooks/useRoom';
 import { ROUND, SPACE, TYPE, useLook } from '@/theme';
 import type { Load, Pans } from '@/types/pictures';
@@ -13,15 +13,17 @@ import { Spots } from './Counters';
 import { stroke } from './paths';
 
 const LIP = 8;
+const BLOCK_SIDES = 16;
 
 interface LoadProps {
   readonly load: Load;
-  readonly cell: number;
+  readonly room: number;
   readonly inFractions: boolean;
 }
 
-function Weight({ load, cell, inFractions }: LoadProps): ReactElement {
+function Weight({ load, room, inFractions }: LoadProps): ReactElement {
   const { palette, sized } = useLook();
+  const cell = Math.min(24, Math.floor(room / 5.6));
   if (load.kind === 'counter') {
     return (
       <Canvas width={cell} height={cell}>
@@ -30,7 +32,8 @@ function Weight({ load, cell, inFractions }: LoadProps): ReactElement {
     );
   }
   const label = (
-    <Notation
+    <NotationLabel
+      room={room - BLOCK_SIDES}
       glyphs={workingGlyphs(load.kind === 'unknown' ? '?' : load.text, inFractions)}
       points={sized(load.kind !== 'unknown' && load.text.length > 7 ? TYPE.small : TYPE.lead)}
     />
@@ -58,7 +61,6 @@ export function Balance({
 }): ReactElement {
   const width = Math.min(useRoom(), 380);
   const pan = width / 2 - SPACE.tight;
-  const cell = Math.min(24, Math.floor((pan - 2 * LIP) / 5.6));
   const dish = (left: number): string =>
     stroke([left + 2, 2], [left + LIP, LIP + 2], [left + pan - LIP, LIP + 2], [left + pan - 2, 2]);
   const beam = stroke(
@@ -75,7 +77,7 @@ export function Balance({
             {rows.map((loads, row) => (
               <View key={row} style={styles.row}>
                 {loads.map((load, at) => (
-                  <Weight key={at} load={load} cell={cell} inFractions={inFractions} />
+                  <Weight key={at} load={load} room={pan - 2 * LIP} inFractions={inFractions} />
                 ))}
               </View>
             ))}
@@ -103,7 +105,12 @@ const styles = StyleSheet.create({
   },
   pan: { paddingHorizontal: LIP, gap: 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'flex-end' },
-  block: { maxWidth: '100%', paddingHorizontal: 6, borderWidth: 2, borderRadius: ROUND.small },
+  block: {
+    maxWidth: '100%',
+    paddingHorizontal: BLOCK_SIDES / 2 - 2,
+    borderWidth: 2,
+    borderRadius: ROUND.small,
+  },
   crossing: {
     position: 'absolute',
     left: -4,

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
-import { Sentence } from '@/components/notation/Sentence';
+import { glyphsOf } from '@/components/notation/glyphs';
+import { NotationLabel } from '@/components/notation/Notation';
 import { useRoom } from '@/hooks/useRoom';
-import { TYPE } from '@/theme';
+import { SPACE, TYPE, useLook } from '@/theme';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -15,6 +16,7 @@ const MARGIN = 8;
 const LINE = 24;
 
 export function Between({ low, high, value, share, parts }: PictureOf<'between'>): ReactElement {
+  const { sized } = useLook();
   const width = Math.min(useRoom(), 460);
   const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
   const ticks = each(parts + 1, (at) => {
@@ -25,7 +27,12 @@ export function Between({ low, high, value, share, parts }: PictureOf<'between'>
     <View style={{ width }}>
       <View style={{ flexDirection: 'row' }}>
         <View style={{ flexGrow: share }} />
-        <Sentence value={value} strong tone="accent" silent />
+        <NotationLabel
+          glyphs={glyphsOf(value)}
+          points={sized(TYPE.body)}
+          room={width}
+          tone="accent"
+        />
         <View style={{ flexGrow: 1 - share }} />
       </View>
       <Canvas width={width} height={LINE + 12}>
@@ -38,8 +45,14 @@ export function Between({ low, high, value, share, parts }: PictureOf<'between'>
         />
       </Canvas>
       <View style={[arrange.row, arrange.spread]}>
-        <Sentence value={low} size={TYPE.small} strong silent />
-        <Sentence value={high} size={TYPE.small} strong silent />
+        {[low, high].map((end) => (
+          <NotationLabel
+            key={end}
+            glyphs={glyphsOf(end)}
+            points={sized(TYPE.small)}
+            room={width / 2 - SPACE.tight}
+          />
+        ))}
       </View>
     </View>
   );

@@ -28,7 +28,7 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
     [side + 1, DEPTH + 1]
   );
   return (
-    <View style={[arrange.wrap, styles.floor]}>
+    <View style={[arrange.wrap, arrange.fullWidth, styles.floor]}>
       {each(thousands + hundreds, (at) => {
         const depth = at < thousands ? DEPTH : 0;
         return (

@@ -48,7 +48,7 @@ const cellCentre = (index: number, inRow: number, cell: number, margin: number):
 export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
   const cell = Math.max(21, Math.min(32, Math.floor((useRoom() - SPACE.tight - 4) / 10)));
   return (
-    <View style={[arrange.wrap, arrange.middle]}>
+    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth]}>
       {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
         <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
           <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
@@ -101,7 +101,7 @@ function Heap({ count, fill }: { readonly count: number; readonly fill: Fill }):
 /** What is left over lies outside the boxes. */
 export function Groups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
   return (
-    <View style={[arrange.wrap, arrange.middle]}>
+    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth]}>
       {each(groups, (group) => (
         <Heap key={group} count={size} fill="first" />
       ))}

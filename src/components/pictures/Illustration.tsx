@@ -45,7 +45,7 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
       role="img"
       words={wording.say(picture.says)}
       testID={`picture-${picture.kind}`}
-      style={!tooWide && styles.drawing}
+      style={!tooWide && !picture.legend && styles.alone}
     >
       <Drawer {...picture} />
     </Voiced>
@@ -57,14 +57,14 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
         {picture.legend && <Legend rows={picture.legend} />}
       </View>
       {picture.captions?.map((caption) => (
-        <Sentence key={caption.key} value={caption} size={TYPE.small} tone="quiet" />
+        <Sentence key={caption.key} value={caption} size={TYPE.small} tone="quiet" centred />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  whole: { alignItems: 'center', gap: SPACE.hair },
-  withKey: { alignSelf: 'stretch', columnGap: SPACE.base },
-  drawing: { maxWidth: '100%' },
+  whole: { gap: SPACE.hair },
+  withKey: { columnGap: SPACE.base },
+  alone: { width: '100%', alignItems: 'center' },
 });

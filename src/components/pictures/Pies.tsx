@@ -1,13 +1,14 @@
 /** Fractions as pies. Seven quarters is two pies, and past six pies the wholes are a numeral. */
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
 import { Print } from '@/components/common/Print';
 import { glyphsOf } from '@/components/notation/glyphs';
-import { Notation } from '@/components/notation/Notation';
+import { NotationLabel } from '@/components/notation/Notation';
+import { useRoom } from '@/hooks/useRoom';
 import { useWording } from '@/i18n';
-import { TYPE, useLook } from '@/theme';
+import { SPACE, TYPE, useLook } from '@/theme';
 import type { PictureOf, PieAmount } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -49,34 +50,40 @@ function PieRow({
   const counted = pies > MOST_PIES;
   const size = large && pies === 1 ? 96 : 48;
   return (
-    <View style={[arrange.wrap, arrange.shrink, { gap: 4 }]}>
+    <>
       {counted && <Print strong>{`= ${write(wholes)} ${write('*')}`}</Print>}
       {each(counted ? 1 : Number(wholes), (at) => (
         <Pie key={at} filled={pieces} pieces={pieces} size={size} />
       ))}
       {counted && partPies > 0 && <Print strong>+</Print>}
       {partPies > 0 && <Pie filled={filled} pieces={pieces} size={size} />}
-    </View>
+    </>
   );
 }
 
 export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
   const { write } = useWording();
   const points = useLook().sized(TYPE.title);
-  if (bare) return <PieRow amount={amounts[0]} large />;
+  const room = useRoom();
   return (
-    <View style={[arrange.wrap, arrange.middle, { columnGap: sign ? 8 : 24, maxWidth: '100%' }]}>
+    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth, !sign && styles.apart]}>
       {amounts.map((amount, at) => (
-        <View key={at} style={[arrange.row, arrange.shrink]}>
+        <View key={at} style={[styles.amount, amount.wholes !== '0' && styles.ownLine]}>
           {at > 0 && sign && (
             <Print points={points} strong>
               {write(sign)}
             </Print>
           )}
-          <Notation glyphs={glyphsOf(amount.text)} points={points} />
-          <PieRow amount={amount} />
+          {!bare && <NotationLabel glyphs={glyphsOf(amount.text)} points={points} room={room} />}
+          <PieRow amount={amount} large={bare} />
         </View>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  apart: { columnGap: SPACE.loose },
+  amount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  ownLine: { width: '100%', flexWrap: 'wrap' },
+});

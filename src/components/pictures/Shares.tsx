@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { arrange } from '@/components/common/arrange';
 import { Sentence } from '@/components/notation/Sentence';
 import { useRoom } from '@/hooks/useRoom';
-import { TYPE } from '@/theme';
+import { TYPE, useLook } from '@/theme';
 import type { Fill, LegendRow, PictureOf, Portion } from '@/types/pictures';
 
 import { Canvas, FILL_TONES, Shape } from './Canvas';
@@ -15,6 +15,8 @@ type Area = readonly [x: number, y: number, width: number, height: number];
 
 const STRIPE = 12;
 const BAR = 32;
+/** With less room than this beside its picture, a legend goes below it. */
+const LEGEND_EMS = 9;
 
 /** The second fill is striped as well as yellow. */
 function Filled({
@@ -73,7 +75,7 @@ export function Square({ portions }: PictureOf<'square'>): ReactElement {
 export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
   const length = useRoom() - 2;
   return (
-    <View style={[arrange.stack, arrange.shrink]}>
+    <View style={[arrange.stack, { width: length + 2 }]}>
       {bars.map(({ label, portions }, row) => (
         <View key={row}>
           <Sentence value={label} size={TYPE.small} strong={typeof label === 'string'} silent />
@@ -94,14 +96,15 @@ export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
 }
 
 export function Legend({ rows }: { readonly rows: readonly LegendRow[] }): ReactElement {
+  const flexBasis = useLook().sized(TYPE.small) * LEGEND_EMS;
   return (
-    <View style={[arrange.stack, arrange.shrink]}>
+    <View style={[arrange.stack, arrange.inWrap, { flexBasis }]}>
       {rows.map(({ fill, title, detail }) => (
         <View key={fill} style={arrange.row}>
           <Canvas width={16} height={20}>
             <Filled fill={fill} outlined areas={[[1, 1, 14, 18]]} />
           </Canvas>
-          <View style={arrange.shrink}>
+          <View style={arrange.fill}>
             <Sentence value={title} size={TYPE.small} strong={detail !== undefined} />
             {detail && <Sentence value={detail} size={TYPE.small} tone="quiet" />}
           </View>

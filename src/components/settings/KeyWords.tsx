@@ -43,7 +43,7 @@ function OwnWord({ title, start, onSave, onClose }: OwnWordProps): ReactElement 
         longest={LONGEST_TEXT.keyWord}
         autoCapitalize="none"
         onChangeText={setWord}
-        onSubmitEditing={save}
+        onEnter={save}
       />
       {tried && word.trim() === '' && <Advice message={{ key: 'settings.keyWords.empty' }} />}
     </Prompt>

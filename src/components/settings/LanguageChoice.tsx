@@ -24,6 +24,7 @@ export function LanguageChoice(): ReactElement {
         <Chip
           key={language}
           label={t(`settings.language.${language}`)}
+          accessibilityLanguage={language}
           chosen={language === current}
           onPress={() => chooseLanguage(language)}
         />

@@ -65,7 +65,7 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
         inputMode="decimal"
         after="%"
         onChangeText={changeRate}
-        onSubmitEditing={save}
+        onEnter={save}
       />
       {fault && (
         <Advice message={fault.refusal}>

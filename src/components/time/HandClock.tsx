@@ -13,7 +13,9 @@ import { useWording } from '@/i18n';
 import { draggedTo, type Hand, handAngle } from '@/services/time';
 import { SPACE } from '@/theme';
 
+const SMALLEST = 160;
 const LARGEST = 260;
+const REST_OF_DIALOG = 390;
 const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
 const tipOf = (hand: Hand, minutes: number, size: number): Point =>
@@ -69,7 +71,7 @@ function Hands({ held, size }: Props & { readonly size: number }): ReactElement 
 
 export function HandClock({ held }: Props): ReactElement {
   const { t } = useWording();
-  const size = Math.min(LARGEST, useRoom() - SPACE.base, useStage().height * 0.58);
+  const size = Math.min(LARGEST, useRoom(), Math.max(SMALLEST, useStage().height - REST_OF_DIALOG));
   const gesture = useMemo(() => dragging(held, size), [held, size]);
   return (
     <GestureDetector gesture={gesture}>

@@ -83,7 +83,7 @@ export function LengthSlot({ slot, form }: SlotProps): ReactElement {
         </View>
         <View style={arrange.wrap}>
           {(['hours', 'minutes'] as const).map((unit) => (
-            <View key={unit} style={{ flexGrow: 1, flexShrink: 1, flexBasis: boxWidth }}>
+            <View key={unit} style={[arrange.inWrap, { flexBasis: boxWidth }]}>
               <Field
                 figures
                 label={t(`time.${unit}`)}
@@ -91,7 +91,7 @@ export function LengthSlot({ slot, form }: SlotProps): ReactElement {
                 value={typed[unit]}
                 inputMode="decimal"
                 onChangeText={(text) => change(row, { ...typed, [unit]: text })}
-                onSubmitEditing={() => form.submit()}
+                onEnter={() => form.submit()}
               />
             </View>
           ))}

@@ -40,9 +40,10 @@ export function MidnightPrompt({ form, doubt }: Props): ReactElement {
       ? afternoon.t('time.didYouMean', { time: { time: mend.end } })
       : t('time.swap');
 
+  // Both questions share one Modal: iOS shows no second one while the first is leaving.
   if (saidNo) {
     return (
-      <Prompt key="offers" title={t('time.whatWasMeant')} onClose={close}>
+      <Prompt title={t('time.whatWasMeant')} onClose={close}>
         {others.map((mend) => (
           <Button key={mend.end} kind="filled" label={offer(mend)} onPress={() => take(mend)} />
         ))}

@@ -1,15 +1,16 @@
 /** The dialog that sets a time on wheels, on a clock, by steps, or to now. */
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { arrange } from '@/components/common/arrange';
 import { Chip } from '@/components/common/Chip';
+import { LiveRegion } from '@/components/common/LiveRegion';
 import { Nudger } from '@/components/common/Nudger';
 import { Print } from '@/components/common/Print';
 import { Prompt } from '@/components/common/Prompt';
 import { Segments } from '@/components/common/Segments';
+import { TextScaleLimit } from '@/components/common/TextScaleLimit';
 import { useStage } from '@/hooks/useRoom';
 import { useSetting } from '@/hooks/useSetting';
 import { useWording } from '@/i18n';
@@ -32,14 +33,20 @@ import { Wheel } from './Wheel';
 /** The time being set. Each part subscribes by itself, so a drag redraws only what it changes. */
 type Held = StoreApi<number>;
 
+/** The dialog fills a window this high, so text grows only in a higher one. */
+const LOW_WINDOW = 540;
+
 function Readout({ held }: { readonly held: Held }): ReactElement {
   const { write } = useWording();
   const minutes = useStore(held);
+  const time = write({ time: timeText(minutes) });
   return (
     <View style={arrange.fill}>
-      <Print testID="picked-time" aria-live="polite" points={TYPE.big} strong tone="accent">
-        {write({ time: timeText(minutes) })}
-      </Print>
+      <LiveRegion words={time}>
+        <Print testID="picked-time" points={TYPE.big} strong tone="accent">
+          {time}
+        </Print>
+      </LiveRegion>
       <Print size={TYPE.small} tone="quiet">
         {write(plainly(minutes))}
       </Print>
@@ -83,7 +90,8 @@ interface Props {
 
 export function TimeSetter({ title, start, onSet, onClose }: Props): ReactElement {
   const { t } = useWording();
-  const onSide = useStage().shape === 'side';
+  const { shape, height } = useStage();
+  const onSide = shape === 'side';
   const [vibration] = useSetting('vibration');
   const [held] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
@@ -111,37 +119,44 @@ export function TimeSetter({ title, start, onSet, onClose }: Props): ReactElemen
       onChoose={setView}
     />
   );
+  const readout = (
+    <View style={arrange.row}>
+      <Readout held={held} />
+      <Chip label={t('time.now')} onPress={setToNow} />
+    </View>
+  );
   return (
-    <Prompt
-      broad={onSide}
-      title={title}
-      onClose={onClose}
-      confirm={{ label: t('common.done'), onPress: finish }}
-    >
-      <View style={onSide ? arrange.row : arrange.stack}>
-        {!onSide && chooser}
-        {/* An Android dialog is a window of its own, and needs its own gesture root. */}
-        <GestureHandlerRootView style={[styles.controls, onSide && arrange.fill]}>
-          {view === 'clock' ? (
-            <HandClock held={held} />
-          ) : (
-            <>
-              <UnitWheel held={held} unit="hours" />
-              <UnitWheel held={held} unit="minutes" />
-            </>
-          )}
-        </GestureHandlerRootView>
-        <View style={[arrange.stack, onSide && arrange.fill]}>
-          {onSide && chooser}
-          <View style={arrange.row}>
-            <Readout held={held} />
-            <Chip label={t('time.now')} onPress={setToNow} />
+    <TextScaleLimit most={height / LOW_WINDOW}>
+      <Prompt
+        broad={onSide}
+        title={title}
+        pinned={!onSide && readout}
+        onClose={onClose}
+        confirm={{ label: t('common.done'), onPress: finish }}
+      >
+        <View style={onSide ? styles.sides : arrange.stack}>
+          {!onSide && chooser}
+          <View style={[styles.controls, onSide && arrange.fill]}>
+            {view === 'clock' ? (
+              <HandClock held={held} />
+            ) : (
+              <>
+                <UnitWheel held={held} unit="hours" />
+                <UnitWheel held={held} unit="minutes" />
+              </>
+            )}
           </View>
-          <Nudger label={t('time.hours')} onNudge={(way) => moveBy(way * HOUR)} />
-          <Nudger label={t('time.minutes')} onNudge={moveBy} />
+          <View style={[arrange.stack, onSide && arrange.fill]}>
+            {onSide && readout}
+            {onSide && chooser}
+            <View style={[arrange.wrap, styles.steppers]}>
+              <Nudger label={t('time.hours')} onNudge={(way) => moveBy(way * HOUR)} />
+              <Nudger label={t('time.minutes')} onNudge={moveBy} />
+            </View>
+          </View>
         </View>
-      </View>
-    </Prompt>
+      </Prompt>
+    </TextScaleLimit>
   );
 }
 
@@ -153,4 +168,6 @@ const styles = StyleSheet.create({
     gap: SPACE.tight,
     marginHorizontal: SPACE.tight,
   },
+  sides: { flexDirection: 'row', alignItems: 'flex-start' },
+  steppers: { justifyContent: 'center', columnGap: SPACE.wide },
 });

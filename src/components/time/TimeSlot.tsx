@@ -29,7 +29,7 @@ export function TimeSlot({ slot, form }: SlotProps): ReactElement {
         inputMode="decimal"
         helper={minutes === undefined ? undefined : write(plainly(minutes))}
         onChangeText={(entry) => form.enter({ [slot.label]: entry })}
-        onSubmitEditing={() => form.submit()}
+        onEnter={() => form.submit()}
         after={
           <Button
             kind="bare"

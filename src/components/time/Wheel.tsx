@@ -1,15 +1,18 @@
-/** An endless wheel of five rows with the middle one bold. */
+/** An endless wheel of a few rows with the middle one bold. */
 import { memo, type ReactElement, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { Print } from '@/components/common/Print';
+import { useStage } from '@/hooks/useRoom';
 import { type Slide, useSlide } from '@/hooks/useSlide';
+import { useWording } from '@/i18n';
 import { onKeys } from '@/services/device';
 import { wrapped } from '@/services/time';
 import { ROUND, TYPE, useLook } from '@/theme';
 
 const ROW = 40;
+const LOW_WINDOW = 600;
 const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 /** A flick faster than this, in points a second, coasts on for a few rows. */
 const FLICK = 900;
@@ -45,14 +48,15 @@ const Row = memo(function Row({
   readonly middle: boolean;
 }): ReactElement {
   return (
-    <Print
-      points={middle ? TYPE.title : TYPE.lead}
-      strong={middle}
-      tone={middle ? 'accent' : 'quiet'}
-      style={styles.row}
-    >
-      {name}
-    </Print>
+    <View style={styles.row}>
+      <Print
+        points={middle ? TYPE.title : TYPE.lead}
+        strong={middle}
+        tone={middle ? 'accent' : 'quiet'}
+      >
+        {name}
+      </Print>
+    </View>
   );
 });
 
@@ -73,6 +77,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        accessibilityLanguage={useWording().language}
         accessibilityRole="adjustable"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -85,7 +90,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         aria-valuetext={nameOf(value)}
         tabIndex={0}
         {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
-        style={styles.wheel}
+        style={[styles.wheel, { height: ROW * (useStage().height < LOW_WINDOW ? 3 : 5) }]}
       >
         <View
           style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
@@ -101,10 +106,9 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  wheel: { flex: 1, maxWidth: 130, height: 5 * ROW, overflow: 'hidden' },
+  wheel: { flex: 1, maxWidth: 130, justifyContent: 'center', overflow: 'hidden' },
   band: {
     position: 'absolute',
-    top: 2 * ROW,
     left: 0,
     right: 0,
     height: ROW,
@@ -112,6 +116,6 @@ const styles = StyleSheet.create({
     borderRadius: ROUND.key,
   },
   // Rows come and go as the wheel turns, and a touch that began on one would go with it.
-  rows: { marginTop: -ROW, pointerEvents: 'none' },
-  row: { height: ROW, lineHeight: ROW, textAlign: 'center' },
+  rows: { pointerEvents: 'none' },
+  row: { height: ROW, alignItems: 'center', justifyContent: 'center' },
 });

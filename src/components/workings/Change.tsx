@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { type Glyph, splitAround, workingGlyphs } from '@/components/notation/glyphs';
 import { rowWidth, sizeThatFits } from '@/components/notation/measure';
-import { MARK_WIDTH, Marked, Notation } from '@/components/notation/Notation';
+import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
 import { Balance } from '@/components/pictures/Balance';
 import { useRoom } from '@/hooks/useRoom';
 import { pansFor } from '@/services/sums';
@@ -106,13 +106,13 @@ export function Change({
   const points = fitting ?? look.sized(TYPE.lead);
   return (
     <View style={styles.stacked}>
-      <Notation glyphs={before} points={points} mark={part} />
+      <WrappedNotation centred glyphs={before} points={points} mark={part} />
       {balanced ? (
         <Balance pans={pansFor(step)} inFractions={inFractions} />
       ) : (
         <ArrowDown size={24} color={look.palette.workingEdge} />
       )}
-      <Notation glyphs={after} points={points} mark={result} markAs="became" />
+      <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
     </View>
   );
 }

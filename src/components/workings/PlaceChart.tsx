@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { arrange } from '@/components/common/arrange';
+import { NumberWords } from '@/components/common/InWords';
 import { Print } from '@/components/common/Print';
 import { Voiced } from '@/components/common/Voiced';
 import { Canvas, type Label, labelHeight, Shape } from '@/components/pictures/Canvas';
@@ -43,7 +44,7 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
                 {write(worth)}
               </Print>
             </View>
-            <Print tone="quiet">{spell(spoken)}</Print>
+            <NumberWords>{spell(spoken)}</NumberWords>
           </View>
         </Voiced>
       ))}

@@ -28,7 +28,7 @@ export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactEle
   const { widthOf, sized } = useLook();
   const words = t('workings.previous') + t('workings.read') + t('workings.next');
   const iconOnly = widthOf(words, sized(TYPE.body)) + AROUND_WORDS > useRoom();
-  const side = { iconOnly, style: !iconOnly && styles.grow };
+  const side = { iconOnly, style: !iconOnly && arrange.grow };
   return (
     <View style={[arrange.row, styles.bar]}>
       <Button
@@ -40,12 +40,13 @@ export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactEle
       />
       <ReadButton kind="outlined" label={t('workings.read')} script={script} {...side} />
       <Button
+        testID="step-next"
         kind="filled"
         icon={onNext ? ArrowRight : Check}
         iconAfter
         label={t(onNext ? 'workings.next' : 'common.done')}
         onPress={onNext ?? onDone}
-        style={[styles.grow, arrange.shrink]}
+        style={[arrange.grow, arrange.shrink]}
       />
     </View>
   );
@@ -53,5 +54,4 @@ export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactEle
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.base, paddingVertical: SPACE.tight },
-  grow: { flexGrow: 1 },
 });

@@ -64,7 +64,7 @@ export const StepCard = memo(function StepCard({
               {wording.write(numbered(step))}
             </Print>
           </View>
-          <View style={[styles.rule, { flexBasis: sized(TYPE.body) * 9 }]}>
+          <View style={[arrange.inWrap, { flexBasis: sized(TYPE.body) * 9 }]}>
             <Sentence value={ruleOf(step, inFractions)} strong silent />
           </View>
         </View>
@@ -102,6 +102,5 @@ const styles = StyleSheet.create({
   body: { gap: SPACE.tight },
   besideButton: { paddingRight: SPACE.wide + SPACE.hair },
   badge: { paddingHorizontal: 10, paddingVertical: SPACE.hair, borderRadius: ROUND.pill },
-  rule: { flexGrow: 1, flexShrink: 1 },
   read: { position: 'absolute', top: SPACE.hair, right: SPACE.hair },
 });

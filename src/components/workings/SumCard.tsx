@@ -9,7 +9,7 @@ import { InWords } from '@/components/common/InWords';
 import { Voiced } from '@/components/common/Voiced';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { typedGlyphs } from '@/components/notation/glyphs';
-import { Notation } from '@/components/notation/Notation';
+import { WrappedNotation } from '@/components/notation/Notation';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { RoomScope } from '@/hooks/useRoom';
@@ -27,7 +27,7 @@ const GLANCE_WIDTH = 108;
 export function AskedSum({ question }: { readonly question: SumQuestion }): ReactElement {
   return (
     <Voiced words={useWording().say(shownSum(question))}>
-      <Notation glyphs={typedGlyphs(question)} points={useLook().sized(TYPE.lead)} />
+      <WrappedNotation glyphs={typedGlyphs(question)} points={useLook().sized(TYPE.lead)} />
     </Voiced>
   );
 }
@@ -46,7 +46,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
   const otherForm = otherFormOf(answer, shown);
   return (
     <Card testID="answer-card" style={arrange.wrap}>
-      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: sized(TYPE.body) * 8 }}>
+      <View style={[arrange.inWrap, { flexBasis: sized(TYPE.body) * 8 }]}>
         <AskedSum question={question} />
         <AnswerLine line={answerLine(answer, places)} />
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />

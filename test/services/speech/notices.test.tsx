@@ -3,15 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { open, tap, tapKeys } from '../../support/app';
 
 const SILENT = /cannot read aloud/;
+const CLOSE = 'Close this message';
 
 test('failed speech is told once for keys, and each time that it is asked for', async () => {
   const { speaker } = await open({ readAloud: true });
   speaker.failing = ['en'];
   await tapKeys('7');
   expect(screen.queryAllByText(SILENT)).not.toEqual([]);
-  await tap('OK');
+  await tap(CLOSE);
   await tapKeys('8');
-  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  expect(screen.queryByRole('button', { name: CLOSE })).toBeNull();
   await tap(/^Read/);
-  expect(screen.getByRole('button', { name: 'OK' })).toBeVisible();
+  expect(screen.getByRole('button', { name: CLOSE })).toBeVisible();
 });

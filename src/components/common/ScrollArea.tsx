@@ -1,0 +1,123 @@
+/** A ScrollView that can show where there is more, and bring one of its views into sight. */
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Fit } from '@/hooks/useFirstThatFits';
+import { useStillness } from '@/hooks/useStillness';
+import { useLook } from '@/theme';
+
+const CUE_HEIGHT = 16;
+
+const ScrollIntoViewContext = createContext((_target: RefObject<View | null>): void => undefined);
+
+/** A ref for a view that is scrolled into sight whenever `reason` changes to something truthy. */
+export function useScrollIntoView(reason: unknown): RefObject<View | null> {
+  const target = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  useEffect(() => (reason ? scrollIntoView(target) : undefined), [reason, scrollIntoView]);
+  return target;
+}
+
+function Cue({ edge }: { readonly edge: 'top' | 'bottom' }): ReactElement {
+  const { palette } = useLook();
+  const Chevron = edge === 'top' ? ChevronUp : ChevronDown;
+  return (
+    <View testID="scroll-cue" style={[styles.cue, { [edge]: 0, backgroundColor: palette.wash }]}>
+      <Chevron size={CUE_HEIGHT} strokeWidth={3} color={palette.accent} />
+    </View>
+  );
+}
+
+interface Props {
+  /** Marks each edge that has more behind it. A page needs no mark; a box inside one does. */
+  readonly cued?: boolean;
+  readonly focusable?: boolean;
+  readonly fit?: Fit;
+  readonly contentStyle?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Props): ReactElement {
+  const animated = !useStillness() && !cued;
+  const scroller = useRef<ScrollView>(null);
+  const frameRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  useImperativeHandle(fit?.frameRef, () => frameRef.current!, []);
+  useImperativeHandle(fit?.contentRef, () => contentRef.current!, []);
+  const sizes = useRef({ frame: 0, content: 0, offset: 0 });
+  const lastTarget = useRef<RefObject<View | null>>(null);
+  const [moreAbove, setMoreAbove] = useState(false);
+  const [moreBelow, setMoreBelow] = useState(false);
+
+  const scrollIntoView = useCallback(
+    (target: RefObject<View | null>) => {
+      lastTarget.current = target;
+      if (!contentRef.current) return;
+      target.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const { frame, offset } = sizes.current;
+        // As little as it takes. Of a view too tall to fit, the top is shown.
+        const y = Math.min(top - CUE_HEIGHT, Math.max(offset, top + height + CUE_HEIGHT - frame));
+        if (frame > 0) scroller.current?.scrollTo({ y: Math.max(0, y), animated });
+      });
+    },
+    [animated, contentRef]
+  );
+
+  function update(changes: Partial<typeof sizes.current>): void {
+    const { frame, content, offset } = Object.assign(sizes.current, changes);
+    if (!('offset' in changes)) fit?.checkFit();
+    // The keyboard has come or gone.
+    if (changes.frame && lastTarget.current) scrollIntoView(lastTarget.current);
+    if (!cued || frame === 0) return;
+    setMoreAbove(offset > 1 && content > frame + 1);
+    setMoreBelow(offset + frame < content - 1);
+  }
+
+  return (
+    <View
+      ref={frameRef}
+      onLayout={({ nativeEvent }) => update({ frame: nativeEvent.layout.height })}
+      style={styles.frame}
+    >
+      <ScrollView
+        ref={scroller}
+        tabIndex={focusable ? 0 : undefined}
+        alwaysBounceVertical={!cued}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => update({ offset: nativeEvent.contentOffset.y })}
+        onScrollBeginDrag={() => (lastTarget.current = null)}
+        contentContainerStyle={styles.content}
+      >
+        <View
+          ref={contentRef}
+          onLayout={({ nativeEvent }) => update({ content: nativeEvent.layout.height })}
+          style={[styles.content, contentStyle]}
+        >
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        </View>
+      </ScrollView>
+      {moreAbove && <Cue edge="top" />}
+      {moreBelow && <Cue edge="bottom" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, flexShrink: 1 },
+  content: { flexGrow: 1 },
+  cue: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,36 @@
+/** Chooses between layouts by measuring them, before any of them is painted. */
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { useWording } from '@/i18n';
+import { useLook } from '@/theme';
+
+export interface Fit {
+  /** For the view that is the room, and the view that has to fit in it. */
+  readonly frameRef: RefObject<View | null>;
+  readonly contentRef: RefObject<View | null>;
+  /** For their `onLayout`: either may change size with no render of ours. */
+  readonly checkFit: () => void;
+}
+
+/** `layouts` go from the roomiest to the tightest. A change in `shown` starts the search again. */
+export function useFirstThatFits<Layout>(
+  layouts: readonly Layout[],
+  ...shown: readonly unknown[]
+): [Layout, Fit] {
+  const frameRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const inputs = [useLook(), useWording(), useWindowDimensions(), ...shown];
+  const [tried, setTried] = useState({ inputs, index: 0 });
+  const index = shallow(tried.inputs, inputs) ? tried.index : 0;
+
+  function checkFit(): void {
+    const [frame, content] = [frameRef.current, contentRef.current];
+    if (!frame || !content || index === layouts.length - 1) return;
+    if (content.offsetHeight > frame.offsetHeight) setTried({ inputs, index: index + 1 });
+  }
+  useLayoutEffect(checkFit);
+
+  return [layouts[index], { frameRef, contentRef, checkFit }];
+}
