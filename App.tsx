@@ -1,12 +1,12 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
-import { Sumlight } from '@/navigation/Sumlight';
-import { deviceSpeaker } from '@/services/speech/deviceSpeaker';
-import { deviceShelf } from '@/services/storage/deviceShelf';
+import { AppRoot } from './src/navigation/AppRoot';
+import { deviceSpeech } from './src/services/speech/deviceSpeech';
+import { deviceStorage } from './src/services/storage/deviceStorage';
 
 void preventAutoHideAsync();
 
 export default function App(): ReactElement {
-  return <Sumlight shelf={deviceShelf} speaker={deviceSpeaker} />;
+  return <AppRoot storage={deviceStorage} speechEngine={deviceSpeech} />;
 }

@@ -1,7 +1,7 @@
 /** Draws the app icons from the emblem. */
 import { chromium } from '@playwright/test';
 
-import { EMBLEM } from '@/theme/emblem';
+import { LOGO } from '@/theme/logo';
 import { paletteFor } from '@/theme/palette';
 
 import { launchOptions } from '../e2e/support/browser';
@@ -30,8 +30,8 @@ async function main() {
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">
       ${corner === null ? '' : shape('rect', { width: 100, height: 100, rx: corner, fill: accent })}
       <g transform="translate(50 50) scale(${zoom}) translate(-50 -50)">
-        ${shape('circle', { ...EMBLEM.sun, fill: working })}
-        ${EMBLEM.bars.map((bar) => shape('rect', { ...bar, fill: onAccent })).join('')}
+        ${shape('circle', { ...LOGO.sun, fill: working })}
+        ${LOGO.bars.map((bar) => shape('rect', { ...bar, fill: onAccent })).join('')}
       </g></svg>`);
     await page.screenshot({ path, omitBackground: corner !== 0 });
   }

@@ -1,6 +1,6 @@
 /** Made-up questions for the benchmark, from a seed so that runs can be repeated or varied. */
 import { explain } from '@/services/questions';
-import { entryFor } from '@/store/slices/history';
+import { createHistoryEntry } from '@/store/slices/history';
 
 let state = Number(process.env.SUMLIGHT_SEED ?? 1);
 const below = (limit: number) => (state = (state * 48271) % 2147483647) % limit;
@@ -36,7 +36,7 @@ export const hardestSums = () => ({
 export const historyOf = (count: number) =>
   ordinarySums(count).map((text, at) => {
     const question = { mode: 'sum', text } as const;
-    return entryFor(count - at, question, explain(question));
+    return createHistoryEntry(count - at, question, explain(question));
   });
 
 const clockTime = (hour: number) => `${hour + below(4)}:${10 + below(50)}`;

@@ -49,7 +49,7 @@ test('a sum is pasted, and its answer copied', async ({ page, context }) => {
 });
 
 test('the calculator carries on if the other screens fail to download', async ({ page }) => {
-  await page.route('**/later-*.js', (route) => route.abort());
+  await page.route('**/lazyScreens-*.js', (route) => route.abort());
   await openApp(page);
   await tapKeys(page, '2+3');
   await page.waitForTimeout(1500);

@@ -3,22 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 
-import { afterPaint, tick } from '@/services/device';
+import { afterPaint, playHaptic } from '@/services/device';
 import { answerSentence } from '@/services/questions';
 import {
-  afterCursorMove,
-  afterKey,
-  afterMend,
-  afterPaste,
-  type Pad,
+  applyCursorMove,
+  applyKey,
+  applyMend,
+  applyPaste,
+  type CalculatorState,
   questionOf,
 } from '@/services/typing';
-import { fixedPlaces, useSumlightStore } from '@/store';
+import { fixedPlaces, useStoreApi } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
 import type { SumQuestion } from '@/types/question';
 import { screenFor } from '@/types/routes';
 
-import { useVoice } from './useVoice';
+import { useSpeech } from './useSpeech';
 
 export interface CalculatorActions {
   press(key: KeyName): void;
@@ -31,21 +31,21 @@ export interface CalculatorActions {
 
 /** `workingsBeside`: the screen already shows the steps next to the keys. */
 export function useCalculator(workingsBeside: boolean): CalculatorActions {
-  const store = useSumlightStore();
+  const store = useStoreApi();
   const navigation = useNavigation();
-  const voice = useVoice();
+  const speech = useSpeech();
 
   return useMemo(() => {
-    function change(edit: (pad: Pad) => Pad): Pad {
-      store.getState().changePad(edit);
-      const { pad } = store.getState();
-      const refusal = pad.message?.refusal;
-      if (refusal) voice.tell((wording) => wording.say(refusal));
-      return pad;
+    function change(edit: (calculator: CalculatorState) => CalculatorState): CalculatorState {
+      store.getState().updateCalculator(edit);
+      const { calculator } = store.getState();
+      const refusal = calculator.message?.refusal;
+      if (refusal) speech.announceAndSpeak((translator) => translator.toSpeechText(refusal));
+      return calculator;
     }
 
     function openWorkings(): void {
-      const { draft, answer } = store.getState().pad;
+      const { draft, answer } = store.getState().calculator;
       navigation.navigate(screenFor(answer?.kind), {
         question: questionOf(draft),
       });
@@ -54,24 +54,32 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
     function press(key: KeyName): void {
       const state = store.getState();
       const { vibration, simpleKeypad, afterEquals } = state.settings;
-      if (vibration) tick();
-      const { draft, answer, message } = change((pad) => afterKey(pad, key, simpleKeypad));
+      if (vibration) playHaptic();
+      const { draft, answer, message } = change((calculator) =>
+        applyKey(calculator, key, simpleKeypad)
+      );
       if (key !== 'equals' || !answer) {
         if (!message)
-          voice.echo((wording) => (isDigit(key) ? wording.say(key) : wording.keyWord(key)));
+          speech.speakIfEnabled((translator) =>
+            isDigit(key) ? translator.toSpeechText(key) : translator.keyWord(key)
+          );
         return;
       }
       const question = questionOf(draft);
-      if (!state.pad.answer) afterPaint(() => state.remember(question, answer));
+      if (!state.calculator.answer) afterPaint(() => state.addHistoryEntry(question, answer));
       if (afterEquals !== 'stepsFirst') {
-        voice.tell((wording) => wording.say(answerSentence(question, answer, fixedPlaces(state))));
+        speech.announceAndSpeak((translator) =>
+          translator.toSpeechText(answerSentence(question, answer, fixedPlaces(state)))
+        );
       }
       if (afterEquals === 'stepsFirst' || (afterEquals === 'workings' && !workingsBeside))
         openWorkings();
     }
 
     function paste(text: string): void {
-      change((pad) => afterPaste(pad, text, store.getState().settings.decimalSeparator));
+      change((calculator) =>
+        applyPaste(calculator, text, store.getState().settings.decimalSeparator)
+      );
     }
 
     return {
@@ -79,13 +87,17 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       paste,
       openWorkings,
       moveCursor: (to) =>
-        store.getState().changePad((pad) => afterCursorMove(pad, to(pad.draft.cursor))),
+        store
+          .getState()
+          .updateCalculator((calculator) =>
+            applyCursorMove(calculator, to(calculator.draft.cursor))
+          ),
       mend(question) {
-        change((pad) => afterMend(pad, question));
-        voice.tell((wording) => wording.say(question.text));
+        change((calculator) => applyMend(calculator, question));
+        speech.announceAndSpeak((translator) => translator.toSpeechText(question.text));
       },
       pasteFromClipboard: () =>
         void getStringAsync().then(paste, () => store.getState().notify('notice.noClipboard')),
     };
-  }, [store, navigation, voice, workingsBeside]);
+  }, [store, navigation, speech, workingsBeside]);
 }

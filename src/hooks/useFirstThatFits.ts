@@ -3,8 +3,8 @@ import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { useWording } from '@/i18n';
-import { useLook } from '@/theme';
+import { useTranslator } from '@/i18n';
+import { useAppTheme } from '@/theme';
 
 export interface Fit {
   /** For the view that is the room, and the view that has to fit in it. */
@@ -21,7 +21,7 @@ export function useFirstThatFits<Layout>(
 ): [Layout, Fit] {
   const frameRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
-  const inputs = [useLook(), useWording(), useWindowDimensions(), ...shown];
+  const inputs = [useAppTheme(), useTranslator(), useWindowDimensions(), ...shown];
   const [tried, setTried] = useState({ inputs, index: 0 });
   const index = shallow(tried.inputs, inputs) ? tried.index : 0;
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type RefObject, useEffect } from 'react';
 import type { View } from 'react-native';
 
-import { lendFocus, listenToKeyboard } from '@/services/device';
-import { useSumlightStore } from '@/store';
+import { listenToKeyboard, moveFocusTo } from '@/services/device';
+import { useStoreApi } from '@/store';
 import { isDigit, KEY_FOR_SIGN, type KeyName } from '@/types/keys';
 
 import type { CalculatorActions } from './useCalculator';
@@ -30,7 +30,7 @@ const CURSOR_MOVES: Readonly<Record<string, ((cursor: number) => number) | undef
 };
 
 export function useHardwareKeys(actions: CalculatorActions, sumLine: RefObject<View | null>): void {
-  const store = useSumlightStore();
+  const store = useStoreApi();
   const navigation = useNavigation();
 
   useEffect(() => {
@@ -41,7 +41,7 @@ export function useHardwareKeys(actions: CalculatorActions, sumLine: RefObject<V
         const move = CURSOR_MOVES[typed];
         if (!inView() || !(key || move) || (onControl && (typed === 'Enter' || move))) return false;
         // Focus leaves the last button that was clicked, or Enter would press it again.
-        if (sumLine.current) lendFocus(sumLine.current);
+        if (sumLine.current) moveFocusTo(sumLine.current);
         if (key) actions.press(key);
         if (move) actions.moveCursor(move);
         return true;

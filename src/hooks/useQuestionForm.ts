@@ -3,118 +3,119 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { afterPaint } from '@/services/device';
-import { explainTo, reportSentences } from '@/services/questions';
+import { explainRounded, summarySentences } from '@/services/questions';
 import {
-  blankEntry,
-  type Entries,
-  type Entry,
+  blankInput,
+  type FieldInput,
+  type FieldInputs,
+  type FieldSpec,
   type FormMode,
   FORMS,
-  readSlot,
-  type Slot,
+  parseField,
 } from '@/services/typing';
-import { fixedPlaces, useSumlight } from '@/store';
+import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Question } from '@/types/question';
 import type { Explained, Refused } from '@/types/working';
 
-import { useVoice } from './useVoice';
+import { useSpeech } from './useSpeech';
 
-export type SlotFault = Refused<unknown> & { readonly row?: number };
+export type FieldError = Refused<unknown> & { readonly row?: number };
 
 export interface QuestionForm {
   readonly mode: FormMode;
   readonly answer: Explained | null;
   /** By the name of the field. */
-  readonly faults: Readonly<Record<string, SlotFault | undefined>>;
+  readonly fieldErrors: Readonly<Record<string, FieldError | undefined>>;
   /** A refusal that is about no one field, and so is put to the user as a question. */
-  readonly doubt: Refused | null;
-  entryOf(slot: Slot): Entry;
+  readonly clarification: Refused | null;
+  inputOf(field: FieldSpec): FieldInput;
   /** Any change takes the answer and the messages away. */
-  enter(changes: Entries): void;
+  enter(changes: FieldInputs): void;
   /** `assumed` holds for this one answer, and lapses at the next change. */
-  submit(changes?: Entries, assumed?: Entries): void;
+  submit(changes?: FieldInputs, assumed?: FieldInputs): void;
 }
 
-interface Attempt extends Pick<QuestionForm, 'faults' | 'doubt'> {
+interface Attempt extends Pick<QuestionForm, 'fieldErrors' | 'clarification'> {
   readonly mode?: FormMode;
   readonly question?: Question;
-  readonly assumed?: Entries;
+  readonly assumed?: FieldInputs;
 }
 
-const UNTRIED: Attempt = { faults: {}, doubt: null };
+const UNTRIED: Attempt = { fieldErrors: {}, clarification: null };
 
 export function useQuestionForm(mode: FormMode): QuestionForm {
-  const voice = useVoice();
-  const { decimalSeparator } = useWording();
-  const places = useSumlight(fixedPlaces);
-  const remember = useSumlight((state) => state.remember);
-  const changeEntries = useSumlight((state) => state.changeEntries);
-  const own = useSumlight(
-    useShallow((state) => FORMS[mode].map(({ label }) => state.entries[label]))
+  const speech = useSpeech();
+  const { decimalSeparator } = useTranslator();
+  const places = useStoreSelector(fixedPlaces);
+  const addHistoryEntry = useStoreSelector((state) => state.addHistoryEntry);
+  const updateFieldInputs = useStoreSelector((state) => state.updateFieldInputs);
+  const own = useStoreSelector(
+    useShallow((state) => FORMS[mode].map(({ label }) => state.fieldInputs[label]))
   );
   const [last, setLast] = useState(UNTRIED);
   const attempt = last.mode === mode ? last : UNTRIED;
-  const { faults, doubt, question: answered } = attempt;
-  const entryOf = (slot: Slot): Entry =>
-    attempt.assumed?.[slot.label] ?? own[FORMS[mode].indexOf(slot)] ?? blankEntry(slot);
+  const { fieldErrors, clarification, question: answered } = attempt;
+  const inputOf = (field: FieldSpec): FieldInput =>
+    attempt.assumed?.[field.label] ?? own[FORMS[mode].indexOf(field)] ?? blankInput(field);
 
   const answer = useMemo(() => {
-    const outcome = answered && explainTo(places, answered);
+    const outcome = answered && explainRounded(places, answered);
     return outcome?.ok ? outcome : null;
   }, [answered, places]);
 
-  function enter(changes: Entries): void {
-    changeEntries(changes);
+  function enter(changes: FieldInputs): void {
+    updateFieldInputs(changes);
     setLast(UNTRIED);
   }
 
-  function reject(found: readonly (readonly [Slot, SlotFault])[]): void {
+  function reject(found: readonly (readonly [FieldSpec, FieldError])[]): void {
     setLast({
       ...UNTRIED,
       mode,
-      faults: Object.fromEntries(found.map(([slot, fault]) => [slot.name, fault])),
+      fieldErrors: Object.fromEntries(found.map(([field, fault]) => [field.name, fault])),
     });
-    voice.tell(({ say }) =>
-      say(...found.flatMap(([slot, fault]) => [{ key: slot.label }, fault.refusal]))
+    speech.announceAndSpeak(({ toSpeechText }) =>
+      toSpeechText(...found.flatMap(([field, fault]) => [{ key: field.label }, fault.refusal]))
     );
   }
 
-  function submit(changes: Entries = {}, assumed = attempt.assumed): void {
+  function submit(changes: FieldInputs = {}, assumed = attempt.assumed): void {
     const fresh = { ...changes, ...assumed };
-    changeEntries(changes);
+    updateFieldInputs(changes);
     const fields: Record<string, unknown> = { mode };
-    const unread: [Slot, SlotFault][] = [];
-    for (const slot of FORMS[mode]) {
-      const reading = readSlot(slot, fresh[slot.label] ?? entryOf(slot), decimalSeparator);
-      if (!reading.ok) unread.push([slot, reading]);
-      else if (reading.value !== undefined) fields[slot.name] = reading.value;
+    const unread: [FieldSpec, FieldError][] = [];
+    for (const field of FORMS[mode]) {
+      const reading = parseField(field, fresh[field.label] ?? inputOf(field), decimalSeparator);
+      if (!reading.ok) unread.push([field, reading]);
+      else if (reading.value !== undefined) fields[field.name] = reading.value;
     }
     if (unread.length > 0) return reject(unread);
 
     const question = fields as Question;
-    const outcome = explainTo(places, question);
+    const outcome = explainRounded(places, question);
     if (!outcome.ok) {
-      const slot = FORMS[mode].find(({ name }) => name === outcome.refusal.field);
-      if (slot) return reject([[slot, outcome]]);
-      voice.echo(({ say }) => say(outcome.refusal));
-      return setLast({ ...UNTRIED, mode, doubt: outcome });
+      const field = FORMS[mode].find(({ name }) => name === outcome.refusal.field);
+      if (field) return reject([[field, outcome]]);
+      speech.speakIfEnabled(({ toSpeechText }) => toSpeechText(outcome.refusal));
+      return setLast({ ...UNTRIED, mode, clarification: outcome });
     }
     Keyboard.dismiss();
     setLast({ ...UNTRIED, mode, question, assumed });
-    if (!answered) afterPaint(() => remember(question, outcome));
-    const { report } = outcome;
-    if (report) voice.tell(({ say }) => say(...reportSentences(report)));
+    if (!answered) afterPaint(() => addHistoryEntry(question, outcome));
+    const { summary } = outcome;
+    if (summary)
+      speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...summarySentences(summary)));
   }
 
   return {
     mode,
     answer,
-    faults,
-    doubt,
+    fieldErrors,
+    clarification,
     enter,
     submit,
-    entryOf,
+    inputOf,
   };
 }

@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
-import { type Preset, type PresetList, useSumlight } from '@/store';
+import { type Preset, type PresetList, useStoreSelector } from '@/store';
 import type { Settings } from '@/types/settings';
 
 export function useSetting<Name extends keyof Settings>(
   name: Name
 ): [value: Settings[Name], set: (value: Settings[Name]) => void] {
-  const choose = useSumlight((state) => state.choose);
-  return [useSumlight((state) => state.settings[name]), (value) => choose({ [name]: value })];
+  const choose = useStoreSelector((state) => state.updateSettings);
+  return [useStoreSelector((state) => state.settings[name]), (value) => choose({ [name]: value })];
 }
 
 export function usePresets(list: PresetList): Preset[] {
-  const saved = useSumlight((state) => state[list]);
+  const saved = useStoreSelector((state) => state[list]);
   return useMemo(
     () =>
       [...saved]

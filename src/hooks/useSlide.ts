@@ -3,7 +3,7 @@ import { Animated, Platform } from 'react-native';
 
 import { MOTION } from '@/theme';
 
-import { useStillness } from './useStillness';
+import { usePrefersReducedMotion } from './usePrefersReducedMotion';
 
 export interface Slide {
   readonly offset: Animated.Value;
@@ -12,13 +12,14 @@ export interface Slide {
 
 /** How far something has been dragged from its place. */
 export function useSlide(): Slide {
-  const still = useStillness();
+  const reducedMotion = usePrefersReducedMotion();
   return useMemo(() => {
     const offset = new Animated.Value(0);
     const spring = { toValue: 0, useNativeDriver: Platform.OS !== 'web', ...MOTION.snap };
     return {
       offset,
-      springBack: () => (still ? offset.setValue(0) : Animated.spring(offset, spring).start()),
+      springBack: () =>
+        reducedMotion ? offset.setValue(0) : Animated.spring(offset, spring).start(),
     };
-  }, [still]);
+  }, [reducedMotion]);
 }

@@ -1,7 +1,7 @@
 /** Dates as headings. The names come from the language files, as not every device has them in Māori. */
-import type { Wording } from './wording';
+import type { Translator } from './translator';
 
-export function dayName(day: Date, today: Date, { t }: Wording): string {
+export function dayName(day: Date, today: Date, { t }: Translator): string {
   const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
   if (day.toDateString() === today.toDateString()) return t('history.today');
   if (day.toDateString() === yesterday.toDateString()) return t('history.yesterday');

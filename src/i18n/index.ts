@@ -1,5 +1,5 @@
 export { dayName } from './days';
 export { suggestedWords } from './keyWords';
 export { type Run, template } from './messages';
-export { useWording, type Wording, wordingFor, WordingScope } from './wording';
-export { DIGIT_GAP, grouped, type Marks, NO_BREAK } from './writing';
+export { createTranslator, I18nContext, type Translator, useTranslator } from './translator';
+export { DIGIT_GAP, grouped, type Marks, NO_BREAK } from './sumFormatting';

@@ -21,7 +21,7 @@ export function timeInWords(time: string, language: Language): Phrase {
 }
 
 /** With a language the numbers and units are words; without one, figures and short units. */
-export function lengthPhrase(length: number, inWords?: Language): Phrase {
+export function durationPhrase(length: number, inWords?: Language): Phrase {
   const style = inWords ? 'long' : 'short';
   const unit = (name: 'hours' | 'minutes', count: number): Phrase => ({
     key: `time.${style}.${name}`,

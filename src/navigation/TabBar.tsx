@@ -8,15 +8,15 @@ import Settings from 'lucide-react-native/icons/settings';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { Print } from '@/components/common/Print';
-import { Tap } from '@/components/common/Tap';
-import { useStage } from '@/hooks/useRoom';
-import { useVoice } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
+import { AppText } from '@/components/common/AppText';
+import { flexStyles } from '@/components/common/flexStyles';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { useWindowLayout } from '@/hooks/useLayout';
+import { useSpeech } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
 import { arrowsMoveFocus } from '@/services/device';
-import { useSumlight } from '@/store';
-import { ROUND, TARGET, TYPE, useLook } from '@/theme';
+import { useStoreSelector } from '@/store';
+import { FONT_SIZES, MIN_TAP_SIZE, RADII, useAppTheme } from '@/theme';
 import { type TabName, TABS } from '@/types/routes';
 
 export const RAIL_WIDTH = 96;
@@ -39,61 +39,61 @@ interface TabProps {
 }
 
 function Tab({ tab, points, width }: TabProps): ReactElement {
-  const { t } = useWording();
-  const { palette } = useLook();
-  const { hush } = useVoice();
-  const chosen = useSumlight((state) => state.tab === tab);
-  const openTab = useSumlight((state) => state.openTab);
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
+  const { stopSpeech } = useSpeech();
+  const chosen = useStoreSelector((state) => state.tab === tab);
+  const openTab = useStoreSelector((state) => state.openTab);
   const Icon = TAB_ICONS[tab];
-  const tone = chosen ? 'accent' : 'quiet';
+  const colour = chosen ? 'accent' : 'quiet';
 
   function open(): void {
-    hush();
+    stopSpeech();
     openTab(tab);
   }
 
   return (
-    <Tap
+    <LabelledPressable
       role="tab"
       aria-selected={chosen}
       testID={`tab-${tab}`}
       label={t(`tab.${tab}`)}
       onPress={open}
-      style={[arrange.middle, styles.tab, { flexBasis: width }]}
+      style={[flexStyles.middle, styles.tab, { flexBasis: width }]}
     >
       <View
         style={[
-          arrange.middle,
+          flexStyles.middle,
           styles.pill,
           chosen && { backgroundColor: palette.wash, borderColor: palette.accent },
         ]}
       >
-        <Icon size={22} color={palette[tone]} />
+        <Icon size={22} color={palette[colour]} />
       </View>
       {points > 0 && (
-        <Print points={points} strong={chosen} tone={tone} style={arrange.centred}>
+        <AppText points={points} bold={chosen} colour={colour} style={flexStyles.centred}>
           {t(`tab.${tab}`)}
-        </Print>
+        </AppText>
       )}
-    </Tap>
+    </LabelledPressable>
   );
 }
 
 export const TabBar = memo(function TabBar(): ReactElement {
-  const { t } = useWording();
-  const { palette, sized, widthOf } = useLook();
-  const { shape, width } = useStage();
+  const { t } = useTranslator();
+  const { palette, scaleFont, estimateTextWidth } = useAppTheme();
+  const { shape, width } = useWindowLayout();
 
   const rail = shape === 'side';
 
   // Tabs share the bar by the length of their words. If those cannot fit, the icons stand alone.
   const widthsAt = (size: number): number[] =>
-    TABS.map((tab) => Math.max(TARGET, widthOf(t(`tab.${tab}`), size) + 4));
+    TABS.map((tab) => Math.max(MIN_TAP_SIZE, estimateTextWidth(t(`tab.${tab}`), size) + 4));
   const fits = (size: number): boolean =>
     rail
       ? Math.max(...widthsAt(size)) <= RAIL_WIDTH
       : widthsAt(size).reduce((a, b) => a + b) <= width;
-  let points = sized(TYPE.tiny);
+  let points = scaleFont(FONT_SIZES.tiny);
   while (points >= SMALLEST_WORD && !fits(points)) points--;
   const worded = points >= SMALLEST_WORD;
   const widths = widthsAt(worded ? points : 0);
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   pill: {
     width: 46,
     height: 30,
-    borderRadius: ROUND.card,
+    borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: 'transparent',
   },

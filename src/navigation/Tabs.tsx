@@ -12,21 +12,21 @@ import {
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { RoomScope, useStage } from '@/hooks/useRoom';
+import { flexStyles } from '@/components/common/flexStyles';
+import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
-import { useSumlight } from '@/store';
+import { useStoreSelector } from '@/store';
 import { type TabName, TABS } from '@/types/routes';
 
-import { laterScreens, loadLater } from './loadLater';
+import { lazyScreen, loadLazyScreens } from './lazyScreen';
 import { RAIL_WIDTH, TabBar } from './TabBar';
 
 const SCREENS: Readonly<Record<TabName, ComponentType>> = {
   calculator: CalculatorScreen,
-  time: loadLater('TimeScreen'),
-  percent: loadLater('PercentScreen'),
-  history: loadLater('HistoryScreen'),
-  settings: loadLater('SettingsScreen'),
+  time: lazyScreen('TimeScreen'),
+  percent: lazyScreen('PercentScreen'),
+  history: lazyScreen('HistoryScreen'),
+  settings: lazyScreen('SettingsScreen'),
 };
 
 const BUILD_PAUSE_MS = 400;
@@ -41,9 +41,9 @@ const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): R
 });
 
 export function Tabs(): ReactElement {
-  const { shape, width } = useStage();
-  const current = useSumlight((state) => state.tab);
-  const openTab = useSumlight((state) => state.openTab);
+  const { shape, width } = useWindowLayout();
+  const current = useStoreSelector((state) => state.tab);
+  const openTab = useStoreSelector((state) => state.openTab);
   const [opened, setOpened] = useState<readonly TabName[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
 
@@ -53,7 +53,7 @@ export function Tabs(): ReactElement {
     if (!next) return undefined;
     const build = (): void => setOpened((built) => [...new Set([...built, next])]);
     // If the network drops before they arrive, the calculator must carry on undisturbed.
-    const arrived = laterScreens().catch(() => null);
+    const arrived = loadLazyScreens().catch(() => null);
     const timer = setTimeout(async () => (await arrived) && startTransition(build), BUILD_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [opened]);
@@ -71,9 +71,9 @@ export function Tabs(): ReactElement {
   );
 
   return (
-    <View style={[arrange.fill, shape === 'side' && styles.sideways]}>
-      <RoomScope value={shape === 'side' ? width - RAIL_WIDTH : width}>
-        <View style={arrange.fill}>
+    <View style={[flexStyles.fill, shape === 'side' && styles.sideways]}>
+      <AvailableWidthContext value={shape === 'side' ? width - RAIL_WIDTH : width}>
+        <View style={flexStyles.fill}>
           {opened.map((tab) => (
             <View
               key={tab}
@@ -85,7 +85,7 @@ export function Tabs(): ReactElement {
             </View>
           ))}
         </View>
-      </RoomScope>
+      </AvailableWidthContext>
       <TabBar />
     </View>
   );

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Display } from '@/components/display/Display';
-import { Keys } from '@/components/keypad/Keys';
+import { Keypad } from '@/components/keypad/Keypad';
 import { StepsBeside } from '@/components/workings/StepsBeside';
 import { useCalculator } from '@/hooks/useCalculator';
-import { RoomScope, useRoom, useStage } from '@/hooks/useRoom';
+import { AvailableWidthContext, useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
 import { SPACE } from '@/theme';
 
 /** Of the window: the keys' height when upright, and the width of their side when it is split. */
@@ -14,38 +14,38 @@ const KEYS_SHARE = 0.5;
 const SPLIT_SHARE = 0.58;
 
 export function CalculatorScreen(): ReactElement {
-  const { shape, height } = useStage();
-  const room = useRoom();
+  const { shape, height } = useWindowLayout();
+  const availableWidth = useAvailableWidth();
   const actions = useCalculator(shape === 'wide');
-  const keysWidth = shape === 'tall' ? room : Math.round(room * SPLIT_SHARE);
-  const otherWidth = room - keysWidth;
+  const keysWidth = shape === 'tall' ? availableWidth : Math.round(availableWidth * SPLIT_SHARE);
+  const otherWidth = availableWidth - keysWidth;
   const onSide = shape === 'side';
   const mainWidth = onSide ? otherWidth : keysWidth;
 
   const keys = (
-    <RoomScope value={keysWidth - 2 * SPACE.hair}>
+    <AvailableWidthContext value={keysWidth - 2 * SPACE.hair}>
       <ScrollView
         alwaysBounceVertical={false}
         style={!onSide && styles.below}
         contentContainerStyle={styles.keys}
       >
-        <Keys height={onSide ? height - SPACE.base : height * KEYS_SHARE} onKey={actions.press} />
+        <Keypad height={onSide ? height - SPACE.base : height * KEYS_SHARE} onKey={actions.press} />
       </ScrollView>
-    </RoomScope>
+    </AvailableWidthContext>
   );
   return (
     <View style={styles.split}>
       <View style={[{ width: mainWidth }, onSide && styles.lifted]}>
-        <RoomScope value={mainWidth - 2 * SPACE.tight}>
+        <AvailableWidthContext value={mainWidth - 2 * SPACE.tight}>
           <Display actions={actions} />
-        </RoomScope>
+        </AvailableWidthContext>
         {!onSide && keys}
       </View>
       {onSide && keys}
       {shape === 'wide' && (
-        <RoomScope value={otherWidth}>
+        <AvailableWidthContext value={otherWidth}>
           <StepsBeside />
-        </RoomScope>
+        </AvailableWidthContext>
       )}
     </View>
   );

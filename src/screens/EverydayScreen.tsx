@@ -2,23 +2,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/common/AppText';
 import { Body, PushedPage } from '@/components/common/Page';
-import { Print } from '@/components/common/Print';
 import { QuestionCards } from '@/components/forms/QuestionCards';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import type { Routes } from '@/types/routes';
 
 export function EverydayScreen({
   navigation,
 }: NativeStackScreenProps<Routes, 'Everyday'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <PushedPage title={t('everyday.title')}>
       <Body>
-        <Print tone="quiet">{t('form.whichQuestion')}</Print>
+        <AppText colour="quiet">{t('form.whichQuestion')}</AppText>
         <QuestionCards
           modes={['split', 'enough', 'pay', 'recipe', 'cheaper']}
-          onChoose={(mode) => navigation.navigate('Errand', { mode })}
+          onChoose={(mode) => navigation.navigate('EverydayQuestion', { mode })}
         />
       </Body>
     </PushedPage>

@@ -6,14 +6,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/common/Button';
-import { Confirm } from '@/components/common/Confirm';
-import { Empty } from '@/components/common/Empty';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Heading } from '@/components/common/Heading';
 import { pageStyles, TabPage } from '@/components/common/Page';
-import { Strip } from '@/components/common/Strip';
-import { EntryRow } from '@/components/history/EntryRow';
-import { dayName, useWording } from '@/i18n';
-import { useSumlight, useSumlightStore } from '@/store';
+import { Snackbar } from '@/components/common/Snackbar';
+import { HistoryRow } from '@/components/history/HistoryRow';
+import { dayName, useTranslator } from '@/i18n';
+import { useStoreApi, useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 import { screenFor } from '@/types/routes';
 import type { HistoryEntry } from '@/types/saved';
@@ -22,13 +22,14 @@ const dayOf = (entry?: HistoryEntry): string | undefined =>
   entry && new Date(entry.createdAt).toDateString();
 
 export function HistoryScreen(): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const translator = useTranslator();
+  const { t } = translator;
   const navigation = useNavigation();
-  const history = useSumlight((state) => state.history);
-  const { forget, forgetAll, bringBack, announce, openTab } = useSumlightStore().getState();
+  const history = useStoreSelector((state) => state.history);
+  const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, announce, openTab } =
+    useStoreApi().getState();
   // Read on every change to the store, so that "Today" is still right after midnight.
-  const today = useSumlight(() => new Date().setHours(0, 0, 0, 0));
+  const today = useStoreSelector(() => new Date().setHours(0, 0, 0, 0));
   // Newest first, so that undo can take back several deletions in turn.
   const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
 
@@ -38,20 +39,20 @@ export function HistoryScreen(): ReactElement {
   );
   const remove = useCallback(
     (entry: HistoryEntry) => {
-      forget(entry.id);
+      deleteHistoryEntry(entry.id);
       setDeleted((earlier) => [entry, ...earlier]);
       announce(t('history.deleted'));
     },
-    [forget, announce, t]
+    [deleteHistoryEntry, announce, t]
   );
 
   function undo(): void {
-    bringBack(deleted[0]);
+    restoreHistoryEntry(deleted[0]);
     setDeleted(deleted.slice(1));
   }
 
   function clear(): void {
-    forgetAll();
+    deleteAllHistory();
     setDeleted([]);
   }
 
@@ -62,11 +63,11 @@ export function HistoryScreen(): ReactElement {
         {first && (
           <View style={styles.day}>
             <Heading level={2}>
-              {dayName(new Date(item.createdAt), new Date(today), wording)}
+              {dayName(new Date(item.createdAt), new Date(today), translator)}
             </Heading>
           </View>
         )}
-        <EntryRow
+        <HistoryRow
           entry={item}
           first={first}
           last={dayOf(item) !== dayOf(history[index + 1])}
@@ -82,7 +83,9 @@ export function HistoryScreen(): ReactElement {
       <TabPage
         title={t('tab.history')}
         action={
-          history.length > 0 && <Confirm about="history.clear" kind="bare" onConfirm={clear} />
+          history.length > 0 && (
+            <ConfirmButton about="history.clear" kind="bare" onConfirm={clear} />
+          )
         }
       >
         <FlatList
@@ -94,13 +97,13 @@ export function HistoryScreen(): ReactElement {
           windowSize={5}
           contentContainerStyle={[pageStyles.body, styles.list]}
           ListEmptyComponent={
-            <Empty icon={History} text={t('history.empty')}>
+            <EmptyState icon={History} text={t('history.empty')}>
               <Button label={t('history.start')} onPress={() => openTab('calculator')} />
-            </Empty>
+            </EmptyState>
           }
         />
         {deleted.length > 0 && (
-          <Strip
+          <Snackbar
             text={t('history.deleted')}
             action={{ label: t('history.undo'), onPress: undo }}
             onClose={() => setDeleted([])}

@@ -2,18 +2,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
-import { Chip, OneOf } from '@/components/common/Chip';
+import { Chip, RadioGroup } from '@/components/common/Chip';
+import { Dialog } from '@/components/common/Dialog';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Heading } from '@/components/common/Heading';
 import { TabPage } from '@/components/common/Page';
-import { Prompt } from '@/components/common/Prompt';
-import { Segments } from '@/components/common/Segments';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 
 const PERCENT_MODES = [
   'of',
@@ -26,7 +26,7 @@ const PERCENT_MODES = [
 const TAX_MODES = ['addTax', 'removeTax'] as const;
 
 export function PercentScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [topic, setTopic] = useState<'percent' | 'tax'>('percent');
   const [percentMode, setPercentMode] = useState<(typeof PERCENT_MODES)[number]>('of');
   const [taxMode, setTaxMode] = useState<(typeof TAX_MODES)[number]>('addTax');
@@ -43,7 +43,7 @@ export function PercentScreen(): ReactElement {
   return (
     <TabPage title={t('percent.title')}>
       <FormBody form={form}>
-        <Segments
+        <SegmentedControl
           label={t('form.kind')}
           choices={['percent', 'tax']}
           chosen={topic}
@@ -58,12 +58,12 @@ export function PercentScreen(): ReactElement {
               label={title}
               aria-label={`${title} ${t('form.changeQuestion')}`}
               onPress={() => setChoosing(true)}
-              style={arrange.spread}
+              style={flexStyles.spread}
             />
           ) : (
             <>
               <Heading level={2}>{title}</Heading>
-              <OneOf label={t('percent.topic.tax')}>
+              <RadioGroup label={t('percent.topic.tax')}>
                 {TAX_MODES.map((way) => (
                   <Chip
                     key={way}
@@ -72,15 +72,15 @@ export function PercentScreen(): ReactElement {
                     onPress={() => setTaxMode(way)}
                   />
                 ))}
-              </OneOf>
+              </RadioGroup>
             </>
           )}
         </FormCard>
       </FormBody>
       {choosing && (
-        <Prompt title={t('form.whichQuestion')} onClose={() => setChoosing(false)}>
+        <Dialog title={t('form.whichQuestion')} onClose={() => setChoosing(false)}>
           <QuestionCards modes={PERCENT_MODES} onChoose={choose} />
-        </Prompt>
+        </Dialog>
       )}
     </TabPage>
   );

@@ -1,26 +1,26 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
 import { type ReactElement, useState } from 'react';
 
-import { Chip, OneOf } from '@/components/common/Chip';
+import { Chip, RadioGroup } from '@/components/common/Chip';
 import { Heading } from '@/components/common/Heading';
 import { TabPage } from '@/components/common/Page';
-import { Segments } from '@/components/common/Segments';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
 import { MidnightPrompt } from '@/components/time/MidnightPrompt';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import type { TimeQuestion } from '@/types/question';
 
 export function TimeScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [mode, setMode] = useState<TimeQuestion['mode']>('difference');
   const form = useQuestionForm(mode);
   const group = mode === 'countBack' ? 'elapsed' : mode;
   return (
     <TabPage title={t('tab.time')}>
       <FormBody form={form}>
-        <Segments
+        <SegmentedControl
           label={t('form.kind')}
           choices={['elapsed', 'difference', 'addDurations']}
           chosen={group}
@@ -30,7 +30,7 @@ export function TimeScreen(): ReactElement {
         <FormCard form={form}>
           <Heading level={2}>{t(`time.${mode}.title`)}</Heading>
           {group === 'elapsed' && (
-            <OneOf label={t('time.direction')}>
+            <RadioGroup label={t('time.direction')}>
               {(['elapsed', 'countBack'] as const).map((way) => (
                 <Chip
                   key={way}
@@ -39,11 +39,11 @@ export function TimeScreen(): ReactElement {
                   onPress={() => setMode(way)}
                 />
               ))}
-            </OneOf>
+            </RadioGroup>
           )}
         </FormCard>
       </FormBody>
-      {form.doubt && <MidnightPrompt form={form} doubt={form.doubt} />}
+      {form.clarification && <MidnightPrompt form={form} doubt={form.clarification} />}
     </TabPage>
   );
 }

@@ -4,34 +4,34 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Emblem } from '@/components/common/Emblem';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Heading } from '@/components/common/Heading';
+import { Logo } from '@/components/common/Logo';
 import { Body, Column } from '@/components/common/Page';
-import { Print } from '@/components/common/Print';
-import { NoticeStrip } from '@/components/common/Strip';
+import { NoticeSnackbar } from '@/components/common/Snackbar';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { LimitedField } from '@/components/settings/LimitedField';
-import { LayoutChoice } from '@/components/settings/TickedChoices';
-import { useWording } from '@/i18n';
-import { useSumlight } from '@/store';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { LayoutChoice } from '@/components/settings/PreviewChoices';
+import { useTranslator } from '@/i18n';
+import { useStoreSelector } from '@/store';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import { LONGEST_TEXT } from '@/types/settings';
 
 export function WelcomeScreen(): ReactElement {
-  const { t } = useWording();
-  const { palette } = useLook();
-  const choose = useSumlight((state) => state.choose);
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
+  const choose = useStoreSelector((state) => state.updateSettings);
   const [name, setName] = useState('');
   const greeting = name.trim() && `${t('calculator.hello')}, ${name.trim()}`;
 
   return (
     <Column>
-      <NoticeStrip />
+      <NoticeSnackbar />
       <Body>
-        <View style={[arrange.wrap, arrange.spread, styles.top]}>
-          <Emblem size={64} />
+        <View style={[flexStyles.wrap, flexStyles.spread, styles.top]}>
+          <Logo size={64} />
           <Button
             kind="bare"
             testID="welcome-skip"
@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactElement {
           <Heading level={1} size={28}>
             {t('welcome.title')}
           </Heading>
-          <Print tone="quiet">{t('welcome.tagline')}</Print>
+          <AppText colour="quiet">{t('welcome.tagline')}</AppText>
         </View>
         <LimitedField
           label={t('welcome.name')}
@@ -53,11 +53,11 @@ export function WelcomeScreen(): ReactElement {
         />
         <LanguageChoice />
         <LayoutChoice />
-        <View style={[arrange.row, styles.promise]}>
+        <View style={[flexStyles.row, styles.promise]}>
           <ShieldCheck size={20} color={palette.quiet} />
-          <Print size={TYPE.small} tone="quiet" style={arrange.fill}>
+          <AppText size={FONT_SIZES.small} colour="quiet" style={flexStyles.fill}>
             {t('welcome.privacy')}
-          </Print>
+          </AppText>
         </View>
         <Button
           kind="filled"

@@ -3,22 +3,22 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Advice } from '@/components/common/Advice';
-import { arrange } from '@/components/common/arrange';
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { flexStyles } from '@/components/common/flexStyles';
+import { InlineMessage } from '@/components/common/InlineMessage';
 import { Body, PushedPage, SideBySide } from '@/components/common/Page';
-import { Print } from '@/components/common/Print';
-import { ReportCard } from '@/components/workings/ReportCard';
+import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepBar } from '@/components/workings/StepBar';
-import { stepScript } from '@/components/workings/StepCard';
+import { stepSpeechText } from '@/components/workings/StepCard';
 import { StepList } from '@/components/workings/StepList';
 import { AskedSum, CheckCard, SumCard } from '@/components/workings/SumCard';
-import { useStage } from '@/hooks/useRoom';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
-import { type Script, useVoice } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
-import { answerSentence, explainTo, reportSentences } from '@/services/questions';
-import { fixedPlaces, useSumlight } from '@/store';
+import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
+import { answerSentence, explainRounded, summarySentences } from '@/services/questions';
+import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Question, SumQuestion } from '@/types/question';
 import type { Routes } from '@/types/routes';
 import type { Explained } from '@/types/working';
@@ -32,39 +32,41 @@ interface WalkProps {
 }
 
 function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactElement {
-  const { t } = useWording();
-  const voice = useVoice();
-  const places = useSumlight(fixedPlaces);
+  const { t } = useTranslator();
+  const speech = useSpeech();
+  const places = useStoreSelector(fixedPlaces);
   const [afterEquals] = useSetting('afterEquals');
   const [current, setCurrent] = useState(0);
-  const { steps, report } = answer;
+  const { steps, summary } = answer;
   // Every question but a sum comes with a report.
   const sum = question as SumQuestion;
-  const answerLast = afterEquals === 'stepsFirst' && !report && steps.length > 0;
+  const answerLast = afterEquals === 'stepsFirst' && !summary && steps.length > 0;
   const end = answerLast ? steps.length : steps.length - 1;
 
-  const answerScript: Script = ({ say }) =>
-    report ? say(...reportSentences(report)) : say(answerSentence(sum, answer, places));
-  const scriptAt = (at: number): Script =>
-    steps[at] ? stepScript(steps[at], answer) : answerScript;
+  const answerSpeechText: SpeechText = ({ toSpeechText }) =>
+    summary
+      ? toSpeechText(...summarySentences(summary))
+      : toSpeechText(answerSentence(sum, answer, places));
+  const speechTextAt = (at: number): SpeechText =>
+    steps[at] ? stepSpeechText(steps[at], answer) : answerSpeechText;
 
   function moveTo(at: number): void {
     setCurrent(at);
-    voice.tell(scriptAt(at));
+    speech.announceAndSpeak(speechTextAt(at));
   }
 
   const answerCard = useMemo(
     () =>
-      report ? (
-        <ReportCard answer={answer} report={report} />
+      summary ? (
+        <AnswerSummaryCard answer={answer} report={summary} />
       ) : (
         <SumCard question={sum} answer={answer} />
       ),
-    [answer, report, sum]
+    [answer, summary, sum]
   );
   const footer = (
-    <View style={arrange.stack}>
-      {steps.length === 0 && <Print tone="quiet">{t('workings.noSteps')}</Print>}
+    <View style={flexStyles.stack}>
+      {steps.length === 0 && <AppText colour="quiet">{t('workings.noSteps')}</AppText>}
       {answerLast && answerCard}
       <CheckCard answer={answer} />
     </View>
@@ -87,7 +89,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   );
   const bar = (
     <StepBar
-      script={scriptAt(current)}
+      speechText={speechTextAt(current)}
       onPrevious={current > 0 ? () => moveTo(current - 1) : undefined}
       onNext={current < end ? () => moveTo(current + 1) : undefined}
       onDone={onDone}
@@ -112,11 +114,11 @@ export function WorkingsScreen({
   route,
   navigation,
 }: NativeStackScreenProps<Routes, 'Workings' | 'Solve'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { question } = route.params;
-  const split = useStage().shape !== 'tall';
-  const places = useSumlight(fixedPlaces);
-  const outcome = useMemo(() => explainTo(places, question), [places, question]);
+  const split = useWindowLayout().shape !== 'tall';
+  const places = useStoreSelector(fixedPlaces);
+  const outcome = useMemo(() => explainRounded(places, question), [places, question]);
   return (
     <PushedPage
       broad={split}
@@ -131,7 +133,7 @@ export function WorkingsScreen({
         />
       ) : (
         <Body>
-          <Advice message={outcome.refusal} />
+          <InlineMessage message={outcome.refusal} />
         </Body>
       )}
     </PushedPage>

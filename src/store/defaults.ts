@@ -1,12 +1,12 @@
 /** What a fresh install starts with. */
 import { deviceLanguage } from '@/services/device';
-import type { Saved } from '@/types/saved';
+import type { SavedData } from '@/types/saved';
 import type { Language, Separator, Settings } from '@/types/settings';
 
 export const separatorFor = (language: Language): Separator =>
   language === 'de' ? 'comma' : 'point';
 
-export const freshSettings = (language: Language = deviceLanguage()): Settings => ({
+export const defaultSettings = (language: Language = deviceLanguage()): Settings => ({
   id: 1,
   greeting: '',
   language,
@@ -33,7 +33,7 @@ export const freshSettings = (language: Language = deviceLanguage()): Settings =
   onboarded: false,
 });
 
-export const FRESH_LISTS: Omit<Saved, 'settings'> = {
+export const DEFAULT_LISTS: Omit<SavedData, 'settings'> = {
   keyLabels: [],
   taxPresets: ['10', '15', '20'].map((ratePercent, at) => ({
     id: at + 1,

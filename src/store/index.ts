@@ -2,35 +2,39 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Shelf } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/storage';
 
-import { type HistoryPart, historyPart } from './slices/history';
-import { type PadPart, padPart } from './slices/pad';
-import { type SavedPart, savedPart } from './slices/saved';
-import { type SettingsPart, settingsPart } from './slices/settings';
-import { type ShellPart, shellPart } from './slices/shell';
+import { createHistorySlice, type HistorySlice } from './slices/history';
+import { createInputSlice, type InputSlice } from './slices/input';
+import { createPreferencesSlice, type PreferencesSlice } from './slices/preferences';
+import { createSavedDataSlice, type SavedDataSlice } from './slices/savedData';
+import { createShellSlice, type ShellSlice } from './slices/shell';
 
-export type { Preset, PresetList } from './slices/settings';
+export type { Preset, PresetList } from './slices/preferences';
 
-export type SumlightState = SavedPart & ShellPart & SettingsPart & HistoryPart & PadPart;
+export type SumlightState = SavedDataSlice &
+  ShellSlice &
+  PreferencesSlice &
+  HistorySlice &
+  InputSlice;
 export type SumlightStore = StoreApi<SumlightState>;
 
-export const storeOver = (shelf: Shelf): SumlightStore =>
+export const createSumlightStore = (storage: KeyValueStorage): SumlightStore =>
   createStore<SumlightState>()((...tools) => ({
-    ...savedPart(shelf)(...tools),
-    ...shellPart(...tools),
-    ...settingsPart(...tools),
-    ...historyPart(...tools),
-    ...padPart(...tools),
+    ...createSavedDataSlice(storage)(...tools),
+    ...createShellSlice(...tools),
+    ...createPreferencesSlice(...tools),
+    ...createHistorySlice(...tools),
+    ...createInputSlice(...tools),
   }));
 
-export const StoreScope = createContext<SumlightStore>(null as never);
+export const StoreContext = createContext<SumlightStore>(null as never);
 
 /** For handlers, which read the state when they run and cause no redraw. */
-export const useSumlightStore = (): SumlightStore => useContext(StoreScope);
+export const useStoreApi = (): SumlightStore => useContext(StoreContext);
 
-export const useSumlight = <Picked>(pick: (state: SumlightState) => Picked): Picked =>
-  useStore(useSumlightStore(), pick);
+export const useStoreSelector = <Picked>(pick: (state: SumlightState) => Picked): Picked =>
+  useStore(useStoreApi(), pick);
 
 /** The user's fixed decimal places, or null for automatic. */
 export const fixedPlaces = ({ settings }: SumlightState): number | null =>

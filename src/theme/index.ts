@@ -1,4 +1,4 @@
-export { FACES } from './faces';
-export { type Look, lookFor, LookScope, useLook } from './look';
+export { FONTS } from './fonts';
+export { type AppTheme, AppThemeContext, buildTheme, useAppTheme } from './appTheme';
 export { type Palette, paletteFor, TINTS } from './palette';
 export * from './tokens';

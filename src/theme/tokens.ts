@@ -1,8 +1,8 @@
 /** Sizes and motion that never change with the settings. */
 
 export const SPACE = { hair: 4, tight: 8, snug: 12, base: 16, loose: 24, wide: 32 } as const;
-export const ROUND = { small: 8, key: 12, card: 16, dialog: 24, pill: 999 } as const;
-export const TYPE = {
+export const RADII = { small: 8, key: 12, card: 16, dialog: 24, pill: 999 } as const;
+export const FONT_SIZES = {
   tiny: 12,
   small: 14,
   body: 16,
@@ -15,7 +15,7 @@ export const TYPE = {
 export const LARGEST_TEXT_SCALE = 2;
 
 /** The least height and width of anything that can be tapped. */
-export const TARGET = 48;
+export const MIN_TAP_SIZE = 48;
 export const WIDEST_PAGE = 640;
 
 export const MOTION = {

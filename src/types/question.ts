@@ -51,4 +51,4 @@ export type EverydayQuestion = Readonly<
 
 export type Question = SumQuestion | TimeQuestion | PercentQuestion | EverydayQuestion;
 
-export type Asking<Mode extends Question['mode']> = Extract<Question, { mode: Mode }>;
+export type QuestionOfMode<Mode extends Question['mode']> = Extract<Question, { mode: Mode }>;

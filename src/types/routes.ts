@@ -14,7 +14,7 @@ export type Routes = {
   /** `number` is an answer as it was shown, in plain form. */
   Meaning: { number: string };
   Everyday: undefined;
-  Errand: { mode: EverydayQuestion['mode'] };
+  EverydayQuestion: { mode: EverydayQuestion['mode'] };
 };
 
 export const screenFor = (kind?: Explained['kind']): 'Solve' | 'Workings' =>

@@ -15,7 +15,7 @@ export interface HistoryEntry {
   readonly steps: readonly unknown[];
 }
 
-export interface Saved {
+export interface SavedData {
   readonly settings: Settings;
   readonly keyLabels: readonly KeyLabel[];
   readonly taxPresets: readonly TaxPreset[];
@@ -23,4 +23,4 @@ export interface Saved {
   readonly history: readonly HistoryEntry[];
 }
 
-export type SavedKey = keyof Saved;
+export type SavedKey = keyof SavedData;

@@ -46,7 +46,7 @@ export interface Step {
 }
 
 /** The answer to a question asked in words, rounded and ready to show. */
-export interface Report {
+export interface AnswerSummary {
   /** The question and its answer in brief, for history. */
   readonly asked: PhraseValue;
   readonly found: PhraseValue;
@@ -56,7 +56,7 @@ export interface Report {
   readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];
   readonly pictures: readonly Picture[];
   /** The number that can be sent to the calculator. */
-  readonly onward?: string;
+  readonly reusableValue?: string;
 }
 
 export const ANSWER_KINDS = [
@@ -80,7 +80,7 @@ export interface Explained {
   readonly check?: string;
   /** For a time of day: how many midnights were passed, negative when counting back. */
   readonly daysLater?: number;
-  readonly report?: Report;
+  readonly summary?: AnswerSummary;
 }
 
 export interface Refusal extends Phrase {

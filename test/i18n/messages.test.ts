@@ -5,7 +5,7 @@ import en from '@/i18n/en.json';
 import mi from '@/i18n/mi.json';
 import { LONGEST_TEXT, WORDED_KEYS } from '@/types/settings';
 
-import { wordingIn } from '../support/sums';
+import { translatorFor } from '../support/sums';
 
 const flat = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([name, value]) =>
@@ -62,7 +62,7 @@ test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
   const missing = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
     throw new TypeError('Not a constructor');
   });
-  expect([61, 122].map((minutes) => wordingIn('de').say({ minutes }))).toEqual([
+  expect([61, 122].map((minutes) => translatorFor('de').toSpeechText({ minutes }))).toEqual([
     'eine Stunde und eine Minute',
     'zwei Stunden und zwei Minuten',
   ]);

@@ -10,8 +10,8 @@ import { faultsIn } from './faults';
 import { savePicture } from './picture';
 import { user } from './user';
 import { launch } from '../support/app';
-import { MemoryShelf } from '../support/memoryShelf';
-import { Recorder } from '../support/recorder';
+import { MemoryStorage } from '../support/memoryStorage';
+import { SpeechRecorder } from '../support/speechRecorder';
 import { tour, TOUR_SETTINGS } from '../support/tour';
 
 const PIXEL_SCALES = Platform.select({ ios: [2, 3], android: [2.625, 2.75] });
@@ -58,8 +58,8 @@ test.each(PHONES)(
   async (width, height, language, font, fontScale) => {
     const settings = { ...TOUR_SETTINGS, language, font };
     const window = { width, height, fontScale, scale: PIXEL_SCALES[0] };
-    const speaker = Object.assign(new Recorder(), { failing: ['en', 'de'] });
-    await launch(new MemoryShelf({ settings }), speaker, window);
+    const speechEngine = Object.assign(new SpeechRecorder(), { failing: ['en', 'de'] });
+    await launch(new MemoryStorage({ settings }), speechEngine, window);
 
     const folder = `build/layout/${[Platform.OS, width, language, font, fontScale].join('-')}`;
     const faults = new Set();
@@ -83,7 +83,7 @@ test('the tour leaves out no screen and no dialog', () => {
         .split(/\bfunction (?=[A-Z])/)
         .slice(1)
     )
-    .filter((component) => /^\w+Screen\(|<Prompt\b/.test(component))
+    .filter((component) => /^\w+Screen\(|<Dialog\b/.test(component))
     .map((component) => /\w+/.exec(component)[0]);
   expect(wanted.length).toBeGreaterThan(15);
   expect(wanted.filter((name) => !toured.has(name))).toEqual([]);

@@ -19,7 +19,7 @@ const changes = () =>
     );
 
 test('check 2: 2 + 3 × 4 is 14 in two steps, saved once', async () => {
-  const { shelf } = await open();
+  const { storage } = await open();
   await tapKeys('2+3*4=');
   expect(changes()).toEqual(['3×4 → 12', '2+12 → 14']);
   expect(screen.getByText('Multiply before adding')).toBeVisible();
@@ -28,7 +28,7 @@ test('check 2: 2 + 3 × 4 is 14 in two steps, saved once', async () => {
   expect(shown('result-line')).toMatch(/^=14.*fourteen$/);
   await tapKeys('=');
   expect(screen.getByText('Workings')).toBeVisible();
-  expect(shelf.saved('history')).toMatchObject([
+  expect(storage.saved('history')).toMatchObject([
     {
       kind: 'arithmetic',
       inputText: '2+3*4',
@@ -51,10 +51,10 @@ test('check 3: 3 + ? = 5 is solved by subtracting, on a balance', async () => {
 });
 
 test('check 4: 7 ÷ 0 gives the message, keeps the sum and saves nothing', async () => {
-  const { shelf } = await open();
+  const { storage } = await open();
   await tapKeys('7/0=');
   expect(screen.getByTestId('result-line')).toHaveTextContent("You can't share into 0 groups");
-  expect([shown('sum-line'), shown('mark-working'), shelf.writes]).toEqual(['7÷0', '0', []]);
+  expect([shown('sum-line'), shown('mark-working'), storage.writes]).toEqual(['7÷0', '0', []]);
 });
 
 test('the same message is announced each time', async () => {
@@ -135,17 +135,17 @@ test('only the first cards of a long sum are drawn', async () => {
 });
 
 test('Show me how starts open for one step, comes in order, and can be read aloud', async () => {
-  const { speaker } = await open();
+  const { speechEngine } = await open();
   await tapKeys('52-27=');
   expect(screen.getByLabelText(/stopping at twenty-seven, then thirty, then fifty,/)).toBeVisible();
   await tap('Read this way aloud');
-  expect(speaker.queue[0]).toMatch(/^Start at twenty-seven.*equals twenty-five$/);
+  expect(speechEngine.queue[0]).toMatch(/^Start at twenty-seven.*equals twenty-five$/);
   await tap('Columns');
   expect(shown('method')).not.toContain('12−7=5');
   await tap('And then?');
   expect(shown('method')).toContain('12−7=5');
   await tapId('go-back');
-  expect(speaker.queue).toEqual([]);
+  expect(speechEngine.queue).toEqual([]);
 });
 
 test('with several steps, methods wait until they are opened', async () => {

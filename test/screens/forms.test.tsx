@@ -13,7 +13,7 @@ const drag = (id, first, ...points) =>
 
 describe('Time', () => {
   test('check 7: 09:45 to 12:00, set on wheels and by steps, is 2 h 15 min', async () => {
-    const { shelf } = await open();
+    const { storage } = await open();
     await tapId('tab-time');
     await tap('Pick the time: From');
     drag('Hours', { absoluteY: 0 }, { absoluteY: 120 });
@@ -24,7 +24,7 @@ describe('Time', () => {
     await tap('Work it out');
     expect(shown('answer-card')).toMatch(/^09:45to12:002h15mintwohoursandfifteenminutes/);
     expect(shown('picture-clock')).toBe('123456789101112');
-    expect(shelf.saved('history')).toMatchObject([{ kind: 'time', result: '135' }]);
+    expect(storage.saved('history')).toMatchObject([{ kind: 'time', result: '135' }]);
 
     await tapId('tab-history');
     await tap(/^nine forty-five in the morning to noon/);
@@ -64,14 +64,17 @@ describe('Time', () => {
   });
 
   test('bad input gets a message at its field and stays there', async () => {
-    const { shelf } = await open();
+    const { storage } = await open();
     await tapId('tab-time');
     await tap('Elapsed');
     await tap('Find when to leave');
     await ask({ 'Be there at': '25:70', 'It takes: Hours': '1000' });
-    expect(within(screen.getByTestId('slot-end')).getByText(/not on the clock/)).toBeVisible();
-    expect(shown('slot-durationMin')).toContain('999h');
-    expect([screen.getByLabelText('Be there at').props.value, shelf.writes]).toEqual(['25:70', []]);
+    expect(within(screen.getByTestId('field-end')).getByText(/not on the clock/)).toBeVisible();
+    expect(shown('field-durationMin')).toContain('999h');
+    expect([screen.getByLabelText('Be there at').props.value, storage.writes]).toEqual([
+      '25:70',
+      [],
+    ]);
     await ask({ 'Be there at': '9.10', 'It takes: Hours': '', 'It takes: Minutes': '45' });
     expect(screen.getByText('Leave at 08:25')).toBeVisible();
   });
@@ -92,7 +95,7 @@ describe('Time', () => {
 
 describe('Percent, tax and everyday', () => {
   test('check 9: removing 15% tax from 115 gives 100.00, and a change takes the answer away', async () => {
-    const { shelf } = await open({ decimalMode: 'fixed' });
+    const { storage } = await open({ decimalMode: 'fixed' });
     await tapId('tab-percent');
     await tap('Tax');
     await tap('Remove tax');
@@ -100,7 +103,7 @@ describe('Percent, tax and everyday', () => {
     await ask({ Amount: '115' });
     expect(shown('answer-card')).toContain('Beforetax100.00Taxat15%15.00Withtax115.00');
     expect(screen.getByTestId('picture-square')).toBeVisible();
-    expect(shelf.saved('history')).toMatchObject([{ kind: 'tax', result: '100' }]);
+    expect(storage.saved('history')).toMatchObject([{ kind: 'tax', result: '100' }]);
     await tap('20%');
     expect(screen.queryByTestId('answer-card')).toBeNull();
   });

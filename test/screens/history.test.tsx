@@ -7,13 +7,13 @@ import { open, settle, shown, tap, tapId, tapKeys } from '../support/app';
 const rows = () => screen.queryAllByTestId('history-row').map(shown);
 
 test('check 11: swipe one of three away, undo, and clear all', async () => {
-  const { shelf } = await open({ afterEquals: 'stay' });
+  const { storage } = await open({ afterEquals: 'stay' });
   for (const text of ['1+1=', '2+2=', '3+3=']) await tapKeys(text);
   await tapId('tab-history');
   expect(screen.getByText('Today')).toBeVisible();
 
   async function swipe(translationX) {
-    const gesture = getByGestureTestId(`swipe-${shelf.saved('history')[1].id}`);
+    const gesture = getByGestureTestId(`swipe-${storage.saved('history')[1].id}`);
     act(() => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX }]));
     await settle();
   }
@@ -28,11 +28,11 @@ test('check 11: swipe one of three away, undo, and clear all', async () => {
 
   await tap('Clear all');
   await tap('Cancel');
-  expect(shelf.saved('history')).toHaveLength(3);
+  expect(storage.saved('history')).toHaveLength(3);
   await tap('Clear all');
   await tap('Yes, clear all');
   expect(screen.getByText('Your sums will appear here.')).toBeVisible();
-  expect(shelf.saved('history')).toEqual([]);
+  expect(storage.saved('history')).toEqual([]);
 });
 
 test("an entry reopens in today's language and format", async () => {

@@ -37,7 +37,7 @@ test('the welcome applies the language at once, and makes the greeting', async (
 });
 
 test('check 5: + shows and speaks its chosen word', async () => {
-  const { speaker } = await open();
+  const { speechEngine } = await open();
   await tapId('tab-settings');
   await tap('and');
   await tap('Read aloud', 'switch');
@@ -45,7 +45,7 @@ test('check 5: + shows and speaks its chosen word', async () => {
   await tapId('tab-calculator');
   await tapKeys('+');
   expect(shown('key-add')).toBe('and');
-  expect(speaker.calls).toEqual([{ text: 'and', language: 'en', rate: 0.75 }]);
+  expect(speechEngine.calls).toEqual([{ text: 'and', language: 'en', rate: 0.75 }]);
 });
 
 test('check 6: the dyslexia font and blue shading reach every screen at once', async () => {
@@ -89,7 +89,7 @@ test('check 10: German reaches keys, messages and numbers, and survives a restar
 test('with no Māori voice it speaks English words and says so once', async () => {
   const app = await open({ language: 'mi', readAloud: true });
   await tapKeys('7');
-  expect(app.speaker.calls).toEqual([{ text: 'seven', language: 'en', rate: 1 }]);
+  expect(app.speechEngine.calls).toEqual([{ text: 'seven', language: 'en', rate: 1 }]);
   await tap('Katia tēnei karere');
   await restart(app);
   await tapKeys('7');
@@ -118,7 +118,7 @@ test('what a user types stays text, keeps to its limit, and belongs to its langu
 });
 
 test('tax presets are added, changed and deleted', async () => {
-  const { shelf } = await open();
+  const { storage } = await open();
   await tapId('tab-settings');
   await tap('Add a tax rate');
   await fill({ 'Tax rate': '120', 'Name (if you like)': 'GST' });
@@ -129,7 +129,7 @@ test('tax presets are added, changed and deleted', async () => {
   await tap('Edit 10%');
   await fill({ 'Tax rate': '7' });
   await tap('Save');
-  expect(shelf.saved('taxPresets').map((preset) => preset.ratePercent)).toEqual([
+  expect(storage.saved('taxPresets').map((preset) => preset.ratePercent)).toEqual([
     '7',
     '15',
     '20',
@@ -153,19 +153,19 @@ test('the simple keypad, school signs and plain keys', async () => {
 });
 
 test('reset asks first, and keeps history', async () => {
-  const { shelf } = await open({ greeting: 'Hi', afterEquals: 'stay' });
+  const { storage } = await open({ greeting: 'Hi', afterEquals: 'stay' });
   await tapKeys('1+1=');
   await tapId('tab-settings');
   await tap('Reset all settings');
-  expect(shelf.saved('settings').greeting).toBe('Hi');
+  expect(storage.saved('settings').greeting).toBe('Hi');
   await tap('Yes, reset');
-  expect(shelf.saved('settings')).toMatchObject({ greeting: '', onboarded: true });
-  expect(shelf.saved('history')).toHaveLength(1);
+  expect(storage.saved('settings')).toMatchObject({ greeting: '', onboarded: true });
+  expect(storage.saved('history')).toHaveLength(1);
 });
 
 test('a failed save shows a notice, and the change still applies', async () => {
-  const { shelf } = await open();
-  shelf.rejectWrites = true;
+  const { storage } = await open();
+  storage.rejectWrites = true;
   await tapId('tab-settings');
   await tap('Large');
   expect(screen.getAllByText(/may not be kept/)[0]).toBeVisible();

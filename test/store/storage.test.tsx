@@ -1,23 +1,23 @@
 import { explain } from '@/services/questions';
-import { storeOver } from '@/store';
-import { entryFor } from '@/store/slices/history';
+import { createSumlightStore } from '@/store';
+import { createHistoryEntry } from '@/store/slices/history';
 
 import fixture from '../fixtures/saved-1.0.json';
-import { MemoryShelf } from '../support/memoryShelf';
+import { MemoryStorage } from '../support/memoryStorage';
 
 const pause = (time = 0) => new Promise((done) => setTimeout(done, time));
 const asked = (text) => [{ mode: 'sum', text }, explain({ mode: 'sum', text })];
 const entries = (count, textOf = (at) => `${at}+1`) =>
-  Array.from({ length: count }, (_, at) => entryFor(count - at, ...asked(textOf(at))));
+  Array.from({ length: count }, (_, at) => createHistoryEntry(count - at, ...asked(textOf(at))));
 
 async function start(saved, switches) {
-  const shelf = Object.assign(
-    saved instanceof MemoryShelf ? saved : new MemoryShelf(saved),
+  const storage = Object.assign(
+    saved instanceof MemoryStorage ? saved : new MemoryStorage(saved),
     switches
   );
-  const { getState } = storeOver(shelf);
+  const { getState } = createSumlightStore(storage);
   await getState().load();
-  return { shelf, state: getState };
+  return { storage, state: getState };
 }
 
 test('data saved by version 1.0 loads whole, and every entry reopens', async () => {
@@ -34,7 +34,7 @@ test.each([
   ['a number', '7'],
 ])('a key that is %s gets its defaults silently, and costs no other key', async (_, json) => {
   const bad = json && { settings: json, taxPresets: json, history: json };
-  const { state, shelf } = await start({ ...bad, keyLabels: fixture.keyLabels });
+  const { state, storage } = await start({ ...bad, keyLabels: fixture.keyLabels });
   expect(state()).toMatchObject({
     history: [],
     notice: null,
@@ -42,7 +42,7 @@ test.each([
     settings: { onboarded: false },
   });
   expect(state().taxPresets.map((preset) => preset.ratePercent)).toEqual(['10', '15', '20']);
-  expect(shelf.writes).toEqual([]);
+  expect(storage.writes).toEqual([]);
 });
 
 test('one bad field or entry costs only itself', async () => {
@@ -63,64 +63,67 @@ test('one bad field or entry costs only itself', async () => {
 });
 
 test('a key whose read was rejected is not written over until it is cleared or reset', async () => {
-  const { state, shelf } = await start(fixture, { rejectReadsOf: ['history', 'settings'] });
+  const { state, storage } = await start(fixture, { rejectReadsOf: ['history', 'settings'] });
   expect(state()).toMatchObject({ notice: null, settings: { onboarded: true } });
-  state().remember(...asked('1+1'));
-  state().choose({ greeting: 'Hi' });
+  state().addHistoryEntry(...asked('1+1'));
+  state().updateSettings({ greeting: 'Hi' });
   await pause();
   expect(state()).toMatchObject({ notice: 'notice.notKept', history: [{ result: '2' }] });
-  expect(shelf.writes).toEqual([]);
+  expect(storage.writes).toEqual([]);
 
-  state().resetChoices();
+  state().resetSettings();
   await pause();
-  expect([shelf.saved('settings').greeting, shelf.saved('history')]).toEqual(['', fixture.history]);
-  state().forgetAll();
+  expect([storage.saved('settings').greeting, storage.saved('history')]).toEqual([
+    '',
+    fixture.history,
+  ]);
+  state().deleteAllHistory();
   await pause();
-  expect(shelf.saved('history')).toEqual([]);
+  expect(storage.saved('history')).toEqual([]);
 });
 
 test('an empty key after a rejected read is not taken for a fresh install', async () => {
   const getItem = jest.fn().mockRejectedValueOnce(new Error('Read failed')).mockResolvedValue(null);
-  const { state, shelf } = await start(fixture, { getItem });
-  state().remember(...asked('1+1'));
+  const { state, storage } = await start(fixture, { getItem });
+  state().addHistoryEntry(...asked('1+1'));
   await pause();
-  expect(shelf.saved('history')).toEqual(fixture.history);
+  expect(storage.saved('history')).toEqual(fixture.history);
 });
 
 test('after a rejected write the change still applies, and the next write saves it too', async () => {
-  const { state, shelf } = await start({}, { rejectWrites: true });
-  state().remember(...asked('1+1'));
+  const { state, storage } = await start({}, { rejectWrites: true });
+  state().addHistoryEntry(...asked('1+1'));
   await pause();
   expect(state().notice).toBe('notice.notKept');
-  shelf.rejectWrites = false;
-  state().remember(...asked('2+2'));
+  storage.rejectWrites = false;
+  state().addHistoryEntry(...asked('2+2'));
   await pause();
-  expect(shelf.saved('history')).toMatchObject([{ result: '4' }, { result: '2' }]);
+  expect(storage.saved('history')).toMatchObject([{ result: '4' }, { result: '2' }]);
 });
 
 test('50 quick changes end with the last one saved, even if earlier writes are slower', async () => {
   let delay = 30;
-  const { state, shelf } = await start({}, { delay: () => (delay /= 3) });
+  const { state, storage } = await start({}, { delay: () => (delay /= 3) });
   for (let shadeStrength = 1; shadeStrength <= 50; shadeStrength++)
-    state().choose({ shadeStrength });
+    state().updateSettings({ shadeStrength });
   await pause(20);
   await pause(20);
-  expect(shelf.saved('settings').shadeStrength).toBe(50);
+  expect(storage.saved('settings').shadeStrength).toBe(50);
 });
 
 test('history keeps the newest 500', async () => {
-  const { state, shelf } = await start({ history: entries(500) });
-  state().remember(...asked('7*7'));
+  const { state, storage } = await start({ history: entries(500) });
+  state().addHistoryEntry(...asked('7*7'));
   await pause();
-  const saved = shelf.saved('history');
+  const saved = storage.saved('history');
   expect([saved.length, saved[0].result, saved[499].id]).toEqual([500, '49', 2]);
 });
 
 test('500 of the longest sums stay under 1 MB, and all reopen', async () => {
   const longest = (at) => `${1000 + at}${`/7+${'9'.repeat(30)}`.repeat(12)}`;
-  const { state, shelf } = await start({ history: entries(500, longest) });
+  const { state, storage } = await start({ history: entries(500, longest) });
   expect(longest(0)).toHaveLength(400);
-  expect(shelf.items.get('history').length).toBeLessThan(1_000_000);
+  expect(storage.items.get('history').length).toBeLessThan(1_000_000);
   expect(
     state().history.filter(({ tokens, result }) => explain(tokens).result === result)
   ).toHaveLength(500);
@@ -135,17 +138,17 @@ test('no entry passes 1,900 bytes, and one that would is saved without its steps
 });
 
 test('an emptied preset list stays empty', async () => {
-  const { state, shelf } = await start({});
-  state().keepPresets('taxPresets', []);
+  const { state, storage } = await start({});
+  state().savePresets('taxPresets', []);
   await pause();
-  expect((await start(shelf)).state().taxPresets).toEqual([]);
+  expect((await start(storage)).state().taxPresets).toEqual([]);
 });
 
 test('the separator follows the language until the user picks one', async () => {
   const { state } = await start({});
-  state().choose({ language: 'de' });
+  state().updateSettings({ language: 'de' });
   expect(state().settings.decimalSeparator).toBe('comma');
-  state().choose({ decimalSeparator: 'comma' });
-  state().choose({ language: 'en' });
+  state().updateSettings({ decimalSeparator: 'comma' });
+  state().updateSettings({ language: 'en' });
   expect(state().settings.decimalSeparator).toBe('comma');
 });

@@ -2,11 +2,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { Sumlight } from '@/navigation/Sumlight';
+import { AppRoot } from '@/navigation/AppRoot';
 
 import { keyIdsFor } from './keys';
-import { MemoryShelf } from './memoryShelf';
-import { Recorder } from './recorder';
+import { MemoryStorage } from './memoryStorage';
+import { SpeechRecorder } from './speechRecorder';
 
 jest.useFakeTimers();
 
@@ -20,19 +20,23 @@ const PHONE = { width: 390, height: 844, scale: 2, fontScale: 1 };
 export const resize = (width, height) =>
   act(() => Dimensions.set({ window: { ...PHONE, width, height } }));
 
-export async function launch(shelf = new MemoryShelf(), speaker = new Recorder(), window = PHONE) {
+export async function launch(
+  storage = new MemoryStorage(),
+  speechEngine = new SpeechRecorder(),
+  window = PHONE
+) {
   Dimensions.set({ window });
-  render(<Sumlight shelf={shelf} speaker={speaker} />);
+  render(<AppRoot storage={storage} speechEngine={speechEngine} />);
   await settle();
-  return { shelf, speaker };
+  return { storage, speechEngine };
 }
 
 export const open = (settings = {}, lists = {}) =>
-  launch(new MemoryShelf({ settings: { onboarded: true, ...settings }, ...lists }));
+  launch(new MemoryStorage({ settings: { onboarded: true, ...settings }, ...lists }));
 
-export function restart({ shelf }) {
+export function restart({ storage }) {
   screen.unmount();
-  return launch(shelf);
+  return launch(storage);
 }
 
 async function press(element) {

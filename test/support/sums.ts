@@ -1,15 +1,15 @@
 /** Shorthands and generators for tests of the maths. */
 import * as fc from 'fast-check';
 
-import { wordingFor } from '@/i18n';
+import { createTranslator } from '@/i18n';
 import { explain } from '@/services/questions';
 
 export const sum = (text) => explain({ mode: 'sum', text });
 
 export const check = (property, numRuns = 1000) => fc.assert(property, { seed: 2027, numRuns });
 
-export const wordingIn = (language, more = {}) =>
-  wordingFor({
+export const translatorFor = (language, more = {}) =>
+  createTranslator({
     language,
     decimalSeparator: 'point',
     signs: 'cross',
@@ -19,7 +19,7 @@ export const wordingIn = (language, more = {}) =>
   });
 
 /** As English text, with ordinary spaces. */
-export const written = (value) => wordingIn('en').write(value).replace(/\s/g, ' ');
+export const written = (value) => translatorFor('en').toFigures(value).replace(/\s/g, ' ');
 
 export const upTo = (most, least = 0) => fc.integer({ min: least, max: most }).map(String);
 export const joined = (...parts) =>

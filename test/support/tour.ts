@@ -75,14 +75,14 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
 
   await tap(words.everyday.title);
   await pause('everyday');
-  const errands = {
+  const everydayInputs = {
     split: ['100', '3'],
     enough: ['12.35', '20'],
     pay: ['7', '45', '23.50'],
     recipe: ['4', '6', '3/4'],
     cheaper: ['750', '4.20', '1200', '6.50'],
   };
-  for (const [mode, texts] of Object.entries(errands)) {
+  for (const [mode, texts] of Object.entries(everydayInputs)) {
     await tap(words.ask[mode].title);
     await ask(mode, ...texts);
     await tapId('go-back');

@@ -1,4 +1,4 @@
-import { lookFor, paletteFor, TINTS } from '@/theme';
+import { buildTheme, paletteFor, TINTS } from '@/theme';
 
 function luminance(colour) {
   const [red, green, blue] = [1, 3, 5].map((at) => {
@@ -32,5 +32,7 @@ test.each(Object.keys(TINTS))('text reaches 7:1 and edges 3:1 on %s at every str
 
 test('text size builds on the system size, to 200% in all', () => {
   const choices = { font: 'lexend', textSize: 'largest', shadeColor: 'none', shadeStrength: 0 };
-  expect([1, 1.25, 3].map((system) => lookFor(choices, system).sized(16))).toEqual([24, 30, 32]);
+  expect([1, 1.25, 3].map((system) => buildTheme(choices, system).scaleFont(16))).toEqual([
+    24, 30, 32,
+  ]);
 });

@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ROUND, SPACE, useLook } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 
-import { arrange } from './arrange';
-import { Print } from './Print';
-import { Tap, type TapProps } from './Tap';
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
+import { LabelledPressable, type LabelledPressableProps } from './LabelledPressable';
 
-export interface ButtonProps extends TapProps {
+export interface ButtonProps extends LabelledPressableProps {
   readonly kind?: 'filled' | 'outlined' | 'bare';
   readonly icon?: LucideIcon;
   readonly iconAfter?: boolean;
@@ -26,8 +26,8 @@ export function Button({
   children,
   ...tap
 }: ButtonProps): ReactElement {
-  const { palette } = useLook();
-  const tone = kind === 'filled' ? 'onAccent' : 'accent';
+  const { palette } = useAppTheme();
+  const colour = kind === 'filled' ? 'onAccent' : 'accent';
   const box = kind !== 'bare' && [
     styles.boxed,
     {
@@ -36,18 +36,18 @@ export function Button({
     },
   ];
   return (
-    <Tap
+    <LabelledPressable
       style={[styles.button, box, iconAfter && styles.reversed, tap.disabled && styles.off, style]}
       {...tap}
     >
-      {Icon && <Icon size={iconOnly ? 24 : 20} color={palette[tone]} style={styles.icon} />}
+      {Icon && <Icon size={iconOnly ? 24 : 20} color={palette[colour]} style={styles.icon} />}
       {children ??
         (!iconOnly && (
-          <Print strong tone={tone} style={[arrange.shrink, arrange.centred]}>
+          <AppText bold colour={colour} style={[flexStyles.shrink, flexStyles.centred]}>
             {tap.label}
-          </Print>
+          </AppText>
         ))}
-    </Tap>
+    </LabelledPressable>
   );
 }
 
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     maxWidth: '100%',
-    borderRadius: ROUND.key,
+    borderRadius: RADII.key,
   },
   boxed: { borderWidth: 2, paddingHorizontal: 10, paddingVertical: SPACE.hair },
   reversed: { flexDirection: 'row-reverse' },

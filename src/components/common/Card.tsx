@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RoomScope, useRoom } from '@/hooks/useRoom';
-import { ROUND, SPACE, useLook } from '@/theme';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 
 const EDGE = 2;
 
@@ -11,21 +11,23 @@ interface Props extends ViewProps {
 }
 
 export function Card({ outlined, style, children, ...rest }: Props): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   const colours = {
     backgroundColor: palette.card,
     borderColor: outlined ? palette.accent : palette.card,
   };
   return (
     <View style={[styles.card, colours, style]} {...rest}>
-      <RoomScope value={useRoom() - 2 * SPACE.base}>{children}</RoomScope>
+      <AvailableWidthContext value={useAvailableWidth() - 2 * SPACE.base}>
+        {children}
+      </AvailableWidthContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    borderRadius: ROUND.card,
+    borderRadius: RADII.card,
     borderWidth: EDGE,
     padding: SPACE.base - EDGE,
     gap: SPACE.snug,

@@ -3,21 +3,25 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { arrowsMoveFocus } from '@/services/device';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 
-import { arrange } from './arrange';
-import { Print } from './Print';
-import { GroupLabelContext, Tap, type TapProps } from './Tap';
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
+import {
+  GroupLabelContext,
+  LabelledPressable,
+  type LabelledPressableProps,
+} from './LabelledPressable';
 
-interface ChipProps extends TapProps {
+interface ChipProps extends LabelledPressableProps {
   /** Leave it out for a chip that acts rather than chooses. */
   readonly chosen?: boolean;
 }
 
 export function Chip({ chosen, style, children, ...tap }: ChipProps): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   return (
-    <Tap
+    <LabelledPressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       style={[
@@ -29,16 +33,16 @@ export function Chip({ chosen, style, children, ...tap }: ChipProps): ReactEleme
     >
       {chosen && <Check size={16} strokeWidth={3} color={palette.onAccent} />}
       {children ?? (
-        <Print
-          size={TYPE.small}
-          strong
-          tone={chosen ? 'onAccent' : 'accent'}
-          style={arrange.shrink}
+        <AppText
+          size={FONT_SIZES.small}
+          bold
+          colour={chosen ? 'onAccent' : 'accent'}
+          style={flexStyles.shrink}
         >
           {tap.label}
-        </Print>
+        </AppText>
       )}
-    </Tap>
+    </LabelledPressable>
   );
 }
 
@@ -48,7 +52,7 @@ interface GroupProps {
   readonly children: ReactNode;
 }
 
-export function OneOf({ label, style = arrange.wrap, children }: GroupProps): ReactElement {
+export function RadioGroup({ label, style = flexStyles.wrap, children }: GroupProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={style} {...arrowsMoveFocus}>
       <GroupLabelContext value={label}>{children}</GroupLabelContext>
@@ -56,14 +60,14 @@ export function OneOf({ label, style = arrange.wrap, children }: GroupProps): Re
   );
 }
 
-/** As `OneOf`, with its label shown above it. */
-export function TitledChoices(group: GroupProps): ReactElement {
+/** As `RadioGroup`, with its label shown above it. */
+export function LabelledRadioGroup(group: GroupProps): ReactElement {
   return (
-    <View style={arrange.stack}>
-      <Print size={TYPE.small} strong>
+    <View style={flexStyles.stack}>
+      <AppText size={FONT_SIZES.small} bold>
         {group.label}
-      </Print>
-      <OneOf {...group} />
+      </AppText>
+      <RadioGroup {...group} />
     </View>
   );
 }
@@ -77,7 +81,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACE.snug,
     paddingVertical: SPACE.hair,
-    borderRadius: ROUND.dialog,
+    borderRadius: RADII.dialog,
     // Blue shading is close to the chip's own colour.
     borderWidth: StyleSheet.hairlineWidth,
   },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useRoom } from '@/hooks/useRoom';
-import { TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 
-import { arrange } from './arrange';
-import { Print } from './Print';
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
 
 interface Props {
   readonly children: string;
@@ -18,13 +18,16 @@ interface Props {
 export function Heading({
   children,
   level,
-  size = level === 1 ? TYPE.title : TYPE.lead,
+  size = level === 1 ? FONT_SIZES.title : FONT_SIZES.lead,
   beside = 0,
 }: Props): ReactElement {
-  const points = Math.max(TYPE.body, useLook().fitted(children, size, useRoom() - beside));
+  const points = Math.max(
+    FONT_SIZES.body,
+    useAppTheme().shrinkToFit(children, size, useAvailableWidth() - beside)
+  );
   return (
-    <Print role="heading" aria-level={level} strong points={points} style={arrange.shrink}>
+    <AppText role="heading" aria-level={level} bold points={points} style={flexStyles.shrink}>
       {children}
-    </Print>
+    </AppText>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import type { PhraseValue } from '@/types/phrase';
 
-import { Print, type PrintProps } from './Print';
+import { AppText, type AppTextProps } from './AppText';
 
 /** Number words. Android breaks a long German one at its soft hyphens only if it is asked to. */
-export function NumberWords(text: PrintProps): ReactElement {
-  return <Print tone="quiet" android_hyphenationFrequency="normal" {...text} />;
+export function NumberWords(text: AppTextProps): ReactElement {
+  return <AppText colour="quiet" android_hyphenationFrequency="normal" {...text} />;
 }
 
 /** A value spelt out under its figures. Screen readers already hear the figures as these words. */
 export function InWords({ value }: { readonly value: PhraseValue }): ReactElement | null {
-  const { spell } = useWording();
+  const { toWords } = useTranslator();
   const [shown] = useSetting('numbersInWords');
-  return shown ? <NumberWords aria-hidden>{spell(value)}</NumberWords> : null;
+  return shown ? <NumberWords aria-hidden>{toWords(value)}</NumberWords> : null;
 }

@@ -4,17 +4,17 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RoomScope, useRoom } from '@/hooks/useRoom';
-import { useVoice } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
-import { lendFocus, listenToKeyboard } from '@/services/device';
-import { SPACE, TARGET, useLook, WIDEST_PAGE } from '@/theme';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { useSpeech } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
+import { listenToKeyboard, moveFocusTo } from '@/services/device';
+import { MIN_TAP_SIZE, SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
-import { arrange } from './arrange';
+import { flexStyles } from './flexStyles';
 import { Heading } from './Heading';
+import { LabelledPressable } from './LabelledPressable';
 import { ScrollArea } from './ScrollArea';
-import { NoticeStrip } from './Strip';
-import { Tap } from './Tap';
+import { NoticeSnackbar } from './Snackbar';
 
 interface ColumnProps {
   /** Uses the whole width, for a screen that splits itself in two. */
@@ -23,10 +23,10 @@ interface ColumnProps {
 }
 
 export function Column({ broad, children }: ColumnProps): ReactElement {
-  const maxWidth = Math.min(useRoom(), (broad ? 2 : 1) * WIDEST_PAGE);
+  const maxWidth = Math.min(useAvailableWidth(), (broad ? 2 : 1) * WIDEST_PAGE);
   return (
     <View style={[styles.column, { maxWidth }]}>
-      <RoomScope value={maxWidth - 2 * SPACE.base}>{children}</RoomScope>
+      <AvailableWidthContext value={maxWidth - 2 * SPACE.base}>{children}</AvailableWidthContext>
     </View>
   );
 }
@@ -38,14 +38,14 @@ export function SideBySide({
   children,
   right,
 }: Record<'children' | 'right', ReactNode>): ReactElement {
-  const width = useRoom() + 2 * SPACE.base;
+  const width = useAvailableWidth() + 2 * SPACE.base;
   return (
     <View style={styles.sides}>
       {[LEFT_SHARE, 1 - LEFT_SHARE].map((flex, side) => (
         <View key={side} style={{ flex }}>
-          <RoomScope value={Math.floor(width * flex) - 2 * SPACE.base}>
+          <AvailableWidthContext value={Math.floor(width * flex) - 2 * SPACE.base}>
             {side === 0 ? children : right}
-          </RoomScope>
+          </AvailableWidthContext>
         </View>
       ))}
     </View>
@@ -63,8 +63,8 @@ export function TabPage({
 }: PageProps & { readonly action?: ReactNode }): ReactElement {
   return (
     <Column>
-      <NoticeStrip />
-      <View style={[arrange.spread, styles.header, styles.tabHeader]}>
+      <NoticeSnackbar />
+      <View style={[flexStyles.spread, styles.header, styles.tabHeader]}>
         <Heading level={1}>{title}</Heading>
         {action}
       </View>
@@ -75,13 +75,13 @@ export function TabPage({
 
 /** A screen on top of the tabs. It takes focus, gives it back, and stops any speech on leaving. */
 export function PushedPage({ title, broad, children }: PageProps): ReactElement {
-  const { t } = useWording();
-  const { hush } = useVoice();
+  const { t } = useTranslator();
+  const { stopSpeech } = useSpeech();
   const navigation = useNavigation();
   const heading = useRef<View>(null);
 
-  useEffect(() => (heading.current ? lendFocus(heading.current) : undefined), []);
-  useEffect(() => hush, [hush]);
+  useEffect(() => (heading.current ? moveFocusTo(heading.current) : undefined), []);
+  useEffect(() => stopSpeech, [stopSpeech]);
   useEffect(
     () =>
       listenToKeyboard({
@@ -96,18 +96,18 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
 
   return (
     <Column broad={broad}>
-      <NoticeStrip />
+      <NoticeSnackbar />
       <View style={styles.header}>
-        <Tap
+        <LabelledPressable
           label={t('common.back')}
           onPress={navigation.goBack}
           testID="go-back"
-          style={arrange.middle}
+          style={flexStyles.middle}
         >
-          <ChevronLeft size={28} color={useLook().palette.ink} />
-        </Tap>
-        <View ref={heading} accessible tabIndex={-1} style={arrange.shrink}>
-          <Heading level={1} beside={TARGET - SPACE.base}>
+          <ChevronLeft size={28} color={useAppTheme().palette.ink} />
+        </LabelledPressable>
+        <View ref={heading} accessible tabIndex={-1} style={flexStyles.shrink}>
+          <Heading level={1} beside={MIN_TAP_SIZE - SPACE.base}>
             {title}
           </Heading>
         </View>

@@ -1,17 +1,23 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
-import { type Script, useVoice } from '@/hooks/useVoice';
+import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 
 import { Button, type ButtonProps } from './Button';
 
 interface Props extends Omit<ButtonProps, 'onPress'> {
-  readonly script: Script;
+  readonly speechText: SpeechText;
 }
 
-export function ReadButton({ script, ...button }: Props): ReactElement {
-  const voice = useVoice();
+export function ReadButton({ speechText, ...button }: Props): ReactElement {
+  const speech = useSpeech();
   return (
-    <Button kind="bare" iconOnly icon={Volume2} onPress={() => voice.read(script)} {...button} />
+    <Button
+      kind="bare"
+      iconOnly
+      icon={Volume2}
+      onPress={() => speech.speakNow(speechText)}
+      {...button}
+    />
   );
 }

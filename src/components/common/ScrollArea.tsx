@@ -16,8 +16,8 @@ import {
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Fit } from '@/hooks/useFirstThatFits';
-import { useStillness } from '@/hooks/useStillness';
-import { useLook } from '@/theme';
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
+import { useAppTheme } from '@/theme';
 
 const CUE_HEIGHT = 16;
 
@@ -32,7 +32,7 @@ export function useScrollIntoView(reason: unknown): RefObject<View | null> {
 }
 
 function Cue({ edge }: { readonly edge: 'top' | 'bottom' }): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   const Chevron = edge === 'top' ? ChevronUp : ChevronDown;
   return (
     <View testID="scroll-cue" style={[styles.cue, { [edge]: 0, backgroundColor: palette.wash }]}>
@@ -51,7 +51,7 @@ interface Props {
 }
 
 export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Props): ReactElement {
-  const animated = !useStillness() && !cued;
+  const animated = !usePrefersReducedMotion() && !cued;
   const scroller = useRef<ScrollView>(null);
   const frameRef = useRef<View>(null);
   const contentRef = useRef<View>(null);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { LookScope, useLook } from '@/theme';
+import { AppThemeContext, useAppTheme } from '@/theme';
 
 interface Props {
   readonly most: number;
@@ -9,5 +9,5 @@ interface Props {
 
 /** Holds large text back, where the user would otherwise lose sight of something that they need. */
 export function TextScaleLimit({ most, children }: Props): ReactElement {
-  return <LookScope value={useLook().scaledUpTo(most)}>{children}</LookScope>;
+  return <AppThemeContext value={useAppTheme().scaledUpTo(most)}>{children}</AppThemeContext>;
 }

@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ROUND, TYPE, useLook } from '@/theme';
+import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
-import { arrange } from './arrange';
-import { Print } from './Print';
-import { Tap } from './Tap';
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
+import { LabelledPressable } from './LabelledPressable';
 
 interface Props {
   readonly label: string;
@@ -18,21 +18,21 @@ interface Props {
 
 /** A switch whose whole row is the target. */
 export function Toggle({ label, helper, on, onChange }: Props): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   return (
-    <Tap
+    <LabelledPressable
       role="switch"
       aria-checked={on}
       label={label}
       onPress={() => onChange(!on)}
-      style={arrange.row}
+      style={flexStyles.row}
     >
-      <View style={arrange.fill}>
-        <Print>{label}</Print>
+      <View style={flexStyles.fill}>
+        <AppText>{label}</AppText>
         {helper && (
-          <Print size={TYPE.small} tone="quiet">
+          <AppText size={FONT_SIZES.small} colour="quiet">
             {helper}
-          </Print>
+          </AppText>
         )}
       </View>
       <View
@@ -42,16 +42,16 @@ export function Toggle({ label, helper, on, onChange }: Props): ReactElement {
           { backgroundColor: on ? palette.accent : palette.edge },
         ]}
       >
-        <View style={[arrange.middle, styles.knob, { backgroundColor: palette.onAccent }]}>
+        <View style={[flexStyles.middle, styles.knob, { backgroundColor: palette.onAccent }]}>
           {on && <Check size={16} strokeWidth={3} color={palette.accent} />}
         </View>
       </View>
-    </Tap>
+    </LabelledPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 52, padding: 4, borderRadius: ROUND.pill },
+  track: { width: 52, padding: 4, borderRadius: RADII.pill },
   on: { alignItems: 'flex-end' },
-  knob: { width: 24, height: 24, borderRadius: ROUND.pill },
+  knob: { width: 24, height: 24, borderRadius: RADII.pill },
 });

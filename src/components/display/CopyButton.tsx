@@ -4,17 +4,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { useWording } from '@/i18n';
-import { useSumlightStore } from '@/store';
+import { useTranslator } from '@/i18n';
+import { useStoreApi } from '@/store';
 
 /** Copies a number without its gaps, so that other apps can read it. */
 export function CopyButton({ number }: { readonly number: string }): ReactElement {
-  const { t, typed } = useWording();
-  const { announce, notify } = useSumlightStore().getState();
+  const { t, toInputText } = useTranslator();
+  const { announce, notify } = useStoreApi().getState();
   const [copied, setCopied] = useState(false);
 
   async function copy(): Promise<void> {
-    const done = await setStringAsync(typed(number));
+    const done = await setStringAsync(toInputText(number));
     setCopied(done);
     if (done) announce(t('calculator.copied'));
     else notify('notice.noClipboard');

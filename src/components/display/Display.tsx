@@ -2,14 +2,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
 import { Card } from '@/components/common/Card';
+import { flexStyles } from '@/components/common/flexStyles';
 import { ScrollArea } from '@/components/common/ScrollArea';
-import { NoticeStrip } from '@/components/common/Strip';
+import { NoticeSnackbar } from '@/components/common/Snackbar';
 import { TextScaleLimit } from '@/components/common/TextScaleLimit';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useFirstThatFits } from '@/hooks/useFirstThatFits';
-import { useSumlight } from '@/store';
+import { useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 
 import { Greeting } from './Greeting';
@@ -28,25 +28,25 @@ function useShortenings(length: number): number {
 }
 
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
-  const { draft, answer, message } = useSumlight((state) => state.pad);
-  const notice = useSumlight((state) => state.notice);
+  const { draft, answer, message } = useStoreSelector((state) => state.calculator);
+  const notice = useStoreSelector((state) => state.notice);
   const [layout, fit] = useFirstThatFits(
     DISPLAY_LAYOUTS[message ? 'message' : answer ? 'answer' : 'typing'],
     message ?? answer ?? draft.text === '',
     useShortenings(draft.text.length),
     notice,
-    useSumlight((state) => state.settings)
+    useStoreSelector((state) => state.settings)
   );
   const greets = layout.greeting && !notice;
   return (
     <>
-      <NoticeStrip />
+      <NoticeSnackbar />
       <TextScaleLimit most={GREETING_SCALE}>{greets && <Greeting />}</TextScaleLimit>
       <Card style={[styles.card, !greets && styles.topmost]}>
         <TextScaleLimit most={layout.textScale}>
           <ScrollArea cued fit={fit} contentStyle={styles.content}>
             <TypedSum actions={actions} layout={layout} />
-            <View style={arrange.fill} />
+            <View style={flexStyles.fill} />
             <ResultLine actions={actions} layout={layout} />
           </ScrollArea>
         </TextScaleLimit>

@@ -3,37 +3,38 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Print } from '@/components/common/Print';
-import { useRoom } from '@/hooks/useRoom';
+import { flexStyles } from '@/components/common/flexStyles';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
-import { SPACE, TARGET, TYPE, useLook } from '@/theme';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
 export const Greeting = memo(function Greeting(): ReactElement {
-  const { t } = useWording();
-  const { widthOf, sized } = useLook();
+  const { t } = useTranslator();
+  const { estimateTextWidth, scaleFont } = useAppTheme();
   const navigation = useNavigation();
-  const room = useRoom() - 3 * SPACE.tight - TARGET;
+  const availableWidth = useAvailableWidth() - 3 * SPACE.tight - MIN_TAP_SIZE;
   const greeting = useSetting('greeting')[0].trim() || t('calculator.hello');
   const label = t('everyday.title');
-  const beside = room - widthOf(label, sized(TYPE.body));
-  const iconOnly = widthOf(greeting, TYPE.body) > beside;
+  const beside = availableWidth - estimateTextWidth(label, scaleFont(FONT_SIZES.body));
+  const iconOnly = estimateTextWidth(greeting, FONT_SIZES.body) > beside;
   const fitting = Math.floor(
-    ((iconOnly ? room : beside) * TYPE.body) / widthOf(greeting, TYPE.body)
+    ((iconOnly ? availableWidth : beside) * FONT_SIZES.body) /
+      estimateTextWidth(greeting, FONT_SIZES.body)
   );
   return (
-    <View style={[arrange.row, styles.greeting]}>
-      <Print
+    <View style={[flexStyles.row, styles.greeting]}>
+      <AppText
         role="heading"
         aria-level={1}
-        strong
-        points={Math.max(TYPE.small, Math.min(sized(TYPE.lead), fitting))}
-        style={arrange.fill}
+        bold
+        points={Math.max(FONT_SIZES.small, Math.min(scaleFont(FONT_SIZES.lead), fitting))}
+        style={flexStyles.fill}
       >
         {greeting}
-      </Print>
+      </AppText>
       <Button
         kind="bare"
         icon={Lightbulb}

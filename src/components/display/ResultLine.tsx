@@ -3,17 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Advice } from '@/components/common/Advice';
 import { Button } from '@/components/common/Button';
+import { InlineMessage } from '@/components/common/InlineMessage';
 import { InWords } from '@/components/common/InWords';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton } from '@/components/notation/MendButton';
 import type { CalculatorActions } from '@/hooks/useCalculator';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { answerLine, shownAnswer, shownSum } from '@/services/questions';
-import { fixedPlaces, useSumlight } from '@/store';
-import { SPACE, useLook } from '@/theme';
+import { fixedPlaces, useStoreSelector } from '@/store';
+import { SPACE, useAppTheme } from '@/theme';
 import type { SumQuestion } from '@/types/question';
 
 import { CopyButton } from './CopyButton';
@@ -26,16 +26,16 @@ interface Props {
 }
 
 export const ResultLine = memo(function ResultLine({ actions, layout }: Props): ReactElement {
-  const { t } = useWording();
-  const { palette } = useLook();
-  const answer = useSumlight(({ pad }) => pad.answer);
-  const message = useSumlight(({ pad }) => pad.message);
-  const places = useSumlight(fixedPlaces);
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
+  const answer = useStoreSelector(({ calculator }) => calculator.answer);
+  const message = useStoreSelector(({ calculator }) => calculator.message);
+  const places = useStoreSelector(fixedPlaces);
   const answered = useScrollIntoView(answer && layout);
 
   if (message) {
     return (
-      <Advice testID="result-line" message={message.refusal} dense={layout.denseMessage}>
+      <InlineMessage testID="result-line" message={message.refusal} dense={layout.denseMessage}>
         {(message.mends as SumQuestion[]).map((mend) => (
           <MendButton
             key={mend.text}
@@ -44,7 +44,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
             onPress={() => actions.mend(mend)}
           />
         ))}
-      </Advice>
+      </InlineMessage>
     );
   }
   if (!answer) {

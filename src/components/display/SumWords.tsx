@@ -2,9 +2,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { NumberWords } from '@/components/common/InWords';
-import { Print } from '@/components/common/Print';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 
 interface TermWords {
   link: string;
@@ -15,9 +15,9 @@ const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactEle
   return (
     <NumberWords style={styles.term}>
       {link !== '' && (
-        <Print strong tone="accent">
+        <AppText bold colour="accent">
           {link}
-        </Print>
+        </AppText>
       )}
       {number}
     </NumberWords>
@@ -26,7 +26,7 @@ const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactEle
 
 export function SumWords({ text }: { readonly text: string }): ReactElement {
   const terms: TermWords[] = [];
-  for (const { words, link } of useWording().sumWords(text)) {
+  for (const { words, link } of useTranslator().sumWords(text)) {
     if (terms.length === 0 || terms[terms.length - 1].number !== '')
       terms.push({ link: '', number: '' });
     const last = terms[terms.length - 1];

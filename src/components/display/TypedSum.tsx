@@ -2,22 +2,22 @@
 import { memo, type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Print } from '@/components/common/Print';
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { AppText } from '@/components/common/AppText';
 import { ReadButton } from '@/components/common/ReadButton';
-import { Voiced } from '@/components/common/Voiced';
 import { Caret } from '@/components/notation/Figures';
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { sizeThatFits } from '@/components/notation/measure';
 import { WrappedNotation } from '@/components/notation/Notation';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
-import { RoomScope, useRoom } from '@/hooks/useRoom';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { answerSentence, shownSum } from '@/services/questions';
 import { questionOf } from '@/services/typing';
-import { fixedPlaces, useSumlight, useSumlightStore } from '@/store';
-import { ROUND, SPACE, TARGET, TYPE, useLook } from '@/theme';
+import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
+import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
 import type { DisplayLayout } from './layouts';
@@ -28,17 +28,17 @@ import { SumWords } from './SumWords';
 const LONGEST_LINE = 40;
 
 const ReadSum = memo(function ReadSum(): ReactElement {
-  const store = useSumlightStore();
+  const store = useStoreApi();
   function sentence(): PhraseValue {
     const state = store.getState();
-    const { draft, answer } = state.pad;
+    const { draft, answer } = state.calculator;
     if (answer) return answerSentence(questionOf(draft), answer, fixedPlaces(state));
     return shownSum(questionOf(draft)) || { key: 'calculator.prompt' };
   }
   return (
     <ReadButton
-      label={useWording().t('calculator.read')}
-      script={({ say }) => say(sentence())}
+      label={useTranslator().t('calculator.read')}
+      speechText={({ toSpeechText }) => toSpeechText(sentence())}
       style={styles.read}
     />
   );
@@ -50,30 +50,30 @@ interface Props {
 }
 
 export function TypedSum({ actions, layout }: Props): ReactElement {
-  const look = useLook();
-  const { t, say } = useWording();
+  const theme = useAppTheme();
+  const { t, toSpeechText } = useTranslator();
   const [inWords] = useSetting('numbersInWords');
-  const { draft, answer, message } = useSumlight((state) => state.pad);
+  const { draft, answer, message } = useStoreSelector((state) => state.calculator);
   const pasteBeside = !layout.buttonWords && !answer;
-  const room = useRoom() - TARGET * (pasteBeside ? 2 : 1);
+  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * (pasteBeside ? 2 : 1);
   const place = useCallback((offset: number) => actions.moveCursor(() => offset), [actions]);
   const sumLine = useRef<View>(null);
   useHardwareKeys(actions, sumLine);
 
   const shown = shownSum(questionOf(draft));
   const glyphs = typedGlyphs(draft);
-  const sizes = [TYPE.huge, TYPE.big].filter((size) => size <= layout.largestSum);
+  const sizes = [FONT_SIZES.huge, FONT_SIZES.big].filter((size) => size <= layout.largestSum);
   const points =
-    (shown.length < LONGEST_LINE && sizeThatFits(glyphs, sizes, room, look)) ||
-    look.sized(Math.min(TYPE.title, layout.largestSum));
+    (shown.length < LONGEST_LINE && sizeThatFits(glyphs, sizes, availableWidth, theme)) ||
+    theme.scaleFont(Math.min(FONT_SIZES.title, layout.largestSum));
   return (
     <>
       <View style={styles.top}>
-        <Voiced
+        <AccessibleGroup
           ref={sumLine}
           testID="sum-line"
           tabIndex={0}
-          words={shown ? say(shown) : t('calculator.prompt')}
+          label={shown ? toSpeechText(shown) : t('calculator.prompt')}
           accessibilityActions={[
             { name: 'left', label: t('calculator.cursorLeft') },
             { name: 'right', label: t('calculator.cursorRight') },
@@ -83,9 +83,9 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
           }
           style={styles.sum}
         >
-          <Print onPress={() => place(Infinity)} style={StyleSheet.absoluteFill} />
+          <AppText onPress={() => place(Infinity)} style={StyleSheet.absoluteFill} />
           {shown ? (
-            <RoomScope value={room}>
+            <AvailableWidthContext value={availableWidth}>
               <WrappedNotation
                 glyphs={glyphs}
                 points={points}
@@ -93,18 +93,18 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
                 cursor={answer ? undefined : draft.cursor}
                 onPlace={place}
               />
-            </RoomScope>
+            </AvailableWidthContext>
           ) : (
             <Caret points={points} />
           )}
-        </Voiced>
+        </AccessibleGroup>
         {pasteBeside && <PasteButton iconOnly onPress={actions.pasteFromClipboard} />}
         <ReadSum />
       </View>
       {shown ? (
         inWords && layout.sumWords && <SumWords text={shown} />
       ) : (
-        <Print tone="quiet">{t('calculator.prompt')}</Print>
+        <AppText colour="quiet">{t('calculator.prompt')}</AppText>
       )}
     </>
   );
@@ -114,11 +114,11 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   sum: {
     flex: 1,
-    minHeight: TARGET,
+    minHeight: MIN_TAP_SIZE,
     justifyContent: 'center',
     marginLeft: -SPACE.tight,
     paddingLeft: SPACE.tight,
-    borderRadius: ROUND.key,
+    borderRadius: RADII.key,
   },
   read: { marginRight: -SPACE.tight },
 });

@@ -1,9 +1,9 @@
 /** How the display gives way on a small phone, so that the sum and its answer or message stay whole. */
-import { LARGEST_TEXT_SCALE, TYPE } from '@/theme';
+import { FONT_SIZES, LARGEST_TEXT_SCALE } from '@/theme';
 
 const ROOMY = {
-  largestSum: TYPE.huge as number,
-  largestAnswer: TYPE.huge as number,
+  largestSum: FONT_SIZES.huge as number,
+  largestAnswer: FONT_SIZES.huge as number,
   sumWords: true,
   answerWords: true,
   buttonWords: true,
@@ -23,27 +23,27 @@ const givingUp = (...changes: readonly Partial<DisplayLayout>[]): DisplayLayout[
 
 export const DISPLAY_LAYOUTS = {
   typing: givingUp(
-    { largestSum: TYPE.big, buttonWords: false },
+    { largestSum: FONT_SIZES.big, buttonWords: false },
     { textScale: 1.5 },
     { sumWords: false },
     { textScale: 1 },
-    { largestSum: TYPE.lead },
+    { largestSum: FONT_SIZES.lead },
     { greeting: false }
   ),
   answer: givingUp(
-    { largestSum: TYPE.big, largestAnswer: TYPE.big },
+    { largestSum: FONT_SIZES.big, largestAnswer: FONT_SIZES.big },
     { sumWords: false },
     { buttonWords: false, textScale: 1.5 },
     { answerWords: false, buttonWords: true },
-    { textScale: 1, largestSum: TYPE.title, buttonWords: false },
+    { textScale: 1, largestSum: FONT_SIZES.title, buttonWords: false },
     { greeting: false },
-    { largestSum: TYPE.lead, largestAnswer: TYPE.title }
+    { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title }
   ),
   message: givingUp(
-    { largestSum: TYPE.big, sumWords: false },
-    { largestSum: TYPE.title, greeting: false },
+    { largestSum: FONT_SIZES.big, sumWords: false },
+    { largestSum: FONT_SIZES.title, greeting: false },
     { denseMessage: true, textScale: 1.5 },
     { textScale: 1.25 },
-    { textScale: 1, largestSum: TYPE.lead }
+    { textScale: 1, largestSum: FONT_SIZES.lead }
   ),
 };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Body } from '@/components/common/Page';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
-import { ReportCard } from '@/components/workings/ReportCard';
+import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepCard } from '@/components/workings/StepCard';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
 import type { Explained } from '@/types/working';
@@ -13,7 +13,7 @@ function FormAnswer({ answer }: { readonly answer: Explained }): ReactElement {
   return (
     <>
       <View ref={useScrollIntoView(answer)}>
-        {answer.report && <ReportCard answer={answer} report={answer.report} />}
+        {answer.summary && <AnswerSummaryCard answer={answer} report={answer.summary} />}
       </View>
       {answer.steps.map((step) => (
         <StepCard key={step.index} step={step} answer={answer} readable />

@@ -2,102 +2,106 @@
 import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Advice } from '@/components/common/Advice';
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { flexStyles } from '@/components/common/flexStyles';
+import { InlineMessage } from '@/components/common/InlineMessage';
 import { Toggle } from '@/components/common/Toggle';
 import { MendButton } from '@/components/notation/MendButton';
-import { LengthSlot } from '@/components/time/LengthSlot';
-import { TimeSlot } from '@/components/time/TimeSlot';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
-import { useRoom } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
-import { FORMS, type Slot, type SlotKind } from '@/services/typing';
-import { SPACE, TARGET, TYPE, useLook } from '@/theme';
+import { useTranslator } from '@/i18n';
+import { type FieldKind, type FieldSpec, FORMS } from '@/services/typing';
+import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
-import { NumberSlot } from './NumberSlot';
+import { DurationField } from './DurationField';
+import type { FormFieldProps } from './fieldProps';
+import { NumberField } from './NumberField';
 import { Shortcuts } from './Shortcuts';
-import type { SlotProps } from './slots';
+import { TimeField } from './TimeField';
 
-function SwitchSlot({ slot, form }: SlotProps): ReactElement {
-  const { t } = useWording();
+function SwitchField({ field, form }: FormFieldProps): ReactElement {
+  const { t } = useTranslator();
   return (
     <Toggle
-      label={t(slot.label)}
-      on={form.entryOf(slot) === true}
-      onChange={(on) => form.enter({ [slot.label]: on })}
+      label={t(field.label)}
+      on={form.inputOf(field) === true}
+      onChange={(on) => form.enter({ [field.label]: on })}
     />
   );
 }
 
 /** These take a row to themselves. */
-const WIDE_SLOTS: Partial<Record<SlotKind, ComponentType<SlotProps>>> = {
-  switch: SwitchSlot,
-  length: LengthSlot,
-  break: LengthSlot,
-  lengths: LengthSlot,
+const WIDE_FIELDS: Partial<Record<FieldKind, ComponentType<FormFieldProps>>> = {
+  switch: SwitchField,
+  length: DurationField,
+  break: DurationField,
+  lengths: DurationField,
 };
 
-function NarrowSlot({ slot, form }: SlotProps): ReactElement {
-  const { typed } = useWording();
-  const fault = form.faults[slot.name];
-  const Input = slot.kind === 'time' ? TimeSlot : NumberSlot;
+function NarrowField({ field, form }: FormFieldProps): ReactElement {
+  const { toInputText } = useTranslator();
+  const fault = form.fieldErrors[field.name];
+  const Input = field.kind === 'time' ? TimeField : NumberField;
   return (
-    <View style={arrange.stack} testID={`slot-${slot.name}`}>
-      <Input slot={slot} form={form} />
+    <View style={flexStyles.stack} testID={`field-${field.name}`}>
+      <Input field={field} form={form} />
       {fault && (
-        <Advice message={fault.refusal}>
+        <InlineMessage message={fault.refusal}>
           {(fault.mends as string[]).map((reading) => (
             <MendButton
               key={reading}
               value={reading}
-              onPress={() => form.enter({ [slot.label]: typed(reading) })}
+              onPress={() => form.enter({ [field.label]: toInputText(reading) })}
             />
           ))}
-        </Advice>
+        </InlineMessage>
       )}
     </View>
   );
 }
 
-function Slots({ form }: { readonly form: QuestionForm }): ReactElement[] {
-  const { t, write } = useWording();
-  const { widthOf, sized } = useLook();
-  const half = (useRoom() - SPACE.tight) / 2;
+function Fields({ form }: { readonly form: QuestionForm }): ReactElement[] {
+  const { t, toFigures } = useTranslator();
+  const { estimateTextWidth, scaleFont } = useAppTheme();
+  const half = (useAvailableWidth() - SPACE.tight) / 2;
 
   /** A message needs the full width, so a field that has one stands alone. */
-  function fitsHalf({ name, kind, label }: Slot): boolean {
-    const content = widthOf(
-      kind === 'time' ? write({ time: '10:00' }) : '0000.00',
-      sized(TYPE.lead)
+  function fitsHalf({ name, kind, label }: FieldSpec): boolean {
+    const content = estimateTextWidth(
+      kind === 'time' ? toFigures({ time: '10:00' }) : '0000.00',
+      scaleFont(FONT_SIZES.lead)
     );
-    const box = content + SPACE.base + (kind === 'time' ? TARGET : 0);
-    return !form.faults[name] && Math.max(box, widthOf(t(label), sized(TYPE.small))) <= half;
+    const box = content + SPACE.base + (kind === 'time' ? MIN_TAP_SIZE : 0);
+    return (
+      !form.fieldErrors[name] &&
+      Math.max(box, estimateTextWidth(t(label), scaleFont(FONT_SIZES.small))) <= half
+    );
   }
 
-  const rows: Slot[][] = [];
-  for (const slot of FORMS[form.mode]) {
+  const rows: FieldSpec[][] = [];
+  for (const field of FORMS[form.mode]) {
     const last = rows[rows.length - 1];
-    if (last?.length === 1 && !WIDE_SLOTS[last[0].kind] && !WIDE_SLOTS[slot.kind]) last.push(slot);
-    else rows.push([slot]);
+    if (last?.length === 1 && !WIDE_FIELDS[last[0].kind] && !WIDE_FIELDS[field.kind])
+      last.push(field);
+    else rows.push([field]);
   }
 
   return rows.map((row) => {
-    const Wide = WIDE_SLOTS[row[0].kind];
-    if (Wide) return <Wide key={row[0].label} slot={row[0]} form={form} />;
+    const Wide = WIDE_FIELDS[row[0].kind];
+    if (Wide) return <Wide key={row[0].label} field={row[0]} form={form} />;
     const style = row.every(fitsHalf) ? styles.half : styles.full;
     return (
       <Fragment key={row[0].label}>
         <View style={styles.row}>
-          {row.map((slot) => (
-            <View key={slot.label} style={style}>
-              <NarrowSlot slot={slot} form={form} />
+          {row.map((field) => (
+            <View key={field.label} style={style}>
+              <NarrowField field={field} form={form} />
             </View>
           ))}
         </View>
-        {row.map((slot) => (
-          <Shortcuts key={slot.label} slot={slot} form={form} />
+        {row.map((field) => (
+          <Shortcuts key={field.label} field={field} form={form} />
         ))}
       </Fragment>
     );
@@ -111,11 +115,11 @@ export function FormCard({
   readonly form: QuestionForm;
   readonly children?: ReactNode;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Card>
       {children}
-      <Slots form={form} />
+      <Fields form={form} />
       <Button kind="filled" label={t('form.workItOut')} onPress={() => form.submit()} />
     </Card>
   );

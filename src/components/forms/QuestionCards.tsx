@@ -14,11 +14,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Print } from '@/components/common/Print';
-import { Roundel } from '@/components/common/Roundel';
-import { Tap } from '@/components/common/Tap';
-import { useWording } from '@/i18n';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { AppText } from '@/components/common/AppText';
+import { CircleIcon } from '@/components/common/CircleIcon';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 
 const ICONS = {
   of: Percent,
@@ -43,10 +43,10 @@ export function QuestionCards<Mode extends keyof typeof ICONS>({
   modes,
   onChoose,
 }: Props<Mode>): ReactElement {
-  const { t } = useWording();
-  const { palette, sized } = useLook();
+  const { t } = useTranslator();
+  const { palette, scaleFont } = useAppTheme();
   const card = {
-    flexBasis: sized(TYPE.body) * 16,
+    flexBasis: scaleFont(FONT_SIZES.body) * 16,
     backgroundColor: palette.card,
     borderColor: palette.rule,
   };
@@ -57,20 +57,20 @@ export function QuestionCards<Mode extends keyof typeof ICONS>({
           t(`ask.${mode as keyof typeof ICONS}.${part}`)
         );
         return (
-          <Tap
+          <LabelledPressable
             key={mode}
             label={`${title} ${example}`}
             onPress={() => onChoose(mode)}
             style={[styles.card, card]}
           >
-            <Roundel icon={ICONS[mode]} />
+            <CircleIcon icon={ICONS[mode]} />
             <View style={styles.words}>
-              <Print strong>{title}</Print>
-              <Print size={TYPE.small} tone="quiet">
+              <AppText bold>{title}</AppText>
+              <AppText size={FONT_SIZES.small} colour="quiet">
                 {example}
-              </Print>
+              </AppText>
             </View>
-          </Tap>
+          </LabelledPressable>
         );
       })}
     </View>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     gap: SPACE.snug,
     padding: SPACE.snug,
     borderWidth: 1,
-    borderRadius: ROUND.card,
+    borderRadius: RADII.card,
   },
   words: { flex: 1 },
 });

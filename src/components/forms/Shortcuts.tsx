@@ -2,27 +2,31 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
-import { Chip, OneOf } from '@/components/common/Chip';
+import { Chip, RadioGroup } from '@/components/common/Chip';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Sentence } from '@/components/notation/Sentence';
 import { usePresets } from '@/hooks/useSetting';
-import { useWording, type Wording } from '@/i18n';
+import { type Translator, useTranslator } from '@/i18n';
 import { readNumber } from '@/services/numbers';
-import { type Preset, type PresetList, useSumlight } from '@/store';
+import { type Preset, type PresetList, useStoreSelector } from '@/store';
 
-import type { SlotProps } from './slots';
+import type { FormFieldProps } from './fieldProps';
 
 const KITCHEN_FRACTIONS = ['1|4', '1|3', '1|2', '2|3', '3|4'];
 
-export const presetName = ({ name, rate }: Preset, { write }: Wording): string =>
-  `${name} ${write(`${rate}%`)}`.trim();
+export const presetName = ({ name, rate }: Preset, { toFigures }: Translator): string =>
+  `${name} ${toFigures(`${rate}%`)}`.trim();
 
-function Rates({ slot, form, list }: SlotProps & { readonly list: PresetList }): ReactElement {
-  const wording = useWording();
+function Rates({
+  field,
+  form,
+  list,
+}: FormFieldProps & { readonly list: PresetList }): ReactElement {
+  const translator = useTranslator();
   const presets = usePresets(list);
-  const openTab = useSumlight((state) => state.openTab);
-  const reading = readNumber(form.entryOf(slot) as string, wording.decimalSeparator);
+  const openTab = useStoreSelector((state) => state.openTab);
+  const reading = readNumber(form.inputOf(field) as string, translator.decimalSeparator);
   const [tapped, setTapped] = useState<number>();
   // Two presets may have the same rate.
   const matches = presets.filter(({ rate }) => reading.ok && reading.value === rate);
@@ -30,52 +34,59 @@ function Rates({ slot, form, list }: SlotProps & { readonly list: PresetList }):
 
   function pick({ id, rate }: Preset): void {
     setTapped(id);
-    form.enter({ [slot.label]: wording.typed(rate) });
+    form.enter({ [field.label]: translator.toInputText(rate) });
   }
 
   if (presets.length === 0) {
     return (
-      <Button kind="bare" label={wording.t('form.noRates')} onPress={() => openTab('settings')} />
+      <Button
+        kind="bare"
+        label={translator.t('form.noRates')}
+        onPress={() => openTab('settings')}
+      />
     );
   }
   return (
-    <OneOf label={wording.t(`settings.${list}.title`)} style={[arrange.wrap, styles.close]}>
+    <RadioGroup
+      label={translator.t(`settings.${list}.title`)}
+      style={[flexStyles.wrap, styles.close]}
+    >
       {presets.map((preset) => (
         <Chip
           key={preset.id}
-          label={presetName(preset, wording)}
+          label={presetName(preset, translator)}
           chosen={preset === chosen}
           onPress={() => pick(preset)}
           style={styles.rate}
         />
       ))}
-    </OneOf>
+    </RadioGroup>
   );
 }
 
-function Fractions({ slot, form }: SlotProps): ReactElement {
-  const { say, typed } = useWording();
+function Fractions({ field, form }: FormFieldProps): ReactElement {
+  const { toSpeechText, toInputText } = useTranslator();
   // A whole number that is already typed stays, and makes a mixed number.
-  const whole = /^\s*(\d+)(\s|$)/.exec(form.entryOf(slot) as string)?.[1];
+  const whole = /^\s*(\d+)(\s|$)/.exec(form.inputOf(field) as string)?.[1];
   return (
-    <View style={arrange.wrap}>
+    <View style={flexStyles.wrap}>
       {KITCHEN_FRACTIONS.map((fraction) => (
         <Chip
           key={fraction}
-          label={say(fraction)}
+          label={toSpeechText(fraction)}
           onPress={() =>
-            form.enter({ [slot.label]: typed(whole ? `${whole}|${fraction}` : fraction) })
+            form.enter({ [field.label]: toInputText(whole ? `${whole}|${fraction}` : fraction) })
           }
         >
-          <Sentence value={fraction} strong tone="accent" silent />
+          <Sentence value={fraction} bold colour="accent" silent />
         </Chip>
       ))}
     </View>
   );
 }
 
-export function Shortcuts(props: SlotProps): ReactElement | null {
-  const { kind } = props.slot;
+export function Shortcuts(props: FormFieldProps): ReactElement | null {
+  const { kind } = props.field;
   if (kind === 'percent' || kind === 'tax') return <Rates {...props} list={`${kind}Presets`} />;
   return kind === 'measure' ? <Fractions {...props} /> : null;
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { disc } from '@/components/pictures/paths';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { KEY_SIGNS, type NamedKey, type SignKey } from '@/types/keys';
 
 /** A stroke of no length, whose round ends make a dot. */
@@ -44,7 +44,7 @@ interface Props {
 }
 
 export function KeySign({ name, size, colour }: Props): ReactElement {
-  const { marks } = useWording();
+  const { marks } = useTranslator();
   if (name === 'delete' || name === 'clear' || name === 'undo') {
     const Icon = ICONS[name];
     return <Icon size={size} color={colour} />;

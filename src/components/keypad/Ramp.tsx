@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Print } from '@/components/common/Print';
-import { Tap } from '@/components/common/Tap';
-import { useRoom } from '@/hooks/useRoom';
-import { TARGET, TYPE, useLook } from '@/theme';
+import { AppText } from '@/components/common/AppText';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, MIN_TAP_SIZE, useAppTheme } from '@/theme';
 import { DIGITS, type KeyName } from '@/types/keys';
 
-import { capStyles } from './Keycap';
+import { keyFaceStyles } from './KeyFace';
 
 interface Props {
   readonly height: number;
@@ -18,12 +18,12 @@ interface Props {
 }
 
 export function Ramp({ height, rising, onKey }: Props): ReactElement {
-  const { palette, face, sized } = useLook();
-  const keyWidth = useRoom() / DIGITS.length;
-  const points = Math.min(sized(TYPE.title), Math.floor(height * 0.3));
-  const lineHeight = Math.round(points * face.tightLeading);
+  const { palette, fontSpec, scaleFont } = useAppTheme();
+  const keyWidth = useAvailableWidth() / DIGITS.length;
+  const points = Math.min(scaleFont(FONT_SIZES.title), Math.floor(height * 0.3));
+  const lineHeight = Math.round(points * fontSpec.tightLeading);
   const pitch = Math.min(14, keyWidth / 3, (height - lineHeight - 10) / 5);
-  const lowest = Math.max(TARGET, lineHeight + pitch);
+  const lowest = Math.max(MIN_TAP_SIZE, lineHeight + pitch);
   const colours = { backgroundColor: palette.card, borderColor: palette.edge };
 
   return (
@@ -37,14 +37,14 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
         );
         const capHeight = rising ? lowest + ((height - lowest) * amount) / 9 : height;
         return (
-          <Tap
+          <LabelledPressable
             key={digit}
             label={digit}
             testID={`key-${digit}`}
             onPress={() => onKey(digit)}
             style={styles.key}
           >
-            <View style={[capStyles.cap, styles.cap, colours, { height: capHeight }]}>
+            <View style={[keyFaceStyles.cap, styles.cap, colours, { height: capHeight }]}>
               {amount > 0 && (
                 <Svg width={2 * pitch} height={rows * pitch}>
                   <Path
@@ -55,11 +55,11 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
                   />
                 </Svg>
               )}
-              <Print strong tight points={points}>
+              <AppText bold tight points={points}>
                 {digit}
-              </Print>
+              </AppText>
             </View>
-          </Tap>
+          </LabelledPressable>
         );
       })}
     </View>

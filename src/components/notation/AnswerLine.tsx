@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Sideways } from '@/components/common/Sideways';
-import { Tap } from '@/components/common/Tap';
-import { useRoom } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
-import { TYPE, useLook } from '@/theme';
+import { HorizontalScroller } from '@/components/common/HorizontalScroller';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 
 import { glyphsOf } from './glyphs';
 import { OPERATOR_GAP, sizeThatFits } from './measure';
@@ -19,28 +19,30 @@ interface Props {
   readonly largest?: number;
 }
 
-export function AnswerLine({ line, largest = TYPE.huge }: Props): ReactElement {
-  const look = useLook();
-  const { say } = useWording();
+export function AnswerLine({ line, largest = FONT_SIZES.huge }: Props): ReactElement {
+  const theme = useAppTheme();
+  const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
   const glyphs = glyphsOf(line);
-  const sizes = [TYPE.huge, TYPE.big, TYPE.title].map((size) => Math.min(size, largest));
-  const fitting = sizeThatFits(glyphs, sizes, useRoom(), look);
-  const points = fitting ?? look.sized(sizes[1]);
+  const sizes = [FONT_SIZES.huge, FONT_SIZES.big, FONT_SIZES.title].map((size) =>
+    Math.min(size, largest)
+  );
+  const fitting = sizeThatFits(glyphs, sizes, useAvailableWidth(), theme);
+  const points = fitting ?? theme.scaleFont(sizes[1]);
   const answer = (
-    <Tap
+    <LabelledPressable
       testID="answer-line"
-      label={say(line, { key: 'meaning.open' })}
+      label={toSpeechText(line, { key: 'meaning.open' })}
       onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
       style={[
         styles.answer,
         fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null,
       ]}
     >
-      <Notation glyphs={glyphs} points={points} tone="accent" found />
-    </Tap>
+      <Notation glyphs={glyphs} points={points} colour="accent" found />
+    </LabelledPressable>
   );
-  return fitting ? answer : <Sideways key={line}>{answer}</Sideways>;
+  return fitting ? answer : <HorizontalScroller key={line}>{answer}</HorizontalScroller>;
 }
 
 const styles = StyleSheet.create({

@@ -2,14 +2,14 @@
 import type { ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { Print } from '@/components/common/Print';
+import { AppText } from '@/components/common/AppText';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
-import { DIGIT_GAP, grouped, useWording } from '@/i18n';
-import { type Palette, useLook } from '@/theme';
+import { DIGIT_GAP, grouped, useTranslator } from '@/i18n';
+import { type Palette, useAppTheme } from '@/theme';
 
-export interface Pen {
+export interface NotationStyle {
   readonly points: number;
-  readonly tone?: keyof Palette;
+  readonly colour?: keyof Palette;
   readonly light?: boolean;
   /** The "?" has been found, so it loses its dashed box. */
   readonly found?: boolean;
@@ -23,7 +23,10 @@ export function Caret({ points }: { readonly points: number }): ReactElement {
     <View
       ref={useScrollIntoView(points)}
       testID="cursor"
-      style={[styles.caret, { height: points * 1.2, backgroundColor: useLook().palette.accent }]}
+      style={[
+        styles.caret,
+        { height: points * 1.2, backgroundColor: useAppTheme().palette.accent },
+      ]}
     />
   );
 }
@@ -34,7 +37,7 @@ function Blank({ points }: { readonly points: number }): ReactElement {
     <View
       style={[
         styles.blank,
-        { width: points * 0.7, height: points, borderColor: useLook().palette.edge },
+        { width: points * 0.7, height: points, borderColor: useAppTheme().palette.edge },
       ]}
     />
   );
@@ -44,14 +47,14 @@ interface Props {
   readonly text: string;
   /** The offset of its first character in the sum. */
   readonly start: number;
-  readonly pen: Pen;
+  readonly notationStyle: NotationStyle;
   readonly padding?: number;
 }
 
-export function Figures({ text, start, pen, padding = 0 }: Props): ReactElement {
-  const { points, tone, light, cursor = -1, onPlace } = pen;
-  const { marks } = useWording();
-  const look = useLook();
+export function Figures({ text, start, notationStyle, padding = 0 }: Props): ReactElement {
+  const { points, colour, light, cursor = -1, onPlace } = notationStyle;
+  const { marks } = useTranslator();
+  const theme = useAppTheme();
   // One piece for each character, with any gap that goes before it.
   const pieces = (grouped(text).match(new RegExp(`${DIGIT_GAP}?.`, 'g')) ?? []).map(
     (piece) => marks[piece] ?? piece
@@ -63,19 +66,22 @@ export function Figures({ text, start, pen, padding = 0 }: Props): ReactElement 
     function place({ nativeEvent }: GestureResponderEvent): void {
       // A browser's click has offsetX where a phone's touch has locationX.
       const x = nativeEvent.locationX ?? (nativeEvent as unknown as MouseEvent).offsetX;
-      const share = Math.max(0, Math.min(1, (x - padding) / look.widthOf(shown, points)));
+      const share = Math.max(
+        0,
+        Math.min(1, (x - padding) / theme.estimateTextWidth(shown, points))
+      );
       onPlace?.(start + from + Math.round(share * (to - from)));
     }
     return (
-      <Print
+      <AppText
         points={points}
-        tone={tone}
-        strong={!light}
+        colour={colour}
+        bold={!light}
         onPress={onPlace && place}
         style={padding ? { paddingHorizontal: padding } : styles.run}
       >
         {shown}
-      </Print>
+      </AppText>
     );
   }
 

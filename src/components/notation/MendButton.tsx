@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
-import { useWording } from '@/i18n';
+import { flexStyles } from '@/components/common/flexStyles';
+import { useTranslator } from '@/i18n';
 import type { Phrase, PhraseValue } from '@/types/phrase';
 
 import { Sentence } from './Sentence';
@@ -19,16 +19,16 @@ export function MendButton({ value, valueOnly, onPress }: Props): ReactElement {
   const offer: Phrase = { key: 'common.use', values: { value } };
   return (
     <Button
-      label={useWording().say(offer)}
+      label={useTranslator().toSpeechText(offer)}
       onPress={onPress}
-      style={valueOnly ? arrange.fill : arrange.fullWidth}
+      style={valueOnly ? flexStyles.fill : flexStyles.fullWidth}
     >
       <Sentence
         value={valueOnly ? value : offer}
 
         centred
-        strong
-        tone="accent"
+        bold
+        colour="accent"
         silent
       />
     </Button>

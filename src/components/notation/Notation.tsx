@@ -2,11 +2,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RoomScope, useRoom } from '@/hooks/useRoom';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Span } from '@/types/working';
 
-import type { Pen } from './Figures';
+import type { NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf } from './glyphs';
 import { rowWidth } from './measure';
 import { Term } from './Term';
@@ -26,7 +26,7 @@ export function Marked({
   readonly overlong?: boolean;
   readonly children: ReactNode;
 }): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   const colours = { backgroundColor: palette[as], borderColor: palette[`${as}Edge`] };
   return (
     <View
@@ -38,7 +38,7 @@ export function Marked({
   );
 }
 
-interface Props extends Pen {
+interface Props extends NotationStyle {
   readonly glyphs: readonly Glyph[];
   readonly mark?: Span;
   readonly markAs?: Marking;
@@ -52,18 +52,19 @@ function cursorHolder(glyphs: readonly Glyph[], cursor: number): Glyph | undefin
   );
 }
 
-/** The terms of a sum, for a row to lay out. Given a `room`, one that is wider breaks inside. */
+/** The terms of a sum, for a row to lay out. Given a `availableWidth`, one that is wider breaks inside. */
 function Terms({
   glyphs,
   mark,
   markAs = 'working',
   cursor,
-  room,
-  ...pen
-}: Props & { readonly room?: number }): ReactElement {
-  const look = useLook();
+  availableWidth,
+  ...notationStyle
+}: Props & { readonly availableWidth?: number }): ReactElement {
+  const theme = useAppTheme();
   const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
-    room !== undefined && rowWidth(part, pen.points, look) + (inMark ? MARK_WIDTH : 0) > room;
+    availableWidth !== undefined &&
+    rowWidth(part, notationStyle.points, theme) + (inMark ? MARK_WIDTH : 0) > availableWidth;
   const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor);
   const parts = splitAround(glyphs, mark);
   const [before, marked, after] = parts.map((part) =>
@@ -76,7 +77,7 @@ function Terms({
           holder={holder}
           overlong={isOverlong(term, part === parts[1])}
           cursor={holder < 0 ? undefined : cursor}
-          {...pen}
+          {...notationStyle}
         />
       );
     })
@@ -108,28 +109,32 @@ export function WrappedNotation({
   centred,
   ...sum
 }: Props & { readonly centred?: boolean }): ReactElement {
-  const look = useLook();
-  const room = useRoom();
-  const widest = Math.max(...termsOf(sum.glyphs).map((term) => rowWidth(term, sum.points, look)));
+  const theme = useAppTheme();
+  const availableWidth = useAvailableWidth();
+  const widest = Math.max(...termsOf(sum.glyphs).map((term) => rowWidth(term, sum.points, theme)));
   const fitting = Math.floor(
-    (sum.points * (room - SPACE.hair - (sum.mark ? MARK_WIDTH : 0))) / widest
+    (sum.points * (availableWidth - SPACE.hair - (sum.mark ? MARK_WIDTH : 0))) / widest
   );
-  const points = Math.min(sum.points, Math.max(TYPE.small, fitting));
+  const points = Math.min(sum.points, Math.max(FONT_SIZES.small, fitting));
   return (
     <View style={[styles.line, styles.wrapped, centred && styles.centred]}>
-      <Terms {...sum} points={points} room={room} />
+      <Terms {...sum} points={points} availableWidth={availableWidth} />
     </View>
   );
 }
 
-/** In a picture or a sentence: on one line if that fits `room`, or else wrapped to it. */
-export function NotationLabel({ room, ...sum }: Props & { readonly room: number }): ReactElement {
-  if (rowWidth(sum.glyphs, sum.points, useLook()) <= room) return <Notation {...sum} />;
+/** In a picture or a sentence: on one line if that fits `availableWidth`, or else wrapped to it. */
+export function NotationLabel({
+  availableWidth,
+  ...sum
+}: Props & { readonly availableWidth: number }): ReactElement {
+  if (rowWidth(sum.glyphs, sum.points, useAppTheme()) <= availableWidth)
+    return <Notation {...sum} />;
   return (
-    <View style={{ width: room, maxWidth: '100%' }}>
-      <RoomScope value={room}>
+    <View style={{ width: availableWidth, maxWidth: '100%' }}>
+      <AvailableWidthContext value={availableWidth}>
         <WrappedNotation {...sum} />
-      </RoomScope>
+      </AvailableWidthContext>
     </View>
   );
 }
@@ -138,7 +143,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   wrapped: { width: '100%', flexWrap: 'wrap' },
   centred: { justifyContent: 'center' },
-  mark: { paddingHorizontal: SPACE.tight, borderRadius: ROUND.key },
+  mark: { paddingHorizontal: SPACE.tight, borderRadius: RADII.key },
   working: { borderWidth: 2 },
   became: {
     borderBottomWidth: 3,

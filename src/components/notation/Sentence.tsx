@@ -2,12 +2,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { Print } from '@/components/common/Print';
-import { Voiced } from '@/components/common/Voiced';
-import { useRoom } from '@/hooks/useRoom';
-import { NO_BREAK, type Run, useWording } from '@/i18n';
-import { type Palette, TYPE, useLook } from '@/theme';
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { AppText } from '@/components/common/AppText';
+import { flexStyles } from '@/components/common/flexStyles';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { NO_BREAK, type Run, useTranslator } from '@/i18n';
+import { FONT_SIZES, type Palette, useAppTheme } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
 import { glyphsOf } from './glyphs';
@@ -17,8 +17,8 @@ interface Props {
   readonly value: PhraseValue;
   readonly size?: number;
   readonly points?: number;
-  readonly strong?: boolean;
-  readonly tone?: keyof Palette;
+  readonly bold?: boolean;
+  readonly colour?: keyof Palette;
   /** Fills its parent's width, with its lines in the middle. */
   readonly centred?: boolean;
   /** Marks the value named `result` as a step's outcome. */
@@ -38,38 +38,42 @@ const needsDrawing = (run: Run): run is { name: string; value: string } =>
 
 export function Sentence({
   value,
-  size = TYPE.body,
-  strong,
-  tone,
+  size = FONT_SIZES.body,
+  bold,
+  colour,
   centred,
   marksResult,
   silent,
   ...rest
 }: Props): ReactElement {
-  const wording = useWording();
-  const look = useLook();
-  const room = useRoom();
-  const points = rest.points ?? look.grown(wording.write(value), size, room * UNBROKEN_SHARE);
+  const translator = useTranslator();
+  const theme = useAppTheme();
+  const availableWidth = useAvailableWidth();
+  const points =
+    rest.points ??
+    theme.growToFit(translator.toFigures(value), size, availableWidth * UNBROKEN_SHARE);
   const isPhrase = typeof value === 'object' && 'key' in value;
-  const runs = isPhrase ? wording.runs(value) : [{ name: '', value }];
+  const runs = isPhrase ? translator.runs(value) : [{ name: '', value }];
 
   /** A sum that fits on a line of its own is not split over two. */
   function written(part: PhraseValue): string {
-    const text = wording.write(part);
-    const unbroken = typeof part === 'string' && look.widthOf(text, points) < room * UNBROKEN_SHARE;
+    const text = translator.toFigures(part);
+    const unbroken =
+      typeof part === 'string' &&
+      theme.estimateTextWidth(text, points) < availableWidth * UNBROKEN_SHARE;
     return unbroken && !silent ? text.replace(/ /g, NO_BREAK) : text;
   }
 
   const print = (run: Run, key: number): ReactElement => (
-    <Print
+    <AppText
       key={key}
       points={points}
-      tone={tone}
-      strong={strong || (isPhrase && typeof run === 'object')}
+      colour={colour}
+      bold={bold || (isPhrase && typeof run === 'object')}
       style={styles.part}
     >
       {typeof run === 'string' ? run : written(run.value)}
-    </Print>
+    </AppText>
   );
 
   /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
@@ -86,9 +90,9 @@ export function Sentence({
       <NotationLabel
         glyphs={glyphsOf(run.value)}
         points={points}
-        room={room * UNBROKEN_SHARE}
-        tone={tone}
-        light={!strong && !isPhrase}
+        availableWidth={availableWidth * UNBROKEN_SHARE}
+        colour={colour}
+        light={!bold && !isPhrase}
       />
     ) : (
       print(run, 0)
@@ -110,19 +114,19 @@ export function Sentence({
   const content = byWord ? (
     runs.map(laidOut)
   ) : (
-    <Print points={points} tone={tone} strong={strong} style={centred && arrange.centred}>
-      {isPhrase && !strong
+    <AppText points={points} colour={colour} bold={bold} style={centred && flexStyles.centred}>
+      {isPhrase && !bold
         ? runs.map((run, at) =>
             typeof run === 'string' && !run.includes(NO_BREAK) ? run : print(run, at)
           )
-        : wording.write(value)}
-    </Print>
+        : translator.toFigures(value)}
+    </AppText>
   );
   if (silent) return <View style={style}>{content}</View>;
   return (
-    <Voiced words={wording.say(value)} style={style}>
+    <AccessibleGroup label={translator.toSpeechText(value)} style={style}>
       {content}
-    </Voiced>
+    </AccessibleGroup>
   );
 }
 

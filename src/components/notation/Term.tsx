@@ -3,70 +3,81 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fractionParts } from '@/services/numbers';
-import { ROUND, useLook } from '@/theme';
+import { RADII, useAppTheme } from '@/theme';
 
-import { Caret, Figures, type Pen } from './Figures';
+import { Caret, Figures, type NotationStyle } from './Figures';
 import type { Glyph } from './glyphs';
 import { fractionPoints, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
 
 interface GlyphProps {
   readonly glyph: Glyph;
-  readonly pen: Pen;
+  readonly notationStyle: NotationStyle;
 }
 
-function Numeral({ glyph: { text, start }, pen }: GlyphProps): ReactElement {
-  const { palette } = useLook();
+function Numeral({ glyph: { text, start }, notationStyle }: GlyphProps): ReactElement {
+  const { palette } = useAppTheme();
   const fraction = fractionParts(text.replace('%', ''));
-  if (!fraction) return <Figures text={text} start={start} pen={pen} />;
+  if (!fraction) return <Figures text={text} start={start} notationStyle={notationStyle} />;
   const { whole, top, bottom } = fraction;
-  const small = { ...pen, points: fractionPoints(pen.points) };
+  const small = { ...notationStyle, points: fractionPoints(notationStyle.points) };
   const bottomStart = start + text.lastIndexOf('|') + 1;
   const percentStart = bottomStart + bottom.length;
   return (
     <>
-      {whole !== '' && <Figures text={whole} start={start} pen={pen} />}
+      {whole !== '' && <Figures text={whole} start={start} notationStyle={notationStyle} />}
       <View style={styles.stack}>
         <View style={styles.term}>
-          <Figures text={top} start={bottomStart - 1 - top.length} pen={small} />
+          <Figures text={top} start={bottomStart - 1 - top.length} notationStyle={small} />
         </View>
-        <View style={[styles.bar, { backgroundColor: palette[pen.tone ?? 'ink'] }]} />
+        <View style={[styles.bar, { backgroundColor: palette[notationStyle.colour ?? 'ink'] }]} />
         <View style={styles.term}>
-          <Figures text={bottom} start={bottomStart} pen={small} />
+          <Figures text={bottom} start={bottomStart} notationStyle={small} />
         </View>
       </View>
       {text.endsWith('%') && (
         <Figures
           text="%"
           start={percentStart}
-          pen={pen.cursor === percentStart ? { ...pen, cursor: undefined } : pen}
+          notationStyle={
+            notationStyle.cursor === percentStart
+              ? { ...notationStyle, cursor: undefined }
+              : notationStyle
+          }
         />
       )}
     </>
   );
 }
 
-function Drawn({ glyph, pen }: GlyphProps): ReactElement {
-  const { palette } = useLook();
+function Drawn({ glyph, notationStyle }: GlyphProps): ReactElement {
+  const { palette } = useAppTheme();
   const { text, kind, start, end } = glyph;
-  const { points, cursor, onPlace } = pen;
-  if (text === '^') return <Figures text="" start={end} pen={pen} />;
+  const { points, cursor, onPlace } = notationStyle;
+  if (text === '^') return <Figures text="" start={end} notationStyle={notationStyle} />;
   if (kind === 'added')
     return (
       <Figures
         text={text}
         start={start}
-        pen={{ ...pen, onPlace: undefined }}
+        notationStyle={{ ...notationStyle, onPlace: undefined }}
         padding={text === '~' ? 3 : 0}
       />
     );
   if (kind === 'operator')
-    return <Figures text={text} start={start} pen={pen} padding={points * OPERATOR_GAP} />;
-  if ((text !== '?' || pen.found) && text.length === end - start)
-    return <Numeral glyph={glyph} pen={pen} />;
+    return (
+      <Figures
+        text={text}
+        start={start}
+        notationStyle={notationStyle}
+        padding={points * OPERATOR_GAP}
+      />
+    );
+  if ((text !== '?' || notationStyle.found) && text.length === end - start)
+    return <Numeral glyph={glyph} notationStyle={notationStyle} />;
 
   // The cursor stands beside a "?" or a rounded number, never inside.
   const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));
-  const inner = { ...pen, cursor: undefined, onPlace: beside };
+  const inner = { ...notationStyle, cursor: undefined, onPlace: beside };
   return (
     <>
       {cursor === start && <Caret points={points} />}
@@ -77,17 +88,21 @@ function Drawn({ glyph, pen }: GlyphProps): ReactElement {
             { minWidth: points * UNKNOWN_WIDTH, borderColor: palette.accent },
           ]}
         >
-          <Figures text="?" start={start} pen={{ ...inner, tone: 'accent', light: false }} />
+          <Figures
+            text="?"
+            start={start}
+            notationStyle={{ ...inner, colour: 'accent', light: false }}
+          />
         </View>
       ) : (
-        <Numeral glyph={glyph} pen={inner} />
+        <Numeral glyph={glyph} notationStyle={inner} />
       )}
       {cursor === end && <Caret points={points} />}
     </>
   );
 }
 
-interface Props extends Pen {
+interface Props extends NotationStyle {
   readonly glyphs: readonly Glyph[];
   /** The index of the glyph that holds the cursor, or −1. */
   readonly holder: number;
@@ -95,23 +110,27 @@ interface Props extends Pen {
   readonly overlong: boolean;
 }
 
-function TermOf({ glyphs, holder, overlong, ...pen }: Props): ReactElement {
+function TermOf({ glyphs, holder, overlong, ...notationStyle }: Props): ReactElement {
   return (
     <View style={[styles.term, overlong && styles.overlong]}>
       {glyphs.map((glyph, at) => {
-        const points = levelPoints(pen.points, glyph.level);
+        const points = levelPoints(notationStyle.points, glyph.level);
         const drawn = (
           <Drawn
             key={at}
             glyph={glyph}
-            pen={{ ...pen, points, cursor: at === holder ? pen.cursor : undefined }}
+            notationStyle={{
+              ...notationStyle,
+              points,
+              cursor: at === holder ? notationStyle.cursor : undefined,
+            }}
           />
         );
         if (glyph.level === 0) return drawn;
         // A fraction goes wholly above the line, or it would read as a mixed number.
         const besideBase = glyph.text.includes('|') && glyphs[at - 1]?.level !== glyph.level;
         const paddingBottom =
-          pen.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
+          notationStyle.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
         return (
           <View key={at} style={[styles.term, { paddingBottom }]}>
             {drawn}
@@ -144,6 +163,6 @@ const styles = StyleSheet.create({
     marginHorizontal: 2,
     borderWidth: 2,
     borderStyle: 'dashed',
-    borderRadius: ROUND.small,
+    borderRadius: RADII.small,
   },
 });

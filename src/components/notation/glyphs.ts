@@ -2,8 +2,8 @@
 import {
   asDecimal,
   asWorking,
-  carriedToken,
   isOperator,
+  previousAnswerToken,
   type Token,
   tokensOf,
 } from '@/services/numbers';
@@ -99,7 +99,7 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
 
 /** A typed sum. Only an earlier answer inside it is rounded. */
 export function typedGlyphs({ text, carried }: Omit<SumQuestion, 'mode'>): Glyph[] {
-  const earlier = carried ? carriedToken(tokensOf(text), carried) : undefined;
+  const earlier = carried ? previousAnswerToken(tokensOf(text), carried) : undefined;
   return glyphsOf(text, (token) =>
     token.start === earlier?.start ? asDecimal(token.text) : token.text
   );

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { workingGlyphs } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
-import { useRoom } from '@/hooks/useRoom';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Load, Pans } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -17,13 +17,13 @@ const BLOCK_SIDES = 16;
 
 interface LoadProps {
   readonly load: Load;
-  readonly room: number;
+  readonly availableWidth: number;
   readonly inFractions: boolean;
 }
 
-function Weight({ load, room, inFractions }: LoadProps): ReactElement {
-  const { palette, sized } = useLook();
-  const cell = Math.min(24, Math.floor(room / 5.6));
+function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement {
+  const { palette, scaleFont } = useAppTheme();
+  const cell = Math.min(24, Math.floor(availableWidth / 5.6));
   if (load.kind === 'counter') {
     return (
       <Canvas width={cell} height={cell}>
@@ -33,9 +33,11 @@ function Weight({ load, room, inFractions }: LoadProps): ReactElement {
   }
   const label = (
     <NotationLabel
-      room={room - BLOCK_SIDES}
+      availableWidth={availableWidth - BLOCK_SIDES}
       glyphs={workingGlyphs(load.kind === 'unknown' ? '?' : load.text, inFractions)}
-      points={sized(load.kind !== 'unknown' && load.text.length > 7 ? TYPE.small : TYPE.lead)}
+      points={scaleFont(
+        load.kind !== 'unknown' && load.text.length > 7 ? FONT_SIZES.small : FONT_SIZES.lead
+      )}
     />
   );
   if (load.kind === 'unknown') return label;
@@ -59,7 +61,7 @@ export function Balance({
   readonly pans: Pans;
   readonly inFractions: boolean;
 }): ReactElement {
-  const width = Math.min(useRoom(), 380);
+  const width = Math.min(useAvailableWidth(), 380);
   const pan = width / 2 - SPACE.tight;
   const dish = (left: number): string =>
     stroke([left + 2, 2], [left + LIP, LIP + 2], [left + pan - LIP, LIP + 2], [left + pan - 2, 2]);
@@ -77,7 +79,12 @@ export function Balance({
             {rows.map((loads, row) => (
               <View key={row} style={styles.row}>
                 {loads.map((load, at) => (
-                  <Weight key={at} load={load} room={pan - 2 * LIP} inFractions={inFractions} />
+                  <Weight
+                    key={at}
+                    load={load}
+                    availableWidth={pan - 2 * LIP}
+                    inFractions={inFractions}
+                  />
                 ))}
               </View>
             ))}
@@ -109,7 +116,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: BLOCK_SIDES / 2 - 2,
     borderWidth: 2,
-    borderRadius: ROUND.small,
+    borderRadius: RADII.small,
   },
   crossing: {
     position: 'absolute',

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { flexStyles } from '@/components/common/flexStyles';
 import { glyphsOf } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
-import { useRoom } from '@/hooks/useRoom';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -16,8 +16,8 @@ const MARGIN = 8;
 const LINE = 24;
 
 export function Between({ low, high, value, share, parts }: PictureOf<'between'>): ReactElement {
-  const { sized } = useLook();
-  const width = Math.min(useRoom(), 460);
+  const { scaleFont } = useAppTheme();
+  const width = Math.min(useAvailableWidth(), 460);
   const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
   const ticks = each(parts + 1, (at) => {
     const reach = (2 * at) % parts === 0 ? 9 : 4;
@@ -29,9 +29,9 @@ export function Between({ low, high, value, share, parts }: PictureOf<'between'>
         <View style={{ flexGrow: share }} />
         <NotationLabel
           glyphs={glyphsOf(value)}
-          points={sized(TYPE.body)}
-          room={width}
-          tone="accent"
+          points={scaleFont(FONT_SIZES.body)}
+          availableWidth={width}
+          colour="accent"
         />
         <View style={{ flexGrow: 1 - share }} />
       </View>
@@ -44,13 +44,13 @@ export function Between({ low, high, value, share, parts }: PictureOf<'between'>
           weight={3}
         />
       </Canvas>
-      <View style={[arrange.row, arrange.spread]}>
+      <View style={[flexStyles.row, flexStyles.spread]}>
         {[low, high].map((end) => (
           <NotationLabel
             key={end}
             glyphs={glyphsOf(end)}
-            points={sized(TYPE.small)}
-            room={width / 2 - SPACE.tight}
+            points={scaleFont(FONT_SIZES.small)}
+            availableWidth={width / 2 - SPACE.tight}
           />
         ))}
       </View>

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { flexStyles } from '@/components/common/flexStyles';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -28,7 +28,7 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
     [side + 1, DEPTH + 1]
   );
   return (
-    <View style={[arrange.wrap, arrange.fullWidth, styles.floor]}>
+    <View style={[flexStyles.wrap, flexStyles.fullWidth, styles.floor]}>
       {each(thousands + hundreds, (at) => {
         const depth = at < thousands ? DEPTH : 0;
         return (

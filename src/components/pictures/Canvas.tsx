@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Print } from '@/components/common/Print';
-import { type Look, type Palette, TYPE, useLook } from '@/theme';
+import { AppText } from '@/components/common/AppText';
+import { type AppTheme, FONT_SIZES, type Palette, useAppTheme } from '@/theme';
 import type { Fill } from '@/types/pictures';
 
-export const FILL_TONES: Readonly<Record<Fill, keyof Palette>> = {
+export const FILL_COLOURS: Readonly<Record<Fill, keyof Palette>> = {
   first: 'fill',
   second: 'working',
   gone: 'working',
@@ -19,18 +19,18 @@ export interface Label {
   /** Its centre. */
   readonly x: number;
   readonly y: number;
-  readonly tone?: keyof Palette;
+  readonly colour?: keyof Palette;
   readonly points?: number;
 }
 
-const widestLine = (text: string, points: number, look: Look): number =>
-  Math.max(...text.split('\n').map((line) => look.widthOf(line, points)));
+const widestLine = (text: string, points: number, theme: AppTheme): number =>
+  Math.max(...text.split('\n').map((line) => theme.estimateTextWidth(line, points)));
 
-export const labelPoints = (look: Look): number => look.sized(TYPE.small);
-export const labelHeight = (look: Look): number =>
-  Math.round(labelPoints(look) * look.face.leading);
-export const labelWidth = (text: string, look: Look): number =>
-  widestLine(text, labelPoints(look), look) + 6;
+export const labelPoints = (theme: AppTheme): number => theme.scaleFont(FONT_SIZES.small);
+export const labelHeight = (theme: AppTheme): number =>
+  Math.round(labelPoints(theme) * theme.fontSpec.leading);
+export const labelWidth = (text: string, theme: AppTheme): number =>
+  widestLine(text, labelPoints(theme), theme) + 6;
 
 interface CanvasProps {
   readonly width: number;
@@ -40,23 +40,23 @@ interface CanvasProps {
 }
 
 export function Canvas({ width, height, labels = [], children }: CanvasProps): ReactElement {
-  const look = useLook();
+  const theme = useAppTheme();
   return (
     <View style={{ width, height }}>
       <Svg width={width} height={height}>
         {children}
       </Svg>
-      {labels.map(({ text, x, y, tone, points = labelPoints(look) }, at) => {
-        const box = widestLine(text, points, look) + points;
+      {labels.map(({ text, x, y, colour, points = labelPoints(theme) }, at) => {
+        const box = widestLine(text, points, theme) + points;
         const place = {
           width: box,
           left: x - box / 2,
-          top: y - (text.split('\n').length * points * look.face.leading) / 2,
+          top: y - (text.split('\n').length * points * theme.fontSpec.leading) / 2,
         };
         return (
-          <Print key={at} points={points} strong tone={tone} style={[styles.label, place]}>
+          <AppText key={at} points={points} bold colour={colour} style={[styles.label, place]}>
             {text}
-          </Print>
+          </AppText>
         );
       })}
     </View>
@@ -72,7 +72,7 @@ interface ShapeProps {
 
 /** Many marks of one kind are drawn as one path, which is far cheaper than one element each. */
 export function Shape({ d, fill, stroke = 'ink', weight = 1.5 }: ShapeProps): ReactElement | null {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   const path = typeof d === 'string' ? d : d.join('');
   if (path === '') return null;
   return (

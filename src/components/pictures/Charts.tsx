@@ -1,35 +1,35 @@
 /** Pictures set out in columns: written sums, digits moving place, and the grid method. */
 import type { ReactElement } from 'react';
 
-import { useWording, type Wording } from '@/i18n';
-import { type Look, TYPE, useLook } from '@/theme';
+import { type Translator, useTranslator } from '@/i18n';
+import { type AppTheme, FONT_SIZES, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Canvas, type Label, labelHeight, labelWidth, Shape } from './Canvas';
 import { arrowhead, box, type Point, stroke } from './paths';
 
-const digitPoints = (look: Look): number => look.sized(TYPE.lead);
-const digitCell = (look: Look): number =>
-  Math.max(labelWidth('TTh', look), Math.round(digitPoints(look) * 1.7));
+const digitPoints = (theme: AppTheme): number => theme.scaleFont(FONT_SIZES.lead);
+const digitCell = (theme: AppTheme): number =>
+  Math.max(labelWidth('TTh', theme), Math.round(digitPoints(theme) * 1.7));
 
 function gridWidths(
   { down, across, cells }: PictureOf<'grid'>,
-  look: Look,
-  { write }: Wording
+  theme: AppTheme,
+  { toFigures }: Translator
 ): number[] {
   const columns = [down, ...across.map((head, at) => [head, ...cells.map((row) => row[at])])];
   const least = cells.flat().length === 1 ? 96 : 56;
   return columns.map((texts, at) =>
-    Math.max(at && least, ...texts.map((text) => labelWidth(write(text), look) + 8))
+    Math.max(at && least, ...texts.map((text) => labelWidth(toFigures(text), theme) + 8))
   );
 }
 
 /** The width that a chart cannot go under; 0 for pictures that fit any room. */
-export function leastWidth(picture: Picture, look: Look, wording: Wording): number {
-  if (picture.kind === 'columns') return (picture.columns.length + 1) * digitCell(look);
-  if (picture.kind === 'shift') return picture.places.length * digitCell(look) + 2;
+export function leastWidth(picture: Picture, theme: AppTheme, translator: Translator): number {
+  if (picture.kind === 'columns') return (picture.columns.length + 1) * digitCell(theme);
+  if (picture.kind === 'shift') return picture.places.length * digitCell(theme) + 2;
   return picture.kind === 'grid'
-    ? gridWidths(picture, look, wording).reduce((a, b) => a + b, 2)
+    ? gridWidths(picture, theme, translator).reduce((a, b) => a + b, 2)
     : 0;
 }
 
@@ -41,12 +41,12 @@ function usePlaceColumns(
   cell: number;
   xOf(column: number): number;
   heads: Label[];
-  row(digits: readonly string[], y: number, tone?: Label['tone']): Label[];
+  row(digits: readonly string[], y: number, colour?: Label['colour']): Label[];
 } {
-  const look = useLook();
-  const { t, write } = useWording();
-  const cell = digitCell(look);
-  const points = digitPoints(look);
+  const theme = useAppTheme();
+  const { t, toFigures } = useTranslator();
+  const cell = digitCell(theme);
+  const points = digitPoints(theme);
   const xOf = (column: number): number => left + (column + 0.5) * cell;
   // The letters run from thousandths to millions.
   const letters = t('place.letters').split('/');
@@ -57,24 +57,26 @@ function usePlaceColumns(
     heads: places.map((place, at) => ({
       text: letters[place + 3] ?? '',
       x: xOf(at),
-      y: labelHeight(look) / 2,
-      tone: 'quiet',
+      y: labelHeight(theme) / 2,
+      colour: 'quiet',
     })),
-    row: (digits, y, tone) => [
-      ...digits.map((text, at) => ({ text, x: xOf(at), y, tone, points })),
-      ...(digits[tenths] ? [{ text: write('.'), x: xOf(tenths - 0.5), y, tone, points }] : []),
+    row: (digits, y, colour) => [
+      ...digits.map((text, at) => ({ text, x: xOf(at), y, colour, points })),
+      ...(digits[tenths]
+        ? [{ text: toFigures('.'), x: xOf(tenths - 0.5), y, colour, points }]
+        : []),
     ],
   };
 }
 
 export function Columns({ sign, columns }: PictureOf<'columns'>): ReactElement {
-  const look = useLook();
-  const { write } = useWording();
+  const theme = useAppTheme();
+  const { toFigures } = useTranslator();
   const { cell, xOf, heads, row } = usePlaceColumns(
     columns.map(({ place }) => place),
-    digitCell(look)
+    digitCell(theme)
   );
-  const small = labelHeight(look);
+  const small = labelHeight(theme);
   const start = small * (columns.some(({ above }) => above) ? 2 : 1);
   const yOf = (line: number): number => start + (line + 0.5) * cell;
   const width = (columns.length + 1) * cell;
@@ -84,13 +86,13 @@ export function Columns({ sign, columns }: PictureOf<'columns'>): ReactElement {
       text: above,
       x: xOf(at),
       y: small * 1.5,
-      tone: 'accent',
+      colour: 'accent',
     })),
     ...row(
       columns.map(({ top }) => top),
       yOf(0)
     ),
-    { text: write(sign), x: cell / 2, y: yOf(1), points: digitPoints(look) },
+    { text: toFigures(sign), x: cell / 2, y: yOf(1), points: digitPoints(theme) },
     ...row(
       columns.map(({ bottom }) => bottom),
       yOf(1)
@@ -117,7 +119,7 @@ export function Columns({ sign, columns }: PictureOf<'columns'>): ReactElement {
 }
 
 export function Shift({ places, from, to, by }: PictureOf<'shift'>): ReactElement {
-  const start = labelHeight(useLook());
+  const start = labelHeight(useAppTheme());
   const { cell, xOf, heads, row } = usePlaceColumns(places, 1);
   const height = start + 3 * cell;
   const arrows = from.map((digit, at) => {
@@ -143,21 +145,21 @@ export function Shift({ places, from, to, by }: PictureOf<'shift'>): ReactElemen
 }
 
 export function Grid(picture: PictureOf<'grid'>): ReactElement {
-  const look = useLook();
-  const wording = useWording();
+  const theme = useAppTheme();
+  const translator = useTranslator();
   const { down, across, cells } = picture;
-  const widths = gridWidths(picture, look, wording);
+  const widths = gridWidths(picture, theme, translator);
   const leftOf = (column: number): number => widths.slice(0, column).reduce((a, b) => a + b, 1);
-  const head = labelHeight(look) + 4;
+  const head = labelHeight(theme) + 4;
   // A number times itself is drawn as a square.
   const rowHeight = cells.flat().length === 1 ? widths[1] : head + 16;
   const rows = [['*', ...across], ...cells.map((row, at) => [down[at], ...row])];
   const labels = rows.flatMap((row, y) =>
     row.map((text, x): Label => ({
-      text: wording.write(text),
+      text: translator.toFigures(text),
       x: leftOf(x) + widths[x] / 2,
       y: y === 0 ? head / 2 : head + (y - 0.5) * rowHeight,
-      tone: x > 0 && y > 0 ? 'accent' : 'ink',
+      colour: x > 0 && y > 0 ? 'accent' : 'ink',
     }))
   );
   const boxes = cells.flatMap((row, y) =>

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { useRoom } from '@/hooks/useRoom';
+import { flexStyles } from '@/components/common/flexStyles';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import { SPACE } from '@/theme';
 import type { Fill, PictureOf } from '@/types/pictures';
 
@@ -46,9 +46,9 @@ const cellCentre = (index: number, inRow: number, cell: number, margin: number):
 ];
 
 export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
-  const cell = Math.max(21, Math.min(32, Math.floor((useRoom() - SPACE.tight - 4) / 10)));
+  const cell = Math.max(21, Math.min(32, Math.floor((useAvailableWidth() - SPACE.tight - 4) / 10)));
   return (
-    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth]}>
+    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
       {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
         <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
           <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
@@ -65,7 +65,7 @@ export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
 }
 
 export function Dots({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElement {
-  const cell = Math.min(24, Math.floor(useRoom() / inRow));
+  const cell = Math.min(24, Math.floor(useAvailableWidth() / inRow));
   const gap = firstRows < rows ? SPACE.tight : 0;
   const spots = each(rows * inRow, (index): Spot => {
     const [x, y] = cellCentre(index, inRow, cell, 0);
@@ -101,7 +101,7 @@ function Heap({ count, fill }: { readonly count: number; readonly fill: Fill }):
 /** What is left over lies outside the boxes. */
 export function Groups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
   return (
-    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth]}>
+    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
       {each(groups, (group) => (
         <Heap key={group} count={size} fill="first" />
       ))}

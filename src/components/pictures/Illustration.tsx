@@ -2,20 +2,20 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { Sideways } from '@/components/common/Sideways';
-import { Voiced } from '@/components/common/Voiced';
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { flexStyles } from '@/components/common/flexStyles';
+import { HorizontalScroller } from '@/components/common/HorizontalScroller';
 import { Sentence } from '@/components/notation/Sentence';
-import { useRoom } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Between } from './Between';
 import { Blocks } from './Blocks';
 import { Columns, Grid, leastWidth, Shift } from './Charts';
+import { SpanClock } from './ClockDial';
 import { Dots, Frames, Groups } from './Counters';
-import { SpanClock } from './Dial';
 import { Jumps } from './Jumps';
 import { Pies } from './Pies';
 import { Bars, Legend, Square } from './Shares';
@@ -37,27 +37,33 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
 };
 
 export function Illustration({ picture }: { readonly picture: Picture }): ReactElement {
-  const wording = useWording();
-  const tooWide = leastWidth(picture, useLook(), wording) > useRoom();
+  const translator = useTranslator();
+  const tooWide = leastWidth(picture, useAppTheme(), translator) > useAvailableWidth();
   const Drawer = DRAWERS[picture.kind] as ComponentType<Picture>;
   const drawing = (
-    <Voiced
+    <AccessibleGroup
       role="img"
-      words={wording.say(picture.says)}
+      label={translator.toSpeechText(picture.says)}
       testID={`picture-${picture.kind}`}
       style={!tooWide && !picture.legend && styles.alone}
     >
       <Drawer {...picture} />
-    </Voiced>
+    </AccessibleGroup>
   );
   return (
     <View style={styles.whole}>
-      <View style={[arrange.wrap, arrange.middle, styles.withKey]}>
-        {tooWide ? <Sideways>{drawing}</Sideways> : drawing}
+      <View style={[flexStyles.wrap, flexStyles.middle, styles.withKey]}>
+        {tooWide ? <HorizontalScroller>{drawing}</HorizontalScroller> : drawing}
         {picture.legend && <Legend rows={picture.legend} />}
       </View>
       {picture.captions?.map((caption) => (
-        <Sentence key={caption.key} value={caption} size={TYPE.small} tone="quiet" centred />
+        <Sentence
+          key={caption.key}
+          value={caption}
+          size={FONT_SIZES.small}
+          colour="quiet"
+          centred
+        />
       ))}
     </View>
   );

@@ -1,9 +1,9 @@
 /** A number line or timeline with jumps. It runs downwards when its labels would not fit across. */
 import type { ReactElement } from 'react';
 
-import { useRoom } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
-import { type Look, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { type AppTheme, useAppTheme } from '@/theme';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, type Label, labelHeight, labelPoints, labelWidth, Shape } from './Canvas';
@@ -30,16 +30,20 @@ interface Plan {
   readonly bulge: Point;
 }
 
-function across({ stops, hops, shares }: Texts, room: number, look: Look): Plan | null {
-  const widths = stops.map((text) => labelWidth(text, look));
+function across(
+  { stops, hops, shares }: Texts,
+  availableWidth: number,
+  theme: AppTheme
+): Plan | null {
+  const widths = stops.map((text) => labelWidth(text, theme));
   const least = hops.map((text, at) =>
-    Math.max(LEAST_HOP, labelWidth(text, look), (widths[at] + widths[at + 1]) / 2 + 4)
+    Math.max(LEAST_HOP, labelWidth(text, theme), (widths[at] + widths[at + 1]) / 2 + 4)
   );
   const needed = least.reduce((a, b) => a + b, (widths[0] + widths[widths.length - 1]) / 2);
-  const width = Math.min(room, Math.max(WIDEST, needed));
+  const width = Math.min(availableWidth, Math.max(WIDEST, needed));
   if (needed > width) return null;
 
-  const text = labelHeight(look);
+  const text = labelHeight(theme);
   const y = text + ARC + 4;
   const xs = [widths[0] / 2];
   least.forEach((gap, at) => xs.push(xs[at] + gap + (width - needed) * shares[at]));
@@ -55,25 +59,25 @@ function across({ stops, hops, shares }: Texts, room: number, look: Look): Plan 
         text: hop,
         x: (xs[at] + xs[at + 1]) / 2,
         y: text / 2,
-        tone: 'accent',
+        colour: 'accent',
       })),
     ],
   };
 }
 
-function downwards(texts: Texts, room: number, look: Look): Plan {
+function downwards(texts: Texts, availableWidth: number, theme: AppTheme): Plan {
   const widest = (labels: readonly string[]): number =>
-    Math.max(...labels.map((text) => labelWidth(text, look)));
+    Math.max(...labels.map((text) => labelWidth(text, theme)));
   // "2 h 15 min" takes two lines before any label gets smaller.
-  const tight = widest(texts.stops) + widest(texts.hops) > room - ARC - 12;
+  const tight = widest(texts.stops) + widest(texts.hops) > availableWidth - ARC - 12;
   const [stops, hops] = [texts.stops, texts.hops].map((labels) =>
     labels.map((text) => (tight ? text.replace(' ', '\n') : text))
   );
   const [left, right] = [stops, hops].map(widest);
-  const lines = labelHeight(look) * (tight ? 2 : 1);
-  const squeeze = Math.min(1, (room - ARC - 12) / (left + right));
-  const points = Math.floor(labelPoints(look) * squeeze);
-  const half = (text: string): number => (labelWidth(text, look) * squeeze) / 2;
+  const lines = labelHeight(theme) * (tight ? 2 : 1);
+  const squeeze = Math.min(1, (availableWidth - ARC - 12) / (left + right));
+  const points = Math.floor(labelPoints(theme) * squeeze);
+  const half = (text: string): number => (labelWidth(text, theme) * squeeze) / 2;
   const pitch = Math.max(LEAST_HOP + 6, lines + 12);
   const x = left * squeeze + 8;
   const yOf = (at: number): number => lines / 2 + at * pitch;
@@ -91,7 +95,7 @@ function downwards(texts: Texts, room: number, look: Look): Plan {
         points,
         x: x + ARC + 4 + half(text),
         y: yOf(at + 0.5),
-        tone: 'accent',
+        colour: 'accent',
       })),
     ],
   };
@@ -112,18 +116,19 @@ const reversed = ({ stops, hops, shares }: Texts): Texts => ({
 });
 
 export function Jumps({ stops, hops, backwards }: PictureOf<'jumps'>): ReactElement {
-  const look = useLook();
-  const room = useRoom();
-  const { write } = useWording();
+  const theme = useAppTheme();
+  const availableWidth = useAvailableWidth();
+  const { toFigures } = useTranslator();
   const texts = {
-    stops: stops.map(write),
-    hops: hops.map((hop) => (hop ? write(hop.sign ?? '') + write(hop.size) : '')),
+    stops: stops.map(toFigures),
+    hops: hops.map((hop) => (hop ? toFigures(hop.sign ?? '') + toFigures(hop.size) : '')),
     shares: hops.map((hop) => (hops.includes(null) ? 1 / hops.length : (hop?.share ?? 0))),
   };
-  const flat = across(texts, room, look);
+  const flat = across(texts, availableWidth, theme);
   // Downwards, the journey always starts at the top.
   const drawn = !flat && backwards ? reversed(texts) : texts;
-  const { width, height, line, points, labels, bulge } = flat ?? downwards(drawn, room, look);
+  const { width, height, line, points, labels, bulge } =
+    flat ?? downwards(drawn, availableWidth, theme);
   const arcs = drawn.hops.flatMap((text, at) => {
     const [from, to] =
       flat && backwards ? [points[at + 1], points[at]] : [points[at], points[at + 1]];

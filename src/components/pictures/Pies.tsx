@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { Print } from '@/components/common/Print';
+import { AppText } from '@/components/common/AppText';
+import { flexStyles } from '@/components/common/flexStyles';
 import { glyphsOf } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
-import { useRoom } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { PictureOf, PieAmount } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -43,7 +43,7 @@ function PieRow({
   readonly amount: PieAmount;
   readonly large?: boolean;
 }): ReactElement {
-  const { write } = useWording();
+  const { toFigures } = useTranslator();
   const { wholes, filled, pieces } = amount;
   const partPies = filled > 0 || wholes === '0' ? 1 : 0;
   const pies = Number(wholes) + partPies;
@@ -51,30 +51,36 @@ function PieRow({
   const size = large && pies === 1 ? 96 : 48;
   return (
     <>
-      {counted && <Print strong>{`= ${write(wholes)} ${write('*')}`}</Print>}
+      {counted && <AppText bold>{`= ${toFigures(wholes)} ${toFigures('*')}`}</AppText>}
       {each(counted ? 1 : Number(wholes), (at) => (
         <Pie key={at} filled={pieces} pieces={pieces} size={size} />
       ))}
-      {counted && partPies > 0 && <Print strong>+</Print>}
+      {counted && partPies > 0 && <AppText bold>+</AppText>}
       {partPies > 0 && <Pie filled={filled} pieces={pieces} size={size} />}
     </>
   );
 }
 
 export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
-  const { write } = useWording();
-  const points = useLook().sized(TYPE.title);
-  const room = useRoom();
+  const { toFigures } = useTranslator();
+  const points = useAppTheme().scaleFont(FONT_SIZES.title);
+  const availableWidth = useAvailableWidth();
   return (
-    <View style={[arrange.wrap, arrange.middle, arrange.fullWidth, !sign && styles.apart]}>
+    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth, !sign && styles.apart]}>
       {amounts.map((amount, at) => (
         <View key={at} style={[styles.amount, amount.wholes !== '0' && styles.ownLine]}>
           {at > 0 && sign && (
-            <Print points={points} strong>
-              {write(sign)}
-            </Print>
+            <AppText points={points} bold>
+              {toFigures(sign)}
+            </AppText>
           )}
-          {!bare && <NotationLabel glyphs={glyphsOf(amount.text)} points={points} room={room} />}
+          {!bare && (
+            <NotationLabel
+              glyphs={glyphsOf(amount.text)}
+              points={points}
+              availableWidth={availableWidth}
+            />
+          )}
           <PieRow amount={amount} large={bare} />
         </View>
       ))}

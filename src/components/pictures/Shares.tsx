@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Sentence } from '@/components/notation/Sentence';
-import { useRoom } from '@/hooks/useRoom';
-import { TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 import type { Fill, LegendRow, PictureOf, Portion } from '@/types/pictures';
 
-import { Canvas, FILL_TONES, Shape } from './Canvas';
+import { Canvas, FILL_COLOURS, Shape } from './Canvas';
 import { box, each, lattice, stroke } from './paths';
 
 type Area = readonly [x: number, y: number, width: number, height: number];
@@ -38,7 +38,7 @@ function Filled({
     <>
       <Shape
         d={areas.map((area) => box(...area))}
-        fill={FILL_TONES[fill]}
+        fill={FILL_COLOURS[fill]}
         weight={outlined ? 1.5 : 0}
       />
       <Shape d={stripes} stroke="workingEdge" weight={1} />
@@ -54,7 +54,7 @@ const laidEndToEnd = (portions: readonly Portion[]): (Portion & { from: number }
   }));
 
 export function Square({ portions }: PictureOf<'square'>): ReactElement {
-  const cell = Math.min(15, Math.floor((useRoom() - 2) / 10));
+  const cell = Math.min(15, Math.floor((useAvailableWidth() - 2) / 10));
   const rowsOf = (from: number, to: number): Area[] =>
     each(10, (row): Area => {
       const [start, end] = [from, to].map((share) =>
@@ -73,12 +73,12 @@ export function Square({ portions }: PictureOf<'square'>): ReactElement {
 }
 
 export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
-  const length = useRoom() - 2;
+  const length = useAvailableWidth() - 2;
   return (
-    <View style={[arrange.stack, { width: length + 2 }]}>
+    <View style={[flexStyles.stack, { width: length + 2 }]}>
       {bars.map(({ label, portions }, row) => (
         <View key={row}>
-          <Sentence value={label} size={TYPE.small} strong={typeof label === 'string'} silent />
+          <Sentence value={label} size={FONT_SIZES.small} bold={typeof label === 'string'} silent />
           <Canvas width={length + 2} height={BAR + 2}>
             {laidEndToEnd(portions).map(({ from, share, fill }, at) => (
               <Filled
@@ -96,17 +96,17 @@ export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
 }
 
 export function Legend({ rows }: { readonly rows: readonly LegendRow[] }): ReactElement {
-  const flexBasis = useLook().sized(TYPE.small) * LEGEND_EMS;
+  const flexBasis = useAppTheme().scaleFont(FONT_SIZES.small) * LEGEND_EMS;
   return (
-    <View style={[arrange.stack, arrange.inWrap, { flexBasis }]}>
+    <View style={[flexStyles.stack, flexStyles.inWrap, { flexBasis }]}>
       {rows.map(({ fill, title, detail }) => (
-        <View key={fill} style={arrange.row}>
+        <View key={fill} style={flexStyles.row}>
           <Canvas width={16} height={20}>
             <Filled fill={fill} outlined areas={[[1, 1, 14, 18]]} />
           </Canvas>
-          <View style={arrange.fill}>
-            <Sentence value={title} size={TYPE.small} strong={detail !== undefined} />
-            {detail && <Sentence value={detail} size={TYPE.small} tone="quiet" />}
+          <View style={flexStyles.fill}>
+            <Sentence value={title} size={FONT_SIZES.small} bold={detail !== undefined} />
+            {detail && <Sentence value={detail} size={FONT_SIZES.small} colour="quiet" />}
           </View>
         </View>
       ))}

@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Chip, TitledChoices } from '@/components/common/Chip';
-import { template, useWording } from '@/i18n';
-import { useSumlightStore } from '@/store';
+import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { template, useTranslator } from '@/i18n';
+import { useStoreApi } from '@/store';
 import { CHOICES, type Language, LONGEST_TEXT } from '@/types/settings';
 
 export function LanguageChoice(): ReactElement {
-  const { t, language: current } = useWording();
-  const store = useSumlightStore();
+  const { t, language: current } = useTranslator();
+  const store = useStoreApi();
 
   /** A greeting that still starts with the usual hello gets the new language's hello. */
   function chooseLanguage(language: Language): void {
-    const { settings, choose } = store.getState();
+    const { settings, updateSettings } = store.getState();
     const hello = `${t('calculator.hello')},`;
     const moved = `${template(language, 'calculator.hello')},${settings.greeting.slice(hello.length)}`;
     const moves = settings.greeting.startsWith(hello) && moved.length <= LONGEST_TEXT.greeting;
-    choose({ language, greeting: moves ? moved : settings.greeting });
+    updateSettings({ language, greeting: moves ? moved : settings.greeting });
   }
 
   return (
-    <TitledChoices label={t('settings.language.title')}>
+    <LabelledRadioGroup label={t('settings.language.title')}>
       {CHOICES.language.map((language) => (
         <Chip
           key={language}
@@ -29,6 +29,6 @@ export function LanguageChoice(): ReactElement {
           onPress={() => chooseLanguage(language)}
         />
       ))}
-    </TitledChoices>
+    </LabelledRadioGroup>
   );
 }

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Advice } from '@/components/common/Advice';
-import { Field, type FieldProps } from '@/components/common/Field';
-import { useVoice } from '@/hooks/useVoice';
+import { InlineMessage } from '@/components/common/InlineMessage';
+import { TextField, type TextFieldProps } from '@/components/common/TextField';
+import { useSpeech } from '@/hooks/useSpeech';
 import type { Phrase } from '@/types/phrase';
 
-interface Props extends FieldProps {
+interface Props extends TextFieldProps {
   readonly value: string;
   readonly longest: number;
   readonly onChangeText: (text: string) => void;
@@ -13,14 +13,14 @@ interface Props extends FieldProps {
 
 /** A text field that stops at its limit and says so. */
 export function LimitedField({ longest, onChangeText, ...field }: Props): ReactElement {
-  const voice = useVoice();
+  const speech = useSpeech();
   const [stopped, setStopped] = useState(false);
   const message: Phrase = { key: 'settings.tooLong', values: { most: String(longest) } };
 
   function type(text: string): void {
     const tooLong = text.length > longest;
     setStopped(tooLong);
-    if (tooLong) voice.tell(({ say }) => say(message));
+    if (tooLong) speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(message));
     // A full field keeps what it has; a long paste is cut, though never inside an emoji.
     if (!tooLong || text.startsWith(field.value))
       onChangeText(text.slice(0, longest).replace(/[\ud800-\udbff]$/, ''));
@@ -28,8 +28,8 @@ export function LimitedField({ longest, onChangeText, ...field }: Props): ReactE
 
   return (
     <>
-      <Field onChangeText={type} {...field} />
-      {stopped && <Advice message={message} />}
+      <TextField onChangeText={type} {...field} />
+      {stopped && <InlineMessage message={message} />}
     </>
   );
 }

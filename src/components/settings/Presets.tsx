@@ -5,20 +5,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Advice } from '@/components/common/Advice';
-import { arrange } from '@/components/common/arrange';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Field } from '@/components/common/Field';
-import { Print } from '@/components/common/Print';
-import { Prompt } from '@/components/common/Prompt';
+import { Dialog } from '@/components/common/Dialog';
+import { flexStyles } from '@/components/common/flexStyles';
+import { InlineMessage } from '@/components/common/InlineMessage';
+import { TextField } from '@/components/common/TextField';
 import { presetName } from '@/components/forms/Shortcuts';
 import { MendButton } from '@/components/notation/MendButton';
 import { usePresets } from '@/hooks/useSetting';
-import { useVoice } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
+import { useSpeech } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
 import { readNumber } from '@/services/numbers';
 import { faultInRate } from '@/services/percent';
-import { type Preset, type PresetList, useSumlight } from '@/store';
+import { type Preset, type PresetList, useStoreSelector } from '@/store';
 import { LONGEST_TEXT } from '@/types/settings';
 import type { Refused } from '@/types/working';
 
@@ -32,10 +32,10 @@ interface EditorProps {
 }
 
 function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElement {
-  const { t, typed, decimalSeparator } = useWording();
-  const voice = useVoice();
+  const { t, toInputText, decimalSeparator } = useTranslator();
+  const speech = useSpeech();
   const [name, setName] = useState(preset.name);
-  const [rate, setRate] = useState(typed(preset.rate));
+  const [rate, setRate] = useState(toInputText(preset.rate));
   const [fault, setFault] = useState<Refused<string> | null>(null);
   const isTax = list === 'taxPresets';
 
@@ -48,17 +48,17 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
     const reading = readNumber(rate, decimalSeparator);
     const found = reading.ok ? faultInRate(reading.value, isTax) : reading;
     setFault(found);
-    if (found) voice.tell(({ say }) => say(found.refusal));
+    if (found) speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(found.refusal));
     else if (reading.ok) onSave({ id: preset.id, name: name.trim(), rate: reading.value });
   }
 
   return (
-    <Prompt
+    <Dialog
       title={t(`settings.${list}.${preset.rate ? 'change' : 'add'}`)}
       onClose={onClose}
       confirm={{ label: t('common.save'), onPress: save }}
     >
-      <Field
+      <TextField
         figures
         label={t(isTax ? 'field.taxRate' : 'field.percent')}
         value={rate}
@@ -68,11 +68,15 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
         onEnter={save}
       />
       {fault && (
-        <Advice message={fault.refusal}>
+        <InlineMessage message={fault.refusal}>
           {fault.mends.map((reading) => (
-            <MendButton key={reading} value={reading} onPress={() => changeRate(typed(reading))} />
+            <MendButton
+              key={reading}
+              value={reading}
+              onPress={() => changeRate(toInputText(reading))}
+            />
           ))}
-        </Advice>
+        </InlineMessage>
       )}
       {isTax && (
         <LimitedField
@@ -82,51 +86,51 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
           onChangeText={setName}
         />
       )}
-    </Prompt>
+    </Dialog>
   );
 }
 
 export function Presets({ list }: { readonly list: PresetList }): ReactElement {
-  const wording = useWording();
+  const translator = useTranslator();
   const presets = usePresets(list);
-  const keepPresets = useSumlight((state) => state.keepPresets);
+  const savePresets = useStoreSelector((state) => state.savePresets);
   const [editing, setEditing] = useState<Preset | null>(null);
   const nextId = Math.max(0, ...presets.map(({ id }) => id)) + 1;
 
   function save(saved: Preset): void {
     const changed = presets.map((preset) => (preset.id === saved.id ? saved : preset));
-    keepPresets(list, changed.includes(saved) ? changed : [...presets, saved]);
+    savePresets(list, changed.includes(saved) ? changed : [...presets, saved]);
     setEditing(null);
   }
 
   return (
     <View>
       {presets.map((preset) => {
-        const name = { text: presetName(preset, wording) };
+        const name = { text: presetName(preset, translator) };
         const others = presets.filter((other) => other !== preset);
         return (
-          <View key={preset.id} style={arrange.row}>
-            <Print style={arrange.fill}>{name.text}</Print>
+          <View key={preset.id} style={flexStyles.row}>
+            <AppText style={flexStyles.fill}>{name.text}</AppText>
             <Button
               kind="bare"
               iconOnly
               icon={Pencil}
-              label={wording.t('common.edit', { name })}
+              label={translator.t('common.edit', { name })}
               onPress={() => setEditing(preset)}
             />
             <Button
               kind="bare"
               iconOnly
               icon={Trash}
-              label={wording.t('common.delete', { name })}
-              onPress={() => keepPresets(list, others)}
+              label={translator.t('common.delete', { name })}
+              onPress={() => savePresets(list, others)}
             />
           </View>
         );
       })}
       <Button
         icon={Plus}
-        label={wording.t(`settings.${list}.add`)}
+        label={translator.t(`settings.${list}.add`)}
         onPress={() => setEditing({ id: nextId, name: '', rate: '' })}
       />
       {editing && (

@@ -3,15 +3,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
 import { Card } from '@/components/common/Card';
-import { Chip, TitledChoices } from '@/components/common/Chip';
+import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Heading } from '@/components/common/Heading';
-import { Nudger } from '@/components/common/Nudger';
+import { NumberStepper } from '@/components/common/NumberStepper';
 import { Toggle } from '@/components/common/Toggle';
 import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
-import { SPACE, useLook } from '@/theme';
+import { useTranslator } from '@/i18n';
+import { SPACE, useAppTheme } from '@/theme';
 import type { MessageKey } from '@/types/phrase';
 import { CHOICES, type Choices, RANGES } from '@/types/settings';
 
@@ -22,11 +22,11 @@ interface SectionProps {
 }
 
 export function Section({ icon: Icon, title, children }: SectionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
-    <View style={arrange.stack}>
-      <View style={arrange.row}>
-        <Icon size={22} color={useLook().palette.accent} />
+    <View style={flexStyles.stack}>
+      <View style={flexStyles.row}>
+        <Icon size={22} color={useAppTheme().palette.accent} />
         <Heading level={2} beside={SPACE.wide}>
           {t(title)}
         </Heading>
@@ -40,10 +40,10 @@ type Chipped = Exclude<keyof Choices, 'language' | 'shadeColor' | 'layout'>;
 type ChoiceKey = { [Name in Chipped]: `settings.${Name}.${Choices[Name]}` }[Chipped];
 
 export function ChipSetting({ name }: { readonly name: Chipped }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [chosen, choose] = useSetting(name);
   return (
-    <TitledChoices label={t(`settings.${name}.title`)}>
+    <LabelledRadioGroup label={t(`settings.${name}.title`)}>
       {CHOICES[name].map((value) => (
         <Chip
           key={value}
@@ -52,14 +52,14 @@ export function ChipSetting({ name }: { readonly name: Chipped }): ReactElement 
           onPress={() => choose(value)}
         />
       ))}
-    </TitledChoices>
+    </LabelledRadioGroup>
   );
 }
 
 type Switched = 'readAloud' | 'simpleKeypad' | 'wordsOnKeys' | 'numbersInWords' | 'vibration';
 
 export function SwitchSetting({ name }: { readonly name: Switched }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [on, set] = useSetting(name);
   return (
     <Toggle
@@ -77,14 +77,14 @@ interface RangeProps {
 }
 
 export function RangeSetting({ name, nameOf = String }: RangeProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [value, set] = useSetting(name);
   const { least, most, by } = RANGES[name];
   return (
-    <Nudger
+    <NumberStepper
       label={t(`settings.${name}.title`)}
       shown={nameOf(value)}
-      onNudge={(way) => set(Math.max(least, Math.min(most, (Math.round(value / by) + way) * by)))}
+      onStep={(way) => set(Math.max(least, Math.min(most, (Math.round(value / by) + way) * by)))}
     />
   );
 }

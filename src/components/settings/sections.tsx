@@ -10,28 +10,28 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Confirm } from '@/components/common/Confirm';
-import { Fold } from '@/components/common/Fold';
-import { Print } from '@/components/common/Print';
+import { AppText } from '@/components/common/AppText';
+import { Collapsible } from '@/components/common/Collapsible';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import { useSetting } from '@/hooks/useSetting';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { answerLine, explain } from '@/services/questions';
-import { fixedPlaces, useSumlight } from '@/store';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { fixedPlaces, useStoreSelector } from '@/store';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import { LONGEST_TEXT, RANGES } from '@/types/settings';
 
 import { ChipSetting, RangeSetting, Section, SwitchSetting } from './controls';
-import { KeyWords } from './KeyWords';
+import { KeyLabelEditor } from './KeyLabelEditor';
 import { LanguageChoice } from './LanguageChoice';
 import { LimitedField } from './LimitedField';
 import { Presets } from './Presets';
-import { LayoutChoice, TintChoice } from './TickedChoices';
+import { LayoutChoice, TintChoice } from './PreviewChoices';
 import { version } from '../../../package.json';
 
 function You(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [greeting, setGreeting] = useSetting('greeting');
   return (
     <Section icon={UserRound} title="settings.section.you">
@@ -60,26 +60,26 @@ function Looks(): ReactElement {
 }
 
 function KeyChoices(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const [layout] = useSetting('layout');
   return (
     <Section icon={Keyboard} title="settings.section.keys">
       <LayoutChoice />
-      <KeyWords />
-      <Fold label={t('settings.moreKeys')}>
+      <KeyLabelEditor />
+      <Collapsible label={t('settings.moreKeys')}>
         {layout === 'magnitude' && <ChipSetting name="digitKeys" />}
         <ChipSetting name="signs" />
         <ChipSetting name="afterEquals" />
         <SwitchSetting name="simpleKeypad" />
         <SwitchSetting name="wordsOnKeys" />
         <SwitchSetting name="vibration" />
-      </Fold>
+      </Collapsible>
     </Section>
   );
 }
 
 function Aloud(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   const { least, by } = RANGES.speechRate;
   const speeds = t('settings.speechRate.names').split('/');
   return (
@@ -90,11 +90,11 @@ function Aloud(): ReactElement {
         kind="outlined"
         iconOnly={false}
         label={t('settings.testVoice')}
-        script={({ say }) => say({ key: 'settings.testWords' })}
+        speechText={({ toSpeechText }) => toSpeechText({ key: 'settings.testWords' })}
       />
-      <Print size={TYPE.small} tone="quiet">
+      <AppText size={FONT_SIZES.small} colour="quiet">
         {t('settings.testHint')}
-      </Print>
+      </AppText>
     </Section>
   );
 }
@@ -103,13 +103,13 @@ function Aloud(): ReactElement {
 const PREVIEW_SUMS = ['2469/2', '2/3'];
 
 function Numbers(): ReactElement {
-  const { t } = useWording();
-  const places = useSumlight(fixedPlaces);
+  const { t } = useTranslator();
+  const places = useStoreSelector(fixedPlaces);
   return (
     <Section icon={Hash} title="settings.section.numbers">
       <View
         testID="number-preview"
-        style={[styles.preview, { backgroundColor: useLook().palette.page }]}
+        style={[styles.preview, { backgroundColor: useAppTheme().palette.page }]}
       >
         {PREVIEW_SUMS.map((text) => {
           const outcome = explain({ mode: 'sum', text });
@@ -118,8 +118,8 @@ function Numbers(): ReactElement {
               <Sentence
                 key={text}
                 value={text + answerLine(outcome, places)}
-                size={TYPE.lead}
-                strong
+                size={FONT_SIZES.lead}
+                bold
               />
             )
           );
@@ -128,39 +128,43 @@ function Numbers(): ReactElement {
       <ChipSetting name="decimalMode" />
       {places !== null && <RangeSetting name="decimalPlaces" />}
       <ChipSetting name="decimalSeparator" />
-      <Fold label={t('settings.moreNumbers')}>
+      <Collapsible label={t('settings.moreNumbers')}>
         <SwitchSetting name="numbersInWords" />
         <ChipSetting name="clock" />
-      </Fold>
+      </Collapsible>
     </Section>
   );
 }
 
 function Rates(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslator();
   return (
     <Section icon={Percent} title="percent.title">
       {(['taxPresets', 'percentPresets'] as const).map((list) => (
-        <Fold key={list} label={t(`settings.${list}.title`)} startsOpen={list === 'taxPresets'}>
+        <Collapsible
+          key={list}
+          label={t(`settings.${list}.title`)}
+          startsOpen={list === 'taxPresets'}
+        >
           <Presets list={list} />
-        </Fold>
+        </Collapsible>
       ))}
     </Section>
   );
 }
 
 function About(): ReactElement {
-  const { t } = useWording();
-  const resetChoices = useSumlight((state) => state.resetChoices);
+  const { t } = useTranslator();
+  const resetSettings = useStoreSelector((state) => state.resetSettings);
   return (
     <>
-      <Confirm about="settings.reset" icon={RotateCcw} onConfirm={resetChoices} />
+      <ConfirmButton about="settings.reset" icon={RotateCcw} onConfirm={resetSettings} />
       <Section icon={Info} title="settings.section.about">
-        <Print strong>{t('settings.version', { version: { text: version } })}</Print>
-        <Print>{t('settings.privacy')}</Print>
-        <Print size={TYPE.small} tone="quiet">
+        <AppText bold>{t('settings.version', { version: { text: version } })}</AppText>
+        <AppText>{t('settings.privacy')}</AppText>
+        <AppText size={FONT_SIZES.small} colour="quiet">
           {t('settings.credits')}
-        </Print>
+        </AppText>
       </Section>
     </>
   );
@@ -176,4 +180,4 @@ export const SECTIONS: readonly ComponentType[] = [
   About,
 ];
 
-const styles = StyleSheet.create({ preview: { padding: SPACE.snug, borderRadius: ROUND.key } });
+const styles = StyleSheet.create({ preview: { padding: SPACE.snug, borderRadius: RADII.key } });

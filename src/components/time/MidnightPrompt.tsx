@@ -1,12 +1,12 @@
 /** Asks about midnight when the end is before the start. "No" offers what else may be meant. */
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Print } from '@/components/common/Print';
-import { Prompt } from '@/components/common/Prompt';
+import { Dialog } from '@/components/common/Dialog';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
-import { useWording, wordingFor } from '@/i18n';
-import type { Asking } from '@/types/question';
+import { createTranslator, useTranslator } from '@/i18n';
+import type { QuestionOfMode } from '@/types/question';
 import type { Refused } from '@/types/working';
 
 interface Props {
@@ -15,27 +15,27 @@ interface Props {
 }
 
 export function MidnightPrompt({ form, doubt }: Props): ReactElement {
-  const wording = useWording();
-  const { t, typed } = wording;
+  const translator = useTranslator();
+  const { t, toInputText } = translator;
   const [saidNo, setSaidNo] = useState(false);
-  const [overnight, ...others] = doubt.mends as Asking<'difference'>[];
+  const [overnight, ...others] = doubt.mends as QuestionOfMode<'difference'>[];
   const close = (): void => form.enter({});
 
-  const take = ({ start, end, nextDay }: Asking<'difference'>): void =>
+  const take = ({ start, end, nextDay }: QuestionOfMode<'difference'>): void =>
     form.submit(
       {
-        'field.from': typed({ time: start }),
-        'field.to': typed({ time: end }),
+        'field.from': toInputText({ time: start }),
+        'field.to': toInputText({ time: end }),
       },
       { 'field.nextDay': nextDay }
     );
 
   // English says "5:00 pm" here whatever the clock setting is.
-  const afternoon = wordingFor({
-    ...wording,
-    uses24Hours: wording.uses24Hours && wording.language !== 'en',
+  const afternoon = createTranslator({
+    ...translator,
+    uses24Hours: translator.uses24Hours && translator.language !== 'en',
   });
-  const offer = (mend: Asking<'difference'>): string =>
+  const offer = (mend: QuestionOfMode<'difference'>): string =>
     mend.start === overnight.start
       ? afternoon.t('time.didYouMean', { time: { time: mend.end } })
       : t('time.swap');
@@ -43,23 +43,23 @@ export function MidnightPrompt({ form, doubt }: Props): ReactElement {
   // Both questions share one Modal: iOS shows no second one while the first is leaving.
   if (saidNo) {
     return (
-      <Prompt title={t('time.whatWasMeant')} onClose={close}>
+      <Dialog title={t('time.whatWasMeant')} onClose={close}>
         {others.map((mend) => (
           <Button key={mend.end} kind="filled" label={offer(mend)} onPress={() => take(mend)} />
         ))}
-      </Prompt>
+      </Dialog>
     );
   }
   return (
-    <Prompt
+    <Dialog
       title={t('time.midnight')}
       onClose={close}
       decline={{ label: t('common.no'), onPress: () => setSaidNo(true) }}
       confirm={{ label: t('common.yes'), onPress: () => take(overnight) }}
     >
-      <Print>
+      <AppText>
         {t('time.endIsEarlier', { start: { time: overnight.start }, end: { time: overnight.end } })}
-      </Print>
-    </Prompt>
+      </AppText>
+    </Dialog>
   );
 }

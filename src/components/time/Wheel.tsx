@@ -3,13 +3,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
-import { Print } from '@/components/common/Print';
-import { useStage } from '@/hooks/useRoom';
+import { AppText } from '@/components/common/AppText';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { type Slide, useSlide } from '@/hooks/useSlide';
-import { useWording } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { onKeys } from '@/services/device';
 import { wrapped } from '@/services/time';
-import { ROUND, TYPE, useLook } from '@/theme';
+import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
 const ROW = 40;
 const LOW_WINDOW = 600;
@@ -49,13 +49,13 @@ const Row = memo(function Row({
 }): ReactElement {
   return (
     <View style={styles.row}>
-      <Print
-        points={middle ? TYPE.title : TYPE.lead}
-        strong={middle}
-        tone={middle ? 'accent' : 'quiet'}
+      <AppText
+        points={middle ? FONT_SIZES.title : FONT_SIZES.lead}
+        bold={middle}
+        colour={middle ? 'accent' : 'quiet'}
       >
         {name}
-      </Print>
+      </AppText>
     </View>
   );
 });
@@ -69,7 +69,7 @@ interface Props {
 }
 
 export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElement {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   const slide = useSlide();
   const gesture = useMemo(() => turning(slide, onTurn).withTestId(label), [slide, onTurn, label]);
 
@@ -77,7 +77,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        accessibilityLanguage={useWording().language}
+        accessibilityLanguage={useTranslator().language}
         accessibilityRole="adjustable"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -90,7 +90,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         aria-valuetext={nameOf(value)}
         tabIndex={0}
         {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
-        style={[styles.wheel, { height: ROW * (useStage().height < LOW_WINDOW ? 3 : 5) }]}
+        style={[styles.wheel, { height: ROW * (useWindowLayout().height < LOW_WINDOW ? 3 : 5) }]}
       >
         <View
           style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     right: 0,
     height: ROW,
     borderWidth: 1,
-    borderRadius: ROUND.key,
+    borderRadius: RADII.key,
   },
   // Rows come and go as the wheel turns, and a touch that began on one would go with it.
   rows: { pointerEvents: 'none' },

@@ -4,30 +4,30 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
-import { Chip, OneOf } from '@/components/common/Chip';
+import { Chip, RadioGroup } from '@/components/common/Chip';
+import { flexStyles } from '@/components/common/flexStyles';
 import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import { useVoice } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
+import { useSpeech } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
 import { type Method, methodsFor, sizeCheckFor } from '@/services/methods';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/working';
 
 /** This many lines can be taken in at once. The rest come one at a time. */
 const FIRST_LINES = 3;
 
 function Lines({ method: { picture, lines } }: { readonly method: Method }): ReactElement {
-  const { t } = useWording();
-  const voice = useVoice();
+  const { t } = useTranslator();
+  const speech = useSpeech();
   const [count, setCount] = useState(FIRST_LINES);
   const shown = lines.slice(0, count);
 
   function reveal(upTo: number): void {
     setCount(upTo);
-    voice.tell(({ say }) => say(...lines.slice(count, upTo)));
+    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...lines.slice(count, upTo)));
   }
 
   return (
@@ -39,7 +39,7 @@ function Lines({ method: { picture, lines } }: { readonly method: Method }): Rea
           {line.picture && <Illustration picture={line.picture} />}
         </Fragment>
       ))}
-      <View style={[arrange.wrap, styles.buttons]}>
+      <View style={[flexStyles.wrap, styles.buttons]}>
         {count < lines.length && (
           <>
             <Button
@@ -56,7 +56,7 @@ function Lines({ method: { picture, lines } }: { readonly method: Method }): Rea
         )}
         <ReadButton
           label={t('workings.readMethod')}
-          script={({ say }) => say(...shown)}
+          speechText={({ toSpeechText }) => toSpeechText(...shown)}
           style={styles.read}
         />
       </View>
@@ -65,27 +65,27 @@ function Lines({ method: { picture, lines } }: { readonly method: Method }): Rea
 }
 
 export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
-  const { t } = useWording();
-  const { palette } = useLook();
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
   const methods = useMemo(() => methodsFor(step), [step]);
   const sizeCheck = useMemo(() => sizeCheckFor(step), [step]);
   const [chosen, setChosen] = useState(0);
   return (
     <View testID="method" style={styles.panel}>
       {sizeCheck && (
-        <View style={arrange.row}>
+        <View style={flexStyles.row}>
           <Ruler size={20} color={palette.quiet} />
-          <View style={arrange.fill}>
-            <Sentence value={sizeCheck} size={TYPE.small} tone="quiet" />
+          <View style={flexStyles.fill}>
+            <Sentence value={sizeCheck} size={FONT_SIZES.small} colour="quiet" />
           </View>
         </View>
       )}
       {methods.length > 1 && (
-        <OneOf label={t('workings.whichWay')}>
+        <RadioGroup label={t('workings.whichWay')}>
           {methods.map(({ name }, at) => (
             <Chip key={name} label={t(name)} chosen={at === chosen} onPress={() => setChosen(at)} />
           ))}
-        </OneOf>
+        </RadioGroup>
       )}
       {methods[chosen] && <Lines key={chosen} method={methods[chosen]} />}
     </View>

@@ -5,32 +5,33 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
 import { Button } from '@/components/common/Button';
+import { flexStyles } from '@/components/common/flexStyles';
 import { ReadButton } from '@/components/common/ReadButton';
-import { useRoom } from '@/hooks/useRoom';
-import type { Script } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
-import { SPACE, TYPE, useLook } from '@/theme';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import type { SpeechText } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 
 /** Three icons with their padding, borders and gaps. */
 const AROUND_WORDS = 166;
 
 interface Props {
-  readonly script: Script;
+  readonly speechText: SpeechText;
   readonly onPrevious?: () => void;
   readonly onNext?: () => void;
   readonly onDone: () => void;
 }
 
-export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactElement {
-  const { t } = useWording();
-  const { widthOf, sized } = useLook();
+export function StepBar({ speechText, onPrevious, onNext, onDone }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { estimateTextWidth, scaleFont } = useAppTheme();
   const words = t('workings.previous') + t('workings.read') + t('workings.next');
-  const iconOnly = widthOf(words, sized(TYPE.body)) + AROUND_WORDS > useRoom();
-  const side = { iconOnly, style: !iconOnly && arrange.grow };
+  const iconOnly =
+    estimateTextWidth(words, scaleFont(FONT_SIZES.body)) + AROUND_WORDS > useAvailableWidth();
+  const side = { iconOnly, style: !iconOnly && flexStyles.grow };
   return (
-    <View style={[arrange.row, styles.bar]}>
+    <View style={[flexStyles.row, styles.bar]}>
       <Button
         icon={ArrowLeft}
         label={t('workings.previous')}
@@ -38,7 +39,7 @@ export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactEle
         onPress={() => onPrevious?.()}
         {...side}
       />
-      <ReadButton kind="outlined" label={t('workings.read')} script={script} {...side} />
+      <ReadButton kind="outlined" label={t('workings.read')} speechText={speechText} {...side} />
       <Button
         testID="step-next"
         kind="filled"
@@ -46,7 +47,7 @@ export function StepBar({ script, onPrevious, onNext, onDone }: Props): ReactEle
         iconAfter
         label={t(onNext ? 'workings.next' : 'common.done')}
         onPress={onNext ?? onDone}
-        style={[arrange.grow, arrange.shrink]}
+        style={[flexStyles.grow, flexStyles.shrink]}
       />
     </View>
   );

@@ -3,24 +3,24 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Fold } from '@/components/common/Fold';
-import { Print } from '@/components/common/Print';
+import { Collapsible } from '@/components/common/Collapsible';
+import { flexStyles } from '@/components/common/flexStyles';
 import { ReadButton } from '@/components/common/ReadButton';
-import { Voiced } from '@/components/common/Voiced';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import type { Script } from '@/hooks/useVoice';
-import { useWording } from '@/i18n';
+import type { SpeechText } from '@/hooks/useSpeech';
+import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
 import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
-import { ROUND, SPACE, TYPE, useLook } from '@/theme';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Phrase } from '@/types/phrase';
 import type { Explained, Step } from '@/types/working';
 
-import { Change } from './Change';
+import { BeforeAfter } from './BeforeAfter';
 import { ShowMeHow } from './ShowMeHow';
 
 const numbered = ({ index }: Step): Phrase => ({
@@ -28,10 +28,10 @@ const numbered = ({ index }: Step): Phrase => ({
   values: { number: String(index + 1) },
 });
 
-export const stepScript =
-  (step: Step, { inFractions = false }: Explained): Script =>
-  ({ say }) =>
-    say(numbered(step), ruleOf(step, inFractions), ...changeIn(step, inFractions));
+export const stepSpeechText =
+  (step: Step, { inFractions = false }: Explained): SpeechText =>
+  ({ toSpeechText }) =>
+    toSpeechText(numbered(step), ruleOf(step, inFractions), ...changeIn(step, inFractions));
 
 interface Props {
   readonly step: Step;
@@ -47,50 +47,50 @@ export const StepCard = memo(function StepCard({
   current,
   readable,
 }: Props): ReactElement {
-  const { palette, sized } = useLook();
-  const wording = useWording();
+  const { palette, scaleFont } = useAppTheme();
+  const translator = useTranslator();
   const { inFractions = false } = answer;
   const decimal = closingDecimal(step, answer);
-  const script = stepScript(step, answer);
+  const speechText = stepSpeechText(step, answer);
   const pictures = stepPictures(step).map((picture, at) => (
     <Illustration key={at} picture={picture} />
   ));
   return (
     <Card testID="step-card" outlined={current} aria-current={current ? 'step' : undefined}>
-      <Voiced words={script(wording)} style={styles.body}>
-        <View style={[arrange.wrap, readable && styles.besideButton]}>
+      <AccessibleGroup label={speechText(translator)} style={styles.body}>
+        <View style={[flexStyles.wrap, readable && styles.besideButton]}>
           <View style={[styles.badge, { backgroundColor: palette.accent }]}>
-            <Print size={TYPE.small} strong tone="onAccent">
-              {wording.write(numbered(step))}
-            </Print>
+            <AppText size={FONT_SIZES.small} bold colour="onAccent">
+              {translator.toFigures(numbered(step))}
+            </AppText>
           </View>
-          <View style={[arrange.inWrap, { flexBasis: sized(TYPE.body) * 9 }]}>
-            <Sentence value={ruleOf(step, inFractions)} strong silent />
+          <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 9 }]}>
+            <Sentence value={ruleOf(step, inFractions)} bold silent />
           </View>
         </View>
         {step.line ? (
-          <Sentence value={step.line} size={TYPE.lead} marksResult silent />
+          <Sentence value={step.line} size={FONT_SIZES.lead} marksResult silent />
         ) : (
-          <Change step={step} inFractions={inFractions} />
+          <BeforeAfter step={step} inFractions={inFractions} />
         )}
-        {decimal && <Sentence value={decimal} tone="quiet" silent />}
-      </Voiced>
+        {decimal && <Sentence value={decimal} colour="quiet" silent />}
+      </AccessibleGroup>
       {readable && (
         <ReadButton
-          label={wording.t('workings.readStep', numbered(step).values)}
-          script={script}
+          label={translator.t('workings.readStep', numbered(step).values)}
+          speechText={speechText}
           style={styles.read}
         />
       )}
       {offersMethod(step) ? (
-        <Fold
-          label={wording.t('workings.showMeHow')}
+        <Collapsible
+          label={translator.t('workings.showMeHow')}
           icon={Lightbulb}
           startsOpen={answer.steps.length === 1}
-          whileShut={pictures}
+          whileCollapsed={pictures}
         >
           <ShowMeHow step={step} />
-        </Fold>
+        </Collapsible>
       ) : (
         pictures
       )}
@@ -101,6 +101,6 @@ export const StepCard = memo(function StepCard({
 const styles = StyleSheet.create({
   body: { gap: SPACE.tight },
   besideButton: { paddingRight: SPACE.wide + SPACE.hair },
-  badge: { paddingHorizontal: 10, paddingVertical: SPACE.hair, borderRadius: ROUND.pill },
+  badge: { paddingHorizontal: 10, paddingVertical: SPACE.hair, borderRadius: RADII.pill },
   read: { position: 'absolute', top: SPACE.hair, right: SPACE.hair },
 });

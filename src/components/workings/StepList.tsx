@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { FlatList, type ScrollView } from 'react-native';
 
 import { pageStyles } from '@/components/common/Page';
-import { useStillness } from '@/hooks/useStillness';
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
 import type { Explained, Step } from '@/types/working';
 
@@ -29,7 +29,7 @@ export function StepList({
   footer,
 }: Props): ReactElement {
   const list = useRef<FlatList<Step>>(null);
-  const animated = !useStillness();
+  const animated = !usePrefersReducedMotion();
   const count = steps.length;
 
   const showCurrent = useCallback(() => {

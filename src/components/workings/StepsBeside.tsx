@@ -3,26 +3,29 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
-import { Empty } from '@/components/common/Empty';
+import { EmptyState } from '@/components/common/EmptyState';
+import { flexStyles } from '@/components/common/flexStyles';
 import { Column } from '@/components/common/Page';
-import { useWording } from '@/i18n';
-import { useSumlight } from '@/store';
-import { TARGET } from '@/theme';
+import { useTranslator } from '@/i18n';
+import { useStoreSelector } from '@/store';
+import { MIN_TAP_SIZE } from '@/theme';
 
 import { StepList } from './StepList';
 import { CheckCard } from './SumCard';
 
 export function StepsBeside(): ReactElement {
-  const { t } = useWording();
-  const answer = useSumlight(({ pad }) => pad.answer);
+  const { t } = useTranslator();
+  const answer = useStoreSelector(({ calculator }) => calculator.answer);
   return (
-    <View style={[arrange.fill, { paddingTop: TARGET }]}>
+    <View style={[flexStyles.fill, { paddingTop: MIN_TAP_SIZE }]}>
       <Column>
         {answer?.steps.length ? (
           <StepList answer={answer} footer={<CheckCard answer={answer} />} />
         ) : (
-          <Empty icon={ListOrdered} text={t(answer ? 'workings.noSteps' : 'workings.willShow')} />
+          <EmptyState
+            icon={ListOrdered}
+            text={t(answer ? 'workings.noSteps' : 'workings.willShow')}
+          />
         )}
       </Column>
     </View>

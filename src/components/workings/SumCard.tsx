@@ -3,22 +3,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { arrange } from '@/components/common/arrange';
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
 import { Card } from '@/components/common/Card';
+import { flexStyles } from '@/components/common/flexStyles';
 import { InWords } from '@/components/common/InWords';
-import { Voiced } from '@/components/common/Voiced';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { WrappedNotation } from '@/components/notation/Notation';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import { RoomScope } from '@/hooks/useRoom';
-import { useWording } from '@/i18n';
+import { AvailableWidthContext } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
 import { asWorking } from '@/services/numbers';
 import { answerLine, answerSentence, shownAnswer, shownSum } from '@/services/questions';
 import { glanceAt, otherFormOf } from '@/services/sums';
-import { fixedPlaces, useSumlight } from '@/store';
-import { TYPE, useLook } from '@/theme';
+import { fixedPlaces, useStoreSelector } from '@/store';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 import type { SumQuestion } from '@/types/question';
 import type { Explained } from '@/types/working';
 
@@ -26,9 +26,12 @@ const GLANCE_WIDTH = 108;
 
 export function AskedSum({ question }: { readonly question: SumQuestion }): ReactElement {
   return (
-    <Voiced words={useWording().say(shownSum(question))}>
-      <WrappedNotation glyphs={typedGlyphs(question)} points={useLook().sized(TYPE.lead)} />
-    </Voiced>
+    <AccessibleGroup label={useTranslator().toSpeechText(shownSum(question))}>
+      <WrappedNotation
+        glyphs={typedGlyphs(question)}
+        points={useAppTheme().scaleFont(FONT_SIZES.lead)}
+      />
+    </AccessibleGroup>
   );
 }
 
@@ -38,25 +41,25 @@ interface Props {
 }
 
 export function SumCard({ question, answer }: Props): ReactElement {
-  const { sized } = useLook();
-  const places = useSumlight(fixedPlaces);
+  const { scaleFont } = useAppTheme();
+  const places = useStoreSelector(fixedPlaces);
   const shown = shownAnswer(answer, places);
   const solved = answer.kind === 'unknown';
   const glance = solved ? undefined : glanceAt(shown);
   const otherForm = otherFormOf(answer, shown);
   return (
-    <Card testID="answer-card" style={arrange.wrap}>
-      <View style={[arrange.inWrap, { flexBasis: sized(TYPE.body) * 8 }]}>
+    <Card testID="answer-card" style={flexStyles.wrap}>
+      <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 8 }]}>
         <AskedSum question={question} />
         <AnswerLine line={answerLine(answer, places)} />
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />
-        {otherForm && <Sentence value={otherForm} tone="quiet" />}
+        {otherForm && <Sentence value={otherForm} colour="quiet" />}
       </View>
       {glance && (
         <View style={{ width: GLANCE_WIDTH }}>
-          <RoomScope value={GLANCE_WIDTH}>
+          <AvailableWidthContext value={GLANCE_WIDTH}>
             <Illustration picture={glance} />
-          </RoomScope>
+          </AvailableWidthContext>
         </View>
       )}
     </Card>
@@ -66,12 +69,12 @@ export function SumCard({ question, answer }: Props): ReactElement {
 export function CheckCard({
   answer: { check, inFractions = false },
 }: Pick<Props, 'answer'>): ReactElement | null {
-  const { palette } = useLook();
+  const { palette } = useAppTheme();
   if (!check) return null;
   return (
-    <Card testID="check-line" style={arrange.row}>
+    <Card testID="check-line" style={flexStyles.row}>
       <CircleCheck size={26} color={palette.becameEdge} />
-      <View style={arrange.fill}>
+      <View style={flexStyles.fill}>
         <Sentence
           value={{ key: 'workings.check', values: { sum: asWorking(check, inFractions) } }}
         />

@@ -9,7 +9,7 @@ export interface KeyboardListener {
 }
 
 /** Moves focus to a view, and returns a way to give it back. */
-export function lendFocus(view: View): () => void {
+export function moveFocusTo(view: View): () => void {
   AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
   return () => undefined;
 }

@@ -3,7 +3,7 @@ import type { KeyboardEvent as KeyEvent } from 'react';
 
 import type * as Phone from './access';
 
-export const lendFocus: typeof Phone.lendFocus = (view) => {
+export const moveFocusTo: typeof Phone.moveFocusTo = (view) => {
   const before = document.activeElement as HTMLElement | null;
   const element = view as unknown as HTMLElement;
   if (element !== before) element.focus({ preventScroll: true });

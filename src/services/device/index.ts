@@ -1,5 +1,5 @@
 export * from './access';
 export { afterPaint } from './frames';
 export { deviceLanguage, deviceUses24Hours } from './locale';
-export { keepForOffline } from './offline';
-export { tick } from './touch';
+export { registerServiceWorker } from './offline';
+export { playHaptic } from './hapticFeedback';

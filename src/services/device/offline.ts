@@ -1,2 +1,2 @@
 /** A phone app is offline by nature. */
-export const keepForOffline = (): void => undefined;
+export const registerServiceWorker = (): void => undefined;

@@ -13,7 +13,7 @@ import {
   valueOf,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { barsComparing } from './comparing';
@@ -25,7 +25,7 @@ function placesApart(a: Ratio, b: Ratio): number {
   return places;
 }
 
-export function findCheaper(question: Asking<'cheaper'>): Explained {
+export function findCheaper(question: QuestionOfMode<'cheaper'>): Explained {
   const packs = (['first', 'second'] as const).map((name) => ({
     name,
     size: amountIn(`${name}Size`, question[`${name}Size`], { zero: 'everyday.noSize' }),
@@ -55,7 +55,7 @@ export function findCheaper(question: Asking<'cheaper'>): Explained {
     kind: 'everyday',
     result: exactText((verdict === 'second' ? second : first).forOne),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.cheaper.asked', values: { first: first.offer, second: second.offer } },
       found: headline,
       headlines: [headline],

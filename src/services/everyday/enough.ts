@@ -11,13 +11,13 @@ import {
   unsigned,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { barsComparing } from './comparing';
 import { cashIn } from './fields';
 
-export function countChange(question: Asking<'enough'>): Explained {
+export function countChange(question: QuestionOfMode<'enough'>): Explained {
   const price = cashIn('price', question.price);
   const paid = cashIn('paid', question.paid);
   const verdict = (['short', 'exact', 'change'] as const)[compare(paid, price) + 1];
@@ -46,12 +46,12 @@ export function countChange(question: Asking<'enough'>): Explained {
     kind: 'everyday',
     result: exactText(minus(paid, price)),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.enough.asked', values },
       found: detail,
       headlines: [{ key: verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes' }, detail],
       pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, moneyText)],
-      onward: gap,
+      reusableValue: gap,
     },
   };
 }

@@ -9,9 +9,9 @@ import {
   valueOf,
   Worksheet,
 } from '@/services/numbers';
-import { HOUR, hoursAndMinutes, lengthIn } from '@/services/time';
+import { HOUR, hoursAndMinutes, requireDuration } from '@/services/time';
 import type { LegendRow, Picture } from '@/types/pictures';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 function hoursBar(length: number, rate: string): Picture {
@@ -36,8 +36,8 @@ function hoursBar(length: number, rate: string): Picture {
   return { kind: 'bars', bars: [{ label, portions }], legend, says };
 }
 
-export function workOutPay(question: Asking<'pay'>, fixed: number | null): Explained {
-  const length = lengthIn('durationMin', question.durationMin);
+export function workOutPay(question: QuestionOfMode<'pay'>, fixed: number | null): Explained {
+  const length = requireDuration('durationMin', question.durationMin);
   const rate = moneyText(amountIn('hourlyRate', question.hourlyRate));
   const [whole, minutes] = hoursAndMinutes(length).map(String);
 
@@ -48,25 +48,25 @@ export function workOutPay(question: Asking<'pay'>, fixed: number | null): Expla
     if (whole !== '0') hours = sheet.work('ask.pay.addHours', whole, 'add', hours);
   }
   const exact = sheet.work('ask.pay.timesRate', hours, 'multiply', rate);
-  const onward = roundMoney(sheet, exact, fixed);
+  const reusableValue = roundMoney(sheet, exact, fixed);
 
   const values = {
     length: { minutes: length },
     rate,
-    pay: markedMoney(onward, valueOf(exact), fixed),
+    pay: markedMoney(reusableValue, valueOf(exact), fixed),
   };
   return {
     ok: true,
     kind: 'everyday',
     result: exactText(valueOf(exact)),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.pay.asked', values },
       found: values.pay,
       headlines: [{ key: 'ask.pay.answer', values }],
       notes: [{ key: 'ask.pay.note' }],
       pictures: [hoursBar(length, rate)],
-      onward,
+      reusableValue,
     },
   };
 }

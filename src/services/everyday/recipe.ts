@@ -12,12 +12,12 @@ import {
   Worksheet,
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { peopleIn } from './fields';
 
-export function scaleRecipe(question: Asking<'recipe'>): Explained {
+export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
   const { amount } = question;
   const size = amountIn('amount', amount);
   const serves = peopleIn('serves', question.serves);
@@ -49,7 +49,7 @@ export function scaleRecipe(question: Asking<'recipe'>): Explained {
     result,
     inFractions,
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.recipe.asked', values },
       found,
       headlines: [{ key: 'ask.recipe.answer', values }],
@@ -62,7 +62,7 @@ export function scaleRecipe(question: Asking<'recipe'>): Explained {
           says: { key: 'picture.bars', values: { bars: listOf(bars.map((bar) => bar.label)) } },
         },
       ],
-      onward: result,
+      reusableValue: result,
     },
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { cashIn, peopleIn } from './fields';
@@ -28,7 +28,7 @@ const paying = ({ count, share }: Payers): Phrase => ({
   values: { people: String(count), share },
 });
 
-export function splitBill(question: Asking<'split'>): Explained {
+export function splitBill(question: QuestionOfMode<'split'>): Explained {
   const bill = cashIn('total', question.total);
   const count = peopleIn('people', question.people);
   const total = moneyText(bill);
@@ -54,7 +54,7 @@ export function splitBill(question: Asking<'split'>): Explained {
     kind: 'everyday',
     result: exactText(valueOf(exact)),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.split.asked', values },
       found: even ? share : { key: 'ask.split.either', values: { share, larger: payers[0].share } },
       headlines: even ? [{ key: 'ask.split.eachPays', values }] : payers.map(paying),
@@ -75,7 +75,7 @@ export function splitBill(question: Asking<'split'>): Explained {
           says: { key: 'picture.cutBar', values: { whole: total, parts: people } },
         },
       ],
-      onward: share,
+      reusableValue: share,
     },
   };
 }

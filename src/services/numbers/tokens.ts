@@ -43,7 +43,10 @@ export function tokensOf(text: string): Token[] {
 export const asTerm = (plain: string): string => (plain[0] === '-' ? `(${plain})` : plain);
 
 /** The earlier answer inside a sum, with any % that was typed after it. */
-export const carriedToken = (tokens: readonly Token[], carried?: string): Token | undefined =>
+export const previousAnswerToken = (
+  tokens: readonly Token[],
+  carried?: string
+): Token | undefined =>
   carried && isPlainNumber(carried)
     ? tokens.find(({ text }) => text === carried || text === `${carried}%`)
     : undefined;

@@ -2,7 +2,7 @@
 import { amountIn, asDecimal, compare, squareOf, Worksheet } from '@/services/numbers';
 import type { MessageKey, PhraseValues } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { noteShare, PERCENT_RULES } from './share';
@@ -35,17 +35,17 @@ function partAnswer(
     kind: 'percent',
     result,
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: asked, values },
       found: values[found],
       headlines: [{ key: `percent.found.${found}`, values }],
       pictures: partPictures(exactPercent, values),
-      onward: result,
+      reusableValue: result,
     },
   };
 }
 
-export function findPart(question: Asking<'of'>, places: number | null): Explained {
+export function findPart(question: QuestionOfMode<'of'>, places: number | null): Explained {
   const rate = amountIn('percent', question.percent, PERCENT_RULES);
   amountIn('whole', question.whole);
   const sheet = new Worksheet();
@@ -61,7 +61,7 @@ function noteAsPercent(sheet: Worksheet, rule: MessageKey, part: string, whole: 
 }
 
 export function findPercent(
-  { part, whole }: Asking<'whatPercent'>,
+  { part, whole }: QuestionOfMode<'whatPercent'>,
   places: number | null
 ): Explained {
   amountIn('part', part);
@@ -72,7 +72,7 @@ export function findPercent(
   return partAnswer('ask.whatPercent.asked', sheet, result, result, values, 'percent');
 }
 
-export function findWhole(question: Asking<'findWhole'>, places: number | null): Explained {
+export function findWhole(question: QuestionOfMode<'findWhole'>, places: number | null): Explained {
   const { part } = question;
   amountIn('percent', question.percent, { ...PERCENT_RULES, zero: 'percent.zeroPercent' });
   amountIn('part', part);
@@ -88,7 +88,10 @@ export function findWhole(question: Asking<'findWhole'>, places: number | null):
   return partAnswer('ask.findWhole.asked', sheet, result, percent, values, 'whole');
 }
 
-export function findChange({ from, to }: Asking<'change'>, places: number | null): Explained {
+export function findChange(
+  { from, to }: QuestionOfMode<'change'>,
+  places: number | null
+): Explained {
   const start = amountIn('from', from, { zero: 'percent.changeFromZero' });
   const way = (['down', 'same', 'up'] as const)[compare(amountIn('to', to), start) + 1];
   const [low, high] = way === 'down' ? [to, from] : [from, to];
@@ -103,12 +106,12 @@ export function findChange({ from, to }: Asking<'change'>, places: number | null
     kind: 'percent',
     result,
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: 'ask.change.asked', values },
       found: headline,
       headlines: [headline],
       pictures: partPictures(size, values),
-      onward: result,
+      reusableValue: result,
     },
   };
 }

@@ -22,7 +22,7 @@ import {
 import type { MessageKey } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 import type { PriceQuestion } from '@/types/question';
-import type { Explained, Report } from '@/types/working';
+import type { AnswerSummary, Explained } from '@/types/working';
 
 import { noteShare, PERCENT_RULES, TAX_RULES } from './share';
 
@@ -95,7 +95,7 @@ function pricePictures(
   return [{ ...square, portions: [{ share, fill: 'second' }], legend: [gapRow], captions }];
 }
 
-function breakdown(mode: Mode, values: Shown): Pick<Report, 'notes' | 'receipt'> {
+function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 'receipt'> {
   if (mode === 'percentOff' || mode === 'percentOn') {
     return { notes: [{ key: `ask.${mode}.note`, values }] };
   }
@@ -139,13 +139,13 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
     kind: mode === 'addTax' || mode === 'removeTax' ? 'tax' : 'percent',
     result: exactText(valueOf(exact)),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: { key: `ask.${mode}.asked`, values: { ...values, amount: moneyText(given) } },
       found: values.answer,
       headlines: [{ key: `ask.${mode}.answer`, values }],
       ...breakdown(mode, values),
       pictures: pricePictures(mode, rate, values),
-      onward: answer,
+      reusableValue: answer,
     },
   };
 }

@@ -1,2 +1,2 @@
-export { explain, explainTo } from './explain';
+export { explain, explainRounded } from './explain';
 export * from './showing';

@@ -3,22 +3,22 @@ import {
   asAnswer,
   asDecimal,
   asWorking,
-  carriedToken,
   isPlainNumber,
+  previousAnswerToken,
   tokensOf,
 } from '@/services/numbers';
 import { hasTypedFraction } from '@/services/sums';
 import type { Phrase, PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { HistoryEntry } from '@/types/saved';
-import type { Explained, Report, Step } from '@/types/working';
+import type { AnswerSummary, Explained, Step } from '@/types/working';
 
-import { explainTo } from './explain';
+import { explainRounded } from './explain';
 
 /** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
 export function shownSum(question: SumQuestion): string {
   const { text, carried } = question;
-  const earlier = carried && carriedToken(tokensOf(text), carried);
+  const earlier = carried && previousAnswerToken(tokensOf(text), carried);
   if (!earlier) return text;
   return text.slice(0, earlier.start) + asDecimal(earlier.text) + text.slice(earlier.end);
 }
@@ -78,22 +78,31 @@ export function closingDecimal(step: Step, { steps, inFractions }: Explained): P
     : null;
 }
 
-export type Brief = Pick<Report, 'asked' | 'found' | 'onward'>;
+export type EntrySummary = Pick<AnswerSummary, 'asked' | 'found' | 'reusableValue'>;
 
 /** A history entry in two lines. A sum's saved result spares working it out again for every row. */
-export function briefOf({ tokens, result, kind }: HistoryEntry, places: number | null): Brief {
-  const sumBrief = (question: SumQuestion, onward: string): Brief => ({
+export function summariseEntry(
+  { tokens, result, kind }: HistoryEntry,
+  places: number | null
+): EntrySummary {
+  const sumBrief = (question: SumQuestion, reusableValue: string): EntrySummary => ({
     asked: shownSum(question),
-    found: (kind === 'unknown' ? '?=' : '') + asAnswer(onward, hasTypedFraction(question), places),
-    onward,
+    found:
+      (kind === 'unknown' ? '?=' : '') +
+      asAnswer(reusableValue, hasTypedFraction(question), places),
+    reusableValue,
   });
   if (tokens.mode === 'sum' && isPlainNumber(result)) return sumBrief(tokens, result);
-  const outcome = explainTo(places, tokens);
+  const outcome = explainRounded(places, tokens);
   if (!outcome.ok) return { asked: outcome.refusal, found: '' };
-  return outcome.report ?? sumBrief(tokens as SumQuestion, outcome.result);
+  return outcome.summary ?? sumBrief(tokens as SumQuestion, outcome.result);
 }
 
-export const reportSentences = ({ headlines, notes = [], receipt = [] }: Report): PhraseValue[] => [
+export const summarySentences = ({
+  headlines,
+  notes = [],
+  receipt = [],
+}: AnswerSummary): PhraseValue[] => [
   ...headlines,
   ...notes,
   ...receipt.flatMap(({ label, amount }) => [label, amount]),

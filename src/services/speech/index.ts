@@ -1,2 +1,2 @@
-export { Reader, type Trouble } from './reader';
-export type { Speaker } from './speaker';
+export { SpeechController, type SpeechProblem } from './speechController';
+export type { SpeechEngine } from './speechEngine';

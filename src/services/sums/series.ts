@@ -46,8 +46,8 @@ function exp(log: bigint): Ratio {
   for (let term = one, n = 1n; term > 0n; term = ((term * rest) >> PRECISION) / n, n += 1n) {
     total += term;
   }
-  const grown = total << doublings;
-  return log < 0n ? { top: one, bottom: grown } : { top: grown, bottom: one };
+  const growToFit = total << doublings;
+  return log < 0n ? { top: one, bottom: growToFit } : { top: growToFit, bottom: one };
 }
 
 /** For a positive base. The result is not in lowest terms: round it before using it. */

@@ -1,5 +1,5 @@
 /** The way into the arithmetic: text in, answer and steps out, or a refusal thrown. */
-import { carriedToken, LIMITS, refuse, tokensOf } from '@/services/numbers';
+import { LIMITS, previousAnswerToken, refuse, tokensOf } from '@/services/numbers';
 import type { SumQuestion } from '@/types/question';
 import type { Explained } from '@/types/working';
 
@@ -20,7 +20,7 @@ function refuseLength(): never {
 export function hasTypedFraction({ text, carried }: SumQuestion): boolean {
   if (!text.includes('|')) return false;
   const tokens = tokensOf(text);
-  const earlier = carriedToken(tokens, carried);
+  const earlier = previousAnswerToken(tokens, carried);
   return tokens.some((token) => token !== earlier && token.text.includes('|'));
 }
 

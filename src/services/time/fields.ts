@@ -11,7 +11,7 @@ export function timeIn(field: string, time: string): number {
   return reading.ok ? minutesOf(reading.value) : refuse({ ...reading.refusal, field });
 }
 
-export function lengthIn(field: string, minutes: number): number {
+export function requireDuration(field: string, minutes: number): number {
   if (minutes < 0) refuse({ key: 'number.negative', field });
   if (minutes > LONGEST_MINUTES) {
     refuse({ key: 'time.tooLong', values: { most: { minutes: LONGEST_MINUTES } }, field });

@@ -1,5 +1,5 @@
 export * from './clock';
-export { lengthIn } from './fields';
-export { addLengths, measureBetween } from './measuring';
+export { requireDuration } from './fields';
+export { explainAddDurations, measureBetween } from './measuring';
 export { moveAlong, plainly } from './moving';
-export { LONGEST_MINUTES, readLength, readTime, type TypedLength } from './reading';
+export { type DurationInput, LONGEST_MINUTES, parseDuration, readTime } from './reading';

@@ -2,11 +2,11 @@
 import { asDecimal, exactText, LIMITS, ratio, refuse, Worksheet } from '@/services/numbers';
 import type { MessageKey, PhraseValue, PhraseValues } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { DAY, HALF_DAY, HOUR, hoursAndMinutes, timeText } from './clock';
-import { lengthIn, noteLeg, timeIn } from './fields';
+import { noteLeg, requireDuration, timeIn } from './fields';
 import { atTime, clockOf, journeyPictures, legsOf, timelineOf } from './journey';
 
 const lasting = (minutes: number): PhraseValue => ({ minutes });
@@ -31,25 +31,29 @@ function lengthAnswer(
   asked: PhraseValue,
   pictures: Picture[]
 ): Explained {
-  const onward = exactText(ratio(BigInt(minutes), BigInt(HOUR)));
-  const values = { hours: asDecimal(onward) };
+  const reusableValue = exactText(ratio(BigInt(minutes), BigInt(HOUR)));
+  const values = { hours: asDecimal(reusableValue) };
   return {
     ok: true,
     kind: 'time',
     result: String(minutes),
     steps: sheet.steps,
-    report: {
+    summary: {
       asked,
       found: lasting(minutes),
       headlines: [lasting(minutes)],
       notes: [{ key: 'time.decimalHours', count: values.hours === '1' ? 1 : 2, values }],
       pictures,
-      onward,
+      reusableValue,
     },
   };
 }
 
-function askAboutMidnight(question: Asking<'difference'>, start: number, end: number): never {
+function askAboutMidnight(
+  question: QuestionOfMode<'difference'>,
+  start: number,
+  end: number
+): never {
   // 9:00 to 5:00 may end in the afternoon, and 23:00 to 12:30 just after midnight.
   const otherHalf = end + HALF_DAY;
   const plausible = otherHalf > start && otherHalf < DAY + HOUR;
@@ -60,10 +64,10 @@ function askAboutMidnight(question: Asking<'difference'>, start: number, end: nu
   ]);
 }
 
-export function measureBetween(question: Asking<'difference'>): Explained {
+export function measureBetween(question: QuestionOfMode<'difference'>): Explained {
   const start = timeIn('start', question.start);
   const end = timeIn('end', question.end) + (question.nextDay ? DAY : 0);
-  const rest = lengthIn('breakMin', question.breakMin ?? 0);
+  const rest = requireDuration('breakMin', question.breakMin ?? 0);
   if (end < start) askAboutMidnight(question, start, end);
   const span = end - start;
   if (rest > span) {
@@ -120,14 +124,14 @@ function noteMinutes(sheet: Worksheet, all: readonly number[]): void {
   }
 }
 
-export function addLengths({ durationsMin }: Asking<'addDurations'>): Explained {
+export function explainAddDurations({ durationsMin }: QuestionOfMode<'addDurations'>): Explained {
   const field = 'durationsMin';
   if (durationsMin.length === 0) refuse({ key: 'time.noLength', field });
   if (durationsMin.length > LIMITS.durationRows) {
     refuse({ key: 'time.tooManyRows', values: { most: String(LIMITS.durationRows) }, field });
   }
-  const lengths = durationsMin.map((length) => lengthIn(field, length));
-  const total = lengthIn(field, totalOf(lengths));
+  const lengths = durationsMin.map((length) => requireDuration(field, length));
+  const total = requireDuration(field, totalOf(lengths));
 
   const sheet = new Worksheet();
   const minutes = lengths.map((length) => hoursAndMinutes(length)[1]);

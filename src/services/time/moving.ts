@@ -1,11 +1,11 @@
 /** "When does it end?" and "When do I leave?": moving along the clock by a length of time. */
 import { Worksheet } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
-import type { Asking } from '@/types/question';
+import type { QuestionOfMode } from '@/types/question';
 import type { Explained } from '@/types/working';
 
 import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from './clock';
-import { lengthIn, noteLeg, timeIn } from './fields';
+import { noteLeg, requireDuration, timeIn } from './fields';
 import { atTime, journeyPictures, legsOf } from './journey';
 
 /** "5:42 in the evening", "noon". */
@@ -23,10 +23,10 @@ function whichDay(daysLater: number): Phrase[] {
     : [{ key: count === 1 ? `${key}.one` : `${key}.more`, values: { days: String(count) } }];
 }
 
-export function moveAlong(question: Asking<'elapsed' | 'countBack'>): Explained {
+export function moveAlong(question: QuestionOfMode<'elapsed' | 'countBack'>): Explained {
   const { mode } = question;
   const start = mode === 'elapsed' ? timeIn('start', question.start) : timeIn('end', question.end);
-  const length = lengthIn('durationMin', question.durationMin);
+  const length = requireDuration('durationMin', question.durationMin);
   const direction = mode === 'elapsed' ? 1 : -1;
   const end = start + direction * length;
   const legs = legsOf(start, length, direction);
@@ -52,7 +52,7 @@ export function moveAlong(question: Asking<'elapsed' | 'countBack'>): Explained 
     result: timeText(end),
     daysLater,
     steps: sheet.steps,
-    report: {
+    summary: {
       asked: {
         key: `time.${mode}.asked`,
         values: { time: atTime(start), length: { minutes: length } },

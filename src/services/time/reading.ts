@@ -43,13 +43,13 @@ export function readTime(typed: string): Reading<string> {
   return { ok: true, value: timeText(minutes) };
 }
 
-export interface TypedLength {
+export interface DurationInput {
   readonly hours: string;
   readonly minutes: string;
 }
 
 /** An empty box counts as 0, as long as the other one is filled. */
-export function readLength(typed: TypedLength, separator: Separator): Reading<number> {
+export function parseDuration(typed: DurationInput, separator: Separator): Reading<number> {
   const [hours, minutes] = [typed.hours, typed.minutes].map((text) => tidyTyping(text));
   if (hours === '' && minutes === '') return refusing('time.noLength');
 

@@ -1,5 +1,5 @@
 /** The sum while it is being typed, and the edits that it allows. */
-import { carriedToken, LIMITS, refuse, type Token, tokensOf } from '@/services/numbers';
+import { LIMITS, previousAnswerToken, refuse, type Token, tokensOf } from '@/services/numbers';
 import { faultInFigures } from '@/services/sums';
 import { isDigit } from '@/types/keys';
 
@@ -16,15 +16,15 @@ export const draftOf = (text: string, carried?: string): Draft => ({
   carried,
 });
 
-const carriedIn = ({ text, carried }: Draft): Token | undefined =>
-  carried ? carriedToken(tokensOf(text), carried) : undefined;
+const previousAnswerIn = ({ text, carried }: Draft): Token | undefined =>
+  carried ? previousAnswerToken(tokensOf(text), carried) : undefined;
 
 function checkLimits(next: Draft, place: Token | undefined): void {
   if (next.text.length - (next.carried?.length ?? 0) > LIMITS.sumLength) {
     refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
   }
   const tokens = tokensOf(next.text);
-  const earlier = carriedToken(tokens, next.carried);
+  const earlier = previousAnswerToken(tokens, next.carried);
   let depth = 0;
   for (const token of tokens) {
     depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
@@ -45,8 +45,8 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   const { text, cursor } = draft;
   const front = text.slice(0, cursor - over) + put;
   const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
-  if (draft.carried && !carriedIn(next))
-    refuse({ key: 'typing.carriedWhole', place: carriedIn(draft) });
+  if (draft.carried && !previousAnswerIn(next))
+    refuse({ key: 'typing.carriedWhole', place: previousAnswerIn(draft) });
   checkLimits(
     next,
     tokensOf(text).find(({ start, end }) => start < cursor && cursor <= end)
@@ -56,14 +56,14 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
 
 export function deleted(draft: Draft): Draft {
   if (draft.cursor === 0) return draft;
-  const earlier = carriedIn(draft);
+  const earlier = previousAnswerIn(draft);
   if (earlier?.end !== draft.cursor) return inserted(draft, '', 1);
   return inserted({ ...draft, carried: undefined }, '', earlier.text.length);
 }
 
 export function withCursor(draft: Draft, wanted: number): Draft {
   const cursor = Math.max(0, Math.min(draft.text.length, wanted));
-  const earlier = carriedIn(draft);
+  const earlier = previousAnswerIn(draft);
   if (!earlier || cursor <= earlier.start || cursor >= earlier.end) return { ...draft, cursor };
   return { ...draft, cursor: cursor < draft.cursor ? earlier.start : earlier.end };
 }

@@ -1,6 +1,6 @@
 /** Every question that is asked in a form, described as data, and how its entries are read. */
 import { fractionText, HUNDRED, readNumber, times, valueOf } from '@/services/numbers';
-import { readLength, readTime, type TypedLength } from '@/services/time';
+import { type DurationInput, parseDuration, readTime } from '@/services/time';
 import type { MessageKey } from '@/types/phrase';
 import type { Question } from '@/types/question';
 import type { Separator } from '@/types/settings';
@@ -9,90 +9,97 @@ import type { Reading } from '@/types/working';
 export type FormMode = Exclude<Question['mode'], 'sum'>;
 
 type NumberKind = 'number' | 'cash' | 'count' | 'measure' | 'percent' | 'tax';
-export type SlotKind = NumberKind | 'time' | 'switch' | 'length' | 'break' | 'lengths';
+export type FieldKind = NumberKind | 'time' | 'switch' | 'length' | 'break' | 'lengths';
 
-export interface Slot {
+export interface FieldSpec {
   /** The field of the question that it fills. */
   readonly name: string;
-  readonly kind: SlotKind;
+  readonly kind: FieldKind;
   /** Slots with the same label share what was typed, from one question to the next. */
   readonly label: Extract<MessageKey, `field.${string}`>;
 }
 
-export type Entry = string | boolean | readonly TypedLength[];
+export type FieldInput = string | boolean | readonly DurationInput[];
 
-export type Entries = Partial<Record<Slot['label'], Entry>>;
+export type FieldInputs = Partial<Record<FieldSpec['label'], FieldInput>>;
 
-const slot = (name: string, kind: SlotKind, label: Slot['label']): Slot => ({ name, kind, label });
+const field = (name: string, kind: FieldKind, label: FieldSpec['label']): FieldSpec => ({
+  name,
+  kind,
+  label,
+});
 
-const PERCENT = slot('percent', 'percent', 'field.percent');
-const PART = slot('part', 'number', 'field.part');
-const WHOLE = slot('whole', 'number', 'field.whole');
-const TAX = [slot('amount', 'number', 'field.taxed'), slot('rate', 'tax', 'field.taxRate')];
-const TAKES = slot('durationMin', 'length', 'field.takes');
+const PERCENT = field('percent', 'percent', 'field.percent');
+const PART = field('part', 'number', 'field.part');
+const WHOLE = field('whole', 'number', 'field.whole');
+const TAX = [field('amount', 'number', 'field.taxed'), field('rate', 'tax', 'field.taxRate')];
+const TAKES = field('durationMin', 'length', 'field.takes');
 
-export const FORMS: Readonly<Record<FormMode, readonly Slot[]>> = {
-  elapsed: [slot('start', 'time', 'field.starts'), TAKES],
-  countBack: [slot('end', 'time', 'field.arrive'), TAKES],
+export const FORMS: Readonly<Record<FormMode, readonly FieldSpec[]>> = {
+  elapsed: [field('start', 'time', 'field.starts'), TAKES],
+  countBack: [field('end', 'time', 'field.arrive'), TAKES],
   difference: [
-    slot('start', 'time', 'field.from'),
-    slot('end', 'time', 'field.to'),
-    slot('nextDay', 'switch', 'field.nextDay'),
-    slot('breakMin', 'break', 'field.break'),
+    field('start', 'time', 'field.from'),
+    field('end', 'time', 'field.to'),
+    field('nextDay', 'switch', 'field.nextDay'),
+    field('breakMin', 'break', 'field.break'),
   ],
-  addDurations: [slot('durationsMin', 'lengths', 'field.length')],
-  of: [PERCENT, slot('whole', 'number', 'field.ofNumber')],
+  addDurations: [field('durationsMin', 'lengths', 'field.length')],
+  of: [PERCENT, field('whole', 'number', 'field.ofNumber')],
   whatPercent: [PART, WHOLE],
   findWhole: [PERCENT, PART],
-  change: [slot('from', 'number', 'field.before'), slot('to', 'number', 'field.after')],
+  change: [field('from', 'number', 'field.before'), field('to', 'number', 'field.after')],
   percentOff: [
-    slot('amount', 'number', 'field.price'),
-    slot('rate', 'percent', 'field.percentOff'),
+    field('amount', 'number', 'field.price'),
+    field('rate', 'percent', 'field.percentOff'),
   ],
-  percentOn: [slot('amount', 'number', 'field.price'), slot('rate', 'percent', 'field.percentOn')],
+  percentOn: [
+    field('amount', 'number', 'field.price'),
+    field('rate', 'percent', 'field.percentOn'),
+  ],
   addTax: TAX,
   removeTax: TAX,
-  split: [slot('total', 'cash', 'field.bill'), slot('people', 'count', 'field.people')],
-  enough: [slot('price', 'cash', 'field.costs'), slot('paid', 'cash', 'field.have')],
+  split: [field('total', 'cash', 'field.bill'), field('people', 'count', 'field.people')],
+  enough: [field('price', 'cash', 'field.costs'), field('paid', 'cash', 'field.have')],
   pay: [
-    slot('durationMin', 'length', 'field.worked'),
-    slot('hourlyRate', 'number', 'field.hourlyRate'),
+    field('durationMin', 'length', 'field.worked'),
+    field('hourlyRate', 'number', 'field.hourlyRate'),
   ],
   recipe: [
-    slot('serves', 'count', 'field.serves'),
-    slot('cookingFor', 'count', 'field.cookingFor'),
-    slot('amount', 'measure', 'field.recipeAmount'),
+    field('serves', 'count', 'field.serves'),
+    field('cookingFor', 'count', 'field.cookingFor'),
+    field('amount', 'measure', 'field.recipeAmount'),
   ],
   cheaper: [
-    slot('firstSize', 'number', 'field.firstSize'),
-    slot('firstPrice', 'number', 'field.firstPrice'),
-    slot('secondSize', 'number', 'field.secondSize'),
-    slot('secondPrice', 'number', 'field.secondPrice'),
+    field('firstSize', 'number', 'field.firstSize'),
+    field('firstPrice', 'number', 'field.firstPrice'),
+    field('secondSize', 'number', 'field.secondSize'),
+    field('secondPrice', 'number', 'field.secondPrice'),
   ],
 };
 
-export const NO_LENGTH: TypedLength = { hours: '', minutes: '' };
+export const BLANK_DURATION: DurationInput = { hours: '', minutes: '' };
 
-const BLANK_ENTRIES: Partial<Record<SlotKind, Entry>> = {
+const BLANK_ENTRIES: Partial<Record<FieldKind, FieldInput>> = {
   switch: false,
-  length: [NO_LENGTH],
+  length: [BLANK_DURATION],
   break: [],
-  lengths: [NO_LENGTH, NO_LENGTH],
+  lengths: [BLANK_DURATION, BLANK_DURATION],
 };
 
-export const blankEntry = ({ kind }: Slot): Entry => BLANK_ENTRIES[kind] ?? '';
+export const blankInput = ({ kind }: FieldSpec): FieldInput => BLANK_ENTRIES[kind] ?? '';
 
 /** `row` says which of several lengths a refusal is about. */
-export type SlotReading = Reading<unknown> & { readonly row?: number };
+export type FieldParseResult = Reading<unknown> & { readonly row?: number };
 
-function readLengths(
-  kind: SlotKind,
-  rows: readonly TypedLength[],
+function parseDurations(
+  kind: FieldKind,
+  rows: readonly DurationInput[],
   separator: Separator
-): SlotReading {
+): FieldParseResult {
   const lengths: number[] = [];
   for (const [row, typed] of rows.entries()) {
-    const reading = readLength(typed, separator);
+    const reading = parseDuration(typed, separator);
     if (reading.ok) lengths.push(reading.value);
     else if (kind === 'length' || reading.refusal.key !== 'time.noLength')
       return { ...reading, row };
@@ -100,9 +107,13 @@ function readLengths(
   return { ok: true, value: kind === 'lengths' ? lengths : lengths[0] };
 }
 
-export function readSlot({ kind }: Slot, entry: Entry, separator: Separator): SlotReading {
+export function parseField(
+  { kind }: FieldSpec,
+  entry: FieldInput,
+  separator: Separator
+): FieldParseResult {
   if (typeof entry === 'boolean') return { ok: true, value: entry };
-  if (typeof entry !== 'string') return readLengths(kind, entry, separator);
+  if (typeof entry !== 'string') return parseDurations(kind, entry, separator);
   if (kind === 'time') return readTime(entry);
   const reading = readNumber(entry, separator);
   if (kind !== 'percent' || !reading.ok || entry.includes('%') || !/^\d+\|\d+$/.test(reading.value))

@@ -1,3 +1,3 @@
 export type { Draft } from './draft';
 export * from './forms';
-export * from './pad';
+export * from './calculatorState';

@@ -5,23 +5,27 @@ import type { Question } from '@/types/question';
 import type { HistoryEntry } from '@/types/saved';
 import type { Explained } from '@/types/working';
 
-import type { SavedPart } from './saved';
+import type { SavedDataSlice } from './savedData';
 
 const MOST_ENTRIES = 500;
 /** Keeps a full history under the 1 MB that every Android phone can read back. */
 const MOST_ENTRY_BYTES = 1900;
 
-export interface HistoryPart {
-  remember(question: Question, answer: Explained): void;
-  forget(id: number): void;
-  bringBack(entry: HistoryEntry): void;
-  forgetAll(): void;
+export interface HistorySlice {
+  addHistoryEntry(question: Question, answer: Explained): void;
+  deleteHistoryEntry(id: number): void;
+  restoreHistoryEntry(entry: HistoryEntry): void;
+  deleteAllHistory(): void;
 }
 
 // Plain form is ASCII, so characters are bytes.
 const fits = (entry: HistoryEntry): boolean => JSON.stringify(entry).length <= MOST_ENTRY_BYTES;
 
-export function entryFor(id: number, question: Question, answer: Explained): HistoryEntry {
+export function createHistoryEntry(
+  id: number,
+  question: Question,
+  answer: Explained
+): HistoryEntry {
   const bare: HistoryEntry = {
     id,
     createdAt: new Date().toISOString(),
@@ -45,18 +49,22 @@ export function entryFor(id: number, question: Question, answer: Explained): His
   return [{ ...bare, steps }, bare].find(fits) ?? { ...bare, inputText: '' };
 }
 
-export const historyPart: StateCreator<SavedPart, [], [], HistoryPart> = (_set, get) => {
+export const createHistorySlice: StateCreator<SavedDataSlice, [], [], HistorySlice> = (
+  _set,
+  get
+) => {
   const keepNewest = (entries: readonly HistoryEntry[]): void =>
-    get().keep({ history: entries.slice(0, MOST_ENTRIES) });
+    get().updateAndSave({ history: entries.slice(0, MOST_ENTRIES) });
   return {
-    remember(question, answer) {
+    addHistoryEntry(question, answer) {
       const { history } = get();
       // Ids follow the clock, so that a deleted entry's id is never given out again.
       const id = Math.max(Date.now(), ...history.map((entry) => entry.id + 1));
-      keepNewest([entryFor(id, question, answer), ...history]);
+      keepNewest([createHistoryEntry(id, question, answer), ...history]);
     },
-    forget: (id) => keepNewest(get().history.filter((entry) => entry.id !== id)),
-    bringBack: (entry) => keepNewest([...get().history, entry].sort((a, b) => b.id - a.id)),
-    forgetAll: () => get().overwrite({ history: [] }),
+    deleteHistoryEntry: (id) => keepNewest(get().history.filter((entry) => entry.id !== id)),
+    restoreHistoryEntry: (entry) =>
+      keepNewest([...get().history, entry].sort((a, b) => b.id - a.id)),
+    deleteAllHistory: () => get().overwrite({ history: [] }),
   };
 };

@@ -4,7 +4,7 @@ import type { StateCreator } from 'zustand';
 import type { MessageKey } from '@/types/phrase';
 import type { TabName } from '@/types/routes';
 
-export interface ShellPart {
+export interface ShellSlice {
   readonly tab: TabName;
   readonly notice: MessageKey | null;
   /** `turn` makes the same words count as new. */
@@ -14,7 +14,7 @@ export interface ShellPart {
   announce(words: string): void;
 }
 
-export const shellPart: StateCreator<ShellPart> = (set) => ({
+export const createShellSlice: StateCreator<ShellSlice> = (set) => ({
   tab: 'calculator',
   notice: null,
   announcement: { words: '', turn: 0 },

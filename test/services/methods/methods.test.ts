@@ -10,8 +10,8 @@ import {
   operators,
   sum,
   sums,
+  translatorFor,
   upTo,
-  wordingIn,
   written,
 } from '../../support/sums';
 
@@ -77,16 +77,16 @@ test('every line of every method is true, ends at the answer, and can be said in
     ')^',
     fc.constantFrom('1', '3', '-2', '0.5', '(1/3)', '1.5', '-0.5')
   );
-  const wordings = ['en', 'mi', 'de'].map((language) => wordingIn(language));
+  const wordings = ['en', 'mi', 'de'].map((language) => translatorFor(language));
   check(
     fc.property(
       fc.oneof(sums, joined(signed, operators, signed), powers),
       fc.constantFrom(...wordings),
-      (text, { say }) => {
+      (text, { toSpeechText }) => {
         const { steps = [] } = sum(text);
         expect(steps.flatMap(faultsIn)).toEqual([]);
         for (const { lines, picture } of steps.flatMap((step) => methodsFor(step))) {
-          expect(say(...lines, picture?.says ?? '')).not.toMatch(/NaN|undefined|\{\{/);
+          expect(toSpeechText(...lines, picture?.says ?? '')).not.toMatch(/NaN|undefined|\{\{/);
         }
       }
     ),

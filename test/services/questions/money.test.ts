@@ -1,11 +1,19 @@
 import * as fc from 'fast-check';
 
-import { explain, explainTo, reportSentences } from '@/services/questions';
+import { explain, explainRounded, summarySentences } from '@/services/questions';
 import { FORMS } from '@/services/typing';
 
 import { faultsIn } from '../../support/methodCheck';
 import { exactly } from '../../support/reference';
-import { check, decimals, fractions, joined, upTo, wordingIn, written } from '../../support/sums';
+import {
+  check,
+  decimals,
+  fractions,
+  joined,
+  translatorFor,
+  upTo,
+  written,
+} from '../../support/sums';
 
 /** A question with its fields in the order of its form. */
 function asking(text) {
@@ -39,7 +47,7 @@ test.each([
 ])('%s', (text, result, sentences) => {
   const answer = explain(asking(text));
   expect(answer.result).toBe(result);
-  expect(reportSentences(answer.report).map(written).join('; ')).toContain(sentences);
+  expect(summarySentences(answer.summary).map(written).join('; ')).toContain(sentences);
 });
 
 test('rounding to the cent is a step', () => {
@@ -49,14 +57,14 @@ test('rounding to the cent is a step', () => {
 });
 
 test('the 100-square is left out beyond 100%', () => {
-  expect(explain(asking('of 12.5 80')).report.pictures).toMatchObject([
+  expect(explain(asking('of 12.5 80')).summary.pictures).toMatchObject([
     { portions: [{ share: 0.125 }] },
   ]);
-  expect(explain(asking('of 150 80')).report.pictures).toEqual([]);
+  expect(explain(asking('of 150 80')).summary.pictures).toEqual([]);
 });
 
 test('prices that differ by less than a cent are shown apart', () => {
-  const [{ bars }] = explain(asking('cheaper 1000 5.01 1000 5.02')).report.pictures;
+  const [{ bars }] = explain(asking('cheaper 1000 5.01 1000 5.02')).summary.pictures;
   expect(bars.map(({ label }) => label.values.cost)).toEqual(['0.501', '0.502']);
 });
 
@@ -88,7 +96,8 @@ test('shown parts add up to the shown total, at any places', () => {
       joined(modes, ' ', decimals, ' ', upTo(99), '.', upTo(9)),
       places,
       (text, fixed) => {
-        const { amount, answer, gap } = explainTo(fixed, asking(text)).report.headlines[0].values;
+        const { amount, answer, gap } = explainRounded(fixed, asking(text)).summary.headlines[0]
+          .values;
         const [part, whole] = /Off|remove/.test(text) ? [answer, amount] : [amount, answer];
         expect(exactly(`${part}+${gap}`)).toBe(exactly(whole));
       }
@@ -99,29 +108,33 @@ test('shown parts add up to the shown total, at any places', () => {
 test('the shares of a bill add up to the cent', () => {
   check(
     fc.property(joined(upTo(999), '.', upTo(99)), upTo(40, 1), (total, people) => {
-      const [{ legend }] = explain({ mode: 'split', total, people }).report.pictures;
+      const [{ legend }] = explain({ mode: 'split', total, people }).summary.pictures;
       expect(exactly(legend.map(({ title }) => title).join('+'))).toBe(exactly(total));
     })
   );
 });
 
-test('any amounts give true methods and a report that each language can say', () => {
+test('any amounts give true methods and a summary that each language can say', () => {
   const modes = Object.keys(FORMS).filter(
     (mode) => !FORMS[mode].some(({ kind }) => /time|lengths/.test(kind))
   );
   const amount = joined(' ', fc.oneof(upTo(12), upTo(120), decimals, fractions));
-  const wordings = ['en', 'mi', 'de'].map((language) => wordingIn(language));
+  const wordings = ['en', 'mi', 'de'].map((language) => translatorFor(language));
   check(
     fc.property(
       joined(fc.constantFrom(...modes), amount, amount, amount, amount),
       places,
       fc.constantFrom(...wordings),
-      (text, fixed, { say }) => {
-        const { report, refusal, steps = [] } = explainTo(fixed, asking(text));
-        const values = report
-          ? [report.asked, ...reportSentences(report), ...report.pictures.map(({ says }) => says)]
+      (text, fixed, { toSpeechText }) => {
+        const { summary, refusal, steps = [] } = explainRounded(fixed, asking(text));
+        const values = summary
+          ? [
+              summary.asked,
+              ...summarySentences(summary),
+              ...summary.pictures.map(({ says }) => says),
+            ]
           : [refusal];
-        expect(say(...values)).not.toMatch(/NaN|undefined/);
+        expect(toSpeechText(...values)).not.toMatch(/NaN|undefined/);
         expect(steps.flatMap(faultsIn)).toEqual([]);
       }
     )

@@ -6,8 +6,8 @@ const SILENT = /cannot read aloud/;
 const CLOSE = 'Close this message';
 
 test('failed speech is told once for keys, and each time that it is asked for', async () => {
-  const { speaker } = await open({ readAloud: true });
-  speaker.failing = ['en'];
+  const { speechEngine } = await open({ readAloud: true });
+  speechEngine.failing = ['en'];
   await tapKeys('7');
   expect(screen.queryAllByText(SILENT)).not.toEqual([]);
   await tap(CLOSE);

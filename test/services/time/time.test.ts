@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { explain, reportSentences } from '@/services/questions';
-import { DAY, draggedTo, minutesOf, readLength, readTime, timeText } from '@/services/time';
+import { explain, summarySentences } from '@/services/questions';
+import { DAY, draggedTo, minutesOf, parseDuration, readTime, timeText } from '@/services/time';
 import { legsOf } from '@/services/time/journey';
 
 import { check, written } from '../../support/sums';
@@ -27,8 +27,8 @@ test.each([
   ['Leave at 08:25; 8:25 in the morning', before('09:10', 45)],
   ['Leave at 23:40; the day before; 11:40 at night', before('00:10', 30)],
   ['6 h 8 min; As a decimal: ≈ 6.1333 hours', total([285, 83])],
-])('%s', (sentences, { report }) => {
-  expect(reportSentences(report).map(written).join('; ')).toBe(sentences);
+])('%s', (sentences, { summary }) => {
+  expect(summarySentences(summary).map(written).join('; ')).toBe(sentences);
 });
 
 test('steps go to the hour, by hours, then by minutes, leaving out what is empty or overshoots', () => {
@@ -69,7 +69,7 @@ test.each([
   [720, { hand: 'hour', sweep: 360 }],
   [1800, { hand: 'hour', sweep: 180, captions: [{}, { values: { turns: '2' } }] }],
 ])('the clock for %i minutes', (minutes, clock) => {
-  expect(after('09:45', minutes).report.pictures[0]).toMatchObject(clock);
+  expect(after('09:45', minutes).summary.pictures[0]).toMatchObject(clock);
 });
 
 test('for every pair of minutes in a day, the jumps join up and add up', () => {
@@ -126,7 +126,7 @@ test.each([
   ['', '1.5', { ok: false }],
   ['1000', '', { ok: false }],
 ])('%j hours and %j minutes', (hours, minutes, reading) => {
-  expect(readLength({ hours, minutes }, 'point')).toMatchObject(reading);
+  expect(parseDuration({ hours, minutes }, 'point')).toMatchObject(reading);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { spellNumber } from '@/services/words';
 
-import { check, wordingIn } from '../../support/sums';
+import { check, translatorFor } from '../../support/sums';
 
 test.each([
   ['0', 'zero', 'kore', 'null'],
@@ -57,10 +57,10 @@ test.each([
   ['mi', '1*2', 'kotahi, whakareatia ki te rua'],
   ['de', '21*?=2^4', 'einundzwanzig, mal wie viel, gleich zwei, hoch vier'],
 ])('%s says %s', (language, text, words) => {
-  expect(wordingIn(language).say(text)).toBe(words);
+  expect(translatorFor(language).toSpeechText(text)).toBe(words);
 });
 
 test('a chosen key word is used in a sum, after a pause', () => {
   const keyLabels = [{ key: 'add', label: 'and', language: 'en' }];
-  expect(wordingIn('en', { keyLabels }).say('100+5')).toBe('one hundred, and five');
+  expect(translatorFor('en', { keyLabels }).toSpeechText('100+5')).toBe('one hundred, and five');
 });

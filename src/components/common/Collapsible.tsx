@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
+import { LabelledPressable } from './LabelledPressable';
+
+interface Props {
+  readonly label: string;
+  readonly icon?: LucideIcon;
+  readonly startsOpen?: boolean;
+  /** Shown above it until it is opened. */
+  readonly whileCollapsed?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** Children are not drawn until it is opened. */
+export function Collapsible({
+  label,
+  icon: Icon,
+  startsOpen = false,
+  whileCollapsed,
+  children,
+}: Props): ReactElement {
+  const { palette } = useAppTheme();
+  const [open, setOpen] = useState(startsOpen);
+  const Chevron = open ? ChevronUp : ChevronDown;
+  return (
+    <>
+      {!open && whileCollapsed}
+      <LabelledPressable
+        label={label}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[flexStyles.row, styles.head]}
+      >
+        {Icon && <Icon size={20} color={palette.accent} />}
+        <AppText bold colour="accent" style={flexStyles.fill}>
+          {label}
+        </AppText>
+        <Chevron size={22} color={palette.accent} />
+      </LabelledPressable>
+      {open && children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ head: { marginVertical: -SPACE.tight + 2 } });

@@ -1,0 +1,102 @@
+/** The one dialog. It is shown for as long as it is drawn. */
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
+import { useTranslator } from '@/i18n';
+import { RADII, SPACE, useAppTheme } from '@/theme';
+
+import { Button, type ButtonProps } from './Button';
+import { flexStyles } from './flexStyles';
+import { Heading } from './Heading';
+import { LiveRegion } from './LiveRegion';
+import { ScrollArea } from './ScrollArea';
+
+const WIDEST = 420;
+
+interface Props {
+  readonly title: string;
+  /** Twice as wide, for content in two columns. */
+  readonly broad?: boolean;
+  /** Stays in view, with the title, while the rest scrolls. */
+  readonly pinned?: ReactNode;
+  /** The button that closes it, if that is not a plain Cancel. */
+  readonly decline?: ButtonProps;
+  readonly confirm?: ButtonProps;
+  readonly onClose: () => void;
+  readonly children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  broad,
+  pinned,
+  decline,
+  confirm,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const width = Math.min((broad ? 2 : 1) * WIDEST, useWindowLayout().width - 2 * SPACE.snug);
+  const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
+  const heading = <Heading level={2}>{title}</Heading>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={usePrefersReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* An Android dialog is a window of its own. Inside the scroll, a root would lose its drags. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[flexStyles.fill, flexStyles.middle, { backgroundColor: palette.veil }]}
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, place, { backgroundColor: palette.card }]}
+          >
+            <AvailableWidthContext value={width - 2 * SPACE.base}>
+              {pinned && (
+                <View style={styles.pinned}>
+                  {heading}
+                  {pinned}
+                </View>
+              )}
+              <ScrollArea cued focusable contentStyle={styles.content}>
+                {!pinned && <LiveRegion words={title}>{heading}</LiveRegion>}
+                {children}
+              </ScrollArea>
+            </AvailableWidthContext>
+            <View style={[flexStyles.wrap, styles.answers]}>
+              <Button
+                label={t('common.cancel')}
+                onPress={onClose}
+                style={styles.answer}
+                {...decline}
+              />
+              {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, borderRadius: RADII.dialog, overflow: 'hidden', paddingTop: SPACE.snug },
+  answers: { padding: SPACE.base, paddingTop: SPACE.tight },
+  content: { paddingHorizontal: SPACE.base, paddingVertical: SPACE.hair, gap: SPACE.snug },
+  pinned: { paddingHorizontal: SPACE.base, paddingBottom: SPACE.hair },
+  answer: { flexGrow: 1, minWidth: 110 },
+});

@@ -1,0 +1,53 @@
+/** The base of everything that can be tapped. It cannot be used without a spoken name. */
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { useTranslator } from '@/i18n';
+import { onKeys } from '@/services/device';
+import { MIN_TAP_SIZE, MOTION } from '@/theme';
+
+export interface LabelledPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+/** The label of the choices around a pressable. Phones do not read out a group's own label. */
+export const GroupLabelContext = createContext<string | undefined>(undefined);
+
+export function LabelledPressable({
+  label,
+  role = 'button',
+  onPress,
+  style,
+  ...rest
+}: LabelledPressableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      accessibilityHint={useContext(GroupLabelContext)}
+      accessibilityLanguage={useTranslator().language}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      // A browser presses only buttons with the space bar.
+      {...(role !== 'button' && onKeys({ ' ': onPress }))}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TAP_SIZE, minHeight: MIN_TAP_SIZE, userSelect: 'none' },
+  pressed: { transform: [{ scale: MOTION.pressScale }], opacity: 0.8 },
+});

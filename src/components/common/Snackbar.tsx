@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWindowLayout } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { useStoreSelector } from '@/store';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
+import { LabelledPressable, type LabelledPressableProps } from './LabelledPressable';
+import { TextScaleLimit } from './TextScaleLimit';
+
+/** Its text grows only in a window that is larger than this, each way. */
+const SMALL_WINDOW = 320;
+
+interface Props {
+  readonly text: string;
+  readonly action?: LabelledPressableProps;
+  readonly onClose: () => void;
+}
+
+/** A low, dark bar. It stays until it is dealt with: nothing in the app is timed. */
+export function Snackbar({ text, action, onClose }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { palette } = useAppTheme();
+  const { width, height } = useWindowLayout();
+  return (
+    <View testID="snackbar" style={[styles.strip, { backgroundColor: palette.ink }]}>
+      <TextScaleLimit most={Math.min(width, height) / SMALL_WINDOW}>
+        <AppText size={FONT_SIZES.small} colour="onAccent" style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <LabelledPressable style={[flexStyles.middle, styles.action]} {...action}>
+            <AppText size={FONT_SIZES.small} bold colour="working">
+              {action.label}
+            </AppText>
+          </LabelledPressable>
+        )}
+      </TextScaleLimit>
+      <LabelledPressable label={t('common.close')} onPress={onClose} style={flexStyles.middle}>
+        <X size={22} color={palette.onAccent} />
+      </LabelledPressable>
+    </View>
+  );
+}
+
+/** The app's one notice. Each screen has a place for it where it moves no key. */
+export const NoticeSnackbar = memo(function NoticeSnackbar(): ReactElement | null {
+  const { t } = useTranslator();
+  const notice = useStoreSelector((state) => state.notice);
+  const notify = useStoreSelector((state) => state.notify);
+  return notice && <Snackbar text={t(notice)} onClose={() => notify(null)} />;
+});
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.tight,
+    marginVertical: SPACE.hair,
+    paddingLeft: SPACE.snug,
+    borderRadius: RADII.key,
+  },
+  text: { flex: 1, paddingVertical: SPACE.hair },
+  action: { paddingLeft: SPACE.tight },
+});

@@ -1,0 +1,97 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTranslator } from '@/i18n';
+import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { NumberWords } from './InWords';
+import { useScrollIntoView } from './ScrollArea';
+
+export interface TextFieldProps extends TextInputProps {
+  readonly label: string;
+  /** Numbers are set large and bold. */
+  readonly figures?: boolean;
+  /** A unit or a button, inside the box after the text. */
+  readonly after?: ReactNode;
+  readonly helper?: string;
+  /** For a browser's Enter key. On a phone, Done only puts the keyboard away. */
+  readonly onEnter?: () => void;
+}
+
+export function TextField({
+  label,
+  figures = false,
+  after,
+  helper,
+  onEnter,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { palette, fontSpec, scaleFont } = useAppTheme();
+  const { t, language } = useTranslator();
+  const [focused, setFocused] = useState(false);
+  const textStyleFor = {
+    ...(figures ? fontSpec.bold : fontSpec.regular),
+    fontSize: scaleFont(figures ? FONT_SIZES.lead : FONT_SIZES.body),
+    color: palette.ink,
+  };
+  const colours = {
+    backgroundColor: palette.card,
+    borderColor: focused ? palette.accent : palette.edge,
+  };
+  return (
+    <View ref={useScrollIntoView(focused)} style={styles.field}>
+      <AppText size={FONT_SIZES.small} bold aria-hidden>
+        {label}
+      </AppText>
+      <View style={[styles.box, focused && styles.focused, colours]}>
+        <TextInput
+          // iOS makes a number pad's Done button only once.
+          key={language}
+          aria-label={label}
+          accessibilityLanguage={language}
+          allowFontScaling={false}
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
+          onSubmitEditing={Platform.select({ web: onEnter })}
+          placeholderTextColor={palette.quiet}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, textStyleFor]}
+          {...input}
+        />
+        {typeof after === 'string' ? (
+          <AppText size={FONT_SIZES.lead} bold style={styles.unit}>
+            {after}
+          </AppText>
+        ) : (
+          after
+        )}
+      </View>
+      {helper ? <NumberWords size={FONT_SIZES.small}>{helper}</NumberWords> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.hair },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.key,
+    borderWidth: 1,
+    padding: 2,
+  },
+  focused: { borderWidth: 3, padding: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TAP_SIZE,
+    paddingLeft: SPACE.snug,
+    paddingVertical: 0,
+  },
+  unit: { paddingHorizontal: SPACE.snug },
+});

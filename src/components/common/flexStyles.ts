@@ -1,0 +1,20 @@
+/** The few arrangements that every screen uses. */
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+export const flexStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: SPACE.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  // Only for a row whose width comes from its parent: see docs/architecture.md.
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
+  // Shares a wrapping row. With flexShrink, Yoga would drop its flexBasis and never wrap it.
+  inWrap: { flexGrow: 1, maxWidth: '100%' },
+  fullWidth: { width: '100%' },
+  spread: { justifyContent: 'space-between' },
+  middle: { alignItems: 'center', justifyContent: 'center' },
+  centred: { textAlign: 'center' },
+});

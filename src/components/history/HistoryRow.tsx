@@ -1,0 +1,108 @@
+/** One past question. A tap reopens it; a swipe or the bin deletes it. */
+import type { LucideIcon } from 'lucide-react-native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Clock from 'lucide-react-native/icons/clock';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Percent from 'lucide-react-native/icons/percent';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CircleIcon } from '@/components/common/CircleIcon';
+import { flexStyles } from '@/components/common/flexStyles';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { Sentence } from '@/components/notation/Sentence';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { summariseEntry } from '@/services/questions';
+import { fixedPlaces, useStoreSelector } from '@/store';
+import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
+import type { HistoryEntry } from '@/types/saved';
+
+import { SwipeToDelete } from './SwipeToDelete';
+
+const KIND_ICONS: Readonly<Record<HistoryEntry['kind'], LucideIcon>> = {
+  arithmetic: Calculator,
+  unknown: Scale,
+  time: Clock,
+  percent: Percent,
+  tax: ReceiptText,
+  everyday: Lightbulb,
+};
+
+interface Props {
+  readonly entry: HistoryEntry;
+  /** Whether it starts or ends its day's card. */
+  readonly first: boolean;
+  readonly last: boolean;
+  readonly onOpen: (entry: HistoryEntry) => void;
+  readonly onDelete: (entry: HistoryEntry) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  first,
+  last,
+  onOpen,
+  onDelete,
+}: Props): ReactElement {
+  const { palette } = useAppTheme();
+  const { toSpeechText } = useTranslator();
+  const { asked, found } = summariseEntry(entry, useStoreSelector(fixedPlaces));
+  return (
+    <View testID="history-row" style={[styles.clip, first && styles.first, last && styles.last]}>
+      <SwipeToDelete testID={`swipe-${entry.id}`} onSwiped={() => onDelete(entry)}>
+        <View
+          style={[
+            styles.row,
+            !last && styles.ruled,
+            { backgroundColor: palette.card, borderColor: palette.rule },
+          ]}
+        >
+          <LabelledPressable
+            label={toSpeechText(asked, found)}
+            onPress={() => onOpen(entry)}
+            style={styles.opener}
+          >
+            <CircleIcon icon={KIND_ICONS[entry.kind]} />
+            <View style={flexStyles.fill}>
+              <AvailableWidthContext value={useAvailableWidth() - 2 * MIN_TAP_SIZE}>
+                <Sentence value={asked} silent />
+                <Sentence value={found} size={FONT_SIZES.lead} bold colour="accent" silent />
+              </AvailableWidthContext>
+            </View>
+          </LabelledPressable>
+          <LabelledPressable
+            testID="history-delete"
+            label={toSpeechText({ key: 'common.delete', values: { name: asked } })}
+            onPress={() => onDelete(entry)}
+            style={flexStyles.middle}
+          >
+            <Trash size={20} color={palette.quiet} />
+          </LabelledPressable>
+        </View>
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+    marginBottom: SPACE.snug,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.hair },
+  ruled: { borderBottomWidth: 1 },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.snug,
+    padding: SPACE.tight,
+  },
+});

@@ -1,0 +1,60 @@
+/** A row that can be swiped off to either side. Up and down still scrolls the list. */
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { flexStyles } from '@/components/common/flexStyles';
+import { useSlide } from '@/hooks/useSlide';
+import { SPACE, useAppTheme } from '@/theme';
+
+const STARTS_AFTER = 12;
+const DELETES_AFTER = 80;
+
+interface Props {
+  readonly testID: string;
+  readonly onSwiped: () => void;
+  readonly children: ReactNode;
+}
+
+export function SwipeToDelete({ testID, onSwiped, children }: Props): ReactElement {
+  const { palette } = useAppTheme();
+  const slide = useSlide();
+  const [touched, setTouched] = useState(false);
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(testID)
+    .activeOffsetX([-STARTS_AFTER, STARTS_AFTER])
+    .failOffsetY([-STARTS_AFTER, STARTS_AFTER])
+    .onStart(() => setTouched(true))
+    .onUpdate(({ translationX }) => slide.offset.setValue(translationX))
+    .onEnd(({ translationX }, finished) =>
+      finished && Math.abs(translationX) > DELETES_AFTER ? onSwiped() : slide.springBack()
+    );
+
+  return (
+    <>
+      {touched && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            flexStyles.row,
+            flexStyles.spread,
+            styles.behind,
+            { backgroundColor: palette.ink },
+          ]}
+        >
+          <Trash color={palette.onAccent} />
+          <Trash color={palette.onAccent} />
+        </View>
+      )}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: slide.offset }] }}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ behind: { paddingHorizontal: SPACE.loose } });

@@ -1,0 +1,111 @@
+/** A word for each key. The keys themselves are the preview, and a tap picks the one to change. */
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { Dialog } from '@/components/common/Dialog';
+import { InlineMessage } from '@/components/common/InlineMessage';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { KeyFace } from '@/components/keypad/KeyFace';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { suggestedWords, useTranslator } from '@/i18n';
+import { useStoreSelector } from '@/store';
+import { RADII, useAppTheme } from '@/theme';
+import { KEY_SIGNS } from '@/types/keys';
+import { LONGEST_TEXT, WORDED_KEYS, type WordedKey } from '@/types/settings';
+
+import { LimitedField } from './LimitedField';
+
+interface OwnWordProps {
+  readonly title: string;
+  readonly start: string;
+  readonly onSave: (word: string) => void;
+  readonly onClose: () => void;
+}
+
+function OwnWord({ title, start, onSave, onClose }: OwnWordProps): ReactElement {
+  const { t } = useTranslator();
+  const [word, setWord] = useState(start);
+  const [tried, setTried] = useState(false);
+
+  function save(): void {
+    setTried(true);
+    if (word.trim() === '') return;
+    onSave(word.trim());
+    onClose();
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose} confirm={{ label: t('common.save'), onPress: save }}>
+      <LimitedField
+        label={t('settings.keyWords.ownWord')}
+        value={word}
+        longest={LONGEST_TEXT.keyWord}
+        autoCapitalize="none"
+        onChangeText={setWord}
+        onEnter={save}
+      />
+      {tried && word.trim() === '' && (
+        <InlineMessage message={{ key: 'settings.keyWords.empty' }} />
+      )}
+    </Dialog>
+  );
+}
+
+export function KeyLabelEditor(): ReactElement {
+  const { t, keyWord, language } = useTranslator();
+  const { palette } = useAppTheme();
+  const keyWidth = useAvailableWidth() / 3 - 10;
+  const setKeyLabel = useStoreSelector((state) => state.setKeyLabel);
+  const [key, setKey] = useState<WordedKey>('add');
+  const [writing, setWriting] = useState(false);
+  const suggestions = suggestedWords(language, key);
+  const word = keyWord(key);
+  const title = t('settings.keyWords.wordFor', { sign: KEY_SIGNS[key] });
+
+  return (
+    <>
+      <LabelledRadioGroup label={t('settings.keyWords.title')} style={styles.keys}>
+        {WORDED_KEYS.map((name) => (
+          <LabelledPressable
+            key={name}
+            role="radio"
+            aria-checked={name === key}
+            label={t('settings.keyWords.key', {
+              sign: KEY_SIGNS[name],
+              word: { text: keyWord(name) },
+            })}
+            onPress={() => setKey(name)}
+            style={[styles.key, { borderColor: name === key ? palette.workingEdge : palette.card }]}
+          >
+            <KeyFace name={name} width={keyWidth} height={54} />
+          </LabelledPressable>
+        ))}
+      </LabelledRadioGroup>
+      <LabelledRadioGroup label={title}>
+        {[...new Set([...suggestions, word])].map((choice) => (
+          <Chip
+            key={choice}
+            label={choice}
+            chosen={choice === word}
+            onPress={() => setKeyLabel(key, choice)}
+          />
+        ))}
+        <Chip label={t('settings.keyWords.own')} onPress={() => setWriting(true)} />
+      </LabelledRadioGroup>
+      {writing && (
+        <OwnWord
+          title={title}
+          start={suggestions.includes(word) ? '' : word}
+          onSave={(own) => setKeyLabel(key, own)}
+          onClose={() => setWriting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap' },
+  key: { width: '33.3%', padding: 2, borderWidth: 3, borderRadius: RADII.card },
+});

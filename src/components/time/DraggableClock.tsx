@@ -1,0 +1,95 @@
+/** A clock whose hands can be dragged. A drag takes the hand whose tip is nearer. */
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { type StoreApi, useStore } from 'zustand';
+
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { Canvas, Shape } from '@/components/pictures/Canvas';
+import { ClockDial, HANDS } from '@/components/pictures/ClockDial';
+import { disc, type Point, stroke, towards } from '@/components/pictures/paths';
+import { useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { draggedTo, type Hand, handAngle } from '@/services/time';
+import { SPACE } from '@/theme';
+
+const SMALLEST = 160;
+const LARGEST = 260;
+const REST_OF_DIALOG = 390;
+const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
+
+const tipOf = (hand: Hand, minutes: number, size: number): Point =>
+  towards(
+    [size / 2, size / 2],
+    (size / 2 - SPACE.snug) * HANDS[hand].reach,
+    handAngle(minutes, hand)
+  );
+
+function dragging(pickedTime: StoreApi<number>, size: number): PanGesture {
+  let hand: Hand = 'minute';
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(2)
+    .withTestId('hands')
+    .onBegin(({ x, y }) => {
+      const [toHour, toMinute] = BOTH_HANDS.map((name) => {
+        const tip = tipOf(name, pickedTime.getState(), size);
+        return Math.hypot(tip[0] - x, tip[1] - y);
+      });
+      hand = toHour < toMinute ? 'hour' : 'minute';
+    })
+    .onUpdate(({ x, y }) => {
+      const angle = (Math.atan2(x - size / 2, size / 2 - y) * 180) / Math.PI;
+      pickedTime.setState((minutes) => draggedTo(minutes, hand, angle));
+    });
+}
+
+interface Props {
+  readonly pickedTime: StoreApi<number>;
+}
+
+function Hands({ pickedTime, size }: Props & { readonly size: number }): ReactElement {
+  const minutes = useStore(pickedTime);
+  return (
+    <Canvas width={size} height={size}>
+      {BOTH_HANDS.map((hand) => {
+        const { colour, weight } = HANDS[hand];
+        const tip = tipOf(hand, minutes, size);
+        return (
+          <Shape
+            key={hand}
+            d={[stroke([size / 2, size / 2], tip), disc(tip, 6)]}
+            fill={colour}
+            stroke={colour}
+            weight={weight}
+          />
+        );
+      })}
+    </Canvas>
+  );
+}
+
+export function DraggableClock({ pickedTime }: Props): ReactElement {
+  const { t } = useTranslator();
+  const size = Math.min(
+    LARGEST,
+    useAvailableWidth(),
+    Math.max(SMALLEST, useWindowLayout().height - REST_OF_DIALOG)
+  );
+  const gesture = useMemo(() => dragging(pickedTime, size), [pickedTime, size]);
+  return (
+    <GestureDetector gesture={gesture}>
+      <AccessibleGroup
+        role="img"
+        collapsable={false}
+        label={t('time.dragHands')}
+        testID="hand-clock"
+      >
+        <ClockDial size={size} />
+        <View style={StyleSheet.absoluteFill}>
+          <Hands pickedTime={pickedTime} size={size} />
+        </View>
+      </AccessibleGroup>
+    </GestureDetector>
+  );
+}

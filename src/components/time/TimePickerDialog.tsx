@@ -1,0 +1,176 @@
+/** The dialog that sets a time on wheels, on a clock, by steps, or to now. */
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { AppText } from '@/components/common/AppText';
+import { Chip } from '@/components/common/Chip';
+import { Dialog } from '@/components/common/Dialog';
+import { flexStyles } from '@/components/common/flexStyles';
+import { LiveRegion } from '@/components/common/LiveRegion';
+import { NumberStepper } from '@/components/common/NumberStepper';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { TextScaleLimit } from '@/components/common/TextScaleLimit';
+import { useWindowLayout } from '@/hooks/useLayout';
+import { useSetting } from '@/hooks/useSetting';
+import { useTranslator } from '@/i18n';
+import { playHaptic } from '@/services/device';
+import {
+  DAY,
+  dialHour,
+  HOUR,
+  hoursAndMinutes,
+  plainly,
+  timeText,
+  twoDigits,
+  wrapped,
+} from '@/services/time';
+import { FONT_SIZES, SPACE } from '@/theme';
+
+import { DraggableClock } from './DraggableClock';
+import { Wheel } from './Wheel';
+
+/** The time being set. Each part subscribes by itself, so a drag redraws only what it changes. */
+type PickedTime = StoreApi<number>;
+
+/** The dialog fills a window this high, so text grows only in a higher one. */
+const LOW_WINDOW = 540;
+
+function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElement {
+  const { toFigures } = useTranslator();
+  const minutes = useStore(pickedTime);
+  const time = toFigures({ time: timeText(minutes) });
+  return (
+    <View style={flexStyles.fill}>
+      <LiveRegion words={time}>
+        <AppText testID="picked-time" points={FONT_SIZES.big} bold colour="accent">
+          {time}
+        </AppText>
+      </LiveRegion>
+      <AppText size={FONT_SIZES.small} colour="quiet">
+        {toFigures(plainly(minutes))}
+      </AppText>
+    </View>
+  );
+}
+
+interface UnitProps {
+  readonly pickedTime: PickedTime;
+  readonly unit: 'hours' | 'minutes';
+}
+
+function UnitWheel({ pickedTime, unit }: UnitProps): ReactElement {
+  const { t, uses24Hours } = useTranslator();
+  const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
+  const value = useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[part]);
+  const nameOf = (shown: number): string =>
+    unit === 'minutes' || uses24Hours
+      ? twoDigits(shown)
+      : `${dialHour(shown)} ${t(shown < 12 ? 'time.am' : 'time.pm')}`;
+  // A wheel changes only its own part; the steppers carry into the hour.
+  const turn = useCallback(
+    (rows: number) =>
+      pickedTime.setState((minutes) => {
+        const old = hoursAndMinutes(minutes)[part];
+        return minutes + (wrapped(old + rows, count) - old) * size;
+      }),
+    [pickedTime, part, count, size]
+  );
+  return (
+    <Wheel label={t(`time.${unit}`)} value={value} count={count} nameOf={nameOf} onTurn={turn} />
+  );
+}
+
+interface Props {
+  readonly title: string;
+  readonly start: number;
+  readonly onSet: (minutes: number) => void;
+  readonly onClose: () => void;
+}
+
+export function TimePickerDialog({ title, start, onSet, onClose }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { shape, height } = useWindowLayout();
+  const onSide = shape === 'side';
+  const [vibration] = useSetting('vibration');
+  const [pickedTime] = useState(() => createStore(() => start));
+  const [view, setView] = useState<'wheels' | 'clock'>('wheels');
+  useEffect(
+    () => (vibration ? pickedTime.subscribe(playHaptic) : undefined),
+    [pickedTime, vibration]
+  );
+
+  const moveBy = (change: number): void =>
+    pickedTime.setState((minutes) => wrapped(minutes + change, DAY));
+
+  function setToNow(): void {
+    const now = new Date();
+    pickedTime.setState(now.getHours() * HOUR + now.getMinutes());
+  }
+
+  function finish(): void {
+    onSet(pickedTime.getState());
+    onClose();
+  }
+
+  const chooser = (
+    <SegmentedControl
+      label={t('time.howToSet')}
+      choices={['wheels', 'clock']}
+      chosen={view}
+      nameOf={(name) => t(`time.${name}`)}
+      onChoose={setView}
+    />
+  );
+  const readout = (
+    <View style={flexStyles.row}>
+      <Readout pickedTime={pickedTime} />
+      <Chip label={t('time.now')} onPress={setToNow} />
+    </View>
+  );
+  return (
+    <TextScaleLimit most={height / LOW_WINDOW}>
+      <Dialog
+        broad={onSide}
+        title={title}
+        pinned={!onSide && readout}
+        onClose={onClose}
+        confirm={{ label: t('common.done'), onPress: finish }}
+      >
+        <View style={onSide ? styles.sides : flexStyles.stack}>
+          {!onSide && chooser}
+          <View style={[styles.controls, onSide && flexStyles.fill]}>
+            {view === 'clock' ? (
+              <DraggableClock pickedTime={pickedTime} />
+            ) : (
+              <>
+                <UnitWheel pickedTime={pickedTime} unit="hours" />
+                <UnitWheel pickedTime={pickedTime} unit="minutes" />
+              </>
+            )}
+          </View>
+          <View style={[flexStyles.stack, onSide && flexStyles.fill]}>
+            {onSide && readout}
+            {onSide && chooser}
+            <View style={[flexStyles.wrap, styles.steppers]}>
+              <NumberStepper label={t('time.hours')} onStep={(way) => moveBy(way * HOUR)} />
+              <NumberStepper label={t('time.minutes')} onStep={moveBy} />
+            </View>
+          </View>
+        </View>
+      </Dialog>
+    </TextScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margins leave somewhere to scroll the dialog from.
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    marginHorizontal: SPACE.tight,
+  },
+  sides: { flexDirection: 'row', alignItems: 'flex-start' },
+  steppers: { justifyContent: 'center', columnGap: SPACE.wide },
+});

@@ -1,0 +1,140 @@
+/** The answer to a time, percent, tax or everyday question: a sentence first, then pictures. */
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { flexStyles } from '@/components/common/flexStyles';
+import { InWords } from '@/components/common/InWords';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { ReadButton } from '@/components/common/ReadButton';
+import { Sentence } from '@/components/notation/Sentence';
+import { Illustration } from '@/components/pictures/Illustration';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { asDecimal, asWorking } from '@/services/numbers';
+import { summarySentences } from '@/services/questions';
+import { insertAnswer } from '@/services/typing';
+import { useStoreApi } from '@/store';
+import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import type { AnswerSummary, Explained } from '@/types/working';
+
+function Headlines({
+  report: { headlines, found },
+}: {
+  readonly report: AnswerSummary;
+}): ReactElement {
+  const theme = useAppTheme();
+  const { toFigures, toSpeechText } = useTranslator();
+  const navigation = useNavigation();
+  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE;
+  const size = headlines.length > 1 ? FONT_SIZES.title : 28;
+  const points = Math.max(
+    FONT_SIZES.body,
+    theme.shrinkToFit(headlines.map(toFigures).join(' '), size, availableWidth)
+  );
+  const isNumber = typeof found === 'string';
+  const lines = headlines.map((line, at) => (
+    <Sentence key={at} value={line} points={points} bold colour="accent" silent={isNumber} />
+  ));
+  if (!isNumber) return <View style={styles.headlines}>{lines}</View>;
+  return (
+    <LabelledPressable
+      label={toSpeechText(...headlines, { key: 'meaning.open' })}
+      onPress={() => navigation.navigate('Meaning', { number: found })}
+      style={styles.headlines}
+    >
+      {lines}
+    </LabelledPressable>
+  );
+}
+
+function Receipt({ rows }: { readonly rows: NonNullable<AnswerSummary['receipt']> }): ReactElement {
+  const { toFigures, toSpeechText } = useTranslator();
+  const { palette } = useAppTheme();
+  return (
+    <View>
+      {rows.map(({ label, amount }, at) => (
+        <AccessibleGroup
+          key={label.key}
+          label={toSpeechText(label, amount)}
+          style={[
+            flexStyles.wrap,
+            styles.row,
+            at === rows.length - 1 && [styles.total, { borderColor: palette.ink }],
+          ]}
+        >
+          <AppText style={flexStyles.shrink}>{toFigures(label)}</AppText>
+          <AppText bold style={styles.amount}>
+            {toFigures(amount)}
+          </AppText>
+        </AccessibleGroup>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  readonly answer: Explained;
+  readonly report: AnswerSummary;
+}
+
+export function AnswerSummaryCard({ answer, report }: Props): ReactElement {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const { updateCalculator, openTab } = useStoreApi().getState();
+  const { found, reusableValue } = report;
+
+  function sendToCalculator(result: string): void {
+    updateCalculator((calculator) => insertAnswer(calculator, { ...answer, result }));
+    openTab('calculator');
+    navigation.dispatch(StackActions.popTo('Tabs'));
+  }
+
+  return (
+    <Card testID="answer-card">
+      <View>
+        <Sentence value={report.asked} />
+        <View style={styles.top}>
+          <Headlines report={report} />
+          <ReadButton
+            label={t('form.readAnswer')}
+            speechText={({ toSpeechText }) => toSpeechText(...summarySentences(report))}
+          />
+        </View>
+        {(typeof found === 'string' || 'minutes' in found) && <InWords value={found} />}
+        {report.notes?.map((note) => (
+          <Sentence key={note.key} value={note} />
+        ))}
+      </View>
+      {report.receipt && <Receipt rows={report.receipt} />}
+      {report.pictures.map((picture) => (
+        <Illustration key={picture.kind} picture={picture} />
+      ))}
+      {reusableValue && (
+        <Button
+          icon={Calculator}
+          label={t('form.toCalculator', {
+            number:
+              answer.inFractions || !reusableValue.includes('|')
+                ? asWorking(reusableValue, true)
+                : asDecimal(reusableValue),
+          })}
+          onPress={() => sendToCalculator(reusableValue)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.tight },
+  headlines: { flex: 1, minHeight: MIN_TAP_SIZE, justifyContent: 'center' },
+  row: { paddingVertical: SPACE.hair, rowGap: 0 },
+  total: { borderTopWidth: 2 },
+  amount: { marginLeft: 'auto', flexShrink: 1 },
+});

@@ -1,0 +1,127 @@
+/** A step's sum before and after, with the part that is worked on and what it becomes. */
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { type Glyph, splitAround, workingGlyphs } from '@/components/notation/glyphs';
+import { rowWidth, sizeThatFits } from '@/components/notation/measure';
+import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
+import { Balance } from '@/components/pictures/Balance';
+import { useAvailableWidth } from '@/hooks/useLayout';
+import { pansFor } from '@/services/sums';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import type { Step } from '@/types/working';
+
+const SIZES = [28, FONT_SIZES.title, FONT_SIZES.lead];
+const FUNNEL = 20;
+
+/** Before the mark, inside it and after it. */
+type Thirds = readonly (readonly Glyph[])[];
+
+interface FunnelProps {
+  readonly above: Thirds;
+  readonly below: Thirds;
+  readonly points: number;
+}
+
+/** Three columns, so that what does not change stays exactly under itself. */
+function Funnelled({ above, below, points }: FunnelProps): ReactElement {
+  const theme = useAppTheme();
+  const heightOf = (line: Thirds): number => {
+    const glyphs = line.flat();
+    const lines = glyphs.some(({ text }) => text.includes('|')) ? 1.6 : 1;
+    const raised = Math.min(
+      4,
+      Math.max(...glyphs.map(({ level, text }) => level && level + (text.includes('|') ? 3 : 0)))
+    );
+    return points * (theme.fontSpec.leading * lines + raised * 0.45) + 8;
+  };
+  const [top, bottom] = [above, below].map((line) => rowWidth(line[1], points, theme) + MARK_WIDTH);
+  const [from, to] = [top, bottom].map((width) => (42 * width) / Math.max(top, bottom));
+
+  const cell = (line: Thirds, column: number): ReactElement => {
+    const sum = <Notation glyphs={line[column]} points={points} />;
+    return (
+      <View style={[styles.cell, { minHeight: heightOf(line) }]}>
+        {column === 1 ? <Marked as={line === above ? 'working' : 'became'}>{sum}</Marked> : sum}
+      </View>
+    );
+  };
+  return (
+    <View style={styles.columns}>
+      {(['flex-end', 'center', 'flex-start'] as const).map(
+        (alignItems, column) =>
+          above[column].length + below[column].length > 0 && (
+            <View key={column} style={{ alignItems }}>
+              {cell(above, column)}
+              <View style={styles.funnel}>
+                {column === 1 && (
+                  <Svg
+                    style={StyleSheet.absoluteFill}
+                    width="100%"
+                    height="100%"
+                    viewBox="-50 0 100 10"
+                    preserveAspectRatio="none"
+                  >
+                    <Path
+                      d={`M${-from} 0H${from}L${to} 10H${-to}z`}
+                      fill={theme.palette.working}
+                      opacity={0.55}
+                    />
+                  </Svg>
+                )}
+              </View>
+              {cell(below, column)}
+            </View>
+          )
+      )}
+    </View>
+  );
+}
+
+export function BeforeAfter({
+  step,
+  inFractions,
+}: {
+  readonly step: Step;
+  readonly inFractions: boolean;
+}): ReactElement {
+  const theme = useAppTheme();
+  const availableWidth = useAvailableWidth() - MARK_WIDTH;
+  const part = { start: step.highlightStart, end: step.highlightEnd };
+  const result = { start: step.resultStart, end: step.resultEnd };
+  const before = workingGlyphs(step.before, inFractions);
+  const after = workingGlyphs(step.after, inFractions);
+  const above = splitAround(before, part);
+  const below = splitAround(after, result);
+
+  const widest = above.flatMap((glyphs, at) =>
+    rowWidth(glyphs, FONT_SIZES.big, theme) > rowWidth(below[at], FONT_SIZES.big, theme)
+      ? glyphs
+      : below[at]
+  );
+  const balanced = step.pictogram === 'balance';
+  const fitting = sizeThatFits(balanced ? before : widest, SIZES, availableWidth, theme);
+  if (fitting && !balanced) return <Funnelled above={above} below={below} points={fitting} />;
+
+  const points = fitting ?? theme.scaleFont(FONT_SIZES.lead);
+  return (
+    <View style={styles.stacked}>
+      <WrappedNotation centred glyphs={before} points={points} mark={part} />
+      {balanced ? (
+        <Balance pans={pansFor(step)} inFractions={inFractions} />
+      ) : (
+        <ArrowDown size={24} color={theme.palette.workingEdge} />
+      )}
+      <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', justifyContent: 'center' },
+  cell: { justifyContent: 'center', zIndex: 1 },
+  funnel: { alignSelf: 'stretch', height: FUNNEL, marginVertical: -2 },
+  stacked: { alignItems: 'center', gap: SPACE.tight },
+});

@@ -1,0 +1,68 @@
+/** Turns the settings and the device's own choices into the look and the wording. */
+import { isLoaded, loadAsync } from 'expo-font';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { AppState, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createTranslator, type Translator } from '@/i18n';
+import { afterPaint, declareLanguage, deviceUses24Hours } from '@/services/device';
+import { useStoreSelector } from '@/store';
+import { type AppTheme, buildTheme, FONTS } from '@/theme';
+
+/** Null until the first font is ready. After that, the old font stays until the new one is. */
+export function useThemeFromSettings(): AppTheme | null {
+  const [wanted, textSize, shadeColor, shadeStrength] = useStoreSelector(
+    useShallow(
+      ({ settings }) =>
+        [settings.font, settings.textSize, settings.shadeColor, settings.shadeStrength] as const
+    )
+  );
+  const { fontScale } = useWindowDimensions();
+  const [font, setFont] = useState(() =>
+    Object.keys(FONTS[wanted].files).every(isLoaded) ? wanted : null
+  );
+
+  useEffect(() => {
+    let current = true;
+    const show = (): void => (current ? setFont(wanted) : undefined);
+    loadAsync(FONTS[wanted].files).then(show, show);
+    return () => void (current = false);
+  }, [wanted]);
+
+  return useMemo(
+    () => font && buildTheme({ font, textSize, shadeColor, shadeStrength }, fontScale),
+    [font, textSize, shadeColor, shadeStrength, fontScale]
+  );
+}
+
+export function useTranslatorFromSettings(): Translator {
+  const [language, decimalSeparator, signs, clock, keyLabels] = useStoreSelector(
+    useShallow(
+      ({ settings, keyLabels: words }) =>
+        [
+          settings.language,
+          settings.decimalSeparator,
+          settings.signs,
+          settings.clock,
+          words,
+        ] as const
+    )
+  );
+  const [device24Hours, setDevice24Hours] = useState(true);
+
+  // The calculator shows no times, so the slow first asking waits until it is painted. Android
+  // gives no signal when its setting changes, so it is asked again on coming to the front.
+  useEffect(() => {
+    const ask = (): void => startTransition(() => setDevice24Hours(deviceUses24Hours()));
+    afterPaint(() => afterPaint(ask));
+    const watching = AppState.addEventListener('change', ask);
+    return () => watching.remove();
+  }, []);
+  useEffect(() => declareLanguage(language), [language]);
+
+  const uses24Hours = clock === 'device' ? device24Hours : clock === 'h24';
+  return useMemo(
+    () => createTranslator({ language, decimalSeparator, signs, uses24Hours, keyLabels }),
+    [language, decimalSeparator, signs, uses24Hours, keyLabels]
+  );
+}

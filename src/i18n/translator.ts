@@ -1,0 +1,113 @@
+/** Puts phrases and their values into one language, in figures for the eye or words for the ear. */
+import { createContext, useContext } from 'react';
+
+import { exactText, unitOf } from '@/services/numbers';
+import { type LinkName, piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
+import type { NamedKey } from '@/types/keys';
+import type { MessageKey, Phrase, PhraseValue, PhraseValues } from '@/types/phrase';
+import type { KeyLabel, Language, Settings } from '@/types/settings';
+
+import { wordInSum, wordOnKey } from './keyWords';
+import { type Run, runsOf, template } from './messages';
+import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
+import { durationPhrase, timeInFigures, timeInWords } from './times';
+
+export interface TranslatorSettings extends Pick<
+  Settings,
+  'language' | 'decimalSeparator' | 'signs'
+> {
+  readonly uses24Hours: boolean;
+  readonly keyLabels: readonly KeyLabel[];
+}
+
+export interface Translator extends TranslatorSettings {
+  readonly marks: Marks;
+  t(key: MessageKey, values?: PhraseValues): string;
+  runs(phrase: Phrase): Run[];
+  /** With numbers in figures. */
+  toFigures(value: PhraseValue): string;
+  /** With numbers in words, for print. */
+  toWords(value: PhraseValue): string;
+  /** With numbers in words and a pause after each part, for speech and screen readers. */
+  toSpeechText(...parts: readonly PhraseValue[]): string;
+  /** As it would be typed, for a field or the clipboard. */
+  toInputText(value: PhraseValue): string;
+  sumWords(text: string): Spoken[];
+  keyWord(key: NamedKey): string;
+}
+
+function placeName(language: Language, place: number): PhraseValue {
+  const text = template(language, place < 0 ? 'place.parts' : 'place.wholes').split('/')[
+    place < 0 ? -place - 1 : place
+  ];
+  return text ? { text } : { key: 'place.other', values: { unit: exactText(unitOf(place)) } };
+}
+
+export function createTranslator(choices: TranslatorSettings): Translator {
+  const { language, keyLabels } = choices;
+  const marks = marksFor(choices);
+  const links: Record<string, string> = {};
+  // The display asks twice for each key: once for its words and once for its spoken name.
+  let last = { text: '', spoken: [] as Spoken[] };
+  function sumWords(text: string): Spoken[] {
+    const link = (name: LinkName): string => (links[name] ??= wordInSum(language, keyLabels, name));
+    if (text !== last.text) last = { text, spoken: sumInWords(text, language, link) };
+    return last.spoken;
+  }
+
+  /** The pause keeps "one hundred, and five" apart from 105. */
+  const spellSum = (text: string): string =>
+    sumWords(text)
+      .map(({ words, link }, at) => (at === 0 ? '' : link ? ', ' : ' ') + words)
+      .join('');
+
+  function render(value: PhraseValue, inWords: boolean): string {
+    const again = (inner: PhraseValue): string => render(inner, inWords);
+    if (typeof value === 'string') return inWords ? spellSum(value) : writeSum(value, marks);
+    if ('key' in value) {
+      return runsOf(language, value)
+        .map((run) => (typeof run === 'string' ? run : again(run.value)))
+        .join('');
+    }
+    if ('text' in value) return value.text;
+    if ('place' in value) return again(placeName(language, value.place));
+    if ('minutes' in value)
+      return again(durationPhrase(value.minutes, inWords ? language : undefined));
+    if ('time' in value) {
+      return again(
+        inWords ? timeInWords(value.time, language) : timeInFigures(value.time, choices.uses24Hours)
+      );
+    }
+    if ('pieces' in value) {
+      const unnamed: Phrase = { key: 'place.pieces', values: { piece: `1|${value.pieces}` } };
+      return piecesName(value.pieces, language, true) ?? again(unnamed);
+    }
+    const plus = inWords ? `, ${again('+')} ` : ` +${NO_BREAK}`;
+    const then = `, ${template(language, 'common.then')} `;
+    return value.list.map(again).join({ ',': ', ', '+': plus, then }[value.joiner]);
+  }
+
+  return {
+    ...choices,
+    marks,
+    sumWords,
+    t: (key, values) => render({ key, values }, false),
+    runs: (phrase) => runsOf(language, phrase),
+    toFigures: (value) => render(value, false),
+    toWords: (value) => render(value, true),
+    toSpeechText: (...parts) =>
+      parts
+        .map((part) => unhyphenated(render(part, true)))
+        .reduce((said, next) => said + (/[.?!:]$/.test(said) ? ' ' : '. ') + next),
+    toInputText: (value) =>
+      render(value, false)
+        .replace(new RegExp(`${DIGIT_GAP}|≈${NO_BREAK}`, 'g'), '')
+        .replace(/\s/g, ' ')
+        .replace('−', '-'),
+    keyWord: (key) => wordOnKey(language, keyLabels, key),
+  };
+}
+
+export const I18nContext = createContext<Translator>(null as never);
+
+export const useTranslator = (): Translator => useContext(I18nContext);

@@ -1,0 +1,55 @@
+/** The stack: the welcome page until it is done, then the tabs with screens pushed over them. */
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, Suspense } from 'react';
+
+import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
+import { useSetting } from '@/hooks/useSetting';
+import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import { WorkingsScreen } from '@/screens/WorkingsScreen';
+import { backButtonLinking } from '@/services/device';
+import { useAppTheme } from '@/theme';
+import type { Routes } from '@/types/routes';
+
+import { lazyScreen } from './lazyScreen';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+const Meaning = lazyScreen('NumberMeaningScreen');
+const Everyday = lazyScreen('EverydayScreen');
+const EverydayQuestion = lazyScreen('EverydayQuestionScreen');
+
+/** Without this the web loads the library's own header at start-up, only to hide it. */
+const noHeader = (): null => null;
+
+export function RootStack(): ReactElement {
+  const { palette } = useAppTheme();
+  const [onboarded] = useSetting('onboarded');
+  const animation = usePrefersReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      linking={backButtonLinking}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+    >
+      <Navigator
+        screenOptions={{ headerShown: false, header: noHeader, animation }}
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      >
+        {onboarded ? (
+          <>
+            <Screen name="Tabs" component={Tabs} />
+            <Screen name="Workings" getComponent={() => WorkingsScreen} />
+            <Screen name="Solve" getComponent={() => WorkingsScreen} />
+            <Screen name="Meaning" component={Meaning} />
+            <Screen name="Everyday" component={Everyday} />
+            <Screen name="EverydayQuestion" component={EverydayQuestion} />
+          </>
+        ) : (
+          <Screen name="Welcome" getComponent={() => WelcomeScreen} />
+        )}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,166 @@
+/** The calculator as a value: each key, paste or mend gives the next one. */
+import {
+  asDecimal,
+  asTerm,
+  isOperator,
+  isPlainNumber,
+  LIMITS,
+  orRefused,
+} from '@/services/numbers';
+import { explain } from '@/services/questions';
+import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
+import type { MessageKey } from '@/types/phrase';
+import type { SumQuestion } from '@/types/question';
+import type { Separator } from '@/types/settings';
+import type { Explained, Refused } from '@/types/working';
+
+import {
+  deleted,
+  type Draft,
+  draftOf,
+  inserted,
+  withCharacter,
+  withCursor,
+  withOperator,
+} from './draft';
+import { parseTypedSum } from './parseTypedSum';
+
+const UNDO_DEPTH = 500;
+
+export interface CalculatorState {
+  readonly draft: Draft;
+  readonly answer: Explained | null;
+  readonly message: Refused | null;
+  /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
+  readonly past: readonly { readonly draft: Draft; readonly answered: boolean }[];
+}
+
+export const BLANK_CALCULATOR: CalculatorState = {
+  draft: draftOf(''),
+  answer: null,
+  message: null,
+  past: [],
+};
+
+export const questionOf = ({ text, carried }: Draft): SumQuestion =>
+  carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
+
+/** Applies an edit, or keeps everything and says why not. */
+function edited(calculator: CalculatorState, edit: () => Draft): CalculatorState {
+  const draft = orRefused(edit);
+  if ('refusal' in draft) return { ...calculator, message: draft };
+  if (draft.text === calculator.draft.text && !calculator.answer)
+    return { ...calculator, draft, message: null };
+  const past = [
+    ...calculator.past.slice(1 - UNDO_DEPTH),
+    { draft: calculator.draft, answered: !!calculator.answer },
+  ];
+  return { draft, answer: null, message: null, past };
+}
+
+const hinted = (calculator: CalculatorState, key: MessageKey): CalculatorState => ({
+  ...calculator,
+  message: { ok: false, refusal: { key }, mends: [] },
+});
+
+function workedOut(calculator: CalculatorState): CalculatorState {
+  const outcome = explain(questionOf(calculator.draft));
+  return outcome.ok
+    ? { ...calculator, answer: outcome, message: null }
+    : { ...calculator, message: outcome };
+}
+
+function continueFromAnswer({ result, inFractions }: Explained): Draft {
+  const size = result.replace('-', '');
+  const shownExactly = !(inFractions ? size : asDecimal(size)).includes('~');
+  const typable = shownExactly && size.length <= LIMITS.typedDigits;
+  return draftOf(asTerm(result), typable ? undefined : size);
+}
+
+function applyEquals(calculator: CalculatorState): CalculatorState {
+  if (calculator.answer) return { ...calculator, message: null };
+  const { text, carried } = calculator.draft;
+  const lone = isPlainNumber(text);
+  if (!text.includes('=') && (lone || /\?(.*[\d.)%])?$/.test(text))) {
+    const next = edited(calculator, () => inserted(draftOf(text, carried), '='));
+    return next.message ? next : hinted(next, lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
+  }
+  const number = text.slice(0, -1);
+  const loneTwice = text.endsWith('=') && isPlainNumber(number);
+  return workedOut(loneTwice ? { ...calculator, draft: draftOf(number, carried) } : calculator);
+}
+
+function undone(calculator: CalculatorState): CalculatorState {
+  const last = calculator.past[calculator.past.length - 1];
+  if (!last) return { ...calculator, message: null };
+  const restored = { ...BLANK_CALCULATOR, draft: last.draft, past: calculator.past.slice(0, -1) };
+  return last.answered ? workedOut(restored) : restored;
+}
+
+export function applyKey(
+  calculator: CalculatorState,
+  key: KeyName,
+  simpleKeypad: boolean
+): CalculatorState {
+  const { draft, answer } = calculator;
+  switch (key) {
+    case 'equals':
+      return applyEquals(calculator);
+    case 'undo':
+      return undone(calculator);
+    case 'clear':
+      return edited(calculator, () => BLANK_CALCULATOR.draft);
+    case 'delete':
+      return edited(calculator, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
+  }
+  const character = isDigit(key) ? key : KEY_SIGNS[key];
+  const carriesOn = isOperator(character) || key === 'percent' || key === 'fraction';
+  const afterAnswer = answer && (carriesOn ? continueFromAnswer(answer) : BLANK_CALCULATOR.draft);
+  const start = afterAnswer ?? draft;
+  return edited(calculator, () =>
+    isOperator(character)
+      ? withOperator(start, character, simpleKeypad)
+      : withCharacter(start, character)
+  );
+}
+
+export const applyCursorMove = (calculator: CalculatorState, cursor: number): CalculatorState => ({
+  ...calculator,
+  draft: withCursor(calculator.draft, cursor),
+  answer: null,
+});
+
+export const applyMend = (
+  calculator: CalculatorState,
+  { text, carried }: SumQuestion
+): CalculatorState => edited(calculator, () => draftOf(text, carried));
+
+export function applyPaste(
+  calculator: CalculatorState,
+  pasted: string,
+  separator: Separator
+): CalculatorState {
+  const put = (text: string): CalculatorState =>
+    edited(calculator, () =>
+      inserted(calculator.answer ? BLANK_CALCULATOR.draft : calculator.draft, text)
+    );
+  const reading = parseTypedSum(pasted, separator);
+  if (reading.ok) return put(reading.value);
+  const mends = reading.mends
+    .map(put)
+    .filter((next) => !next.message)
+    .map((next) => questionOf(next.draft));
+  return { ...calculator, message: { ...reading, mends } };
+}
+
+/** A number from another screen joins a sum that is waiting for one, or else starts a new sum. */
+export function insertAnswer(calculator: CalculatorState, answer: Explained): CalculatorState {
+  const sent = continueFromAnswer(answer);
+  const { text, carried } = calculator.draft;
+  const joins = !calculator.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
+  const fits = text.length + sent.text.length <= LIMITS.sumLength;
+  if (joins && fits)
+    return edited(calculator, () => draftOf(text + sent.text, carried ?? sent.carried));
+  const next = edited(calculator, () => sent);
+  return calculator.answer || text === '' ? next : hinted(next, 'typing.undoRestores');
+}

@@ -1,0 +1,59 @@
+/** A sum copied from a worksheet, a message or a web page, turned into plain form. */
+import { LIMITS, readNumber, tidyTyping } from '@/services/numbers';
+import type { Separator } from '@/types/settings';
+import type { Reading, Refusal } from '@/types/working';
+
+/** Spaces and currency marks make pasted text longer than its plain form. */
+const LONGEST_PASTE = 5 * LIMITS.sumLength;
+
+/** A mixed number, a fraction with a true fraction slash, or digits with their marks and gaps. */
+const NUMBER =
+  /(\d+ \d{1,2}\/\d+(?![\d.,])|(?:\d+ )?\d+⁄\d+|[.,]?\d+(?:(?: ?[.,] ?|['’ ])\d+)*[.,]?)/;
+
+const TIGHT_FRACTION = /(?<![\d.,/^])(\d{1,2})\/(\d+)(?![\d.,/])/g;
+
+function withPlainSigns(pasted: string): string {
+  const tidy = tidyTyping(pasted);
+  // Beside a division sign of another kind, a tight slash makes a fraction: 3/4 ÷ 1/2.
+  const text = (/[÷:]| \/ /.test(tidy) ? tidy.replace(TIGHT_FRACTION, '$1⁄$2') : tidy)
+    .replace(/⁻?[⁰¹²³⁴-⁹]+/g, (raised) => `^${raised.normalize('NFKC').replace('−', '-')}¶`)
+    .replace(/¶(?! ?\d)/g, '')
+    .replace(/\*\*/g, '^')
+    .replace(/[×✕·⋅∙•∗]/g, '*')
+    .replace(/[÷:∕]/g, '/')
+    .replace(/[[{]/g, '(')
+    .replace(/[\]}]/g, ')')
+    .replace(/_+|[□☐]/g, '?')
+    .replace(/^([^?=]*)= ?\??$/, '$1');
+  const xIsUnknown = /^[^x?]*x(?! ?[\d(])[^x?]*$/i.test(text) && text.includes('=');
+  return text.replace(/(?<![a-z])x(?![a-z])/gi, xIsUnknown ? '?' : '*');
+}
+
+export function parseTypedSum(pasted: string, separator: Separator): Reading<string> {
+  const refused = (refusal: Refusal): Reading<string> => ({ ok: false, refusal, mends: [] });
+  if (pasted.length > LONGEST_PASTE) {
+    return refused({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+  }
+  // Every ambiguous number is read one way in the first version, and the other way in the second.
+  let versions = ['', ''];
+  let doubt: Refusal | undefined;
+  for (const [at, part] of withPlainSigns(pasted).split(NUMBER).entries()) {
+    let readings: readonly string[] = [part.replace(/ /g, '')];
+    if (at % 2 === 1) {
+      const number = readNumber(part, separator);
+      if (!number.ok && number.mends.length === 0) return number;
+      if (!number.ok) doubt ??= number.refusal;
+      readings = number.ok ? [number.value] : number.mends;
+    } else if (part.includes('¶')) {
+      return refused({ key: 'typing.separateNumbers' });
+    } else {
+      const strange = /[^-+*/^()?=% ]{1,12}/u.exec(part);
+      if (strange) return refused({ key: 'sum.strange', values: { sign: { text: strange[0] } } });
+    }
+    if (/\d$/.test(versions[0]) && /^\d/.test(readings[0]))
+      return refused({ key: 'typing.separateNumbers' });
+    versions = versions.map((text, version) => text + (readings[version] ?? readings[0]));
+  }
+  if (versions[0] === '') return refused({ key: 'typing.nothingToPaste' });
+  return doubt ? { ok: false, refusal: doubt, mends: versions } : { ok: true, value: versions[0] };
+}

@@ -1,0 +1,98 @@
+/** The colours and lettering that the settings add up to. */
+import { createContext, useContext } from 'react';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+
+import type { Settings } from '@/types/settings';
+
+import { emsIn, FONTS, type FontSpec } from './fonts';
+import { type Palette, paletteFor } from './palette';
+import { FONT_SIZES, LARGEST_TEXT_SCALE } from './tokens';
+
+const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
+  normal: 1,
+  large: 1.25,
+  largest: 1.5,
+};
+
+interface Fit {
+  readonly points: number;
+  readonly lines: number;
+}
+
+export interface AppTheme {
+  readonly palette: Palette;
+  readonly fontSpec: FontSpec;
+  /** A type size at the user's scale. Headings grow by no more points than body text does. */
+  scaleFont(size: number): number;
+  /** A generous estimate of bold text's width at a size in points. */
+  estimateTextWidth(text: string, points: number): number;
+  /** The size, or less if that is what it takes for the longest word to fit a width. */
+  shrinkToFit(text: string, size: number, width: number): number;
+  /** As `scaleFont`, but text stops growing before its longest word would have to break. */
+  growToFit(text: string, size: number, width: number): number;
+  /** How a short label fits a box on one line or two; null if it cannot at the least size. */
+  fitLabel(text: string, size: number, least: number, width: number, height: number): Fit | null;
+  textStyleFor(points: number, bold: boolean, colour: keyof Palette, tight: boolean): TextStyle;
+  /** The same look with text no larger than this scale. */
+  scaledUpTo(most: number): AppTheme;
+}
+
+export type ThemeSettings = Pick<Settings, 'font' | 'textSize' | 'shadeColor' | 'shadeStrength'>;
+
+function lineStyle(fontSpec: FontSpec, points: number, tight: boolean): TextStyle {
+  const lineHeight = Math.round(points * (tight ? fontSpec.tightLeading : fontSpec.leading));
+  // iOS takes all that a line lacks of the font's own height off its top, so the text sits high.
+  const lift = Platform.OS === 'ios' ? (points * fontSpec.ownLeading - lineHeight) / 2 : 0;
+  return { fontSize: points, lineHeight, ...(lift >= 1 && { transform: [{ translateY: lift }] }) };
+}
+
+function scaledTheme(palette: Palette, fontSpec: FontSpec, scale: number): AppTheme {
+  const scaleFont = (size: number): number =>
+    Math.round(size + (scale - 1) * Math.min(size, FONT_SIZES.body));
+  function shrinkToFit(text: string, size: number, width: number): number {
+    const longest = Math.max(...text.split(/[ \n\u00ad]/).map((word) => emsIn(word, fontSpec)));
+    return Math.min(scaleFont(size), Math.floor(width / longest));
+  }
+  const made: Record<string, TextStyle> = {};
+  const smaller: Record<number, AppTheme> = {};
+  const theme: AppTheme = {
+    palette,
+    fontSpec,
+    scaleFont,
+    estimateTextWidth: (text, points) => Math.ceil(emsIn(text, fontSpec) * points),
+    shrinkToFit,
+    growToFit: (text, size, width) =>
+      scale === 1 ? size : Math.max(size, shrinkToFit(text, size, width)),
+    fitLabel(text, size, least, width, height) {
+      const single = Math.floor(Math.min(scaleFont(size), width / emsIn(text, fontSpec), height));
+      const halves =
+        text.split(' ').length === 2
+          ? Math.min(shrinkToFit(text, size, width), Math.floor(height / 2))
+          : 0;
+      const fit = halves > single ? { points: halves, lines: 2 } : { points: single, lines: 1 };
+      return fit.points >= least ? fit : null;
+    },
+    textStyleFor: (points, bold, colour, tight) =>
+      (made[`${points} ${bold} ${colour} ${tight}`] ??= StyleSheet.create({
+        text: {
+          ...(bold ? fontSpec.bold : fontSpec.regular),
+          ...lineStyle(fontSpec, points, tight),
+          color: palette[colour],
+        },
+      }).text),
+    scaledUpTo: (most) =>
+      scale <= most ? theme : (smaller[most] ??= scaledTheme(palette, fontSpec, Math.max(1, most))),
+  };
+  return theme;
+}
+
+export const buildTheme = (choices: ThemeSettings, systemScale: number): AppTheme =>
+  scaledTheme(
+    paletteFor(choices.shadeColor, choices.shadeStrength),
+    FONTS[choices.font],
+    Math.min(LARGEST_TEXT_SCALE, Math.max(1, systemScale) * TEXT_SCALES[choices.textSize])
+  );
+
+export const AppThemeContext = createContext<AppTheme>(null as never);
+
+export const useAppTheme = (): AppTheme => useContext(AppThemeContext);

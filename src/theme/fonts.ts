@@ -1,0 +1,71 @@
+/** The three typefaces: their files, and measurements for laying text out before it is drawn. */
+import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
+import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
+import type { FontSource } from 'expo-font';
+import { Platform, type TextStyle } from 'react-native';
+
+import type { Settings } from '@/types/settings';
+
+type Weight = Pick<TextStyle, 'fontFamily'> & { fontWeight?: '600' };
+
+export interface FontSpec {
+  readonly files: Readonly<Record<string, FontSource>>;
+  readonly regular: Weight;
+  readonly bold: Weight;
+  /** Line heights in ems: for running text, the least that clips no accent, and the font's own. */
+  readonly leading: number;
+  readonly tightLeading: number;
+  readonly ownLeading: number;
+  /** The width of its no-break space, in ems. */
+  readonly noBreak: number;
+  /** Generous widths of bold characters, in ems. */
+  readonly widths: Readonly<Record<'thin' | 'letter' | 'digit' | 'broad', number>>;
+}
+
+const SYSTEM = Platform.select({ web: 'system-ui, sans-serif' });
+
+export const FONTS: Readonly<Record<Settings['font'], FontSpec>> = {
+  lexend: {
+    files: { Lexend: Lexend_400Regular, 'Lexend-SemiBold': Lexend_600SemiBold },
+    regular: { fontFamily: 'Lexend' },
+    bold: { fontFamily: 'Lexend-SemiBold' },
+    leading: 1.35,
+    tightLeading: 1.25,
+    ownLeading: 1.25,
+    noBreak: 0.3,
+    widths: { thin: 0.36, letter: 0.61, digit: 0.64, broad: 0.93 },
+  },
+  system: {
+    files: {},
+    regular: { fontFamily: SYSTEM },
+    bold: { fontFamily: SYSTEM, fontWeight: '600' },
+    leading: 1.35,
+    tightLeading: 1.25,
+    ownLeading: 1.25,
+    noBreak: 0.3,
+    widths: { thin: 0.38, letter: 0.66, digit: 0.7, broad: 0.95 },
+  },
+  dyslexic: {
+    files: {
+      OpenDyslexic: require('../../assets/fonts/OpenDyslexic-Regular.otf'),
+      'OpenDyslexic-Bold': require('../../assets/fonts/OpenDyslexic-Bold.otf'),
+    },
+    regular: { fontFamily: 'OpenDyslexic' },
+    bold: { fontFamily: 'OpenDyslexic-Bold' },
+    leading: 1.55,
+    tightLeading: 1.45,
+    ownLeading: 1.75,
+    noBreak: 0.82,
+    widths: { thin: 0.43, letter: 0.65, digit: 0.71, broad: 0.97 },
+  },
+};
+
+export function emsIn(text: string, { widths }: FontSpec): number {
+  let ems = 0;
+  for (const character of text) {
+    if (/[\sfijlrtI.,:'()!]/.test(character)) ems += widths.thin;
+    else if (/[mwMW%]/.test(character) || character > '\u2e7f') ems += widths.broad;
+    else ems += /[a-zß-ſ]/.test(character) ? widths.letter : widths.digit;
+  }
+  return ems;
+}
