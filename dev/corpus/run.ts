@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 
 import { methodsFor } from '@/services/methods';
-import { valueOf } from '@/services/numbers';
+import { parseRational } from '@/services/numbers';
 import { explain } from '@/services/questions';
 import { spellNumber } from '@/services/words';
 
@@ -14,8 +14,8 @@ const steps = { all: 0, withMethod: 0 };
 
 function asExact(result: string, isSum: boolean) {
   if (result.includes(':')) return result;
-  const { top, bottom } = valueOf(isSum ? result : result.replace('%', ''));
-  return `${top}/${bottom}`;
+  const { numerator, denominator } = parseRational(isSum ? result : result.replace('%', ''));
+  return `${numerator}/${denominator}`;
 }
 
 function checkQuestion({ question, exact, needsMend, mayRefuse, daysLater }) {

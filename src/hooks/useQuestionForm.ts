@@ -16,8 +16,8 @@ import {
   parseField,
 } from '@/services/typing';
 import { fixedPlaces, useStoreSelector } from '@/store';
+import type { Explained, Refused } from '@/types/outcome';
 import type { Question } from '@/types/question';
-import type { Explained, Refused } from '@/types/working';
 
 import { useSpeech } from './useSpeech';
 
@@ -87,9 +87,9 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     const fields: Record<string, unknown> = { mode };
     const unread: [FieldSpec, FieldError][] = [];
     for (const field of FORMS[mode]) {
-      const reading = parseField(field, fresh[field.label] ?? inputOf(field), decimalSeparator);
-      if (!reading.ok) unread.push([field, reading]);
-      else if (reading.value !== undefined) fields[field.name] = reading.value;
+      const parsed = parseField(field, fresh[field.label] ?? inputOf(field), decimalSeparator);
+      if (!parsed.ok) unread.push([field, parsed]);
+      else if (parsed.value !== undefined) fields[field.name] = parsed.value;
     }
     if (unread.length > 0) return reject(unread);
 

@@ -1,5 +1,5 @@
 /** Plain form as running text, with the user's separator and signs. */
-import { fractionParts, inThrees, isOperator, partsOf, tokensOf } from '@/services/numbers';
+import { fractionParts, inThrees, isOperator, partsOf, tokenise } from '@/services/numbers';
 import { DECIMAL_MARKS, type Settings } from '@/types/settings';
 
 /** Stands between groups of three digits. The text component draws it as a narrow gap. */
@@ -29,15 +29,15 @@ function writeFigures(figures: string, marks: Marks): string {
   const fraction = fractionParts(figures);
   if (!fraction) return decimal(figures);
   const whole = fraction.whole && decimal(fraction.whole) + NO_BREAK;
-  return `${whole}${decimal(fraction.top)}/${decimal(fraction.bottom)}`;
+  return `${whole}${decimal(fraction.numerator)}/${decimal(fraction.denominator)}`;
 }
 
 export function writeSum(text: string, marks: Marks): string {
-  const tokens = tokensOf(text);
+  const tokens = tokenise(text);
   const written = tokens.map((token) => {
     if (token.kind === 'number') {
-      const { about, percent, figures } = partsOf(token.text);
-      return (about ? '≈' : '') + writeFigures(figures, marks) + (percent ? '%' : '');
+      const { approximate, percent, figures } = partsOf(token.text);
+      return (approximate ? '≈' : '') + writeFigures(figures, marks) + (percent ? '%' : '');
     }
     const mark = marks[token.text] ?? token.text;
     const joins =

@@ -16,7 +16,7 @@ import { dayName, useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 import { screenFor } from '@/types/routes';
-import type { HistoryEntry } from '@/types/saved';
+import type { HistoryEntry } from '@/types/savedData';
 
 const dayOf = (entry?: HistoryEntry): string | undefined =>
   entry && new Date(entry.createdAt).toDateString();

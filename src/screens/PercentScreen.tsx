@@ -3,11 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Chip, RadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
 import { flexStyles } from '@/components/common/flexStyles';
 import { Heading } from '@/components/common/Heading';
 import { TabPage } from '@/components/common/Page';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';

@@ -1,9 +1,10 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
 import { type ReactElement, useState } from 'react';
 
-import { Chip, RadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { Heading } from '@/components/common/Heading';
 import { TabPage } from '@/components/common/Page';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';

@@ -19,9 +19,9 @@ import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { answerSentence, explainRounded, summarySentences } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
+import type { Explained } from '@/types/outcome';
 import type { Question, SumQuestion } from '@/types/question';
 import type { Routes } from '@/types/routes';
-import type { Explained } from '@/types/working';
 
 interface WalkProps {
   readonly question: Question;

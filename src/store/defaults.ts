@@ -1,6 +1,6 @@
 /** What a fresh install starts with. */
 import { deviceLanguage } from '@/services/device';
-import type { SavedData } from '@/types/saved';
+import type { SavedData } from '@/types/savedData';
 import type { Language, Separator, Settings } from '@/types/settings';
 
 export const separatorFor = (language: Language): Separator =>

@@ -2,9 +2,9 @@
 import * as z from 'zod/mini';
 
 import { faultInRate } from '@/services/percent';
-import type { HistoryEntry, SavedData, SavedKey } from '@/types/saved';
+import { ANSWER_KINDS } from '@/types/outcome';
+import type { HistoryEntry, SavedData, SavedKey } from '@/types/savedData';
 import { CHOICES, LONGEST_TEXT, RANGES, type Settings, WORDED_KEYS } from '@/types/settings';
-import { ANSWER_KINDS } from '@/types/working';
 
 import { DEFAULT_LISTS, defaultSettings } from './defaults';
 import { questionSchema } from './questionSchema';

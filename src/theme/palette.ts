@@ -1,7 +1,7 @@
 /** Colours, and how shading tints them. */
 import type { Settings } from '@/types/settings';
 
-const BASE = {
+const LIGHT = {
   page: '#F7F5EF',
   card: '#FFFFFF',
   ink: '#1B2437',
@@ -20,10 +20,10 @@ const BASE = {
   veil: '#1B2437B3',
 };
 
-export type Palette = Readonly<typeof BASE>;
+export type Palette = Readonly<typeof LIGHT>;
 
 export const TINTS: Readonly<Record<Settings['shadeColor'], string>> = {
-  none: BASE.page,
+  none: LIGHT.page,
   yellow: '#FBEFB0',
   blue: '#CFE3FA',
   green: '#D2EDD3',
@@ -46,10 +46,10 @@ function mixed(from: string, to: string, share: number): string {
 }
 
 export function paletteFor(tint: Settings['shadeColor'], strength: number): Palette {
-  if (tint === 'none') return BASE;
+  if (tint === 'none') return LIGHT;
   return {
-    ...BASE,
-    page: mixed(BASE.page, TINTS[tint], strength / 100),
-    card: mixed(BASE.card, TINTS[tint], (CARD_SHARE * strength) / 100),
+    ...LIGHT,
+    page: mixed(LIGHT.page, TINTS[tint], strength / 100),
+    card: mixed(LIGHT.card, TINTS[tint], (CARD_SHARE * strength) / 100),
   };
 }

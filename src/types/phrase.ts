@@ -21,7 +21,7 @@ export type PhraseValue =
   | { readonly time: string }
   /** A length of time. */
   | { readonly minutes: number }
-  /** The name of a fraction's pieces, given its bottom: 6 is "sixths". */
+  /** The name of a fraction's pieces, given its denominator: 6 is "sixths". */
   | { readonly pieces: string }
   /** The name of a place: 1 is "tens" and −1 "tenths". */
   | { readonly place: number }

@@ -1,5 +1,5 @@
 /** Checks every line and picture of a step's methods against the reference evaluator. */
-import { methodsFor, offersMethod, sizeCheckFor } from '@/services/methods';
+import { methodsFor, offersMethod, roughEstimateFor } from '@/services/methods';
 
 import { exactly, roughly } from './reference';
 
@@ -106,7 +106,7 @@ export function faultsIn(step) {
     faultsInMethod(step, method).map((fault) => `${method.name}: ${fault}`)
   );
   if (offersMethod(step) !== methods.length > 0) faults.push('offers a method that it lacks');
-  const check = sizeCheckFor(step)?.values;
+  const check = roughEstimateFor(step)?.values;
   if (check && !agree(check.rough, check.result)) faults.push('its size check is false');
-  return faults.map((fault) => `${step.work} ${step.operands.join(' ')}: ${fault}`);
+  return faults.map((fault) => `${step.operation} ${step.operands.join(' ')}: ${fault}`);
 }

@@ -1,17 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { arrowsMoveFocus } from '@/services/device';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
-import {
-  GroupLabelContext,
-  LabelledPressable,
-  type LabelledPressableProps,
-} from './LabelledPressable';
+import { LabelledPressable, type LabelledPressableProps } from './LabelledPressable';
 
 interface ChipProps extends LabelledPressableProps {
   /** Leave it out for a chip that acts rather than chooses. */
@@ -43,32 +38,6 @@ export function Chip({ chosen, style, children, ...tap }: ChipProps): ReactEleme
         </AppText>
       )}
     </LabelledPressable>
-  );
-}
-
-interface GroupProps {
-  readonly label: string;
-  readonly style?: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
-}
-
-export function RadioGroup({ label, style = flexStyles.wrap, children }: GroupProps): ReactElement {
-  return (
-    <View role="radiogroup" aria-label={label} style={style} {...arrowsMoveFocus}>
-      <GroupLabelContext value={label}>{children}</GroupLabelContext>
-    </View>
-  );
-}
-
-/** As `RadioGroup`, with its label shown above it. */
-export function LabelledRadioGroup(group: GroupProps): ReactElement {
-  return (
-    <View style={flexStyles.stack}>
-      <AppText size={FONT_SIZES.small} bold>
-        {group.label}
-      </AppText>
-      <RadioGroup {...group} />
-    </View>
   );
 }
 

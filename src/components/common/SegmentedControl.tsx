@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
-import { RadioGroup } from './Chip';
 import { flexStyles } from './flexStyles';
 import { LabelledPressable } from './LabelledPressable';
+import { RadioGroup } from './RadioGroup';
 
 interface Props<Value> {
   readonly label: string;

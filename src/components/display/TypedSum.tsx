@@ -89,7 +89,7 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
               <WrappedNotation
                 glyphs={glyphs}
                 points={points}
-                mark={message?.refusal.place}
+                mark={message?.refusal.textRange}
                 cursor={answer ? undefined : draft.cursor}
                 onPlace={place}
               />

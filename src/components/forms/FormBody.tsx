@@ -7,7 +7,7 @@ import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepCard } from '@/components/workings/StepCard';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
-import type { Explained } from '@/types/working';
+import type { Explained } from '@/types/outcome';
 
 function FormAnswer({ answer }: { readonly answer: Explained }): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { flexStyles } from '@/components/common/flexStyles';
 import { TextField } from '@/components/common/TextField';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { asDecimal, CENT_PLACES, readNumber } from '@/services/numbers';
+import { asDecimal, CENT_PLACES, parseTypedNumber } from '@/services/numbers';
 import { summariseEntry } from '@/services/questions';
 import { useStoreSelector } from '@/store';
 
@@ -31,7 +31,7 @@ export function NumberField({ field, form }: FormFieldProps): ReactElement {
   const { t, toWords, decimalSeparator } = useTranslator();
   const [inWords] = useSetting('numbersInWords');
   const text = form.inputOf(field) as string;
-  const reading = readNumber(text, decimalSeparator);
+  const reading = parseTypedNumber(text, decimalSeparator);
   const unit = field.kind === 'percent' || field.kind === 'tax' ? '%' : '';
   return (
     <View style={flexStyles.stack}>

@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Chip, RadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { Sentence } from '@/components/notation/Sentence';
 import { usePresets } from '@/hooks/useSetting';
 import { type Translator, useTranslator } from '@/i18n';
-import { readNumber } from '@/services/numbers';
+import { parseTypedNumber } from '@/services/numbers';
 import { type Preset, type PresetList, useStoreSelector } from '@/store';
 
 import type { FormFieldProps } from './fieldProps';
@@ -26,7 +27,7 @@ function Rates({
   const translator = useTranslator();
   const presets = usePresets(list);
   const openTab = useStoreSelector((state) => state.openTab);
-  const reading = readNumber(form.inputOf(field) as string, translator.decimalSeparator);
+  const reading = parseTypedNumber(form.inputOf(field) as string, translator.decimalSeparator);
   const [tapped, setTapped] = useState<number>();
   // Two presets may have the same rate.
   const matches = presets.filter(({ rate }) => reading.ok && reading.value === rate);

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
 import { useTranslator } from '@/i18n';
-import { HALF_DAY, minutesOf, plainly, readTime, timeText } from '@/services/time';
+import { dayPartPhrase, HALF_DAY, minutesOf, parseTypedTime, timeText } from '@/services/time';
 
 import type { FormFieldProps } from './fieldProps';
 
@@ -15,7 +15,7 @@ export function TimeField({ field, form }: FormFieldProps): ReactElement {
   const { t, toFigures, toInputText, uses24Hours } = useTranslator();
   const [picking, setPicking] = useState(false);
   const text = form.inputOf(field) as string;
-  const reading = readTime(text);
+  const reading = parseTypedTime(text);
   const minutes = reading.ok ? minutesOf(reading.value) : undefined;
   const label = t(field.label);
   const set = (time: number): void =>
@@ -28,7 +28,7 @@ export function TimeField({ field, form }: FormFieldProps): ReactElement {
         label={label}
         value={text}
         inputMode="decimal"
-        helper={minutes === undefined ? undefined : toFigures(plainly(minutes))}
+        helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
         onChangeText={(entry) => form.enter({ [field.label]: entry })}
         onEnter={() => form.submit()}
         after={

@@ -19,7 +19,7 @@ import { useTranslator } from '@/i18n';
 import { summariseEntry } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
-import type { HistoryEntry } from '@/types/saved';
+import type { HistoryEntry } from '@/types/savedData';
 
 import { SwipeToDelete } from './SwipeToDelete';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
-import type { Span } from '@/types/working';
+import type { TextRange } from '@/types/outcome';
 
 import type { NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf } from './glyphs';
@@ -40,7 +40,7 @@ export function Marked({
 
 interface Props extends NotationStyle {
   readonly glyphs: readonly Glyph[];
-  readonly mark?: Span;
+  readonly mark?: TextRange;
   readonly markAs?: Marking;
 }
 

@@ -18,20 +18,24 @@ function Numeral({ glyph: { text, start }, notationStyle }: GlyphProps): ReactEl
   const { palette } = useAppTheme();
   const fraction = fractionParts(text.replace('%', ''));
   if (!fraction) return <Figures text={text} start={start} notationStyle={notationStyle} />;
-  const { whole, top, bottom } = fraction;
+  const { whole, numerator, denominator } = fraction;
   const small = { ...notationStyle, points: fractionPoints(notationStyle.points) };
   const bottomStart = start + text.lastIndexOf('|') + 1;
-  const percentStart = bottomStart + bottom.length;
+  const percentStart = bottomStart + denominator.length;
   return (
     <>
       {whole !== '' && <Figures text={whole} start={start} notationStyle={notationStyle} />}
       <View style={styles.stack}>
         <View style={styles.term}>
-          <Figures text={top} start={bottomStart - 1 - top.length} notationStyle={small} />
+          <Figures
+            text={numerator}
+            start={bottomStart - 1 - numerator.length}
+            notationStyle={small}
+          />
         </View>
         <View style={[styles.bar, { backgroundColor: palette[notationStyle.colour ?? 'ink'] }]} />
         <View style={styles.term}>
-          <Figures text={bottom} start={bottomStart} notationStyle={small} />
+          <Figures text={denominator} start={bottomStart} notationStyle={small} />
         </View>
       </View>
       {text.endsWith('%') && (

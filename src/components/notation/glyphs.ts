@@ -5,12 +5,12 @@ import {
   isOperator,
   previousAnswerToken,
   type Token,
-  tokensOf,
+  tokenise,
 } from '@/services/numbers';
+import type { TextRange } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
-import type { Span } from '@/types/working';
 
-export interface Glyph extends Span {
+export interface Glyph extends TextRange {
   /** A number in plain form, or one character. */
   readonly text: string;
   /** An `operator` has space around it and may start a line. An `added` bracket was not typed. */
@@ -54,7 +54,7 @@ function markAbout(glyphs: Glyph[], number: Glyph): void {
 }
 
 export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
-  const tokens = tokensOf(text);
+  const tokens = tokenise(text);
   const glyphs: Glyph[] = [];
   // Exponents and added brackets that are still open, innermost last.
   const open: { readonly until: number; readonly bracket?: Glyph }[] = [];
@@ -99,7 +99,7 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
 
 /** A typed sum. Only an earlier answer inside it is rounded. */
 export function typedGlyphs({ text, carried }: Omit<SumQuestion, 'mode'>): Glyph[] {
-  const earlier = carried ? previousAnswerToken(tokensOf(text), carried) : undefined;
+  const earlier = carried ? previousAnswerToken(tokenise(text), carried) : undefined;
   return glyphsOf(text, (token) =>
     token.start === earlier?.start ? asDecimal(token.text) : token.text
   );
@@ -109,7 +109,10 @@ export const workingGlyphs = (text: string, inFractions: boolean): Glyph[] =>
   glyphsOf(text, (token) => asWorking(token.text, inFractions));
 
 /** The glyphs before a span, inside it, and after it. */
-export function splitAround(glyphs: readonly Glyph[], span?: Span): [Glyph[], Glyph[], Glyph[]] {
+export function splitAround(
+  glyphs: readonly Glyph[],
+  span?: TextRange
+): [Glyph[], Glyph[], Glyph[]] {
   const inside = glyphs.map(
     ({ start, end }) => span !== undefined && start >= span.start && end <= span.end
   );

@@ -26,7 +26,7 @@ function glyphWidth({ text, kind, level }: Glyph, full: number, theme: AppTheme)
     );
   const fraction = fractionParts(text);
   if (!fraction) return theme.estimateTextWidth(grouped(text), points);
-  const stacked = [fraction.top, fraction.bottom].map((part) =>
+  const stacked = [fraction.numerator, fraction.denominator].map((part) =>
     theme.estimateTextWidth(grouped(part), fractionPoints(points))
   );
   return theme.estimateTextWidth(grouped(fraction.whole), points) + Math.max(...stacked) + 8;

@@ -9,7 +9,7 @@ import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Load, Pans } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
-import { Spots } from './Counters';
+import { CounterShapes } from './Counters';
 import { stroke } from './paths';
 
 const LIP = 8;
@@ -27,7 +27,10 @@ function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement 
   if (load.kind === 'counter') {
     return (
       <Canvas width={cell} height={cell}>
-        <Spots spots={[{ at: [cell / 2, cell / 2], fill: load.fill }]} radius={cell * 0.4} />
+        <CounterShapes
+          spots={[{ at: [cell / 2, cell / 2], fill: load.fill }]}
+          radius={cell * 0.4}
+        />
       </Canvas>
     );
   }

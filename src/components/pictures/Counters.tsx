@@ -10,17 +10,17 @@ import type { Fill, PictureOf } from '@/types/pictures';
 import { Canvas, Shape } from './Canvas';
 import { box, disc, each, lattice, type Point, stroke, towards } from './paths';
 
-interface Spot {
+interface PlacedCounter {
   readonly at: Point;
   readonly fill: Fill;
 }
 
 /** The first amount is solid, the second is ringed, and what is taken away is crossed out. */
-export function Spots({
+export function CounterShapes({
   spots,
   radius,
 }: {
-  readonly spots: readonly Spot[];
+  readonly spots: readonly PlacedCounter[];
   readonly radius: number;
 }): ReactElement {
   const at = (...fills: Fill[]): Point[] =>
@@ -45,14 +45,14 @@ const cellCentre = (index: number, inRow: number, cell: number, margin: number):
   margin + (Math.floor(index / inRow) + 0.5) * cell,
 ];
 
-export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
+export function TenFramePicture({ counters }: PictureOf<'frames'>): ReactElement {
   const cell = Math.max(21, Math.min(32, Math.floor((useAvailableWidth() - SPACE.tight - 4) / 10)));
   return (
     <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
       {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
         <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
           <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
-          <Spots
+          <CounterShapes
             radius={cell * 0.32}
             spots={counters
               .slice(frame * 10, frame * 10 + 10)
@@ -64,10 +64,10 @@ export function Frames({ counters }: PictureOf<'frames'>): ReactElement {
   );
 }
 
-export function Dots({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElement {
+export function DotArray({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElement {
   const cell = Math.min(24, Math.floor(useAvailableWidth() / inRow));
   const gap = firstRows < rows ? SPACE.tight : 0;
-  const spots = each(rows * inRow, (index): Spot => {
+  const spots = each(rows * inRow, (index): PlacedCounter => {
     const [x, y] = cellCentre(index, inRow, cell, 0);
     return index < firstRows * inRow
       ? { at: [x, y], fill: 'first' }
@@ -75,7 +75,7 @@ export function Dots({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElemen
   });
   return (
     <Canvas width={inRow * cell} height={rows * cell + gap}>
-      <Spots spots={spots} radius={cell * 0.32} />
+      <CounterShapes spots={spots} radius={cell * 0.32} />
     </Canvas>
   );
 }
@@ -83,14 +83,20 @@ export function Dots({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElemen
 const GROUP_CELL = 17;
 const GROUP_MARGIN = 5;
 
-function Heap({ count, fill }: { readonly count: number; readonly fill: Fill }): ReactElement {
+function CounterGroup({
+  count,
+  fill,
+}: {
+  readonly count: number;
+  readonly fill: Fill;
+}): ReactElement {
   const inRow = count > 10 ? 5 : 2;
   const width = inRow * GROUP_CELL + 2 * GROUP_MARGIN;
   const height = Math.max(1, Math.ceil(count / inRow)) * GROUP_CELL + 2 * GROUP_MARGIN;
   return (
     <Canvas width={width} height={height}>
       {fill === 'first' && <Shape d={box(1, 1, width - 2, height - 2)} stroke="edge" />}
-      <Spots
+      <CounterShapes
         radius={5.5}
         spots={each(count, (at) => ({ fill, at: cellCentre(at, inRow, GROUP_CELL, GROUP_MARGIN) }))}
       />
@@ -99,13 +105,13 @@ function Heap({ count, fill }: { readonly count: number; readonly fill: Fill }):
 }
 
 /** What is left over lies outside the boxes. */
-export function Groups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
+export function EqualGroups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
   return (
     <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
       {each(groups, (group) => (
-        <Heap key={group} count={size} fill="first" />
+        <CounterGroup key={group} count={size} fill="first" />
       ))}
-      {left > 0 && <Heap count={left} fill="second" />}
+      {left > 0 && <CounterGroup count={left} fill="second" />}
     </View>
   );
 }

@@ -11,26 +11,26 @@ import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
-import { Between } from './Between';
 import { Blocks } from './Blocks';
-import { Columns, Grid, leastWidth, Shift } from './Charts';
 import { SpanClock } from './ClockDial';
-import { Dots, Frames, Groups } from './Counters';
-import { Jumps } from './Jumps';
+import { DotArray, EqualGroups, TenFramePicture } from './Counters';
+import { JumpLine } from './JumpLine';
+import { Bars, HundredSquare, Legend } from './PartWhole';
 import { Pies } from './Pies';
-import { Bars, Legend, Square } from './Shares';
+import { RoundingLine } from './RoundingLine';
+import { ColumnMethod, GridMethod, leastWidth, PlaceValueShift } from './WrittenMethods';
 
 const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kind>> } = {
-  frames: Frames,
-  jumps: Jumps,
-  between: Between,
-  columns: Columns,
-  dots: Dots,
-  grid: Grid,
-  shift: Shift,
-  groups: Groups,
+  frames: TenFramePicture,
+  jumps: JumpLine,
+  between: RoundingLine,
+  columns: ColumnMethod,
+  dots: DotArray,
+  grid: GridMethod,
+  shift: PlaceValueShift,
+  groups: EqualGroups,
   pies: Pies,
-  square: Square,
+  square: HundredSquare,
   bars: Bars,
   blocks: Blocks,
   clock: SpanClock,

@@ -2,10 +2,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
 import { InlineMessage } from '@/components/common/InlineMessage';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { KeyFace } from '@/components/keypad/KeyFace';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { suggestedWords, useTranslator } from '@/i18n';

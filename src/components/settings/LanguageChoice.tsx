@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
+import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { template, useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';
 import { CHOICES, type Language, LONGEST_TEXT } from '@/types/settings';

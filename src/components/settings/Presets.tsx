@@ -16,11 +16,11 @@ import { MendButton } from '@/components/notation/MendButton';
 import { usePresets } from '@/hooks/useSetting';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { readNumber } from '@/services/numbers';
+import { parseTypedNumber } from '@/services/numbers';
 import { faultInRate } from '@/services/percent';
 import { type Preset, type PresetList, useStoreSelector } from '@/store';
+import type { Refused } from '@/types/outcome';
 import { LONGEST_TEXT } from '@/types/settings';
-import type { Refused } from '@/types/working';
 
 import { LimitedField } from './LimitedField';
 
@@ -45,7 +45,7 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
   }
 
   function save(): void {
-    const reading = readNumber(rate, decimalSeparator);
+    const reading = parseTypedNumber(rate, decimalSeparator);
     const found = reading.ok ? faultInRate(reading.value, isTax) : reading;
     setFault(found);
     if (found) speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(found.refusal));

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { LabelledRadioGroup } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
 import {
   LabelledPressable,
   type LabelledPressableProps,
 } from '@/components/common/LabelledPressable';
+import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { box, each } from '@/components/pictures/paths';
 import { useSetting } from '@/hooks/useSetting';

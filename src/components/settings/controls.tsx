@@ -4,10 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Chip, LabelledRadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
 import { Heading } from '@/components/common/Heading';
 import { NumberStepper } from '@/components/common/NumberStepper';
+import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { Toggle } from '@/components/common/Toggle';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';

@@ -6,8 +6,8 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import type { QuestionForm } from '@/hooks/useQuestionForm';
 import { createTranslator, useTranslator } from '@/i18n';
+import type { Refused } from '@/types/outcome';
 import type { QuestionOfMode } from '@/types/question';
-import type { Refused } from '@/types/working';
 
 interface Props {
   readonly form: QuestionForm;

@@ -17,10 +17,10 @@ import { useTranslator } from '@/i18n';
 import { playHaptic } from '@/services/device';
 import {
   DAY,
+  dayPartPhrase,
   dialHour,
   HOUR,
   hoursAndMinutes,
-  plainly,
   timeText,
   twoDigits,
   wrapped,
@@ -48,7 +48,7 @@ function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElem
         </AppText>
       </LiveRegion>
       <AppText size={FONT_SIZES.small} colour="quiet">
-        {toFigures(plainly(minutes))}
+        {toFigures(dayPartPhrase(minutes))}
       </AppText>
     </View>
   );

@@ -21,7 +21,7 @@ import { summarySentences } from '@/services/questions';
 import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
-import type { AnswerSummary, Explained } from '@/types/working';
+import type { AnswerSummary, Explained } from '@/types/outcome';
 
 function Headlines({
   report: { headlines, found },

@@ -11,7 +11,7 @@ import { Balance } from '@/components/pictures/Balance';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { pansFor } from '@/services/sums';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
-import type { Step } from '@/types/working';
+import type { Step } from '@/types/outcome';
 
 const SIZES = [28, FONT_SIZES.title, FONT_SIZES.lead];
 const FUNNEL = 20;

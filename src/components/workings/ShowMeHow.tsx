@@ -5,16 +5,17 @@ import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Chip, RadioGroup } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { type Method, methodsFor, sizeCheckFor } from '@/services/methods';
+import { type Method, methodsFor, roughEstimateFor } from '@/services/methods';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
-import type { Step } from '@/types/working';
+import type { Step } from '@/types/outcome';
 
 /** This many lines can be taken in at once. The rest come one at a time. */
 const FIRST_LINES = 3;
@@ -68,15 +69,15 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
   const methods = useMemo(() => methodsFor(step), [step]);
-  const sizeCheck = useMemo(() => sizeCheckFor(step), [step]);
+  const roughEstimate = useMemo(() => roughEstimateFor(step), [step]);
   const [chosen, setChosen] = useState(0);
   return (
     <View testID="method" style={styles.panel}>
-      {sizeCheck && (
+      {roughEstimate && (
         <View style={flexStyles.row}>
           <Ruler size={20} color={palette.quiet} />
           <View style={flexStyles.fill}>
-            <Sentence value={sizeCheck} size={FONT_SIZES.small} colour="quiet" />
+            <Sentence value={roughEstimate} size={FONT_SIZES.small} colour="quiet" />
           </View>
         </View>
       )}

@@ -17,8 +17,8 @@ import { offersMethod } from '@/services/methods';
 import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import type { Explained, Step } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
-import type { Explained, Step } from '@/types/working';
 
 import { BeforeAfter } from './BeforeAfter';
 import { ShowMeHow } from './ShowMeHow';

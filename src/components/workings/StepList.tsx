@@ -5,7 +5,7 @@ import { FlatList, type ScrollView } from 'react-native';
 import { pageStyles } from '@/components/common/Page';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
-import type { Explained, Step } from '@/types/working';
+import type { Explained, Step } from '@/types/outcome';
 
 import { StepCard } from './StepCard';
 

@@ -16,13 +16,13 @@ import { AvailableWidthContext } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { asWorking } from '@/services/numbers';
 import { answerLine, answerSentence, shownAnswer, shownSum } from '@/services/questions';
-import { glanceAt, otherFormOf } from '@/services/sums';
+import { otherFormOf, thumbnailFor } from '@/services/sums';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, useAppTheme } from '@/theme';
+import type { Explained } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
-import type { Explained } from '@/types/working';
 
-const GLANCE_WIDTH = 108;
+const THUMBNAIL_WIDTH = 108;
 
 export function AskedSum({ question }: { readonly question: SumQuestion }): ReactElement {
   return (
@@ -45,7 +45,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
   const places = useStoreSelector(fixedPlaces);
   const shown = shownAnswer(answer, places);
   const solved = answer.kind === 'unknown';
-  const glance = solved ? undefined : glanceAt(shown);
+  const thumbnail = solved ? undefined : thumbnailFor(shown);
   const otherForm = otherFormOf(answer, shown);
   return (
     <Card testID="answer-card" style={flexStyles.wrap}>
@@ -55,10 +55,10 @@ export function SumCard({ question, answer }: Props): ReactElement {
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />
         {otherForm && <Sentence value={otherForm} colour="quiet" />}
       </View>
-      {glance && (
-        <View style={{ width: GLANCE_WIDTH }}>
-          <AvailableWidthContext value={GLANCE_WIDTH}>
-            <Illustration picture={glance} />
+      {thumbnail && (
+        <View style={{ width: THUMBNAIL_WIDTH }}>
+          <AvailableWidthContext value={THUMBNAIL_WIDTH}>
+            <Illustration picture={thumbnail} />
           </AvailableWidthContext>
         </View>
       )}

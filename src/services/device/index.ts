@@ -1,4 +1,6 @@
-export * from './access';
+export * from './focusControl';
+export * from './hardwareKeys';
+export * from './webLinking';
 export { afterPaint } from './frames';
 export { deviceLanguage, deviceUses24Hours } from './locale';
 export { registerServiceWorker } from './offline';

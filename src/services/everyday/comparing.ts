@@ -1,9 +1,9 @@
 /** Two amounts as bars of matching length. */
-import { compare, listOf, type Ratio, shareOf } from '@/services/numbers';
+import { compare, listOf, type Rational, shareOf } from '@/services/numbers';
 import type { Phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-type Labelled = readonly [label: Phrase, amount: Ratio];
+type Labelled = readonly [label: Phrase, amount: Rational];
 
 export function barsComparing(first: Labelled, second: Labelled): Picture {
   const longest = compare(first[1], second[1]) > 0 ? first[1] : second[1];

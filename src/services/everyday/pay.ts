@@ -1,18 +1,18 @@
 /** Pay for hours and minutes worked. */
 import {
-  amountIn,
   equalPortions,
   exactText,
   markedMoney,
   moneyText,
+  parseRational,
+  requireAmount,
   roundMoney,
-  valueOf,
-  Worksheet,
+  StepRecorder,
 } from '@/services/numbers';
 import { HOUR, hoursAndMinutes, requireDuration } from '@/services/time';
+import type { Explained } from '@/types/outcome';
 import type { LegendRow, Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
-import type { Explained } from '@/types/working';
 
 function hoursBar(length: number, rate: string): Picture {
   const [hours, minutes] = hoursAndMinutes(length);
@@ -38,28 +38,28 @@ function hoursBar(length: number, rate: string): Picture {
 
 export function workOutPay(question: QuestionOfMode<'pay'>, fixed: number | null): Explained {
   const length = requireDuration('durationMin', question.durationMin);
-  const rate = moneyText(amountIn('hourlyRate', question.hourlyRate));
+  const rate = moneyText(requireAmount('hourlyRate', question.hourlyRate));
   const [whole, minutes] = hoursAndMinutes(length).map(String);
 
-  const sheet = new Worksheet();
+  const recorder = new StepRecorder();
   let hours = whole;
   if (minutes !== '0') {
-    hours = sheet.work('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
-    if (whole !== '0') hours = sheet.work('ask.pay.addHours', whole, 'add', hours);
+    hours = recorder.calculate('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
+    if (whole !== '0') hours = recorder.calculate('ask.pay.addHours', whole, 'add', hours);
   }
-  const exact = sheet.work('ask.pay.timesRate', hours, 'multiply', rate);
-  const reusableValue = roundMoney(sheet, exact, fixed);
+  const exact = recorder.calculate('ask.pay.timesRate', hours, 'multiply', rate);
+  const reusableValue = roundMoney(recorder, exact, fixed);
 
   const values = {
     length: { minutes: length },
     rate,
-    pay: markedMoney(reusableValue, valueOf(exact), fixed),
+    pay: markedMoney(reusableValue, parseRational(exact), fixed),
   };
   return {
     ok: true,
     kind: 'everyday',
-    result: exactText(valueOf(exact)),
-    steps: sheet.steps,
+    result: exactText(parseRational(exact)),
+    steps: recorder.steps,
     summary: {
       asked: { key: 'ask.pay.asked', values },
       found: values.pay,

@@ -1,34 +1,34 @@
 /** Scaling a recipe by way of the amount for one person. */
 import {
-  amountIn,
   asAnswer,
   asWorking,
   equalPortions,
   exactText,
   fractionText,
   listOf,
-  ratio,
+  rational,
+  requireAmount,
+  StepRecorder,
   times,
-  Worksheet,
 } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
-import type { Explained } from '@/types/working';
 
-import { peopleIn } from './fields';
+import { requirePeople } from './fields';
 
 export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
   const { amount } = question;
-  const size = amountIn('amount', amount);
-  const serves = peopleIn('serves', question.serves);
-  const eating = peopleIn('cookingFor', question.cookingFor);
+  const size = requireAmount('amount', amount);
+  const serves = requirePeople('serves', question.serves);
+  const eating = requirePeople('cookingFor', question.cookingFor);
   // A cook measures ⅔ of a cup, not 0.6667.
-  const { top, bottom } = times(size, ratio(eating, serves));
-  const inFractions = amount.includes('|') || (bottom === 3n && top < 10n * bottom);
+  const { numerator, denominator } = times(size, rational(eating, serves));
+  const inFractions = amount.includes('|') || (denominator === 3n && numerator < 10n * denominator);
 
-  const sheet = new Worksheet(inFractions ? fractionText : exactText);
-  const forOne = sheet.work('ask.recipe.forOne', amount, 'divide', String(serves));
-  const result = sheet.work('ask.recipe.forAll', forOne, 'multiply', String(eating));
+  const recorder = new StepRecorder(inFractions ? fractionText : exactText);
+  const forOne = recorder.calculate('ask.recipe.forOne', amount, 'divide', String(serves));
+  const result = recorder.calculate('ask.recipe.forAll', forOne, 'multiply', String(eating));
 
   const found = asAnswer(result, inFractions, null);
   const most = serves > eating ? serves : eating;
@@ -48,7 +48,7 @@ export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
     kind: 'everyday',
     result,
     inFractions,
-    steps: sheet.steps,
+    steps: recorder.steps,
     summary: {
       asked: { key: 'ask.recipe.asked', values },
       found,

@@ -4,17 +4,17 @@ import {
   equalPortions,
   exactText,
   floorTo,
-  moneySheet,
+  moneyRecorder,
   moneyText,
+  parseRational,
   roundedUnits,
-  valueOf,
 } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
-import type { Explained } from '@/types/working';
 
-import { cashIn, peopleIn } from './fields';
+import { requireCash, requirePeople } from './fields';
 
 interface Payers {
   readonly count: bigint;
@@ -29,21 +29,21 @@ const paying = ({ count, share }: Payers): Phrase => ({
 });
 
 export function splitBill(question: QuestionOfMode<'split'>): Explained {
-  const bill = cashIn('total', question.total);
-  const count = peopleIn('people', question.people);
+  const bill = requireCash('total', question.total);
+  const count = requirePeople('people', question.people);
   const total = moneyText(bill);
   const people = String(count);
 
-  const sheet = moneySheet();
-  const exact = sheet.work('ask.split.share', total, 'divide', people);
-  const share = moneyText(floorTo(valueOf(exact), -CENT_PLACES));
+  const recorder = moneyRecorder();
+  const exact = recorder.calculate('ask.split.share', total, 'divide', people);
+  const share = moneyText(floorTo(parseRational(exact), -CENT_PLACES));
   const spareCents = roundedUnits(bill, CENT_PLACES) % count;
   const payers: Payers[] = [{ count: count - spareCents, share, fill: 'first' }];
   if (spareCents > 0n) {
-    sheet.note('ask.split.roundDown', exact, share);
-    const covered = sheet.work('ask.split.covered', share, 'multiply', people);
-    sheet.work('ask.split.left', total, 'subtract', covered);
-    const larger = sheet.work('ask.split.extraCent', share, 'add', '0.01');
+    recorder.record('ask.split.roundDown', exact, share);
+    const covered = recorder.calculate('ask.split.covered', share, 'multiply', people);
+    recorder.calculate('ask.split.left', total, 'subtract', covered);
+    const larger = recorder.calculate('ask.split.extraCent', share, 'add', '0.01');
     payers.unshift({ count: spareCents, share: larger, fill: 'second' });
   }
 
@@ -52,8 +52,8 @@ export function splitBill(question: QuestionOfMode<'split'>): Explained {
   return {
     ok: true,
     kind: 'everyday',
-    result: exactText(valueOf(exact)),
-    steps: sheet.steps,
+    result: exactText(parseRational(exact)),
+    steps: recorder.steps,
     summary: {
       asked: { key: 'ask.split.asked', values },
       found: even ? share : { key: 'ask.split.either', values: { share, larger: payers[0].share } },

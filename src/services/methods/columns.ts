@@ -1,27 +1,35 @@
 /** Written addition with carrying, and written subtraction with exchanging. */
-import { digitAt, minus, placesIn, plus, type Ratio, writtenAt } from '@/services/numbers';
+import { digitAt, minus, placesIn, plus, type Rational, writtenAt } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 
-import { fact, fitting, line, type Method, type MethodLine, totalFact, whole } from './method';
+import {
+  type Method,
+  methodLine,
+  type MethodLine,
+  numberSentence,
+  totalSentence,
+  whole,
+  withoutEmpty,
+} from './method';
 
 function inColumns(
-  a: Ratio,
-  work: 'add' | 'subtract',
-  b: Ratio,
+  a: Rational,
+  operator: 'add' | 'subtract',
+  b: Rational,
   above: ReadonlyMap<number, number>,
   lines: readonly MethodLine[]
 ): Method {
-  const result = work === 'add' ? plus(a, b) : minus(a, b);
+  const result = operator === 'add' ? plus(a, b) : minus(a, b);
   const places = placesIn(a, b, result);
   // Empty decimal places are filled with 0, so that the points visibly line up.
-  const cell = (value: Ratio, place: number): string =>
+  const cell = (value: Rational, place: number): string =>
     writtenAt(value, place) || (place < 0 ? '0' : '');
-  const sum = fact(a, work, b);
+  const sum = numberSentence(a, operator, b);
   return {
     name: 'methodName.columns',
     picture: {
       kind: 'columns',
-      sign: KEY_SIGNS[work],
+      sign: KEY_SIGNS[operator],
       columns: places.map((place) => ({
         place,
         above: String(above.get(place) ?? ''),
@@ -32,34 +40,34 @@ function inColumns(
       says: { key: 'picture.columns', values: { sum } },
     },
     lines: [
-      line(places.includes(-1) ? 'method.lineUpPoints' : 'method.lineUpOnes'),
+      methodLine(places.includes(-1) ? 'method.lineUpPoints' : 'method.lineUpOnes'),
       ...lines,
-      line('method.readBottom', { sum }),
+      methodLine('method.readBottom', { sum }),
     ],
   };
 }
 
-export function addInColumns(a: Ratio, b: Ratio): Method {
+export function addInColumns(a: Rational, b: Rational): Method {
   const carried = new Map<number, number>();
   const lines = placesIn(a, b, plus(a, b))
     .reverse()
     .map((place) => {
-      const digits = fitting(
+      const digits = withoutEmpty(
         writtenAt(a, place),
         writtenAt(b, place),
         carried.has(place) && '1'
       ).map(Number);
       const total = digits.reduce((sum, digit) => sum + digit, 0);
       const values = { place: { place }, digit: String(total % 10) };
-      if (digits.length < 2) return line('method.columnAlone', values);
+      if (digits.length < 2) return methodLine('method.columnAlone', values);
       if (total >= 10) carried.set(place + 1, 1);
-      const sum = totalFact(digits.map(whole));
-      return line(total >= 10 ? 'method.columnCarry' : 'method.column', { ...values, sum });
+      const sum = totalSentence(digits.map(whole));
+      return methodLine(total >= 10 ? 'method.columnCarry' : 'method.column', { ...values, sum });
     });
   return inColumns(a, 'add', b, carried, lines);
 }
 
-export function subtractInColumns(a: Ratio, b: Ratio): Method {
+export function subtractInColumns(a: Rational, b: Rational): Method {
   const changed = new Map<number, number>();
   const lines: MethodLine[] = [];
   const topAt = (place: number): number => changed.get(place) ?? digitAt(a, place);
@@ -68,20 +76,27 @@ export function subtractInColumns(a: Ratio, b: Ratio): Method {
     if (topAt(place + 1) === 0) exchangeInto(place + 1);
     changed.set(place + 1, topAt(place + 1) - 1);
     changed.set(place, topAt(place) + 10);
-    lines.push(line('method.exchange', { from: { place: place + 1 }, place: { place } }));
+    lines.push(methodLine('method.exchange', { from: { place: place + 1 }, place: { place } }));
   }
 
   for (const place of placesIn(a, b).reverse()) {
     const taken = whole(digitAt(b, place));
-    if (topAt(place) < taken.top) {
-      lines.push(line('method.notEnough', { place: { place }, top: whole(topAt(place)), taken }));
+    if (topAt(place) < taken.numerator) {
+      lines.push(
+        methodLine('method.notEnough', { place: { place }, top: whole(topAt(place)), taken })
+      );
       exchangeInto(place);
     }
     const top = whole(topAt(place));
     if (writtenAt(b, place)) {
-      lines.push(line('method.column', { place: { place }, sum: fact(top, 'subtract', taken) }));
+      lines.push(
+        methodLine('method.column', {
+          place: { place },
+          sum: numberSentence(top, 'subtract', taken),
+        })
+      );
     } else if (writtenAt(minus(a, b), place)) {
-      lines.push(line('method.columnAlone', { place: { place }, digit: top }));
+      lines.push(methodLine('method.columnAlone', { place: { place }, digit: top }));
     }
   }
   return inColumns(a, 'subtract', b, changed, lines);

@@ -5,34 +5,43 @@ import {
   fractionParts,
   fractionText,
   OPERATE,
+  parseRational,
   piesOf,
   placesOf,
-  valueOf,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
-import type { Basic } from '@/types/working';
+import type { BasicOperator } from '@/types/outcome';
 
-import { around, fact, fitting, isZero, line, type Method, type MethodLine, whole } from './method';
+import {
+  isZero,
+  type Method,
+  methodLine,
+  type MethodLine,
+  numberSentence,
+  whole,
+  withoutEmpty,
+  wrapMethod,
+} from './method';
 import { type Pieces, piecesOf, piecesText, readyLines, sameSize, tidyLines } from './pieces';
 
-type Move = 'add' | 'subtract';
+type AdditiveOperator = 'add' | 'subtract';
 
-function bySameSize(a: string, work: Move, b: string): Method {
-  const { cut, lines } = sameSize([a, b], KEY_SIGNS[work]);
+function bySameSize(a: string, operator: AdditiveOperator, b: string): Method {
+  const { cut, lines } = sameSize([a, b], KEY_SIGNS[operator]);
   const [first, second] = cut.map(({ count }) => whole(count));
-  const result = { count: OPERATE[work](first, second).top, size: cut[0].size };
+  const result = { count: OPERATE[operator](first, second).numerator, size: cut[0].size };
   const text = piecesText(result);
   return {
     name: 'methodName.sameSize',
     lines: [
       ...lines,
-      line('method.countPieces', {
+      methodLine('method.countPieces', {
         pieces: { pieces: String(result.size) },
-        sum: fact(first, work, second),
+        sum: numberSentence(first, operator, second),
       }),
-      line(
+      methodLine(
         'method.so',
-        { sum: `${cut.map(piecesText).join(KEY_SIGNS[work])}=${text}` },
+        { sum: `${cut.map(piecesText).join(KEY_SIGNS[operator])}=${text}` },
         piesOf([text])
       ),
       ...tidyLines(result),
@@ -43,16 +52,16 @@ function bySameSize(a: string, work: Move, b: string): Method {
 /** 4 + ⅓ needs no cutting: it is already a mixed number. */
 function sideBySide(a: string, b: string): Method | undefined {
   const [wholes, part] = a.includes('|') ? [b, a] : [a, b];
-  const mixed = fractionText(OPERATE.add(valueOf(a), valueOf(b)));
+  const mixed = fractionText(OPERATE.add(parseRational(a), parseRational(b)));
   if (mixed !== `${wholes}|${part}`) return undefined;
-  const lines = [line('method.sideBySide', { sum: `${a}+${b}=${mixed}` })];
+  const lines = [methodLine('method.sideBySide', { sum: `${a}+${b}=${mixed}` })];
   return { name: 'methodName.mixed', picture: piesOf([mixed]), lines };
 }
 
 function ofAnAmount(fraction: string, amountText: string): Method | undefined {
   if (!fraction.includes('|') || amountText.includes('|')) return undefined;
   const { count, size } = piecesOf(fraction);
-  const amount = valueOf(amountText);
+  const amount = parseRational(amountText);
   const part = dividedBy(amount, whole(size));
   if (isZero(amount) || count === 0n || count > size || placesOf(part) > placesOf(amount))
     return undefined;
@@ -65,19 +74,19 @@ function ofAnAmount(fraction: string, amountText: string): Method | undefined {
     picture: {
       kind: 'bars',
       bars: [{ label: amountText, portions }],
-      legend: [{ fill: 'first', title: line('picture.eachPart', { size: part }) }],
-      says: line('picture.cutBar', { whole: amount, parts: String(size) }),
+      legend: [{ fill: 'first', title: methodLine('picture.eachPart', { size: part }) }],
+      says: methodLine('picture.cutBar', { whole: amount, parts: String(size) }),
     },
-    lines: fitting(
-      line('method.cutAmount', {
+    lines: withoutEmpty(
+      methodLine('method.cutAmount', {
         amount,
         parts: String(size),
-        sum: fact(amount, 'divide', whole(size)),
+        sum: numberSentence(amount, 'divide', whole(size)),
       }),
       count > 1n &&
-        line('method.takeParts', {
+        methodLine('method.takeParts', {
           parts: String(count),
-          sum: fact(whole(count), 'multiply', part),
+          sum: numberSentence(whole(count), 'multiply', part),
         })
     ),
   };
@@ -87,30 +96,43 @@ function acrossLines(a: Pieces, b: Pieces): MethodLine[] {
   const result = { count: a.count * b.count, size: a.size * b.size };
   const text = piecesText(result);
   return [
-    line('method.multiplyTops', { sum: fact(whole(a.count), 'multiply', whole(b.count)) }),
-    line('method.multiplyBottoms', { sum: fact(whole(a.size), 'multiply', whole(b.size)) }),
-    line('method.so', { sum: `${piecesText(a)}*${piecesText(b)}=${text}` }, piesOf([text])),
+    methodLine('method.multiplyTops', {
+      sum: numberSentence(whole(a.count), 'multiply', whole(b.count)),
+    }),
+    methodLine('method.multiplyBottoms', {
+      sum: numberSentence(whole(a.size), 'multiply', whole(b.size)),
+    }),
+    methodLine('method.so', { sum: `${piecesText(a)}*${piecesText(b)}=${text}` }, piesOf([text])),
     ...tidyLines(result),
   ];
 }
 
 function byFitting(a: string, b: string): Method | undefined {
-  if (!b.includes('|') || dividedBy(valueOf(a), valueOf(b)).bottom !== 1n) return undefined;
+  if (!b.includes('|') || dividedBy(parseRational(a), parseRational(b)).denominator !== 1n)
+    return undefined;
   const { cut, lines } = sameSize([a, b], '/');
-  const sum = fact(whole(cut[0].count), 'divide', whole(cut[1].count));
+  const sum = numberSentence(whole(cut[0].count), 'divide', whole(cut[1].count));
   return {
     name: 'methodName.howManyFit',
-    lines: [line('method.howManyFit', { a, b }), ...lines, line('method.seeHowManyFit', { sum })],
+    lines: [
+      methodLine('method.howManyFit', { a, b }),
+      ...lines,
+      methodLine('method.seeHowManyFit', { sum }),
+    ],
   };
 }
 
-function byFlipping(a: string, b: string): Method {
+function byReciprocal(a: string, b: string): Method {
   const [first, second] = [piecesOf(a), piecesOf(b)];
   const flipped = { count: second.size, size: second.count };
   const sum = `${piecesText(first)}/${piecesText(second)}=${piecesText(first)}*${piecesText(flipped)}`;
   return {
     name: 'methodName.flip',
-    lines: [...readyLines([a, b]), line('method.flip', { sum }), ...acrossLines(first, flipped)],
+    lines: [
+      ...readyLines([a, b]),
+      methodLine('method.flip', { sum }),
+      ...acrossLines(first, flipped),
+    ],
   };
 }
 
@@ -121,34 +143,41 @@ const EASY_FRACTIONS: Readonly<Record<string, string | undefined>> = {
 };
 
 /** × 0.5 is a half of something, and ÷ 0.5 asks how many halves fit. */
-export function asEasyFraction(a: string, work: Basic, b: string): Method | undefined {
-  const [decimal, other] = work === 'multiply' && EASY_FRACTIONS[a] ? [a, b] : [b, a];
+export function asEasyFraction(a: string, operator: BasicOperator, b: string): Method | undefined {
+  const [decimal, other] = operator === 'multiply' && EASY_FRACTIONS[a] ? [a, b] : [b, a];
   const fraction = EASY_FRACTIONS[decimal];
-  if (!fraction || work === 'add' || work === 'subtract' || isZero(valueOf(other)))
+  if (!fraction || operator === 'add' || operator === 'subtract' || isZero(parseRational(other)))
     return undefined;
-  const inner = work === 'multiply' ? ofAnAmount(fraction, other) : byFitting(other, fraction);
+  const inner = operator === 'multiply' ? ofAnAmount(fraction, other) : byFitting(other, fraction);
   return (
     inner &&
-    around(inner.name, [line('method.asOneFraction', { sum: `${decimal}=${fraction}` })], inner, [])
+    wrapMethod(
+      inner.name,
+      [methodLine('method.asOneFraction', { sum: `${decimal}=${fraction}` })],
+      inner,
+      []
+    )
   );
 }
 
 /** Mixed numbers are worked as wholes and then parts, unless a whole would have to be cut up. */
-function wholesThenParts(a: string, work: Move, b: string): Method | undefined {
+function wholesThenParts(a: string, operator: AdditiveOperator, b: string): Method | undefined {
   const [first, second] = [a, b].map(fractionParts);
   if (!first?.whole || !second?.whole) return undefined;
-  const parts = [first, second].map(({ top, bottom }) => `${top}|${bottom}`);
-  const part = OPERATE[work](valueOf(parts[0]), valueOf(parts[1]));
-  const wholes = OPERATE[work](valueOf(first.whole), valueOf(second.whole));
-  if (part.top < 0n || wholes.top < 0n) return undefined;
-  const opening = line('method.wholesFirst', {
-    sum: fact(valueOf(first.whole), work, valueOf(second.whole)),
+  const parts = [first, second].map(({ numerator, denominator }) => `${numerator}|${denominator}`);
+  const part = OPERATE[operator](parseRational(parts[0]), parseRational(parts[1]));
+  const wholes = OPERATE[operator](parseRational(first.whole), parseRational(second.whole));
+  if (part.numerator < 0n || wholes.numerator < 0n) return undefined;
+  const opening = methodLine('method.wholesFirst', {
+    sum: numberSentence(parseRational(first.whole), operator, parseRational(second.whole)),
   });
-  const closing = line('method.putTogether', { sum: fact(wholes, 'add', part, fractionText) });
+  const closing = methodLine('method.putTogether', {
+    sum: numberSentence(wholes, 'add', part, fractionText),
+  });
   return {
     name: 'methodName.mixed',
-    picture: piesOf([a, b], KEY_SIGNS[work]),
-    lines: [opening, ...bySameSize(parts[0], work, parts[1]).lines, closing],
+    picture: piesOf([a, b], KEY_SIGNS[operator]),
+    lines: [opening, ...bySameSize(parts[0], operator, parts[1]).lines, closing],
   };
 }
 
@@ -161,8 +190,8 @@ function byCutting(a: string, b: string): Method | undefined {
   return {
     name: 'methodName.share',
     lines: [
-      line('method.cutEachPiece', { b, sum: `${a}=${cut}` }, piesOf([a, cut], '=')),
-      line(
+      methodLine('method.cutEachPiece', { b, sum: `${a}=${cut}` }, piesOf([a, cut], '=')),
+      methodLine(
         'method.sharePieces',
         { sum: `${cut}/${b}=${piecesText(result)}` },
         piesOf([piecesText(result)])
@@ -172,23 +201,23 @@ function byCutting(a: string, b: string): Method | undefined {
   };
 }
 
-export function fractionMethods(a: string, work: Basic, b: string): Method[] {
-  switch (work) {
+export function fractionMethods(a: string, operator: BasicOperator, b: string): Method[] {
+  switch (operator) {
     case 'add':
-      return [sideBySide(a, b) ?? wholesThenParts(a, work, b) ?? bySameSize(a, work, b)];
+      return [sideBySide(a, b) ?? wholesThenParts(a, operator, b) ?? bySameSize(a, operator, b)];
     case 'subtract':
-      return [wholesThenParts(a, work, b) ?? bySameSize(a, work, b)];
+      return [wholesThenParts(a, operator, b) ?? bySameSize(a, operator, b)];
     case 'multiply':
-      return fitting<Method>(ofAnAmount(a, b) ?? ofAnAmount(b, a), {
+      return withoutEmpty<Method>(ofAnAmount(a, b) ?? ofAnAmount(b, a), {
         name: 'methodName.across',
         lines: [...readyLines([a, b]), ...acrossLines(piecesOf(a), piecesOf(b))],
       });
     case 'divide':
-      return fitting(byFitting(a, b) ?? byCutting(a, b), byFlipping(a, b));
+      return withoutEmpty(byFitting(a, b) ?? byCutting(a, b), byReciprocal(a, b));
   }
 }
 
 export const simplifyMethod = (fraction: string): Method => ({
   name: 'methodName.simplify',
-  lines: [line('method.sameAmount'), ...tidyLines(piecesOf(fraction))],
+  lines: [methodLine('method.sameAmount'), ...tidyLines(piecesOf(fraction))],
 });

@@ -1,72 +1,94 @@
 /** Adding and taking away within 20, by way of five and ten. */
-import { framesOf, minus, plus, type Ratio } from '@/services/numbers';
+import { framesOf, minus, plus, type Rational } from '@/services/numbers';
 
-import { MOST_ON_FRAMES } from './amounts';
-import { fact, isWholeUpTo, line, type Method, type MethodLine, whole } from './method';
+import {
+  isWholeUpTo,
+  type Method,
+  methodLine,
+  type MethodLine,
+  numberSentence,
+  whole,
+} from './method';
+import { MOST_ON_FRAMES } from './methodPictures';
 
 const FIVE = whole(5);
 const TEN = whole(10);
 
-const splitLine = (number: Ratio, first: Ratio): MethodLine =>
-  line('method.split', { number, first, second: minus(number, first) });
+const splitLine = (number: Rational, first: Rational): MethodLine =>
+  methodLine('method.split', { number, first, second: minus(number, first) });
 
 /** Keeps a round part of `a` to one side, works on the rest, then joins them again. */
-export function setAside(a: Ratio, kept: Ratio, work: 'add' | 'subtract', b: Ratio): MethodLine[] {
+export function setAside(
+  a: Rational,
+  kept: Rational,
+  operator: 'add' | 'subtract',
+  b: Rational
+): MethodLine[] {
   const rest = minus(a, kept);
-  const changed = work === 'add' ? plus(rest, b) : minus(rest, b);
+  const changed = operator === 'add' ? plus(rest, b) : minus(rest, b);
   return [
     splitLine(a, kept),
-    line('method.keepAside', { kept, sum: fact(rest, work, b) }),
-    line('method.putTogether', { sum: fact(kept, 'add', changed) }),
+    methodLine('method.keepAside', { kept, sum: numberSentence(rest, operator, b) }),
+    methodLine('method.putTogether', { sum: numberSentence(kept, 'add', changed) }),
   ];
 }
 
-function addingLines(big: Ratio, small: Ratio): MethodLine[] {
-  const total = big.top + small.top;
+function addingLines(big: Rational, small: Rational): MethodLine[] {
+  const total = big.numerator + small.numerator;
   const mark = total > 10n ? TEN : FIVE;
   if (total === 10n)
-    return [line('method.fillsFrame', { big, small, sum: fact(big, 'add', small) })];
-  if (total <= 5n) return [line('method.oneRow', { sum: fact(big, 'add', small) })];
-  if (big.top === mark.top)
-    return [line('method.fullAndMore', { big, small, sum: fact(big, 'add', small) })];
-  if (big.top > mark.top) return setAside(big, mark, 'add', small);
+    return [
+      methodLine('method.fillsFrame', { big, small, sum: numberSentence(big, 'add', small) }),
+    ];
+  if (total <= 5n) return [methodLine('method.oneRow', { sum: numberSentence(big, 'add', small) })];
+  if (big.numerator === mark.numerator)
+    return [
+      methodLine('method.fullAndMore', { big, small, sum: numberSentence(big, 'add', small) }),
+    ];
+  if (big.numerator > mark.numerator) return setAside(big, mark, 'add', small);
   const gap = minus(mark, big);
   return [
     splitLine(small, gap),
-    line('method.fillUpTo', { mark, sum: fact(big, 'add', gap) }),
-    line('method.addRest', { sum: fact(mark, 'add', minus(small, gap)) }),
+    methodLine('method.fillUpTo', { mark, sum: numberSentence(big, 'add', gap) }),
+    methodLine('method.addRest', { sum: numberSentence(mark, 'add', minus(small, gap)) }),
   ];
 }
 
-export function addOnFrames(big: Ratio, small: Ratio): Method | undefined {
-  if (big.bottom !== 1n || !isWholeUpTo(plus(big, small), MOST_ON_FRAMES)) return undefined;
+export function addOnFrames(big: Rational, small: Rational): Method | undefined {
+  if (big.denominator !== 1n || !isWholeUpTo(plus(big, small), MOST_ON_FRAMES)) return undefined;
   return {
     name: 'methodName.frames',
-    picture: framesOf([big.top, 'first'], [small.top, 'second']),
+    picture: framesOf([big.numerator, 'first'], [small.numerator, 'second']),
     lines: addingLines(big, small),
   };
 }
 
-const crossingOut = (a: Ratio, b: Ratio): MethodLine[] => [
-  line('method.crossOut', { a, b }),
-  line('method.seeLeft', { sum: fact(a, 'subtract', b) }),
+const crossingOut = (a: Rational, b: Rational): MethodLine[] => [
+  methodLine('method.crossOut', { a, b }),
+  methodLine('method.seeLeft', { sum: numberSentence(a, 'subtract', b) }),
 ];
 
-export function takeOnFrames(a: Ratio, b: Ratio): Method | undefined {
-  if (b.bottom !== 1n || !isWholeUpTo(a, MOST_ON_FRAMES)) return undefined;
-  const left = a.top - b.top;
+export function takeOnFrames(a: Rational, b: Rational): Method | undefined {
+  if (b.denominator !== 1n || !isWholeUpTo(a, MOST_ON_FRAMES)) return undefined;
+  const left = a.numerator - b.numerator;
   const overTen = minus(a, TEN);
-  if (b.top >= 10n) {
-    const picture = framesOf([b.top, 'gone'], [left, 'first']);
+  if (b.numerator >= 10n) {
+    const picture = framesOf([b.numerator, 'gone'], [left, 'first']);
     return { name: 'methodName.frames', picture, lines: crossingOut(a, b) };
   }
   const lines =
-    overTen.top > 0n && left < 10n
+    overTen.numerator > 0n && left < 10n
       ? [
           splitLine(b, overTen),
-          line('method.downTo', { mark: TEN, sum: fact(a, 'subtract', overTen) }),
-          line('method.takeRest', { sum: fact(TEN, 'subtract', minus(b, overTen)) }),
+          methodLine('method.downTo', { mark: TEN, sum: numberSentence(a, 'subtract', overTen) }),
+          methodLine('method.takeRest', {
+            sum: numberSentence(TEN, 'subtract', minus(b, overTen)),
+          }),
         ]
       : crossingOut(a, b);
-  return { name: 'methodName.frames', picture: framesOf([left, 'first'], [b.top, 'gone']), lines };
+  return {
+    name: 'methodName.frames',
+    picture: framesOf([left, 'first'], [b.numerator, 'gone']),
+    lines,
+  };
 }

@@ -1,3 +1,3 @@
-export { methodsFor, offersMethod, sizeCheckFor } from './choosing';
+export { methodsFor, offersMethod, roughEstimateFor } from './methodsFor';
 export { type Meaning, meaningOf, type PlacedDigit } from './meaning';
 export type { Method, MethodLine } from './method';

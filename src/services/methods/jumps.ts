@@ -10,22 +10,22 @@ import {
   OPERATE,
   placeParts,
   plus,
-  type Ratio,
+  type Rational,
   stopsUpTo,
   unitOf,
   withLandmark,
 } from '@/services/numbers';
 
 import { setAside } from './frames';
-import { fact, isSame, isZero, line, type Method, totalFact } from './method';
+import { isSame, isZero, type Method, methodLine, numberSentence, totalSentence } from './method';
 
-type Move = 'add' | 'subtract';
+type AdditiveOperator = 'add' | 'subtract';
 
 /** One jump for each place of `b`. The last one rests at a round number if it passes one. */
-function routeFor(a: Ratio, work: Move, b: Ratio): Ratio[] {
+function routeFor(a: Rational, operator: AdditiveOperator, b: Rational): Rational[] {
   const parts = placeParts(b);
   const route = [a];
-  for (const part of parts) route.push(OPERATE[work](route[route.length - 1], part));
+  for (const part of parts) route.push(OPERATE[operator](route[route.length - 1], part));
   const [low, high] = route.slice(-2).sort(compare);
   const round = floorTo(high, leadingPlace(parts[parts.length - 1]) + 1);
   if (compare(low, round) < 0 && compare(round, high) < 0) route.splice(-1, 0, round);
@@ -33,47 +33,56 @@ function routeFor(a: Ratio, work: Move, b: Ratio): Ratio[] {
 }
 
 /** A single jump would only repeat the sum, so the lines show the one place that changes. */
-function bySingleJump(a: Ratio, work: Move, b: Ratio): Method | undefined {
-  const name = `methodName.jumps.${work}` as const;
-  const picture = jumpsThrough([a, OPERATE[work](a, b)]);
+function bySingleJump(a: Rational, operator: AdditiveOperator, b: Rational): Method | undefined {
+  const name = `methodName.jumps.${operator}` as const;
+  const picture = jumpsThrough([a, OPERATE[operator](a, b)]);
   const place = leadingPlace(b);
   const digit = minus(floorTo(a, place), floorTo(a, place + 1));
-  if (work === 'add' && isZero(digit)) {
+  if (operator === 'add' && isZero(digit)) {
     return {
       name,
       picture,
-      lines: [line('method.emptyPlace', { a, b, place: { place }, sum: fact(a, work, b) })],
+      lines: [
+        methodLine('method.emptyPlace', {
+          a,
+          b,
+          place: { place },
+          sum: numberSentence(a, operator, b),
+        }),
+      ],
     };
   }
-  const borrows = work === 'subtract' && compare(digit, b) < 0;
+  const borrows = operator === 'subtract' && compare(digit, b) < 0;
   const kept = minus(a, borrows ? plus(digit, unitOf(place + 1)) : digit);
   if (isZero(kept)) return undefined;
-  const marked = isSame(kept, OPERATE[work](a, b))
+  const marked = isSame(kept, OPERATE[operator](a, b))
     ? picture
     : withLandmark(picture, 'left', exactText(kept));
-  return { name, picture: marked, lines: setAside(a, kept, work, b) };
+  return { name, picture: marked, lines: setAside(a, kept, operator, b) };
 }
 
-export function byJumps(a: Ratio, work: Move, b: Ratio): Method | undefined {
-  const route = routeFor(a, work, b);
+export function byJumps(a: Rational, operator: AdditiveOperator, b: Rational): Method | undefined {
+  const route = routeFor(a, operator, b);
   const jumps = gapsIn(route);
-  if (jumps.length === 1) return bySingleJump(a, work, b);
+  if (jumps.length === 1) return bySingleJump(a, operator, b);
   const lines = [
-    line('method.cutIntoJumps', { a, b, sum: totalFact(jumps) }),
-    ...jumps.map((jump, at) => line(`method.jump.${work}`, { sum: fact(route[at], work, jump) })),
+    methodLine('method.cutIntoJumps', { a, b, sum: totalSentence(jumps) }),
+    ...jumps.map((jump, at) =>
+      methodLine(`method.jump.${operator}`, { sum: numberSentence(route[at], operator, jump) })
+    ),
   ];
-  return { name: `methodName.jumps.${work}`, picture: jumpsThrough(route), lines };
+  return { name: `methodName.jumps.${operator}`, picture: jumpsThrough(route), lines };
 }
 
-export function countUp(a: Ratio, b: Ratio): Method | undefined {
+export function countUp(a: Rational, b: Rational): Method | undefined {
   const stops = stopsUpTo(b, a);
   if (stops.length < 3) return undefined;
   return {
     name: 'methodName.countUp',
     picture: jumpsThrough(stops),
     lines: [
-      line('method.jumpUpTo', { a, b }),
-      line('method.addJumps', { sum: totalFact(gapsIn(stops)) }),
+      methodLine('method.jumpUpTo', { a, b }),
+      methodLine('method.addJumps', { sum: totalSentence(gapsIn(stops)) }),
     ],
   };
 }

@@ -1,5 +1,6 @@
 /** What an answer means: each digit's worth, the amount, and its place among round numbers. */
 import {
+  absRational,
   asDecimal,
   exactText,
   floorTo,
@@ -9,6 +10,7 @@ import {
   leadingPlace,
   LIMITS,
   lineBetween,
+  parseRational,
   partsOf,
   piesOf,
   placesIn,
@@ -16,14 +18,12 @@ import {
   squareOf,
   times,
   unitOf,
-  unsigned,
-  valueOf,
   writtenAt,
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { amountPicture } from './amounts';
 import { isZero } from './method';
+import { amountPicture } from './methodPictures';
 
 export interface PlacedDigit {
   readonly place: number;
@@ -47,22 +47,22 @@ const MOST_PLACES = 15;
 
 function digitsOf(figures: string): PlacedDigit[] {
   if (fractionParts(figures)) return [];
-  const size = valueOf(figures);
+  const size = parseRational(figures);
   const places = placesIn(size);
   if (places.length > MOST_PLACES) return [];
   return places.map((place) => {
     const digit = writtenAt(size, place);
-    const worth = exactText(times(valueOf(digit), unitOf(place)));
+    const worth = exactText(times(parseRational(digit), unitOf(place)));
     const named = place < 0 && place >= -3 && digit !== '0';
-    return { place, digit, worth, spoken: named ? `${digit}|${unitOf(place).bottom}` : worth };
+    return { place, digit, worth, spoken: named ? `${digit}|${unitOf(place).denominator}` : worth };
   });
 }
 
 function lineAround(shown: string): Picture {
   const unit = shown.endsWith('%') ? '%' : '';
-  const value = valueOf(shown.replace('%', ''));
-  const size = unsigned(value);
-  const pieces = Number(fractionParts(partsOf(shown).figures)?.bottom);
+  const value = parseRational(shown.replace('%', ''));
+  const size = absRational(value);
+  const pieces = Number(fractionParts(partsOf(shown).figures)?.denominator);
   // 67 lies between tens and 1402 between hundreds, but a round 60 between 0 and 100.
   const near = Math.max(leadingPlace(size) - 1, Math.min(leadingPlace(size), 2));
   const place = pieces ? 0 : Math.max(near, lastPlace(size) + 1);
@@ -78,7 +78,7 @@ export function meaningOf(shown: string): Meaning {
   const { figures, percent } = partsOf(shown);
   const digits = digitsOf(figures);
   const groups = figures.includes('|') ? [] : inThrees(figures.split('.')[0]);
-  const value = valueOf(shown);
+  const value = parseRational(shown);
   const hundredths = `${exactText(times(value, unitOf(2)))}%`;
   const square =
     figures.includes('|') && !percent ? undefined : squareOf(hundredths, asDecimal(hundredths));

@@ -5,14 +5,14 @@ import {
   exactText,
   OPERATE,
   plus,
-  type Ratio,
-  ratio,
+  type Rational,
+  rational,
   ZERO,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
+import type { BasicOperator } from '@/types/outcome';
 import type { MessageKey, Phrase, PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
-import type { Basic } from '@/types/working';
 
 /** A short sentence. Its arithmetic is the value `sum`, an equation in plain form. */
 export interface MethodLine extends Phrase {
@@ -26,47 +26,51 @@ export interface Method {
   readonly lines: readonly MethodLine[];
 }
 
-export type LineValues = Readonly<Record<string, PhraseValue | Ratio>>;
+export type LineValues = Readonly<Record<string, PhraseValue | Rational>>;
 
-export function line(key: MessageKey, values: LineValues = {}, picture?: Picture): MethodLine {
+export function methodLine(
+  key: MessageKey,
+  values: LineValues = {},
+  picture?: Picture
+): MethodLine {
   const written = Object.entries(values).map(([name, value]) => [
     name,
-    typeof value === 'object' && 'top' in value ? exactText(value) : value,
+    typeof value === 'object' && 'numerator' in value ? exactText(value) : value,
   ]);
   return { key, values: Object.fromEntries(written), picture };
 }
 
 /** `a + b = c`, with c worked out. */
-export function fact(
-  a: Ratio,
-  work: Basic,
-  b: Ratio,
-  textOf: (value: Ratio) => string = exactText
+export function numberSentence(
+  a: Rational,
+  operator: BasicOperator,
+  b: Rational,
+  textOf: (value: Rational) => string = exactText
 ): string {
-  return `${textOf(a)}${KEY_SIGNS[work]}${asTerm(textOf(b))}=${textOf(OPERATE[work](a, b))}`;
+  return `${textOf(a)}${KEY_SIGNS[operator]}${asTerm(textOf(b))}=${textOf(OPERATE[operator](a, b))}`;
 }
 
-export const totalFact = (parts: readonly Ratio[]): string =>
+export const totalSentence = (parts: readonly Rational[]): string =>
   `${parts.map(exactText).join('+')}=${exactText(parts.reduce(plus, ZERO))}`;
 
-export const whole = (count: number | bigint): Ratio => ratio(BigInt(count));
+export const whole = (count: number | bigint): Rational => rational(BigInt(count));
 
-export const isZero = (value: Ratio): boolean => value.top === 0n;
+export const isZero = (value: Rational): boolean => value.numerator === 0n;
 
-export const isSame = (a: Ratio, b: Ratio): boolean => compare(a, b) === 0;
+export const isSame = (a: Rational, b: Rational): boolean => compare(a, b) === 0;
 
-export const isWholeUpTo = (value: Ratio, most: number): boolean =>
-  value.bottom === 1n && value.top <= most;
+export const isWholeUpTo = (value: Rational, most: number): boolean =>
+  value.denominator === 1n && value.numerator <= most;
 
-export const smallerFirst = (a: Ratio, b: Ratio): [Ratio, Ratio] =>
+export const smallerFirst = (a: Rational, b: Rational): [Rational, Rational] =>
   compare(a, b) < 0 ? [a, b] : [b, a];
 
 /** Drops whatever does not apply to these numbers. */
-export const fitting = <Item>(...items: readonly (Item | false | undefined)[]): Item[] =>
+export const withoutEmpty = <Item>(...items: readonly (Item | false | undefined)[]): Item[] =>
   items.filter((item): item is Item => Boolean(item));
 
 /** A method that changes the numbers, hands them to an easier method, and changes the result back. */
-export const around = (
+export const wrapMethod = (
   name: MessageKey,
   opening: readonly MethodLine[],
   inner: Method | undefined,
@@ -76,7 +80,7 @@ export const around = (
     name,
     picture:
       inner.picture && name !== inner.name
-        ? { ...inner.picture, captions: [line('picture.easierSum')] }
+        ? { ...inner.picture, captions: [methodLine('picture.easierSum')] }
         : inner.picture,
     lines: [...opening, ...inner.lines, ...closing],
   };

@@ -1,14 +1,14 @@
 /** Fractions as counts of pieces, and the lines that get them ready or tidy them up. */
 import {
-  commonFactor,
   fractionParts,
   fractionText,
+  highestCommonFactor,
+  parseRational,
   piesOf,
-  ratio,
-  valueOf,
+  rational,
 } from '@/services/numbers';
 
-import { fitting, line, type MethodLine } from './method';
+import { methodLine, type MethodLine, withoutEmpty } from './method';
 
 /** As written, not simplified: two quarters is 2 pieces of size 4. */
 export interface Pieces {
@@ -19,35 +19,38 @@ export interface Pieces {
 export const piecesText = ({ count, size }: Pieces): string => `${count}|${size}`;
 
 export function piecesOf(text: string): Pieces {
-  const { top, bottom } = valueOf(text);
-  const size = BigInt(fractionParts(text)?.bottom ?? bottom);
-  return { count: (top * size) / bottom, size };
+  const { numerator, denominator } = parseRational(text);
+  const size = BigInt(fractionParts(text)?.denominator ?? denominator);
+  return { count: (numerator * size) / denominator, size };
 }
 
 /** Rewrites a whole number, a decimal or a mixed number as one fraction. */
 export function readyLines(texts: readonly string[]): MethodLine[] {
   return texts
     .filter((text) => text !== piecesText(piecesOf(text)))
-    .map((text) => line('method.asOneFraction', { sum: `${text}=${piecesText(piecesOf(text))}` }));
+    .map((text) =>
+      methodLine('method.asOneFraction', { sum: `${text}=${piecesText(piecesOf(text))}` })
+    );
 }
 
 /** From a count of pieces to lowest terms, with any wholes taken out. */
 export function tidyLines(pieces: Pieces): MethodLine[] {
-  const factor = commonFactor(pieces.count, pieces.size);
-  const value = ratio(pieces.count, pieces.size);
+  const factor = highestCommonFactor(pieces.count, pieces.size);
+  const value = rational(pieces.count, pieces.size);
   const answer = fractionText(value);
   const start = piecesText(pieces);
-  if (value.bottom === 1n) return [line('method.makesWhole', { sum: `${start}=${answer}` })];
-  const lowest = piecesText({ count: value.top, size: value.bottom });
-  return fitting(
+  if (value.denominator === 1n)
+    return [methodLine('method.makesWhole', { sum: `${start}=${answer}` })];
+  const lowest = piecesText({ count: value.numerator, size: value.denominator });
+  return withoutEmpty(
     factor > 1n &&
-      line(
+      methodLine(
         'method.simplify',
         { factor: String(factor), sum: `${start}=${lowest}` },
         piesOf([start, lowest], '=')
       ),
     lowest !== answer &&
-      line('method.takeOutWholes', { sum: `${lowest}=${answer}` }, piesOf([answer]))
+      methodLine('method.takeOutWholes', { sum: `${lowest}=${answer}` }, piesOf([answer]))
   );
 }
 
@@ -57,16 +60,20 @@ export function sameSize(
   sign: string
 ): { cut: Pieces[]; lines: MethodLine[] } {
   const [a, b] = texts.map(piecesOf);
-  const size = (a.size * b.size) / commonFactor(a.size, b.size);
+  const size = (a.size * b.size) / highestCommonFactor(a.size, b.size);
   const cut = [a, b].map((pieces) => ({ count: (pieces.count * size) / pieces.size, size }));
   const pieces = { pieces: String(size) };
   const recut = texts.flatMap((text, at) =>
     text === piecesText(cut[at]) ? [] : [`${text}=${piecesText(cut[at])}`]
   );
   const lines = [
-    line(a.size === b.size ? 'method.sameSize' : 'method.differentSizes', {}, piesOf(texts, sign)),
+    methodLine(
+      a.size === b.size ? 'method.sameSize' : 'method.differentSizes',
+      {},
+      piesOf(texts, sign)
+    ),
     ...recut.map((sum, at) =>
-      line(
+      methodLine(
         'method.cutInto',
         { pieces, sum },
         at === recut.length - 1 ? piesOf(cut.map(piecesText), sign) : undefined

@@ -1,5 +1,6 @@
 /** Rounding on a number line, and the rough sum that checks the size of an answer. */
 import {
+  absRational,
   asDecimal,
   asTerm,
   compare,
@@ -11,26 +12,25 @@ import {
   lineBetween,
   minus,
   OPERATE,
+  parseRational,
   plus,
-  type Ratio,
-  ratio,
+  type Rational,
+  rational,
   times,
   toPlace,
   toSignificant,
   unitOf,
-  unsigned,
-  valueOf,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
+import type { BasicOperator } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
-import type { Basic } from '@/types/working';
 
-import { LARGEST_TABLE } from './amounts';
-import { isSame, isWholeUpTo, isZero, line, type Method } from './method';
+import { isSame, isWholeUpTo, isZero, type Method, methodLine } from './method';
+import { LARGEST_TABLE } from './methodPictures';
 
 export function roundMethods(text: string, placesText: string): Method[] {
   const places = Number(placesText);
-  const value = valueOf(text);
+  const value = parseRational(text);
   const floor = floorTo(value, -places);
   const ceiling = plus(floor, unitOf(-places));
   const [low, high] = [floor, ceiling].map((end) => decimalText(end, places));
@@ -42,22 +42,27 @@ export function roundMethods(text: string, placesText: string): Method[] {
       name: 'methodName.line',
       picture: lineBetween(low, shown, high),
       lines: [
-        line('picture.between', { low, high, value: shown }),
-        line(halfway ? 'method.halfway' : 'method.nearer', { sum }),
+        methodLine('picture.between', { low, high, value: shown }),
+        methodLine(halfway ? 'method.halfway' : 'method.nearer', { sum }),
       ],
     },
   ];
 }
 
 /** A rough answer further out than this would mislead. */
-const TOLERANCE = ratio(1n, 3n);
+const TOLERANCE = rational(1n, 3n);
 
-const rough = (value: Ratio, digits: number): Ratio =>
-  isWholeUpTo(unsigned(value), LARGEST_TABLE) ? value : toSignificant(value, digits);
+const rough = (value: Rational, digits: number): Rational =>
+  isWholeUpTo(absRational(value), LARGEST_TABLE) ? value : toSignificant(value, digits);
 
-function roughPair(a: Ratio, work: Basic, b: Ratio, digits: number): [Ratio, Ratio] {
-  if (work === 'multiply') return [rough(a, digits), rough(b, 1)];
-  if (work === 'divide') {
+function roughPair(
+  a: Rational,
+  operator: BasicOperator,
+  b: Rational,
+  digits: number
+): [Rational, Rational] {
+  if (operator === 'multiply') return [rough(a, digits), rough(b, 1)];
+  if (operator === 'divide') {
     // The first number is moved to one that the second goes into.
     const divisor = rough(b, digits);
     return [times(toSignificant(dividedBy(a, divisor), 1), divisor), divisor];
@@ -66,17 +71,22 @@ function roughPair(a: Ratio, work: Basic, b: Ratio, digits: number): [Ratio, Rat
   return [toPlace(a, place), toPlace(b, place)];
 }
 
-export function sizeCheck(a: Ratio, work: Basic, b: Ratio): Phrase | undefined {
-  const easyDigits = work === 'multiply' ? 1 : 2;
+export function roughEstimate(
+  a: Rational,
+  operator: BasicOperator,
+  b: Rational
+): Phrase | undefined {
+  const easyDigits = operator === 'multiply' ? 1 : 2;
   if ([a, b].every((value) => isSame(rough(value, easyDigits), value))) return undefined;
-  const exact = OPERATE[work](a, b);
+  const exact = OPERATE[operator](a, b);
   for (const digits of [1, 2]) {
-    const [first, second] = roughPair(a, work, b, digits);
+    const [first, second] = roughPair(a, operator, b, digits);
     if (isZero(first) || isZero(second) || (isSame(first, a) && isSame(second, b))) continue;
-    const result = OPERATE[work](first, second);
-    if (compare(unsigned(minus(result, exact)), times(unsigned(exact), TOLERANCE)) >= 0) continue;
-    const roughSum = exactText(first) + KEY_SIGNS[work] + asTerm(exactText(second));
-    return line('method.sizeCheck', { rough: roughSum, result });
+    const result = OPERATE[operator](first, second);
+    if (compare(absRational(minus(result, exact)), times(absRational(exact), TOLERANCE)) >= 0)
+      continue;
+    const roughSum = exactText(first) + KEY_SIGNS[operator] + asTerm(exactText(second));
+    return methodLine('method.sizeCheck', { rough: roughSum, result });
   }
   return undefined;
 }

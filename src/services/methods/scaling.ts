@@ -3,22 +3,22 @@ import {
   exactText,
   leadingPlace,
   placesIn,
-  type Ratio,
+  type Rational,
   times,
   unitOf,
   writtenAt,
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { fact, fitting, isSame, line, type Method } from './method';
+import { isSame, type Method, methodLine, numberSentence, withoutEmpty } from './method';
 
 /** Moves every digit `by` places to the left; a negative `by` moves them right. */
-export const shifted = (value: Ratio, by: number): Ratio => times(value, unitOf(by));
+export const shifted = (value: Rational, by: number): Rational => times(value, unitOf(by));
 
-export const shiftFact = (value: Ratio, by: number): string =>
-  fact(value, by > 0 ? 'multiply' : 'divide', unitOf(Math.abs(by)));
+export const shiftSentence = (value: Rational, by: number): string =>
+  numberSentence(value, by > 0 ? 'multiply' : 'divide', unitOf(Math.abs(by)));
 
-export function shiftChart(value: Ratio, by: number): Picture {
+export function shiftChart(value: Rational, by: number): Picture {
   const result = shifted(value, by);
   const places = placesIn(value, result);
   return {
@@ -33,13 +33,13 @@ export function shiftChart(value: Ratio, by: number): Picture {
 
 /** Applies where `b` is a power of ten. */
 export function byMovingDigits(
-  a: Ratio,
-  work: 'multiply' | 'divide',
-  b: Ratio
+  a: Rational,
+  operator: 'multiply' | 'divide',
+  b: Rational
 ): Method | undefined {
   const place = leadingPlace(b);
   if (!isSame(b, unitOf(place))) return undefined;
-  const by = work === 'multiply' ? place : -place;
+  const by = operator === 'multiply' ? place : -place;
   const result = shifted(a, by);
 
   const way = by > 0 ? 'left' : 'right';
@@ -47,10 +47,15 @@ export function byMovingDigits(
   return {
     name: 'methodName.moveDigits',
     picture: shiftChart(a, by),
-    lines: fitting(
-      line(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
-      { ...line(`method.move.${way}`, { places: String(Math.abs(by)) }), count: Math.abs(by) },
-      line(gainsZeros ? 'method.fillZeros' : 'method.readNew', { sum: fact(a, work, b) })
+    lines: withoutEmpty(
+      methodLine(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
+      {
+        ...methodLine(`method.move.${way}`, { places: String(Math.abs(by)) }),
+        count: Math.abs(by),
+      },
+      methodLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', {
+        sum: numberSentence(a, operator, b),
+      })
     ),
   };
 }

@@ -9,6 +9,6 @@ export const LIMITS = {
   people: 1000,
   hours: 999,
   durationRows: 50,
-  /** The largest bottom that is drawn as a pie. */
+  /** The largest denominator that is drawn as a pie. */
   pieBottom: 12,
 } as const;

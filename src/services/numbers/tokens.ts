@@ -1,9 +1,9 @@
 /** Cuts a sum in plain form into numbers and single signs. The sum may be unfinished. */
-import type { Span } from '@/types/working';
+import type { TextRange } from '@/types/outcome';
 
-import { isPlainNumber } from './plain';
+import { isPlainNumber } from './plainForm';
 
-export interface Token extends Span {
+export interface Token extends TextRange {
   readonly text: string;
   /** `sign` is a minus that makes what follows negative; `mark` is any other character. */
   readonly kind: 'number' | 'sign' | 'mark';
@@ -17,7 +17,7 @@ const isFigure = (character: string): boolean =>
 export const isOperator = (text: string | undefined): boolean =>
   text === '+' || text === '-' || text === '*' || text === '/' || text === '^';
 
-export function tokensOf(text: string): Token[] {
+export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
   for (let start = 0; start < text.length; start = previous.end) {

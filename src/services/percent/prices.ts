@@ -1,6 +1,6 @@
 /** Discounts, tips and tax. The answer is rounded, and the other part comes by subtraction. */
 import {
-  amountIn,
+  absRational,
   type AmountRules,
   CENT_PLACES,
   compare,
@@ -9,22 +9,22 @@ import {
   HUNDRED,
   markedMoney,
   minus,
-  moneySheet,
+  moneyRecorder,
   moneyText,
+  parseRational,
   plus,
-  type Ratio,
+  type Rational,
+  requireAmount,
   roundMoney,
   squareOf,
-  unsigned,
-  valueOf,
-  type Worksheet,
+  type StepRecorder,
 } from '@/services/numbers';
+import type { AnswerSummary, Explained } from '@/types/outcome';
 import type { MessageKey } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 import type { PriceQuestion } from '@/types/question';
-import type { AnswerSummary, Explained } from '@/types/working';
 
-import { noteShare, PERCENT_RULES, TAX_RULES } from './share';
+import { PERCENT_RULES, recordShare, TAX_RULES } from './share';
 
 type Mode = PriceQuestion['mode'];
 
@@ -38,10 +38,10 @@ const RATE_RULES: Readonly<Record<Mode, AmountRules>> = {
   removeTax: TAX_RULES,
 };
 
-function noteExact(sheet: Worksheet, mode: Mode, amount: string, rate: Ratio): string {
+function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: Rational): string {
   if (mode !== 'removeTax') {
-    const share = noteShare(sheet, rate, amount);
-    return sheet.work(
+    const share = recordShare(recorder, rate, amount);
+    return recorder.calculate(
       `ask.${mode}.apply`,
       amount,
       mode === 'percentOff' ? 'subtract' : 'add',
@@ -49,12 +49,12 @@ function noteExact(sheet: Worksheet, mode: Mode, amount: string, rate: Ratio): s
     );
   }
   const whole = `${exactText(plus(HUNDRED, rate))}%`;
-  sheet.note('percent.priceAndTax', `100%+${exactText(rate)}%`, whole);
-  const factor = sheet.note('rule.hundredths', whole, exactText(valueOf(whole)), {
-    work: 'hundredths',
+  recorder.record('percent.priceAndTax', `100%+${exactText(rate)}%`, whole);
+  const factor = recorder.record('rule.hundredths', whole, exactText(parseRational(whole)), {
+    operation: 'hundredths',
     operands: [whole],
   });
-  return sheet.work('ask.removeTax.apply', amount, 'divide', factor);
+  return recorder.calculate('ask.removeTax.apply', amount, 'divide', factor);
 }
 
 const legendRow = (
@@ -70,7 +70,7 @@ const legendRow = (
 
 function pricePictures(
   mode: Mode,
-  rate: Ratio,
+  rate: Rational,
   { percent, amount, answer, gap }: Shown
 ): Picture[] {
   const square = squareOf(percent);
@@ -112,33 +112,33 @@ function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 're
 export function changePrice(question: PriceQuestion, fixed: number | null): Explained {
   const { mode } = question;
   const places = fixed ?? CENT_PLACES;
-  const given = amountIn('amount', question.amount);
-  const rate = amountIn('rate', question.rate, RATE_RULES[mode]);
+  const given = requireAmount('amount', question.amount);
+  const rate = requireAmount('rate', question.rate, RATE_RULES[mode]);
 
-  const sheet = moneySheet();
-  const exact = noteExact(sheet, mode, moneyText(given), rate);
-  const exactGap = unsigned(minus(valueOf(exact), given));
-  const answer = roundMoney(sheet, exact, fixed);
+  const recorder = moneyRecorder();
+  const exact = recordExact(recorder, mode, moneyText(given), rate);
+  const exactGap = absRational(minus(parseRational(exact), given));
+  const answer = roundMoney(recorder, exact, fixed);
   const amount = decimalText(given, places);
   const [low, high] =
     mode === 'percentOff' || mode === 'removeTax' ? [answer, amount] : [amount, answer];
-  const gap = minus(valueOf(high), valueOf(low));
+  const gap = minus(parseRational(high), parseRational(low));
   // With fewer places than cents, that subtraction would be of two rounded numbers.
   if (places >= CENT_PLACES && (mode === 'removeTax' || compare(gap, exactGap) !== 0)) {
-    sheet.work(`ask.${mode}.findGap`, high, 'subtract', low);
+    recorder.calculate(`ask.${mode}.findGap`, high, 'subtract', low);
   }
 
   const values: Shown = {
     percent: `${question.rate}%`,
     amount: markedMoney(amount, given, fixed),
-    answer: markedMoney(answer, valueOf(exact), fixed),
+    answer: markedMoney(answer, parseRational(exact), fixed),
     gap: markedMoney(decimalText(gap, places), exactGap, fixed),
   };
   return {
     ok: true,
     kind: mode === 'addTax' || mode === 'removeTax' ? 'tax' : 'percent',
-    result: exactText(valueOf(exact)),
-    steps: sheet.steps,
+    result: exactText(parseRational(exact)),
+    steps: recorder.steps,
     summary: {
       asked: { key: `ask.${mode}.asked`, values: { ...values, amount: moneyText(given) } },
       found: values.answer,

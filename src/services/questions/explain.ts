@@ -1,21 +1,21 @@
 /** The one way through the engine: a question in, an answer with steps or a refusal out. */
 import { countChange, findCheaper, scaleRecipe, splitBill, workOutPay } from '@/services/everyday';
-import { orRefused } from '@/services/numbers';
+import { catchRefusal } from '@/services/numbers';
 import { changePrice, findChange, findPart, findPercent, findWhole } from '@/services/percent';
-import { workSum } from '@/services/sums';
-import { explainAddDurations, measureBetween, moveAlong } from '@/services/time';
+import { explainSum } from '@/services/sums';
+import { explainAddDurations, explainDifference, explainElapsed } from '@/services/time';
+import type { Explained, Outcome } from '@/types/outcome';
 import type { Question } from '@/types/question';
-import type { Explained, Outcome } from '@/types/working';
 
 function answerTo(question: Question, places: number | null): Explained {
   switch (question.mode) {
     case 'sum':
-      return workSum(question);
+      return explainSum(question);
     case 'elapsed':
     case 'countBack':
-      return moveAlong(question);
+      return explainElapsed(question);
     case 'difference':
-      return measureBetween(question);
+      return explainDifference(question);
     case 'addDurations':
       return explainAddDurations(question);
     case 'of':
@@ -46,7 +46,7 @@ function answerTo(question: Question, places: number | null): Explained {
 
 /** As `explain`, with the report rounded to the user's fixed places; null means automatic. */
 export function explainRounded(places: number | null, question: Question): Outcome {
-  return orRefused(() => answerTo(question, places));
+  return catchRefusal(() => answerTo(question, places));
 }
 
 /** Never throws on user input. */

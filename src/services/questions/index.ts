@@ -1,2 +1,2 @@
 export { explain, explainRounded } from './explain';
-export * from './showing';
+export * from './answerPhrases';

@@ -1,4 +1,4 @@
-export { faultInFigures } from './checking';
-export { pansFor } from './pans';
-export { glanceAt, otherFormOf, stepPictures } from './presenting';
-export { hasTypedFraction, workSum } from './working';
+export { faultInFigures } from './checkSum';
+export { pansFor } from './balancePans';
+export { otherFormOf, stepPictures, thumbnailFor } from './answerExtras';
+export { explainSum, hasTypedFraction } from './explainSum';

@@ -1,18 +1,18 @@
-/** Powers and roots: exact wherever the result is a ratio of ordinary length. */
+/** Powers and roots: exact wherever the result is a rational of ordinary length. */
 import {
+  absBigInt,
+  absRational,
   isWhole,
   ONE,
   opposite,
-  type Ratio,
-  ratio,
+  type Rational,
+  rational,
   refuse,
-  sizeOf,
   tenTo,
-  unsigned,
 } from '@/services/numbers';
-import type { Span } from '@/types/working';
+import type { TextRange } from '@/types/outcome';
 
-import { type Quantity, settled } from './quantity';
+import { limitPrecision, type Quantity } from './quantity';
 import { bitsIn, seriesPower } from './series';
 
 /** A result estimated past this is sure to have over 100 digits, so it is never built. */
@@ -32,35 +32,37 @@ function wholeRoot(whole: bigint, degree: bigint): bigint | null {
   }
 }
 
-function exactPower(base: Ratio, exponent: Ratio): Ratio | null {
-  if (base.top === base.bottom) return ONE;
-  const top = wholeRoot(base.top, exponent.bottom);
-  const bottom = top === null ? null : wholeRoot(base.bottom, exponent.bottom);
-  if (top === null || bottom === null) return null;
-  const count = sizeOf(exponent.top);
-  if (bitsIn(top > bottom ? top : bottom) * count > MOST_EXACT_BITS) return null;
-  return exponent.top < 0n
-    ? ratio(bottom ** count, top ** count)
-    : ratio(top ** count, bottom ** count);
+function exactPower(base: Rational, exponent: Rational): Rational | null {
+  if (base.numerator === base.denominator) return ONE;
+  const numerator = wholeRoot(base.numerator, exponent.denominator);
+  const denominator = numerator === null ? null : wholeRoot(base.denominator, exponent.denominator);
+  if (numerator === null || denominator === null) return null;
+  const count = absBigInt(exponent.numerator);
+  if (bitsIn(numerator > denominator ? numerator : denominator) * count > MOST_EXACT_BITS)
+    return null;
+  return exponent.numerator < 0n
+    ? rational(denominator ** count, numerator ** count)
+    : rational(numerator ** count, denominator ** count);
 }
 
-export function raised(base: Quantity, exponent: Quantity, place: Span): Quantity {
-  const about = base.about || exponent.about;
-  const { top, bottom } = exponent.value;
-  if (base.value.top === 0n) {
-    if (top <= 0n) refuse({ key: top === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor', place });
+export function raiseToPower(base: Quantity, exponent: Quantity, textRange: TextRange): Quantity {
+  const approximate = base.approximate || exponent.approximate;
+  const { numerator, denominator } = exponent.value;
+  if (base.value.numerator === 0n) {
+    if (numerator <= 0n)
+      refuse({ key: numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor', textRange });
     return base;
   }
-  const negative = base.value.top < 0n;
-  if (negative && (bottom % 2n === 0n || (exponent.about && !isWhole(exponent.value)))) {
-    refuse({ key: 'sum.negativeRoot', place });
+  const negative = base.value.numerator < 0n;
+  if (negative && (denominator % 2n === 0n || (exponent.approximate && !isWhole(exponent.value)))) {
+    refuse({ key: 'sum.negativeRoot', textRange });
   }
-  if (base.about && sizeOf(top) > LARGEST_ABOUT_EXPONENT * bottom) {
-    refuse({ key: 'sum.tooBig', place });
+  if (base.approximate && absBigInt(numerator) > LARGEST_ABOUT_EXPONENT * denominator) {
+    refuse({ key: 'sum.tooBig', textRange });
   }
-  const exact = exactPower(unsigned(base.value), exponent.value);
-  const size = exact ?? seriesPower(unsigned(base.value), exponent.value);
-  if (typeof size === 'string') refuse({ key: size, place });
-  const value = negative && top % 2n !== 0n ? opposite(size) : size;
-  return settled(value, about || exact === null, false, place);
+  const exact = exactPower(absRational(base.value), exponent.value);
+  const size = exact ?? seriesPower(absRational(base.value), exponent.value);
+  if (typeof size === 'string') refuse({ key: size, textRange });
+  const value = negative && numerator % 2n !== 0n ? opposite(size) : size;
+  return limitPrecision(value, approximate || exact === null, false, textRange);
 }

@@ -1,25 +1,25 @@
 /** A value inside a sum, and the four operations that keep it exact for as long as it can be. */
 import {
+  absBigInt,
+  absRational,
   compare,
   exactText,
   fractionText,
   HUNDRED,
   OPERATE,
-  type Ratio,
+  type Rational,
   refuse,
-  sizeOf,
   tenTo,
   times,
   toSignificant,
-  unsigned,
   ZERO,
 } from '@/services/numbers';
-import type { Basic, Span } from '@/types/working';
+import type { BasicOperator, TextRange } from '@/types/outcome';
 
 export interface Quantity {
   /** For a percentage, its hundredths: 15% holds 0.15. */
-  readonly value: Ratio;
-  readonly about: boolean;
+  readonly value: Rational;
+  readonly approximate: boolean;
   readonly percent: boolean;
 }
 
@@ -27,33 +27,51 @@ const LARGEST = tenTo(100);
 const KEPT_DIGITS = 30;
 const CANCELLED = tenTo(25);
 
-export function checkSize({ top, bottom }: Ratio, place: Span): void {
-  const size = sizeOf(top);
-  if (size > LARGEST && size > LARGEST * bottom) refuse({ key: 'sum.tooBig', place });
-  if (bottom > LARGEST && size * LARGEST < bottom) refuse({ key: 'sum.tooSmall', place });
+export function checkSize({ numerator, denominator }: Rational, textRange: TextRange): void {
+  const size = absBigInt(numerator);
+  if (size > LARGEST && size > LARGEST * denominator) refuse({ key: 'sum.tooBig', textRange });
+  if (denominator > LARGEST && size * LARGEST < denominator)
+    refuse({ key: 'sum.tooSmall', textRange });
 }
 
 /** Keeps a value exact unless it already is not, or its exact form passes 100 digits. */
-export function settled(exact: Ratio, wasAbout: boolean, percent: boolean, place: Span): Quantity {
-  const about = wasAbout || sizeOf(exact.top) > LARGEST || exact.bottom > LARGEST;
-  const value = about ? toSignificant(exact, KEPT_DIGITS) : exact;
-  checkSize(value, place);
-  return { value, about, percent };
+export function limitPrecision(
+  exact: Rational,
+  wasApproximate: boolean,
+  percent: boolean,
+  textRange: TextRange
+): Quantity {
+  const approximate =
+    wasApproximate || absBigInt(exact.numerator) > LARGEST || exact.denominator > LARGEST;
+  const value = approximate ? toSignificant(exact, KEPT_DIGITS) : exact;
+  checkSize(value, textRange);
+  return { value, approximate, percent };
 }
 
-export function combined(work: Basic, a: Quantity, b: Quantity, place: Span): Quantity {
-  const value = OPERATE[work](a.value, b.value);
-  const about = a.about || b.about;
+export function applyOperator(
+  operator: BasicOperator,
+  a: Quantity,
+  b: Quantity,
+  textRange: TextRange
+): Quantity {
+  const value = OPERATE[operator](a.value, b.value);
+  const approximate = a.approximate || b.approximate;
   // What is left when two inexact values cancel is only their rounding error.
   const cancels =
-    about &&
-    (work === 'add' || work === 'subtract') &&
-    compare({ top: sizeOf(value.top) * CANCELLED, bottom: value.bottom }, unsigned(a.value)) < 0;
-  return settled(cancels ? ZERO : value, about, a.percent && b.percent, place);
+    approximate &&
+    (operator === 'add' || operator === 'subtract') &&
+    compare(
+      { numerator: absBigInt(value.numerator) * CANCELLED, denominator: value.denominator },
+      absRational(a.value)
+    ) < 0;
+  return limitPrecision(cancels ? ZERO : value, approximate, a.percent && b.percent, textRange);
 }
 
-export function quantityText({ value, about, percent }: Quantity, inFractions: boolean): string {
+export function quantityText(
+  { value, approximate, percent }: Quantity,
+  inFractions: boolean
+): string {
   const shown = percent ? times(value, HUNDRED) : value;
-  const text = inFractions && !about ? fractionText(shown) : exactText(shown);
-  return (about ? text.replace(/^-?/, '$&~') : text) + (percent ? '%' : '');
+  const text = inFractions && !approximate ? fractionText(shown) : exactText(shown);
+  return (approximate ? text.replace(/^-?/, '$&~') : text) + (percent ? '%' : '');
 }

@@ -1,31 +1,31 @@
 /** Names the real reason why a pair is the next thing to work out. */
 import type { MessageKey } from '@/types/phrase';
 
-import { type Branch, isAdditive, type Pair } from './tree';
+import { type BinaryNode, isAdditive, type SumNode } from './syntaxTree';
 
-/** What surrounds a branch. */
-export interface Setting {
+/** What surrounds a node. */
+export interface NodeContext {
   /** The nearest operator or sign above it, within the same brackets. */
-  readonly parent: Branch | null;
+  readonly parent: SumNode | null;
   /** The + or − that stands before its term, and so has to wait. */
   readonly waiting: 'add' | 'subtract' | null;
   /** It is in brackets, with more of the sum outside them. */
   readonly enclosed: boolean;
 }
 
-export const ALONE: Setting = { parent: null, waiting: null, enclosed: false };
+export const ROOT_CONTEXT: NodeContext = { parent: null, waiting: null, enclosed: false };
 
 /** Null where nothing else competes to go first. */
 export function orderRule(
-  work: Pair['work'],
-  { parent, waiting, enclosed }: Setting
+  operator: BinaryNode['operator'],
+  { parent, waiting, enclosed }: NodeContext
 ): MessageKey | null {
   if (parent === null) return enclosed ? 'rule.bracketsFirst' : null;
-  if (work === 'power') {
-    if (parent.kind !== 'pair') return 'rule.powerBeforeSign';
-    return parent.work === 'power' ? 'rule.topPowerFirst' : 'rule.powersFirst';
+  if (operator === 'power') {
+    if (parent.kind !== 'binary') return 'rule.powerBeforeSign';
+    return parent.operator === 'power' ? 'rule.topPowerFirst' : 'rule.powersFirst';
   }
-  if (work === 'add' || work === 'subtract') return 'rule.leftToRight';
-  const later = waiting ?? (isAdditive(parent) ? parent.work : null);
-  return later ? `rule.${work}Before.${later}` : 'rule.leftToRight';
+  if (operator === 'add' || operator === 'subtract') return 'rule.leftToRight';
+  const later = waiting ?? (isAdditive(parent) ? parent.operator : null);
+  return later ? `rule.${operator}Before.${later}` : 'rule.leftToRight';
 }

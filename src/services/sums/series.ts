@@ -1,5 +1,5 @@
 /** x to the power y as exp(y · ln x), in binary fixed point, for powers that are not exact. */
-import { type Ratio, sizeOf } from '@/services/numbers';
+import { absBigInt, type Rational } from '@/services/numbers';
 
 /** About 43 digits: 30 to keep, and the rest as guards. */
 const PRECISION = 144n;
@@ -10,15 +10,15 @@ const LARGEST_LOG = 231n;
 
 export const bitsIn = (whole: bigint): bigint => BigInt(whole.toString(2).length);
 
-/** ln(top ÷ bottom) by the series for atanh, which is quick when the two are close. */
-function lnNearOne(top: bigint, bottom: bigint, bits: bigint): bigint {
-  const z = (sizeOf(top - bottom) << bits) / (top + bottom);
+/** ln(top ÷ denominator) by the series for atanh, which is quick when the two are close. */
+function lnNearOne(numerator: bigint, denominator: bigint, bits: bigint): bigint {
+  const z = (absBigInt(numerator - denominator) << bits) / (numerator + denominator);
   const zSquared = (z * z) >> bits;
   let total = 0n;
   for (let term = z, odd = 1n; term > 0n; term = (term * zSquared) >> bits, odd += 2n) {
     total += term / odd;
   }
-  return top < bottom ? -2n * total : 2n * total;
+  return numerator < denominator ? -2n * total : 2n * total;
 }
 
 let fullLn2: bigint | undefined;
@@ -28,17 +28,17 @@ function ln2(bits: bigint): bigint {
   return fullLn2 >> (LN2_BITS - bits);
 }
 
-function ln({ top, bottom }: Ratio, bits: bigint): bigint {
-  const doublings = bitsIn(top) - bitsIn(bottom);
+function ln({ numerator, denominator }: Rational, bits: bigint): bigint {
+  const doublings = bitsIn(numerator) - bitsIn(denominator);
   const rest =
     doublings < 0n
-      ? lnNearOne(top << -doublings, bottom, bits)
-      : lnNearOne(top, bottom << doublings, bits);
+      ? lnNearOne(numerator << -doublings, denominator, bits)
+      : lnNearOne(numerator, denominator << doublings, bits);
   return doublings * ln2(bits) + rest;
 }
 
-function exp(log: bigint): Ratio {
-  const size = sizeOf(log);
+function exp(log: bigint): Rational {
+  const size = absBigInt(log);
   const doublings = size / ln2(PRECISION);
   const rest = size % ln2(PRECISION);
   const one = 1n << PRECISION;
@@ -47,14 +47,19 @@ function exp(log: bigint): Ratio {
     total += term;
   }
   const growToFit = total << doublings;
-  return log < 0n ? { top: one, bottom: growToFit } : { top: growToFit, bottom: one };
+  return log < 0n
+    ? { numerator: one, denominator: growToFit }
+    : { numerator: growToFit, denominator: one };
 }
 
 /** For a positive base. The result is not in lowest terms: round it before using it. */
-export function seriesPower(base: Ratio, exponent: Ratio): Ratio | 'sum.tooBig' | 'sum.tooSmall' {
+export function seriesPower(
+  base: Rational,
+  exponent: Rational
+): Rational | 'sum.tooBig' | 'sum.tooSmall' {
   // A large exponent magnifies any error in the logarithm, so that gets more bits.
-  const extra = bitsIn(sizeOf(exponent.top) / exponent.bottom);
-  const log = (ln(base, PRECISION + extra) * exponent.top) / (exponent.bottom << extra);
-  if (sizeOf(log) > LARGEST_LOG << PRECISION) return log > 0n ? 'sum.tooBig' : 'sum.tooSmall';
+  const extra = bitsIn(absBigInt(exponent.numerator) / exponent.denominator);
+  const log = (ln(base, PRECISION + extra) * exponent.numerator) / (exponent.denominator << extra);
+  if (absBigInt(log) > LARGEST_LOG << PRECISION) return log > 0n ? 'sum.tooBig' : 'sum.tooSmall';
   return exp(log);
 }

@@ -1,14 +1,14 @@
 /** Checks the fields of a time question, and records its steps. */
-import { refuse, type Worksheet } from '@/services/numbers';
+import { refuse, type StepRecorder } from '@/services/numbers';
 import type { MessageKey, Phrase } from '@/types/phrase';
 
 import { minutesOf, timeText } from './clock';
-import type { Leg } from './journey';
-import { LONGEST_MINUTES, readTime } from './reading';
+import { LONGEST_MINUTES, parseTypedTime } from './parseTypedTime';
+import type { TimeJump } from './timeJumps';
 
-export function timeIn(field: string, time: string): number {
-  const reading = readTime(time);
-  return reading.ok ? minutesOf(reading.value) : refuse({ ...reading.refusal, field });
+export function requireTime(field: string, time: string): number {
+  const parsed = parseTypedTime(time);
+  return parsed.ok ? minutesOf(parsed.value) : refuse({ ...parsed.refusal, field });
 }
 
 export function requireDuration(field: string, minutes: number): number {
@@ -19,10 +19,15 @@ export function requireDuration(field: string, minutes: number): number {
   return Number.isInteger(minutes) ? minutes : refuse({ key: 'time.partMinutes', field });
 }
 
-export function noteLeg(sheet: Worksheet, rule: MessageKey, leg: Leg, line: Phrase): void {
-  sheet.note(rule, timeText(leg.from), timeText(leg.to), {
+export function recordJump(
+  recorder: StepRecorder,
+  rule: MessageKey,
+  jump: TimeJump,
+  line: Phrase
+): void {
+  recorder.record(rule, timeText(jump.from), timeText(jump.to), {
     pictogram: 'clock',
-    operands: [String(leg.minutes)],
+    operands: [String(jump.minutes)],
     line,
   });
 }

@@ -1,5 +1,10 @@
 export * from './clock';
 export { requireDuration } from './fields';
-export { explainAddDurations, measureBetween } from './measuring';
-export { moveAlong, plainly } from './moving';
-export { type DurationInput, LONGEST_MINUTES, parseDuration, readTime } from './reading';
+export { explainAddDurations, explainDifference } from './measuring';
+export { dayPartPhrase, explainElapsed } from './moving';
+export {
+  type DurationInput,
+  LONGEST_MINUTES,
+  parseDuration,
+  parseTypedTime,
+} from './parseTypedTime';

@@ -1,13 +1,13 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a length of time. */
-import { asDecimal, exactText, LIMITS, ratio, refuse, Worksheet } from '@/services/numbers';
+import { asDecimal, exactText, LIMITS, rational, refuse, StepRecorder } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
 import type { MessageKey, PhraseValue, PhraseValues } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
-import type { Explained } from '@/types/working';
 
 import { DAY, HALF_DAY, HOUR, hoursAndMinutes, timeText } from './clock';
-import { noteLeg, requireDuration, timeIn } from './fields';
-import { atTime, clockOf, journeyPictures, legsOf, timelineOf } from './journey';
+import { recordJump, requireDuration, requireTime } from './fields';
+import { atTime, clockOf, jumpPictures, timeJumpsOf, timelineOf } from './timeJumps';
 
 const lasting = (minutes: number): PhraseValue => ({ minutes });
 const totalOf = (lengths: readonly number[]): number => lengths.reduce((a, b) => a + b, 0);
@@ -16,28 +16,28 @@ const added = (lengths: readonly number[]): PhraseValue => ({
   joiner: '+',
 });
 
-function noteTotal(sheet: Worksheet, rule: MessageKey, all: readonly number[]): void {
+function recordTotal(recorder: StepRecorder, rule: MessageKey, all: readonly number[]): void {
   const lengths = all.filter((length) => length > 0);
   if (lengths.length < 2) return;
   const total = totalOf(lengths);
-  sheet.note(rule, lengths.join('+'), String(total), {
+  recorder.record(rule, lengths.join('+'), String(total), {
     line: { key: 'time.makes', values: { parts: added(lengths), result: lasting(total) } },
   });
 }
 
 function lengthAnswer(
   minutes: number,
-  sheet: Worksheet,
+  recorder: StepRecorder,
   asked: PhraseValue,
   pictures: Picture[]
 ): Explained {
-  const reusableValue = exactText(ratio(BigInt(minutes), BigInt(HOUR)));
+  const reusableValue = exactText(rational(BigInt(minutes), BigInt(HOUR)));
   const values = { hours: asDecimal(reusableValue) };
   return {
     ok: true,
     kind: 'time',
     result: String(minutes),
-    steps: sheet.steps,
+    steps: recorder.steps,
     summary: {
       asked,
       found: lasting(minutes),
@@ -64,9 +64,9 @@ function askAboutMidnight(
   ]);
 }
 
-export function measureBetween(question: QuestionOfMode<'difference'>): Explained {
-  const start = timeIn('start', question.start);
-  const end = timeIn('end', question.end) + (question.nextDay ? DAY : 0);
+export function explainDifference(question: QuestionOfMode<'difference'>): Explained {
+  const start = requireTime('start', question.start);
+  const end = requireTime('end', question.end) + (question.nextDay ? DAY : 0);
   const rest = requireDuration('breakMin', question.breakMin ?? 0);
   if (end < start) askAboutMidnight(question, start, end);
   const span = end - start;
@@ -74,18 +74,18 @@ export function measureBetween(question: QuestionOfMode<'difference'>): Explaine
     refuse({ key: 'time.breakTooLong', values: { span: lasting(span) }, field: 'breakMin' });
   }
 
-  const sheet = new Worksheet();
-  const legs = legsOf(start, span, 1);
-  for (const leg of legs) {
-    noteLeg(sheet, `time.difference.${leg.name}`, leg, {
+  const recorder = new StepRecorder();
+  const jumps = timeJumpsOf(start, span, 1);
+  for (const jump of jumps) {
+    recordJump(recorder, `time.difference.${jump.name}`, jump, {
       key: 'time.difference.line',
-      values: { from: atTime(leg.from), to: atTime(leg.to), result: lasting(leg.minutes) },
+      values: { from: atTime(jump.from), to: atTime(jump.to), result: lasting(jump.minutes) },
     });
   }
-  noteTotal(
-    sheet,
+  recordTotal(
+    recorder,
     'rule.addJumps',
-    legs.map((leg) => leg.minutes)
+    jumps.map((jump) => jump.minutes)
   );
 
   const times: PhraseValues = { from: atTime(start), to: atTime(end) };
@@ -95,16 +95,16 @@ export function measureBetween(question: QuestionOfMode<'difference'>): Explaine
   };
   if (rest > 0) {
     const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
-    sheet.note('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
+    recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
       line: { key: 'time.difference.breakLine', values },
     });
     asked = { key: 'time.difference.askedWithBreak', values: { asked, rest: lasting(rest) } };
   }
-  return lengthAnswer(span - rest, sheet, asked, journeyPictures(start, legs));
+  return lengthAnswer(span - rest, recorder, asked, jumpPictures(start, jumps));
 }
 
 /** Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step. */
-function noteMinutes(sheet: Worksheet, all: readonly number[]): void {
+function recordMinutes(recorder: StepRecorder, all: readonly number[]): void {
   const bare = (minutes: number): PhraseValue => ({
     key: 'time.short.minutes',
     values: { number: String(minutes) },
@@ -113,12 +113,12 @@ function noteMinutes(sheet: Worksheet, all: readonly number[]): void {
   const total = totalOf(lengths);
   if (lengths.length > 1) {
     const parts: PhraseValue = { list: lengths.map(bare), joiner: '+' };
-    sheet.note('time.addDurations.minutes', lengths.join('+'), String(total), {
+    recorder.record('time.addDurations.minutes', lengths.join('+'), String(total), {
       line: { key: 'time.makes', values: { parts, result: bare(total) } },
     });
   }
   if (total >= HOUR) {
-    sheet.note('time.addDurations.exchange', String(total), String(total), {
+    recorder.record('time.addDurations.exchange', String(total), String(total), {
       line: { key: 'time.makes', values: { parts: bare(total), result: lasting(total) } },
     });
   }
@@ -133,14 +133,14 @@ export function explainAddDurations({ durationsMin }: QuestionOfMode<'addDuratio
   const lengths = durationsMin.map((length) => requireDuration(field, length));
   const total = requireDuration(field, totalOf(lengths));
 
-  const sheet = new Worksheet();
+  const recorder = new StepRecorder();
   const minutes = lengths.map((length) => hoursAndMinutes(length)[1]);
   const hours = lengths.map((length, row) => length - minutes[row]);
-  noteTotal(sheet, 'time.addDurations.hours', hours);
-  noteMinutes(sheet, minutes);
-  noteTotal(sheet, 'time.addDurations.together', [totalOf(hours), totalOf(minutes)]);
+  recordTotal(recorder, 'time.addDurations.hours', hours);
+  recordMinutes(recorder, minutes);
+  recordTotal(recorder, 'time.addDurations.together', [totalOf(hours), totalOf(minutes)]);
 
   const running = new Set([0, ...lengths.map((_, row) => totalOf(lengths.slice(0, row + 1)))]);
   const pictures = [clockOf(0, total), ...timelineOf([...running], lasting)];
-  return lengthAnswer(total, sheet, added(lengths), pictures);
+  return lengthAnswer(total, recorder, added(lengths), pictures);
 }

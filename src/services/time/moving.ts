@@ -1,15 +1,15 @@
 /** "When does it end?" and "When do I leave?": moving along the clock by a length of time. */
-import { Worksheet } from '@/services/numbers';
+import { StepRecorder } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
-import type { Explained } from '@/types/working';
 
 import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from './clock';
-import { noteLeg, requireDuration, timeIn } from './fields';
-import { atTime, journeyPictures, legsOf } from './journey';
+import { recordJump, requireDuration, requireTime } from './fields';
+import { atTime, jumpPictures, timeJumpsOf } from './timeJumps';
 
 /** "5:42 in the evening", "noon". */
-export function plainly(minutes: number): Phrase {
+export function dayPartPhrase(minutes: number): Phrase {
   const [hour, minute] = hoursAndMinutes(minutes);
   const time = { text: `${dialHour(hour)}:${twoDigits(minute)}` };
   return { key: `time.dayPart.${dayPartOf(minutes)}`, values: { time } };
@@ -23,23 +23,24 @@ function whichDay(daysLater: number): Phrase[] {
     : [{ key: count === 1 ? `${key}.one` : `${key}.more`, values: { days: String(count) } }];
 }
 
-export function moveAlong(question: QuestionOfMode<'elapsed' | 'countBack'>): Explained {
+export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>): Explained {
   const { mode } = question;
-  const start = mode === 'elapsed' ? timeIn('start', question.start) : timeIn('end', question.end);
+  const start =
+    mode === 'elapsed' ? requireTime('start', question.start) : requireTime('end', question.end);
   const length = requireDuration('durationMin', question.durationMin);
   const direction = mode === 'elapsed' ? 1 : -1;
   const end = start + direction * length;
-  const legs = legsOf(start, length, direction);
+  const jumps = timeJumpsOf(start, length, direction);
 
-  const sheet = new Worksheet();
-  for (const leg of legs) {
-    noteLeg(sheet, `time.${mode}.${leg.name}`, leg, {
-      key: leg.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`,
+  const recorder = new StepRecorder();
+  for (const jump of jumps) {
+    recordJump(recorder, `time.${mode}.${jump.name}`, jump, {
+      key: jump.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`,
       values: {
-        from: atTime(leg.from),
-        length: { minutes: leg.minutes },
-        result: atTime(leg.to),
-        left: { minutes: Math.abs(end - leg.to) },
+        from: atTime(jump.from),
+        length: { minutes: jump.minutes },
+        result: atTime(jump.to),
+        left: { minutes: Math.abs(end - jump.to) },
       },
     });
   }
@@ -51,7 +52,7 @@ export function moveAlong(question: QuestionOfMode<'elapsed' | 'countBack'>): Ex
     kind: 'time',
     result: timeText(end),
     daysLater,
-    steps: sheet.steps,
+    steps: recorder.steps,
     summary: {
       asked: {
         key: `time.${mode}.asked`,
@@ -59,8 +60,8 @@ export function moveAlong(question: QuestionOfMode<'elapsed' | 'countBack'>): Ex
       },
       found: { list: [atTime(end), ...day], joiner: ',' },
       headlines: [{ key: `time.${mode}.answer`, values: { time: atTime(end) } }, ...day],
-      notes: [plainly(wrapped(end, DAY))],
-      pictures: journeyPictures(start, legs),
+      notes: [dayPartPhrase(wrapped(end, DAY))],
+      pictures: jumpPictures(start, jumps),
     },
   };
 }

@@ -2,17 +2,17 @@
 import {
   asDecimal,
   asTerm,
+  catchRefusal,
   isOperator,
   isPlainNumber,
   LIMITS,
-  orRefused,
 } from '@/services/numbers';
 import { explain } from '@/services/questions';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
+import type { Explained, Refused } from '@/types/outcome';
 import type { MessageKey } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { Separator } from '@/types/settings';
-import type { Explained, Refused } from '@/types/working';
 
 import {
   deleted,
@@ -47,7 +47,7 @@ export const questionOf = ({ text, carried }: Draft): SumQuestion =>
 
 /** Applies an edit, or keeps everything and says why not. */
 function edited(calculator: CalculatorState, edit: () => Draft): CalculatorState {
-  const draft = orRefused(edit);
+  const draft = catchRefusal(edit);
   if ('refusal' in draft) return { ...calculator, message: draft };
   if (draft.text === calculator.draft.text && !calculator.answer)
     return { ...calculator, draft, message: null };
@@ -144,13 +144,13 @@ export function applyPaste(
     edited(calculator, () =>
       inserted(calculator.answer ? BLANK_CALCULATOR.draft : calculator.draft, text)
     );
-  const reading = parseTypedSum(pasted, separator);
-  if (reading.ok) return put(reading.value);
-  const mends = reading.mends
+  const parsed = parseTypedSum(pasted, separator);
+  if (parsed.ok) return put(parsed.value);
+  const mends = parsed.mends
     .map(put)
     .filter((next) => !next.message)
     .map((next) => questionOf(next.draft));
-  return { ...calculator, message: { ...reading, mends } };
+  return { ...calculator, message: { ...parsed, mends } };
 }
 
 /** A number from another screen joins a sum that is waiting for one, or else starts a new sum. */

@@ -1,5 +1,5 @@
 /** The sum while it is being typed, and the edits that it allows. */
-import { LIMITS, previousAnswerToken, refuse, type Token, tokensOf } from '@/services/numbers';
+import { LIMITS, previousAnswerToken, refuse, type Token, tokenise } from '@/services/numbers';
 import { faultInFigures } from '@/services/sums';
 import { isDigit } from '@/types/keys';
 
@@ -17,25 +17,25 @@ export const draftOf = (text: string, carried?: string): Draft => ({
 });
 
 const previousAnswerIn = ({ text, carried }: Draft): Token | undefined =>
-  carried ? previousAnswerToken(tokensOf(text), carried) : undefined;
+  carried ? previousAnswerToken(tokenise(text), carried) : undefined;
 
-function checkLimits(next: Draft, place: Token | undefined): void {
+function checkLimits(next: Draft, textRange: Token | undefined): void {
   if (next.text.length - (next.carried?.length ?? 0) > LIMITS.sumLength) {
     refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
   }
-  const tokens = tokensOf(next.text);
+  const tokens = tokenise(next.text);
   const earlier = previousAnswerToken(tokens, next.carried);
   let depth = 0;
   for (const token of tokens) {
     depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
     if (depth > LIMITS.bracketDepth) {
-      refuse({ key: 'sum.tooDeep', values: { most: String(LIMITS.bracketDepth) }, place });
+      refuse({ key: 'sum.tooDeep', values: { most: String(LIMITS.bracketDepth) }, textRange });
     }
     if (token.kind !== 'number' || token === earlier) continue;
     const fault = faultInFigures(token.text);
-    if (fault) refuse({ key: fault, place });
+    if (fault) refuse({ key: fault, textRange });
     if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
-      refuse({ key: 'number.tooLong', values: { most: String(LIMITS.typedDigits) }, place });
+      refuse({ key: 'number.tooLong', values: { most: String(LIMITS.typedDigits) }, textRange });
     }
   }
 }
@@ -46,10 +46,10 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   const front = text.slice(0, cursor - over) + put;
   const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
   if (draft.carried && !previousAnswerIn(next))
-    refuse({ key: 'typing.carriedWhole', place: previousAnswerIn(draft) });
+    refuse({ key: 'typing.carriedWhole', textRange: previousAnswerIn(draft) });
   checkLimits(
     next,
-    tokensOf(text).find(({ start, end }) => start < cursor && cursor <= end)
+    tokenise(text).find(({ start, end }) => start < cursor && cursor <= end)
   );
   return next;
 }
@@ -73,7 +73,7 @@ export function withOperator(draft: Draft, operator: string, simple: boolean): D
   const front = draft.text.slice(0, draft.cursor);
   const kept = front.replace(/[-+*/^]+$/, '');
   const pending = front.length - kept.length;
-  const followsValue = tokensOf(kept).pop()?.endsValue;
+  const followsValue = tokenise(kept).pop()?.endsValue;
 
   const isSign = operator === '-' && followsValue && pending > 0 && !simple;
   return inserted(draft, operator, isSign ? pending - 1 : pending);

@@ -1,10 +1,10 @@
 /** Every question that is asked in a form, described as data, and how its entries are read. */
-import { fractionText, HUNDRED, readNumber, times, valueOf } from '@/services/numbers';
-import { type DurationInput, parseDuration, readTime } from '@/services/time';
+import { fractionText, HUNDRED, parseRational, parseTypedNumber, times } from '@/services/numbers';
+import { type DurationInput, parseDuration, parseTypedTime } from '@/services/time';
+import type { ParseResult } from '@/types/outcome';
 import type { MessageKey } from '@/types/phrase';
 import type { Question } from '@/types/question';
 import type { Separator } from '@/types/settings';
-import type { Reading } from '@/types/working';
 
 export type FormMode = Exclude<Question['mode'], 'sum'>;
 
@@ -90,7 +90,7 @@ const BLANK_ENTRIES: Partial<Record<FieldKind, FieldInput>> = {
 export const blankInput = ({ kind }: FieldSpec): FieldInput => BLANK_ENTRIES[kind] ?? '';
 
 /** `row` says which of several lengths a refusal is about. */
-export type FieldParseResult = Reading<unknown> & { readonly row?: number };
+export type FieldParseResult = ParseResult<unknown> & { readonly row?: number };
 
 function parseDurations(
   kind: FieldKind,
@@ -99,10 +99,9 @@ function parseDurations(
 ): FieldParseResult {
   const lengths: number[] = [];
   for (const [row, typed] of rows.entries()) {
-    const reading = parseDuration(typed, separator);
-    if (reading.ok) lengths.push(reading.value);
-    else if (kind === 'length' || reading.refusal.key !== 'time.noLength')
-      return { ...reading, row };
+    const parsed = parseDuration(typed, separator);
+    if (parsed.ok) lengths.push(parsed.value);
+    else if (kind === 'length' || parsed.refusal.key !== 'time.noLength') return { ...parsed, row };
   }
   return { ok: true, value: kind === 'lengths' ? lengths : lengths[0] };
 }
@@ -114,12 +113,12 @@ export function parseField(
 ): FieldParseResult {
   if (typeof entry === 'boolean') return { ok: true, value: entry };
   if (typeof entry !== 'string') return parseDurations(kind, entry, separator);
-  if (kind === 'time') return readTime(entry);
-  const reading = readNumber(entry, separator);
-  if (kind !== 'percent' || !reading.ok || entry.includes('%') || !/^\d+\|\d+$/.test(reading.value))
-    return reading;
+  if (kind === 'time') return parseTypedTime(entry);
+  const parsed = parseTypedNumber(entry, separator);
+  if (kind !== 'percent' || !parsed.ok || entry.includes('%') || !/^\d+\|\d+$/.test(parsed.value))
+    return parsed;
   // "1/3" is more often a third off than a third of one percent.
-  const mends = [fractionText(times(valueOf(reading.value), HUNDRED)), reading.value].map(
+  const mends = [fractionText(times(parseRational(parsed.value), HUNDRED)), parsed.value].map(
     (rate) => `${rate}%`
   );
   return { ok: false, refusal: { key: 'percent.fractionOfWhat' }, mends };

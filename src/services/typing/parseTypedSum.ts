@@ -1,7 +1,7 @@
 /** A sum copied from a worksheet, a message or a web page, turned into plain form. */
-import { LIMITS, readNumber, tidyTyping } from '@/services/numbers';
+import { LIMITS, parseTypedNumber, tidyTyping } from '@/services/numbers';
+import type { ParseResult, Refusal } from '@/types/outcome';
 import type { Separator } from '@/types/settings';
-import type { Reading, Refusal } from '@/types/working';
 
 /** Spaces and currency marks make pasted text longer than its plain form. */
 const LONGEST_PASTE = 5 * LIMITS.sumLength;
@@ -29,8 +29,8 @@ function withPlainSigns(pasted: string): string {
   return text.replace(/(?<![a-z])x(?![a-z])/gi, xIsUnknown ? '?' : '*');
 }
 
-export function parseTypedSum(pasted: string, separator: Separator): Reading<string> {
-  const refused = (refusal: Refusal): Reading<string> => ({ ok: false, refusal, mends: [] });
+export function parseTypedSum(pasted: string, separator: Separator): ParseResult<string> {
+  const refused = (refusal: Refusal): ParseResult<string> => ({ ok: false, refusal, mends: [] });
   if (pasted.length > LONGEST_PASTE) {
     return refused({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
   }
@@ -40,7 +40,7 @@ export function parseTypedSum(pasted: string, separator: Separator): Reading<str
   for (const [at, part] of withPlainSigns(pasted).split(NUMBER).entries()) {
     let readings: readonly string[] = [part.replace(/ /g, '')];
     if (at % 2 === 1) {
-      const number = readNumber(part, separator);
+      const number = parseTypedNumber(part, separator);
       if (!number.ok && number.mends.length === 0) return number;
       if (!number.ok) doubt ??= number.refusal;
       readings = number.ok ? [number.value] : number.mends;

@@ -1,5 +1,5 @@
 /** Numbers as they are said in New Zealand and Britain. */
-import { groupsOf, spaced, type Speller } from './speller';
+import { digitGroups, spaced, type Speller } from './speller';
 
 const SMALL = (
   'zero one two three four five six seven eight nine ten ' +
@@ -32,7 +32,7 @@ function belowThousand(count: number): string {
 function whole(digits: string): string {
   // Commas help only once a number is long enough to lose one's place in.
   const pause = digits.length > 4 ? ', ' : ' ';
-  const words = groupsOf(digits).map(({ count, scale }, at) => {
+  const words = digitGroups(digits).map(({ count, scale }, at) => {
     const link = scale === 0 && count < 100 ? ' and ' : pause;
     return (at > 0 ? link : '') + spaced(belowThousand(count), SCALES[scale]);
   });
@@ -47,16 +47,16 @@ export const english: Speller = {
   about: 'about',
   percent: (words) => `${words} percent`,
   whole,
-  pieces(bottom, many) {
-    if (bottom === 2) return many ? 'halves' : 'half';
-    const ordinal = whole(String(bottom))
+  pieces(denominator, many) {
+    if (denominator === 2) return many ? 'halves' : 'half';
+    const ordinal = whole(String(denominator))
       .replace(/^one (?=\w+$)/, '')
       .replace(/\w+$/, (last) => ODD_ORDINALS[last] ?? `${last.replace(/y$/, 'ie')}th`);
-    return (bottom === 4 ? 'quarter' : ordinal) + (many ? 's' : '');
+    return (denominator === 4 ? 'quarter' : ordinal) + (many ? 's' : '');
   },
-  fraction({ whole: wholes, top, bottom, pieces }) {
-    const count = wholes && top === 'one' && pieces === 'half' ? 'a' : top;
-    return spaced(wholes && `${wholes} and`, count, pieces ?? `over ${bottom}`);
+  fraction({ whole: wholes, numerator, denominator, pieces }) {
+    const count = wholes && numerator === 'one' && pieces === 'half' ? 'a' : numerator;
+    return spaced(wholes && `${wholes} and`, count, pieces ?? `over ${denominator}`);
   },
   counting: belowThousand,
   clock(hour, minute) {

@@ -1,5 +1,5 @@
 /** German numbers. The parts of a long word are joined by soft hyphens, so that it can wrap. */
-import { groupsOf, spaced, type Speller } from './speller';
+import { digitGroups, spaced, type Speller } from './speller';
 
 export const SOFT_HYPHEN = '\u00ad';
 
@@ -34,7 +34,7 @@ function belowThousand(count: number): string {
 function whole(digits: string): string {
   const nouns: string[] = [];
   const lastWord: string[] = [];
-  for (const { count, scale } of groupsOf(digits)) {
+  for (const { count, scale } of digitGroups(digits)) {
     const words = belowThousand(count);
     if (scale > 1) nouns.push(ending(words, 'eine'), NOUNS[scale - 2][count === 1 ? 0 : 1]);
     else lastWord.push(scale === 1 ? joined(ending(words, 'ein'), 'tausend') : words);
@@ -50,18 +50,18 @@ export const german: Speller = {
   about: 'ungefähr',
   percent: (words) => `${words === SMALL[1] ? 'ein' : words} Prozent`,
   whole,
-  pieces(bottom, many) {
-    if (bottom === 2) return many ? 'Halbe' : 'halb';
-    const stem = whole(String(bottom)).replace(`ein${SOFT_HYPHEN}`, '');
-    const name = stem[0].toUpperCase() + stem.slice(1) + (bottom < 20 ? 'tel' : 'stel');
-    return ODD_PIECES[bottom] ?? name;
+  pieces(denominator, many) {
+    if (denominator === 2) return many ? 'Halbe' : 'halb';
+    const stem = whole(String(denominator)).replace(`ein${SOFT_HYPHEN}`, '');
+    const name = stem[0].toUpperCase() + stem.slice(1) + (denominator < 20 ? 'tel' : 'stel');
+    return ODD_PIECES[denominator] ?? name;
   },
-  fraction({ whole: wholes, top, bottom, pieces }) {
-    const count = ending(top, 'ein');
+  fraction({ whole: wholes, numerator, denominator, pieces }) {
+    const count = ending(numerator, 'ein');
     if (wholes && pieces === 'halb') return joined(ending(wholes, 'ein'), `${count}halb`);
     return spaced(
       wholes && `${wholes} und`,
-      pieces ? `${count} ${pieces}` : `${top} durch ${bottom}`
+      pieces ? `${count} ${pieces}` : `${numerator} durch ${denominator}`
     );
   },
   counting: (count) => ending(belowThousand(count), 'eine'),

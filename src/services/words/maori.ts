@@ -1,5 +1,5 @@
 /** Numbers in te reo Māori. No word for a trillion is attested, so names stop at the billions. */
-import { groupsOf, spaced, type Speller } from './speller';
+import { digitGroups, spaced, type Speller } from './speller';
 
 const DIGIT_WORDS = 'kore tahi rua toru whā rima ono whitu waru iwa'.split(' ');
 const SCALES = ['', 'mano', 'miriona', 'piriona'];
@@ -19,7 +19,7 @@ function belowThousand(count: number): string {
 }
 
 function whole(digits: string): string {
-  const words = groupsOf(digits).map(({ count, scale }, at) => {
+  const words = digitGroups(digits).map(({ count, scale }, at) => {
     const group =
       scale > 0 ? `${asCount(belowThousand(count))} ${SCALES[scale]}` : belowThousand(count);
     if (at === 0) return group;
@@ -40,11 +40,11 @@ export const maori: Speller = {
   about: 'tata ki te',
   percent: (words) => `${words} ōrau`,
   whole,
-  pieces: (bottom) =>
-    `hau${whole(String(bottom)).replace('kotahi ', '')}`.replace(/^hau(?=\S+ tekau)/, 'hau '),
-  fraction({ whole: wholes, top, bottom, pieces }) {
-    const count = top === 'tahi' && pieces === 'haurua' ? '' : asCount(top);
-    const part = pieces ? spaced(count, pieces) : `${top} i runga i te ${bottom}`;
+  pieces: (denominator) =>
+    `hau${whole(String(denominator)).replace('kotahi ', '')}`.replace(/^hau(?=\S+ tekau)/, 'hau '),
+  fraction({ whole: wholes, numerator, denominator, pieces }) {
+    const count = numerator === 'tahi' && pieces === 'haurua' ? '' : asCount(numerator);
+    const part = pieces ? spaced(count, pieces) : `${numerator} i runga i te ${denominator}`;
     return spaced(wholes && `${wholes} me te`, part);
   },
   counting: (count) => opening(belowThousand(count)),

@@ -1,5 +1,5 @@
 /** A whole sum in words, finished or not. */
-import { type Token, tokensOf } from '@/services/numbers';
+import { type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
@@ -34,7 +34,7 @@ export function sumInWords(
   language: Language,
   linkWords: (name: LinkName) => string
 ): Spoken[] {
-  const tokens = tokensOf(text);
+  const tokens = tokenise(text);
   const spoken: Spoken[] = [];
   // A sign is said together with the number that it belongs to.
   let sign = '';

@@ -10,8 +10,8 @@ export interface Speller {
   readonly about: string;
   percent(words: string): string;
   whole(digits: string): string;
-  /** The name of the pieces that a bottom makes, or null where it has no handy one. */
-  pieces(bottom: number, many: boolean): string | null;
+  /** The name of the pieces that a denominator makes, or null where it has no handy one. */
+  pieces(denominator: number, many: boolean): string | null;
   fraction(parts: SpokenFraction): string;
   /** A number as it stands before a unit such as hours. */
   counting(count: number): string;
@@ -22,13 +22,13 @@ export interface Speller {
 export interface SpokenFraction {
   /** Each part in words; `whole` is empty unless it is a mixed number. */
   readonly whole: string;
-  readonly top: string;
-  readonly bottom: string;
+  readonly numerator: string;
+  readonly denominator: string;
   readonly pieces: string | null;
 }
 
 /** Groups of three digits that are not 0, largest first. Scale 1 is thousands, 2 millions. */
-export function groupsOf(digits: string): { count: number; scale: number }[] {
+export function digitGroups(digits: string): { count: number; scale: number }[] {
   const groups = inThrees(digits).map(Number);
   return groups
     .map((count, at) => ({ count, scale: groups.length - 1 - at }))

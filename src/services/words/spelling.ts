@@ -19,8 +19,8 @@ function wholeWords(digits: string, speller: Speller): string {
 }
 
 /** "Sixths". Past a hundred, only a thousand has a name that is easier than its digits. */
-export function piecesName(bottom: string, language: Language, many: boolean): string | null {
-  const size = Number(bottom);
+export function piecesName(denominator: string, language: Language, many: boolean): string | null {
+  const size = Number(denominator);
   const named = Number.isInteger(size) && size > 1 && (size <= 100 || size === 1000);
   return named ? SPELLERS[language].pieces(size, many) : null;
 }
@@ -31,9 +31,9 @@ function figureWords(figures: string, language: Language): string {
   if (fraction) {
     const spoken = speller.fraction({
       whole: fraction.whole && figureWords(fraction.whole, language),
-      top: fraction.top && figureWords(fraction.top, language),
-      bottom: fraction.bottom && figureWords(fraction.bottom, language),
-      pieces: piecesName(fraction.bottom, language, Number(fraction.top) !== 1),
+      numerator: fraction.numerator && figureWords(fraction.numerator, language),
+      denominator: fraction.denominator && figureWords(fraction.denominator, language),
+      pieces: piecesName(fraction.denominator, language, Number(fraction.numerator) !== 1),
     });
     return spoken.trim();
   }
@@ -46,11 +46,11 @@ function figureWords(figures: string, language: Language): string {
 
 /** For print: long German words keep their soft hyphens. */
 export function printedNumber(plain: string, language: Language): string {
-  const { negative, about, percent, figures } = partsOf(plain);
+  const { negative, approximate, percent, figures } = partsOf(plain);
   const speller = SPELLERS[language];
   const words = figureWords(figures, language);
   return spaced(
-    about && speller.about,
+    approximate && speller.about,
     negative && speller.minus,
     percent ? speller.percent(words) : words
   );

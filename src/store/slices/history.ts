@@ -1,9 +1,9 @@
 /** Past questions, newest first. */
 import type { StateCreator } from 'zustand';
 
+import type { Explained } from '@/types/outcome';
 import type { Question } from '@/types/question';
-import type { HistoryEntry } from '@/types/saved';
-import type { Explained } from '@/types/working';
+import type { HistoryEntry } from '@/types/savedData';
 
 import type { SavedDataSlice } from './savedData';
 

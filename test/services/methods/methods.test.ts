@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { meaningOf, methodsFor, sizeCheckFor } from '@/services/methods';
+import { meaningOf, methodsFor, roughEstimateFor } from '@/services/methods';
 
 import { faultsIn } from '../../support/methodCheck';
 import {
@@ -48,8 +48,8 @@ test.each([
 });
 
 test('awkward numbers get a size check, and easy ones do not', () => {
-  expect(written(sizeCheckFor(sum('19.7*5.2').steps[0]))).toBe('About 20 × 5, so about 100.');
-  expect(sizeCheckFor(sum('7*6').steps[0])).toBeUndefined();
+  expect(written(roughEstimateFor(sum('19.7*5.2').steps[0]))).toBe('About 20 × 5, so about 100.');
+  expect(roughEstimateFor(sum('7*6').steps[0])).toBeUndefined();
 });
 
 test('every + − × ÷ of whole numbers up to 9,999 has a true method with a picture', () => {

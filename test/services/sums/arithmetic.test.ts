@@ -113,7 +113,7 @@ test.each([
   ['10^-101', 'This number is too close to 0 to work out here.', '10^-101'],
 ])('%j is refused: %s', (text, message, marked, ...mends) => {
   const outcome = sum(text);
-  const { start = 0, end = 0 } = outcome.refusal.place ?? {};
+  const { start = 0, end = 0 } = outcome.refusal.textRange ?? {};
   expect(written(outcome.refusal)).toBe(message);
   expect(text.slice(start, end)).toBe(marked);
   expect(outcome.mends.map((mend) => mend.text)).toEqual(mends);

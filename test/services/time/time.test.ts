@@ -1,8 +1,15 @@
 import * as fc from 'fast-check';
 
 import { explain, summarySentences } from '@/services/questions';
-import { DAY, draggedTo, minutesOf, parseDuration, readTime, timeText } from '@/services/time';
-import { legsOf } from '@/services/time/journey';
+import {
+  DAY,
+  draggedTo,
+  minutesOf,
+  parseDuration,
+  parseTypedTime,
+  timeText,
+} from '@/services/time';
+import { timeJumpsOf } from '@/services/time/timeJumps';
 
 import { check, written } from '../../support/sums';
 
@@ -77,8 +84,8 @@ test('for every pair of minutes in a day, the jumps join up and add up', () => {
   for (let start = 0; start < DAY; start++) {
     for (let length = 0; length < DAY; length++) {
       let at = start;
-      for (const leg of legsOf(start, length, 1))
-        at = leg.from === at && leg.minutes > 0 ? at + leg.minutes : -DAY;
+      for (const jump of timeJumpsOf(start, length, 1))
+        at = jump.from === at && jump.minutes > 0 ? at + jump.minutes : -DAY;
       if (at !== start + length) wrong++;
     }
   }
@@ -112,7 +119,7 @@ test.each([
   ['9:5', undefined],
   ['13:00 am', undefined],
 ])('the time %j is %s', (text, time) => {
-  expect(readTime(text).value).toBe(time);
+  expect(parseTypedTime(text).value).toBe(time);
 });
 
 test.each([

@@ -1,0 +1,62 @@
+import type { KeyboardEvent as KeyEvent } from 'react';
+
+import type * as Phone from './hardwareKeys';
+
+const isWithin = (target: EventTarget | null, selector: string): boolean =>
+  target instanceof Element && target.closest(selector) !== null;
+
+export const listenToKeyboard: typeof Phone.listenToKeyboard = ({ onKey, onPaste }) => {
+  const listening = new AbortController();
+  const options = { signal: listening.signal, capture: true };
+  const elsewhere = 'input, [aria-modal]';
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      if (isWithin(event.target, elsewhere)) return;
+      const modified = event.ctrlKey || event.metaKey || event.altKey;
+      // On a German keyboard ^ is a dead key.
+      const key = event.key === 'Dead' && event.code === 'Backquote' ? '^' : event.key;
+      if (
+        onKey(
+          modified ? `Mod+${key}` : key,
+          isWithin(event.target, 'button, [role=tab], [role=radio]')
+        )
+      ) {
+        event.preventDefault();
+      }
+    },
+    options
+  );
+  document.addEventListener(
+    'paste',
+    (event) =>
+      isWithin(event.target, elsewhere) || onPaste?.(event.clipboardData?.getData('text') ?? ''),
+    options
+  );
+  return () => listening.abort();
+};
+
+export const onKeys: typeof Phone.onKeys = (handlers) => ({
+  onKeyDown(event: KeyEvent) {
+    if (!(event.key in handlers)) return;
+    event.preventDefault();
+    handlers[event.key]();
+  },
+});
+
+const ARROWS: Readonly<Record<string, number>> = {
+  ArrowRight: 1,
+  ArrowDown: 1,
+  ArrowLeft: -1,
+  ArrowUp: -1,
+};
+
+export const arrowsMoveFocus: object = {
+  onKeyDown(event: KeyEvent<HTMLElement>) {
+    if (!(event.key in ARROWS)) return;
+    event.preventDefault();
+    const choices = [...event.currentTarget.querySelectorAll<HTMLElement>('[tabindex]')];
+    const next = choices.indexOf(event.target as HTMLElement) + ARROWS[event.key];
+    choices.at(next % choices.length)?.focus();
+  },
+};

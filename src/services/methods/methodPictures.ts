@@ -1,0 +1,49 @@
+/** Pictures that several methods share. */
+import { digitAt, exactText, framesOf, type Rational, times } from '@/services/numbers';
+import type { Picture } from '@/types/pictures';
+
+import { isWholeUpTo, isZero, methodLine } from './method';
+
+export const MOST_ON_FRAMES = 20;
+export const LARGEST_TABLE = 12;
+const MOST_IN_BLOCKS = 9999;
+
+/** Ten-frames or base-ten blocks, for a whole number that is small enough. */
+export function amountPicture(value: Rational): Picture | undefined {
+  if (value.numerator < 0n || !isWholeUpTo(value, MOST_IN_BLOCKS)) return undefined;
+  if (value.numerator <= MOST_ON_FRAMES) return framesOf([value.numerator, 'first']);
+  const [ones, tens, hundreds, thousands] = [0, 1, 2, 3].map((place) => digitAt(value, place));
+  const says = { key: 'picture.blocks', values: { number: String(value.numerator) } } as const;
+  return { kind: 'blocks', thousands, hundreds, tens, ones, says };
+}
+
+export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
+  const says = methodLine('picture.dots', { rows: String(rows), size: String(inRow), times: '*' });
+  return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
+}
+
+export function groupsOf(groups: Rational, each: bigint, left: bigint): Picture | undefined {
+  if (isZero(groups) || !isWholeUpTo(groups, LARGEST_TABLE)) return undefined;
+  const says = methodLine('picture.groups', { groups, each: String(each), left: String(left) });
+  return {
+    kind: 'groups',
+    groups: Number(groups.numerator),
+    each: Number(each),
+    left: Number(left),
+    says,
+  };
+}
+
+export function gridOf(
+  down: readonly Rational[],
+  across: readonly Rational[],
+  sum: string
+): Picture {
+  return {
+    kind: 'grid',
+    down: down.map(exactText),
+    across: across.map(exactText),
+    cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
+    says: { key: 'picture.grid', values: { sum } },
+  };
+}

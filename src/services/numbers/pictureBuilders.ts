@@ -1,0 +1,127 @@
+/** Pictures of plain numbers that several kinds of question share. */
+import type { PhraseValue } from '@/types/phrase';
+import type { Fill, PictureOf, PieAmount, Portion } from '@/types/pictures';
+
+import { LIMITS } from './limits';
+import { exactText, fractionParts, parseRational, partsOf } from './plainForm';
+import { absRational, compare, minus, ONE, type Rational, rational, shareOf } from './rational';
+
+export const listOf = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: ',' });
+
+/** "Then" keeps "one thousand, nine hundred" from being heard as one number. */
+export const inTurn = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: 'then' });
+
+export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
+  new Array<Item>(Number(count)).fill(item);
+
+export function fitsPie(plain: string): boolean {
+  const { negative, percent, figures } = partsOf(plain);
+  const fraction = fractionParts(figures);
+  return (
+    !negative && !percent && fraction !== null && Number(fraction.denominator) <= LIMITS.pieBottom
+  );
+}
+
+export const fitsSquare = (plain: string): boolean =>
+  plain[plain.length - 1] === '%' && plain[0] !== '-' && compare(parseRational(plain), ONE) <= 0;
+
+/** Keeps the pieces as they were written, so two quarters is not drawn as a half. */
+function pieAmount(text: string): PieAmount {
+  const pieces = BigInt(fractionParts(text)?.denominator ?? 1);
+  const { numerator, denominator } = parseRational(text);
+  const count = (numerator * pieces) / denominator;
+  return {
+    text,
+    wholes: String(count / pieces),
+    filled: Number(count % pieces),
+    pieces: Number(pieces),
+  };
+}
+
+export function piesOf(fractions: readonly string[], sign?: string): PictureOf<'pies'> | undefined {
+  if (fractions.length === 0 || !fractions.every(fitsPie)) return undefined;
+  return {
+    kind: 'pies',
+    amounts: fractions.map(pieAmount),
+    sign,
+    says: { key: 'picture.pies', values: { amounts: inTurn(fractions) } },
+  };
+}
+
+export function squareOf(
+  percent: string,
+  shown: string = percent
+): PictureOf<'square'> | undefined {
+  if (!fitsSquare(percent)) return undefined;
+  return {
+    kind: 'square',
+    portions: [{ share: shareOf(parseRational(percent), ONE), fill: 'first' }],
+    says: { key: 'picture.square', values: { shaded: shown.slice(0, -1) } },
+  };
+}
+
+export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'frames'> {
+  const counters = amounts.flatMap(([count, fill]) => repeated(fill, count));
+  const gone = String(counters.filter((fill) => fill === 'gone').length);
+  const key = gone === '0' ? 'picture.frames' : 'picture.framesCrossed';
+  return {
+    kind: 'frames',
+    counters,
+    says: { key, values: { all: String(counters.length), gone } },
+  };
+}
+
+/** A number line through the stops, given in the order they are visited. */
+export function jumpsThrough(
+  route: readonly Rational[],
+  textOf: (value: Rational) => string = exactText
+): PictureOf<'jumps'> {
+  const backwards = compare(route[0], route[route.length - 1]) > 0;
+  const stops = backwards ? [...route].reverse() : route;
+  const length = minus(stops[stops.length - 1], stops[0]);
+  return {
+    kind: 'jumps',
+    backwards,
+    stops: stops.map((stop) => textOf(stop)),
+    hops: gapsIn(stops).map((gap) => ({
+      sign: backwards ? '-' : '+',
+      size: textOf(gap),
+      share: shareOf(gap, length),
+    })),
+    says: { key: 'picture.jumps', values: { stops: inTurn(route.map((stop) => textOf(stop))) } },
+  };
+}
+
+/** Marks one more number on the line, with no jump to it. */
+export const withLandmark = (
+  line: PictureOf<'jumps'>,
+  side: 'left' | 'right',
+  stop: string
+): PictureOf<'jumps'> =>
+  side === 'left'
+    ? { ...line, stops: [stop, ...line.stops], hops: [null, ...line.hops] }
+    : { ...line, stops: [...line.stops, stop], hops: [...line.hops, null] };
+
+export const gapsIn = (stops: readonly Rational[]): Rational[] =>
+  stops.slice(1).map((stop, at) => absRational(minus(stop, stops[at])));
+
+export function lineBetween(
+  low: string,
+  value: string,
+  high: string,
+  parts: number = 10
+): PictureOf<'between'> {
+  const start = parseRational(low);
+  const share = shareOf(minus(parseRational(value), start), minus(parseRational(high), start));
+  const says = { key: 'picture.between', values: { low, value, high } } as const;
+  return { kind: 'between', low, high, value, share, parts, says };
+}
+
+/** More cuts than this would blur together, so the run is drawn uncut. */
+const MOST_CUTS = 24;
+
+/** `count` equal portions of a bar that is `outOf` portions long. */
+export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion[] {
+  if (outOf <= MOST_CUTS) return repeated({ share: 1 / Number(outOf), fill }, count);
+  return count === 0n ? [] : [{ share: shareOf(rational(count), rational(outOf)), fill }];
+}

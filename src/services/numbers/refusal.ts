@@ -1,0 +1,21 @@
+/** Lets any depth of the engine give up with a message. `catchRefusal` turns that into an outcome. */
+import type { Refusal, Refused } from '@/types/outcome';
+import type { Question } from '@/types/question';
+
+// Not an Error: a refusal is ordinary, and needs no stack trace.
+class RefusalSignal {
+  constructor(readonly refused: Refused) {}
+}
+
+export function refuse(refusal: Refusal, mends: readonly Question[] = []): never {
+  throw new RefusalSignal({ ok: false, refusal, mends });
+}
+
+export function catchRefusal<Result>(work: () => Result): Result | Refused {
+  try {
+    return work();
+  } catch (thrown) {
+    if (thrown instanceof RefusalSignal) return thrown.refused;
+    throw thrown;
+  }
+}

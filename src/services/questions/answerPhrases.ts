@@ -1,0 +1,109 @@
+/** Questions, answers and steps as they are shown and spoken. */
+import {
+  asAnswer,
+  asDecimal,
+  asWorking,
+  isPlainNumber,
+  previousAnswerToken,
+  tokenise,
+} from '@/services/numbers';
+import { hasTypedFraction } from '@/services/sums';
+import type { AnswerSummary, Explained, Step } from '@/types/outcome';
+import type { Phrase, PhraseValue } from '@/types/phrase';
+import type { SumQuestion } from '@/types/question';
+import type { HistoryEntry } from '@/types/savedData';
+
+import { explainRounded } from './explain';
+
+/** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
+export function shownSum(question: SumQuestion): string {
+  const { text, carried } = question;
+  const earlier = carried && previousAnswerToken(tokenise(text), carried);
+  if (!earlier) return text;
+  return text.slice(0, earlier.start) + asDecimal(earlier.text) + text.slice(earlier.end);
+}
+
+export const shownAnswer = (
+  { result, inFractions = false }: Explained,
+  places: number | null
+): string => asAnswer(result, inFractions, places);
+
+/** "= 14" or "? = 2", in plain form. */
+export const answerLine = (answer: Explained, places: number | null): string =>
+  `${answer.kind === 'unknown' ? '?' : ''}=${shownAnswer(answer, places)}`;
+
+/** A sum with its answer, as one sentence. */
+export const answerSentence = (
+  question: SumQuestion,
+  answer: Explained,
+  places: number | null
+): PhraseValue =>
+  answer.kind === 'unknown'
+    ? { key: 'workings.missingIs', values: { number: shownAnswer(answer, places) } }
+    : shownSum(question) + answerLine(answer, places);
+
+export function ruleOf({ ruleKey, ruleValues = {} }: Step, inFractions: boolean): Phrase {
+  const values = Object.entries(ruleValues).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? asWorking(value, inFractions) : value,
+  ]);
+  return { key: ruleKey, values: Object.fromEntries(values) };
+}
+
+/** What a step does, and what the sum is afterwards. */
+export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
+  if (step.line) return [step.line];
+  const now: Phrase = {
+    key: 'workings.nowWeHave',
+    values: { sum: asWorking(step.after, inFractions) },
+  };
+  if (step.pictogram === 'balance') {
+    const [left, right] = asWorking(step.before, inFractions).split('=');
+    return [{ key: 'picture.balance', values: { left, right } }, now];
+  }
+  // "10% equals 8" would be false, and the rule has already said it in full.
+  if (step.ruleKey === 'rule.share') return [now];
+  const part = step.before.slice(step.highlightStart, step.highlightEnd);
+  const result = step.after.slice(step.resultStart, step.resultEnd);
+  const change = `${asWorking(part, inFractions)}=${step.operation === 'round' ? '~' : ''}${asWorking(result, inFractions)}`;
+  return result === step.after ? [change] : [change, now];
+}
+
+/** Links a last step that ends in a fraction to the decimal that is given as the answer. */
+export function closingDecimal(step: Step, { steps, inFractions }: Explained): Phrase | null {
+  if (inFractions || step.line || step.index < steps.length - 1) return null;
+  const result = step.after.slice(step.resultStart, step.resultEnd).replace(/[()]/g, '');
+  return asWorking(result, false).includes('|')
+    ? { key: 'workings.asDecimal', values: { number: asDecimal(result) } }
+    : null;
+}
+
+export type EntrySummary = Pick<AnswerSummary, 'asked' | 'found' | 'reusableValue'>;
+
+/** A history entry in two lines. A sum's saved result spares working it out again for every row. */
+export function summariseEntry(
+  { tokens, result, kind }: HistoryEntry,
+  places: number | null
+): EntrySummary {
+  const sumBrief = (question: SumQuestion, reusableValue: string): EntrySummary => ({
+    asked: shownSum(question),
+    found:
+      (kind === 'unknown' ? '?=' : '') +
+      asAnswer(reusableValue, hasTypedFraction(question), places),
+    reusableValue,
+  });
+  if (tokens.mode === 'sum' && isPlainNumber(result)) return sumBrief(tokens, result);
+  const outcome = explainRounded(places, tokens);
+  if (!outcome.ok) return { asked: outcome.refusal, found: '' };
+  return outcome.summary ?? sumBrief(tokens as SumQuestion, outcome.result);
+}
+
+export const summarySentences = ({
+  headlines,
+  notes = [],
+  receipt = [],
+}: AnswerSummary): PhraseValue[] => [
+  ...headlines,
+  ...notes,
+  ...receipt.flatMap(({ label, amount }) => [label, amount]),
+];

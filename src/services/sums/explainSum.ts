@@ -1,0 +1,39 @@
+/** The way into the arithmetic: text in, answer and steps out, or a refusal thrown. */
+import { LIMITS, previousAnswerToken, refuse, tokenise } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
+import type { SumQuestion } from '@/types/question';
+
+import { checkSum } from './checkSum';
+import { finish, reduce } from './reduceSum';
+import { solve } from './solveEquation';
+import { SumRewriter } from './sumRewriter';
+import { type NumberNode, parseSum } from './syntaxTree';
+
+// A step or a carried answer may be far longer than a typed sum, but has hardly more parts.
+const MOST_CHARACTERS = 50_000;
+const MOST_TOKENS = 2_500;
+
+function refuseLength(): never {
+  return refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+}
+
+export function hasTypedFraction({ text, carried }: SumQuestion): boolean {
+  if (!text.includes('|')) return false;
+  const tokens = tokenise(text);
+  const earlier = previousAnswerToken(tokens, carried);
+  return tokens.some((token) => token !== earlier && token.text.includes('|'));
+}
+
+export function explainSum(question: SumQuestion): Explained {
+  const { text } = question;
+  if (text.length > MOST_CHARACTERS) refuseLength();
+  const tokens = tokenise(text);
+  if (tokens.length > MOST_TOKENS) refuseLength();
+  checkSum(question, tokens);
+
+  const inFractions = hasTypedFraction(question);
+  if (text.includes('?') || text.includes('=')) return solve(question, tokens, inFractions);
+  const rewriter = new SumRewriter(text, tokens, inFractions);
+  const result = finish(rewriter, reduce(rewriter, parseSum(tokens)) as NumberNode);
+  return { ok: true, kind: 'arithmetic', result, steps: rewriter.steps, inFractions };
+}

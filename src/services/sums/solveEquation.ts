@@ -1,0 +1,106 @@
+/** Decides whether an equation can be solved here, and offers a form that can where it cannot. */
+import { asTerm, catchRefusal, refuse, type Token, tokenise } from '@/services/numbers';
+import type { Explained } from '@/types/outcome';
+import type { SumQuestion } from '@/types/question';
+
+import { EquationSolver } from './inverseOperations';
+import { quantityText } from './quantity';
+import { asHundredths, finish, reduce } from './reduceSum';
+import { SumRewriter } from './sumRewriter';
+import {
+  type BinaryNode,
+  isAdditive,
+  isPercent,
+  type NumberNode,
+  parseSum,
+  type SumNode,
+  withoutBrackets,
+} from './syntaxTree';
+
+/** The operations still wrapped around the "?" once everything else is worked out. */
+function pairsAround(node: SumNode): BinaryNode[] {
+  const pairs: BinaryNode[] = [];
+  for (let at = node; at.kind !== 'number' && at.kind !== 'unknown';) {
+    if (at.kind === 'binary') {
+      pairs.push(at);
+      at = at.left.kind === 'number' ? at.right : at.left;
+    } else {
+      at = at.inner;
+    }
+  }
+  return pairs;
+}
+
+const isLinear = ({ operator, left }: BinaryNode): boolean =>
+  operator !== 'power' && !(operator === 'divide' && left.kind === 'number');
+
+const isShare = (both: BinaryNode): boolean => isAdditive(both) && isPercent(both.right);
+
+/** `24 ÷ ? = 6` has the same solution as `6 × ? = 24`, as long as neither number is 0. */
+function withoutDivisor(rewriter: SumRewriter, hidden: SumNode, total: NumberNode): string | null {
+  const outer = withoutBrackets(hidden);
+  if (outer.kind !== 'binary' || outer.operator !== 'divide' || outer.left.kind !== 'number')
+    return null;
+  if (outer.left.value.numerator === 0n || total.value.numerator === 0n) return null;
+  return `${total.text}*${rewriter.textOf(outer.right)}=${outer.left.text}`;
+}
+
+function solvable(question: SumQuestion): SumQuestion[] {
+  if (question.text.includes('~')) return [];
+  return catchRefusal(() => solve(question, tokenise(question.text), false)).ok ? [question] : [];
+}
+
+function findMarks(tokens: readonly Token[]): { unknown: Token; equals: Token } {
+  const [unknown, secondUnknown] = tokens.filter((token) => token.text === '?');
+  const [equals, secondEquals] = tokens.filter((token) => token.text === '=');
+  if (secondEquals) refuse({ key: 'sum.secondEquals', textRange: secondEquals });
+  if (!unknown) refuse({ key: 'sum.needsUnknown', textRange: equals });
+  if (secondUnknown) refuse({ key: 'sum.tooTricky', textRange: secondUnknown });
+  if (!equals) refuse({ key: 'sum.needsEquals', textRange: unknown });
+  return { unknown, equals };
+}
+
+export function solve(
+  question: SumQuestion,
+  tokens: readonly Token[],
+  inFractions: boolean
+): Explained {
+  const { text } = question;
+  const { unknown, equals } = findMarks(tokens);
+  const hiddenFirst = unknown.start < equals.start;
+  const sides = [parseSum(tokens), parseSum(tokens, tokens.indexOf(equals) + 1)];
+  const rewriter = new SumRewriter(text, tokens, inFractions);
+
+  const total = reduce(rewriter, sides[hiddenFirst ? 1 : 0]) as NumberNode;
+  const totalWasSum = rewriter.steps.length > 0;
+  const hidden = reduce(rewriter, sides[hiddenFirst ? 0 : 1]);
+  const pairs = pairsAround(hidden);
+
+  if (!pairs.every(isLinear)) {
+    const mend = withoutDivisor(rewriter, hidden, total);
+    refuse(
+      { key: 'sum.tooTricky', textRange: unknown },
+      mend ? solvable({ mode: 'sum', text: mend }) : []
+    );
+  }
+  if (total.percent && pairs.some(isShare)) {
+    refuse({ key: 'sum.tooTrickyPercent', textRange: rewriter.textRangeOf(total) });
+  }
+  if (totalWasSum) {
+    const textRange = rewriter.textRangeOf(total);
+    const mend = text.slice(0, textRange.start) + total.text + text.slice(textRange.end);
+    refuse({ key: 'sum.tooTricky', textRange }, solvable({ mode: 'sum', text: mend }));
+  }
+
+  let result: string;
+  if (withoutBrackets(hidden).kind === 'unknown') {
+    result = finish(rewriter, total);
+  } else {
+    const solver = new EquationSolver(rewriter, hiddenFirst, asHundredths(rewriter, total));
+    solver.undoAll(hidden);
+    result = quantityText(solver.total, inFractions);
+  }
+  const leads = unknown.start === 0 || '(='.includes(text[unknown.start - 1]);
+  const check = text.replace('?', leads ? result : asTerm(result));
+  return { ok: true, kind: 'unknown', result, steps: rewriter.steps, inFractions, check };
+}

@@ -1,0 +1,96 @@
+/** The sum as it stands. Every change to it is recorded as a step. */
+import type { Token } from '@/services/numbers';
+import type { Pictogram, Step, StepOperation, TextRange } from '@/types/outcome';
+import type { MessageKey, PhraseValues } from '@/types/phrase';
+
+import { type Quantity, quantityText } from './quantity';
+import { type NumberNode, numberNode, type TokenRange } from './syntaxTree';
+
+export interface Reason {
+  readonly ruleKey: MessageKey;
+  readonly ruleValues?: PhraseValues;
+  readonly operation: StepOperation | null;
+  readonly operands: readonly string[];
+  readonly pictogram: Pictogram;
+}
+
+export class SumRewriter {
+  readonly steps: Step[] = [];
+  /** What now stands in each token's place. A result takes the first place of those it replaces. */
+  private readonly pieces: string[];
+
+  constructor(
+    public text: string,
+    private readonly tokens: readonly Token[],
+    readonly inFractions: boolean
+  ) {
+    this.pieces = tokens.map((token) => token.text);
+  }
+
+  /** Where a part stood in the sum as it was typed. */
+  textRangeOf({ from, to }: TokenRange): TextRange {
+    return { start: this.tokens[from].start, end: this.tokens[to - 1].end };
+  }
+
+  /** How a part reads now. */
+  textOf({ from, to }: TokenRange): string {
+    return this.pieces.slice(from, to).join('');
+  }
+
+  record(after: string, highlight: TextRange, result: TextRange, reason: Reason): void {
+    this.steps.push({
+      index: this.steps.length,
+      before: this.text,
+      highlightStart: highlight.start,
+      highlightEnd: highlight.end,
+      ruleKey: reason.ruleKey,
+      ruleValues: reason.ruleValues,
+      after,
+      resultStart: result.start,
+      resultEnd: result.end,
+      pictogram: reason.pictogram,
+      operation: reason.operation,
+      operands: reason.operands,
+    });
+    this.text = after;
+  }
+
+  /** Puts a value in place of a part, as one step. */
+  replace(part: TokenRange, quantity: Quantity, reason: Reason): NumberNode {
+    const { from, to } = this.withLeftovers(part, quantity.value.numerator === 0n);
+    let start = 0;
+    for (let at = 0; at < from; at++) start += this.pieces[at].length;
+    let end = start;
+    for (let at = from; at < to; at++) {
+      end += this.pieces[at].length;
+      this.pieces[at] = '';
+    }
+    const text = quantityText(quantity, this.inFractions);
+    const written = this.needsBrackets(text, from, to) ? `(${text})` : text;
+    this.pieces[from] = written;
+    const after = this.text.slice(0, start) + written + this.text.slice(end);
+    this.record(after, { start, end }, { start, end: start + written.length }, reason);
+    return numberNode(quantity, text, part.from, part.to);
+  }
+
+  private markAt(at: number): string {
+    return at >= 0 && at < this.tokens.length ? this.tokens[at].text : '';
+  }
+
+  /** Widens a part over the brackets that it finishes, and over a sign that would make −0. */
+  private withLeftovers({ from, to }: TokenRange, isZero: boolean): TokenRange {
+    if (this.markAt(from - 1) === '(' && this.markAt(to) === ')') {
+      return this.withLeftovers({ from: from - 1, to: to + 1 }, isZero);
+    }
+    if (isZero && from > 0 && this.tokens[from - 1].kind === 'sign' && this.markAt(to) !== '^') {
+      return this.withLeftovers({ from: from - 1, to }, isZero);
+    }
+    return { from, to };
+  }
+
+  private needsBrackets(text: string, from: number, to: number): boolean {
+    if (text[0] !== '-') return false;
+    const leads = from === 0 || this.markAt(from - 1) === '(' || this.markAt(from - 1) === '=';
+    return !leads || this.markAt(to) === '^';
+  }
+}

@@ -1,0 +1,151 @@
+/** Turns checked tokens into a tree that follows the precedence of the operators. */
+import { parseRational, type Token } from '@/services/numbers';
+import type { BasicOperator } from '@/types/outcome';
+
+import { checkSize, type Quantity } from './quantity';
+
+/** A run of tokens; `to` is exclusive. */
+export interface TokenRange {
+  readonly from: number;
+  readonly to: number;
+}
+
+export interface NumberNode extends TokenRange, Quantity {
+  readonly kind: 'number';
+  /** The number alone, without any brackets around it. */
+  readonly text: string;
+}
+
+export interface BinaryNode extends TokenRange {
+  readonly kind: 'binary';
+  readonly operator: BasicOperator | 'power';
+  readonly left: SumNode;
+  readonly right: SumNode;
+  /** The first rank that has anything to do in here. */
+  readonly soonest: number;
+}
+
+export interface UnaryNode extends TokenRange {
+  readonly kind: 'brackets' | 'signed';
+  readonly inner: SumNode;
+}
+
+export type SumNode =
+  NumberNode | BinaryNode | UnaryNode | (TokenRange & { readonly kind: 'unknown' });
+
+export const numberNode = (
+  quantity: Quantity,
+  text: string,
+  from: number,
+  to: number
+): NumberNode => ({
+  kind: 'number',
+  from,
+  to,
+  text,
+  value: quantity.value,
+  approximate: quantity.approximate,
+  percent: quantity.percent,
+});
+
+export const PRECEDENCE = {
+  brackets: 0,
+  power: 1,
+  multiply: 2,
+  divide: 2,
+  add: 3,
+  subtract: 3,
+} as const;
+
+function soonestIn(node: SumNode): number {
+  if (node.kind === 'binary') return node.soonest;
+  return node.kind === 'number' ? PRECEDENCE.add : PRECEDENCE.brackets;
+}
+
+export const binaryNode = (
+  operator: BinaryNode['operator'],
+  left: SumNode,
+  right: SumNode
+): BinaryNode => ({
+  kind: 'binary',
+  from: left.from,
+  to: right.to,
+  operator,
+  left,
+  right,
+  soonest: Math.min(PRECEDENCE[operator], soonestIn(left), soonestIn(right)),
+});
+
+export const isAdditive = (
+  node: SumNode | null
+): node is BinaryNode & { operator: 'add' | 'subtract' } =>
+  node?.kind === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
+
+export const isPercent = (node: SumNode): boolean => node.kind === 'number' && node.percent;
+
+export const withoutBrackets = (node: SumNode): SumNode =>
+  node.kind === 'brackets' ? withoutBrackets(node.inner) : node;
+
+class SumParser {
+  constructor(
+    private readonly tokens: readonly Token[],
+    private at: number
+  ) {}
+
+  private takes(mark: string): boolean {
+    if (this.at === this.tokens.length || this.tokens[this.at].text !== mark) return false;
+    this.at++;
+    return true;
+  }
+
+  terms(): SumNode {
+    let node = this.factors();
+    for (;;) {
+      if (this.takes('+')) node = binaryNode('add', node, this.factors());
+      else if (this.takes('-')) node = binaryNode('subtract', node, this.factors());
+      else return node;
+    }
+  }
+
+  private factors(): SumNode {
+    let node = this.signedPower();
+    for (;;) {
+      if (this.takes('*')) node = binaryNode('multiply', node, this.signedPower());
+      else if (this.takes('/')) node = binaryNode('divide', node, this.signedPower());
+      else return node;
+    }
+  }
+
+  private signedPower(): SumNode {
+    const from = this.at;
+    if (this.takes('-')) {
+      const inner = this.signedPower();
+      return { kind: 'signed', from, to: inner.to, inner };
+    }
+    const base = this.single();
+    return this.takes('^') ? binaryNode('power', base, this.signedPower()) : base;
+  }
+
+  private single(): SumNode {
+    const from = this.at;
+    const token = this.tokens[this.at++];
+    const { text } = token;
+    if (text === '?') return { kind: 'unknown', from, to: this.at };
+    if (text === '(') {
+      const inner = this.terms();
+      return { kind: 'brackets', from, to: ++this.at, inner };
+    }
+    const value = parseRational(text);
+    checkSize(value, token);
+    return numberNode(
+      { value, approximate: text[0] === '~', percent: text.endsWith('%') },
+      text,
+      from,
+      this.at
+    );
+  }
+}
+
+/** Reads from the token at `from` up to the end or an "=". */
+export const parseSum = (tokens: readonly Token[], from: number = 0): SumNode =>
+  new SumParser(tokens, from).terms();

@@ -1,0 +1,102 @@
+/** What the engine gives back: an answer with its steps, or a refusal with its mends. */
+import type { MessageKey, Phrase, PhraseValue, PhraseValues } from './phrase';
+import type { Picture } from './pictures';
+import type { Question } from './question';
+
+/** Offsets into plain text; `end` is exclusive. */
+export interface TextRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+export type Pictogram = 'none' | 'pie' | 'grid100' | 'clock' | 'balance';
+
+export type BasicOperator = 'add' | 'subtract' | 'multiply' | 'divide';
+
+/** The arithmetic inside a step. The comments give its operands. */
+export type StepOperation =
+  | BasicOperator // left, right
+  | 'power' // base, exponent
+  | 'percentOf' // percentage with its %, whole
+  | 'hundredths' // percentage with its %
+  | 'negate' // the number whose opposite is taken
+  | 'simplify' // fraction
+  | 'round'; // value, decimal places
+
+export interface Step {
+  /** Counts from 0. */
+  readonly index: number;
+  readonly before: string;
+  readonly highlightStart: number;
+  readonly highlightEnd: number;
+  /** The message that gives the step's reason. */
+  readonly ruleKey: MessageKey;
+  readonly ruleValues?: PhraseValues;
+  readonly after: string;
+  /** Where, in `after`, the highlighted part's replacement sits. */
+  readonly resultStart: number;
+  readonly resultEnd: number;
+  readonly pictogram: Pictogram;
+  /** Null where the step only rearranges. */
+  readonly operation: StepOperation | null;
+  /** Exact numbers in plain form. */
+  readonly operands: readonly string[];
+  /** For a step that is not a sum: its sentence, whose `result` value is the outcome. */
+  readonly line?: Phrase;
+}
+
+/** The answer to a question asked in words, rounded and ready to show. */
+export interface AnswerSummary {
+  /** The question and its answer in brief, for history. */
+  readonly asked: PhraseValue;
+  readonly found: PhraseValue;
+  readonly headlines: readonly PhraseValue[];
+  readonly notes?: readonly Phrase[];
+  /** Amounts that add up to the last one. */
+  readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];
+  readonly pictures: readonly Picture[];
+  /** The number that can be sent to the calculator. */
+  readonly reusableValue?: string;
+}
+
+export const ANSWER_KINDS = [
+  'arithmetic',
+  'unknown',
+  'time',
+  'percent',
+  'tax',
+  'everyday',
+] as const;
+
+export interface Explained {
+  readonly ok: true;
+  readonly kind: (typeof ANSWER_KINDS)[number];
+  /** Unrounded, in plain form. */
+  readonly result: string;
+  readonly steps: readonly Step[];
+  /** Fractions were typed, so values are shown as fractions. */
+  readonly inFractions?: boolean;
+  /** An equation with its solution put back in. */
+  readonly check?: string;
+  /** For a time of day: how many midnights were passed, negative when counting back. */
+  readonly daysLater?: number;
+  readonly summary?: AnswerSummary;
+}
+
+export interface Refusal extends Phrase {
+  /** The part of the sum that the message is about. */
+  readonly textRange?: TextRange;
+  /** The field of the question that the message is about. */
+  readonly field?: string;
+}
+
+export interface Refused<Mend = Question> {
+  readonly ok: false;
+  readonly refusal: Refusal;
+  readonly mends: readonly Mend[];
+}
+
+export type Outcome = Explained | Refused;
+
+/** What typed text was read as. Where it is ambiguous, the mends are its possible readings. */
+export type ParseResult<Value> = { readonly ok: true; readonly value: Value } | Refused<Value>;

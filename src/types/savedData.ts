@@ -1,0 +1,26 @@
+/** Everything that is kept on the device, by storage key. */
+import type { Explained } from './outcome';
+import type { Question } from './question';
+import type { KeyLabel, PercentPreset, Settings, TaxPreset } from './settings';
+
+export interface HistoryEntry {
+  readonly id: number;
+  /** ISO 8601, in UTC. */
+  readonly createdAt: string;
+  readonly kind: Explained['kind'];
+  readonly inputText: string;
+  readonly tokens: Question;
+  readonly result: string;
+  /** A record only: an entry is worked out again from `tokens` when it is opened. */
+  readonly steps: readonly unknown[];
+}
+
+export interface SavedData {
+  readonly settings: Settings;
+  readonly keyLabels: readonly KeyLabel[];
+  readonly taxPresets: readonly TaxPreset[];
+  readonly percentPresets: readonly PercentPreset[];
+  readonly history: readonly HistoryEntry[];
+}
+
+export type SavedKey = keyof SavedData;
