@@ -17,6 +17,7 @@ import {
 } from '@/services/typing';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained, Refused } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { Question } from '@/types/question';
 
 import { useSpeech } from './useSpeech';
@@ -77,7 +78,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       fieldErrors: Object.fromEntries(found.map(([field, fault]) => [field.name, fault])),
     });
     speech.announceAndSpeak(({ toSpeechText }) =>
-      toSpeechText(...found.flatMap(([field, fault]) => [{ key: field.label }, fault.refusal]))
+      toSpeechText(...found.flatMap(([field, fault]) => [phrase(field.label), fault.refusal]))
     );
   }
 

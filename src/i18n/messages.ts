@@ -1,6 +1,4 @@
-/** The three language files, behind i18next. */
-import { createInstance } from 'i18next';
-
+/** Looks messages up in the three language files. */
 import type { MessageKey, Phrase, PhraseValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
 
@@ -8,35 +6,32 @@ import de from './de.json';
 import en from './en.json';
 import mi from './mi.json';
 
-type English = typeof en;
-
-declare module '@/types/phrase' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-  interface Catalogue extends English {}
+interface MessageTree {
+  readonly [name: string]: MessageTree | string;
 }
 
-const FILES: Readonly<Record<Language, () => English>> = {
+/** Functions, so that a file is not loaded until its language is used. */
+const FILES: Readonly<Record<Language, () => typeof en>> = {
   en: () => en,
   mi: () => mi,
   de: () => de,
 };
 
-const i18n = createInstance();
-void i18n.init({ resources: {}, lng: 'en', fallbackLng: false, initAsync: false });
-
-/** A message with its `{{placeholders}}` still in it. Values never pass through i18next. */
-export function template(language: Language, key: MessageKey, count?: number): string {
-  if (!i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', FILES[language]());
+/** A message with its `{{placeholders}}` still in it. */
+export function template(language: Language, key: MessageKey, count?: PhraseValue): string {
+  let found: MessageTree | string = FILES[language]();
+  for (const name of key.split('.')) {
+    if (typeof found !== 'string')
+      found = found[name] ?? found[`${name}_${count === 1 ? 'one' : 'other'}`];
   }
-  return i18n.t(key, { lng: language, count, skipInterpolation: true });
+  return String(found);
 }
 
 export type Run = string | { readonly name: string; readonly value: PhraseValue };
 
 /** A phrase as its words and its values, in the language's own order. */
-export function runsOf(language: Language, { key, values = {}, count }: Phrase): Run[] {
-  return template(language, key, count)
+export function runsOf(language: Language, { key, values = {} }: Phrase): Run[] {
+  return template(language, key, values.count)
     .split(/\{\{(\w+)\}\}/)
     .map((part, at) => (at % 2 === 0 ? part : { name: part, value: values[part] }))
     .filter((run) => run !== '');

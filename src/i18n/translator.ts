@@ -4,7 +4,13 @@ import { createContext, useContext } from 'react';
 import { exactText, unitOf } from '@/services/numbers';
 import { type LinkName, piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
 import type { NamedKey } from '@/types/keys';
-import type { MessageKey, Phrase, PhraseValue, PhraseValues } from '@/types/phrase';
+import {
+  type MessageKey,
+  phrase,
+  type Phrase,
+  type PhraseValue,
+  type ValuesFor,
+} from '@/types/phrase';
 import type { KeyLabel, Language, Settings } from '@/types/settings';
 
 import { wordInSum, wordOnKey } from './keyWords';
@@ -22,7 +28,7 @@ export interface TranslatorSettings extends Pick<
 
 export interface Translator extends TranslatorSettings {
   readonly marks: Marks;
-  t(key: MessageKey, values?: PhraseValues): string;
+  t<Key extends MessageKey>(key: Key, ...values: ValuesFor<Key>): string;
   runs(phrase: Phrase): Run[];
   /** With numbers in figures. */
   toFigures(value: PhraseValue): string;
@@ -40,7 +46,7 @@ function placeName(language: Language, place: number): PhraseValue {
   const text = template(language, place < 0 ? 'place.parts' : 'place.wholes').split('/')[
     place < 0 ? -place - 1 : place
   ];
-  return text ? { text } : { key: 'place.other', values: { unit: exactText(unitOf(place)) } };
+  return text ? { text } : phrase('place.other', { unit: exactText(unitOf(place)) });
 }
 
 export function createTranslator(choices: TranslatorSettings): Translator {
@@ -64,6 +70,7 @@ export function createTranslator(choices: TranslatorSettings): Translator {
   function render(value: PhraseValue, inWords: boolean): string {
     const again = (inner: PhraseValue): string => render(inner, inWords);
     if (typeof value === 'string') return inWords ? spellSum(value) : writeSum(value, marks);
+    if (typeof value === 'number') return again(String(value));
     if ('key' in value) {
       return runsOf(language, value)
         .map((run) => (typeof run === 'string' ? run : again(run.value)))
@@ -79,7 +86,7 @@ export function createTranslator(choices: TranslatorSettings): Translator {
       );
     }
     if ('pieces' in value) {
-      const unnamed: Phrase = { key: 'place.pieces', values: { piece: `1|${value.pieces}` } };
+      const unnamed = phrase('place.pieces', { piece: `1|${value.pieces}` });
       return piecesName(value.pieces, language, true) ?? again(unnamed);
     }
     const plus = inWords ? `, ${again('+')} ` : ` +${NO_BREAK}`;
@@ -91,7 +98,7 @@ export function createTranslator(choices: TranslatorSettings): Translator {
     ...choices,
     marks,
     sumWords,
-    t: (key, values) => render({ key, values }, false),
+    t: (key, ...values) => render(phrase(key, ...values), false),
     runs: (phrase) => runsOf(language, phrase),
     toFigures: (value) => render(value, false),
     toWords: (value) => render(value, true),

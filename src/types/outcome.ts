@@ -1,5 +1,5 @@
 /** What the engine gives back: an answer with its steps, or a refusal with its mends. */
-import type { MessageKey, Phrase, PhraseValue, PhraseValues } from './phrase';
+import type { MessageKey, Phrase, PhraseValue } from './phrase';
 import type { Picture } from './pictures';
 import type { Question } from './question';
 
@@ -29,9 +29,9 @@ export interface Step {
   readonly before: string;
   readonly highlightStart: number;
   readonly highlightEnd: number;
-  /** The message that gives the step's reason. */
+  /** The step's reason, and its key, which is what history saves. */
+  readonly rule: Phrase;
   readonly ruleKey: MessageKey;
-  readonly ruleValues?: PhraseValues;
   readonly after: string;
   /** Where, in `after`, the highlighted part's replacement sits. */
   readonly resultStart: number;

@@ -1,25 +1,21 @@
 /** How the engine says things without knowing a language: a message key and its values. */
+import type { Placeholders } from './placeholders';
 
-/** src/i18n fills this in from the English file, so lower floors get typed keys without it. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface Catalogue {}
+export type MessageKey = keyof Placeholders;
 
-type Paths<Tree> = {
-  [Name in keyof Tree & string]: Tree[Name] extends string
-    ? Name extends `${infer Stem}_${'one' | 'other'}`
-      ? Stem
-      : Name
-    : `${Name}.${Paths<Tree[Name]>}`;
-}[keyof Tree & string];
-
-export type MessageKey = Paths<Catalogue>;
+/** The messages that need no values but these. */
+export type KeyTaking<Name = never> = {
+  [Key in MessageKey]: Placeholders[Key] extends Name ? Key : never;
+}[MessageKey];
 
 export type PhraseValue =
   /** A number or sum in plain form, drawn and spoken exactly as given. */
   | string
+  /** A count or a limit. */
+  | number
   /** A time of day, `HH:MM`. */
   | { readonly time: string }
-  /** A length of time. */
+  /** A duration. */
   | { readonly minutes: number }
   /** The name of a fraction's pieces, given its denominator: 6 is "sixths". */
   | { readonly pieces: string }
@@ -30,11 +26,20 @@ export type PhraseValue =
   | { readonly list: readonly PhraseValue[]; readonly joiner: ',' | '+' | 'then' }
   | Phrase;
 
-export type PhraseValues = Readonly<Record<string, PhraseValue>>;
-
 export interface Phrase {
   readonly key: MessageKey;
-  readonly values?: PhraseValues;
-  /** Chooses between the message's `_one` and `_other` forms. */
-  readonly count?: number;
+  /** `count` chooses between a message's `_one` and `_other` forms. */
+  readonly values?: Readonly<Record<string, PhraseValue>>;
+  /** Exists only as a type, so that no phrase is made without the check in `phrase`. */
+  readonly checked: unique symbol;
+}
+
+/** One value for each of the message's placeholders, or no argument if it has none. */
+export type ValuesFor<Key extends MessageKey, Value = PhraseValue> = Placeholders[Key] extends never
+  ? []
+  : [values: Readonly<Record<Placeholders[Key], Value>>];
+
+export function phrase<Key extends MessageKey>(key: Key, ...values: ValuesFor<Key>): Phrase;
+export function phrase(key: MessageKey, values?: Phrase['values']): Omit<Phrase, 'checked'> {
+  return { key, values };
 }

@@ -18,7 +18,7 @@ import { answerSentence, shownSum } from '@/services/questions';
 import { questionOf } from '@/services/typing';
 import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
-import type { PhraseValue } from '@/types/phrase';
+import { phrase, type PhraseValue } from '@/types/phrase';
 
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
@@ -33,7 +33,7 @@ const ReadSum = memo(function ReadSum(): ReactElement {
     const state = store.getState();
     const { draft, answer } = state.calculator;
     if (answer) return answerSentence(questionOf(draft), answer, fixedPlaces(state));
-    return shownSum(questionOf(draft)) || { key: 'calculator.prompt' };
+    return shownSum(questionOf(draft)) || phrase('calculator.prompt');
   }
   return (
     <ReadButton

@@ -18,6 +18,7 @@ import { type DurationInput, hoursAndMinutes, parseDuration } from '@/services/t
 import { BLANK_DURATION } from '@/services/typing';
 import { useStoreSelector } from '@/store';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 
 import type { FormFieldProps } from './fieldProps';
 
@@ -125,9 +126,7 @@ export function DurationField({ field, form }: FormFieldProps): ReactElement {
         />
       )}
       {full && kind === 'lengths' && (
-        <InlineMessage
-          message={{ key: 'time.tooManyRows', values: { most: String(rows.length) } }}
-        />
+        <InlineMessage message={phrase('time.tooManyRows', { most: rows.length })} />
       )}
     </View>
   );

@@ -19,6 +19,7 @@ import { useTranslator } from '@/i18n';
 import { summariseEntry } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 import type { HistoryEntry } from '@/types/savedData';
 
 import { SwipeToDelete } from './SwipeToDelete';
@@ -76,7 +77,7 @@ export const HistoryRow = memo(function HistoryRow({
           </LabelledPressable>
           <LabelledPressable
             testID="history-delete"
-            label={toSpeechText({ key: 'common.delete', values: { name: asked } })}
+            label={toSpeechText(phrase('common.delete', { name: asked }))}
             onPress={() => onDelete(entry)}
             style={flexStyles.middle}
           >

@@ -8,6 +8,7 @@ import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { FONT_SIZES, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 
 import { glyphsOf } from './glyphs';
 import { OPERATOR_GAP, sizeThatFits } from './measure';
@@ -32,7 +33,7 @@ export function AnswerLine({ line, largest = FONT_SIZES.huge }: Props): ReactEle
   const answer = (
     <LabelledPressable
       testID="answer-line"
-      label={toSpeechText(line, { key: 'meaning.open' })}
+      label={toSpeechText(line, phrase('meaning.open'))}
       onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
       style={[
         styles.answer,

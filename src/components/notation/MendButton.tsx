@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { flexStyles } from '@/components/common/flexStyles';
 import { useTranslator } from '@/i18n';
-import type { Phrase, PhraseValue } from '@/types/phrase';
+import { phrase, type PhraseValue } from '@/types/phrase';
 
 import { Sentence } from './Sentence';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** "Use 2 × (3)". Nothing is mended until it is pressed. */
 export function MendButton({ value, valueOnly, onPress }: Props): ReactElement {
-  const offer: Phrase = { key: 'common.use', values: { value } };
+  const offer = phrase('common.use', { value });
   return (
     <Button
       label={useTranslator().toSpeechText(offer)}

@@ -13,6 +13,7 @@ import { suggestedWords, useTranslator } from '@/i18n';
 import { useStoreSelector } from '@/store';
 import { RADII, useAppTheme } from '@/theme';
 import { KEY_SIGNS } from '@/types/keys';
+import { phrase } from '@/types/phrase';
 import { LONGEST_TEXT, WORDED_KEYS, type WordedKey } from '@/types/settings';
 
 import { LimitedField } from './LimitedField';
@@ -46,9 +47,7 @@ function OwnWord({ title, start, onSave, onClose }: OwnWordProps): ReactElement 
         onChangeText={setWord}
         onEnter={save}
       />
-      {tried && word.trim() === '' && (
-        <InlineMessage message={{ key: 'settings.keyWords.empty' }} />
-      )}
+      {tried && word.trim() === '' && <InlineMessage message={phrase('settings.keyWords.empty')} />}
     </Dialog>
   );
 }

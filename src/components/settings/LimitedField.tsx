@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { InlineMessage } from '@/components/common/InlineMessage';
 import { TextField, type TextFieldProps } from '@/components/common/TextField';
 import { useSpeech } from '@/hooks/useSpeech';
-import type { Phrase } from '@/types/phrase';
+import { phrase } from '@/types/phrase';
 
 interface Props extends TextFieldProps {
   readonly value: string;
@@ -15,7 +15,7 @@ interface Props extends TextFieldProps {
 export function LimitedField({ longest, onChangeText, ...field }: Props): ReactElement {
   const speech = useSpeech();
   const [stopped, setStopped] = useState(false);
-  const message: Phrase = { key: 'settings.tooLong', values: { most: String(longest) } };
+  const message = phrase('settings.tooLong', { most: longest });
 
   function type(text: string): void {
     const tooLong = text.length > longest;

@@ -13,12 +13,12 @@ import { Toggle } from '@/components/common/Toggle';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { SPACE, useAppTheme } from '@/theme';
-import type { MessageKey } from '@/types/phrase';
+import type { KeyTaking } from '@/types/phrase';
 import { CHOICES, type Choices, RANGES } from '@/types/settings';
 
 interface SectionProps {
   readonly icon: LucideIcon;
-  readonly title: MessageKey;
+  readonly title: KeyTaking;
   readonly children: ReactNode;
 }
 

@@ -20,6 +20,7 @@ import { useTranslator } from '@/i18n';
 import { answerLine, explain } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 import { LONGEST_TEXT, RANGES } from '@/types/settings';
 
 import { ChipSetting, RangeSetting, Section, SwitchSetting } from './controls';
@@ -90,7 +91,7 @@ function Aloud(): ReactElement {
         kind="outlined"
         iconOnly={false}
         label={t('settings.testVoice')}
-        speechText={({ toSpeechText }) => toSpeechText({ key: 'settings.testWords' })}
+        speechText={({ toSpeechText }) => toSpeechText(phrase('settings.testWords'))}
       />
       <AppText size={FONT_SIZES.small} colour="quiet">
         {t('settings.testHint')}

@@ -22,6 +22,7 @@ import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 import type { AnswerSummary, Explained } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 function Headlines({
   report: { headlines, found },
@@ -44,7 +45,7 @@ function Headlines({
   if (!isNumber) return <View style={styles.headlines}>{lines}</View>;
   return (
     <LabelledPressable
-      label={toSpeechText(...headlines, { key: 'meaning.open' })}
+      label={toSpeechText(...headlines, phrase('meaning.open'))}
       onPress={() => navigation.navigate('Meaning', { number: found })}
       style={styles.headlines}
     >
@@ -106,7 +107,7 @@ export function AnswerSummaryCard({ answer, report }: Props): ReactElement {
             speechText={({ toSpeechText }) => toSpeechText(...summarySentences(report))}
           />
         </View>
-        {(typeof found === 'string' || 'minutes' in found) && <InWords value={found} />}
+        {(typeof found !== 'object' || 'minutes' in found) && <InWords value={found} />}
         {report.notes?.map((note) => (
           <Sentence key={note.key} value={note} />
         ))}

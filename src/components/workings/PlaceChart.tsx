@@ -12,6 +12,7 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import type { PlacedDigit } from '@/services/methods';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 
 export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[] }): ReactElement {
   const { palette } = useAppTheme();
@@ -21,10 +22,7 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
       {digits.map(({ place, digit, worth, spoken }) => (
         <AccessibleGroup
           key={place}
-          label={toSpeechText({
-            key: 'meaning.digit',
-            values: { digit, place: { place }, worth: spoken },
-          })}
+          label={toSpeechText(phrase('meaning.digit', { digit, place: { place }, worth: spoken }))}
           style={[flexStyles.row, place === -1 && [styles.point, { borderColor: palette.edge }]]}
         >
           <View

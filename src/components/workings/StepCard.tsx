@@ -18,15 +18,12 @@ import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Explained, Step } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 
 import { BeforeAfter } from './BeforeAfter';
 import { ShowMeHow } from './ShowMeHow';
 
-const numbered = ({ index }: Step): Phrase => ({
-  key: 'workings.step',
-  values: { number: String(index + 1) },
-});
+const numbered = ({ index }: Step): Phrase => phrase('workings.step', { number: index + 1 });
 
 export const stepSpeechText =
   (step: Step, { inFractions = false }: Explained): SpeechText =>
@@ -77,7 +74,7 @@ export const StepCard = memo(function StepCard({
       </AccessibleGroup>
       {readable && (
         <ReadButton
-          label={translator.t('workings.readStep', numbered(step).values)}
+          label={translator.t('workings.readStep', { number: step.index + 1 })}
           speechText={speechText}
           style={styles.read}
         />

@@ -20,6 +20,7 @@ import { otherFormOf, thumbnailFor } from '@/services/sums';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, useAppTheme } from '@/theme';
 import type { Explained } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 const THUMBNAIL_WIDTH = 108;
@@ -75,9 +76,7 @@ export function CheckCard({
     <Card testID="check-line" style={flexStyles.row}>
       <CircleCheck size={26} color={palette.becameEdge} />
       <View style={flexStyles.fill}>
-        <Sentence
-          value={{ key: 'workings.check', values: { sum: asWorking(check, inFractions) } }}
-        />
+        <Sentence value={phrase('workings.check', { sum: asWorking(check, inFractions) })} />
       </View>
     </Card>
   );

@@ -13,7 +13,7 @@ import {
   rounded,
 } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
 import { barsComparing } from './comparing';
@@ -46,27 +46,27 @@ export function findCheaper(question: QuestionOfMode<'cheaper'>): Explained {
       unit === '1'
         ? forOne
         : recorder.calculate('ask.cheaper.forHundred', forOne, 'multiply', unit);
-    const offer: Phrase = { key: 'ask.cheaper.offer', values: { size: exactText(size), price } };
+    const offer = phrase('ask.cheaper.offer', { size: exactText(size), price });
     return { name, offer, forOne: parseRational(forOne), cost: parseRational(cost) };
   });
 
   const verdict = (['first', 'same', 'second'] as const)[compare(first.cost, second.cost) + 1];
   const places = placesApart(first.cost, second.cost);
   const bar = ({ name, cost }: typeof first): [Phrase, Rational] => [
-    { key: `ask.cheaper.${name}Costs`, values: { unit, cost: asDecimal(exactText(cost), places) } },
+    phrase(`ask.cheaper.${name}Costs`, { unit, cost: asDecimal(exactText(cost), places) }),
     cost,
   ];
-  const headline: Phrase = { key: `ask.cheaper.verdict.${verdict}` };
+  const headline = phrase(`ask.cheaper.verdict.${verdict}`);
   return {
     ok: true,
     kind: 'everyday',
     result: exactText((verdict === 'second' ? second : first).forOne),
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.cheaper.asked', values: { first: first.offer, second: second.offer } },
+      asked: phrase('ask.cheaper.asked', { first: first.offer, second: second.offer }),
       found: headline,
       headlines: [headline],
-      notes: [{ key: 'ask.cheaper.note' }],
+      notes: [phrase('ask.cheaper.note')],
       pictures: [barsComparing(bar(first), bar(second))],
     },
   };

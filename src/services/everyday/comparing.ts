@@ -1,6 +1,6 @@
 /** Two amounts as bars of matching length. */
 import { compare, listOf, type Rational, shareOf } from '@/services/numbers';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 type Labelled = readonly [label: Phrase, amount: Rational];
@@ -13,6 +13,6 @@ export function barsComparing(first: Labelled, second: Labelled): Picture {
       label,
       portions: [{ share: shareOf(amount, longest), fill: at === 0 ? 'first' : 'second' }],
     })),
-    says: { key: 'picture.bars', values: { bars: listOf([first[0], second[0]]) } },
+    says: phrase('picture.bars', { bars: listOf([first[0], second[0]]) }),
   };
 }

@@ -11,7 +11,7 @@ import {
   stopsUpTo,
 } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
 import { barsComparing } from './comparing';
@@ -27,19 +27,16 @@ export function countChange(question: QuestionOfMode<'enough'>): Explained {
 
   const recorder = moneyRecorder();
   jumps.forEach((jump, at) => {
-    const rule: Phrase = {
-      key: 'ask.enough.countUp',
-      values: { jump, to: moneyText(stops[at + 1]) },
-    };
+    const rule = phrase('ask.enough.countUp', { jump, to: moneyText(stops[at + 1]) });
     recorder.calculate(rule, moneyText(stops[at]), 'add', jump);
   });
   if (jumps.length > 1) recorder.record('rule.addJumps', jumps.join('+'), gap);
 
   const values = { price: moneyText(price), paid: moneyText(paid), gap };
-  const detail: Phrase = { key: `ask.enough.${verdict}`, values };
+  const detail = phrase(`ask.enough.${verdict}`, values);
   const bars = barsComparing(
-    [{ key: 'ask.enough.costs', values }, price],
-    [{ key: 'ask.enough.have', values }, paid]
+    [phrase('ask.enough.costs', values), price],
+    [phrase('ask.enough.have', values), paid]
   );
   return {
     ok: true,
@@ -47,9 +44,9 @@ export function countChange(question: QuestionOfMode<'enough'>): Explained {
     result: exactText(minus(paid, price)),
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.enough.asked', values },
+      asked: phrase('ask.enough.asked', values),
       found: detail,
-      headlines: [{ key: verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes' }, detail],
+      headlines: [phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes'), detail],
       pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, moneyText)],
       reusableValue: gap,
     },

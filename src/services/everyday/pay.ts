@@ -11,6 +11,7 @@ import {
 } from '@/services/numbers';
 import { HOUR, hoursAndMinutes, requireDuration } from '@/services/time';
 import type { Explained } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
@@ -21,18 +22,16 @@ function hoursBar(length: number, rate: string): Picture {
     ...hour,
     share: hour.share * wholeShare,
   }));
-  const legend: LegendRow[] = [
-    { fill: 'first', title: { key: 'ask.pay.eachHour', values: { rate } } },
-  ];
+  const legend: LegendRow[] = [{ fill: 'first', title: phrase('ask.pay.eachHour', { rate }) }];
   if (minutes > 0) {
     portions.push({ share: 1 - wholeShare, fill: 'second' });
     legend.push({
       fill: 'second',
-      title: { key: 'ask.pay.partHour', values: { length: { minutes } } },
+      title: phrase('ask.pay.partHour', { length: { minutes } }),
     });
   }
   const label = { minutes: length };
-  const says = { key: 'picture.hoursBar', values: { length: label } } as const;
+  const says = phrase('picture.hoursBar', { length: label });
   return { kind: 'bars', bars: [{ label, portions }], legend, says };
 }
 
@@ -61,10 +60,10 @@ export function workOutPay(question: QuestionOfMode<'pay'>, fixed: number | null
     result: exactText(parseRational(exact)),
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.pay.asked', values },
+      asked: phrase('ask.pay.asked', values),
       found: values.pay,
-      headlines: [{ key: 'ask.pay.answer', values }],
-      notes: [{ key: 'ask.pay.note' }],
+      headlines: [phrase('ask.pay.answer', values)],
+      notes: [phrase('ask.pay.note')],
       pictures: [hoursBar(length, rate)],
       reusableValue,
     },

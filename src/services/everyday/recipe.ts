@@ -12,7 +12,7 @@ import {
   times,
 } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
 import { requirePeople } from './fields';
@@ -38,7 +38,7 @@ export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
       [eating, found],
     ] as const
   ).map(([people, needed]) => ({
-    label: { key: 'ask.recipe.bar', values: { people: String(people), needed } } satisfies Phrase,
+    label: phrase('ask.recipe.bar', { people: String(people), needed }),
     portions: equalPortions(people, most, 'first'),
   }));
   const each = asWorking(forOne, inFractions);
@@ -50,16 +50,16 @@ export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
     inFractions,
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.recipe.asked', values },
+      asked: phrase('ask.recipe.asked', values),
       found,
-      headlines: [{ key: 'ask.recipe.answer', values }],
-      notes: [{ key: 'ask.recipe.note' }],
+      headlines: [phrase('ask.recipe.answer', values)],
+      notes: [phrase('ask.recipe.note')],
       pictures: [
         {
           kind: 'bars',
           bars,
-          captions: [{ key: 'ask.recipe.each', values }],
-          says: { key: 'picture.bars', values: { bars: listOf(bars.map((bar) => bar.label)) } },
+          captions: [phrase('ask.recipe.each', values)],
+          says: phrase('picture.bars', { bars: listOf(bars.map((bar) => bar.label)) }),
         },
       ],
       reusableValue: result,

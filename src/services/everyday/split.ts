@@ -10,7 +10,7 @@ import {
   roundedUnits,
 } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
@@ -22,11 +22,8 @@ interface Payers {
   readonly fill: Fill;
 }
 
-const paying = ({ count, share }: Payers): Phrase => ({
-  key: 'ask.split.somePay',
-  count: Number(count),
-  values: { people: String(count), share },
-});
+const paying = ({ count, share }: Payers): Phrase =>
+  phrase('ask.split.somePay', { people: String(count), share, count: Number(count) });
 
 export function splitBill(question: QuestionOfMode<'split'>): Explained {
   const bill = requireCash('total', question.total);
@@ -55,16 +52,16 @@ export function splitBill(question: QuestionOfMode<'split'>): Explained {
     result: exactText(parseRational(exact)),
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.split.asked', values },
-      found: even ? share : { key: 'ask.split.either', values: { share, larger: payers[0].share } },
-      headlines: even ? [{ key: 'ask.split.eachPays', values }] : payers.map(paying),
-      notes: [{ key: 'ask.split.note', values }],
+      asked: phrase('ask.split.asked', values),
+      found: even ? share : phrase('ask.split.either', { share, larger: payers[0].share }),
+      headlines: even ? [phrase('ask.split.eachPays', values)] : payers.map(paying),
+      notes: [phrase('ask.split.note', values)],
       pictures: [
         {
           kind: 'bars',
           bars: [
             {
-              label: { key: 'ask.split.bill', values },
+              label: phrase('ask.split.bill', values),
               portions: payers.flatMap((group) => equalPortions(group.count, count, group.fill)),
             },
           ],
@@ -72,7 +69,7 @@ export function splitBill(question: QuestionOfMode<'split'>): Explained {
             fill: group.fill,
             title: `${group.count}*${group.share}`,
           })),
-          says: { key: 'picture.cutBar', values: { whole: total, parts: people } },
+          says: phrase('picture.cutBar', { whole: total, parts: people }),
         },
       ],
       reusableValue: share,

@@ -1,6 +1,7 @@
 /** Written addition with carrying, and written subtraction with exchanging. */
 import { digitAt, minus, placesIn, plus, type Rational, writtenAt } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
+import { phrase } from '@/types/phrase';
 
 import {
   type Method,
@@ -37,7 +38,7 @@ function inColumns(
         bottom: cell(b, place),
         result: cell(result, place),
       })),
-      says: { key: 'picture.columns', values: { sum } },
+      says: phrase('picture.columns', { sum }),
     },
     lines: [
       methodLine(places.includes(-1) ? 'method.lineUpPoints' : 'method.lineUpOnes'),

@@ -39,11 +39,12 @@ function bySameSize(a: string, operator: AdditiveOperator, b: string): Method {
         pieces: { pieces: String(result.size) },
         sum: numberSentence(first, operator, second),
       }),
-      methodLine(
-        'method.so',
-        { sum: `${cut.map(piecesText).join(KEY_SIGNS[operator])}=${text}` },
-        piesOf([text])
-      ),
+      {
+        ...methodLine('method.so', {
+          sum: `${cut.map(piecesText).join(KEY_SIGNS[operator])}=${text}`,
+        }),
+        picture: piesOf([text]),
+      },
       ...tidyLines(result),
     ],
   };
@@ -102,7 +103,10 @@ function acrossLines(a: Pieces, b: Pieces): MethodLine[] {
     methodLine('method.multiplyBottoms', {
       sum: numberSentence(whole(a.size), 'multiply', whole(b.size)),
     }),
-    methodLine('method.so', { sum: `${piecesText(a)}*${piecesText(b)}=${text}` }, piesOf([text])),
+    {
+      ...methodLine('method.so', { sum: `${piecesText(a)}*${piecesText(b)}=${text}` }),
+      picture: piesOf([text]),
+    },
     ...tidyLines(result),
   ];
 }
@@ -190,12 +194,14 @@ function byCutting(a: string, b: string): Method | undefined {
   return {
     name: 'methodName.share',
     lines: [
-      methodLine('method.cutEachPiece', { b, sum: `${a}=${cut}` }, piesOf([a, cut], '=')),
-      methodLine(
-        'method.sharePieces',
-        { sum: `${cut}/${b}=${piecesText(result)}` },
-        piesOf([piecesText(result)])
-      ),
+      {
+        ...methodLine('method.cutEachPiece', { b, sum: `${a}=${cut}` }),
+        picture: piesOf([a, cut], '='),
+      },
+      {
+        ...methodLine('method.sharePieces', { sum: `${cut}/${b}=${piecesText(result)}` }),
+        picture: piesOf([piecesText(result)]),
+      },
       ...tidyLines(result),
     ],
   };

@@ -11,7 +11,14 @@ import {
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
-import type { MessageKey, Phrase, PhraseValue } from '@/types/phrase';
+import {
+  type KeyTaking,
+  type MessageKey,
+  type Phrase,
+  phrase,
+  type PhraseValue,
+  type ValuesFor,
+} from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 /** A short sentence. Its arithmetic is the value `sum`, an equation in plain form. */
@@ -20,24 +27,21 @@ export interface MethodLine extends Phrase {
 }
 
 export interface Method {
-  readonly name: MessageKey;
+  readonly name: KeyTaking;
   readonly picture?: Picture;
   /** The last line ends at the step's answer. */
   readonly lines: readonly MethodLine[];
 }
 
-export type LineValues = Readonly<Record<string, PhraseValue | Rational>>;
-
-export function methodLine(
-  key: MessageKey,
-  values: LineValues = {},
-  picture?: Picture
+export function methodLine<Key extends MessageKey>(
+  key: Key,
+  ...[values]: ValuesFor<Key, PhraseValue | Rational>
 ): MethodLine {
-  const written = Object.entries(values).map(([name, value]) => [
+  const written = Object.entries<PhraseValue | Rational>(values ?? {}).map(([name, value]) => [
     name,
     typeof value === 'object' && 'numerator' in value ? exactText(value) : value,
   ]);
-  return { key, values: Object.fromEntries(written), picture };
+  return phrase(key, ...([Object.fromEntries(written)] as ValuesFor<Key>));
 }
 
 /** `a + b = c`, with c worked out. */
@@ -71,7 +75,7 @@ export const withoutEmpty = <Item>(...items: readonly (Item | false | undefined)
 
 /** A method that changes the numbers, hands them to an easier method, and changes the result back. */
 export const wrapMethod = (
-  name: MessageKey,
+  name: KeyTaking,
   opening: readonly MethodLine[],
   inner: Method | undefined,
   closing: readonly MethodLine[]

@@ -1,5 +1,6 @@
 /** Pictures that several methods share. */
 import { digitAt, exactText, framesOf, type Rational, times } from '@/services/numbers';
+import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { isWholeUpTo, isZero, methodLine } from './method';
@@ -13,7 +14,7 @@ export function amountPicture(value: Rational): Picture | undefined {
   if (value.numerator < 0n || !isWholeUpTo(value, MOST_IN_BLOCKS)) return undefined;
   if (value.numerator <= MOST_ON_FRAMES) return framesOf([value.numerator, 'first']);
   const [ones, tens, hundreds, thousands] = [0, 1, 2, 3].map((place) => digitAt(value, place));
-  const says = { key: 'picture.blocks', values: { number: String(value.numerator) } } as const;
+  const says = phrase('picture.blocks', { number: String(value.numerator) });
   return { kind: 'blocks', thousands, hundreds, tens, ones, says };
 }
 
@@ -44,6 +45,6 @@ export function gridOf(
     down: down.map(exactText),
     across: across.map(exactText),
     cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
-    says: { key: 'picture.grid', values: { sum } },
+    says: phrase('picture.grid', { sum }),
   };
 }

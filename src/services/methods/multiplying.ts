@@ -14,7 +14,6 @@ import {
   isSame,
   isWholeUpTo,
   isZero,
-  type LineValues,
   type Method,
   methodLine,
   type MethodLine,
@@ -31,7 +30,10 @@ import { byMovingDigits, shifted, shiftSentence } from './scaling';
 const MOST_CELL_LINES = 6;
 
 /** The parts of "3 lots of 4". Māori writes it as 4 × 3, so each language orders them itself. */
-export const lotsOf = (lots: Rational, size: Rational): LineValues => ({
+export const lotsOf = (
+  lots: Rational,
+  size: Rational
+): Record<'lots' | 'size' | 'times' | 'is' | 'total' | 'sum', Rational | string> => ({
   lots,
   size,
   times: '*',
@@ -44,10 +46,8 @@ export const lotsOf = (lots: Rational, size: Rational): LineValues => ({
 function rowLines(rows: number, size: Rational, firstRows: number): MethodLine[] {
   const lots = (count: number): Rational => times(whole(count), size);
   const double = methodLine('method.double', { sum: numberSentence(size, 'add', size) });
-  const rowsOf = (count: number): MethodLine => ({
-    ...methodLine('method.rows', lotsOf(whole(count), size)),
-    count,
-  });
+  const rowsOf = (count: number): MethodLine =>
+    methodLine('method.rows', { ...lotsOf(whole(count), size), count });
   if (rows === 2) return [double];
   if (rows === 4)
     return [

@@ -43,14 +43,14 @@ export function tidyLines(pieces: Pieces): MethodLine[] {
     return [methodLine('method.makesWhole', { sum: `${start}=${answer}` })];
   const lowest = piecesText({ count: value.numerator, size: value.denominator });
   return withoutEmpty(
-    factor > 1n &&
-      methodLine(
-        'method.simplify',
-        { factor: String(factor), sum: `${start}=${lowest}` },
-        piesOf([start, lowest], '=')
-      ),
-    lowest !== answer &&
-      methodLine('method.takeOutWholes', { sum: `${lowest}=${answer}` }, piesOf([answer]))
+    factor > 1n && {
+      ...methodLine('method.simplify', { factor: String(factor), sum: `${start}=${lowest}` }),
+      picture: piesOf([start, lowest], '='),
+    },
+    lowest !== answer && {
+      ...methodLine('method.takeOutWholes', { sum: `${lowest}=${answer}` }),
+      picture: piesOf([answer]),
+    }
   );
 }
 
@@ -67,18 +67,14 @@ export function sameSize(
     text === piecesText(cut[at]) ? [] : [`${text}=${piecesText(cut[at])}`]
   );
   const lines = [
-    methodLine(
-      a.size === b.size ? 'method.sameSize' : 'method.differentSizes',
-      {},
-      piesOf(texts, sign)
-    ),
-    ...recut.map((sum, at) =>
-      methodLine(
-        'method.cutInto',
-        { pieces, sum },
-        at === recut.length - 1 ? piesOf(cut.map(piecesText), sign) : undefined
-      )
-    ),
+    {
+      ...methodLine(a.size === b.size ? 'method.sameSize' : 'method.differentSizes'),
+      picture: piesOf(texts, sign),
+    },
+    ...recut.map((sum, at) => ({
+      ...methodLine('method.cutInto', { pieces, sum }),
+      picture: at === recut.length - 1 ? piesOf(cut.map(piecesText), sign) : undefined,
+    })),
   ];
   return { cut, lines };
 }

@@ -8,6 +8,7 @@ import {
   unitOf,
   writtenAt,
 } from '@/services/numbers';
+import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { isSame, type Method, methodLine, numberSentence, withoutEmpty } from './method';
@@ -27,7 +28,7 @@ export function shiftChart(value: Rational, by: number): Picture {
     by,
     from: places.map((place) => writtenAt(value, place)),
     to: places.map((place) => writtenAt(result, place)),
-    says: { key: 'picture.shift', values: { from: exactText(value), to: exactText(result) } },
+    says: phrase('picture.shift', { from: exactText(value), to: exactText(result) }),
   };
 }
 
@@ -49,10 +50,7 @@ export function byMovingDigits(
     picture: shiftChart(a, by),
     lines: withoutEmpty(
       methodLine(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
-      {
-        ...methodLine(`method.move.${way}`, { places: String(Math.abs(by)) }),
-        count: Math.abs(by),
-      },
+      methodLine(`method.move.${way}`, { places: Math.abs(by), count: Math.abs(by) }),
       methodLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', {
         sum: numberSentence(a, operator, b),
       })

@@ -14,7 +14,7 @@ import {
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import type { KeyTaking } from '@/types/phrase';
 
 import { addMethods, byZeroRule, subtractMethods } from './adding';
 import { divideMethods } from './dividing';
@@ -55,7 +55,7 @@ const opened = (opening: readonly MethodLine[], method: Method): Method => ({
 });
 
 /** Ends a method that found the size of the answer with the line that gives it its sign. */
-function signed(method: Method, key: MessageKey, asked: string, negative: boolean): Method {
+function signed(method: Method, key: KeyTaking<'sum'>, asked: string, negative: boolean): Method {
   const size = String(method.lines[method.lines.length - 1].values?.sum).split('=')[1];
   const sum = `${asked}=${negative ? '-' : ''}${size}`;
   return { ...method, lines: [...method.lines, methodLine(key, { sum })] };

@@ -1,5 +1,5 @@
 /** Amounts in the fields of a question, and how money is written and rounded. */
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 
 import { asDecimal } from './displayRounding';
 import { LIMITS } from './limits';
@@ -12,8 +12,8 @@ export const CENT_PLACES = 2;
 
 export interface AmountRules {
   /** The message for a 0, where 0 is not allowed. */
-  readonly zero?: MessageKey;
-  readonly most?: readonly [limit: number, message: MessageKey];
+  readonly zero?: KeyTaking;
+  readonly most?: readonly [limit: number, message: KeyTaking<'most'>];
 }
 
 /** A field's value, refused at that field unless it keeps to the rules. */
@@ -22,16 +22,16 @@ export function requireAmount(
   plain: string,
   { zero, most }: AmountRules = {}
 ): Rational {
-  if (plain === '') refuse({ key: 'number.empty', field });
+  if (plain === '') refuse(phrase('number.empty'), { field });
   if (plain.length > LIMITS.sumLength) {
-    refuse({ key: 'number.tooLong', values: { most: String(LIMITS.typedDigits) }, field });
+    refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), { field });
   }
-  if (!isPlainNumber(plain) || plain.endsWith('%')) refuse({ key: 'number.unreadable', field });
+  if (!isPlainNumber(plain) || plain.endsWith('%')) refuse(phrase('number.unreadable'), { field });
   const value = parseRational(plain);
-  if (value.numerator < 0n) refuse({ key: 'number.negative', field });
-  if (zero && value.numerator === 0n) refuse({ key: zero, field });
+  if (value.numerator < 0n) refuse(phrase('number.negative'), { field });
+  if (zero && value.numerator === 0n) refuse(phrase(zero), { field });
   if (most && compare(value, rational(BigInt(most[0]))) > 0) {
-    refuse({ key: most[1], values: { most: String(most[0]) }, field });
+    refuse(phrase(most[1], { most: most[0] }), { field });
   }
   return value;
 }

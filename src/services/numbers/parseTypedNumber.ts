@@ -1,6 +1,6 @@
 /** The one reader of numbers as people type or paste them. */
 import type { ParseResult } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import { DECIMAL_MARKS, type Separator } from '@/types/settings';
 
 import { LIMITS } from './limits';
@@ -46,9 +46,9 @@ function readingsOf(text: string, ownMark: string | null): string[] {
 }
 
 export function parseTypedNumber(typed: string, separator: Separator): ParseResult<string> {
-  const refuse = (key: MessageKey, mends: string[] = []): ParseResult<string> => ({
+  const refuse = (key: KeyTaking<'typed' | 'most'>, mends: string[] = []): ParseResult<string> => ({
     ok: false,
-    refusal: { key, values: { typed: { text: typed.trim() }, most: String(LIMITS.typedDigits) } },
+    refusal: phrase(key, { typed: { text: typed.trim() }, most: LIMITS.typedDigits }),
     mends,
   });
   if (typed.length > LIMITS.sumLength) return refuse('number.tooLong');

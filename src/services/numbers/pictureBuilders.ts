@@ -1,5 +1,5 @@
 /** Pictures of plain numbers that several kinds of question share. */
-import type { PhraseValue } from '@/types/phrase';
+import { phrase, type PhraseValue } from '@/types/phrase';
 import type { Fill, PictureOf, PieAmount, Portion } from '@/types/pictures';
 
 import { LIMITS } from './limits';
@@ -44,7 +44,7 @@ export function piesOf(fractions: readonly string[], sign?: string): PictureOf<'
     kind: 'pies',
     amounts: fractions.map(pieAmount),
     sign,
-    says: { key: 'picture.pies', values: { amounts: inTurn(fractions) } },
+    says: phrase('picture.pies', { amounts: inTurn(fractions) }),
   };
 }
 
@@ -56,7 +56,7 @@ export function squareOf(
   return {
     kind: 'square',
     portions: [{ share: shareOf(parseRational(percent), ONE), fill: 'first' }],
-    says: { key: 'picture.square', values: { shaded: shown.slice(0, -1) } },
+    says: phrase('picture.square', { shaded: shown.slice(0, -1) }),
   };
 }
 
@@ -67,7 +67,7 @@ export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'fram
   return {
     kind: 'frames',
     counters,
-    says: { key, values: { all: String(counters.length), gone } },
+    says: phrase(key, { all: String(counters.length), gone }),
   };
 }
 
@@ -88,7 +88,7 @@ export function jumpsThrough(
       size: textOf(gap),
       share: shareOf(gap, length),
     })),
-    says: { key: 'picture.jumps', values: { stops: inTurn(route.map((stop) => textOf(stop))) } },
+    says: phrase('picture.jumps', { stops: inTurn(route.map((stop) => textOf(stop))) }),
   };
 }
 
@@ -113,7 +113,7 @@ export function lineBetween(
 ): PictureOf<'between'> {
   const start = parseRational(low);
   const share = shareOf(minus(parseRational(value), start), minus(parseRational(high), start));
-  const says = { key: 'picture.between', values: { low, value, high } } as const;
+  const says = phrase('picture.between', { low, value, high });
   return { kind: 'between', low, high, value, share, parts, says };
 }
 

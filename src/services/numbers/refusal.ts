@@ -1,5 +1,6 @@
 /** Lets any depth of the engine give up with a message. `catchRefusal` turns that into an outcome. */
 import type { Refusal, Refused } from '@/types/outcome';
+import type { Phrase } from '@/types/phrase';
 import type { Question } from '@/types/question';
 
 // Not an Error: a refusal is ordinary, and needs no stack trace.
@@ -7,8 +8,12 @@ class RefusalSignal {
   constructor(readonly refused: Refused) {}
 }
 
-export function refuse(refusal: Refusal, mends: readonly Question[] = []): never {
-  throw new RefusalSignal({ ok: false, refusal, mends });
+interface Details extends Pick<Refusal, 'textRange' | 'field'> {
+  readonly mends?: readonly Question[];
+}
+
+export function refuse(message: Phrase, { mends = [], ...where }: Details = {}): never {
+  throw new RefusalSignal({ ok: false, refusal: { ...message, ...where }, mends });
 }
 
 export function catchRefusal<Result>(work: () => Result): Result | Refused {

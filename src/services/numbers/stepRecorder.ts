@@ -1,7 +1,7 @@
 /** Collects the steps of a question asked in words. Each step is a small sum of its own. */
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, Step } from '@/types/outcome';
-import type { MessageKey, Phrase } from '@/types/phrase';
+import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 
 import { exactText, parseRational } from './plainForm';
 import { OPERATE, type Rational } from './rational';
@@ -15,16 +15,16 @@ export class StepRecorder {
     private readonly shown: (sum: string) => string = (sum) => sum
   ) {}
 
-  record(rule: MessageKey | Phrase, sum: string, result: string, more: Partial<Step> = {}): string {
-    const { key, values }: Phrase = typeof rule === 'string' ? { key: rule } : rule;
+  record(rule: KeyTaking | Phrase, sum: string, result: string, more: Partial<Step> = {}): string {
+    const reason = typeof rule === 'string' ? phrase(rule) : rule;
     const [before, after] = [sum, result].map(this.shown);
     this.steps.push({
       index: this.steps.length,
       before,
       highlightStart: 0,
       highlightEnd: before.length,
-      ruleKey: key,
-      ruleValues: values,
+      ruleKey: reason.key,
+      rule: reason,
       after,
       resultStart: 0,
       resultEnd: after.length,
@@ -36,7 +36,7 @@ export class StepRecorder {
     return result;
   }
 
-  calculate(rule: MessageKey | Phrase, a: string, work: BasicOperator, b: string): string {
+  calculate(rule: KeyTaking | Phrase, a: string, work: BasicOperator, b: string): string {
     const result = this.textOf(OPERATE[work](parseRational(a), parseRational(b)));
     return this.record(rule, a + KEY_SIGNS[work] + b, result, {
       operation: work === 'multiply' && a.endsWith('%') ? 'percentOf' : work,

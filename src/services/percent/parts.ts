@@ -1,14 +1,14 @@
 /** Parts, wholes and changes: the percent questions that are not about money. */
 import { asDecimal, compare, requireAmount, squareOf, StepRecorder } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { MessageKey, PhraseValues } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
 import { PERCENT_RULES, recordShare } from './share';
 
 /** The numbers of the answer's sentence, as they are shown. */
-type Shown = PhraseValues & Readonly<Record<'percent' | 'part' | 'whole', string>>;
+type Shown = Readonly<Record<'percent' | 'part' | 'whole', string>>;
 
 function partPictures(exactPercent: string, values: Shown): Picture[] {
   const square = squareOf(exactPercent, values.percent);
@@ -16,14 +16,14 @@ function partPictures(exactPercent: string, values: Shown): Picture[] {
   return [
     {
       ...square,
-      legend: [{ fill: 'first', title: { key: 'percent.partIs', values } }],
-      captions: [{ key: 'percent.squareIs', values }],
+      legend: [{ fill: 'first', title: phrase('percent.partIs', values) }],
+      captions: [phrase('percent.squareIs', values)],
     },
   ];
 }
 
 function partAnswer(
-  asked: MessageKey,
+  asked: KeyTaking<keyof Shown>,
   recorder: StepRecorder,
   result: string,
   exactPercent: string,
@@ -36,9 +36,9 @@ function partAnswer(
     result,
     steps: recorder.steps,
     summary: {
-      asked: { key: asked, values },
+      asked: phrase(asked, values),
       found: values[found],
-      headlines: [{ key: `percent.found.${found}`, values }],
+      headlines: [phrase(`percent.found.${found}`, values)],
       pictures: partPictures(exactPercent, values),
       reusableValue: result,
     },
@@ -57,7 +57,7 @@ export function findPart(question: QuestionOfMode<'of'>, places: number | null):
 
 function recordAsPercent(
   recorder: StepRecorder,
-  rule: MessageKey,
+  rule: KeyTaking,
   part: string,
   whole: string
 ): string {
@@ -82,10 +82,7 @@ export function findWhole(question: QuestionOfMode<'findWhole'>, places: number 
   requireAmount('percent', question.percent, { ...PERCENT_RULES, zero: 'percent.zeroPercent' });
   requireAmount('part', part);
   const recorder = new StepRecorder();
-  const findOne = {
-    key: 'percent.findEasy',
-    values: { easy: '1%', parts: question.percent },
-  } as const;
+  const findOne = phrase('percent.findEasy', { easy: '1%', parts: question.percent });
   const one = recorder.calculate(findOne, part, 'divide', question.percent);
   const result = recorder.calculate('percent.wholeIsHundred', one, 'multiply', '100');
   const percent = `${question.percent}%`;
@@ -105,14 +102,14 @@ export function findChange(
   const size = recordAsPercent(recorder, 'percent.changeByStart', gap, from);
   const result = way === 'down' ? `-${size}` : size;
   const values = { percent: asDecimal(size, places), part: asDecimal(gap), whole: from, to };
-  const headline = { key: `percent.went.${way}`, values } as const;
+  const headline = phrase(`percent.went.${way}`, values);
   return {
     ok: true,
     kind: 'percent',
     result,
     steps: recorder.steps,
     summary: {
-      asked: { key: 'ask.change.asked', values },
+      asked: phrase('ask.change.asked', values),
       found: headline,
       headlines: [headline],
       pictures: partPictures(size, values),

@@ -20,7 +20,7 @@ import {
   type StepRecorder,
 } from '@/services/numbers';
 import type { AnswerSummary, Explained } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 import type { PriceQuestion } from '@/types/question';
 
@@ -59,13 +59,13 @@ function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: R
 
 const legendRow = (
   fill: LegendRow['fill'],
-  key: MessageKey,
+  key: KeyTaking,
   percent: string,
   part: string
 ): LegendRow => ({
   fill,
-  title: { key },
-  detail: { key: 'percent.partIs', values: { percent, part } },
+  title: phrase(key),
+  detail: phrase('percent.partIs', { percent, part }),
 });
 
 function pricePictures(
@@ -91,20 +91,20 @@ function pricePictures(
     ];
   }
   const whole = mode === 'removeTax' ? answer : amount;
-  const captions = [{ key: 'percent.squareIs', values: { whole } } as const];
+  const captions = [phrase('percent.squareIs', { whole })];
   return [{ ...square, portions: [{ share, fill: 'second' }], legend: [gapRow], captions }];
 }
 
 function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 'receipt'> {
   if (mode === 'percentOff' || mode === 'percentOn') {
-    return { notes: [{ key: `ask.${mode}.note`, values }] };
+    return { notes: [phrase(`ask.${mode}.note`, values)] };
   }
   const { amount, answer, gap } = values;
   return {
     receipt: [
-      { label: { key: 'percent.beforeTax' }, amount: mode === 'addTax' ? amount : answer },
-      { label: { key: 'percent.taxAt', values }, amount: gap },
-      { label: { key: 'percent.withTax' }, amount: mode === 'addTax' ? answer : amount },
+      { label: phrase('percent.beforeTax'), amount: mode === 'addTax' ? amount : answer },
+      { label: phrase('percent.taxAt', values), amount: gap },
+      { label: phrase('percent.withTax'), amount: mode === 'addTax' ? answer : amount },
     ],
   };
 }
@@ -140,9 +140,9 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
     result: exactText(parseRational(exact)),
     steps: recorder.steps,
     summary: {
-      asked: { key: `ask.${mode}.asked`, values: { ...values, amount: moneyText(given) } },
+      asked: phrase(`ask.${mode}.asked`, { ...values, amount: moneyText(given) }),
       found: values.answer,
-      headlines: [{ key: `ask.${mode}.answer`, values }],
+      headlines: [phrase(`ask.${mode}.answer`, values)],
       ...breakdown(mode, values),
       pictures: pricePictures(mode, rate, values),
       reusableValue: answer,

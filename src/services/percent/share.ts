@@ -10,6 +10,7 @@ import {
   type StepRecorder,
 } from '@/services/numbers';
 import type { Refused } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 export const PERCENT_RULES: AmountRules = { most: [LIMITS.percentRate, 'percent.rateTooHigh'] };
 export const TAX_RULES: AmountRules = { most: [LIMITS.taxRate, 'percent.taxTooHigh'] };
@@ -31,7 +32,7 @@ export function recordShare(recorder: StepRecorder, rate: Rational, whole: strin
   const easy = inReach ? EASY.find((part) => rate.numerator % part === 0n) : undefined;
   if (!easy) {
     return recorder.calculate(
-      { key: 'percent.findShare', values: { percent, whole } },
+      phrase('percent.findShare', { percent, whole }),
       percent,
       'multiply',
       whole
@@ -40,8 +41,8 @@ export function recordShare(recorder: StepRecorder, rate: Rational, whole: strin
   const parts = String(100n / easy);
   const count = String(rate.numerator / easy);
   const values = { easy: `${easy}%`, parts, percent, lots: count };
-  const one = recorder.calculate({ key: 'percent.findEasy', values }, whole, 'divide', parts);
+  const one = recorder.calculate(phrase('percent.findEasy', values), whole, 'divide', parts);
   return count === '1'
     ? one
-    : recorder.calculate({ key: 'percent.scaleUp', values }, one, 'multiply', count);
+    : recorder.calculate(phrase('percent.scaleUp', values), one, 'multiply', count);
 }

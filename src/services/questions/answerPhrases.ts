@@ -9,7 +9,7 @@ import {
 } from '@/services/numbers';
 import { hasTypedFraction } from '@/services/sums';
 import type { AnswerSummary, Explained, Step } from '@/types/outcome';
-import type { Phrase, PhraseValue } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { HistoryEntry } from '@/types/savedData';
 
@@ -39,27 +39,24 @@ export const answerSentence = (
   places: number | null
 ): PhraseValue =>
   answer.kind === 'unknown'
-    ? { key: 'workings.missingIs', values: { number: shownAnswer(answer, places) } }
+    ? phrase('workings.missingIs', { number: shownAnswer(answer, places) })
     : shownSum(question) + answerLine(answer, places);
 
-export function ruleOf({ ruleKey, ruleValues = {} }: Step, inFractions: boolean): Phrase {
-  const values = Object.entries(ruleValues).map(([name, value]) => [
+export function ruleOf({ rule }: Step, inFractions: boolean): Phrase {
+  const values = Object.entries(rule.values ?? {}).map(([name, value]) => [
     name,
     typeof value === 'string' ? asWorking(value, inFractions) : value,
   ]);
-  return { key: ruleKey, values: Object.fromEntries(values) };
+  return { ...rule, values: Object.fromEntries(values) };
 }
 
 /** What a step does, and what the sum is afterwards. */
 export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
   if (step.line) return [step.line];
-  const now: Phrase = {
-    key: 'workings.nowWeHave',
-    values: { sum: asWorking(step.after, inFractions) },
-  };
+  const now = phrase('workings.nowWeHave', { sum: asWorking(step.after, inFractions) });
   if (step.pictogram === 'balance') {
     const [left, right] = asWorking(step.before, inFractions).split('=');
-    return [{ key: 'picture.balance', values: { left, right } }, now];
+    return [phrase('picture.balance', { left, right }), now];
   }
   // "10% equals 8" would be false, and the rule has already said it in full.
   if (step.ruleKey === 'rule.share') return [now];
@@ -74,7 +71,7 @@ export function closingDecimal(step: Step, { steps, inFractions }: Explained): P
   if (inFractions || step.line || step.index < steps.length - 1) return null;
   const result = step.after.slice(step.resultStart, step.resultEnd).replace(/[()]/g, '');
   return asWorking(result, false).includes('|')
-    ? { key: 'workings.asDecimal', values: { number: asDecimal(result) } }
+    ? phrase('workings.asDecimal', { number: asDecimal(result) })
     : null;
 }
 

@@ -13,7 +13,7 @@ import {
   squareOf,
 } from '@/services/numbers';
 import type { Explained, Step } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 /** Past this, a fraction tells a reader less than its decimal does. */
@@ -27,7 +27,7 @@ function remainderOf({ kind, steps }: Explained): Phrase | null {
   const [amount, groups] = last.operands.map(BigInt);
   if (amount < groups) return null;
   const values = { whole: String(amount / groups), left: String(amount % groups) };
-  return { key: 'workings.remainder', values };
+  return phrase('workings.remainder', values);
 }
 
 /** The most useful other way to write an answer that was shown as `shown`. */
@@ -36,10 +36,10 @@ export function otherFormOf(answer: Explained, shown: string): Phrase | null {
   const value = parseRational(answer.result);
   if (approximate) return null;
   if (percent || shown.includes('|')) {
-    return { key: 'workings.asDecimal', values: { number: asDecimal(exactText(value)) } };
+    return phrase('workings.asDecimal', { number: asDecimal(exactText(value)) });
   }
   if (isWhole(value)) return null;
-  const fraction: Phrase = { key: 'workings.asFraction', values: { number: fractionText(value) } };
+  const fraction = phrase('workings.asFraction', { number: fractionText(value) });
   return remainderOf(answer) ?? (value.denominator <= LARGEST_USEFUL_BOTTOM ? fraction : null);
 }
 

@@ -48,7 +48,7 @@ function counterPans(hidden: string, total: number): Pans | null {
 
 function blockPans(step: Step, hidden: string, total: string): Pans {
   const sign = CHANGE_SIGNS[step.ruleKey];
-  const number = String(step.ruleValues?.number);
+  const number = String(step.rule.values?.number);
   const change: Load[][] = sign ? [[{ kind: 'change', text: sign + asTerm(number) }]] : [];
   const pan = (text: string): Load[][] => [...change, [{ kind: 'block', text }]];
   if (sign !== '-' || (hidden !== `?+${number}` && hidden !== `${number}+?`)) {

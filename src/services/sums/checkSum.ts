@@ -1,30 +1,30 @@
 /** Finds the first thing that stops a sum being read, marks it, and offers the obvious mend. */
 import { isOperator, isPlainNumber, LIMITS, refuse, type Token } from '@/services/numbers';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 /** Steps and mends may nest a little deeper than typing can. */
 const DEEPEST = 2 * LIMITS.bracketDepth;
 
 /** What is wrong with a number that more digits cannot put right. */
-export function faultInFigures(text: string): MessageKey | null {
+export function faultInFigures(text: string): KeyTaking | null {
   if (/\.\d*\./.test(text)) return 'sum.secondPoint';
   return /\|.*\|.*\|/.test(text) ? 'sum.fractionParts' : null;
 }
 
-function numberFault(text: string): MessageKey {
+function numberFault(text: string): KeyTaking<'sign'> {
   if (!text.includes('|')) return faultInFigures(text) ?? 'sum.strange';
   if (text.includes('.')) return 'sum.fractionParts';
   const finished = /^~?\d+(\|\d+)+%?$/.test(text);
   return faultInFigures(text) ?? (finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
 }
 
-function refuseAt(key: MessageKey, token: Token, mends: SumQuestion[] = []): never {
+function refuseAt(key: KeyTaking<'sign'>, token: Token, mends: SumQuestion[] = []): never {
   const sign = key === 'sum.strange' ? { text: token.text } : token.text;
-  return refuse(
-    { key, values: { sign }, textRange: { start: token.start, end: token.end } },
-    mends
-  );
+  return refuse(phrase(key, { sign }), {
+    textRange: { start: token.start, end: token.end },
+    mends,
+  });
 }
 
 const spliced = (question: SumQuestion, start: number, end: number, put: string): SumQuestion => ({
@@ -64,22 +64,18 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
   if (left && right) {
     const textRange = { start: left.start, end: right.end };
     if (left.endsValue) {
-      refuse(
-        {
-          key: 'sum.missingTimes',
-          values: { left: left.text, right: right.text, times: '*' },
-          textRange,
-        },
-        [spliced(question, left.end, left.end, '*')]
-      );
+      refuse(phrase('sum.missingTimes', { left: left.text, right: right.text, times: '*' }), {
+        textRange,
+        mends: [spliced(question, left.end, left.end, '*')],
+      });
     }
-    if (left.text === '(' && right.text === ')') refuse({ key: 'sum.emptyBrackets', textRange });
+    if (left.text === '(' && right.text === ')') refuse(phrase('sum.emptyBrackets'), { textRange });
   }
   if (left && (!right || isOperator(left.text))) {
     refuseAt(left.text === '=' ? 'sum.otherSide' : 'sum.numberAfter', left);
   }
   if (right) refuseAt('sum.numberBefore', right);
-  refuse({ key: 'sum.empty' });
+  refuse(phrase('sum.empty'));
 }
 
 /** Brackets must balance on each side of an "=". */
@@ -88,11 +84,7 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
   let sideEnd = question.text.length;
   for (const token of tokens) {
     if (token.text === '(' && open.push(token) > DEEPEST) {
-      refuse({
-        key: 'sum.tooDeep',
-        values: { most: String(LIMITS.bracketDepth) },
-        textRange: token,
-      });
+      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), { textRange: token });
     } else if (token.text === ')' && !open.pop()) {
       const sideStart = question.text.lastIndexOf('=', token.start) + 1;
       refuseAt('sum.unopened', token, [

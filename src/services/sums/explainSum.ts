@@ -1,6 +1,7 @@
 /** The way into the arithmetic: text in, answer and steps out, or a refusal thrown. */
 import { LIMITS, previousAnswerToken, refuse, tokenise } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { checkSum } from './checkSum';
@@ -14,7 +15,7 @@ const MOST_CHARACTERS = 50_000;
 const MOST_TOKENS = 2_500;
 
 function refuseLength(): never {
-  return refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+  return refuse(phrase('sum.tooLong', { most: LIMITS.sumLength }));
 }
 
 export function hasTypedFraction({ text, carried }: SumQuestion): boolean {

@@ -2,7 +2,7 @@
 import { asTerm, ONE, opposite, refuse } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, TextRange } from '@/types/outcome';
-import type { MessageKey, PhraseValues } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 
 import { applyOperator, type Quantity, quantityText } from './quantity';
 import type { Reason, SumRewriter } from './sumRewriter';
@@ -25,9 +25,8 @@ const INVERSE = {
 
 const spanFrom = (start: number, text: string): TextRange => ({ start, end: start + text.length });
 
-const rearranging = (ruleKey: MessageKey, ruleValues?: PhraseValues): Reason => ({
-  ruleKey,
-  ruleValues,
+const rearranging = (rule: Phrase): Reason => ({
+  rule,
   operation: null,
   operands: [],
   pictogram: 'balance',
@@ -79,7 +78,12 @@ export class EquationSolver {
     const { start, end } = this.find(inner);
     this.total = this.written({ ...this.total, value: opposite(this.total.value) });
     const sides = { hidden: this.rewriter.textOf(rest), total: this.total.text };
-    this.rewrite(sides, 'total', { start: start - 1, end }, rearranging('rule.bothSides.opposite'));
+    this.rewrite(
+      sides,
+      'total',
+      { start: start - 1, end },
+      rearranging(phrase('rule.bothSides.opposite'))
+    );
     return rest;
   }
 
@@ -97,7 +101,9 @@ export class EquationSolver {
     if (number.percent) {
       this.undoShare(operator, number, hidden, highlight, textRange);
     } else if (numberFirst && operator === 'subtract') {
-      const reason = rearranging('rule.findTaken', { start: number.text, left: this.total.text });
+      const reason = rearranging(
+        phrase('rule.findTaken', { start: number.text, left: this.total.text })
+      );
       this.move(rest, [number, 'subtract', this.total], highlight, reason, textRange);
     } else if (isAdditive(both) && number.value.numerator < 0n) {
       // Adding 3 is plainer than subtracting −3.
@@ -126,7 +132,7 @@ export class EquationSolver {
       { hidden: (isAdditive(hidden) ? `(${text})` : text) + multiplying, total: this.total.text },
       'hidden',
       highlight,
-      rearranging('rule.shareAsTimes', { share: share.text, factor: factor.text })
+      rearranging(phrase('rule.shareAsTimes', { share: share.text, factor: factor.text }))
     );
     const next = { start: end - multiplying.length, end };
     this.onBothSides('divide', factor, withoutBrackets(hidden), next, textRange);
@@ -140,12 +146,11 @@ export class EquationSolver {
     textRange: TextRange
   ): void {
     if (operator === 'divide' && number.value.numerator === 0n) {
-      refuse({
-        key: this.total.value.numerator === 0n ? 'sum.anyNumber' : 'sum.noNumber',
+      refuse(phrase(this.total.value.numerator === 0n ? 'sum.anyNumber' : 'sum.noNumber'), {
         textRange,
       });
     }
-    const reason = rearranging(`rule.bothSides.${operator}`, { number: number.text });
+    const reason = rearranging(phrase(`rule.bothSides.${operator}`, { number: number.text }));
     this.move(rest, [this.total, operator, number], highlight, reason, textRange);
   }
 
@@ -162,7 +167,7 @@ export class EquationSolver {
     const sumRange = this.rewrite({ hidden, total: sum }, 'total', highlight, reason);
     this.total = this.written(applyOperator(operator, a, b, textRange));
     this.rewrite({ hidden, total: this.total.text }, 'total', sumRange, {
-      ruleKey: `rule.only.${operator}`,
+      rule: phrase(`rule.only.${operator}`),
       operation: operator,
       operands: [a.text, b.text],
       pictogram: 'none',

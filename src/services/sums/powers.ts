@@ -11,6 +11,7 @@ import {
   tenTo,
 } from '@/services/numbers';
 import type { TextRange } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 import { limitPrecision, type Quantity } from './quantity';
 import { bitsIn, seriesPower } from './series';
@@ -50,19 +51,19 @@ export function raiseToPower(base: Quantity, exponent: Quantity, textRange: Text
   const { numerator, denominator } = exponent.value;
   if (base.value.numerator === 0n) {
     if (numerator <= 0n)
-      refuse({ key: numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor', textRange });
+      refuse(phrase(numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor'), { textRange });
     return base;
   }
   const negative = base.value.numerator < 0n;
   if (negative && (denominator % 2n === 0n || (exponent.approximate && !isWhole(exponent.value)))) {
-    refuse({ key: 'sum.negativeRoot', textRange });
+    refuse(phrase('sum.negativeRoot'), { textRange });
   }
   if (base.approximate && absBigInt(numerator) > LARGEST_ABOUT_EXPONENT * denominator) {
-    refuse({ key: 'sum.tooBig', textRange });
+    refuse(phrase('sum.tooBig'), { textRange });
   }
   const exact = exactPower(absRational(base.value), exponent.value);
   const size = exact ?? seriesPower(absRational(base.value), exponent.value);
-  if (typeof size === 'string') refuse({ key: size, textRange });
+  if (typeof size === 'string') refuse(phrase(size), { textRange });
   const value = negative && numerator % 2n !== 0n ? opposite(size) : size;
   return limitPrecision(value, approximate || exact === null, false, textRange);
 }

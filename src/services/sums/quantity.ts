@@ -15,6 +15,7 @@ import {
   ZERO,
 } from '@/services/numbers';
 import type { BasicOperator, TextRange } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 export interface Quantity {
   /** For a percentage, its hundredths: 15% holds 0.15. */
@@ -29,9 +30,9 @@ const CANCELLED = tenTo(25);
 
 export function checkSize({ numerator, denominator }: Rational, textRange: TextRange): void {
   const size = absBigInt(numerator);
-  if (size > LARGEST && size > LARGEST * denominator) refuse({ key: 'sum.tooBig', textRange });
+  if (size > LARGEST && size > LARGEST * denominator) refuse(phrase('sum.tooBig'), { textRange });
   if (denominator > LARGEST && size * LARGEST < denominator)
-    refuse({ key: 'sum.tooSmall', textRange });
+    refuse(phrase('sum.tooSmall'), { textRange });
 }
 
 /** Keeps a value exact unless it already is not, or its exact form passes 100 digits. */

@@ -1,7 +1,7 @@
 /** Works a tree out in school order, one step at a time. Parts that hold a "?" are left standing. */
 import { fitsPie, fitsSquare, opposite, refuse } from '@/services/numbers';
 import type { Pictogram } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 
 import { raiseToPower } from './powers';
 import { applyOperator, quantityText } from './quantity';
@@ -35,7 +35,7 @@ export function asHundredths<Part extends SumNode>(
     part,
     { ...part, percent: false },
     {
-      ruleKey: 'rule.hundredths',
+      rule: phrase('rule.hundredths'),
       operation: 'hundredths',
       operands,
       pictogram: squareFor(part),
@@ -49,17 +49,18 @@ function asShare(
   percent: NumberNode,
   whole: NumberNode,
   part: SumNode,
-  ruleKey: MessageKey | null
+  ruleKey: KeyTaking | null
 ): NumberNode {
   const share = applyOperator('multiply', percent, whole, rewriter.textRangeOf(part));
   const operands = [percent.text, whole.text];
   return rewriter.replace(part, share, {
-    ruleKey: ruleKey ?? 'rule.share',
-    ruleValues: {
-      percent: percent.text,
-      whole: whole.text,
-      share: quantityText(share, rewriter.inFractions),
-    },
+    rule: ruleKey
+      ? phrase(ruleKey)
+      : phrase('rule.share', {
+          percent: percent.text,
+          whole: whole.text,
+          share: quantityText(share, rewriter.inFractions),
+        }),
     operation: 'percentOf',
     operands,
     pictogram: squareFor(percent),
@@ -80,7 +81,7 @@ function loneRule(
   rewriter: SumRewriter,
   operator: BinaryNode['operator'],
   operands: readonly string[]
-): MessageKey {
+): KeyTaking {
   if (operator === 'power') return 'rule.power';
   if (rewriter.inFractions && operands.every((text) => text.includes('|'))) {
     return `rule.fractions.${operator}`;
@@ -108,7 +109,7 @@ function reducePair(rewriter: SumRewriter, both: BinaryNode, context: NodeContex
   const { operator, left, right } = read;
   if (right.kind !== 'number') return read;
   if (operator === 'divide' && right.value.numerator === 0n) {
-    refuse({ key: 'sum.zeroDivisor', textRange: rewriter.textRangeOf(right) });
+    refuse(phrase('sum.zeroDivisor'), { textRange: rewriter.textRangeOf(right) });
   }
   if (left.kind !== 'number') return read;
   const textRange = rewriter.textRangeOf(read);
@@ -118,7 +119,7 @@ function reducePair(rewriter: SumRewriter, both: BinaryNode, context: NodeContex
       : applyOperator(operator, left, right, textRange);
   const operands = [left.text, right.text];
   return rewriter.replace(read, result, {
-    ruleKey: orderRule(operator, context) ?? loneRule(rewriter, operator, operands),
+    rule: phrase(orderRule(operator, context) ?? loneRule(rewriter, operator, operands)),
     operation: operator,
     operands,
     pictogram: pieFor(rewriter, operands),
@@ -137,7 +138,7 @@ function applySign(rewriter: SumRewriter, signed: UnaryNode, inner: NumberNode):
     return numberNode(quantity, text, signed.from, signed.to);
   }
   return rewriter.replace(signed, quantity, {
-    ruleKey: 'rule.twoSigns',
+    rule: phrase('rule.twoSigns'),
     operation: 'negate',
     operands: [inner.text],
     pictogram: 'none',
@@ -202,7 +203,7 @@ export function finish(rewriter: SumRewriter, last: NumberNode): string {
   if (!rewriter.inFractions || !last.text.includes('|') || result === last.text) return result;
   const sameBottom = last.text.endsWith(`|${last.value.denominator}`);
   return rewriter.replace(last, last, {
-    ruleKey: sameBottom ? 'rule.takeOutWholes' : 'rule.simplify',
+    rule: phrase(sameBottom ? 'rule.takeOutWholes' : 'rule.simplify'),
     operation: 'simplify',
     operands: [last.text],
     pictogram: pieFor(rewriter, [last.text]),

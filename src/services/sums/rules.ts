@@ -1,5 +1,5 @@
 /** Names the real reason why a pair is the next thing to work out. */
-import type { MessageKey } from '@/types/phrase';
+import type { KeyTaking } from '@/types/phrase';
 
 import { type BinaryNode, isAdditive, type SumNode } from './syntaxTree';
 
@@ -19,7 +19,7 @@ export const ROOT_CONTEXT: NodeContext = { parent: null, waiting: null, enclosed
 export function orderRule(
   operator: BinaryNode['operator'],
   { parent, waiting, enclosed }: NodeContext
-): MessageKey | null {
+): KeyTaking | null {
   if (parent === null) return enclosed ? 'rule.bracketsFirst' : null;
   if (operator === 'power') {
     if (parent.kind !== 'binary') return 'rule.powerBeforeSign';

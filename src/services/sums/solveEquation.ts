@@ -1,6 +1,7 @@
 /** Decides whether an equation can be solved here, and offers a form that can where it cannot. */
 import { asTerm, catchRefusal, refuse, type Token, tokenise } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { EquationSolver } from './inverseOperations';
@@ -53,10 +54,10 @@ function solvable(question: SumQuestion): SumQuestion[] {
 function findMarks(tokens: readonly Token[]): { unknown: Token; equals: Token } {
   const [unknown, secondUnknown] = tokens.filter((token) => token.text === '?');
   const [equals, secondEquals] = tokens.filter((token) => token.text === '=');
-  if (secondEquals) refuse({ key: 'sum.secondEquals', textRange: secondEquals });
-  if (!unknown) refuse({ key: 'sum.needsUnknown', textRange: equals });
-  if (secondUnknown) refuse({ key: 'sum.tooTricky', textRange: secondUnknown });
-  if (!equals) refuse({ key: 'sum.needsEquals', textRange: unknown });
+  if (secondEquals) refuse(phrase('sum.secondEquals'), { textRange: secondEquals });
+  if (!unknown) refuse(phrase('sum.needsUnknown'), { textRange: equals });
+  if (secondUnknown) refuse(phrase('sum.tooTricky'), { textRange: secondUnknown });
+  if (!equals) refuse(phrase('sum.needsEquals'), { textRange: unknown });
   return { unknown, equals };
 }
 
@@ -78,18 +79,18 @@ export function solve(
 
   if (!pairs.every(isLinear)) {
     const mend = withoutDivisor(rewriter, hidden, total);
-    refuse(
-      { key: 'sum.tooTricky', textRange: unknown },
-      mend ? solvable({ mode: 'sum', text: mend }) : []
-    );
+    refuse(phrase('sum.tooTricky'), {
+      textRange: unknown,
+      mends: mend ? solvable({ mode: 'sum', text: mend }) : [],
+    });
   }
   if (total.percent && pairs.some(isShare)) {
-    refuse({ key: 'sum.tooTrickyPercent', textRange: rewriter.textRangeOf(total) });
+    refuse(phrase('sum.tooTrickyPercent'), { textRange: rewriter.textRangeOf(total) });
   }
   if (totalWasSum) {
     const textRange = rewriter.textRangeOf(total);
     const mend = text.slice(0, textRange.start) + total.text + text.slice(textRange.end);
-    refuse({ key: 'sum.tooTricky', textRange }, solvable({ mode: 'sum', text: mend }));
+    refuse(phrase('sum.tooTricky'), { textRange, mends: solvable({ mode: 'sum', text: mend }) });
   }
 
   let result: string;

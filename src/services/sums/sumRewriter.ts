@@ -1,14 +1,13 @@
 /** The sum as it stands. Every change to it is recorded as a step. */
 import type { Token } from '@/services/numbers';
 import type { Pictogram, Step, StepOperation, TextRange } from '@/types/outcome';
-import type { MessageKey, PhraseValues } from '@/types/phrase';
+import type { Phrase } from '@/types/phrase';
 
 import { type Quantity, quantityText } from './quantity';
 import { type NumberNode, numberNode, type TokenRange } from './syntaxTree';
 
 export interface Reason {
-  readonly ruleKey: MessageKey;
-  readonly ruleValues?: PhraseValues;
+  readonly rule: Phrase;
   readonly operation: StepOperation | null;
   readonly operands: readonly string[];
   readonly pictogram: Pictogram;
@@ -43,8 +42,8 @@ export class SumRewriter {
       before: this.text,
       highlightStart: highlight.start,
       highlightEnd: highlight.end,
-      ruleKey: reason.ruleKey,
-      ruleValues: reason.ruleValues,
+      ruleKey: reason.rule.key,
+      rule: reason.rule,
       after,
       resultStart: result.start,
       resultEnd: result.end,

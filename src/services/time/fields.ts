@@ -1,6 +1,6 @@
 /** Checks the fields of a time question, and records its steps. */
 import { refuse, type StepRecorder } from '@/services/numbers';
-import type { MessageKey, Phrase } from '@/types/phrase';
+import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 
 import { minutesOf, timeText } from './clock';
 import { LONGEST_MINUTES, parseTypedTime } from './parseTypedTime';
@@ -8,20 +8,20 @@ import type { TimeJump } from './timeJumps';
 
 export function requireTime(field: string, time: string): number {
   const parsed = parseTypedTime(time);
-  return parsed.ok ? minutesOf(parsed.value) : refuse({ ...parsed.refusal, field });
+  return parsed.ok ? minutesOf(parsed.value) : refuse(parsed.refusal, { field });
 }
 
 export function requireDuration(field: string, minutes: number): number {
-  if (minutes < 0) refuse({ key: 'number.negative', field });
+  if (minutes < 0) refuse(phrase('number.negative'), { field });
   if (minutes > LONGEST_MINUTES) {
-    refuse({ key: 'time.tooLong', values: { most: { minutes: LONGEST_MINUTES } }, field });
+    refuse(phrase('time.tooLong', { most: { minutes: LONGEST_MINUTES } }), { field });
   }
-  return Number.isInteger(minutes) ? minutes : refuse({ key: 'time.partMinutes', field });
+  return Number.isInteger(minutes) ? minutes : refuse(phrase('time.partMinutes'), { field });
 }
 
 export function recordJump(
   recorder: StepRecorder,
-  rule: MessageKey,
+  rule: KeyTaking,
   jump: TimeJump,
   line: Phrase
 ): void {

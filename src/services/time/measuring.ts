@@ -1,7 +1,7 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a length of time. */
 import { asDecimal, exactText, LIMITS, rational, refuse, StepRecorder } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { MessageKey, PhraseValue, PhraseValues } from '@/types/phrase';
+import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
@@ -16,12 +16,12 @@ const added = (lengths: readonly number[]): PhraseValue => ({
   joiner: '+',
 });
 
-function recordTotal(recorder: StepRecorder, rule: MessageKey, all: readonly number[]): void {
+function recordTotal(recorder: StepRecorder, rule: KeyTaking, all: readonly number[]): void {
   const lengths = all.filter((length) => length > 0);
   if (lengths.length < 2) return;
   const total = totalOf(lengths);
   recorder.record(rule, lengths.join('+'), String(total), {
-    line: { key: 'time.makes', values: { parts: added(lengths), result: lasting(total) } },
+    line: phrase('time.makes', { parts: added(lengths), result: lasting(total) }),
   });
 }
 
@@ -42,7 +42,7 @@ function lengthAnswer(
       asked,
       found: lasting(minutes),
       headlines: [lasting(minutes)],
-      notes: [{ key: 'time.decimalHours', count: values.hours === '1' ? 1 : 2, values }],
+      notes: [phrase('time.decimalHours', { ...values, count: values.hours === '1' ? 1 : 2 })],
       pictures,
       reusableValue,
     },
@@ -57,11 +57,13 @@ function askAboutMidnight(
   // 9:00 to 5:00 may end in the afternoon, and 23:00 to 12:30 just after midnight.
   const otherHalf = end + HALF_DAY;
   const plausible = otherHalf > start && otherHalf < DAY + HOUR;
-  return refuse({ key: 'time.midnight' }, [
-    { ...question, nextDay: true },
-    ...(plausible ? [{ ...question, end: timeText(otherHalf), nextDay: otherHalf >= DAY }] : []),
-    { ...question, start: question.end, end: question.start },
-  ]);
+  return refuse(phrase('time.midnight'), {
+    mends: [
+      { ...question, nextDay: true },
+      ...(plausible ? [{ ...question, end: timeText(otherHalf), nextDay: otherHalf >= DAY }] : []),
+      { ...question, start: question.end, end: question.start },
+    ],
+  });
 }
 
 export function explainDifference(question: QuestionOfMode<'difference'>): Explained {
@@ -71,16 +73,22 @@ export function explainDifference(question: QuestionOfMode<'difference'>): Expla
   if (end < start) askAboutMidnight(question, start, end);
   const span = end - start;
   if (rest > span) {
-    refuse({ key: 'time.breakTooLong', values: { span: lasting(span) }, field: 'breakMin' });
+    refuse(phrase('time.breakTooLong', { span: lasting(span) }), { field: 'breakMin' });
   }
 
   const recorder = new StepRecorder();
   const jumps = timeJumpsOf(start, span, 1);
   for (const jump of jumps) {
-    recordJump(recorder, `time.difference.${jump.name}`, jump, {
-      key: 'time.difference.line',
-      values: { from: atTime(jump.from), to: atTime(jump.to), result: lasting(jump.minutes) },
-    });
+    recordJump(
+      recorder,
+      `time.difference.${jump.name}`,
+      jump,
+      phrase('time.difference.line', {
+        from: atTime(jump.from),
+        to: atTime(jump.to),
+        result: lasting(jump.minutes),
+      })
+    );
   }
   recordTotal(
     recorder,
@@ -88,47 +96,45 @@ export function explainDifference(question: QuestionOfMode<'difference'>): Expla
     jumps.map((jump) => jump.minutes)
   );
 
-  const times: PhraseValues = { from: atTime(start), to: atTime(end) };
-  let asked: PhraseValue = {
-    key: question.nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked',
-    values: times,
-  };
+  const times = { from: atTime(start), to: atTime(end) };
+  let asked: PhraseValue = phrase(
+    question.nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked',
+    times
+  );
   if (rest > 0) {
     const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
     recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
-      line: { key: 'time.difference.breakLine', values },
+      line: phrase('time.difference.breakLine', values),
     });
-    asked = { key: 'time.difference.askedWithBreak', values: { asked, rest: lasting(rest) } };
+    asked = phrase('time.difference.askedWithBreak', { asked, rest: lasting(rest) });
   }
   return lengthAnswer(span - rest, recorder, asked, jumpPictures(start, jumps));
 }
 
 /** Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step. */
 function recordMinutes(recorder: StepRecorder, all: readonly number[]): void {
-  const bare = (minutes: number): PhraseValue => ({
-    key: 'time.short.minutes',
-    values: { number: String(minutes) },
-  });
+  const bare = (minutes: number): PhraseValue =>
+    phrase('time.short.minutes', { number: String(minutes) });
   const lengths = all.filter((length) => length > 0);
   const total = totalOf(lengths);
   if (lengths.length > 1) {
     const parts: PhraseValue = { list: lengths.map(bare), joiner: '+' };
     recorder.record('time.addDurations.minutes', lengths.join('+'), String(total), {
-      line: { key: 'time.makes', values: { parts, result: bare(total) } },
+      line: phrase('time.makes', { parts, result: bare(total) }),
     });
   }
   if (total >= HOUR) {
     recorder.record('time.addDurations.exchange', String(total), String(total), {
-      line: { key: 'time.makes', values: { parts: bare(total), result: lasting(total) } },
+      line: phrase('time.makes', { parts: bare(total), result: lasting(total) }),
     });
   }
 }
 
 export function explainAddDurations({ durationsMin }: QuestionOfMode<'addDurations'>): Explained {
   const field = 'durationsMin';
-  if (durationsMin.length === 0) refuse({ key: 'time.noLength', field });
+  if (durationsMin.length === 0) refuse(phrase('time.noLength'), { field });
   if (durationsMin.length > LIMITS.durationRows) {
-    refuse({ key: 'time.tooManyRows', values: { most: String(LIMITS.durationRows) }, field });
+    refuse(phrase('time.tooManyRows', { most: LIMITS.durationRows }), { field });
   }
   const lengths = durationsMin.map((length) => requireDuration(field, length));
   const total = requireDuration(field, totalOf(lengths));

@@ -1,7 +1,7 @@
 /** "When does it end?" and "When do I leave?": moving along the clock by a length of time. */
 import { StepRecorder } from '@/services/numbers';
 import type { Explained } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
 import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from './clock';
@@ -12,7 +12,7 @@ import { atTime, jumpPictures, timeJumpsOf } from './timeJumps';
 export function dayPartPhrase(minutes: number): Phrase {
   const [hour, minute] = hoursAndMinutes(minutes);
   const time = { text: `${dialHour(hour)}:${twoDigits(minute)}` };
-  return { key: `time.dayPart.${dayPartOf(minutes)}`, values: { time } };
+  return phrase(`time.dayPart.${dayPartOf(minutes)}`, { time });
 }
 
 function whichDay(daysLater: number): Phrase[] {
@@ -20,7 +20,7 @@ function whichDay(daysLater: number): Phrase[] {
   const key = daysLater > 0 ? 'time.daysLater' : 'time.daysEarlier';
   return count === 0
     ? []
-    : [{ key: count === 1 ? `${key}.one` : `${key}.more`, values: { days: String(count) } }];
+    : [phrase(count === 1 ? `${key}.one` : `${key}.more`, { days: String(count) })];
 }
 
 export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>): Explained {
@@ -34,15 +34,17 @@ export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>
 
   const recorder = new StepRecorder();
   for (const jump of jumps) {
-    recordJump(recorder, `time.${mode}.${jump.name}`, jump, {
-      key: jump.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`,
-      values: {
+    recordJump(
+      recorder,
+      `time.${mode}.${jump.name}`,
+      jump,
+      phrase(jump.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`, {
         from: atTime(jump.from),
         length: { minutes: jump.minutes },
         result: atTime(jump.to),
         left: { minutes: Math.abs(end - jump.to) },
-      },
-    });
+      })
+    );
   }
 
   const daysLater = Math.floor(end / DAY);
@@ -54,12 +56,9 @@ export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>
     daysLater,
     steps: recorder.steps,
     summary: {
-      asked: {
-        key: `time.${mode}.asked`,
-        values: { time: atTime(start), length: { minutes: length } },
-      },
+      asked: phrase(`time.${mode}.asked`, { time: atTime(start), length: { minutes: length } }),
       found: { list: [atTime(end), ...day], joiner: ',' },
-      headlines: [{ key: `time.${mode}.answer`, values: { time: atTime(end) } }, ...day],
+      headlines: [phrase(`time.${mode}.answer`, { time: atTime(end) }), ...day],
       notes: [dayPartPhrase(wrapped(end, DAY))],
       pictures: jumpPictures(start, jumps),
     },

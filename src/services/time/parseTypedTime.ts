@@ -10,16 +10,16 @@ import {
   times,
 } from '@/services/numbers';
 import type { ParseResult, Refused } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
 
 import { DAY, HOUR, timeText } from './clock';
 
 export const LONGEST_MINUTES = LIMITS.hours * HOUR;
 
-const refusing = <Mend>(key: MessageKey, mends: Mend[] = []): Refused<Mend> => ({
+const refusing = <Mend>(key: KeyTaking<'most'>, mends: Mend[] = []): Refused<Mend> => ({
   ok: false,
-  refusal: { key, values: { most: { minutes: LONGEST_MINUTES } } },
+  refusal: phrase(key, { most: { minutes: LONGEST_MINUTES } }),
   mends,
 });
 

@@ -1,6 +1,6 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
 import { inTurn } from '@/services/numbers';
-import type { Phrase, PhraseValue } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { handAngle, HOUR, timeText, TURN, wrapped } from './clock';
@@ -36,14 +36,14 @@ export function clockOf(start: number, length: number, span?: Phrase): Picture {
   const turns = Math.max(0, Math.ceil(length / TURN[hand]) - 1);
   const movement: Phrase =
     turns > 0
-      ? { key: 'picture.clockTurns', count: turns, values: { turns: String(turns) } }
-      : { key: `picture.clockHand.${hand}` };
+      ? phrase('picture.clockTurns', { turns: String(turns), count: turns })
+      : phrase(`picture.clockHand.${hand}`);
   return {
     kind: 'clock',
     hand,
     from: handAngle(start, hand),
     sweep: ((length - turns * TURN[hand]) * 360) / TURN[hand],
-    says: { key: 'picture.clock', values: { length: { minutes: length } } },
+    says: phrase('picture.clock', { length: { minutes: length } }),
     captions: span ? [span, movement] : [movement],
   };
 }
@@ -60,7 +60,7 @@ export function timelineOf(
     size: { minutes: stop - stops[at] },
     share: (stop - stops[at]) / (stops[stops.length - 1] - stops[0]),
   }));
-  const says: Phrase = { key: 'picture.jumps', values: { stops: inTurn(route.map(labelOf)) } };
+  const says = phrase('picture.jumps', { stops: inTurn(route.map(labelOf)) });
   return [{ kind: 'jumps', stops: stops.map(labelOf), hops, backwards, says }];
 }
 
@@ -68,6 +68,6 @@ export function jumpPictures(start: number, jumps: readonly TimeJump[]): Picture
   const route = [start, ...jumps.map((jump) => jump.to)];
   const from = Math.min(...route);
   const to = Math.max(...route);
-  const span: Phrase = { key: 'picture.clockSpan', values: { from: atTime(from), to: atTime(to) } };
+  const span = phrase('picture.clockSpan', { from: atTime(from), to: atTime(to) });
   return [clockOf(from, to - from, span), ...timelineOf(route, atTime)];
 }

@@ -10,7 +10,7 @@ import {
 import { explain } from '@/services/questions';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
 import type { Explained, Refused } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type KeyTaking, phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { Separator } from '@/types/settings';
 
@@ -58,9 +58,9 @@ function edited(calculator: CalculatorState, edit: () => Draft): CalculatorState
   return { draft, answer: null, message: null, past };
 }
 
-const hinted = (calculator: CalculatorState, key: MessageKey): CalculatorState => ({
+const hinted = (calculator: CalculatorState, key: KeyTaking): CalculatorState => ({
   ...calculator,
-  message: { ok: false, refusal: { key }, mends: [] },
+  message: { ok: false, refusal: phrase(key), mends: [] },
 });
 
 function workedOut(calculator: CalculatorState): CalculatorState {

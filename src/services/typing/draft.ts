@@ -2,6 +2,7 @@
 import { LIMITS, previousAnswerToken, refuse, type Token, tokenise } from '@/services/numbers';
 import { faultInFigures } from '@/services/sums';
 import { isDigit } from '@/types/keys';
+import { phrase } from '@/types/phrase';
 
 export interface Draft {
   readonly text: string;
@@ -21,7 +22,7 @@ const previousAnswerIn = ({ text, carried }: Draft): Token | undefined =>
 
 function checkLimits(next: Draft, textRange: Token | undefined): void {
   if (next.text.length - (next.carried?.length ?? 0) > LIMITS.sumLength) {
-    refuse({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+    refuse(phrase('sum.tooLong', { most: LIMITS.sumLength }));
   }
   const tokens = tokenise(next.text);
   const earlier = previousAnswerToken(tokens, next.carried);
@@ -29,13 +30,13 @@ function checkLimits(next: Draft, textRange: Token | undefined): void {
   for (const token of tokens) {
     depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
     if (depth > LIMITS.bracketDepth) {
-      refuse({ key: 'sum.tooDeep', values: { most: String(LIMITS.bracketDepth) }, textRange });
+      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), { textRange });
     }
     if (token.kind !== 'number' || token === earlier) continue;
     const fault = faultInFigures(token.text);
-    if (fault) refuse({ key: fault, textRange });
+    if (fault) refuse(phrase(fault), { textRange });
     if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
-      refuse({ key: 'number.tooLong', values: { most: String(LIMITS.typedDigits) }, textRange });
+      refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), { textRange });
     }
   }
 }
@@ -46,7 +47,7 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   const front = text.slice(0, cursor - over) + put;
   const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
   if (draft.carried && !previousAnswerIn(next))
-    refuse({ key: 'typing.carriedWhole', textRange: previousAnswerIn(draft) });
+    refuse(phrase('typing.carriedWhole'), { textRange: previousAnswerIn(draft) });
   checkLimits(
     next,
     tokenise(text).find(({ start, end }) => start < cursor && cursor <= end)
@@ -82,9 +83,9 @@ export function withOperator(draft: Draft, operator: string, simple: boolean): D
 export function withCharacter(draft: Draft, character: string): Draft {
   const front = draft.text.slice(0, draft.cursor);
   if (character === '.' && !/[\d.]$/.test(front)) return inserted(draft, '0.');
-  if (character === '|' && !/[\d?)]$/.test(front)) refuse({ key: 'typing.topFirst' });
+  if (character === '|' && !/[\d?)]$/.test(front)) refuse(phrase('typing.topFirst'));
   if (character === '%' && !/[\d.?]$/.test(front))
-    refuse({ key: 'sum.numberBefore', values: { sign: '%' } });
+    refuse(phrase('sum.numberBefore', { sign: '%' }));
   const afterLoneZero = isDigit(character) && /(^|[^\d.])0$/.test(front);
   return inserted(draft, character, afterLoneZero ? 1 : 0);
 }

@@ -2,7 +2,7 @@
 import { fractionText, HUNDRED, parseRational, parseTypedNumber, times } from '@/services/numbers';
 import { type DurationInput, parseDuration, parseTypedTime } from '@/services/time';
 import type { ParseResult } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
+import { type MessageKey, phrase } from '@/types/phrase';
 import type { Question } from '@/types/question';
 import type { Separator } from '@/types/settings';
 
@@ -121,5 +121,5 @@ export function parseField(
   const mends = [fractionText(times(parseRational(parsed.value), HUNDRED)), parsed.value].map(
     (rate) => `${rate}%`
   );
-  return { ok: false, refusal: { key: 'percent.fractionOfWhat' }, mends };
+  return { ok: false, refusal: phrase('percent.fractionOfWhat'), mends };
 }

@@ -1,6 +1,7 @@
 /** A sum copied from a worksheet, a message or a web page, turned into plain form. */
 import { LIMITS, parseTypedNumber, tidyTyping } from '@/services/numbers';
 import type { ParseResult, Refusal } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
 
 /** Spaces and currency marks make pasted text longer than its plain form. */
@@ -32,7 +33,7 @@ function withPlainSigns(pasted: string): string {
 export function parseTypedSum(pasted: string, separator: Separator): ParseResult<string> {
   const refused = (refusal: Refusal): ParseResult<string> => ({ ok: false, refusal, mends: [] });
   if (pasted.length > LONGEST_PASTE) {
-    return refused({ key: 'sum.tooLong', values: { most: String(LIMITS.sumLength) } });
+    return refused(phrase('sum.tooLong', { most: LIMITS.sumLength }));
   }
   // Every ambiguous number is read one way in the first version, and the other way in the second.
   let versions = ['', ''];
@@ -45,15 +46,15 @@ export function parseTypedSum(pasted: string, separator: Separator): ParseResult
       if (!number.ok) doubt ??= number.refusal;
       readings = number.ok ? [number.value] : number.mends;
     } else if (part.includes('¶')) {
-      return refused({ key: 'typing.separateNumbers' });
+      return refused(phrase('typing.separateNumbers'));
     } else {
       const strange = /[^-+*/^()?=% ]{1,12}/u.exec(part);
-      if (strange) return refused({ key: 'sum.strange', values: { sign: { text: strange[0] } } });
+      if (strange) return refused(phrase('sum.strange', { sign: { text: strange[0] } }));
     }
     if (/\d$/.test(versions[0]) && /^\d/.test(readings[0]))
-      return refused({ key: 'typing.separateNumbers' });
+      return refused(phrase('typing.separateNumbers'));
     versions = versions.map((text, version) => text + (readings[version] ?? readings[0]));
   }
-  if (versions[0] === '') return refused({ key: 'typing.nothingToPaste' });
+  if (versions[0] === '') return refused(phrase('typing.nothingToPaste'));
   return doubt ? { ok: false, refusal: doubt, mends: versions } : { ok: true, value: versions[0] };
 }

@@ -1,16 +1,16 @@
 /** What surrounds the screens: the open tab, a notice, and what screen readers are told. */
 import type { StateCreator } from 'zustand';
 
-import type { MessageKey } from '@/types/phrase';
+import type { KeyTaking } from '@/types/phrase';
 import type { TabName } from '@/types/routes';
 
 export interface ShellSlice {
   readonly tab: TabName;
-  readonly notice: MessageKey | null;
+  readonly notice: KeyTaking | null;
   /** `turn` makes the same words count as new. */
   readonly announcement: { readonly words: string; readonly turn: number };
   openTab(tab: TabName): void;
-  notify(notice: MessageKey | null): void;
+  notify(notice: KeyTaking | null): void;
   announce(words: string): void;
 }
 
