@@ -6,7 +6,7 @@ import { paletteFor } from '@/theme/palette';
 
 import { launchOptions } from '../e2e/support/browser';
 
-const { accent, onAccent, working } = paletteFor('none', 0);
+const { accent, onAccent, stepHighlight } = paletteFor('none', 0);
 
 /** `corner` is null for no background. `zoom` keeps the emblem inside a launcher's mask. */
 const ICONS = {
@@ -30,7 +30,7 @@ async function main() {
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">
       ${corner === null ? '' : shape('rect', { width: 100, height: 100, rx: corner, fill: accent })}
       <g transform="translate(50 50) scale(${zoom}) translate(-50 -50)">
-        ${shape('circle', { ...LOGO.sun, fill: working })}
+        ${shape('circle', { ...LOGO.sun, fill: stepHighlight })}
         ${LOGO.bars.map((bar) => shape('rect', { ...bar, fill: onAccent })).join('')}
       </g></svg>`);
     await page.screenshot({ path, omitBackground: corner !== 0 });

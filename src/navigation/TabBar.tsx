@@ -65,7 +65,7 @@ function Tab({ tab, points, width }: TabProps): ReactElement {
         style={[
           flexStyles.middle,
           styles.pill,
-          chosen && { backgroundColor: palette.wash, borderColor: palette.accent },
+          chosen && { backgroundColor: palette.accentSoft, borderColor: palette.accent },
         ]}
       >
         <Icon size={22} color={palette[colour]} />
@@ -103,7 +103,7 @@ export const TabBar = memo(function TabBar(): ReactElement {
       role="tablist"
       style={[
         rail ? styles.rail : styles.bar,
-        { backgroundColor: palette.card, borderColor: palette.rule },
+        { backgroundColor: palette.card, borderColor: palette.hairline },
       ]}
       {...arrowsMoveFocus}
     >

@@ -22,10 +22,10 @@ test.each(Object.keys(TINTS))('text reaches 7:1 and edges 3:1 on %s at every str
     expect(
       least(
         ['ink', 'quiet', 'accent'],
-        ['page', 'card', 'wash', 'working', 'workingWash', 'became']
+        ['page', 'card', 'accentSoft', 'stepHighlight', 'messageBox', 'resultHighlight']
       )
     ).toBeGreaterThanOrEqual(7);
-    expect(least(['onAccent', 'working'], ['accent', 'ink'])).toBeGreaterThanOrEqual(7);
+    expect(least(['onAccent', 'stepHighlight'], ['accent', 'ink'])).toBeGreaterThanOrEqual(7);
     expect(least(['edge'], ['page', 'card'])).toBeGreaterThanOrEqual(3);
   }
 });

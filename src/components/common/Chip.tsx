@@ -21,7 +21,10 @@ export function Chip({ chosen, style, children, ...tap }: ChipProps): ReactEleme
       aria-checked={chosen}
       style={[
         styles.chip,
-        { backgroundColor: chosen ? palette.accent : palette.wash, borderColor: palette.fill },
+        {
+          backgroundColor: chosen ? palette.accent : palette.accentSoft,
+          borderColor: palette.firstAmount,
+        },
         style,
       ]}
       {...tap}

@@ -23,7 +23,12 @@ export function CircleIcon({
     <View
       style={[
         flexStyles.middle,
-        { width: size, height: size, borderRadius: RADII.pill, backgroundColor: palette.wash },
+        {
+          width: size,
+          height: size,
+          borderRadius: RADII.pill,
+          backgroundColor: palette.accentSoft,
+        },
       ]}
     >
       <Icon size={size * 0.55} color={palette.accent} />

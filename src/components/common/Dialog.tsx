@@ -59,7 +59,7 @@ export function Dialog({
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[flexStyles.fill, flexStyles.middle, { backgroundColor: palette.veil }]}
+          style={[flexStyles.fill, flexStyles.middle, { backgroundColor: palette.scrim }]}
         >
           <View
             onAccessibilityEscape={onClose}

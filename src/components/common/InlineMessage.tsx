@@ -23,11 +23,11 @@ export function InlineMessage({ message, dense, children, ...rest }: Props): Rea
   return (
     <View
       ref={useScrollIntoView(text)}
-      style={[styles.box, dense && styles.dense, { backgroundColor: palette.workingWash }]}
+      style={[styles.box, dense && styles.dense, { backgroundColor: palette.messageBox }]}
       {...rest}
     >
       <View style={flexStyles.row}>
-        {!dense && <Info size={22} color={palette.workingEdge} />}
+        {!dense && <Info size={22} color={palette.stepHighlightEdge} />}
         <AppText size={dense ? FONT_SIZES.small : FONT_SIZES.body} style={flexStyles.fill}>
           {text}
         </AppText>

@@ -9,7 +9,7 @@ export function Logo({ size }: { readonly size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={22} fill={palette.accent} />
-      <Circle {...LOGO.sun} fill={palette.working} />
+      <Circle {...LOGO.sun} fill={palette.stepHighlight} />
       {LOGO.bars.map((bar) => (
         <Rect key={bar.x} {...bar} fill={palette.onAccent} />
       ))}

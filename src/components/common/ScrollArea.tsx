@@ -35,7 +35,10 @@ function Cue({ edge }: { readonly edge: 'top' | 'bottom' }): ReactElement {
   const { palette } = useAppTheme();
   const Chevron = edge === 'top' ? ChevronUp : ChevronDown;
   return (
-    <View testID="scroll-cue" style={[styles.cue, { [edge]: 0, backgroundColor: palette.wash }]}>
+    <View
+      testID="scroll-cue"
+      style={[styles.cue, { [edge]: 0, backgroundColor: palette.accentSoft }]}
+    >
       <Chevron size={CUE_HEIGHT} strokeWidth={3} color={palette.accent} />
     </View>
   );

@@ -28,7 +28,10 @@ export function SegmentedControl<Value extends string>({
   return (
     <RadioGroup
       label={label}
-      style={[styles.track, { backgroundColor: palette.wash, borderColor: palette.fill }]}
+      style={[
+        styles.track,
+        { backgroundColor: palette.accentSoft, borderColor: palette.firstAmount },
+      ]}
     >
       {choices.map((value) => (
         <LabelledPressable

@@ -60,7 +60,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
     <View
       ref={answered}
       testID="result-line"
-      style={[styles.answered, { borderColor: palette.rule }]}
+      style={[styles.answered, { borderColor: palette.hairline }]}
     >
       <View style={styles.line}>
         <AnswerLine line={answerLine(answer, places)} largest={layout.largestAnswer} />

@@ -48,7 +48,7 @@ export function QuestionCards<Mode extends keyof typeof ICONS>({
   const card = {
     flexBasis: scaleFont(FONT_SIZES.body) * 16,
     backgroundColor: palette.card,
-    borderColor: palette.rule,
+    borderColor: palette.hairline,
   };
   return (
     <View style={styles.grid}>

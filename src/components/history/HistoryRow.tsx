@@ -59,7 +59,7 @@ export const HistoryRow = memo(function HistoryRow({
           style={[
             styles.row,
             !last && styles.ruled,
-            { backgroundColor: palette.card, borderColor: palette.rule },
+            { backgroundColor: palette.card, borderColor: palette.hairline },
           ]}
         >
           <LabelledPressable

@@ -28,7 +28,7 @@ const EDITING_KEYS: readonly KeyName[] = ['delete', 'clear', 'undo'];
 
 function coloursOf(name: KeyName): [fill: keyof Palette, edge: keyof Palette, ink: keyof Palette] {
   if (name === 'equals') return ['accent', 'accent', 'onAccent'];
-  if (OPERATOR_KEYS.includes(name)) return ['wash', 'accent', 'accent'];
+  if (OPERATOR_KEYS.includes(name)) return ['accentSoft', 'accent', 'accent'];
   return [EDITING_KEYS.includes(name) ? 'page' : 'card', 'edge', 'ink'];
 }
 

@@ -14,6 +14,8 @@ import { Term } from './Term';
 /** The part being worked on is boxed; what it became is underlined. */
 export type Marking = 'working' | 'became';
 
+const HIGHLIGHTS = { working: 'stepHighlight', became: 'resultHighlight' } as const;
+
 /** What a mark adds to the width of what it holds. */
 export const MARK_WIDTH = 2 * (SPACE.tight + 2);
 
@@ -27,7 +29,8 @@ export function Marked({
   readonly children: ReactNode;
 }): ReactElement {
   const { palette } = useAppTheme();
-  const colours = { backgroundColor: palette[as], borderColor: palette[`${as}Edge`] };
+  const role = HIGHLIGHTS[as];
+  const colours = { backgroundColor: palette[role], borderColor: palette[`${role}Edge`] };
   return (
     <View
       testID={`mark-${as}`}

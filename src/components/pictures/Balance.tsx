@@ -46,8 +46,8 @@ function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement 
   if (load.kind === 'unknown') return label;
   const changing = load.kind === 'change' || load.gone;
   const colours = {
-    backgroundColor: palette[changing ? 'working' : 'wash'],
-    borderColor: palette[changing ? 'workingEdge' : 'accent'],
+    backgroundColor: palette[changing ? 'stepHighlight' : 'accentSoft'],
+    borderColor: palette[changing ? 'stepHighlightEdge' : 'accent'],
   };
   return (
     <View style={[styles.block, colours]}>

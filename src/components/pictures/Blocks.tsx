@@ -42,7 +42,7 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
             )}
             <Shape
               d={[box(1, depth + 1, side, side), lattice([1, depth + 1], 10, 10, unit)]}
-              fill="fill"
+              fill="firstAmount"
               weight={0.6}
             />
           </Canvas>
@@ -52,14 +52,14 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
         <Canvas width={xOf(tens - 1) + unit + 1} height={side + 2}>
           <Shape
             d={each(tens, (at) => box(xOf(at), 1, unit, side) + lattice([xOf(at), 1], 1, 10, unit))}
-            fill="fill"
+            fill="firstAmount"
             weight={0.8}
           />
         </Canvas>
       )}
       {ones > 0 && (
         <Canvas width={2 * pitch} height={side + 2}>
-          <Shape d={each(ones, oneAt)} fill="working" weight={0.8} />
+          <Shape d={each(ones, oneAt)} fill="stepHighlight" weight={0.8} />
         </Canvas>
       )}
     </View>

@@ -8,9 +8,9 @@ import { type AppTheme, FONT_SIZES, type Palette, useAppTheme } from '@/theme';
 import type { Fill } from '@/types/pictures';
 
 export const FILL_COLOURS: Readonly<Record<Fill, keyof Palette>> = {
-  first: 'fill',
-  second: 'working',
-  gone: 'working',
+  first: 'firstAmount',
+  second: 'stepHighlight',
+  gone: 'stepHighlight',
   empty: 'card',
 };
 

@@ -29,7 +29,11 @@ function Pie({
   return (
     <Canvas width={size} height={size}>
       {filled > 0 && (
-        <Shape d={wedge(centre, radius, 0, (filled * 360) / pieces)} fill="fill" weight={0} />
+        <Shape
+          d={wedge(centre, radius, 0, (filled * 360) / pieces)}
+          fill="firstAmount"
+          weight={0}
+        />
       )}
       <Shape d={[disc(centre, radius), ...cuts]} />
     </Canvas>

@@ -111,9 +111,9 @@ export function ColumnMethod({ sign, columns }: PictureOf<'columns'>): ReactElem
   );
   return (
     <Canvas width={width} height={yOf(2.5)} labels={labels}>
-      <Shape d={bands} fill="wash" weight={0} />
+      <Shape d={bands} fill="accentSoft" weight={0} />
       <Shape d={stroke([4, yOf(1.5)], [width - 1, yOf(1.5)])} weight={2} />
-      <Shape d={exchanged} stroke="workingEdge" weight={2.5} />
+      <Shape d={exchanged} stroke="stepHighlightEdge" weight={2.5} />
     </Canvas>
   );
 }
@@ -138,8 +138,8 @@ export function PlaceValueShift({ places, from, to, by }: PictureOf<'shift'>): R
   ];
   return (
     <Canvas width={places.length * cell + 2} height={height} labels={labels}>
-      <Shape d={bands} fill="wash" weight={0} />
-      <Shape d={arrows} stroke="workingEdge" weight={2} />
+      <Shape d={bands} fill="accentSoft" weight={0} />
+      <Shape d={arrows} stroke="stepHighlightEdge" weight={2} />
     </Canvas>
   );
 }
@@ -171,7 +171,7 @@ export function GridMethod(picture: PictureOf<'grid'>): ReactElement {
       height={head + down.length * rowHeight + 1}
       labels={labels}
     >
-      <Shape d={boxes} fill="wash" />
+      <Shape d={boxes} fill="accentSoft" />
     </Canvas>
   );
 }

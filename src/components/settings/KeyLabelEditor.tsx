@@ -76,7 +76,10 @@ export function KeyLabelEditor(): ReactElement {
               word: { text: keyWord(name) },
             })}
             onPress={() => setKey(name)}
-            style={[styles.key, { borderColor: name === key ? palette.workingEdge : palette.card }]}
+            style={[
+              styles.key,
+              { borderColor: name === key ? palette.stepHighlightEdge : palette.card },
+            ]}
           >
             <KeyFace name={name} width={keyWidth} height={54} />
           </LabelledPressable>

@@ -93,7 +93,10 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         style={[styles.wheel, { height: ROW * (useWindowLayout().height < LOW_WINDOW ? 3 : 5) }]}
       >
         <View
-          style={[styles.band, { backgroundColor: palette.wash, borderColor: palette.accent }]}
+          style={[
+            styles.band,
+            { backgroundColor: palette.accentSoft, borderColor: palette.accent },
+          ]}
         />
         <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
           {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (

@@ -66,7 +66,7 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
                   >
                     <Path
                       d={`M${-from} 0H${from}L${to} 10H${-to}z`}
-                      fill={theme.palette.working}
+                      fill={theme.palette.stepHighlight}
                       opacity={0.55}
                     />
                   </Svg>
@@ -112,7 +112,7 @@ export function BeforeAfter({
       {balanced ? (
         <Balance pans={pansFor(step)} inFractions={inFractions} />
       ) : (
-        <ArrowDown size={24} color={theme.palette.workingEdge} />
+        <ArrowDown size={24} color={theme.palette.stepHighlightEdge} />
       )}
       <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
     </View>

@@ -29,7 +29,7 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
             style={[
               flexStyles.middle,
               styles.digit,
-              { backgroundColor: palette.wash, borderColor: palette.accent },
+              { backgroundColor: palette.accentSoft, borderColor: palette.accent },
             ]}
           >
             <AppText size={FONT_SIZES.title} bold colour="accent">
