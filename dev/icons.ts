@@ -2,11 +2,10 @@
 import { chromium } from '@playwright/test';
 
 import { LOGO } from '@/theme/logo';
-import { paletteFor } from '@/theme/palette';
 
 import { launchOptions } from '../e2e/support/browser';
 
-const { accent, onAccent, stepHighlight } = paletteFor('none', 0);
+const { colours } = LOGO;
 
 /** `corner` is null for no background. `zoom` keeps the emblem inside a launcher's mask. */
 const ICONS = {
@@ -28,10 +27,10 @@ async function main() {
   for (const [path, { size, corner, zoom }] of Object.entries(ICONS)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">
-      ${corner === null ? '' : shape('rect', { width: 100, height: 100, rx: corner, fill: accent })}
+      ${corner === null ? '' : shape('rect', { width: 100, height: 100, rx: corner, fill: colours.square })}
       <g transform="translate(50 50) scale(${zoom}) translate(-50 -50)">
-        ${shape('circle', { ...LOGO.sun, fill: stepHighlight })}
-        ${LOGO.bars.map((bar) => shape('rect', { ...bar, fill: onAccent })).join('')}
+        ${shape('circle', { ...LOGO.sun, fill: colours.sun })}
+        ${LOGO.bars.map((bar) => shape('rect', { ...bar, fill: colours.bars })).join('')}
       </g></svg>`);
     await page.screenshot({ path, omitBackground: corner !== 0 });
   }

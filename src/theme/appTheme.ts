@@ -5,7 +5,7 @@ import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { Settings } from '@/types/settings';
 
 import { emsIn, FONTS, type FontSpec } from './fonts';
-import { type Palette, paletteFor } from './palette';
+import { COLOUR_SCHEMES, type ColourScheme, type Palette, tinted } from './palette';
 import { FONT_SIZES, LARGEST_TEXT_SCALE } from './tokens';
 
 const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
@@ -19,8 +19,7 @@ interface Fit {
   readonly lines: number;
 }
 
-export interface AppTheme {
-  readonly palette: Palette;
+export interface AppTheme extends ColourScheme {
   readonly fontSpec: FontSpec;
   /** A type size at the user's scale. Headings grow by no more points than body text does. */
   scaleFont(size: number): number;
@@ -46,7 +45,7 @@ function lineStyle(fontSpec: FontSpec, points: number, tight: boolean): TextStyl
   return { fontSize: points, lineHeight, ...(lift >= 1 && { transform: [{ translateY: lift }] }) };
 }
 
-function scaledTheme(palette: Palette, fontSpec: FontSpec, scale: number): AppTheme {
+function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): AppTheme {
   const scaleFont = (size: number): number =>
     Math.round(size + (scale - 1) * Math.min(size, FONT_SIZES.body));
   function shrinkToFit(text: string, size: number, width: number): number {
@@ -56,7 +55,7 @@ function scaledTheme(palette: Palette, fontSpec: FontSpec, scale: number): AppTh
   const made: Record<string, TextStyle> = {};
   const smaller: Record<number, AppTheme> = {};
   const theme: AppTheme = {
-    palette,
+    ...colours,
     fontSpec,
     scaleFont,
     estimateTextWidth: (text, points) => Math.ceil(emsIn(text, fontSpec) * points),
@@ -77,18 +76,18 @@ function scaledTheme(palette: Palette, fontSpec: FontSpec, scale: number): AppTh
         text: {
           ...(bold ? fontSpec.bold : fontSpec.regular),
           ...lineStyle(fontSpec, points, tight),
-          color: palette[colour],
+          color: colours.palette[colour],
         },
       }).text),
     scaledUpTo: (most) =>
-      scale <= most ? theme : (smaller[most] ??= scaledTheme(palette, fontSpec, Math.max(1, most))),
+      scale <= most ? theme : (smaller[most] ??= scaledTheme(colours, fontSpec, Math.max(1, most))),
   };
   return theme;
 }
 
 export const buildTheme = (choices: ThemeSettings, systemScale: number): AppTheme =>
   scaledTheme(
-    paletteFor(choices.shadeColor, choices.shadeStrength),
+    tinted(COLOUR_SCHEMES.light, choices.shadeColor, choices.shadeStrength),
     FONTS[choices.font],
     Math.min(LARGEST_TEXT_SCALE, Math.max(1, systemScale) * TEXT_SCALES[choices.textSize])
   );

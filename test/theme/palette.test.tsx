@@ -1,4 +1,5 @@
-import { buildTheme, paletteFor, TINTS } from '@/theme';
+import { buildTheme } from '@/theme';
+import { COLOUR_SCHEMES, tinted } from '@/theme/palette';
 
 function luminance(colour) {
   const [red, green, blue] = [1, 3, 5].map((at) => {
@@ -10,24 +11,59 @@ function luminance(colour) {
 
 const contrast = (a, b) => Math.max(luminance(a) / luminance(b), luminance(b) / luminance(a));
 
-test.each(Object.keys(TINTS))('text reaches 7:1 and edges 3:1 on %s at every strength', (tint) => {
-  for (let strength = 0; strength <= 100; strength++) {
-    const palette = paletteFor(tint, strength);
-    const least = (marks, grounds) =>
-      Math.min(
-        ...marks.flatMap((mark) =>
-          grounds.map((ground) => contrast(palette[mark], palette[ground]))
-        )
-      );
-    expect(
-      least(
-        ['ink', 'quiet', 'accent'],
-        ['page', 'card', 'accentSoft', 'stepHighlight', 'messageBox', 'resultHighlight']
-      )
-    ).toBeGreaterThanOrEqual(7);
-    expect(least(['onAccent', 'stepHighlight'], ['accent', 'ink'])).toBeGreaterThanOrEqual(7);
-    expect(least(['edge'], ['page', 'card'])).toBeGreaterThanOrEqual(3);
-  }
+/** The least contrast, the marks, and every ground that they are drawn on. */
+const PAIRS = [
+  [
+    7,
+    ['ink', 'quiet', 'accent'],
+    [
+      'page',
+      'card',
+      'accentSoft',
+      'messageBox',
+      'stepHighlight',
+      'resultHighlight',
+      'secondAmount',
+    ],
+  ],
+  [7, ['onAccent'], ['accent']],
+  [7, ['onInverse', 'inverseAccent'], ['inverse']],
+  [3, ['edge', 'inverse'], ['page', 'card']],
+  [3, ['switchKnob'], ['accent', 'edge']],
+  [3, ['selectionRing', 'checkedIcon'], ['card']],
+  [3, ['messageIcon'], ['messageBox']],
+  [3, ['stepHighlightEdge'], ['card', 'stepHighlight']],
+  [3, ['resultHighlightEdge'], ['card', 'resultHighlight']],
+  [3, ['secondAmountEdge', 'annotation'], ['card', 'secondAmount', 'accentSoft']],
+  [3, ['ink'], ['firstAmount']],
+];
+
+describe.each(Object.entries(COLOUR_SCHEMES))('the %s scheme', (_, scheme) => {
+  test.each(Object.keys(scheme.tints))(
+    'text reaches 7:1 and marks 3:1 on %s at every strength',
+    (tint) => {
+      for (let strength = 0; strength <= 100; strength++) {
+        const { palette } = tinted(scheme, tint, strength);
+        const faint = PAIRS.flatMap(([least, marks, grounds]) =>
+          marks.flatMap((mark) =>
+            grounds
+              .filter((ground) => contrast(palette[mark], palette[ground]) < least)
+              .map((ground) => `${mark} on ${ground} at ${strength}`)
+          )
+        );
+        expect(faint).toEqual([]);
+      }
+    }
+  );
+
+  test('only decoration goes without a contrast check', () => {
+    const checked = PAIRS.flat(2);
+    expect(Object.keys(scheme.palette).filter((role) => !checked.includes(role))).toEqual([
+      'scrim',
+      'hairline',
+      'chipEdge',
+    ]);
+  });
 });
 
 test('text size builds on the system size, to 200% in all', () => {

@@ -23,7 +23,7 @@ export function Chip({ chosen, style, children, ...tap }: ChipProps): ReactEleme
         styles.chip,
         {
           backgroundColor: chosen ? palette.accent : palette.accentSoft,
-          borderColor: palette.firstAmount,
+          borderColor: palette.chipEdge,
         },
         style,
       ]}

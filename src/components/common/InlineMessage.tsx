@@ -27,7 +27,7 @@ export function InlineMessage({ message, dense, children, ...rest }: Props): Rea
       {...rest}
     >
       <View style={flexStyles.row}>
-        {!dense && <Info size={22} color={palette.stepHighlightEdge} />}
+        {!dense && <Info size={22} color={palette.messageIcon} />}
         <AppText size={dense ? FONT_SIZES.small : FONT_SIZES.body} style={flexStyles.fill}>
           {text}
         </AppText>

@@ -28,10 +28,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <RadioGroup
       label={label}
-      style={[
-        styles.track,
-        { backgroundColor: palette.accentSoft, borderColor: palette.firstAmount },
-      ]}
+      style={[styles.track, { backgroundColor: palette.accentSoft, borderColor: palette.chipEdge }]}
     >
       {choices.map((value) => (
         <LabelledPressable

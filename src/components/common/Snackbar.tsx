@@ -27,21 +27,21 @@ export function Snackbar({ text, action, onClose }: Props): ReactElement {
   const { palette } = useAppTheme();
   const { width, height } = useWindowLayout();
   return (
-    <View testID="snackbar" style={[styles.strip, { backgroundColor: palette.ink }]}>
+    <View testID="snackbar" style={[styles.strip, { backgroundColor: palette.inverse }]}>
       <TextScaleLimit most={Math.min(width, height) / SMALL_WINDOW}>
-        <AppText size={FONT_SIZES.small} colour="onAccent" style={styles.text}>
+        <AppText size={FONT_SIZES.small} colour="onInverse" style={styles.text}>
           {text}
         </AppText>
         {action && (
           <LabelledPressable style={[flexStyles.middle, styles.action]} {...action}>
-            <AppText size={FONT_SIZES.small} bold colour="working">
+            <AppText size={FONT_SIZES.small} bold colour="inverseAccent">
               {action.label}
             </AppText>
           </LabelledPressable>
         )}
       </TextScaleLimit>
       <LabelledPressable label={t('common.close')} onPress={onClose} style={flexStyles.middle}>
-        <X size={22} color={palette.onAccent} />
+        <X size={22} color={palette.onInverse} />
       </LabelledPressable>
     </View>
   );

@@ -42,7 +42,7 @@ export function Toggle({ label, helper, on, onChange }: Props): ReactElement {
           { backgroundColor: on ? palette.accent : palette.edge },
         ]}
       >
-        <View style={[flexStyles.middle, styles.knob, { backgroundColor: palette.onAccent }]}>
+        <View style={[flexStyles.middle, styles.knob, { backgroundColor: palette.switchKnob }]}>
           {on && <Check size={16} strokeWidth={3} color={palette.accent} />}
         </View>
       </View>

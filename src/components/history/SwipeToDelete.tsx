@@ -41,11 +41,11 @@ export function SwipeToDelete({ testID, onSwiped, children }: Props): ReactEleme
             flexStyles.row,
             flexStyles.spread,
             styles.behind,
-            { backgroundColor: palette.ink },
+            { backgroundColor: palette.inverse },
           ]}
         >
-          <Trash color={palette.onAccent} />
-          <Trash color={palette.onAccent} />
+          <Trash color={palette.onInverse} />
+          <Trash color={palette.onInverse} />
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -59,7 +59,7 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
       )}
       {ones > 0 && (
         <Canvas width={2 * pitch} height={side + 2}>
-          <Shape d={each(ones, oneAt)} fill="stepHighlight" weight={0.8} />
+          <Shape d={each(ones, oneAt)} fill="secondAmount" weight={0.8} />
         </Canvas>
       )}
     </View>

@@ -9,8 +9,8 @@ import type { Fill } from '@/types/pictures';
 
 export const FILL_COLOURS: Readonly<Record<Fill, keyof Palette>> = {
   first: 'firstAmount',
-  second: 'stepHighlight',
-  gone: 'stepHighlight',
+  second: 'secondAmount',
+  gone: 'secondAmount',
   empty: 'card',
 };
 

@@ -50,14 +50,14 @@ export function SpanClock({ hand, from, sweep }: PictureOf<'clock'>): ReactEleme
     <ClockDial size={SPAN_SIZE}>
       {sweep > 0 && (
         <>
-          <Shape d={wedge(centre, radius, from, sweep)} fill="stepHighlight" weight={0} />
-          <Shape d={arc(centre, radius, from, sweep)} stroke="stepHighlightEdge" weight={8} />
+          <Shape d={wedge(centre, radius, from, sweep)} fill="secondAmount" weight={0} />
+          <Shape d={arc(centre, radius, from, sweep)} stroke="secondAmountEdge" weight={8} />
           <Shape
             d={[
               arc(centre, orbit, from, sweep),
               arrowhead(towards(centre, orbit, from + sweep), from + sweep + 85),
             ]}
-            stroke="stepHighlightEdge"
+            stroke="annotation"
             weight={2.5}
           />
         </>

@@ -32,8 +32,8 @@ export function CounterShapes({
       <Shape d={at('first').map((centre) => disc(centre, radius))} fill="accent" stroke="accent" />
       <Shape
         d={at('second', 'gone').map((centre) => disc(centre, radius))}
-        fill="stepHighlight"
-        stroke="stepHighlightEdge"
+        fill="secondAmount"
+        stroke="secondAmountEdge"
       />
       <Shape d={at('gone').map(crossing)} weight={2.5} />
     </>

@@ -41,7 +41,7 @@ function Filled({
         fill={FILL_COLOURS[fill]}
         weight={outlined ? 1.5 : 0}
       />
-      <Shape d={stripes} stroke="stepHighlightEdge" weight={1} />
+      <Shape d={stripes} stroke="secondAmountEdge" weight={1} />
     </>
   );
 }

@@ -113,7 +113,7 @@ export function ColumnMethod({ sign, columns }: PictureOf<'columns'>): ReactElem
     <Canvas width={width} height={yOf(2.5)} labels={labels}>
       <Shape d={bands} fill="accentSoft" weight={0} />
       <Shape d={stroke([4, yOf(1.5)], [width - 1, yOf(1.5)])} weight={2} />
-      <Shape d={exchanged} stroke="stepHighlightEdge" weight={2.5} />
+      <Shape d={exchanged} stroke="annotation" weight={2.5} />
     </Canvas>
   );
 }
@@ -139,7 +139,7 @@ export function PlaceValueShift({ places, from, to, by }: PictureOf<'shift'>): R
   return (
     <Canvas width={places.length * cell + 2} height={height} labels={labels}>
       <Shape d={bands} fill="accentSoft" weight={0} />
-      <Shape d={arrows} stroke="stepHighlightEdge" weight={2} />
+      <Shape d={arrows} stroke="annotation" weight={2} />
     </Canvas>
   );
 }

@@ -78,7 +78,7 @@ export function KeyLabelEditor(): ReactElement {
             onPress={() => setKey(name)}
             style={[
               styles.key,
-              { borderColor: name === key ? palette.stepHighlightEdge : palette.card },
+              { borderColor: name === key ? palette.selectionRing : palette.card },
             ]}
           >
             <KeyFace name={name} width={keyWidth} height={54} />

@@ -14,7 +14,7 @@ import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { box, each } from '@/components/pictures/paths';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, RADII, SPACE, TINTS, useAppTheme } from '@/theme';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import { CHOICES } from '@/types/settings';
 
 function PreviewChoice({
@@ -37,7 +37,7 @@ function PreviewChoice({
     >
       {children}
       {chosen && (
-        <View style={styles.playHaptic}>
+        <View style={styles.tick}>
           <CircleCheck size={24} color={palette.onAccent} fill={palette.accent} />
         </View>
       )}
@@ -86,6 +86,7 @@ export function LayoutChoice(): ReactElement {
 
 export function TintChoice(): ReactElement {
   const { t } = useTranslator();
+  const { tints } = useAppTheme();
   const [current, choose] = useSetting('shadeColor');
   return (
     <LabelledRadioGroup label={t('settings.shadeColor.title')} style={styles.cards}>
@@ -95,7 +96,7 @@ export function TintChoice(): ReactElement {
           label={t(`settings.shadeColor.${tint}`)}
           chosen={tint === current}
           onPress={() => choose(tint)}
-          style={[styles.tint, { backgroundColor: TINTS[tint] }]}
+          style={[styles.tint, { backgroundColor: tints[tint] }]}
         >
           <AppText size={FONT_SIZES.small}>{t(`settings.shadeColor.${tint}`)}</AppText>
         </PreviewChoice>
@@ -114,6 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.key,
   },
   chosen: { padding: SPACE.tight - 2, borderWidth: 3 },
-  playHaptic: { position: 'absolute', top: -9, left: -9 },
+  tick: { position: 'absolute', top: -9, left: -9 },
   tint: { flexGrow: 0, minWidth: 72 },
 });

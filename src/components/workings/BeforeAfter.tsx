@@ -112,7 +112,7 @@ export function BeforeAfter({
       {balanced ? (
         <Balance pans={pansFor(step)} inFractions={inFractions} />
       ) : (
-        <ArrowDown size={24} color={theme.palette.stepHighlightEdge} />
+        <ArrowDown size={24} color={theme.palette.annotation} />
       )}
       <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
     </View>

@@ -74,7 +74,7 @@ export function CheckCard({
   if (!check) return null;
   return (
     <Card testID="check-line" style={flexStyles.row}>
-      <CircleCheck size={26} color={palette.resultHighlightEdge} />
+      <CircleCheck size={26} color={palette.checkedIcon} />
       <View style={flexStyles.fill}>
         <Sentence value={phrase('workings.check', { sum: asWorking(check, inFractions) })} />
       </View>
