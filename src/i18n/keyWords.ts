@@ -1,5 +1,5 @@
 /** The words on the keys, and the form that each takes inside a spoken sum. */
-import type { LinkName } from '@/services/words';
+import { LANGUAGES, type LinkName } from '@/services/words';
 import type { NamedKey } from '@/types/keys';
 import { type KeyLabel, type Language, WORDED_KEYS, type WordedKey } from '@/types/settings';
 
@@ -18,8 +18,7 @@ export const wordOnKey = (language: Language, chosen: readonly KeyLabel[], key: 
 /** "Divide" on a key is "divided by" in a sum. */
 export function wordInSum(language: Language, chosen: readonly KeyLabel[], name: LinkName): string {
   const forms = template(language, `inSum.${name}`).split('/');
-  // A Māori sum follows one sentence frame, whatever the keys say.
-  if (!isWorded(name) || language === 'mi') return forms[0];
+  if (!isWorded(name) || !LANGUAGES[language].saysKeyWords) return forms[0];
   const word = wordOnKey(language, chosen, name);
   return forms[suggestedWords(language, name).indexOf(word)] ?? word;
 }

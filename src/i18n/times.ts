@@ -1,6 +1,6 @@
 /** Times of day and lengths of time, as phrases in figures or in words. */
 import { dayPartOf, dialHour, hoursAndMinutes, minutesOf, twoDigits } from '@/services/time';
-import { SPELLERS } from '@/services/words';
+import { LANGUAGES } from '@/services/words';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
 
@@ -16,7 +16,7 @@ export function timeInFigures(time: string, uses24Hours: boolean): PhraseValue {
 
 export function timeInWords(time: string, language: Language): Phrase {
   const [hour, minute] = hoursAndMinutes(minutesOf(time));
-  const text = SPELLERS[language].clock(dialHour(hour), minute);
+  const text = LANGUAGES[language].clock(dialHour(hour), minute);
   return phrase(`time.dayPart.${dayPartOf(minutesOf(time))}`, { time: { text } });
 }
 
@@ -25,7 +25,7 @@ export function durationPhrase(length: number, inWords?: Language): Phrase {
   const style = inWords ? 'long' : 'short';
   const unit = (name: 'hours' | 'minutes', count: number): Phrase =>
     phrase(`time.${style}.${name}`, {
-      number: inWords ? { text: SPELLERS[inWords].counting(count) } : String(count),
+      number: inWords ? { text: LANGUAGES[inWords].counting(count) } : String(count),
       count,
     });
   const [hours, minutes] = hoursAndMinutes(length);

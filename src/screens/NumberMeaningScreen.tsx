@@ -15,6 +15,7 @@ import { Illustration } from '@/components/pictures/Illustration';
 import { Crossover, PlaceChart } from '@/components/workings/PlaceChart';
 import { useTranslator } from '@/i18n';
 import { meaningOf } from '@/services/methods';
+import { onesFirstIn } from '@/services/words';
 import { FONT_SIZES } from '@/theme';
 import type { Routes } from '@/types/routes';
 
@@ -23,7 +24,8 @@ export function NumberMeaningScreen({
 }: NativeStackScreenProps<Routes, 'Meaning'>): ReactElement {
   const { t, toWords, language } = useTranslator();
   const { number } = route.params;
-  const { digits, swapped, amount, line } = meaningOf(number);
+  const { digits, amount, line } = meaningOf(number);
+  const onesFirst = onesFirstIn(number, language);
   return (
     <PushedPage title={t('meaning.title')}>
       <Body>
@@ -42,7 +44,7 @@ export function NumberMeaningScreen({
           <Card>
             <Heading level={2}>{t('meaning.digits')}</Heading>
             <PlaceChart digits={digits} />
-            {language === 'de' && swapped && <Crossover number={swapped} />}
+            {onesFirst && <Crossover {...onesFirst} />}
           </Card>
         )}
         {amount && (

@@ -1,10 +1,8 @@
 /** What a fresh install starts with. */
 import { deviceLanguage } from '@/services/device';
+import { LANGUAGES } from '@/services/words';
 import type { SavedData } from '@/types/savedData';
-import type { Language, Separator, Settings } from '@/types/settings';
-
-export const separatorFor = (language: Language): Separator =>
-  language === 'de' ? 'comma' : 'point';
+import type { Language, Settings } from '@/types/settings';
 
 export const defaultSettings = (language: Language = deviceLanguage()): Settings => ({
   id: 1,
@@ -25,7 +23,7 @@ export const defaultSettings = (language: Language = deviceLanguage()): Settings
   signs: 'cross',
   decimalMode: 'auto',
   decimalPlaces: 2,
-  decimalSeparator: separatorFor(language),
+  decimalSeparator: LANGUAGES[language].decimalSeparator,
   separatorChosen: false,
   clock: 'device',
   afterEquals: 'workings',

@@ -11,6 +11,7 @@ import { stroke } from '@/components/pictures/paths';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import type { PlacedDigit } from '@/services/methods';
+import type { OnesFirst } from '@/services/words';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
@@ -53,20 +54,12 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
   );
 }
 
-/** German says the ones before the tens, so the lines from digits to words cross. */
-export function Crossover({ number }: { readonly number: string }): ReactElement {
+/** Where the ones are said before the tens, the lines from digits to words cross. */
+export function Crossover({ number, words }: OnesFirst): ReactElement {
   const theme = useAppTheme();
-  const { t, toWords, toSpeechText } = useTranslator();
+  const { t, toWords } = useTranslator();
   const width = Math.min(useAvailableWidth(), 300);
-  const tensWord = toSpeechText(`${number[0]}0`);
-  // "Sieben", "und", "sechzig"; the teens have no "und".
-  const words = [
-    ...toSpeechText(number)
-      .slice(0, -tensWord.length)
-      .split(/(?=und$)/),
-    tensWord,
-  ];
-  const points = theme.shrinkToFit(toSpeechText(number), FONT_SIZES.lead, width - SPACE.wide);
+  const points = theme.shrinkToFit(words.join(''), FONT_SIZES.lead, width - SPACE.wide);
   const widths = words.map((word) => theme.estimateTextWidth(word, points) + SPACE.tight);
   const upTo = (count: number): number => widths.slice(0, count).reduce((a, b) => a + b, 0);
   const centres = widths.map((own, at) => (width - upTo(words.length)) / 2 + upTo(at) + own / 2);
@@ -85,7 +78,7 @@ export function Crossover({ number }: { readonly number: string }): ReactElement
       x: centres[at],
       y: row * 2.4,
       points,
-      colour: text === tensWord ? 'accent' : 'ink',
+      colour: at === words.length - 1 ? 'accent' : 'ink',
     })),
   ];
   return (

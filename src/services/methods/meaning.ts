@@ -5,7 +5,6 @@ import {
   exactText,
   floorTo,
   fractionParts,
-  inThrees,
   lastPlace,
   leadingPlace,
   LIMITS,
@@ -37,8 +36,6 @@ export interface PlacedDigit {
 export interface Meaning {
   /** Empty for a fraction, and for a number too long to take in digit by digit. */
   readonly digits: readonly PlacedDigit[];
-  /** A tens digit and the digit after it, which a language may say in the other order. */
-  readonly swapped?: string;
   readonly amount?: Picture;
   readonly line: Picture;
 }
@@ -77,16 +74,12 @@ function lineAround(shown: string): Picture {
 export function meaningOf(shown: string): Meaning {
   const { figures, percent } = partsOf(shown);
   const digits = digitsOf(figures);
-  const groups = figures.includes('|') ? [] : inThrees(figures.split('.')[0]);
   const value = parseRational(shown);
   const hundredths = `${exactText(times(value, unitOf(2)))}%`;
   const square =
     figures.includes('|') && !percent ? undefined : squareOf(hundredths, asDecimal(hundredths));
   return {
     digits,
-    swapped: groups
-      .map((group) => group.slice(-2))
-      .find((pair) => Number(pair) > 12 && pair[1] !== '0'),
     amount:
       (percent ? undefined : (piesOf([shown]) ?? amountPicture(value))) ??
       (square && { ...square, captions: [square.says] }),

@@ -1,16 +1,12 @@
 /** Chooses the voice and the language to speak in, and keeps up with fast typing. */
+import { LANGUAGES } from '@/services/words';
 import type { Language } from '@/types/settings';
 
 import type { DeviceVoice, SpeechEngine } from './speechEngine';
 
 const FIRST_WAIT_MS = 1000;
 const LATER_WAIT_MS = 50;
-
-const SUBTAGS: Readonly<Record<Language, RegExp>> = {
-  en: /^(en|eng)([-_]|$)/i,
-  mi: /^(mi|mri|mao)([-_]|$)/i,
-  de: /^(de|deu|ger)([-_]|$)/i,
-};
+const FALLBACK_LANGUAGE: Language = 'en';
 
 /**
  * `inEnglish`: the device is known to lack the language. `silent`: it has no voice that works.
@@ -64,9 +60,9 @@ export class SpeechController {
     const listKnown = voices.length > 0;
 
     const speakIn = (language: Language, otherwise: () => void): void => {
-      const voice = voices.find(({ tag }) => SUBTAGS[language].test(tag));
-      // English is always worth a try. With no list, German is likely there and Māori is not.
-      const likely = language === 'en' || (language === 'de' && !listKnown);
+      const { subtags, found } = LANGUAGES[language].voice;
+      const voice = voices.find(({ tag }) => subtags.includes(tag.toLowerCase().split(/[-_]/)[0]));
+      const likely = found === 'always' || (found === 'often' && !listKnown);
       if (!voice && (speechEngine.needsVoice || !likely)) return otherwise();
 
       this.speaking = true;
@@ -79,6 +75,7 @@ export class SpeechController {
       onProblem(this.wasSilent ? 'stillSilent' : 'silent');
       this.wasSilent = true;
     };
-    if (turn === this.turn) speakIn(wanted, wanted === 'en' ? giveUp : () => speakIn('en', giveUp));
+    const fallBack = (): void => speakIn(FALLBACK_LANGUAGE, giveUp);
+    if (turn === this.turn) speakIn(wanted, wanted === FALLBACK_LANGUAGE ? giveUp : fallBack);
   }
 }

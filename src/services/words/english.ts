@@ -1,5 +1,5 @@
 /** Numbers as they are said in New Zealand and Britain. */
-import { digitGroups, spaced, type Speller } from './speller';
+import { digitGroups, type LanguageTable, spaced } from './languageTable';
 
 const SMALL = (
   'zero one two three four five six seven eight nine ten ' +
@@ -39,7 +39,11 @@ function whole(digits: string): string {
   return words.join('') || SMALL[0];
 }
 
-export const english: Speller = {
+export const english: LanguageTable = {
+  decimalSeparator: 'point',
+  saysAmPm: true,
+  saysKeyWords: true,
+  voice: { subtags: ['en', 'eng'], found: 'always' },
   digits: SMALL,
   longest: 15,
   point: 'point',

@@ -1,5 +1,5 @@
 /** German numbers. The parts of a long word are joined by soft hyphens, so that it can wrap. */
-import { digitGroups, spaced, type Speller } from './speller';
+import { digitGroups, type LanguageTable, spaced } from './languageTable';
 
 export const SOFT_HYPHEN = '\u00ad';
 
@@ -42,7 +42,11 @@ function whole(digits: string): string {
   return spaced(...nouns, joined(...lastWord)) || SMALL[0];
 }
 
-export const german: Speller = {
+export const german: LanguageTable = {
+  decimalSeparator: 'comma',
+  saysAmPm: false,
+  saysKeyWords: true,
+  voice: { subtags: ['de', 'deu', 'ger'], found: 'often' },
   digits: SMALL,
   longest: 15,
   point: 'Komma',
@@ -67,4 +71,9 @@ export const german: Speller = {
   counting: (count) => ending(belowThousand(count), 'eine'),
   clock: (hour, minute) =>
     spaced(ending(SMALL[hour], 'ein'), 'Uhr', minute > 0 && belowThousand(minute)),
+  onesFirst(count) {
+    if (count <= 12 || count % 10 === 0) return null;
+    if (count < 20) return SMALL[count].split(/(?=zehn)/);
+    return [ending(SMALL[count % 10], 'ein'), 'und', TENS[Math.floor(count / 10)]];
+  },
 };

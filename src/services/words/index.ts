@@ -1,2 +1,2 @@
-export { type LinkName, type Spoken, sumInWords } from './sentence';
-export { piecesName, printedNumber, SPELLERS, spellNumber, unhyphenated } from './spelling';
+export * from './sentence';
+export * from './spelling';

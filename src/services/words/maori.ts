@@ -1,5 +1,5 @@
 /** Numbers in te reo Māori. No word for a trillion is attested, so names stop at the billions. */
-import { digitGroups, spaced, type Speller } from './speller';
+import { digitGroups, type LanguageTable, spaced } from './languageTable';
 
 const DIGIT_WORDS = 'kore tahi rua toru whā rima ono whitu waru iwa'.split(' ');
 const SCALES = ['', 'mano', 'miriona', 'piriona'];
@@ -29,10 +29,14 @@ function whole(digits: string): string {
 }
 
 /** A number that opens a sum or counts something: "kotahi", "e whitu". */
-export const opening = (words: string): string =>
+const opening = (words: string): string =>
   DIGIT_WORDS.indexOf(words) > 1 ? `e ${words}` : asCount(words);
 
-export const maori: Speller = {
+export const maori: LanguageTable = {
+  decimalSeparator: 'point',
+  saysAmPm: false,
+  saysKeyWords: false,
+  voice: { subtags: ['mi', 'mri', 'mao'], found: 'seldom' },
   digits: DIGIT_WORDS,
   longest: 12,
   point: 'ira',
@@ -52,4 +56,5 @@ export const maori: Speller = {
     minute === 0
       ? `${asCount(belowThousand(hour))} karaka`
       : `${belowThousand(hour)} me te ${belowThousand(minute)} meneti`,
+  opening: { number: opening, unknown: (words) => `he ${words}` },
 };

@@ -3,14 +3,12 @@ import { type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
-import { opening } from './maori';
-import { printedNumber, SPELLERS } from './spelling';
+import { LANGUAGES, printedNumber } from './spelling';
 
 export type LinkName =
   | Exclude<SignKey, 'point' | 'fraction'>
   | 'negative'
   | 'negativeOf'
-  | 'firstUnknown'
   | 'squared'
   | 'cubed'
   | 'aboutEquals';
@@ -34,6 +32,7 @@ export function sumInWords(
   language: Language,
   linkWords: (name: LinkName) => string
 ): Spoken[] {
+  const { about, opening } = LANGUAGES[language];
   const tokens = tokenise(text);
   const spoken: Spoken[] = [];
   // A sign is said together with the number that it belongs to.
@@ -44,18 +43,16 @@ export function sumInWords(
     if (token.kind === 'sign' && tokens[at + 2]?.text === '^') {
       spoken.push({ words: linkWords('negativeOf'), link: true });
     } else if (token.text === '?') {
-      spoken.push({
-        words: linkWords(language === 'mi' && at === 0 ? 'firstUnknown' : 'unknown'),
-        link: false,
-      });
+      const words = linkWords('unknown');
+      spoken.push({ words: opening && at === 0 ? opening.unknown(words) : words, link: false });
     } else if (token.kind === 'sign' && tokens[at + 1]?.kind === 'number') {
       sign = `${linkWords('negative')} `;
     } else if (token.kind === 'number') {
       const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
-      const about = token.text[0] === '~' && !afterEquals ? `${SPELLERS[language].about} ` : '';
-      const words = about + sign + printedNumber(token.text.replace('~', ''), language);
-      const opens = language === 'mi' && at === 0 && tokens.length > 1;
-      spoken.push({ words: opens ? opening(words) : words, link: false });
+      const lead = token.text[0] === '~' && !afterEquals ? `${about} ` : '';
+      const words = lead + sign + printedNumber(token.text.replace('~', ''), language);
+      const opens = opening && at === 0 && tokens.length > 1;
+      spoken.push({ words: opens ? opening.number(words) : words, link: false });
       sign = '';
     } else if (power && spoken.length > 0) {
       // "Squared" stays with what it squares.

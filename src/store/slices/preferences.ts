@@ -1,9 +1,10 @@
 /** Changes to the settings, key words and presets. */
 import type { StateCreator } from 'zustand';
 
+import { LANGUAGES } from '@/services/words';
 import type { Settings, WordedKey } from '@/types/settings';
 
-import { DEFAULT_LISTS, defaultSettings, separatorFor } from '../defaults';
+import { DEFAULT_LISTS, defaultSettings } from '../defaults';
 import type { SavedDataSlice } from './savedData';
 
 export type PresetList = 'taxPresets' | 'percentPresets';
@@ -30,7 +31,7 @@ export const createPreferencesSlice: StateCreator<SavedDataSlice, [], [], Prefer
     const next = { ...get().settings, ...change };
     if (change.decimalSeparator) next.separatorChosen = true;
     if (change.language && !next.separatorChosen)
-      next.decimalSeparator = separatorFor(change.language);
+      next.decimalSeparator = LANGUAGES[change.language].decimalSeparator;
     get().updateAndSave({ settings: next });
   },
   setKeyLabel(key, label) {

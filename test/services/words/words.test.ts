@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { spellNumber } from '@/services/words';
+import { onesFirstIn, spellNumber } from '@/services/words';
 
 import { check, translatorFor } from '../../support/sums';
 
@@ -58,6 +58,19 @@ test.each([
   ['de', '21*?=2^4', 'einundzwanzig, mal wie viel, gleich zwei, hoch vier'],
 ])('%s says %s', (language, text, words) => {
   expect(translatorFor(language).toSpeechText(text)).toBe(words);
+});
+
+test('German says the ones first, in parts that join up to its word', () => {
+  expect(onesFirstIn('-10267.5', 'de')).toEqual({
+    number: '67',
+    words: ['sieben', 'und', 'sechzig'],
+  });
+  for (let count = 0; count < 100; count++) {
+    const word = count > 12 && count % 10 > 0 ? spellNumber(String(count), 'de') : undefined;
+    expect(onesFirstIn(String(count), 'de')?.words.join('')).toBe(word);
+  }
+  expect(onesFirstIn('67', 'en')).toBeUndefined();
+  expect(onesFirstIn('1|67', 'de')).toBeUndefined();
 });
 
 test('a chosen key word is used in a sum, after a pause', () => {

@@ -1,7 +1,15 @@
-/** What each language has to be able to say. Whole numbers arrive as digits with no leading 0. */
+/** Everything that differs by language, apart from its messages. */
 import { inThrees } from '@/services/numbers';
+import type { Separator } from '@/types/settings';
 
-export interface Speller {
+export interface LanguageTable {
+  readonly decimalSeparator: Separator;
+  /** Its speakers say "am" and "pm", even where their clocks show 24 hours. */
+  readonly saysAmPm: boolean;
+  /** A spoken sum takes the words chosen for the keys, rather than one fixed sentence frame. */
+  readonly saysKeyWords: boolean;
+  /** The codes that devices list its voices under, and how often a device has one. */
+  readonly voice: { readonly subtags: string[]; readonly found: 'always' | 'often' | 'seldom' };
   readonly digits: readonly string[];
   /** The most digits that have a name as one number. Longer ones are read digit by digit. */
   readonly longest: number;
@@ -9,6 +17,7 @@ export interface Speller {
   readonly minus: string;
   readonly about: string;
   percent(words: string): string;
+  /** The digits have no leading 0. */
   whole(digits: string): string;
   /** The name of the pieces that a denominator makes, or null where it has no handy one. */
   pieces(denominator: number, many: boolean): string | null;
@@ -17,6 +26,10 @@ export interface Speller {
   counting(count: number): string;
   /** A time on a 12-hour dial. */
   clock(hour: number, minute: number): string;
+  /** How the words for a number or the "?" change when they open a sum. */
+  readonly opening?: Readonly<Record<'number' | 'unknown', (words: string) => string>>;
+  /** The parts of the word for a number below 100, if its ones are said before its tens. */
+  onesFirst?(count: number): string[] | null;
 }
 
 export interface SpokenFraction {
