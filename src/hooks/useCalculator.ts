@@ -16,7 +16,7 @@ import {
 import { fixedPlaces, useStoreApi } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
 import type { SumQuestion } from '@/types/question';
-import { screenFor } from '@/types/routes';
+import { screenFor } from '@/routes';
 
 import { useSpeech } from './useSpeech';
 

@@ -9,7 +9,7 @@ import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';
 import { useAppTheme } from '@/theme';
-import type { Routes } from '@/types/routes';
+import type { Routes } from '@/routes';
 
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';

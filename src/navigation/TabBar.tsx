@@ -17,7 +17,7 @@ import { useTranslator } from '@/i18n';
 import { arrowsMoveFocus } from '@/services/device';
 import { useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, useAppTheme } from '@/theme';
-import { type TabName, TABS } from '@/types/routes';
+import { type TabName, TABS } from '@/routes';
 
 export const RAIL_WIDTH = 96;
 

@@ -16,7 +16,7 @@ import { flexStyles } from '@/components/common/flexStyles';
 import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
 import { useStoreSelector } from '@/store';
-import { type TabName, TABS } from '@/types/routes';
+import { type TabName, TABS } from '@/routes';
 
 import { lazyScreen, loadLazyScreens } from './lazyScreen';
 import { RAIL_WIDTH, TabBar } from './TabBar';

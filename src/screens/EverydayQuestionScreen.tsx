@@ -8,7 +8,7 @@ import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import type { Routes } from '@/types/routes';
+import type { Routes } from '@/routes';
 
 export function EverydayQuestionScreen({
   route,

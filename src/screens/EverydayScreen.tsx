@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Body, PushedPage } from '@/components/common/Page';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useTranslator } from '@/i18n';
-import type { Routes } from '@/types/routes';
+import type { Routes } from '@/routes';
 
 export function EverydayScreen({
   navigation,

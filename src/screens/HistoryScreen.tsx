@@ -15,8 +15,8 @@ import { HistoryRow } from '@/components/history/HistoryRow';
 import { dayName, useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
-import { screenFor } from '@/types/routes';
-import type { HistoryEntry } from '@/types/savedData';
+import { screenFor } from '@/routes';
+import type { HistoryEntry } from '@/store/savedData';
 
 const dayOf = (entry?: HistoryEntry): string | undefined =>
   entry && new Date(entry.createdAt).toDateString();

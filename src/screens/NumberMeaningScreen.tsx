@@ -17,7 +17,7 @@ import { useTranslator } from '@/i18n';
 import { meaningOf } from '@/services/methods';
 import { onesFirstIn } from '@/services/words';
 import { FONT_SIZES } from '@/theme';
-import type { Routes } from '@/types/routes';
+import type { Routes } from '@/routes';
 
 export function NumberMeaningScreen({
   route,

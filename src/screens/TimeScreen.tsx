@@ -8,7 +8,7 @@ import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
-import { MidnightPrompt } from '@/components/time/MidnightPrompt';
+import { MidnightPrompt } from '@/components/forms/ClarificationDialog';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { TimeQuestion } from '@/types/question';

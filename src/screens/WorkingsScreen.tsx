@@ -21,7 +21,7 @@ import { answerSentence, explainRounded, summarySentences } from '@/services/que
 import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
 import type { Question, SumQuestion } from '@/types/question';
-import type { Routes } from '@/types/routes';
+import type { Routes } from '@/routes';
 
 interface WalkProps {
   readonly question: Question;
@@ -58,7 +58,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   const answerCard = useMemo(
     () =>
       summary ? (
-        <AnswerSummaryCard answer={answer} report={summary} />
+        <AnswerSummaryCard answer={answer} summary={summary} />
       ) : (
         <SumCard question={sum} answer={answer} />
       ),

@@ -1,7 +1,7 @@
 /** What a fresh install starts with. */
 import { deviceLanguage } from '@/services/device';
 import { LANGUAGES } from '@/services/words';
-import type { SavedData } from '@/types/savedData';
+import type { SavedData } from './savedData';
 import type { Language, Settings } from '@/types/settings';
 
 export const defaultSettings = (language: Language = deviceLanguage()): Settings => ({

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { faultInRate } from '@/services/percent';
 import { ANSWER_KINDS } from '@/types/outcome';
-import type { HistoryEntry, SavedData, SavedKey } from '@/types/savedData';
+import type { HistoryEntry, SavedData, SavedKey } from './savedData';
 import { CHOICES, LONGEST_TEXT, RANGES, type Settings, WORDED_KEYS } from '@/types/settings';
 
 import { DEFAULT_LISTS, defaultSettings } from './defaults';

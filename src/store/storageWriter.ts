@@ -1,6 +1,6 @@
 /** Reads saved data, and writes each change through in order. */
 import type { KeyValueStorage } from '@/services/storage';
-import type { SavedData, SavedKey } from '@/types/savedData';
+import type { SavedData, SavedKey } from './savedData';
 
 import { parseSavedData } from './parseSavedData';
 

@@ -13,7 +13,7 @@ function FormAnswer({ answer }: { readonly answer: Explained }): ReactElement {
   return (
     <>
       <View ref={useScrollIntoView(answer)}>
-        {answer.summary && <AnswerSummaryCard answer={answer} report={answer.summary} />}
+        {answer.summary && <AnswerSummaryCard answer={answer} summary={answer.summary} />}
       </View>
       {answer.steps.map((step) => (
         <StepCard key={step.index} step={step} answer={answer} readable />

@@ -20,7 +20,7 @@ import { summariseEntry } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
-import type { HistoryEntry } from '@/types/savedData';
+import type { HistoryEntry } from '@/store/savedData';
 
 import { SwipeToDelete } from './SwipeToDelete';
 

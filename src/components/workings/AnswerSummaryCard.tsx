@@ -25,9 +25,9 @@ import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
 function Headlines({
-  report: { headlines, found },
+  summary: { headlines, found },
 }: {
-  readonly report: AnswerSummary;
+  readonly summary: AnswerSummary;
 }): ReactElement {
   const theme = useAppTheme();
   const { toFigures, toSpeechText } = useTranslator();
@@ -81,14 +81,14 @@ function Receipt({ rows }: { readonly rows: NonNullable<AnswerSummary['receipt']
 
 interface Props {
   readonly answer: Explained;
-  readonly report: AnswerSummary;
+  readonly summary: AnswerSummary;
 }
 
-export function AnswerSummaryCard({ answer, report }: Props): ReactElement {
+export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { updateCalculator, openTab } = useStoreApi().getState();
-  const { found, reusableValue } = report;
+  const { found, reusableValue } = summary;
 
   function sendToCalculator(result: string): void {
     updateCalculator((calculator) => insertAnswer(calculator, { ...answer, result }));
@@ -99,21 +99,21 @@ export function AnswerSummaryCard({ answer, report }: Props): ReactElement {
   return (
     <Card testID="answer-card">
       <View>
-        <Sentence value={report.asked} />
+        <Sentence value={summary.asked} />
         <View style={styles.top}>
-          <Headlines report={report} />
+          <Headlines summary={summary} />
           <ReadButton
             label={t('form.readAnswer')}
-            speechText={({ toSpeechText }) => toSpeechText(...summarySentences(report))}
+            speechText={({ toSpeechText }) => toSpeechText(...summarySentences(summary))}
           />
         </View>
         {(typeof found !== 'object' || 'minutes' in found) && <InWords value={found} />}
-        {report.notes?.map((note) => (
+        {summary.notes?.map((note) => (
           <Sentence key={note.key} value={note} />
         ))}
       </View>
-      {report.receipt && <Receipt rows={report.receipt} />}
-      {report.pictures.map((picture) => (
+      {summary.receipt && <Receipt rows={summary.receipt} />}
+      {summary.pictures.map((picture) => (
         <Illustration key={picture.kind} picture={picture} />
       ))}
       {reusableValue && (

@@ -1,3 +1,3 @@
-export { findChange, findPart, findPercent, findWhole } from './parts';
-export { changePrice } from './prices';
-export { faultInRate } from './share';
+export { findChange, findPart, findPercent, findWhole } from '@/services/questions/percent/parts';
+export { changePrice } from '@/services/questions/percent/prices';
+export { faultInRate } from '@/services/questions/percent/share';

@@ -11,7 +11,7 @@ import { hasTypedFraction } from '@/services/sums';
 import type { AnswerSummary, Explained, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
-import type { HistoryEntry } from '@/types/savedData';
+import type { HistoryEntry } from '@/store/savedData';
 
 import { explainRounded } from './explain';
 

@@ -4,7 +4,7 @@ import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 
 import { minutesOf, timeText } from './clock';
 import { LONGEST_MINUTES, parseTypedTime } from './parseTypedTime';
-import type { TimeJump } from './timeJumps';
+import type { TimeJump } from '@/services/questions/time/timeJumps';
 
 export function requireTime(field: string, time: string): number {
   const parsed = parseTypedTime(time);

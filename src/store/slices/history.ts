@@ -3,7 +3,7 @@ import type { StateCreator } from 'zustand';
 
 import type { Explained } from '@/types/outcome';
 import type { Question } from '@/types/question';
-import type { HistoryEntry } from '@/types/savedData';
+import type { HistoryEntry } from '@/store/savedData';
 
 import type { SavedDataSlice } from './savedData';
 

@@ -2,7 +2,7 @@
 import type { StateCreator } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/storage';
-import type { SavedData, SavedKey } from '@/types/savedData';
+import type { SavedData, SavedKey } from '@/store/savedData';
 
 import { DEFAULT_LISTS, defaultSettings } from '../defaults';
 import { SAVED_KEYS, StorageWriter } from '../storageWriter';

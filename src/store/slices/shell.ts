@@ -2,7 +2,7 @@
 import type { StateCreator } from 'zustand';
 
 import type { KeyTaking } from '@/types/phrase';
-import type { TabName } from '@/types/routes';
+import type { TabName } from '@/routes';
 
 export interface ShellSlice {
   readonly tab: TabName;

@@ -9,7 +9,7 @@ import {
   parseTypedTime,
   timeText,
 } from '@/services/time';
-import { timeJumpsOf } from '@/services/time/timeJumps';
+import { timeJumpsOf } from '@/services/questions/time/timeJumps';
 
 import { check, written } from '../../support/sums';
 

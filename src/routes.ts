@@ -1,6 +1,6 @@
 /** The screens of the stack and the tabs inside its root. */
-import type { Explained } from './outcome';
-import type { EverydayQuestion, Question } from './question';
+import type { Explained } from './types/outcome';
+import type { EverydayQuestion, Question } from './types/question';
 
 export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
 

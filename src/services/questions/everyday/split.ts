@@ -14,7 +14,7 @@ import { phrase, type Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
-import { requireCash, requirePeople } from './fields';
+import { requireCash, requirePeople } from '@/services/everyday/fields';
 
 interface Payers {
   readonly count: bigint;

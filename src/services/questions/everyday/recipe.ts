@@ -15,7 +15,7 @@ import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
-import { requirePeople } from './fields';
+import { requirePeople } from '@/services/everyday/fields';
 
 export function scaleRecipe(question: QuestionOfMode<'recipe'>): Explained {
   const { amount } = question;

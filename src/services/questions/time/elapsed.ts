@@ -4,8 +4,8 @@ import type { Explained } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
-import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from './clock';
-import { recordJump, requireDuration, requireTime } from './fields';
+import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from '@/services/time/clock';
+import { recordJump, requireDuration, requireTime } from '@/services/time/fields';
 import { atTime, jumpPictures, timeJumpsOf } from './timeJumps';
 
 /** "5:42 in the evening", "noon". */

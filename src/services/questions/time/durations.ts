@@ -5,8 +5,8 @@ import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 import type { QuestionOfMode } from '@/types/question';
 
-import { DAY, HALF_DAY, HOUR, hoursAndMinutes, timeText } from './clock';
-import { recordJump, requireDuration, requireTime } from './fields';
+import { DAY, HALF_DAY, HOUR, hoursAndMinutes, timeText } from '@/services/time/clock';
+import { recordJump, requireDuration, requireTime } from '@/services/time/fields';
 import { atTime, clockOf, jumpPictures, timeJumpsOf, timelineOf } from './timeJumps';
 
 const lasting = (minutes: number): PhraseValue => ({ minutes });

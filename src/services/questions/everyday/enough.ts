@@ -14,8 +14,8 @@ import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
-import { barsComparing } from './comparing';
-import { requireCash } from './fields';
+import { barsComparing } from './comparingBars';
+import { requireCash } from '@/services/everyday/fields';
 
 export function countChange(question: QuestionOfMode<'enough'>): Explained {
   const price = requireCash('price', question.price);

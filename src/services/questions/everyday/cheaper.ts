@@ -16,7 +16,7 @@ import type { Explained } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { QuestionOfMode } from '@/types/question';
 
-import { barsComparing } from './comparing';
+import { barsComparing } from './comparingBars';
 
 /** Cents, or as many more places as it takes to tell two prices from 0 and from each other. */
 function placesApart(a: Rational, b: Rational): number {

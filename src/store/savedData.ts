@@ -1,7 +1,7 @@
 /** Everything that is kept on the device, by storage key. */
-import type { Explained } from './outcome';
-import type { Question } from './question';
-import type { KeyLabel, PercentPreset, Settings, TaxPreset } from './settings';
+import type { Explained } from '@/types/outcome';
+import type { Question } from '@/types/question';
+import type { KeyLabel, PercentPreset, Settings, TaxPreset } from '@/types/settings';
 
 export interface HistoryEntry {
   readonly id: number;

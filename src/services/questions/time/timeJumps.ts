@@ -3,7 +3,7 @@ import { inTurn } from '@/services/numbers';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-import { handAngle, HOUR, timeText, TURN, wrapped } from './clock';
+import { handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time/clock';
 
 export interface TimeJump {
   readonly name: 'toHour' | 'hours' | 'minutes';
