@@ -9,9 +9,11 @@ const floors = [
   ['hooks'],
   ['theme', 'i18n'],
   ['store'],
+  ['routes.ts'],
   ['storage', 'speech', 'device', 'typing'].map((name) => `services/${name}`),
   ['services/questions'],
-  ['sums', 'time', 'percent', 'everyday', 'methods', 'words'].map((name) => `services/${name}`),
+  ['services/forms'],
+  ['sums', 'time', 'methods', 'words'].map((name) => `services/${name}`),
   ['services/numbers'],
   ['types'],
 ].map((floor) => floor.map((folder) => `./src/${folder}`));

@@ -1,6 +1,6 @@
 /** The screens of the stack and the tabs inside its root. */
-import type { Explained } from './types/outcome';
-import type { EverydayQuestion, Question } from './types/question';
+import type { FormMode, Question } from '@/services/questions';
+import type { Explained } from '@/types/outcome';
 
 export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
 
@@ -14,7 +14,7 @@ export type Routes = {
   /** `number` is an answer as it was shown, in plain form. */
   Meaning: { number: string };
   Everyday: undefined;
-  EverydayQuestion: { mode: EverydayQuestion['mode'] };
+  EverydayQuestion: { mode: FormMode };
 };
 
 export const screenFor = (kind?: Explained['kind']): 'Solve' | 'Workings' =>

@@ -5,118 +5,110 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useTranslator } from '@/i18n';
 import { afterPaint } from '@/services/device';
-import { explainRounded, summarySentences } from '@/services/questions';
+import type { FieldError, FieldSpec } from '@/services/forms';
 import {
-  blankInput,
-  type FieldInput,
-  type FieldInputs,
-  type FieldSpec,
+  definitionOf,
+  explainRounded,
+  type FormInputs,
   type FormMode,
-  FORMS,
-  parseField,
-} from '@/services/typing';
-import { fixedPlaces, useStoreSelector } from '@/store';
-import type { Explained, Refused } from '@/types/outcome';
+  type FormQuestion,
+  inputsOf,
+  type QuestionField,
+  type Submission,
+  submitForm,
+  summarySentences,
+} from '@/services/questions';
+import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
+import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
-import type { Question } from '@/types/question';
 
 import { useSpeech } from './useSpeech';
 
-export type FieldError = Refused<unknown> & { readonly row?: number };
-
-export interface QuestionForm {
-  readonly mode: FormMode;
-  readonly answer: Explained | null;
-  /** By the name of the field. */
-  readonly fieldErrors: Readonly<Record<string, FieldError | undefined>>;
-  /** A refusal that is about no one field, and so is put to the user as a question. */
-  readonly clarification: Refused | null;
-  inputOf(field: FieldSpec): FieldInput;
+export interface FormField<Spec extends FieldSpec = FieldSpec & Pick<QuestionField, 'kind'>> {
+  readonly name: string;
+  readonly spec: Spec;
+  readonly input: Spec['blank'];
+  readonly error?: FieldError<Spec['blank']>;
   /** Any change takes the answer and the messages away. */
-  enter(changes: FieldInputs): void;
-  /** `assumed` holds for this one answer, and lapses at the next change. */
-  submit(changes?: FieldInputs, assumed?: FieldInputs): void;
+  onChange(input: Spec['blank']): void;
+  onSubmit(): void;
 }
 
-interface Attempt extends Pick<QuestionForm, 'fieldErrors' | 'clarification'> {
+export interface QuestionForm extends Pick<Submission, 'clarification'> {
+  readonly fields: readonly FormField[];
+  readonly answer: Explained | null;
+  submit(): void;
+  /** Answers the clarification with one of its mends, or with none. */
+  clarify(mend?: FormQuestion): void;
+}
+
+interface Attempt extends Submission {
   readonly mode?: FormMode;
-  readonly question?: Question;
-  readonly assumed?: FieldInputs;
+  /** Switches that a clarification set. They hold for this one answer. */
+  readonly assumed?: FormInputs;
 }
-
-const UNTRIED: Attempt = { fieldErrors: {}, clarification: null };
 
 export function useQuestionForm(mode: FormMode): QuestionForm {
+  const { fields } = definitionOf(mode);
   const speech = useSpeech();
-  const { decimalSeparator } = useTranslator();
+  const translator = useTranslator();
   const places = useStoreSelector(fixedPlaces);
-  const addHistoryEntry = useStoreSelector((state) => state.addHistoryEntry);
-  const updateFieldInputs = useStoreSelector((state) => state.updateFieldInputs);
-  const own = useStoreSelector(
-    useShallow((state) => FORMS[mode].map(({ label }) => state.fieldInputs[label]))
+  const { addHistoryEntry, setFieldInput } = useStoreApi().getState();
+  const [last, setLast] = useState<Attempt>({});
+  const attempt = last.mode === mode ? last : {};
+
+  const idOf = (name: string): string => fields[name].sharedId ?? `${mode}.${name}`;
+  const typed = useStoreSelector(
+    useShallow(({ fieldInputs }) =>
+      Object.fromEntries(
+        Object.keys(fields).map((name) => [name, fieldInputs[idOf(name)] ?? fields[name].blank])
+      )
+    )
   );
-  const [last, setLast] = useState(UNTRIED);
-  const attempt = last.mode === mode ? last : UNTRIED;
-  const { fieldErrors, clarification, question: answered } = attempt;
-  const inputOf = (field: FieldSpec): FieldInput =>
-    attempt.assumed?.[field.label] ?? own[FORMS[mode].indexOf(field)] ?? blankInput(field);
+  const inputs = { ...typed, ...attempt.assumed };
 
-  const answer = useMemo(() => {
-    const outcome = answered && explainRounded(places, answered);
-    return outcome?.ok ? outcome : null;
-  }, [answered, places]);
+  const answered = attempt.answer && attempt.question;
+  const outcome = useMemo(() => answered && explainRounded(places, answered), [answered, places]);
 
-  function enter(changes: FieldInputs): void {
-    updateFieldInputs(changes);
-    setLast(UNTRIED);
-  }
-
-  function reject(found: readonly (readonly [FieldSpec, FieldError])[]): void {
-    setLast({
-      ...UNTRIED,
-      mode,
-      fieldErrors: Object.fromEntries(found.map(([field, fault]) => [field.name, fault])),
-    });
-    speech.announceAndSpeak(({ toSpeechText }) =>
-      toSpeechText(...found.flatMap(([field, fault]) => [phrase(field.label), fault.refusal]))
-    );
-  }
-
-  function submit(changes: FieldInputs = {}, assumed = attempt.assumed): void {
-    const fresh = { ...changes, ...assumed };
-    updateFieldInputs(changes);
-    const fields: Record<string, unknown> = { mode };
-    const unread: [FieldSpec, FieldError][] = [];
-    for (const field of FORMS[mode]) {
-      const parsed = parseField(field, fresh[field.label] ?? inputOf(field), decimalSeparator);
-      if (!parsed.ok) unread.push([field, parsed]);
-      else if (parsed.value !== undefined) fields[field.name] = parsed.value;
+  function submit(changes: FormInputs = {}): void {
+    const assumed = { ...attempt.assumed };
+    for (const [name, input] of Object.entries(changes)) {
+      if (fields[name].kind === 'switch') assumed[name] = input;
+      else setFieldInput(idOf(name), input);
     }
-    if (unread.length > 0) return reject(unread);
+    const submission = submitForm(mode, { ...inputs, ...changes }, translator, { places });
+    setLast({ ...submission, mode, assumed });
 
-    const question = fields as Question;
-    const outcome = explainRounded(places, question);
-    if (!outcome.ok) {
-      const field = FORMS[mode].find(({ name }) => name === outcome.refusal.field);
-      if (field) return reject([[field, outcome]]);
-      speech.speakIfEnabled(({ toSpeechText }) => toSpeechText(outcome.refusal));
-      return setLast({ ...UNTRIED, mode, clarification: outcome });
-    }
+    const { question, answer, fieldErrors = {}, clarification } = submission;
+    if (clarification)
+      return speech.speakIfEnabled(({ toSpeechText }) => toSpeechText(clarification.refusal));
+    const sentences = answer?.summary
+      ? summarySentences(answer.summary)
+      : Object.entries(fieldErrors).flatMap(([name, { refusal }]) => [
+          phrase(fields[name].label),
+          refusal,
+        ]);
+    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...sentences));
+    if (!question || !answer) return;
     Keyboard.dismiss();
-    setLast({ ...UNTRIED, mode, question, assumed });
-    if (!answered) afterPaint(() => addHistoryEntry(question, outcome));
-    const { summary } = outcome;
-    if (summary)
-      speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...summarySentences(summary)));
+    if (!answered) afterPaint(() => addHistoryEntry(question, answer));
   }
 
   return {
-    mode,
-    answer,
-    fieldErrors,
-    clarification,
-    enter,
-    submit,
-    inputOf,
+    answer: outcome?.ok ? outcome : null,
+    clarification: attempt.clarification,
+    submit: () => submit(),
+    clarify: (mend) => (mend ? submit(inputsOf(mend, attempt.question, translator)) : setLast({})),
+    fields: Object.entries(fields).map(([name, spec]) => ({
+      name,
+      spec,
+      input: inputs[name],
+      error: attempt.fieldErrors?.[name],
+      onChange(input) {
+        setFieldInput(idOf(name), input);
+        setLast({});
+      },
+      onSubmit: () => submit(),
+    })),
   };
 }

@@ -7,6 +7,7 @@ import { Body, PushedPage } from '@/components/common/Page';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useTranslator } from '@/i18n';
 import type { Routes } from '@/routes';
+import { modesOf } from '@/services/questions';
 
 export function EverydayScreen({
   navigation,
@@ -17,7 +18,7 @@ export function EverydayScreen({
       <Body>
         <AppText colour="quiet">{t('form.whichQuestion')}</AppText>
         <QuestionCards
-          modes={['split', 'enough', 'pay', 'recipe', 'cheaper']}
+          modes={modesOf('everyday')}
           onChoose={(mode) => navigation.navigate('EverydayQuestion', { mode })}
         />
       </Body>

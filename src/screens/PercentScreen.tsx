@@ -15,22 +15,13 @@ import { FormCard } from '@/components/forms/FormCard';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-
-const PERCENT_MODES = [
-  'of',
-  'percentOff',
-  'percentOn',
-  'whatPercent',
-  'change',
-  'findWhole',
-] as const;
-const TAX_MODES = ['addTax', 'removeTax'] as const;
+import { type FormMode, modesOf } from '@/services/questions';
 
 export function PercentScreen(): ReactElement {
   const { t } = useTranslator();
   const [topic, setTopic] = useState<'percent' | 'tax'>('percent');
-  const [percentMode, setPercentMode] = useState<(typeof PERCENT_MODES)[number]>('of');
-  const [taxMode, setTaxMode] = useState<(typeof TAX_MODES)[number]>('addTax');
+  const [percentMode, setPercentMode] = useState<FormMode<'percent'>>('of');
+  const [taxMode, setTaxMode] = useState<FormMode<'tax'>>('addTax');
   const [choosing, setChoosing] = useState(false);
   const mode = topic === 'percent' ? percentMode : taxMode;
   const form = useQuestionForm(mode);
@@ -65,7 +56,7 @@ export function PercentScreen(): ReactElement {
             <>
               <Heading level={2}>{title}</Heading>
               <RadioGroup label={t('percent.topic.tax')}>
-                {TAX_MODES.map((way) => (
+                {modesOf('tax').map((way) => (
                   <Chip
                     key={way}
                     label={t(`ask.${way}.way`)}
@@ -80,7 +71,7 @@ export function PercentScreen(): ReactElement {
       </FormBody>
       {choosing && (
         <Dialog title={t('form.whichQuestion')} onClose={() => setChoosing(false)}>
-          <QuestionCards modes={PERCENT_MODES} onChoose={choose} />
+          <QuestionCards modes={modesOf('percent')} onChoose={choose} />
         </Dialog>
       )}
     </TabPage>

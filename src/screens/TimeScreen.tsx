@@ -8,14 +8,13 @@ import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormBody } from '@/components/forms/FormBody';
 import { FormCard } from '@/components/forms/FormCard';
-import { MidnightPrompt } from '@/components/forms/ClarificationDialog';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import type { TimeQuestion } from '@/types/question';
+import { type FormMode, modesOf } from '@/services/questions';
 
 export function TimeScreen(): ReactElement {
   const { t } = useTranslator();
-  const [mode, setMode] = useState<TimeQuestion['mode']>('difference');
+  const [mode, setMode] = useState<FormMode<'time'>>('difference');
   const form = useQuestionForm(mode);
   const group = mode === 'countBack' ? 'elapsed' : mode;
   return (
@@ -23,13 +22,13 @@ export function TimeScreen(): ReactElement {
       <FormBody form={form}>
         <SegmentedControl
           label={t('form.kind')}
-          choices={['elapsed', 'difference', 'addDurations']}
+          choices={modesOf('time').filter((name) => name !== 'countBack')}
           chosen={group}
           nameOf={(name) => t(`time.${name}.name`)}
           onChoose={setMode}
         />
         <FormCard form={form}>
-          <Heading level={2}>{t(`time.${mode}.title`)}</Heading>
+          <Heading level={2}>{t(`ask.${mode}.title`)}</Heading>
           {group === 'elapsed' && (
             <RadioGroup label={t('time.direction')}>
               {(['elapsed', 'countBack'] as const).map((way) => (
@@ -44,7 +43,6 @@ export function TimeScreen(): ReactElement {
           )}
         </FormCard>
       </FormBody>
-      {form.clarification && <MidnightPrompt form={form} doubt={form.clarification} />}
     </TabPage>
   );
 }

@@ -17,11 +17,15 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { answerSentence, explainRounded, summarySentences } from '@/services/questions';
+import type { Routes } from '@/routes';
+import {
+  answerSentence,
+  explainRounded,
+  type Question,
+  summarySentences,
+} from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
-import type { Question, SumQuestion } from '@/types/question';
-import type { Routes } from '@/routes';
 
 interface WalkProps {
   readonly question: Question;
@@ -38,15 +42,15 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   const [afterEquals] = useSetting('afterEquals');
   const [current, setCurrent] = useState(0);
   const { steps, summary } = answer;
-  // Every question but a sum comes with a report.
-  const sum = question as SumQuestion;
-  const answerLast = afterEquals === 'stepsFirst' && !summary && steps.length > 0;
+  const sum = question.mode === 'sum' ? question : undefined;
+  const answerLast = afterEquals === 'stepsFirst' && steps.length > 0 && sum;
   const end = answerLast ? steps.length : steps.length - 1;
 
   const answerSpeechText: SpeechText = ({ toSpeechText }) =>
-    summary
-      ? toSpeechText(...summarySentences(summary))
-      : toSpeechText(answerSentence(sum, answer, places));
+    toSpeechText(
+      ...(sum ? [answerSentence(sum, answer, places)] : []),
+      ...(summary ? summarySentences(summary) : [])
+    );
   const speechTextAt = (at: number): SpeechText =>
     steps[at] ? stepSpeechText(steps[at], answer) : answerSpeechText;
 
@@ -60,7 +64,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
       summary ? (
         <AnswerSummaryCard answer={answer} summary={summary} />
       ) : (
-        <SumCard question={sum} answer={answer} />
+        sum && <SumCard question={sum} answer={answer} />
       ),
     [answer, summary, sum]
   );

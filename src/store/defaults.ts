@@ -1,8 +1,9 @@
 /** What a fresh install starts with. */
 import { deviceLanguage } from '@/services/device';
 import { LANGUAGES } from '@/services/words';
-import type { SavedData } from './savedData';
 import type { Language, Settings } from '@/types/settings';
+
+import type { SavedData } from './savedData';
 
 export const defaultSettings = (language: Language = deviceLanguage()): Settings => ({
   id: 1,

@@ -1,13 +1,13 @@
 /** Checks saved data as it is read. One bad field or entry costs only itself. */
 import * as z from 'zod/mini';
 
-import { faultInRate } from '@/services/percent';
+import { checkField, type NumberFieldSpec, RATE_FIELDS } from '@/services/forms';
+import { questionSchema } from '@/services/questions';
 import { ANSWER_KINDS } from '@/types/outcome';
-import type { HistoryEntry, SavedData, SavedKey } from './savedData';
 import { CHOICES, LONGEST_TEXT, RANGES, type Settings, WORDED_KEYS } from '@/types/settings';
 
 import { DEFAULT_LISTS, defaultSettings } from './defaults';
-import { questionSchema } from './questionSchema';
+import type { HistoryEntry, SavedData, SavedKey } from './savedData';
 
 const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z.maxLength(length));
 
@@ -16,8 +16,8 @@ const within = ({ least, most }: { least: number; most: number }): z.core.$ZodCh
   z.lte(most),
 ];
 
-const rate = (isTax: boolean): z.ZodMiniType<string> =>
-  z.coerce.string().check(z.refine((plain) => !faultInRate(plain, isTax)));
+const rate = (field: NumberFieldSpec): z.ZodMiniType<string> =>
+  z.coerce.string().check(z.refine((plain) => checkField(field, plain).ok));
 
 function parseSettings(data: unknown): Settings {
   const stored = z.catch(z.record(z.string(), z.unknown()), {}).parse(data);
@@ -81,14 +81,18 @@ const PARSERS: { readonly [Key in SavedKey]: (data: unknown) => SavedData[Key] |
       z.object({
         id: z.int(),
         name: z.catch(textUpTo(LONGEST_TEXT.presetName), ''),
-        ratePercent: rate(true),
+        ratePercent: rate(RATE_FIELDS.taxPresets),
         sortOrder: z.catch(z.int(), 0),
       })
     ),
   percentPresets: (data) =>
     goodEntries(
       data,
-      z.object({ id: z.int(), value: rate(false), sortOrder: z.catch(z.int(), 0) })
+      z.object({
+        id: z.int(),
+        value: rate(RATE_FIELDS.percentPresets),
+        sortOrder: z.catch(z.int(), 0),
+      })
     ),
   history: (data) => goodEntries(data, historyEntrySchema()),
 };

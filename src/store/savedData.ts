@@ -1,6 +1,6 @@
 /** Everything that is kept on the device, by storage key. */
+import type { Question } from '@/services/questions';
 import type { Explained } from '@/types/outcome';
-import type { Question } from '@/types/question';
 import type { KeyLabel, PercentPreset, Settings, TaxPreset } from '@/types/settings';
 
 export interface HistoryEntry {

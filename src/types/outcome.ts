@@ -1,7 +1,7 @@
 /** What the engine gives back: an answer with its steps, or a refusal with its mends. */
 import type { MessageKey, Phrase, PhraseValue } from './phrase';
 import type { Picture } from './pictures';
-import type { Question } from './question';
+import type { SumQuestion } from './question';
 
 /** Offsets into plain text; `end` is exclusive. */
 export interface TextRange {
@@ -45,6 +45,12 @@ export interface Step {
   readonly line?: Phrase;
 }
 
+/** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */
+export type AnswerValue =
+  | { readonly kind: 'number' | 'money' | 'percent' | 'measure'; readonly number: string }
+  | { readonly kind: 'duration'; readonly minutes: number; readonly number: string }
+  | { readonly kind: 'time'; readonly minutes: number; readonly number?: undefined };
+
 /** The answer to a question asked in words, rounded and ready to show. */
 export interface AnswerSummary {
   /** The question and its answer in brief, for history. */
@@ -55,8 +61,7 @@ export interface AnswerSummary {
   /** Amounts that add up to the last one. */
   readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];
   readonly pictures: readonly Picture[];
-  /** The number that can be sent to the calculator. */
-  readonly reusableValue?: string;
+  readonly value?: AnswerValue;
 }
 
 export const ANSWER_KINDS = [
@@ -90,13 +95,15 @@ export interface Refusal extends Phrase {
   readonly field?: string;
 }
 
-export interface Refused<Mend = Question> {
+export interface Refused<Mend = SumQuestion> {
   readonly ok: false;
   readonly refusal: Refusal;
+  /** One more sentence, which says why. */
+  readonly detail?: Phrase;
   readonly mends: readonly Mend[];
+  /** For mends that cannot simply be shown. */
+  readonly mendLabels?: readonly Phrase[];
 }
-
-export type Outcome = Explained | Refused;
 
 /** What typed text was read as. Where it is ambiguous, the mends are its possible readings. */
 export type ParseResult<Value> = { readonly ok: true; readonly value: Value } | Refused<Value>;

@@ -14,7 +14,6 @@ import { useTranslator } from '@/i18n';
 import { answerLine, shownAnswer, shownSum } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
-import type { SumQuestion } from '@/types/question';
 
 import { CopyButton } from './CopyButton';
 import type { DisplayLayout } from './layouts';
@@ -36,7 +35,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
   if (message) {
     return (
       <InlineMessage testID="result-line" message={message.refusal} dense={layout.denseMessage}>
-        {(message.mends as SumQuestion[]).map((mend) => (
+        {message.mends.map((mend) => (
           <MendButton
             key={mend.text}
             value={shownSum(mend)}

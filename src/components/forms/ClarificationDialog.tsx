@@ -1,65 +1,53 @@
-/** Asks about midnight when the end is before the start. "No" offers what else may be meant. */
+/** A form's yes-or-no question. Yes takes its first mend, and No offers the others. */
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import type { QuestionForm } from '@/hooks/useQuestionForm';
 import { createTranslator, useTranslator } from '@/i18n';
+import type { FormQuestion } from '@/services/questions';
+import { LANGUAGES } from '@/services/words';
 import type { Refused } from '@/types/outcome';
-import type { QuestionOfMode } from '@/types/question';
 
-interface Props {
-  readonly form: QuestionForm;
-  readonly doubt: Refused;
+interface Props extends Refused<FormQuestion> {
+  readonly onChoose: (mend?: FormQuestion) => void;
 }
 
-export function MidnightPrompt({ form, doubt }: Props): ReactElement {
+export function ClarificationDialog({
+  refusal,
+  detail,
+  mends,
+  mendLabels,
+  onChoose,
+}: Props): ReactElement {
   const translator = useTranslator();
-  const { t, toInputText } = translator;
+  const { t, toFigures, language, uses24Hours } = translator;
   const [saidNo, setSaidNo] = useState(false);
-  const [overnight, ...others] = doubt.mends as QuestionOfMode<'difference'>[];
-  const close = (): void => form.enter({});
-
-  const take = ({ start, end, nextDay }: QuestionOfMode<'difference'>): void =>
-    form.submit(
-      {
-        'field.from': toInputText({ time: start }),
-        'field.to': toInputText({ time: end }),
-      },
-      { 'field.nextDay': nextDay }
-    );
-
-  // English says "5:00 pm" here whatever the clock setting is.
-  const afternoon = createTranslator({
+  const offers = createTranslator({
     ...translator,
-    uses24Hours: translator.uses24Hours && translator.language !== 'en',
+    uses24Hours: uses24Hours && !LANGUAGES[language].saysAmPm,
   });
-  const offer = (mend: QuestionOfMode<'difference'>): string =>
-    mend.start === overnight.start
-      ? afternoon.t('time.didYouMean', { time: { time: mend.end } })
-      : t('time.swap');
 
   // Both questions share one Modal: iOS shows no second one while the first is leaving.
-  if (saidNo) {
-    return (
-      <Dialog title={t('time.whatWasMeant')} onClose={close}>
-        {others.map((mend) => (
-          <Button key={mend.end} kind="filled" label={offer(mend)} onPress={() => take(mend)} />
-        ))}
-      </Dialog>
-    );
-  }
-  return (
+  return saidNo ? (
+    <Dialog title={t('time.whatWasMeant')} onClose={() => onChoose()}>
+      {mendLabels?.slice(1).map((label, at) => (
+        <Button
+          key={at}
+          kind="filled"
+          label={offers.toFigures(label)}
+          onPress={() => onChoose(mends[at + 1])}
+        />
+      ))}
+    </Dialog>
+  ) : (
     <Dialog
-      title={t('time.midnight')}
-      onClose={close}
+      title={toFigures(refusal)}
+      onClose={() => onChoose()}
       decline={{ label: t('common.no'), onPress: () => setSaidNo(true) }}
-      confirm={{ label: t('common.yes'), onPress: () => take(overnight) }}
+      confirm={{ label: t('common.yes'), onPress: () => onChoose(mends[0]) }}
     >
-      <AppText>
-        {t('time.endIsEarlier', { start: { time: overnight.start }, end: { time: overnight.end } })}
-      </AppText>
+      {detail && <AppText>{toFigures(detail)}</AppText>}
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-/** Lengths of time as hours and minutes: one, an optional break, or a list to add up. */
+/** Durations as hours and minutes: one, an optional break, or a list to add up. */
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -6,134 +6,93 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
 import { InlineMessage } from '@/components/common/InlineMessage';
 import { InWords } from '@/components/common/InWords';
 import { TextField } from '@/components/common/TextField';
-import { MendButton } from '@/components/notation/MendButton';
+import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import { LIMITS } from '@/services/numbers';
-import { type DurationInput, hoursAndMinutes, parseDuration } from '@/services/time';
-import { BLANK_DURATION } from '@/services/typing';
-import { useStoreSelector } from '@/store';
+import { BLANK_DURATION, type DurationFieldSpec, suggestDuration, withRow } from '@/services/forms';
+import { type DurationInput, parseDuration } from '@/services/time';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
-import type { FormFieldProps } from './fieldProps';
+import { FieldMessage } from './FieldMessage';
+import { LastAnswerChip } from './LastAnswerChip';
 
-function toDurationInput(length: number): DurationInput {
-  const [hours, minutes] = hoursAndMinutes(length).map(String);
-  return { hours, minutes };
-}
-
-function LastDuration({
-  onUse,
-}: {
-  readonly onUse: (minutes: number) => void;
-}): ReactElement | null {
-  const { t } = useTranslator();
-  const newest = useStoreSelector(({ history }) => history[0]);
-  if (newest?.kind !== 'time' || !/^\d+$/.test(newest.result)) return null;
-  const minutes = Number(newest.result);
-  return (
-    <Chip
-      label={t('form.useLast', { value: { minutes } })}
-      onPress={() => onUse(minutes)}
-      style={styles.start}
-    />
-  );
-}
-
-export function DurationField({ field, form }: FormFieldProps): ReactElement {
+export function DurationField(field: FormField<DurationFieldSpec>): ReactElement {
+  const { spec, input: rows, error, onChange, onSubmit } = field;
   const { t, decimalSeparator } = useTranslator();
-  const { kind } = field;
-  const boxWidth = 5 * useAppTheme().scaleFont(FONT_SIZES.small);
-  const rows = form.inputOf(field) as readonly DurationInput[];
-  const fault = form.fieldErrors[field.name];
-  const enter = (next: readonly DurationInput[]): void => form.enter({ [field.label]: next });
-  const change = (row: number, typed: DurationInput): void =>
-    enter(rows.map((old, at) => (at === row ? typed : old)));
+  const flexBasis = 5 * useAppTheme().scaleFont(FONT_SIZES.small);
+  const isList = spec.mostRows > 1;
+  const isFull = rows.length >= spec.mostRows;
 
-  const advice = fault && (
-    <InlineMessage message={fault.refusal}>
-      {(fault.mends as number[]).map((minutes) => (
-        <MendButton
-          key={minutes}
-          value={{ minutes }}
-          onPress={() => change(fault.row ?? 0, toDurationInput(minutes))}
-        />
-      ))}
-    </InlineMessage>
-  );
-
-  function lengthRow(typed: DurationInput, row: number): ReactElement {
-    const title = kind === 'lengths' ? `${t(field.label)} ${row + 1}` : t(field.label);
-    const reading = parseDuration(typed, decimalSeparator);
-    const removable = kind === 'break' || rows.length > 2;
+  function renderRow(input: DurationInput, row: number): ReactElement {
+    const title = isList ? `${t(spec.label)} ${row + 1}` : t(spec.label);
+    const parsed = parseDuration(input, decimalSeparator);
     return (
-      <View key={row} style={styles.length}>
+      <View key={row} style={styles.row}>
         <View style={flexStyles.row}>
           <AppText bold style={flexStyles.fill}>
             {title}
           </AppText>
-          {removable && (
+          {rows.length > spec.blank.length && (
             <Button
               kind="bare"
               iconOnly
               icon={X}
               label={t('common.remove', { name: { text: title } })}
-              onPress={() => enter(rows.filter((_, at) => at !== row))}
+              onPress={() => onChange(rows.filter((_, at) => at !== row))}
             />
           )}
         </View>
         <View style={flexStyles.wrap}>
           {(['hours', 'minutes'] as const).map((unit) => (
-            <View key={unit} style={[flexStyles.inWrap, { flexBasis: boxWidth }]}>
+            <View key={unit} style={[flexStyles.inWrap, { flexBasis }]}>
               <TextField
                 figures
                 label={t(`time.${unit}`)}
                 aria-label={`${title}: ${t(`time.${unit}`)}`}
-                value={typed[unit]}
+                value={input[unit]}
                 inputMode="decimal"
-                onChangeText={(text) => change(row, { ...typed, [unit]: text })}
-                onEnter={() => form.submit()}
+                onChangeText={(text) => onChange(withRow(rows, row, { ...input, [unit]: text }))}
+                onEnter={onSubmit}
               />
             </View>
           ))}
         </View>
-        {reading.ok && <InWords value={{ minutes: reading.value }} />}
-        {kind !== 'break' && rows.indexOf(BLANK_DURATION) === row && (
-          <LastDuration onUse={(minutes) => change(row, toDurationInput(minutes))} />
+        {parsed.ok && <InWords value={{ minutes: parsed.value }} />}
+        {spec.blank.length > 0 && rows.indexOf(BLANK_DURATION) === row && (
+          <LastAnswerChip
+            suggest={(last) =>
+              last.kind === 'duration' ? suggestDuration(rows, row, last.minutes) : null
+            }
+            onChange={onChange}
+          />
         )}
-        {fault?.row === row && advice}
+        {error?.row === row && <FieldMessage {...field} />}
       </View>
     );
   }
 
-  const full = rows.length >= (kind === 'lengths' ? LIMITS.durationRows : 1);
   return (
-    <View style={styles.lengths} testID={`field-${field.name}`}>
-      {rows.map(lengthRow)}
-      {fault?.row === undefined && advice}
-      {!full && (
+    <>
+      {rows.map(renderRow)}
+      {error?.row === undefined && <FieldMessage {...field} />}
+      {!isFull && spec.addLabel && (
         <Button
           kind="bare"
           icon={Plus}
-          label={t(kind === 'break' ? 'time.addBreak' : 'time.addRow')}
-          onPress={() => enter([...rows, BLANK_DURATION])}
-          style={styles.start}
+          label={t(spec.addLabel)}
+          onPress={() => onChange([...rows, BLANK_DURATION])}
+          style={styles.add}
         />
       )}
-      {full && kind === 'lengths' && (
+      {isFull && isList && (
         <InlineMessage message={phrase('time.tooManyRows', { most: rows.length })} />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  lengths: { gap: SPACE.snug },
-  length: { gap: SPACE.hair },
-  start: { alignSelf: 'flex-start' },
-});
+const styles = StyleSheet.create({ row: { gap: SPACE.hair }, add: { alignSelf: 'flex-start' } });

@@ -1,132 +1,101 @@
 /** The one form. Each question describes its fields as data, and this lays them out. */
-import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 'react';
+import { type ComponentType, createElement, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { flexStyles } from '@/components/common/flexStyles';
-import { InlineMessage } from '@/components/common/InlineMessage';
+import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { Toggle } from '@/components/common/Toggle';
-import { MendButton } from '@/components/notation/MendButton';
-import { useAvailableWidth } from '@/hooks/useLayout';
-import type { QuestionForm } from '@/hooks/useQuestionForm';
+import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import { type FieldKind, type FieldSpec, FORMS } from '@/services/typing';
-import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import type { SwitchFieldSpec } from '@/services/forms';
+import type { QuestionField } from '@/services/questions';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 
+import { ClarificationDialog } from './ClarificationDialog';
 import { DurationField } from './DurationField';
-import type { FormFieldProps } from './fieldProps';
 import { NumberField } from './NumberField';
 import { Shortcuts } from './Shortcuts';
 import { TimeField } from './TimeField';
 
-function SwitchField({ field, form }: FormFieldProps): ReactElement {
-  const { t } = useTranslator();
-  return (
-    <Toggle
-      label={t(field.label)}
-      on={form.inputOf(field) === true}
-      onChange={(on) => form.enter({ [field.label]: on })}
-    />
-  );
+function SwitchField({ spec, input, onChange }: FormField<SwitchFieldSpec>): ReactElement {
+  return <Toggle label={useTranslator().t(spec.label)} on={input} onChange={onChange} />;
 }
 
-/** These take a row to themselves. */
-const WIDE_FIELDS: Partial<Record<FieldKind, ComponentType<FormFieldProps>>> = {
-  switch: SwitchField,
-  length: DurationField,
-  break: DurationField,
-  lengths: DurationField,
+interface FieldParts<Field> {
+  readonly Input: ComponentType<Field>;
+  /** Stands under the field's row, at its full width. */
+  readonly Below?: ComponentType<Field>;
+  /** For a field that can share its row: the least width of its box, in ems. */
+  readonly ems?: (uses24Hours: boolean) => number;
+}
+
+const FIELD_PARTS: {
+  readonly [Spec in QuestionField as Spec['kind']]: FieldParts<FormField<Spec>>;
+} = {
+  number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
+  time: { Input: TimeField, ems: (uses24Hours) => (uses24Hours ? 6.2 : 8.2) },
+  switch: { Input: SwitchField },
+  duration: { Input: DurationField },
 };
 
-function NarrowField({ field, form }: FormFieldProps): ReactElement {
-  const { toInputText } = useTranslator();
-  const fault = form.fieldErrors[field.name];
-  const Input = field.kind === 'time' ? TimeField : NumberField;
+const partsOf = ({ spec }: FormField): FieldParts<FormField> =>
+  FIELD_PARTS[spec.kind] as FieldParts<FormField>;
+
+interface RowProps extends Pick<QuestionForm, 'fields'> {
+  readonly ref?: Ref<View>;
+}
+
+function FieldRow({ fields, ref }: RowProps): ReactElement {
+  const { t, uses24Hours } = useTranslator();
+  const { scaleFont } = useAppTheme();
+  // Both get the wider one's basis, so they stay equal. A label's letter is about 0.42 of these ems.
+  const ems = fields.flatMap((field) => [partsOf(field).ems?.(uses24Hours) ?? 0, 0.42 * t(field.spec.label).length]);
+  // A message needs the full width.
+  const flexBasis = fields.some(({ error }) => error) ? '100%' : Math.max(...ems) * scaleFont(FONT_SIZES.lead);
   return (
-    <View style={flexStyles.stack} testID={`field-${field.name}`}>
-      <Input field={field} form={form} />
-      {fault && (
-        <InlineMessage message={fault.refusal}>
-          {(fault.mends as string[]).map((reading) => (
-            <MendButton
-              key={reading}
-              value={reading}
-              onPress={() => form.enter({ [field.label]: toInputText(reading) })}
-            />
-          ))}
-        </InlineMessage>
-      )}
-    </View>
+    <>
+      <View ref={ref} style={[flexStyles.wrap, styles.row]}>
+        {fields.map((field) => (
+          <View key={field.spec.label} testID={`field-${field.name}`} style={[flexStyles.stack, flexStyles.inWrap, { flexBasis }]}>
+            {createElement(partsOf(field).Input, field)}
+          </View>
+        ))}
+      </View>
+      {fields.map((field) => {
+        const { Below } = partsOf(field);
+        return Below && <Below key={field.name} {...field} />;
+      })}
+    </>
   );
 }
 
-function Fields({ form }: { readonly form: QuestionForm }): ReactElement[] {
-  const { t, toFigures } = useTranslator();
-  const { estimateTextWidth, scaleFont } = useAppTheme();
-  const half = (useAvailableWidth() - SPACE.tight) / 2;
-
-  /** A message needs the full width, so a field that has one stands alone. */
-  function fitsHalf({ name, kind, label }: FieldSpec): boolean {
-    const content = estimateTextWidth(
-      kind === 'time' ? toFigures({ time: '10:00' }) : '0000.00',
-      scaleFont(FONT_SIZES.lead)
-    );
-    const box = content + SPACE.base + (kind === 'time' ? MIN_TAP_SIZE : 0);
-    return (
-      !form.fieldErrors[name] &&
-      Math.max(box, estimateTextWidth(t(label), scaleFont(FONT_SIZES.small))) <= half
-    );
-  }
-
-  const rows: FieldSpec[][] = [];
-  for (const field of FORMS[form.mode]) {
-    const last = rows[rows.length - 1];
-    if (last?.length === 1 && !WIDE_FIELDS[last[0].kind] && !WIDE_FIELDS[field.kind])
-      last.push(field);
-    else rows.push([field]);
-  }
-
-  return rows.map((row) => {
-    const Wide = WIDE_FIELDS[row[0].kind];
-    if (Wide) return <Wide key={row[0].label} field={row[0]} form={form} />;
-    const style = row.every(fitsHalf) ? styles.half : styles.full;
-    return (
-      <Fragment key={row[0].label}>
-        <View style={styles.row}>
-          {row.map((field) => (
-            <View key={field.label} style={style}>
-              <NarrowField field={field} form={form} />
-            </View>
-          ))}
-        </View>
-        {row.map((field) => (
-          <Shortcuts key={field.label} field={field} form={form} />
-        ))}
-      </Fragment>
-    );
-  });
-}
-
-export function FormCard({
-  form,
-  children,
-}: {
+interface Props {
   readonly form: QuestionForm;
   readonly children?: ReactNode;
-}): ReactElement {
-  const { t } = useTranslator();
+}
+
+export function FormCard({ form, children }: Props): ReactElement {
+  const rows: FormField[][] = [];
+  for (const field of form.fields) {
+    const last = rows.at(-1);
+    if (last?.length === 1 && partsOf(last[0]).ems && partsOf(field).ems) last.push(field);
+    else rows.push([field]);
+  }
+  // The first message comes into view with its field. One far down a list does that by itself.
+  const first = form.fields.find(({ error }) => error);
+  const firstRef = useScrollIntoView(!first?.error?.row && first?.error);
   return (
     <Card>
       {children}
-      <Fields form={form} />
-      <Button kind="filled" label={t('form.workItOut')} onPress={() => form.submit()} />
+      {rows.map((row) => (
+        <FieldRow key={row[0].spec.label} ref={first && row.includes(first) ? firstRef : null} fields={row} />
+      ))}
+      <Button kind="filled" label={useTranslator().t('form.workItOut')} onPress={form.submit} />
+      {form.clarification && <ClarificationDialog {...form.clarification} onChoose={form.clarify} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  half: { flex: 1 },
-  full: { width: '100%' },
-});
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

@@ -1,56 +1,46 @@
 /** A number field that says its number in words and offers the last answer. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { InputModeOptions } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
-import { flexStyles } from '@/components/common/flexStyles';
 import { TextField } from '@/components/common/TextField';
+import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { asDecimal, CENT_PLACES, parseTypedNumber } from '@/services/numbers';
-import { summariseEntry } from '@/services/questions';
-import { useStoreSelector } from '@/store';
+import type { NumberFieldSpec, NumberUse } from '@/services/forms';
 
-import type { FormFieldProps } from './fieldProps';
+import { FieldMessage } from './FieldMessage';
+import { LastAnswerChip } from './LastAnswerChip';
 
-function LastAnswer({ field, form }: FormFieldProps): ReactElement | null {
-  const { t, toInputText } = useTranslator();
-  const newest = useStoreSelector(({ history }) => history[0]);
-  // Decimal hours are no price or amount.
-  const result = newest && newest.kind !== 'time' && summariseEntry(newest, null).reusableValue;
-  if (!result || result[0] === '-') return null;
-  const value = asDecimal(result, field.kind === 'cash' ? CENT_PLACES : null);
-  const isRate = field.kind === 'percent' || field.kind === 'tax';
-  const suits = field.kind === 'count' ? /^\d+$/.test(value) : isRate === value.endsWith('%');
-  if (!suits) return null;
-  const use = (): void => form.enter({ [field.label]: toInputText(value.replace('%', '')) });
-  return <Chip label={t('form.useLast', { value })} onPress={use} style={styles.offer} />;
-}
+/** A decimal keypad has no slash for a measure's fraction. */
+const INPUT_MODES: Partial<Record<NumberUse, InputModeOptions>> = {
+  count: 'numeric',
+  measure: 'text',
+};
 
-export function NumberField({ field, form }: FormFieldProps): ReactElement {
-  const { t, toWords, decimalSeparator } = useTranslator();
+export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
+  const { spec, input, onChange, onSubmit } = field;
+  const translator = useTranslator();
   const [inWords] = useSetting('numbersInWords');
-  const text = form.inputOf(field) as string;
-  const reading = parseTypedNumber(text, decimalSeparator);
-  const unit = field.kind === 'percent' || field.kind === 'tax' ? '%' : '';
+  const parsed = spec.parse(input, translator);
   return (
-    <View style={flexStyles.stack}>
+    <>
       <TextField
         figures
-        label={t(field.label)}
-        value={text}
-        // A decimal keypad has no slash for a fraction.
-        inputMode={
-          field.kind === 'measure' ? 'text' : field.kind === 'count' ? 'numeric' : 'decimal'
-        }
-        after={unit || undefined}
-        helper={inWords && reading.ok ? toWords(reading.value + unit) : undefined}
-        onChangeText={(typed) => form.enter({ [field.label]: typed })}
-        onEnter={() => form.submit()}
+        label={translator.t(spec.label)}
+        value={input}
+        inputMode={INPUT_MODES[spec.use] ?? 'decimal'}
+        after={spec.unit || undefined}
+        helper={inWords && parsed.ok ? translator.toWords(parsed.value + spec.unit) : undefined}
+        onChangeText={onChange}
+        onEnter={onSubmit}
       />
-      {text === '' && <LastAnswer field={field} form={form} />}
-    </View>
+      {input === '' && (
+        <LastAnswerChip
+          suggest={(answer) => spec.suggest(answer, translator)}
+          onChange={onChange}
+        />
+      )}
+      <FieldMessage {...field} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ offer: { alignSelf: 'flex-start' } });

@@ -7,12 +7,13 @@ import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
 import { RadioGroup } from '@/components/common/RadioGroup';
 import { Sentence } from '@/components/notation/Sentence';
+import type { FormField } from '@/hooks/useQuestionForm';
 import { usePresets } from '@/hooks/useSetting';
 import { type Translator, useTranslator } from '@/i18n';
-import { parseTypedNumber } from '@/services/numbers';
+import { type NumberFieldSpec, withFraction } from '@/services/forms';
 import { type Preset, type PresetList, useStoreSelector } from '@/store';
 
-import type { FormFieldProps } from './fieldProps';
+type Props = FormField<NumberFieldSpec>;
 
 const KITCHEN_FRACTIONS = ['1|4', '1|3', '1|2', '2|3', '3|4'];
 
@@ -20,22 +21,23 @@ export const presetName = ({ name, rate }: Preset, { toFigures }: Translator): s
   `${name} ${toFigures(`${rate}%`)}`.trim();
 
 function Rates({
-  field,
-  form,
+  spec,
+  input,
+  onChange,
   list,
-}: FormFieldProps & { readonly list: PresetList }): ReactElement {
+}: Props & { readonly list: PresetList }): ReactElement {
   const translator = useTranslator();
   const presets = usePresets(list);
   const openTab = useStoreSelector((state) => state.openTab);
-  const reading = parseTypedNumber(form.inputOf(field) as string, translator.decimalSeparator);
+  const parsed = spec.parse(input, translator);
   const [tapped, setTapped] = useState<number>();
   // Two presets may have the same rate.
-  const matches = presets.filter(({ rate }) => reading.ok && reading.value === rate);
+  const matches = presets.filter(({ rate }) => parsed.ok && parsed.value === rate);
   const chosen = matches.find(({ id }) => id === tapped) ?? matches[0];
 
   function pick({ id, rate }: Preset): void {
     setTapped(id);
-    form.enter({ [field.label]: translator.toInputText(rate) });
+    onChange(spec.toInput(rate, translator));
   }
 
   if (presets.length === 0) {
@@ -65,19 +67,15 @@ function Rates({
   );
 }
 
-function Fractions({ field, form }: FormFieldProps): ReactElement {
+function Fractions({ input, onChange }: Props): ReactElement {
   const { toSpeechText, toInputText } = useTranslator();
-  // A whole number that is already typed stays, and makes a mixed number.
-  const whole = /^\s*(\d+)(\s|$)/.exec(form.inputOf(field) as string)?.[1];
   return (
     <View style={flexStyles.wrap}>
       {KITCHEN_FRACTIONS.map((fraction) => (
         <Chip
           key={fraction}
           label={toSpeechText(fraction)}
-          onPress={() =>
-            form.enter({ [field.label]: toInputText(whole ? `${whole}|${fraction}` : fraction) })
-          }
+          onPress={() => onChange(toInputText(withFraction(input, fraction)))}
         >
           <Sentence value={fraction} bold colour="accent" silent />
         </Chip>
@@ -86,10 +84,10 @@ function Fractions({ field, form }: FormFieldProps): ReactElement {
   );
 }
 
-export function Shortcuts(props: FormFieldProps): ReactElement | null {
-  const { kind } = props.field;
-  if (kind === 'percent' || kind === 'tax') return <Rates {...props} list={`${kind}Presets`} />;
-  return kind === 'measure' ? <Fractions {...props} /> : null;
+export function Shortcuts(field: Props): ReactElement | null {
+  const { use } = field.spec;
+  if (use === 'percent' || use === 'tax') return <Rates {...field} list={`${use}Presets`} />;
+  return use === 'measure' ? <Fractions {...field} /> : null;
 }
 
 const styles = StyleSheet.create({

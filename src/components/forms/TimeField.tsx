@@ -6,31 +6,33 @@ import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
+import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import { dayPartPhrase, HALF_DAY, minutesOf, parseTypedTime, timeText } from '@/services/time';
+import type { TimeFieldSpec } from '@/services/forms';
+import { dayPartPhrase, HALF_DAY, halfOf, inHalf, minutesOf, timeText } from '@/services/time';
 
-import type { FormFieldProps } from './fieldProps';
+import { FieldMessage } from './FieldMessage';
 
-export function TimeField({ field, form }: FormFieldProps): ReactElement {
-  const { t, toFigures, toInputText, uses24Hours } = useTranslator();
+export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
+  const { spec, input, onChange, onSubmit } = field;
+  const translator = useTranslator();
+  const { t, toFigures, uses24Hours } = translator;
   const [picking, setPicking] = useState(false);
-  const text = form.inputOf(field) as string;
-  const reading = parseTypedTime(text);
-  const minutes = reading.ok ? minutesOf(reading.value) : undefined;
-  const label = t(field.label);
-  const set = (time: number): void =>
-    form.enter({ [field.label]: toInputText({ time: timeText(time) }) });
+  const parsed = spec.parse(input, translator);
+  const minutes = parsed.ok ? minutesOf(parsed.value) : undefined;
+  const label = t(spec.label);
+  const set = (time: number): void => onChange(spec.toInput(timeText(time), translator));
 
   return (
     <>
       <TextField
         figures
         label={label}
-        value={text}
+        value={input}
         inputMode="decimal"
         helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
-        onChangeText={(entry) => form.enter({ [field.label]: entry })}
-        onEnter={() => form.submit()}
+        onChangeText={onChange}
+        onEnter={onSubmit}
         after={
           <Button
             kind="bare"
@@ -46,11 +48,12 @@ export function TimeField({ field, form }: FormFieldProps): ReactElement {
         <SegmentedControl
           label={label}
           choices={['am', 'pm']}
-          chosen={minutes < HALF_DAY ? 'am' : 'pm'}
+          chosen={halfOf(minutes)}
           nameOf={(half) => t(`time.${half}`)}
-          onChoose={(half) => set((minutes % HALF_DAY) + (half === 'pm' ? HALF_DAY : 0))}
+          onChoose={(half) => set(inHalf(minutes, half))}
         />
       )}
+      <FieldMessage {...field} />
       {picking && (
         <TimePickerDialog
           title={label}

@@ -9,17 +9,14 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { flexStyles } from '@/components/common/flexStyles';
-import { InlineMessage } from '@/components/common/InlineMessage';
 import { TextField } from '@/components/common/TextField';
+import { FieldMessage } from '@/components/forms/FieldMessage';
 import { presetName } from '@/components/forms/Shortcuts';
-import { MendButton } from '@/components/notation/MendButton';
 import { usePresets } from '@/hooks/useSetting';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { parseTypedNumber } from '@/services/numbers';
-import { faultInRate } from '@/services/percent';
+import { type FieldError, parseField, RATE_FIELDS } from '@/services/forms';
 import { type Preset, type PresetList, useStoreSelector } from '@/store';
-import type { Refused } from '@/types/outcome';
 import { LONGEST_TEXT } from '@/types/settings';
 
 import { LimitedField } from './LimitedField';
@@ -32,24 +29,23 @@ interface EditorProps {
 }
 
 function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElement {
-  const { t, toInputText, decimalSeparator } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const speech = useSpeech();
   const [name, setName] = useState(preset.name);
-  const [rate, setRate] = useState(toInputText(preset.rate));
-  const [fault, setFault] = useState<Refused<string> | null>(null);
-  const isTax = list === 'taxPresets';
+  const [rate, setRate] = useState(translator.toInputText(preset.rate));
+  const [error, setError] = useState<FieldError<string>>();
 
   function changeRate(text: string): void {
     setRate(text);
-    setFault(null);
+    setError(undefined);
   }
 
   function save(): void {
-    const reading = parseTypedNumber(rate, decimalSeparator);
-    const found = reading.ok ? faultInRate(reading.value, isTax) : reading;
-    setFault(found);
-    if (found) speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(found.refusal));
-    else if (reading.ok) onSave({ id: preset.id, name: name.trim(), rate: reading.value });
+    const parsed = parseField(RATE_FIELDS[list], rate, translator);
+    if (parsed.ok) return onSave({ id: preset.id, name: name.trim(), rate: parsed.value });
+    setError(parsed);
+    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(parsed.refusal));
   }
 
   return (
@@ -60,25 +56,15 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
     >
       <TextField
         figures
-        label={t(isTax ? 'field.taxRate' : 'field.percent')}
+        label={t(RATE_FIELDS[list].label)}
         value={rate}
         inputMode="decimal"
         after="%"
         onChangeText={changeRate}
         onEnter={save}
       />
-      {fault && (
-        <InlineMessage message={fault.refusal}>
-          {fault.mends.map((reading) => (
-            <MendButton
-              key={reading}
-              value={reading}
-              onPress={() => changeRate(toInputText(reading))}
-            />
-          ))}
-        </InlineMessage>
-      )}
-      {isTax && (
+      <FieldMessage error={error} onChange={changeRate} />
+      {list === 'taxPresets' && (
         <LimitedField
           label={t('settings.presetName')}
           value={name}

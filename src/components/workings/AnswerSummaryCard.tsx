@@ -16,8 +16,7 @@ import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { asDecimal, asWorking } from '@/services/numbers';
-import { summarySentences } from '@/services/questions';
+import { shownInSum, summarySentences } from '@/services/questions';
 import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
@@ -88,7 +87,7 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { updateCalculator, openTab } = useStoreApi().getState();
-  const { found, reusableValue } = summary;
+  const { found, value } = summary;
 
   function sendToCalculator(result: string): void {
     updateCalculator((calculator) => insertAnswer(calculator, { ...answer, result }));
@@ -116,16 +115,11 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
       {summary.pictures.map((picture) => (
         <Illustration key={picture.kind} picture={picture} />
       ))}
-      {reusableValue && (
+      {value && value.kind !== 'time' && (
         <Button
           icon={Calculator}
-          label={t('form.toCalculator', {
-            number:
-              answer.inFractions || !reusableValue.includes('|')
-                ? asWorking(reusableValue, true)
-                : asDecimal(reusableValue),
-          })}
-          onPress={() => sendToCalculator(reusableValue)}
+          label={t('form.toCalculator', { number: shownInSum(value.number, answer) })}
+          onPress={() => sendToCalculator(value.number)}
         />
       )}
     </Card>

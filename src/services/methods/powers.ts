@@ -12,7 +12,7 @@ import {
   repeated,
   times,
 } from '@/services/numbers';
-import { explainSum } from '@/services/sums';
+import { workOut } from '@/services/sums';
 import type { Picture } from '@/types/pictures';
 
 import {
@@ -79,7 +79,7 @@ export function powerMethods(base: string, exponent: string): Method[] {
   }
 
   const root =
-    degree === 1n ? base : explainSum({ mode: 'sum', text: `(${base})^(1/${degree})` }).result;
+    degree === 1n ? base : workOut({ mode: 'sum', text: `(${base})^(1/${degree})` }).result;
   if (root.includes('~')) return [];
   const power = repeated(parseRational(root), count).reduce(times);
   const lines = withoutEmpty(

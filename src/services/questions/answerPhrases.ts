@@ -3,17 +3,13 @@ import {
   asAnswer,
   asDecimal,
   asWorking,
-  isPlainNumber,
+  fractionParts,
   previousAnswerToken,
   tokenise,
 } from '@/services/numbers';
-import { hasTypedFraction } from '@/services/sums';
 import type { AnswerSummary, Explained, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
-import type { HistoryEntry } from '@/store/savedData';
-
-import { explainRounded } from './explain';
 
 /** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
 export function shownSum(question: SumQuestion): string {
@@ -75,25 +71,9 @@ export function closingDecimal(step: Step, { steps, inFractions }: Explained): P
     : null;
 }
 
-export type EntrySummary = Pick<AnswerSummary, 'asked' | 'found' | 'reusableValue'>;
-
-/** A history entry in two lines. A sum's saved result spares working it out again for every row. */
-export function summariseEntry(
-  { tokens, result, kind }: HistoryEntry,
-  places: number | null
-): EntrySummary {
-  const sumBrief = (question: SumQuestion, reusableValue: string): EntrySummary => ({
-    asked: shownSum(question),
-    found:
-      (kind === 'unknown' ? '?=' : '') +
-      asAnswer(reusableValue, hasTypedFraction(question), places),
-    reusableValue,
-  });
-  if (tokens.mode === 'sum' && isPlainNumber(result)) return sumBrief(tokens, result);
-  const outcome = explainRounded(places, tokens);
-  if (!outcome.ok) return { asked: outcome.refusal, found: '' };
-  return outcome.summary ?? sumBrief(tokens as SumQuestion, outcome.result);
-}
+/** An exact number as the calculator would show it. */
+export const shownInSum = (number: string, { inFractions }: Explained): string =>
+  inFractions || !fractionParts(number) ? asWorking(number, true) : asDecimal(number);
 
 export const summarySentences = ({
   headlines,

@@ -1,6 +1,6 @@
-/** The way into the arithmetic: text in, answer and steps out, or a refusal thrown. */
-import { LIMITS, previousAnswerToken, refuse, tokenise } from '@/services/numbers';
-import type { Explained } from '@/types/outcome';
+/** The way into the arithmetic: text in, answer and steps out, or a refusal. */
+import { catchRefusal, LIMITS, previousAnswerToken, refuse, tokenise } from '@/services/numbers';
+import type { Explained, Refused } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
@@ -25,7 +25,8 @@ export function hasTypedFraction({ text, carried }: SumQuestion): boolean {
   return tokens.some((token) => token !== earlier && token.text.includes('|'));
 }
 
-export function explainSum(question: SumQuestion): Explained {
+/** For a sum that the engine made itself, and so knows to be sound. */
+export function workOut(question: SumQuestion): Explained {
   const { text } = question;
   if (text.length > MOST_CHARACTERS) refuseLength();
   const tokens = tokenise(text);
@@ -38,3 +39,6 @@ export function explainSum(question: SumQuestion): Explained {
   const result = finish(rewriter, reduce(rewriter, parseSum(tokens)) as NumberNode);
   return { ok: true, kind: 'arithmetic', result, steps: rewriter.steps, inFractions };
 }
+
+export const explainSum = (question: SumQuestion): Explained | Refused =>
+  catchRefusal(() => workOut(question));

@@ -1,4 +1,4 @@
 export { faultInFigures } from './checkSum';
 export { pansFor } from './balancePans';
 export { otherFormOf, stepPictures, thumbnailFor } from './answerExtras';
-export { explainSum, hasTypedFraction } from './explainSum';
+export { explainSum, hasTypedFraction, workOut } from './explainSum';

@@ -1,4 +1,5 @@
 /** Times of day as minutes after midnight, and where the hands of a clock point. */
+import { phrase, type Phrase } from '@/types/phrase';
 
 export const HOUR = 60;
 export const HALF_DAY = 12 * HOUR;
@@ -27,6 +28,13 @@ export const minutesOf = (time: string): number =>
 /** The hour as a 12-hour clock shows it. */
 export const dialHour = (hour: number): number => hour % 12 || 12;
 
+export type Half = 'am' | 'pm';
+
+export const halfOf = (minutes: number): Half => (minutes < HALF_DAY ? 'am' : 'pm');
+
+export const inHalf = (minutes: number, half: Half): number =>
+  (minutes % HALF_DAY) + (half === 'pm' ? HALF_DAY : 0);
+
 export const handAngle = (minutes: number, hand: Hand): number =>
   (wrapped(minutes, TURN[hand]) * 360) / TURN[hand];
 
@@ -50,3 +58,13 @@ export function dayPartOf(minutes: number): DayPart {
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';
 }
+
+/** "5:42 in the evening", "noon". */
+export function dayPartPhrase(minutes: number): Phrase {
+  const [hour, minute] = hoursAndMinutes(minutes);
+  const time = { text: `${dialHour(hour)}:${twoDigits(minute)}` };
+  return phrase(`time.dayPart.${dayPartOf(minutes)}`, { time });
+}
+
+export const totalMinutes = (durations: readonly number[]): number =>
+  durations.reduce((a, b) => a + b, 0);

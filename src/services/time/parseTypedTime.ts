@@ -48,10 +48,13 @@ export interface DurationInput {
   readonly minutes: string;
 }
 
+export const isBlankDuration = ({ hours, minutes }: DurationInput): boolean =>
+  tidyTyping(hours + minutes) === '';
+
 /** An empty box counts as 0, as long as the other one is filled. */
 export function parseDuration(typed: DurationInput, separator: Separator): ParseResult<number> {
   const [hours, minutes] = [typed.hours, typed.minutes].map((text) => tidyTyping(text));
-  if (hours === '' && minutes === '') return refusing('time.noLength');
+  if (isBlankDuration(typed)) return refusing('time.noLength');
 
   const read = (hoursText: string, extra: number): ParseResult<number> => {
     const inHours = parseTypedNumber(

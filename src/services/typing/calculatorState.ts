@@ -7,7 +7,7 @@ import {
   isPlainNumber,
   LIMITS,
 } from '@/services/numbers';
-import { explain } from '@/services/questions';
+import { explainSum } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
 import type { Explained, Refused } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
@@ -64,7 +64,7 @@ const hinted = (calculator: CalculatorState, key: KeyTaking): CalculatorState =>
 });
 
 function workedOut(calculator: CalculatorState): CalculatorState {
-  const outcome = explain(questionOf(calculator.draft));
+  const outcome = explainSum(questionOf(calculator.draft));
   return outcome.ok
     ? { ...calculator, answer: outcome, message: null }
     : { ...calculator, message: outcome };

@@ -1,3 +1,2 @@
 export type { Draft } from './draft';
-export * from './forms';
 export * from './calculatorState';

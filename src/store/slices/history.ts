@@ -1,9 +1,9 @@
 /** Past questions, newest first. */
 import type { StateCreator } from 'zustand';
 
-import type { Explained } from '@/types/outcome';
-import type { Question } from '@/types/question';
+import type { Question } from '@/services/questions';
 import type { HistoryEntry } from '@/store/savedData';
+import type { Explained } from '@/types/outcome';
 
 import type { SavedDataSlice } from './savedData';
 

@@ -1,19 +1,20 @@
 /** What is being typed. It lives here so that it survives going to another screen and back. */
 import type { StateCreator } from 'zustand';
 
-import { BLANK_CALCULATOR, type CalculatorState, type FieldInputs } from '@/services/typing';
+import { BLANK_CALCULATOR, type CalculatorState } from '@/services/typing';
 
 export interface InputSlice {
   readonly calculator: CalculatorState;
-  readonly fieldInputs: FieldInputs;
+  /** By the field's id. */
+  readonly fieldInputs: Readonly<Record<string, unknown>>;
   updateCalculator(change: (calculator: CalculatorState) => CalculatorState): void;
-  updateFieldInputs(changes: FieldInputs): void;
+  setFieldInput(id: string, input: unknown): void;
 }
 
 export const createInputSlice: StateCreator<InputSlice> = (set) => ({
   calculator: BLANK_CALCULATOR,
   fieldInputs: {},
-  updateFieldInputs: (changes) =>
-    set(({ fieldInputs }) => ({ fieldInputs: { ...fieldInputs, ...changes } })),
+  setFieldInput: (id, input) =>
+    set(({ fieldInputs }) => ({ fieldInputs: { ...fieldInputs, [id]: input } })),
   updateCalculator: (change) => set(({ calculator }) => ({ calculator: change(calculator) })),
 });

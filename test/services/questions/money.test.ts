@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
-import { explain, explainRounded, summarySentences } from '@/services/questions';
-import { FORMS } from '@/services/typing';
+import {
+  definitionOf,
+  explain,
+  explainRounded,
+  QUESTIONS,
+  summarySentences,
+} from '@/services/questions';
 
 import { faultsIn } from '../../support/methodCheck';
 import { exactly } from '../../support/reference';
@@ -18,9 +23,9 @@ import {
 /** A question with its fields in the order of its form. */
 function asking(text) {
   const [mode, ...values] = text.split(' ');
-  const fields = FORMS[mode].map(({ name, kind }, at) => [
+  const fields = Object.entries(definitionOf(mode).fields).map(([name, { kind }], at) => [
     name,
-    kind === 'length' ? parseInt(values[at]) : values[at],
+    kind === 'duration' ? parseInt(values[at]) : values[at],
   ]);
   return { mode, ...Object.fromEntries(fields) };
 }
@@ -115,9 +120,7 @@ test('the shares of a bill add up to the cent', () => {
 });
 
 test('any amounts give true methods and a summary that each language can say', () => {
-  const modes = Object.keys(FORMS).filter(
-    (mode) => !FORMS[mode].some(({ kind }) => /time|lengths/.test(kind))
-  );
+  const modes = QUESTIONS.filter(({ topic }) => topic !== 'time').map(({ mode }) => mode);
   const amount = joined(' ', fc.oneof(upTo(12), upTo(120), decimals, fractions));
   const wordings = ['en', 'mi', 'de'].map((language) => translatorFor(language));
   check(

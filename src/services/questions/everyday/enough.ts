@@ -1,4 +1,5 @@
 /** Is it enough? The change, or what is missing, is counted up as at a till. */
+import { cashField } from '@/services/forms';
 import {
   absRational,
   compare,
@@ -10,45 +11,44 @@ import {
   moneyText,
   stopsUpTo,
 } from '@/services/numbers';
-import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
-import type { QuestionOfMode } from '@/types/question';
 
+import { defineQuestion } from '../defineQuestion';
 import { barsComparing } from './comparingBars';
-import { requireCash } from '@/services/everyday/fields';
 
-export function countChange(question: QuestionOfMode<'enough'>): Explained {
-  const price = requireCash('price', question.price);
-  const paid = requireCash('paid', question.paid);
-  const verdict = (['short', 'exact', 'change'] as const)[compare(paid, price) + 1];
-  const stops = verdict === 'short' ? stopsUpTo(paid, price) : stopsUpTo(price, paid);
-  const jumps = gapsIn(stops).map(moneyText);
-  const gap = moneyText(absRational(minus(paid, price)));
+export const enough = defineQuestion({
+  mode: 'enough',
+  topic: 'everyday',
+  fields: { price: cashField('field.costs'), paid: cashField('field.have') },
+  solve({ price: { value: price }, paid: { value: paid } }) {
+    const verdict = (['short', 'exact', 'change'] as const)[compare(paid, price) + 1];
+    const stops = verdict === 'short' ? stopsUpTo(paid, price) : stopsUpTo(price, paid);
+    const jumps = gapsIn(stops).map(moneyText);
+    const gap = moneyText(absRational(minus(paid, price)));
 
-  const recorder = moneyRecorder();
-  jumps.forEach((jump, at) => {
-    const rule = phrase('ask.enough.countUp', { jump, to: moneyText(stops[at + 1]) });
-    recorder.calculate(rule, moneyText(stops[at]), 'add', jump);
-  });
-  if (jumps.length > 1) recorder.record('rule.addJumps', jumps.join('+'), gap);
+    const recorder = moneyRecorder();
+    jumps.forEach((jump, at) => {
+      const rule = phrase('ask.enough.countUp', { jump, to: moneyText(stops[at + 1]) });
+      recorder.calculate(rule, moneyText(stops[at]), 'add', jump);
+    });
+    if (jumps.length > 1) recorder.record('rule.addJumps', jumps.join('+'), gap);
 
-  const values = { price: moneyText(price), paid: moneyText(paid), gap };
-  const detail = phrase(`ask.enough.${verdict}`, values);
-  const bars = barsComparing(
-    [phrase('ask.enough.costs', values), price],
-    [phrase('ask.enough.have', values), paid]
-  );
-  return {
-    ok: true,
-    kind: 'everyday',
-    result: exactText(minus(paid, price)),
-    steps: recorder.steps,
-    summary: {
-      asked: phrase('ask.enough.asked', values),
-      found: detail,
-      headlines: [phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes'), detail],
-      pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, moneyText)],
-      reusableValue: gap,
-    },
-  };
-}
+    const values = { price: moneyText(price), paid: moneyText(paid), gap };
+    const detail = phrase(`ask.enough.${verdict}`, values);
+    const bars = barsComparing(
+      [phrase('ask.enough.costs', values), price],
+      [phrase('ask.enough.have', values), paid]
+    );
+    return {
+      result: exactText(minus(paid, price)),
+      steps: recorder.steps,
+      summary: {
+        asked: phrase('ask.enough.asked', values),
+        found: detail,
+        headlines: [phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes'), detail],
+        pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, moneyText)],
+        value: { kind: 'money', number: gap },
+      },
+    };
+  },
+});

@@ -1,4 +1,5 @@
 /** Splitting a bill so that the shares add up to the cent. */
+import { cashField, peopleField } from '@/services/forms';
 import {
   CENT_PLACES,
   equalPortions,
@@ -9,12 +10,10 @@ import {
   parseRational,
   roundedUnits,
 } from '@/services/numbers';
-import type { Explained } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
-import type { QuestionOfMode } from '@/types/question';
 
-import { requireCash, requirePeople } from '@/services/everyday/fields';
+import { defineQuestion } from '../defineQuestion';
 
 interface Payers {
   readonly count: bigint;
@@ -25,54 +24,56 @@ interface Payers {
 const paying = ({ count, share }: Payers): Phrase =>
   phrase('ask.split.somePay', { people: String(count), share, count: Number(count) });
 
-export function splitBill(question: QuestionOfMode<'split'>): Explained {
-  const bill = requireCash('total', question.total);
-  const count = requirePeople('people', question.people);
-  const total = moneyText(bill);
-  const people = String(count);
+export const split = defineQuestion({
+  mode: 'split',
+  topic: 'everyday',
+  fields: { total: cashField('field.bill'), people: peopleField('field.people') },
+  solve(given) {
+    const [bill, count] = [given.total.value, given.people.value.numerator];
+    const total = moneyText(bill);
+    const people = String(count);
 
-  const recorder = moneyRecorder();
-  const exact = recorder.calculate('ask.split.share', total, 'divide', people);
-  const share = moneyText(floorTo(parseRational(exact), -CENT_PLACES));
-  const spareCents = roundedUnits(bill, CENT_PLACES) % count;
-  const payers: Payers[] = [{ count: count - spareCents, share, fill: 'first' }];
-  if (spareCents > 0n) {
-    recorder.record('ask.split.roundDown', exact, share);
-    const covered = recorder.calculate('ask.split.covered', share, 'multiply', people);
-    recorder.calculate('ask.split.left', total, 'subtract', covered);
-    const larger = recorder.calculate('ask.split.extraCent', share, 'add', '0.01');
-    payers.unshift({ count: spareCents, share: larger, fill: 'second' });
-  }
+    const recorder = moneyRecorder();
+    const exact = recorder.calculate('ask.split.share', total, 'divide', people);
+    const share = moneyText(floorTo(parseRational(exact), -CENT_PLACES));
+    const spareCents = roundedUnits(bill, CENT_PLACES) % count;
+    const payers: Payers[] = [{ count: count - spareCents, share, fill: 'first' }];
+    if (spareCents > 0n) {
+      recorder.record('ask.split.roundDown', exact, share);
+      const covered = recorder.calculate('ask.split.covered', share, 'multiply', people);
+      recorder.calculate('ask.split.left', total, 'subtract', covered);
+      const larger = recorder.calculate('ask.split.extraCent', share, 'add', '0.01');
+      payers.unshift({ count: spareCents, share: larger, fill: 'second' });
+    }
 
-  const even = payers.length === 1;
-  const values = { total, people, share };
-  return {
-    ok: true,
-    kind: 'everyday',
-    result: exactText(parseRational(exact)),
-    steps: recorder.steps,
-    summary: {
-      asked: phrase('ask.split.asked', values),
-      found: even ? share : phrase('ask.split.either', { share, larger: payers[0].share }),
-      headlines: even ? [phrase('ask.split.eachPays', values)] : payers.map(paying),
-      notes: [phrase('ask.split.note', values)],
-      pictures: [
-        {
-          kind: 'bars',
-          bars: [
-            {
-              label: phrase('ask.split.bill', values),
-              portions: payers.flatMap((group) => equalPortions(group.count, count, group.fill)),
-            },
-          ],
-          legend: payers.map((group) => ({
-            fill: group.fill,
-            title: `${group.count}*${group.share}`,
-          })),
-          says: phrase('picture.cutBar', { whole: total, parts: people }),
-        },
-      ],
-      reusableValue: share,
-    },
-  };
-}
+    const even = payers.length === 1;
+    const values = { total, people, share };
+    return {
+      result: exactText(parseRational(exact)),
+      steps: recorder.steps,
+      summary: {
+        asked: phrase('ask.split.asked', values),
+        found: even ? share : phrase('ask.split.either', { share, larger: payers[0].share }),
+        headlines: even ? [phrase('ask.split.eachPays', values)] : payers.map(paying),
+        notes: [phrase('ask.split.note', values)],
+        pictures: [
+          {
+            kind: 'bars',
+            bars: [
+              {
+                label: phrase('ask.split.bill', values),
+                portions: payers.flatMap((group) => equalPortions(group.count, count, group.fill)),
+              },
+            ],
+            legend: payers.map((group) => ({
+              fill: group.fill,
+              title: `${group.count}*${group.share}`,
+            })),
+            says: phrase('picture.cutBar', { whole: total, parts: people }),
+          },
+        ],
+        value: { kind: 'money', number: share },
+      },
+    };
+  },
+});

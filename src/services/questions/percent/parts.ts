@@ -1,11 +1,11 @@
 /** Parts, wholes and changes: the percent questions that are not about money. */
-import { asDecimal, compare, requireAmount, squareOf, StepRecorder } from '@/services/numbers';
-import type { Explained } from '@/types/outcome';
+import { numberField, percentField, RATE_FIELDS } from '@/services/forms';
+import { asDecimal, compare, squareOf, StepRecorder } from '@/services/numbers';
 import { type KeyTaking, phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
-import type { QuestionOfMode } from '@/types/question';
 
-import { PERCENT_RULES, recordShare } from './share';
+import { defineQuestion, type Solution } from '../defineQuestion';
+import { recordShare } from './share';
 
 /** The numbers of the answer's sentence, as they are shown. */
 type Shown = Readonly<Record<'percent' | 'part' | 'whole', string>>;
@@ -29,10 +29,8 @@ function partAnswer(
   exactPercent: string,
   values: Shown,
   found: 'percent' | 'part' | 'whole'
-): Explained {
+): Solution {
   return {
-    ok: true,
-    kind: 'percent',
     result,
     steps: recorder.steps,
     summary: {
@@ -40,20 +38,26 @@ function partAnswer(
       found: values[found],
       headlines: [phrase(`percent.found.${found}`, values)],
       pictures: partPictures(exactPercent, values),
-      reusableValue: result,
+      value: { kind: found === 'percent' ? 'percent' : 'number', number: result },
     },
   };
 }
 
-export function findPart(question: QuestionOfMode<'of'>, places: number | null): Explained {
-  const rate = requireAmount('percent', question.percent, PERCENT_RULES);
-  requireAmount('whole', question.whole);
-  const recorder = new StepRecorder();
-  const result = recordShare(recorder, rate, question.whole);
-  const percent = `${question.percent}%`;
-  const values = { percent, whole: question.whole, part: asDecimal(result, places) };
-  return partAnswer('ask.of.asked', recorder, result, percent, values, 'part');
-}
+export const percentOf = defineQuestion({
+  mode: 'of',
+  topic: 'percent',
+  fields: { percent: RATE_FIELDS.percentPresets, whole: numberField('field.ofNumber') },
+  solve({ percent, whole }, { places }) {
+    const recorder = new StepRecorder();
+    const result = recordShare(recorder, percent.value, whole.text);
+    const values = {
+      percent: `${percent.text}%`,
+      whole: whole.text,
+      part: asDecimal(result, places),
+    };
+    return partAnswer('ask.of.asked', recorder, result, values.percent, values, 'part');
+  },
+});
 
 function recordAsPercent(
   recorder: StepRecorder,
@@ -65,55 +69,67 @@ function recordAsPercent(
   return `${recorder.calculate('percent.timesHundred', share, 'multiply', '100')}%`;
 }
 
-export function findPercent(
-  { part, whole }: QuestionOfMode<'whatPercent'>,
-  places: number | null
-): Explained {
-  requireAmount('part', part);
-  requireAmount('whole', whole, { zero: 'percent.zeroWhole' });
-  const recorder = new StepRecorder();
-  const result = recordAsPercent(recorder, 'percent.partByWhole', part, whole);
-  const values = { percent: asDecimal(result, places), part, whole };
-  return partAnswer('ask.whatPercent.asked', recorder, result, result, values, 'percent');
-}
+const PART_FIELD = numberField('field.part', { sharedId: 'part' });
 
-export function findWhole(question: QuestionOfMode<'findWhole'>, places: number | null): Explained {
-  const { part } = question;
-  requireAmount('percent', question.percent, { ...PERCENT_RULES, zero: 'percent.zeroPercent' });
-  requireAmount('part', part);
-  const recorder = new StepRecorder();
-  const findOne = phrase('percent.findEasy', { easy: '1%', parts: question.percent });
-  const one = recorder.calculate(findOne, part, 'divide', question.percent);
-  const result = recorder.calculate('percent.wholeIsHundred', one, 'multiply', '100');
-  const percent = `${question.percent}%`;
-  const values = { percent, part, whole: asDecimal(result, places) };
-  return partAnswer('ask.findWhole.asked', recorder, result, percent, values, 'whole');
-}
+export const whatPercent = defineQuestion({
+  mode: 'whatPercent',
+  topic: 'percent',
+  fields: { part: PART_FIELD, whole: numberField('field.whole', { zero: 'percent.zeroWhole' }) },
+  solve({ part, whole }, { places }) {
+    const recorder = new StepRecorder();
+    const result = recordAsPercent(recorder, 'percent.partByWhole', part.text, whole.text);
+    const values = { percent: asDecimal(result, places), part: part.text, whole: whole.text };
+    return partAnswer('ask.whatPercent.asked', recorder, result, result, values, 'percent');
+  },
+});
 
-export function findChange(
-  { from, to }: QuestionOfMode<'change'>,
-  places: number | null
-): Explained {
-  const start = requireAmount('from', from, { zero: 'percent.changeFromZero' });
-  const way = (['down', 'same', 'up'] as const)[compare(requireAmount('to', to), start) + 1];
-  const [low, high] = way === 'down' ? [to, from] : [from, to];
-  const recorder = new StepRecorder();
-  const gap = recorder.calculate('percent.findChange', high, 'subtract', low);
-  const size = recordAsPercent(recorder, 'percent.changeByStart', gap, from);
-  const result = way === 'down' ? `-${size}` : size;
-  const values = { percent: asDecimal(size, places), part: asDecimal(gap), whole: from, to };
-  const headline = phrase(`percent.went.${way}`, values);
-  return {
-    ok: true,
-    kind: 'percent',
-    result,
-    steps: recorder.steps,
-    summary: {
-      asked: phrase('ask.change.asked', values),
-      found: headline,
-      headlines: [headline],
-      pictures: partPictures(size, values),
-      reusableValue: result,
-    },
-  };
-}
+export const findWhole = defineQuestion({
+  mode: 'findWhole',
+  topic: 'percent',
+  fields: {
+    percent: percentField('field.percent', { sharedId: 'percent', zero: 'percent.zeroPercent' }),
+    part: PART_FIELD,
+  },
+  solve({ percent, part }, { places }) {
+    const recorder = new StepRecorder();
+    const findOne = phrase('percent.findEasy', { easy: '1%', parts: percent.text });
+    const one = recorder.calculate(findOne, part.text, 'divide', percent.text);
+    const result = recorder.calculate('percent.wholeIsHundred', one, 'multiply', '100');
+    const values = {
+      percent: `${percent.text}%`,
+      part: part.text,
+      whole: asDecimal(result, places),
+    };
+    return partAnswer('ask.findWhole.asked', recorder, result, values.percent, values, 'whole');
+  },
+});
+
+export const percentChange = defineQuestion({
+  mode: 'change',
+  topic: 'percent',
+  fields: {
+    from: numberField('field.before', { zero: 'percent.changeFromZero' }),
+    to: numberField('field.after'),
+  },
+  solve({ from, to }, { places }) {
+    const way = (['down', 'same', 'up'] as const)[compare(to.value, from.value) + 1];
+    const [low, high] = way === 'down' ? [to, from] : [from, to];
+    const recorder = new StepRecorder();
+    const gap = recorder.calculate('percent.findChange', high.text, 'subtract', low.text);
+    const size = recordAsPercent(recorder, 'percent.changeByStart', gap, from.text);
+    const result = way === 'down' ? `-${size}` : size;
+    const values = { percent: asDecimal(size, places), part: asDecimal(gap), whole: from.text };
+    const headline = phrase(`percent.went.${way}`, values);
+    return {
+      result,
+      steps: recorder.steps,
+      summary: {
+        asked: phrase('ask.change.asked', { whole: from.text, to: to.text }),
+        found: headline,
+        headlines: [headline],
+        pictures: partPictures(size, values),
+        value: { kind: 'percent', number: result },
+      },
+    };
+  },
+});

@@ -1,7 +1,7 @@
 /** Discounts, tips and tax. The answer is rounded, and the other part comes by subtraction. */
+import { numberField, percentField, RATE_FIELDS } from '@/services/forms';
 import {
   absRational,
-  type AmountRules,
   CENT_PLACES,
   compare,
   decimalText,
@@ -14,28 +14,26 @@ import {
   parseRational,
   plus,
   type Rational,
-  requireAmount,
   roundMoney,
   squareOf,
   type StepRecorder,
 } from '@/services/numbers';
-import type { AnswerSummary, Explained } from '@/types/outcome';
+import type { AnswerSummary } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
-import type { PriceQuestion } from '@/types/question';
 
-import { PERCENT_RULES, recordShare, TAX_RULES } from './share';
+import { type CheckedValues, defineQuestion, type Solution } from '../defineQuestion';
+import { recordShare } from './share';
 
-type Mode = PriceQuestion['mode'];
+type Mode = 'percentOff' | 'percentOn' | 'addTax' | 'removeTax';
 
 /** As shown: the amount that was given, the answer, and the gap between them. */
 type Shown = Readonly<Record<'percent' | 'amount' | 'answer' | 'gap', string>>;
 
-const RATE_RULES: Readonly<Record<Mode, AmountRules>> = {
-  percentOff: { most: [100, 'percent.tooMuchOff'] },
-  percentOn: PERCENT_RULES,
-  addTax: TAX_RULES,
-  removeTax: TAX_RULES,
+const PRICE_FIELD = numberField('field.price', { sharedId: 'price' });
+const TAX_FIELDS = {
+  amount: numberField('field.taxed', { sharedId: 'taxed' }),
+  rate: RATE_FIELDS.taxPresets,
 };
 
 function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: Rational): string {
@@ -109,11 +107,13 @@ function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 're
   };
 }
 
-export function changePrice(question: PriceQuestion, fixed: number | null): Explained {
-  const { mode } = question;
+function changePrice(
+  mode: Mode,
+  fields: CheckedValues<typeof TAX_FIELDS>,
+  fixed: number | null
+): Solution {
   const places = fixed ?? CENT_PLACES;
-  const given = requireAmount('amount', question.amount);
-  const rate = requireAmount('rate', question.rate, RATE_RULES[mode]);
+  const [given, rate] = [fields.amount.value, fields.rate.value];
 
   const recorder = moneyRecorder();
   const exact = recordExact(recorder, mode, moneyText(given), rate);
@@ -129,14 +129,12 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
   }
 
   const values: Shown = {
-    percent: `${question.rate}%`,
+    percent: `${fields.rate.text}%`,
     amount: markedMoney(amount, given, fixed),
     answer: markedMoney(answer, parseRational(exact), fixed),
     gap: markedMoney(decimalText(gap, places), exactGap, fixed),
   };
   return {
-    ok: true,
-    kind: mode === 'addTax' || mode === 'removeTax' ? 'tax' : 'percent',
     result: exactText(parseRational(exact)),
     steps: recorder.steps,
     summary: {
@@ -145,7 +143,38 @@ export function changePrice(question: PriceQuestion, fixed: number | null): Expl
       headlines: [phrase(`ask.${mode}.answer`, values)],
       ...breakdown(mode, values),
       pictures: pricePictures(mode, rate, values),
-      reusableValue: answer,
+      value: { kind: 'money', number: answer },
     },
   };
 }
+
+export const percentOff = defineQuestion({
+  mode: 'percentOff',
+  topic: 'percent',
+  fields: {
+    amount: PRICE_FIELD,
+    rate: percentField('field.percentOff', { most: [100, 'percent.tooMuchOff'] }),
+  },
+  solve: (values, { places }) => changePrice('percentOff', values, places),
+});
+
+export const percentOn = defineQuestion({
+  mode: 'percentOn',
+  topic: 'percent',
+  fields: { amount: PRICE_FIELD, rate: percentField('field.percentOn') },
+  solve: (values, { places }) => changePrice('percentOn', values, places),
+});
+
+export const addTax = defineQuestion({
+  mode: 'addTax',
+  topic: 'tax',
+  fields: TAX_FIELDS,
+  solve: (values, { places }) => changePrice('addTax', values, places),
+});
+
+export const removeTax = defineQuestion({
+  mode: 'removeTax',
+  topic: 'tax',
+  fields: TAX_FIELDS,
+  solve: (values, { places }) => changePrice('removeTax', values, places),
+});

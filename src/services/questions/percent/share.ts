@@ -1,27 +1,6 @@
 /** Finding a percentage of an amount, which most percent questions start with. */
-import {
-  type AmountRules,
-  catchRefusal,
-  exactText,
-  isWhole,
-  LIMITS,
-  type Rational,
-  requireAmount,
-  type StepRecorder,
-} from '@/services/numbers';
-import type { Refused } from '@/types/outcome';
+import { exactText, isWhole, type Rational, type StepRecorder } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
-
-export const PERCENT_RULES: AmountRules = { most: [LIMITS.percentRate, 'percent.rateTooHigh'] };
-export const TAX_RULES: AmountRules = { most: [LIMITS.taxRate, 'percent.taxTooHigh'] };
-
-/** Why a rate in plain form cannot be a preset; null if it can. */
-export function faultInRate(plain: string, isTax: boolean): Refused<never> | null {
-  const checked = catchRefusal(() =>
-    requireAmount('rate', plain, isTax ? TAX_RULES : PERCENT_RULES)
-  );
-  return 'refusal' in checked ? { ...checked, mends: [] } : null;
-}
 
 /** Percentages that one easy division finds. */
 const EASY = [50n, 25n, 10n];

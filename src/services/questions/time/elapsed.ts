@@ -1,19 +1,11 @@
-/** "When does it end?" and "When do I leave?": moving along the clock by a length of time. */
+/** "When does it end?" and "When do I leave?": moving along the clock by a duration. */
+import { durationField, timeField } from '@/services/forms';
 import { StepRecorder } from '@/services/numbers';
-import type { Explained } from '@/types/outcome';
+import { DAY, dayPartPhrase, timeText, wrapped } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
-import type { QuestionOfMode } from '@/types/question';
 
-import { DAY, dayPartOf, dialHour, hoursAndMinutes, timeText, twoDigits, wrapped } from '@/services/time/clock';
-import { recordJump, requireDuration, requireTime } from '@/services/time/fields';
-import { atTime, jumpPictures, timeJumpsOf } from './timeJumps';
-
-/** "5:42 in the evening", "noon". */
-export function dayPartPhrase(minutes: number): Phrase {
-  const [hour, minute] = hoursAndMinutes(minutes);
-  const time = { text: `${dialHour(hour)}:${twoDigits(minute)}` };
-  return phrase(`time.dayPart.${dayPartOf(minutes)}`, { time });
-}
+import { defineQuestion, type Solution } from '../defineQuestion';
+import { atTime, jumpPictures, recordJump, timeJumpsOf } from './timeJumps';
 
 function whichDay(daysLater: number): Phrase[] {
   const count = Math.abs(daysLater);
@@ -23,14 +15,10 @@ function whichDay(daysLater: number): Phrase[] {
     : [phrase(count === 1 ? `${key}.one` : `${key}.more`, { days: String(count) })];
 }
 
-export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>): Explained {
-  const { mode } = question;
-  const start =
-    mode === 'elapsed' ? requireTime('start', question.start) : requireTime('end', question.end);
-  const length = requireDuration('durationMin', question.durationMin);
+function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack'): Solution {
   const direction = mode === 'elapsed' ? 1 : -1;
-  const end = start + direction * length;
-  const jumps = timeJumpsOf(start, length, direction);
+  const end = start + direction * duration;
+  const jumps = timeJumpsOf(start, duration, direction);
 
   const recorder = new StepRecorder();
   for (const jump of jumps) {
@@ -50,17 +38,30 @@ export function explainElapsed(question: QuestionOfMode<'elapsed' | 'countBack'>
   const daysLater = Math.floor(end / DAY);
   const day = whichDay(daysLater);
   return {
-    ok: true,
-    kind: 'time',
     result: timeText(end),
     daysLater,
     steps: recorder.steps,
     summary: {
-      asked: phrase(`time.${mode}.asked`, { time: atTime(start), length: { minutes: length } }),
+      asked: phrase(`time.${mode}.asked`, { time: atTime(start), length: { minutes: duration } }),
       found: { list: [atTime(end), ...day], joiner: ',' },
       headlines: [phrase(`time.${mode}.answer`, { time: atTime(end) }), ...day],
       notes: [dayPartPhrase(wrapped(end, DAY))],
+      value: { kind: 'time', minutes: wrapped(end, DAY) },
       pictures: jumpPictures(start, jumps),
     },
   };
 }
+
+export const elapsed = defineQuestion({
+  mode: 'elapsed',
+  topic: 'time',
+  fields: { start: timeField('field.starts'), durationMin: durationField('field.takes', 'takes') },
+  solve: ({ start, durationMin }) => countFrom(start, durationMin, 'elapsed'),
+});
+
+export const countBack = defineQuestion({
+  mode: 'countBack',
+  topic: 'time',
+  fields: { end: timeField('field.arrive'), durationMin: durationField('field.takes', 'takes') },
+  solve: ({ end, durationMin }) => countFrom(end, durationMin, 'countBack'),
+});

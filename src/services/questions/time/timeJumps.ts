@@ -1,9 +1,8 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
-import { inTurn } from '@/services/numbers';
-import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
+import { inTurn, type StepRecorder } from '@/services/numbers';
+import { handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time';
+import { type KeyTaking, phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
-
-import { handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time/clock';
 
 export interface TimeJump {
   readonly name: 'toHour' | 'hours' | 'minutes';
@@ -70,4 +69,14 @@ export function jumpPictures(start: number, jumps: readonly TimeJump[]): Picture
   const to = Math.max(...route);
   const span = phrase('picture.clockSpan', { from: atTime(from), to: atTime(to) });
   return [clockOf(from, to - from, span), ...timelineOf(route, atTime)];
+}
+
+export function recordJump(
+  recorder: StepRecorder,
+  rule: KeyTaking,
+  { from, to, minutes }: TimeJump,
+  line: Phrase
+): void {
+  const operands = [String(minutes)];
+  recorder.record(rule, timeText(from), timeText(to), { pictogram: 'clock', operands, line });
 }

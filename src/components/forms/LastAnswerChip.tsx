@@ -1,0 +1,27 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/common/Chip';
+import { useTranslator } from '@/i18n';
+import type { Suggestion } from '@/services/forms';
+import { summariseEntry } from '@/services/questions';
+import { useStoreSelector } from '@/store';
+import type { AnswerValue } from '@/types/outcome';
+
+interface Props<Input> {
+  /** Null where such an answer does not suit the field. */
+  readonly suggest: (answer: AnswerValue) => Suggestion<Input> | null;
+  readonly onChange: (input: Input) => void;
+}
+
+export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): ReactElement | null {
+  const { t } = useTranslator();
+  const newest = useStoreSelector(({ history }) => history.at(0));
+  const answer = useMemo(() => newest && summariseEntry(newest, null).value, [newest]);
+  const suggestion = answer && suggest(answer);
+  if (!suggestion) return null;
+  const label = t('form.useLast', { value: suggestion.shown });
+  return <Chip label={label} onPress={() => onChange(suggestion.input)} style={styles.chip} />;
+}
+
+const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

@@ -1,7 +1,0 @@
-import type { QuestionForm } from '@/hooks/useQuestionForm';
-import type { FieldSpec } from '@/services/typing';
-
-export interface FormFieldProps {
-  readonly field: FieldSpec;
-  readonly form: QuestionForm;
-}

@@ -1,0 +1,3 @@
+export * from './fieldSpec';
+export * from './numberFields';
+export * from './timeFields';

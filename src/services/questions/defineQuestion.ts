@@ -1,0 +1,96 @@
+/** One definition gives a question its type, its saved schema, its form and its answer. */
+import * as z from 'zod/mini';
+
+import {
+  checkField,
+  type DurationFieldSpec,
+  type NumberFieldSpec,
+  type SwitchFieldSpec,
+  type TimeFieldSpec,
+} from '@/services/forms';
+import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
+import type { Phrase } from '@/types/phrase';
+
+export type QuestionField = NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec;
+export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
+
+type FieldSpecs = Readonly<Record<string, QuestionField>>;
+type SavedValues<Fields extends FieldSpecs> = {
+  readonly [Name in keyof Fields]: z.output<Fields[Name]['schema']>;
+};
+type QuestionOf<Mode, Fields extends FieldSpecs> = { readonly mode: Mode } & SavedValues<Fields>;
+export type CheckedValues<Fields extends FieldSpecs> = {
+  readonly [Name in keyof Fields]: ReturnType<Fields[Name]['check']>;
+};
+
+export type Solution = Omit<Explained, 'ok' | 'kind'> & { readonly summary: AnswerSummary };
+
+/** Why values that are each fine cannot be answered together. With no field, the user is asked. */
+interface Unanswered<Fields extends FieldSpecs> {
+  readonly refusal: Phrase;
+  readonly field?: keyof Fields & string;
+  readonly detail?: Phrase;
+  readonly choices?: readonly { label: Phrase; changes: Partial<SavedValues<Fields>> }[];
+}
+
+export interface SolveOptions {
+  /** The user's fixed decimal places; null means automatic. */
+  readonly places: number | null;
+}
+
+interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
+  readonly mode: Mode;
+  readonly topic: OfTopic;
+  /** In the order of the form, by the names that history saves. */
+  readonly fields: Fields;
+  solve(
+    values: CheckedValues<Fields>,
+    options: SolveOptions
+  ): Solution | NoInfer<Unanswered<Fields>>;
+}
+
+export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
+  readonly mode: Mode;
+  readonly topic: OfTopic;
+  readonly fields: FieldSpecs;
+  readonly schema: z.ZodMiniType<Question>;
+  explain(question: Question, options: SolveOptions): Explained | Refused<Question>;
+}
+
+export function defineQuestion<
+  Mode extends string,
+  OfTopic extends Topic,
+  Fields extends FieldSpecs,
+>({
+  mode,
+  topic,
+  fields,
+  solve,
+}: Definition<Mode, OfTopic, Fields>): QuestionDefinition<QuestionOf<Mode, Fields>, Mode, OfTopic> {
+  const schemas = Object.entries(fields).map(([name, { schema }]) => [name, schema]);
+  const schema: z.ZodMiniType = z.object({ mode: z.literal(mode), ...Object.fromEntries(schemas) });
+  return {
+    mode,
+    topic,
+    fields,
+    schema: schema as z.ZodMiniType<QuestionOf<Mode, Fields>>,
+    explain(question, options) {
+      const values: Record<string, unknown> = {};
+      for (const [field, spec] of Object.entries(fields)) {
+        const checked = checkField<unknown, unknown>(spec, question[field]);
+        if (!checked.ok) return { ok: false, refusal: { ...checked.refusal, field }, mends: [] };
+        values[field] = checked.value;
+      }
+      const solved = solve(values as CheckedValues<Fields>, options);
+      if ('result' in solved) return { ok: true, kind: topic, ...solved };
+      const { refusal, field, detail, choices = [] } = solved;
+      return {
+        ok: false,
+        refusal: { ...refusal, field },
+        detail,
+        mends: choices.map(({ changes }) => ({ ...question, ...changes })),
+        mendLabels: choices.map(({ label }) => label),
+      };
+    },
+  };
+}

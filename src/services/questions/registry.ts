@@ -1,0 +1,63 @@
+/** Every question that has a form, in the order that screens list them. */
+import * as z from 'zod/mini';
+
+import type { SumQuestion } from '@/types/question';
+
+import type { QuestionDefinition, Topic } from './defineQuestion';
+import { cheaper } from './everyday/cheaper';
+import { enough } from './everyday/enough';
+import { pay } from './everyday/pay';
+import { recipe } from './everyday/recipe';
+import { split } from './everyday/split';
+import { findWhole, percentChange, percentOf, whatPercent } from './percent/parts';
+import { addTax, percentOff, percentOn, removeTax } from './percent/prices';
+import { addDurations, difference } from './time/durations';
+import { countBack, elapsed } from './time/elapsed';
+
+export const QUESTIONS = [
+  elapsed,
+  countBack,
+  difference,
+  addDurations,
+  percentOf,
+  percentOff,
+  percentOn,
+  whatPercent,
+  percentChange,
+  findWhole,
+  addTax,
+  removeTax,
+  split,
+  enough,
+  pay,
+  recipe,
+  cheaper,
+] as const;
+
+type Registered = (typeof QUESTIONS)[number];
+
+export type FormQuestion = z.output<Registered['schema']>;
+export type FormMode<OfTopic extends Topic = Topic> = Extract<
+  Registered,
+  { topic: OfTopic }
+>['mode'];
+
+/** What the engine explains and history stores. Numbers are in plain form, and times `HH:MM`. */
+export type Question = SumQuestion | FormQuestion;
+
+export const definitionOf = (mode: FormMode): QuestionDefinition<FormQuestion> =>
+  QUESTIONS.find((definition) => definition.mode === mode)!;
+
+export const modesOf = <OfTopic extends Topic>(topic: OfTopic): FormMode<OfTopic>[] =>
+  QUESTIONS.map(({ mode }) => mode).filter(
+    (mode): mode is FormMode<OfTopic> => definitionOf(mode).topic === topic
+  );
+
+export const questionSchema: z.ZodMiniType<Question> = z.union([
+  z.object({
+    mode: z.literal('sum'),
+    text: z.string().check(z.regex(/^[-+*/^()?=%.|~\d]+$/)),
+    carried: z.optional(z.string()),
+  }),
+  ...QUESTIONS.map(({ schema }) => schema),
+]);

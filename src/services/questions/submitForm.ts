@@ -1,0 +1,63 @@
+/** From what is typed in a form to its question and answer, or to what stands in the way. */
+import {
+  type FieldError,
+  fieldError,
+  type FieldSpec,
+  type InputFormat,
+  parseField,
+} from '@/services/forms';
+import type { Explained, Refused } from '@/types/outcome';
+
+import type { SolveOptions } from './defineQuestion';
+import { definitionOf, type FormMode, type FormQuestion } from './registry';
+
+/** What is typed in each field, by the field's name. */
+export type FormInputs = Readonly<Record<string, unknown>>;
+
+export interface Submission {
+  readonly question?: FormQuestion;
+  readonly answer?: Explained;
+  readonly fieldErrors?: Readonly<Record<string, FieldError<unknown>>>;
+  /** A refusal that is about no one field, and so is put to the user as a question. */
+  readonly clarification?: Refused<FormQuestion>;
+}
+
+const fieldsOf = (mode: FormMode): [string, FieldSpec][] =>
+  Object.entries(definitionOf(mode).fields);
+
+export function submitForm(
+  mode: FormMode,
+  inputs: FormInputs,
+  format: InputFormat,
+  options: SolveOptions
+): Submission {
+  const saved: Record<string, unknown> = { mode };
+  const fieldErrors: Record<string, FieldError<unknown>> = {};
+  for (const [name, field] of fieldsOf(mode)) {
+    const parsed = parseField(field, inputs[name], format);
+    if (!parsed.ok) fieldErrors[name] = parsed;
+    else if (parsed.value !== undefined) saved[name] = parsed.value;
+  }
+  if (Object.keys(fieldErrors).length > 0) return { fieldErrors };
+
+  const { schema, explain } = definitionOf(mode);
+  const question = schema.parse(saved);
+  const outcome = explain(question, options);
+  if (outcome.ok) return { question, answer: outcome };
+  const { field } = outcome.refusal;
+  return field
+    ? { fieldErrors: { [field]: fieldError(outcome.refusal) } }
+    : { question, clarification: outcome };
+}
+
+/** The inputs of the fields in which a mend differs from the question that was asked. */
+export function inputsOf(
+  mend: FormQuestion & FormInputs,
+  asked: FormInputs | undefined,
+  format: InputFormat
+): FormInputs {
+  const changed = fieldsOf(mend.mode).filter(([name]) => mend[name] !== asked?.[name]);
+  return Object.fromEntries(
+    changed.map(([name, field]) => [name, field.toInput(mend[name], format)])
+  );
+}
