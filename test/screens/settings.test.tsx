@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { paletteFor } from '@/theme';
+import { COLOUR_SCHEMES, tinted } from '@/theme/palette';
 
 import { fill, launch, open, restart, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
 
@@ -63,7 +63,9 @@ test('check 6: the dyslexia font and blue shading reach every screen at once', a
     );
     expect(new Set(fonts)).toEqual(new Set(['OpenDyslexic', 'OpenDyslexic-Bold']));
     expect(styles(['View'])).toContainEqual(
-      expect.objectContaining({ backgroundColor: paletteFor('blue', 60).card })
+      expect.objectContaining({
+        backgroundColor: tinted(COLOUR_SCHEMES.light, 'blue', 60).palette.card,
+      })
     );
   }
   for (const tab of ['time', 'percent', 'history', 'calculator']) await tapId(`tab-${tab}`);
