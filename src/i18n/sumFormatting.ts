@@ -1,5 +1,5 @@
 /** Plain form as running text, with the user's separator and signs. */
-import { fractionParts, inThrees, isOperator, partsOf, tokenise } from '@/services/numbers';
+import { inThrees, isOperator, type Numeral, tokenise } from '@/services/numbers';
 import { DECIMAL_MARKS, type Settings } from '@/types/settings';
 
 /** Stands between groups of three digits. The text component draws it as a narrow gap. */
@@ -24,9 +24,8 @@ export const marksFor = ({
 export const grouped = (figures: string): string =>
   figures.replace(/^\d{4,}/, (whole) => inThrees(whole).join(DIGIT_GAP));
 
-function writeFigures(figures: string, marks: Marks): string {
+function writeFigures({ figures, fraction }: Numeral, marks: Marks): string {
   const decimal = (text: string): string => grouped(text).replace('.', marks['.'] ?? '.');
-  const fraction = fractionParts(figures);
   if (!fraction) return decimal(figures);
   const whole = fraction.whole && decimal(fraction.whole) + NO_BREAK;
   return `${whole}${decimal(fraction.numerator)}/${decimal(fraction.denominator)}`;
@@ -35,9 +34,9 @@ function writeFigures(figures: string, marks: Marks): string {
 export function writeSum(text: string, marks: Marks): string {
   const tokens = tokenise(text);
   const written = tokens.map((token) => {
-    if (token.kind === 'number') {
-      const { approximate, percent, figures } = partsOf(token.text);
-      return (approximate ? '≈' : '') + writeFigures(figures, marks) + (percent ? '%' : '');
+    if (token.numeral) {
+      const { approximate, percent } = token.numeral;
+      return (approximate ? '≈' : '') + writeFigures(token.numeral, marks) + (percent ? '%' : '');
     }
     const mark = marks[token.text] ?? token.text;
     const joins =

@@ -14,17 +14,17 @@ import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { Crossover, PlaceChart } from '@/components/workings/PlaceChart';
 import { useTranslator } from '@/i18n';
+import type { Routes } from '@/routes';
 import { meaningOf } from '@/services/methods';
 import { onesFirstIn } from '@/services/words';
 import { FONT_SIZES } from '@/theme';
-import type { Routes } from '@/routes';
 
 export function NumberMeaningScreen({
   route,
 }: NativeStackScreenProps<Routes, 'Meaning'>): ReactElement {
   const { t, toWords, language } = useTranslator();
   const { number } = route.params;
-  const { digits, amount, line } = meaningOf(number);
+  const { negative, digits, amount, line } = meaningOf(number);
   const onesFirst = onesFirstIn(number, language);
   return (
     <PushedPage title={t('meaning.title')}>
@@ -33,7 +33,7 @@ export function NumberMeaningScreen({
           <View style={flexStyles.fill}>
             <Sentence value={number} size={FONT_SIZES.big} bold colour="accent" />
             <NumberWords>{toWords(number)}</NumberWords>
-            {number[0] === '-' && <AppText>{t('meaning.negative')}</AppText>}
+            {negative && <AppText>{t('meaning.negative')}</AppText>}
           </View>
           <ReadButton
             label={t('form.readAnswer')}

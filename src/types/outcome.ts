@@ -1,6 +1,6 @@
 /** What the engine gives back: an answer with its steps, or a refusal with its mends. */
 import type { MessageKey, Phrase, PhraseValue } from './phrase';
-import type { Picture } from './pictures';
+import type { Pans, Picture } from './pictures';
 import type { SumQuestion } from './question';
 
 /** Offsets into plain text; `end` is exclusive. */
@@ -43,6 +43,10 @@ export interface Step {
   readonly operands: readonly string[];
   /** For a step that is not a sum: its sentence, whose `result` value is the outcome. */
   readonly line?: Phrase;
+  /** The rule says the whole change, as "10% of 80 is 8" does. */
+  readonly ruleGivesResult?: boolean;
+  /** For a step that rearranges an equation: its left and right side beforehand. */
+  readonly balance?: { readonly sides: readonly [string, string]; readonly pans: Pans };
 }
 
 /** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */

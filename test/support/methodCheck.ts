@@ -70,7 +70,7 @@ const DRAWN = {
   blocks: ({ thousands, hundreds, tens, ones }) => [true, `${thousands}${hundreds}${tens}${ones}`],
 };
 
-function faultsInMethod(step, { lines, picture }) {
+function faultsInMethod(step, { lines, picture, result }) {
   const faults = [];
   const texts = lines.flatMap(({ values }) =>
     Object.values(values).filter((value) => typeof value === 'string')
@@ -85,6 +85,7 @@ function faultsInMethod(step, { lines, picture }) {
   const answer = step.after.slice(step.resultStart, step.resultEnd);
   const end = lines.at(-1).values.sum?.split('=')[1];
   if (!end || !agree(end, answer)) faults.push(`ends at ${end}, not ${answer}`);
+  if (result !== end) faults.push(`gives ${result} as its result, but ends at ${end}`);
 
   const size = (text) => exactly(text).replace('-', '');
   const numbers = [...texts, ...step.operands]

@@ -11,7 +11,7 @@ import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton } from '@/components/notation/MendButton';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useTranslator } from '@/i18n';
-import { answerLine, shownAnswer, shownSum } from '@/services/questions';
+import { shownAnswer, shownSum } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
@@ -62,7 +62,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       style={[styles.answered, { borderColor: palette.hairline }]}
     >
       <View style={styles.line}>
-        <AnswerLine line={answerLine(answer, places)} largest={layout.largestAnswer} />
+        <AnswerLine answer={answer} places={places} largest={layout.largestAnswer} />
         <CopyButton key={shown} number={shown} />
         <Button
           icon={ChevronRight}

@@ -7,7 +7,9 @@ import { HorizontalScroller } from '@/components/common/HorizontalScroller';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
+import { answerLine, shownAnswer } from '@/services/questions';
 import { FONT_SIZES, useAppTheme } from '@/theme';
+import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
 import { glyphsOf } from './glyphs';
@@ -15,35 +17,36 @@ import { OPERATOR_GAP, sizeThatFits } from './measure';
 import { Notation } from './Notation';
 
 interface Props {
-  /** `=14` or `?=2`, as shown. */
-  readonly line: string;
+  readonly answer: Explained;
+  readonly places: number | null;
   readonly largest?: number;
 }
 
-export function AnswerLine({ line, largest = FONT_SIZES.huge }: Props): ReactElement {
+export function AnswerLine({ answer, places, largest = FONT_SIZES.huge }: Props): ReactElement {
   const theme = useAppTheme();
   const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
+  const line = answerLine(answer, places);
   const glyphs = glyphsOf(line);
   const sizes = [FONT_SIZES.huge, FONT_SIZES.big, FONT_SIZES.title].map((size) =>
     Math.min(size, largest)
   );
   const fitting = sizeThatFits(glyphs, sizes, useAvailableWidth(), theme);
   const points = fitting ?? theme.scaleFont(sizes[1]);
-  const answer = (
+  const button = (
     <LabelledPressable
       testID="answer-line"
       label={toSpeechText(line, phrase('meaning.open'))}
-      onPress={() => navigation.navigate('Meaning', { number: line.split('=')[1] })}
+      onPress={() => navigation.navigate('Meaning', { number: shownAnswer(answer, places) })}
       style={[
         styles.answer,
-        fitting && line[0] === '=' ? { marginLeft: -points * OPERATOR_GAP } : null,
+        fitting && glyphs[0].kind === 'operator' ? { marginLeft: -points * OPERATOR_GAP } : null,
       ]}
     >
       <Notation glyphs={glyphs} points={points} colour="accent" found />
     </LabelledPressable>
   );
-  return fitting ? answer : <HorizontalScroller key={line}>{answer}</HorizontalScroller>;
+  return fitting ? button : <HorizontalScroller key={line}>{button}</HorizontalScroller>;
 }
 
 const styles = StyleSheet.create({

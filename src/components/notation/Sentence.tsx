@@ -10,7 +10,7 @@ import { NO_BREAK, type Run, useTranslator } from '@/i18n';
 import { FONT_SIZES, type Palette, useAppTheme } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
-import { glyphsOf } from './glyphs';
+import { glyphsOf, needsNotation } from './glyphs';
 import { Marked, NotationLabel } from './Notation';
 
 interface Props {
@@ -34,7 +34,7 @@ const UNBROKEN_SHARE = 0.85;
 const CLINGING = /^\S+/;
 
 const needsDrawing = (run: Run): run is { name: string; value: string } =>
-  typeof run === 'object' && typeof run.value === 'string' && /\||.\^/.test(run.value);
+  typeof run === 'object' && typeof run.value === 'string' && needsNotation(run.value);
 
 export function Sentence({
   value,

@@ -2,11 +2,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fractionParts } from '@/services/numbers';
+import { type Numeral } from '@/services/numbers';
 import { RADII, useAppTheme } from '@/theme';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import type { Glyph } from './glyphs';
+import { type Glyph, isStacked } from './glyphs';
 import { fractionPoints, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
 
 interface GlyphProps {
@@ -14,40 +14,31 @@ interface GlyphProps {
   readonly notationStyle: NotationStyle;
 }
 
-function Numeral({ glyph: { text, start }, notationStyle }: GlyphProps): ReactElement {
+function Numeral({ glyph: { text, start, numeral }, notationStyle }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
-  const fraction = fractionParts(text.replace('%', ''));
+  const fraction = numeral?.fraction;
   if (!fraction) return <Figures text={text} start={start} notationStyle={notationStyle} />;
   const { whole, numerator, denominator } = fraction;
   const small = { ...notationStyle, points: fractionPoints(notationStyle.points) };
-  const bottomStart = start + text.lastIndexOf('|') + 1;
-  const percentStart = bottomStart + denominator.length;
+  const percentStart = start + numeral.figures.length;
+  const bottomStart = percentStart - denominator.length;
+  const topStart = bottomStart - 1 - numerator.length;
+  // The denominator already draws a cursor that stands just before the %.
+  const cursor = notationStyle.cursor === percentStart ? undefined : notationStyle.cursor;
   return (
     <>
       {whole !== '' && <Figures text={whole} start={start} notationStyle={notationStyle} />}
       <View style={styles.stack}>
         <View style={styles.term}>
-          <Figures
-            text={numerator}
-            start={bottomStart - 1 - numerator.length}
-            notationStyle={small}
-          />
+          <Figures text={numerator} start={topStart} notationStyle={small} />
         </View>
         <View style={[styles.bar, { backgroundColor: palette[notationStyle.colour ?? 'ink'] }]} />
         <View style={styles.term}>
           <Figures text={denominator} start={bottomStart} notationStyle={small} />
         </View>
       </View>
-      {text.endsWith('%') && (
-        <Figures
-          text="%"
-          start={percentStart}
-          notationStyle={
-            notationStyle.cursor === percentStart
-              ? { ...notationStyle, cursor: undefined }
-              : notationStyle
-          }
-        />
+      {numeral.percent && (
+        <Figures text="%" start={percentStart} notationStyle={{ ...notationStyle, cursor }} />
       )}
     </>
   );
@@ -132,7 +123,7 @@ function TermOf({ glyphs, holder, overlong, ...notationStyle }: Props): ReactEle
         );
         if (glyph.level === 0) return drawn;
         // A fraction goes wholly above the line, or it would read as a mixed number.
-        const besideBase = glyph.text.includes('|') && glyphs[at - 1]?.level !== glyph.level;
+        const besideBase = isStacked(glyph) && glyphs[at - 1]?.level !== glyph.level;
         const paddingBottom =
           notationStyle.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
         return (
@@ -145,16 +136,16 @@ function TermOf({ glyphs, holder, overlong, ...notationStyle }: Props): ReactEle
   );
 }
 
-const sameFields = <Fields extends object>(a: Fields, b: Fields): boolean =>
-  (Object.keys(a) as (keyof Fields)[]).every((name) => name === 'glyphs' || a[name] === b[name]);
+const sameExcept = <Fields extends object>(skipped: keyof Fields, a: Fields, b: Fields): boolean =>
+  (Object.keys(a) as (keyof Fields)[]).every((name) => name === skipped || a[name] === b[name]);
 
 /** A key changes one term of a long sum, and only that one is drawn again. */
 export const Term = memo(
   TermOf,
   (a, b) =>
-    sameFields(a, b) &&
+    sameExcept('glyphs', a, b) &&
     a.glyphs.length === b.glyphs.length &&
-    a.glyphs.every((glyph, at) => sameFields(glyph, b.glyphs[at]))
+    a.glyphs.every((glyph, at) => sameExcept('numeral', glyph, b.glyphs[at]))
 );
 
 const styles = StyleSheet.create({

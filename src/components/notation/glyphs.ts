@@ -3,6 +3,8 @@ import {
   asDecimal,
   asWorking,
   isOperator,
+  type Numeral,
+  parseNumeral,
   previousAnswerToken,
   type Token,
   tokenise,
@@ -15,6 +17,7 @@ export interface Glyph extends TextRange {
   readonly text: string;
   /** An `operator` has space around it and may start a line. An `added` bracket was not typed. */
   readonly kind: 'number' | 'operator' | 'tight' | 'added';
+  readonly numeral?: Numeral;
   /** How many exponents deep it stands. */
   readonly level: number;
 }
@@ -39,19 +42,20 @@ function termEnd(tokens: readonly Token[], from: number): number {
 }
 
 /** "≈" goes before a sign, and takes the place of an "=" that it follows. */
-function markAbout(glyphs: Glyph[], number: Glyph): void {
-  const signed =
-    glyphs[glyphs.length - 1]?.kind === 'tight' && glyphs[glyphs.length - 1].text === '-';
+function markAbout(glyphs: Glyph[], { level, ...number }: Glyph): void {
+  const last = glyphs[glyphs.length - 1];
+  const signed = last?.kind === 'tight' && last.text === '-';
   const at = glyphs.length - Number(signed);
+  const { start } = glyphs[at] ?? number;
   if (glyphs[at - 1]?.text === '=') glyphs[at - 1] = { ...glyphs[at - 1], text: '~' };
-  else
-    glyphs.splice(at, 0, {
-      ...number,
-      start: (glyphs[at] ?? number).start,
-      text: '~',
-      kind: 'added',
-    });
+  else glyphs.splice(at, 0, { start, end: number.end, text: '~', kind: 'added', level });
 }
+
+export const isStacked = ({ numeral }: Glyph): boolean => Boolean(numeral?.fraction);
+
+/** Whether a sum has a fraction or an exponent, which running text cannot hold. */
+export const needsNotation = (sum: string): boolean =>
+  tokenise(sum).some(({ numeral, text }, at) => numeral?.fraction || (text === '^' && at > 0));
 
 export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
   const tokens = tokenise(text);
@@ -76,10 +80,11 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       // An exponent that is still to be typed shows as an empty box.
       if (until === at + 1) glyphs.push({ start, end, text: '^', kind: 'tight', level });
     } else if (token.kind === 'number') {
-      const shown = shownAs?.(token) ?? token.text;
-      if (shown.includes('|') && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
-      const number: Glyph = { start, end, text: shown.replace('~', ''), kind: 'number', level };
-      if (shown[0] === '~') markAbout(glyphs, number);
+      const shown = parseNumeral(shownAs?.(token) ?? token.text);
+      if (shown.fraction && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
+      const own = shown.figures + (shown.percent ? '%' : '');
+      const number: Glyph = { start, end, text: own, kind: 'number', numeral: shown, level };
+      if (shown.approximate) markAbout(glyphs, number);
       glyphs.push(number);
     } else {
       const before = tokens[at - 1]?.text;

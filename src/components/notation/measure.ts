@@ -1,6 +1,5 @@
 /** The sizes of glyphs, so that a layout can be chosen before anything is drawn. */
 import { grouped } from '@/i18n';
-import { fractionParts } from '@/services/numbers';
 import { type AppTheme, FONT_SIZES } from '@/theme';
 
 import type { Glyph } from './glyphs';
@@ -17,14 +16,14 @@ export const levelPoints = (points: number, level: number): number =>
 
 export const fractionPoints = (points: number): number => smaller(points, 0.74);
 
-function glyphWidth({ text, kind, level }: Glyph, full: number, theme: AppTheme): number {
+function glyphWidth({ text, kind, numeral, level }: Glyph, full: number, theme: AppTheme): number {
   const points = levelPoints(full, level);
   if (text === '?') return points * (UNKNOWN_WIDTH + 0.2);
-  if (kind !== 'number')
+  if (!numeral)
     return (
       theme.estimateTextWidth(text, points) + (kind === 'operator' ? 2 * OPERATOR_GAP * points : 0)
     );
-  const fraction = fractionParts(text);
+  const { fraction } = numeral;
   if (!fraction) return theme.estimateTextWidth(grouped(text), points);
   const stacked = [fraction.numerator, fraction.denominator].map((part) =>
     theme.estimateTextWidth(grouped(part), fractionPoints(points))

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { type Glyph, splitAround, workingGlyphs } from '@/components/notation/glyphs';
+import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/notation/glyphs';
 import { rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
 import { Balance } from '@/components/pictures/Balance';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { pansFor } from '@/services/sums';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
@@ -30,11 +29,9 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   const theme = useAppTheme();
   const heightOf = (line: Thirds): number => {
     const glyphs = line.flat();
-    const lines = glyphs.some(({ text }) => text.includes('|')) ? 1.6 : 1;
-    const raised = Math.min(
-      4,
-      Math.max(...glyphs.map(({ level, text }) => level && level + (text.includes('|') ? 3 : 0)))
-    );
+    const lines = glyphs.some(isStacked) ? 1.6 : 1;
+    const levels = glyphs.map((glyph) => glyph.level && glyph.level + (isStacked(glyph) ? 3 : 0));
+    const raised = Math.min(4, Math.max(...levels));
     return points * (theme.fontSpec.leading * lines + raised * 0.45) + 8;
   };
   const [top, bottom] = [above, below].map((line) => rowWidth(line[1], points, theme) + MARK_WIDTH);
@@ -101,16 +98,16 @@ export function BeforeAfter({
       ? glyphs
       : below[at]
   );
-  const balanced = step.pictogram === 'balance';
-  const fitting = sizeThatFits(balanced ? before : widest, SIZES, availableWidth, theme);
-  if (fitting && !balanced) return <Funnelled above={above} below={below} points={fitting} />;
+  const { balance } = step;
+  const fitting = sizeThatFits(balance ? before : widest, SIZES, availableWidth, theme);
+  if (fitting && !balance) return <Funnelled above={above} below={below} points={fitting} />;
 
   const points = fitting ?? theme.scaleFont(FONT_SIZES.lead);
   return (
     <View style={styles.stacked}>
       <WrappedNotation centred glyphs={before} points={points} mark={part} />
-      {balanced ? (
-        <Balance pans={pansFor(step)} inFractions={inFractions} />
+      {balance ? (
+        <Balance pans={balance.pans} inFractions={inFractions} />
       ) : (
         <ArrowDown size={24} color={theme.palette.annotation} />
       )}

@@ -15,7 +15,7 @@ import { Illustration } from '@/components/pictures/Illustration';
 import { AvailableWidthContext } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { asWorking } from '@/services/numbers';
-import { answerLine, answerSentence, shownAnswer, shownSum } from '@/services/questions';
+import { answerSentence, shownAnswer, shownSum } from '@/services/questions';
 import { otherFormOf, thumbnailFor } from '@/services/sums';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { FONT_SIZES, useAppTheme } from '@/theme';
@@ -52,7 +52,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
     <Card testID="answer-card" style={flexStyles.wrap}>
       <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 8 }]}>
         <AskedSum question={question} />
-        <AnswerLine line={answerLine(answer, places)} />
+        <AnswerLine answer={answer} places={places} />
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />
         {otherForm && <Sentence value={otherForm} colour="quiet" />}
       </View>

@@ -10,9 +10,9 @@ import {
   HUNDRED,
   isPlainNumber,
   LIMITS,
+  parseNumeral,
   parseRational,
   parseTypedNumber,
-  partsOf,
   placesOf,
   type Rational,
   rational,
@@ -52,7 +52,7 @@ function checkAmount(text: string, { zero, most, places }: NumberOptions): Amoun
   if (text === '') refuse(phrase('number.empty'));
   if (text.length > LIMITS.sumLength)
     refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }));
-  if (!isPlainNumber(text) || partsOf(text).percent) refuse(phrase('number.unreadable'));
+  if (!isPlainNumber(text) || parseNumeral(text).percent) refuse(phrase('number.unreadable'));
   const value = parseRational(text);
   if (value.numerator < 0n) refuse(phrase('number.negative'));
   if (zero && value.numerator === 0n) refuse(phrase(zero));
@@ -98,7 +98,7 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
     suggest(answer, format) {
       if ('minutes' in answer || (answer.kind === 'percent') !== (unit === '%')) return null;
       const shown = asDecimal(answer.number, use === 'cash' ? CENT_PLACES : null);
-      const { negative, figures } = partsOf(shown);
+      const { negative, figures } = parseNumeral(shown);
       if (negative || (use === 'count' && placesOf(parseRational(shown)) > 0)) return null;
       return { shown, input: format.toInputText(figures) };
     },

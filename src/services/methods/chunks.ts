@@ -12,14 +12,17 @@ import {
   placeParts,
   placesOf,
   type Rational,
+  shownPlaces,
   times,
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
 import {
+  createMethod,
+  equation,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   totalSentence,
   whole,
@@ -49,39 +52,39 @@ function byInverseFact(a: Rational, b: Rational): Method {
   const lots = dividedBy(a, b);
   const place = leadingPlace(lots);
   const digit = shifted(lots, -place);
-  return {
-    name: 'methodName.turnRound',
-    picture: place === 0 ? cutBar(a, lots, b) : shiftChart(digit, place),
-    lines: withoutEmpty(
+  return createMethod(
+    'methodName.turnRound',
+    place === 0 ? cutBar(a, lots, b) : shiftChart(digit, place),
+    [
       methodLine('method.whatTimes', { a, b }),
       place !== 0 && methodLine('method.easyFact', { sum: numberSentence(digit, 'multiply', b) }),
       methodLine(place === 0 ? 'method.thisFits' : 'method.moveToMatch', {
         sum: numberSentence(lots, 'multiply', b),
       }),
-      methodLine('method.so', { sum: numberSentence(a, 'divide', b) })
-    ),
-  };
+      methodLine('method.so', { sum: numberSentence(a, 'divide', b) }),
+    ]
+  );
 }
 
 /** Cuts up what is left after `each` whole ones have gone to every group. */
 export function leftoverLines(a: Rational, b: Rational, each: Rational): MethodLine[] {
   const left = minus(a, times(each, b));
   const exact = exactText(dividedBy(a, b));
+  const recurs = placesOf(dividedBy(a, b)) === Infinity;
   return withoutEmpty(
     methodLine('method.shareRest', { sum: numberSentence(left, 'divide', b) }),
     methodLine('method.putTogether', { sum: numberSentence(each, 'add', dividedBy(left, b)) }),
-    exact.includes('|') && methodLine('method.asDecimal', { sum: `${exact}=${asDecimal(exact)}` })
+    recurs && methodLine('method.asDecimal', { sum: equation(exact, asDecimal(exact)) })
   );
 }
 
 export function byChunks(a: Rational, b: Rational): Method {
   const exact = dividedBy(a, b);
-  const shown = asDecimal(exactText(exact));
-  const ends = shown[0] !== '~';
+  const places = shownPlaces(exact, false);
+  const ends = placesOf(exact) <= places;
   // A step shows such an answer as a mixed number, so the chunks stop at its wholes.
   const asMixed =
     !ends && exact.denominator <= LIMITS.pieBottom && exact.numerator > exact.denominator;
-  const places = ends ? placesOf(exact) : shown.split('.')[1].length;
   const chunks = chunksOf(floorTo(exact, asMixed ? 0 : -places));
   if (ends && chunks.length === 1) return byInverseFact(a, b);
 
@@ -94,14 +97,11 @@ export function byChunks(a: Rational, b: Rational): Method {
   });
   if (chunks.length > 1)
     lines.push(methodLine('method.countLots', { b, sum: totalSentence(chunks) }));
+  const sum = equation(`${exactText(a)}/${exactText(b)}`, asDecimal(exactText(exact)));
   if (asMixed) lines.push(...leftoverLines(a, b, floorTo(exact, 0)));
-  else if (!ends)
-    lines.push(
-      methodLine('method.keepsGoing', { sum: `${exactText(a)}/${exactText(b)}=${shown}` })
-    );
-  return {
-    name: 'methodName.chunks',
-    picture: jumpsThrough(route),
-    lines: [methodLine('method.takeLots', { a, b }), ...lines],
-  };
+  else if (!ends) lines.push(methodLine('method.keepsGoing', { sum }));
+  return createMethod('methodName.chunks', jumpsThrough(route), [
+    methodLine('method.takeLots', { a, b }),
+    ...lines,
+  ]);
 }

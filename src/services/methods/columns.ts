@@ -1,12 +1,13 @@
 /** Written addition with carrying, and written subtraction with exchanging. */
 import { digitAt, minus, placesIn, plus, type Rational, writtenAt } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
-import { phrase } from '@/types/phrase';
+import type { Picture } from '@/types/pictures';
 
 import {
+  createMethod,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   totalSentence,
   whole,
@@ -26,26 +27,23 @@ function inColumns(
   const cell = (value: Rational, place: number): string =>
     writtenAt(value, place) || (place < 0 ? '0' : '');
   const sum = numberSentence(a, operator, b);
-  return {
-    name: 'methodName.columns',
-    picture: {
-      kind: 'columns',
-      sign: KEY_SIGNS[operator],
-      columns: places.map((place) => ({
-        place,
-        above: String(above.get(place) ?? ''),
-        top: cell(a, place),
-        bottom: cell(b, place),
-        result: cell(result, place),
-      })),
-      says: phrase('picture.columns', { sum }),
-    },
-    lines: [
-      methodLine(places.includes(-1) ? 'method.lineUpPoints' : 'method.lineUpOnes'),
-      ...lines,
-      methodLine('method.readBottom', { sum }),
-    ],
+  const picture: Picture = {
+    kind: 'columns',
+    sign: KEY_SIGNS[operator],
+    columns: places.map((place) => ({
+      place,
+      above: String(above.get(place) ?? ''),
+      top: cell(a, place),
+      bottom: cell(b, place),
+      result: cell(result, place),
+    })),
+    says: methodLine('picture.columns', { sum }),
   };
+  return createMethod('methodName.columns', picture, [
+    methodLine(places.includes(-1) ? 'method.lineUpPoints' : 'method.lineUpOnes'),
+    ...lines,
+    methodLine('method.readBottom', { sum }),
+  ]);
 }
 
 export function addInColumns(a: Rational, b: Rational): Method {

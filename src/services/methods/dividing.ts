@@ -5,22 +5,26 @@ import {
   exactText,
   lastPlace,
   ONE,
+  parseNumber,
   piesOf,
   type Rational,
 } from '@/services/numbers';
 
 import { byChunks, leftoverLines } from './chunks';
 import {
+  createMethod,
+  equation,
   isSame,
   isWholeUpTo,
   isZero,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
+  viaEasierSum,
   whole,
+  withLines,
   withoutEmpty,
-  wrapMethod,
 } from './method';
 import { amountPicture, groupsOf, LARGEST_TABLE } from './methodPictures';
 import { lotsOf } from './multiplying';
@@ -51,10 +55,10 @@ function bySharing(a: Rational, b: Rational): Method | undefined {
     const piece = `${a.numerator}|${b.numerator}`;
     const lines = [
       methodLine('method.cutWholes', { b }),
-      methodLine('method.pieceOfEach', { sum: `${a.numerator}/${b.numerator}=${piece}` }),
-      methodLine('method.asDecimal', { sum: `${piece}=${answer}` }),
+      methodLine('method.pieceOfEach', { sum: equation(`${a.numerator}/${b.numerator}`, piece) }),
+      methodLine('method.asDecimal', { sum: equation(piece, answer) }),
     ];
-    return { name: 'methodName.share', picture: piesOf([piece]), lines };
+    return createMethod('methodName.share', piesOf([parseNumber(piece)]), lines);
   }
   const rest = isZero(left)
     ? [methodLine('method.noneLeft', { sum: numberSentence(a, 'divide', b) })]
@@ -64,11 +68,11 @@ function bySharing(a: Rational, b: Rational): Method | undefined {
         }),
         ...leftoverLines(a, b, each),
       ];
-  return {
-    name: 'methodName.share',
-    picture: groupsOf(b, each.numerator, left.numerator),
-    lines: [methodLine('method.shareInto', { a, b }), ...dealingLines(b, each), ...rest],
-  };
+  return createMethod('methodName.share', groupsOf(b, each.numerator, left.numerator), [
+    methodLine('method.shareInto', { a, b }),
+    ...dealingLines(b, each),
+    ...rest,
+  ]);
 }
 
 /** Scaling both numbers alike leaves the answer alone: 1.2 ÷ 0.3 and 120 ÷ 30 are both 12 ÷ 3. */
@@ -78,20 +82,20 @@ function byScalingBoth(a: Rational, b: Rational): Method | undefined {
   const [first, second] = [shifted(a, -place), shifted(b, -place)];
   const opening = methodLine(place < 0 ? 'method.multiplyBoth' : 'method.divideBoth', {
     factor: shifted(ONE, Math.abs(place)),
-    sum: `${exactText(a)}/${exactText(b)}=${exactText(first)}/${exactText(second)}`,
+    sum: equation(`${exactText(a)}/${exactText(b)}`, `${exactText(first)}/${exactText(second)}`),
   });
-  return wrapMethod('methodName.easier', [opening], divideMethods(first, second)[0], []);
+  return withLines([opening], viaEasierSum(divideMethods(first, second)[0]));
 }
 
 export function divideMethods(a: Rational, b: Rational): Method[] {
   const sum = numberSentence(a, 'divide', b);
   if (isZero(a)) {
     const lines = [methodLine('method.nothingToShare', { sum })];
-    return [{ name: 'methodName.zero', picture: groupsOf(b, 0n, 0n) ?? amountPicture(a), lines }];
+    return [createMethod('methodName.zero', groupsOf(b, 0n, 0n) ?? amountPicture(a), lines)];
   }
   if (isSame(b, ONE) || isSame(a, b)) {
     const lines = [methodLine(isSame(b, ONE) ? 'method.oneGetsAll' : 'method.fitsOnce', { sum })];
-    return [{ name: 'methodName.one', picture: amountPicture(a), lines }];
+    return [createMethod('methodName.one', amountPicture(a), lines)];
   }
   const direct = byMovingDigits(a, 'divide', b) ?? byScalingBoth(a, b);
   return direct ? [direct] : withoutEmpty(bySharing(a, b), byChunks(a, b));

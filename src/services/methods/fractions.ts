@@ -2,67 +2,60 @@
 import {
   dividedBy,
   equalPortions,
-  fractionParts,
   fractionText,
+  isCount,
   OPERATE,
-  parseRational,
+  parseNumber,
   piesOf,
   placesOf,
+  type WrittenNumber,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
+import type { Picture } from '@/types/pictures';
 
 import {
+  type AdditiveOperator,
+  createMethod,
+  type Equation,
+  equation,
   isZero,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   whole,
+  withLines,
   withoutEmpty,
-  wrapMethod,
 } from './method';
-import { type Pieces, piecesOf, piecesText, readyLines, sameSize, tidyLines } from './pieces';
+import { inPieces, type Pieces, piecesOf, readyLines, resultLines, sameSize } from './pieces';
 
-type AdditiveOperator = 'add' | 'subtract';
-
-function bySameSize(a: string, operator: AdditiveOperator, b: string): Method {
-  const { cut, lines } = sameSize([a, b], KEY_SIGNS[operator]);
-  const [first, second] = cut.map(({ count }) => whole(count));
-  const result = { count: OPERATE[operator](first, second).numerator, size: cut[0].size };
-  const text = piecesText(result);
-  return {
-    name: 'methodName.sameSize',
-    lines: [
-      ...lines,
-      methodLine('method.countPieces', {
-        pieces: { pieces: String(result.size) },
-        sum: numberSentence(first, operator, second),
-      }),
-      {
-        ...methodLine('method.so', {
-          sum: `${cut.map(piecesText).join(KEY_SIGNS[operator])}=${text}`,
-        }),
-        picture: piesOf([text]),
-      },
-      ...tidyLines(result),
-    ],
-  };
+function bySameSize(a: WrittenNumber, operator: AdditiveOperator, b: WrittenNumber): Method {
+  const [[first, second], lines] = sameSize([a, b], KEY_SIGNS[operator]);
+  const counts = [whole(first.count), whole(second.count)] as const;
+  const result = inPieces(OPERATE[operator](...counts).numerator, first.size);
+  const sum = numberSentence(counts[0], operator, counts[1]);
+  return createMethod('methodName.sameSize', undefined, [
+    ...lines,
+    methodLine('method.countPieces', { pieces: { pieces: String(result.size) }, sum }),
+    ...resultLines('method.so', first.plain + KEY_SIGNS[operator] + second.plain, result),
+  ]);
 }
 
 /** 4 + ⅓ needs no cutting: it is already a mixed number. */
-function sideBySide(a: string, b: string): Method | undefined {
-  const [wholes, part] = a.includes('|') ? [b, a] : [a, b];
-  const mixed = fractionText(OPERATE.add(parseRational(a), parseRational(b)));
-  if (mixed !== `${wholes}|${part}`) return undefined;
-  const lines = [methodLine('method.sideBySide', { sum: `${a}+${b}=${mixed}` })];
-  return { name: 'methodName.mixed', picture: piesOf([mixed]), lines };
+function sideBySide(a: WrittenNumber, b: WrittenNumber): Method | undefined {
+  const [wholes, part] = a.fraction ? [b, a] : [a, b];
+  const mixed = parseNumber(fractionText(OPERATE.add(a.value, b.value)));
+  if (mixed.plain !== `${wholes.plain}|${part.plain}`) return undefined;
+  const sum = equation(`${a.plain}+${b.plain}`, mixed.plain);
+  const lines = [methodLine('method.sideBySide', { sum })];
+  return createMethod('methodName.mixed', piesOf([mixed]), lines);
 }
 
-function ofAnAmount(fraction: string, amountText: string): Method | undefined {
-  if (!fraction.includes('|') || amountText.includes('|')) return undefined;
-  const { count, size } = piecesOf(fraction);
-  const amount = parseRational(amountText);
+function ofAnAmount(share: WrittenNumber, of: WrittenNumber): Method | undefined {
+  if (!share.fraction || of.fraction) return undefined;
+  const { count, size } = piecesOf(share);
+  const amount = of.value;
   const part = dividedBy(amount, whole(size));
   if (isZero(amount) || count === 0n || count > size || placesOf(part) > placesOf(amount))
     return undefined;
@@ -70,160 +63,127 @@ function ofAnAmount(fraction: string, amountText: string): Method | undefined {
     ...equalPortions(count, size, 'first'),
     ...equalPortions(size - count, size, 'empty'),
   ];
-  return {
-    name: 'methodName.ofAmount',
-    picture: {
-      kind: 'bars',
-      bars: [{ label: amountText, portions }],
-      legend: [{ fill: 'first', title: methodLine('picture.eachPart', { size: part }) }],
-      says: methodLine('picture.cutBar', { whole: amount, parts: String(size) }),
-    },
-    lines: withoutEmpty(
-      methodLine('method.cutAmount', {
-        amount,
-        parts: String(size),
-        sum: numberSentence(amount, 'divide', whole(size)),
-      }),
-      count > 1n &&
-        methodLine('method.takeParts', {
-          parts: String(count),
-          sum: numberSentence(whole(count), 'multiply', part),
-        })
-    ),
+  const picture: Picture = {
+    kind: 'bars',
+    bars: [{ label: of.plain, portions }],
+    legend: [{ fill: 'first', title: methodLine('picture.eachPart', { size: part }) }],
+    says: methodLine('picture.cutBar', { whole: amount, parts: String(size) }),
   };
+  return createMethod('methodName.ofAmount', picture, [
+    methodLine('method.cutAmount', {
+      amount,
+      parts: String(size),
+      sum: numberSentence(amount, 'divide', whole(size)),
+    }),
+    count > 1n &&
+      methodLine('method.takeParts', {
+        parts: String(count),
+        sum: numberSentence(whole(count), 'multiply', part),
+      }),
+  ]);
 }
 
 function acrossLines(a: Pieces, b: Pieces): MethodLine[] {
-  const result = { count: a.count * b.count, size: a.size * b.size };
-  const text = piecesText(result);
+  const product = (x: bigint, y: bigint): Equation => equation(`${x}*${y}`, String(x * y));
+  const result = inPieces(a.count * b.count, a.size * b.size);
   return [
-    methodLine('method.multiplyTops', {
-      sum: numberSentence(whole(a.count), 'multiply', whole(b.count)),
-    }),
-    methodLine('method.multiplyBottoms', {
-      sum: numberSentence(whole(a.size), 'multiply', whole(b.size)),
-    }),
-    {
-      ...methodLine('method.so', { sum: `${piecesText(a)}*${piecesText(b)}=${text}` }),
-      picture: piesOf([text]),
-    },
-    ...tidyLines(result),
+    methodLine('method.multiplyTops', { sum: product(a.count, b.count) }),
+    methodLine('method.multiplyBottoms', { sum: product(a.size, b.size) }),
+    ...resultLines('method.so', `${a.plain}*${b.plain}`, result),
   ];
 }
 
-function byFitting(a: string, b: string): Method | undefined {
-  if (!b.includes('|') || dividedBy(parseRational(a), parseRational(b)).denominator !== 1n)
-    return undefined;
-  const { cut, lines } = sameSize([a, b], '/');
+function byMultiplyingAcross(a: WrittenNumber, b: WrittenNumber): Method {
+  const lines = [...readyLines([a, b]), ...acrossLines(piecesOf(a), piecesOf(b))];
+  return createMethod('methodName.across', undefined, lines);
+}
+
+function byFitting(a: WrittenNumber, b: WrittenNumber): Method | undefined {
+  if (!b.fraction || dividedBy(a.value, b.value).denominator !== 1n) return undefined;
+  const [cut, lines] = sameSize([a, b], '/');
   const sum = numberSentence(whole(cut[0].count), 'divide', whole(cut[1].count));
-  return {
-    name: 'methodName.howManyFit',
-    lines: [
-      methodLine('method.howManyFit', { a, b }),
-      ...lines,
-      methodLine('method.seeHowManyFit', { sum }),
-    ],
-  };
+  return createMethod('methodName.howManyFit', undefined, [
+    methodLine('method.howManyFit', { a, b }),
+    ...lines,
+    methodLine('method.seeHowManyFit', { sum }),
+  ]);
 }
 
-function byReciprocal(a: string, b: string): Method {
+function byReciprocal(a: WrittenNumber, b: WrittenNumber): Method {
   const [first, second] = [piecesOf(a), piecesOf(b)];
-  const flipped = { count: second.size, size: second.count };
-  const sum = `${piecesText(first)}/${piecesText(second)}=${piecesText(first)}*${piecesText(flipped)}`;
-  return {
-    name: 'methodName.flip',
-    lines: [
-      ...readyLines([a, b]),
-      methodLine('method.flip', { sum }),
-      ...acrossLines(first, flipped),
-    ],
-  };
+  const flipped = inPieces(second.size, second.count);
+  const sum = equation(`${first.plain}/${second.plain}`, `${first.plain}*${flipped.plain}`);
+  return createMethod('methodName.flip', undefined, [
+    ...readyLines([a, b]),
+    methodLine('method.flip', { sum }),
+    ...acrossLines(first, flipped),
+  ]);
 }
 
-const EASY_FRACTIONS: Readonly<Record<string, string | undefined>> = {
-  '0.5': '1|2',
-  '0.25': '1|4',
-  '0.75': '3|4',
-};
+const EASY_DECIMALS = ['0.5', '0.25', '0.75'];
 
 /** × 0.5 is a half of something, and ÷ 0.5 asks how many halves fit. */
-export function asEasyFraction(a: string, operator: BasicOperator, b: string): Method | undefined {
-  const [decimal, other] = operator === 'multiply' && EASY_FRACTIONS[a] ? [a, b] : [b, a];
-  const fraction = EASY_FRACTIONS[decimal];
-  if (!fraction || operator === 'add' || operator === 'subtract' || isZero(parseRational(other)))
+export function asEasyFraction(
+  a: WrittenNumber,
+  operator: BasicOperator,
+  b: WrittenNumber
+): Method | undefined {
+  const isEasy = ({ plain }: WrittenNumber): boolean => EASY_DECIMALS.includes(plain);
+  const [decimal, other] = operator === 'multiply' && isEasy(a) ? [a, b] : [b, a];
+  if (!isEasy(decimal) || operator === 'add' || operator === 'subtract' || isZero(other.value))
     return undefined;
+  const fraction = piecesOf(decimal);
   const inner = operator === 'multiply' ? ofAnAmount(fraction, other) : byFitting(other, fraction);
-  return (
-    inner &&
-    wrapMethod(
-      inner.name,
-      [methodLine('method.asOneFraction', { sum: `${decimal}=${fraction}` })],
-      inner,
-      []
-    )
-  );
+  return inner && withLines(readyLines([decimal]), inner);
 }
 
 /** Mixed numbers are worked as wholes and then parts, unless a whole would have to be cut up. */
-function wholesThenParts(a: string, operator: AdditiveOperator, b: string): Method | undefined {
-  const [first, second] = [a, b].map(fractionParts);
-  if (!first?.whole || !second?.whole) return undefined;
-  const parts = [first, second].map(({ numerator, denominator }) => `${numerator}|${denominator}`);
-  const part = OPERATE[operator](parseRational(parts[0]), parseRational(parts[1]));
-  const wholes = OPERATE[operator](parseRational(first.whole), parseRational(second.whole));
-  if (part.numerator < 0n || wholes.numerator < 0n) return undefined;
-  const opening = methodLine('method.wholesFirst', {
-    sum: numberSentence(parseRational(first.whole), operator, parseRational(second.whole)),
-  });
-  const closing = methodLine('method.putTogether', {
-    sum: numberSentence(wholes, 'add', part, fractionText),
-  });
-  return {
-    name: 'methodName.mixed',
-    picture: piesOf([a, b], KEY_SIGNS[operator]),
-    lines: [opening, ...bySameSize(parts[0], operator, parts[1]).lines, closing],
-  };
+function wholesThenParts(
+  a: WrittenNumber,
+  operator: AdditiveOperator,
+  b: WrittenNumber
+): Method | undefined {
+  if (!a.fraction?.whole || !b.fraction?.whole) return undefined;
+  const [first, second] = [a.fraction, b.fraction].map((mixed) => ({
+    wholes: whole(BigInt(mixed.whole)),
+    part: inPieces(BigInt(mixed.numerator), BigInt(mixed.denominator)),
+  }));
+  const part = OPERATE[operator](first.part.value, second.part.value);
+  const wholes = OPERATE[operator](first.wholes, second.wholes);
+  if (part.numerator < 0n || wholes.numerator < 0n || a.percent) return undefined;
+  const sum = numberSentence(first.wholes, operator, second.wholes);
+  return createMethod('methodName.mixed', piesOf([a, b], KEY_SIGNS[operator]), [
+    methodLine('method.wholesFirst', { sum }),
+    ...bySameSize(first.part, operator, second.part).lines,
+    methodLine('method.putTogether', { sum: numberSentence(wholes, 'add', part, fractionText) }),
+  ]);
 }
 
 /** Sharing a fraction among a whole number cuts each of its pieces smaller. */
-function byCutting(a: string, b: string): Method | undefined {
-  if (!/^\d+$/.test(b)) return undefined;
+function byCutting(a: WrittenNumber, b: WrittenNumber): Method | undefined {
+  if (!isCount(b)) return undefined;
   const { count, size } = piecesOf(a);
-  const result = { count, size: size * BigInt(b) };
-  const cut = piecesText({ ...result, count: count * BigInt(b) });
-  return {
-    name: 'methodName.share',
-    lines: [
-      {
-        ...methodLine('method.cutEachPiece', { b, sum: `${a}=${cut}` }),
-        picture: piesOf([a, cut], '='),
-      },
-      {
-        ...methodLine('method.sharePieces', { sum: `${cut}/${b}=${piecesText(result)}` }),
-        picture: piesOf([piecesText(result)]),
-      },
-      ...tidyLines(result),
-    ],
-  };
+  const cut = inPieces(count * b.value.numerator, size * b.value.numerator);
+  const cutting = methodLine('method.cutEachPiece', { b, sum: equation(a.plain, cut.plain) });
+  return createMethod('methodName.share', undefined, [
+    { ...cutting, picture: piesOf([a, cut], '=') },
+    ...resultLines('method.sharePieces', `${cut.plain}/${b.plain}`, inPieces(count, cut.size)),
+  ]);
 }
 
-export function fractionMethods(a: string, operator: BasicOperator, b: string): Method[] {
+export function fractionMethods(
+  a: WrittenNumber,
+  operator: BasicOperator,
+  b: WrittenNumber
+): Method[] {
   switch (operator) {
     case 'add':
       return [sideBySide(a, b) ?? wholesThenParts(a, operator, b) ?? bySameSize(a, operator, b)];
     case 'subtract':
       return [wholesThenParts(a, operator, b) ?? bySameSize(a, operator, b)];
     case 'multiply':
-      return withoutEmpty<Method>(ofAnAmount(a, b) ?? ofAnAmount(b, a), {
-        name: 'methodName.across',
-        lines: [...readyLines([a, b]), ...acrossLines(piecesOf(a), piecesOf(b))],
-      });
+      return withoutEmpty(ofAnAmount(a, b) ?? ofAnAmount(b, a), byMultiplyingAcross(a, b));
     case 'divide':
       return withoutEmpty(byFitting(a, b) ?? byCutting(a, b), byReciprocal(a, b));
   }
 }
-
-export const simplifyMethod = (fraction: string): Method => ({
-  name: 'methodName.simplify',
-  lines: [methodLine('method.sameAmount'), ...tidyLines(piecesOf(fraction))],
-});

@@ -2,10 +2,11 @@
 import { framesOf, minus, plus, type Rational } from '@/services/numbers';
 
 import {
+  createMethod,
   isWholeUpTo,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   whole,
 } from './method';
@@ -56,11 +57,11 @@ function addingLines(big: Rational, small: Rational): MethodLine[] {
 
 export function addOnFrames(big: Rational, small: Rational): Method | undefined {
   if (big.denominator !== 1n || !isWholeUpTo(plus(big, small), MOST_ON_FRAMES)) return undefined;
-  return {
-    name: 'methodName.frames',
-    picture: framesOf([big.numerator, 'first'], [small.numerator, 'second']),
-    lines: addingLines(big, small),
-  };
+  return createMethod(
+    'methodName.frames',
+    framesOf([big.numerator, 'first'], [small.numerator, 'second']),
+    addingLines(big, small)
+  );
 }
 
 const crossingOut = (a: Rational, b: Rational): MethodLine[] => [
@@ -74,7 +75,7 @@ export function takeOnFrames(a: Rational, b: Rational): Method | undefined {
   const overTen = minus(a, TEN);
   if (b.numerator >= 10n) {
     const picture = framesOf([b.numerator, 'gone'], [left, 'first']);
-    return { name: 'methodName.frames', picture, lines: crossingOut(a, b) };
+    return createMethod('methodName.frames', picture, crossingOut(a, b));
   }
   const lines =
     overTen.numerator > 0n && left < 10n
@@ -86,9 +87,5 @@ export function takeOnFrames(a: Rational, b: Rational): Method | undefined {
           }),
         ]
       : crossingOut(a, b);
-  return {
-    name: 'methodName.frames',
-    picture: framesOf([left, 'first'], [b.numerator, 'gone']),
-    lines,
-  };
+  return createMethod('methodName.frames', framesOf([left, 'first'], [b.numerator, 'gone']), lines);
 }

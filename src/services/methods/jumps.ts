@@ -17,9 +17,16 @@ import {
 } from '@/services/numbers';
 
 import { setAside } from './frames';
-import { isSame, isZero, type Method, methodLine, numberSentence, totalSentence } from './method';
-
-type AdditiveOperator = 'add' | 'subtract';
+import {
+  type AdditiveOperator,
+  createMethod,
+  isSame,
+  isZero,
+  type Method,
+  methodLine,
+  numberSentence,
+  totalSentence,
+} from './method';
 
 /** One jump for each place of `b`. The last one rests at a round number if it passes one. */
 function routeFor(a: Rational, operator: AdditiveOperator, b: Rational): Rational[] {
@@ -39,18 +46,8 @@ function bySingleJump(a: Rational, operator: AdditiveOperator, b: Rational): Met
   const place = leadingPlace(b);
   const digit = minus(floorTo(a, place), floorTo(a, place + 1));
   if (operator === 'add' && isZero(digit)) {
-    return {
-      name,
-      picture,
-      lines: [
-        methodLine('method.emptyPlace', {
-          a,
-          b,
-          place: { place },
-          sum: numberSentence(a, operator, b),
-        }),
-      ],
-    };
+    const values = { a, b, place: { place }, sum: numberSentence(a, operator, b) };
+    return createMethod(name, picture, [methodLine('method.emptyPlace', values)]);
   }
   const borrows = operator === 'subtract' && compare(digit, b) < 0;
   const kept = minus(a, borrows ? plus(digit, unitOf(place + 1)) : digit);
@@ -58,7 +55,7 @@ function bySingleJump(a: Rational, operator: AdditiveOperator, b: Rational): Met
   const marked = isSame(kept, OPERATE[operator](a, b))
     ? picture
     : withLandmark(picture, 'left', exactText(kept));
-  return { name, picture: marked, lines: setAside(a, kept, operator, b) };
+  return createMethod(name, marked, setAside(a, kept, operator, b));
 }
 
 export function byJumps(a: Rational, operator: AdditiveOperator, b: Rational): Method | undefined {
@@ -71,18 +68,14 @@ export function byJumps(a: Rational, operator: AdditiveOperator, b: Rational): M
       methodLine(`method.jump.${operator}`, { sum: numberSentence(route[at], operator, jump) })
     ),
   ];
-  return { name: `methodName.jumps.${operator}`, picture: jumpsThrough(route), lines };
+  return createMethod(`methodName.jumps.${operator}`, jumpsThrough(route), lines);
 }
 
 export function countUp(a: Rational, b: Rational): Method | undefined {
   const stops = stopsUpTo(b, a);
   if (stops.length < 3) return undefined;
-  return {
-    name: 'methodName.countUp',
-    picture: jumpsThrough(stops),
-    lines: [
-      methodLine('method.jumpUpTo', { a, b }),
-      methodLine('method.addJumps', { sum: totalSentence(gapsIn(stops)) }),
-    ],
-  };
+  return createMethod('methodName.countUp', jumpsThrough(stops), [
+    methodLine('method.jumpUpTo', { a, b }),
+    methodLine('method.addJumps', { sum: totalSentence(gapsIn(stops)) }),
+  ]);
 }

@@ -4,16 +4,17 @@ import {
   asDecimal,
   exactText,
   floorTo,
-  fractionParts,
   lastPlace,
   leadingPlace,
   LIMITS,
   lineBetween,
+  type Numeral,
+  parseNumber,
   parseRational,
-  partsOf,
   piesOf,
   placesIn,
   plus,
+  type Rational,
   squareOf,
   times,
   unitOf,
@@ -34,6 +35,7 @@ export interface PlacedDigit {
 }
 
 export interface Meaning {
+  readonly negative: boolean;
   /** Empty for a fraction, and for a number too long to take in digit by digit. */
   readonly digits: readonly PlacedDigit[];
   readonly amount?: Picture;
@@ -42,9 +44,7 @@ export interface Meaning {
 
 const MOST_PLACES = 15;
 
-function digitsOf(figures: string): PlacedDigit[] {
-  if (fractionParts(figures)) return [];
-  const size = parseRational(figures);
+function digitsOf(size: Rational): PlacedDigit[] {
   const places = placesIn(size);
   if (places.length > MOST_PLACES) return [];
   return places.map((place) => {
@@ -55,11 +55,11 @@ function digitsOf(figures: string): PlacedDigit[] {
   });
 }
 
-function lineAround(shown: string): Picture {
-  const unit = shown.endsWith('%') ? '%' : '';
-  const value = parseRational(shown.replace('%', ''));
+/** `value` is the number as it is read: 15 for 15%. */
+function lineAround({ plain: shown, percent, fraction }: Numeral, value: Rational): Picture {
+  const unit = percent ? '%' : '';
   const size = absRational(value);
-  const pieces = Number(fractionParts(partsOf(shown).figures)?.denominator);
+  const pieces = Number(fraction?.denominator);
   // 67 lies between tens and 1402 between hundreds, but a round 60 between 0 and 100.
   const near = Math.max(leadingPlace(size) - 1, Math.min(leadingPlace(size), 2));
   const place = pieces ? 0 : Math.max(near, lastPlace(size) + 1);
@@ -72,17 +72,17 @@ function lineAround(shown: string): Picture {
 }
 
 export function meaningOf(shown: string): Meaning {
-  const { figures, percent } = partsOf(shown);
-  const digits = digitsOf(figures);
-  const value = parseRational(shown);
-  const hundredths = `${exactText(times(value, unitOf(2)))}%`;
-  const square =
-    figures.includes('|') && !percent ? undefined : squareOf(hundredths, asDecimal(hundredths));
+  const number = parseNumber(shown);
+  const { value, negative, percent, fraction } = number;
+  const hundredths = times(value, unitOf(2));
+  const asRead = percent ? hundredths : value;
+  const shaded = `${exactText(hundredths)}%`;
+  const square = fraction && !percent ? undefined : squareOf(shaded, asDecimal(shaded));
+  const amount = percent ? undefined : (piesOf([number]) ?? amountPicture(value));
   return {
-    digits,
-    amount:
-      (percent ? undefined : (piesOf([shown]) ?? amountPicture(value))) ??
-      (square && { ...square, captions: [square.says] }),
-    line: lineAround(shown),
+    negative,
+    digits: fraction ? [] : digitsOf(absRational(asRead)),
+    amount: amount ?? (square && { ...square, captions: [square.says] }),
+    line: lineAround(number, asRead),
   };
 }

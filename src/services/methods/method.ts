@@ -7,6 +7,7 @@ import {
   plus,
   type Rational,
   rational,
+  type WrittenNumber,
   ZERO,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
@@ -21,41 +22,66 @@ import {
 } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-/** A short sentence. Its arithmetic is the value `sum`, an equation in plain form. */
+export type AdditiveOperator = 'add' | 'subtract';
+
+/** `30+20=50` and its right side, in plain form. */
+export type Equation = Readonly<Record<'plain' | 'result', string>>;
+
+/** A short sentence. Its arithmetic is the value `sum`, which ends at `result`. */
 export interface MethodLine extends Phrase {
+  readonly result?: string;
   readonly picture?: Picture;
 }
 
 export interface Method {
   readonly name: KeyTaking;
+  /** The step's answer in plain form, as the last line writes it. */
+  readonly result: string;
   readonly picture?: Picture;
-  /** The last line ends at the step's answer. */
   readonly lines: readonly MethodLine[];
+}
+
+type LineValue = PhraseValue | Rational | WrittenNumber | Equation;
+type Lines = readonly (MethodLine | false)[];
+
+function asPhraseValue(value: LineValue): PhraseValue {
+  if (typeof value !== 'object') return value;
+  if ('plain' in value) return value.plain;
+  return 'numerator' in value ? exactText(value) : value;
 }
 
 export function methodLine<Key extends MessageKey>(
   key: Key,
-  ...[values]: ValuesFor<Key, PhraseValue | Rational>
+  ...[given]: ValuesFor<Key, LineValue>
 ): MethodLine {
-  const written = Object.entries<PhraseValue | Rational>(values ?? {}).map(([name, value]) => [
-    name,
-    typeof value === 'object' && 'numerator' in value ? exactText(value) : value,
-  ]);
-  return phrase(key, ...([Object.fromEntries(written)] as ValuesFor<Key>));
+  const values: Readonly<Record<string, LineValue>> = given ?? {};
+  const written = Object.entries(values).map(([name, value]) => [name, asPhraseValue(value)]);
+  const line = phrase(key, ...([Object.fromEntries(written)] as ValuesFor<Key>));
+  const { sum } = values;
+  return typeof sum === 'object' && 'result' in sum ? { ...line, result: sum.result } : line;
+}
+
+export function createMethod(name: KeyTaking, picture: Picture | undefined, all: Lines): Method {
+  const lines = withoutEmpty(...all);
+  const [result] = lines.flatMap((line) => line.result ?? []).slice(-1);
+  return { name, result, picture, lines };
+}
+
+export function equation(left: string, result: string): Equation {
+  return { plain: `${left}=${result}`, result };
 }
 
 /** `a + b = c`, with c worked out. */
-export function numberSentence(
+export const numberSentence = (
   a: Rational,
   operator: BasicOperator,
   b: Rational,
   textOf: (value: Rational) => string = exactText
-): string {
-  return `${textOf(a)}${KEY_SIGNS[operator]}${asTerm(textOf(b))}=${textOf(OPERATE[operator](a, b))}`;
-}
+): Equation =>
+  equation(textOf(a) + KEY_SIGNS[operator] + asTerm(textOf(b)), textOf(OPERATE[operator](a, b)));
 
-export const totalSentence = (parts: readonly Rational[]): string =>
-  `${parts.map(exactText).join('+')}=${exactText(parts.reduce(plus, ZERO))}`;
+export const totalSentence = (parts: readonly Rational[]): Equation =>
+  equation(parts.map(exactText).join('+'), exactText(parts.reduce(plus, ZERO)));
 
 export const whole = (count: number | bigint): Rational => rational(BigInt(count));
 
@@ -73,18 +99,12 @@ export const smallerFirst = (a: Rational, b: Rational): [Rational, Rational] =>
 export const withoutEmpty = <Item>(...items: readonly (Item | false | undefined)[]): Item[] =>
   items.filter((item): item is Item => Boolean(item));
 
-/** A method that changes the numbers, hands them to an easier method, and changes the result back. */
-export const wrapMethod = (
-  name: KeyTaking,
-  opening: readonly MethodLine[],
-  inner: Method | undefined,
-  closing: readonly MethodLine[]
-): Method | undefined =>
-  inner && {
-    name,
-    picture:
-      inner.picture && name !== inner.name
-        ? { ...inner.picture, captions: [methodLine('picture.easierSum')] }
-        : inner.picture,
-    lines: [...opening, ...inner.lines, ...closing],
-  };
+export const withLines = (opening: Lines, method: Method, closing: Lines = []): Method =>
+  createMethod(method.name, method.picture, [...opening, ...method.lines, ...closing]);
+
+/** A method for easier numbers. Its caption warns that the picture does not show the sum itself. */
+export function viaEasierSum(method: Method, caption?: Phrase): Method {
+  const captions = [caption ?? methodLine('picture.easierSum')];
+  const picture = method.picture && { ...method.picture, captions };
+  return { ...method, name: 'methodName.easier', picture };
+}

@@ -3,7 +3,7 @@ import { digitAt, exactText, framesOf, type Rational, times } from '@/services/n
 import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-import { isWholeUpTo, isZero, methodLine } from './method';
+import { type Equation, isWholeUpTo, isZero, methodLine } from './method';
 
 export const MOST_ON_FRAMES = 20;
 export const LARGEST_TABLE = 12;
@@ -35,16 +35,12 @@ export function groupsOf(groups: Rational, each: bigint, left: bigint): Picture 
   };
 }
 
-export function gridOf(
-  down: readonly Rational[],
-  across: readonly Rational[],
-  sum: string
-): Picture {
+export function gridOf(down: Rational[], across: Rational[], sum: Equation): Picture {
   return {
     kind: 'grid',
     down: down.map(exactText),
     across: across.map(exactText),
     cells: down.map((row) => across.map((column) => exactText(times(row, column)))),
-    says: phrase('picture.grid', { sum }),
+    says: methodLine('picture.grid', { sum }),
   };
 }

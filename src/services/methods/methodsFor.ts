@@ -1,9 +1,9 @@
 /** Picks what a teacher would show for a step's very numbers. */
-import { OPERATE, parseRational, placesOf } from '@/services/numbers';
+import { OPERATE, parseNumber, placesOf } from '@/services/numbers';
 import type { BasicOperator, Step, StepOperation } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 
-import type { Method } from './method';
+import { type Method } from './method';
 import { hundredthsMethods, percentOfMethods } from './percents';
 import { powerMethods } from './powers';
 import { roughEstimate, roundMethods } from './rounding';
@@ -18,16 +18,19 @@ const isBasic = (work: StepOperation | null): work is BasicOperator =>
 /** Whether to offer "Show me how". It is quick, so that methods need not be built to know. */
 export function offersMethod({ operation, operands }: Step): boolean {
   if (operation === null) return false;
-  if (operands.some((text) => text.includes('~') || text.length > LONGEST_OPERAND)) return false;
-  if (operation === 'power') return powerMethods(operands[0], operands[1]).length > 0;
+  const numbers = operands.map(parseNumber);
+  if (numbers.some(({ approximate, plain }) => approximate || plain.length > LONGEST_OPERAND))
+    return false;
+  if (operation === 'power') return powerMethods(numbers[0], numbers[1]).length > 0;
+  if (operation === 'simplify') return simplifyMethods(numbers[0]).length > 0;
   const onSquare = operation === 'percentOf' || operation === 'hundredths';
-  return !onSquare || operands.every((text) => placesOf(parseRational(text)) < Infinity);
+  return !onSquare || numbers.every(({ value }) => placesOf(value) < Infinity);
 }
 
 /** "Show me how", the best first. */
 export function methodsFor(step: Step): Method[] {
   if (step.operation === null || !offersMethod(step)) return [];
-  const [a, b] = step.operands;
+  const [a, b] = step.operands.map(parseNumber);
   switch (step.operation) {
     case 'power':
       return powerMethods(a, b);
@@ -40,7 +43,7 @@ export function methodsFor(step: Step): Method[] {
     case 'simplify':
       return simplifyMethods(a);
     case 'round':
-      return roundMethods(a, b);
+      return roundMethods(a, Number(b.value.numerator));
     default:
       return basicMethods(a, step.operation, b);
   }
@@ -48,8 +51,8 @@ export function methodsFor(step: Step): Method[] {
 
 /** "About 20 × 5, so about 100", where the numbers are awkward. */
 export function roughEstimateFor({ operation, operands }: Step): Phrase | undefined {
+  if (!isBasic(operation)) return undefined;
+  const [a, b] = operands.map(parseNumber);
   // Rounding a fraction to a decimal would be a harder sum than the one it checks.
-  return isBasic(operation) && !operands.join().includes('|')
-    ? roughEstimate(parseRational(operands[0]), operation, parseRational(operands[1]))
-    : undefined;
+  return a.fraction || b.fraction ? undefined : roughEstimate(a.value, operation, b.value);
 }

@@ -11,18 +11,21 @@ import {
 } from '@/services/numbers';
 
 import {
+  createMethod,
+  type Equation,
   isSame,
   isWholeUpTo,
   isZero,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   smallerFirst,
   totalSentence,
+  viaEasierSum,
   whole,
+  withLines,
   withoutEmpty,
-  wrapMethod,
 } from './method';
 import { amountPicture, dotsOf, gridOf, groupsOf, LARGEST_TABLE } from './methodPictures';
 import { byMovingDigits, shifted, shiftSentence } from './scaling';
@@ -33,7 +36,7 @@ const MOST_CELL_LINES = 6;
 export const lotsOf = (
   lots: Rational,
   size: Rational
-): Record<'lots' | 'size' | 'times' | 'is' | 'total' | 'sum', Rational | string> => ({
+): Record<'lots' | 'size' | 'times' | 'is' | 'total' | 'sum', Rational | Equation | string> => ({
   lots,
   size,
   times: '*',
@@ -78,11 +81,11 @@ function byRows(small: Rational, big: Rational): Method | undefined {
   const [count, size] = small.numerator <= 5n ? [small, big] : [big, small];
   const rows = Number(count.numerator);
   const firstRows = rows === 5 || rows === 9 ? rows : ([10, 5, 2].find((easy) => easy < rows) ?? 1);
-  return {
-    name: 'methodName.rows',
-    picture: dotsOf(rows, Number(size.numerator), firstRows),
-    lines: rowLines(rows, size, firstRows),
-  };
+  return createMethod(
+    'methodName.rows',
+    dotsOf(rows, Number(size.numerator), firstRows),
+    rowLines(rows, size, firstRows)
+  );
 }
 
 function byGrid(a: Rational, b: Rational): Method | undefined {
@@ -109,11 +112,10 @@ function byGrid(a: Rational, b: Rational): Method | undefined {
             sum: totalSentence(down.map((row) => times(row, short))),
           }),
         ];
-  return {
-    name: 'methodName.grid',
-    picture: gridOf(down, across, numberSentence(a, 'multiply', b)),
-    lines: [methodLine('method.splitByPlace'), ...lines],
-  };
+  return createMethod('methodName.grid', gridOf(down, across, numberSentence(a, 'multiply', b)), [
+    methodLine('method.splitByPlace'),
+    ...lines,
+  ]);
 }
 
 /** 99 × 6 is 100 sixes less one six, and 4.99 is a cent short of 5. */
@@ -126,17 +128,17 @@ function byRoundingUp(near: Rational, other: Rational): Method | undefined {
     !isWholeUpTo(other, LARGEST_TABLE)
   )
     return undefined;
-  return {
-    name: 'methodName.roundUp',
-    picture: jumpsThrough([times(round, other), times(near, other)]),
-    lines: [
+  return createMethod(
+    'methodName.roundUp',
+    jumpsThrough([times(round, other), times(near, other)]),
+    [
       methodLine('method.almost', { near, round, sum: numberSentence(round, 'multiply', other) }),
       methodLine('method.tooMuch', { sum: numberSentence(extra, 'multiply', other) }),
       methodLine('method.takeOffExtra', {
         sum: numberSentence(times(round, other), 'subtract', times(extra, other)),
       }),
-    ],
-  };
+    ]
+  );
 }
 
 /** Leaves out points and trailing zeros, multiplies, and scales back. */
@@ -145,20 +147,16 @@ function byScaling(a: Rational, b: Rational): Method | undefined {
   if (scaled.length === 0) return undefined;
   const [first, second] = [a, b].map((factor) => shifted(factor, -lastPlace(factor)));
   const back = lastPlace(a) + lastPlace(b);
-  return wrapMethod(
-    'methodName.easier',
-    scaled.map((factor) =>
-      methodLine(lastPlace(factor) < 0 ? 'method.makeWhole' : 'method.makeSmaller', {
-        sum: shiftSentence(factor, -lastPlace(factor)),
-      })
-    ),
-    multiplyMethods(first, second)[0],
-    [
-      back === 0
-        ? methodLine('method.changesCancel', { sum: numberSentence(a, 'multiply', b) })
-        : methodLine('method.scaleBack', { sum: shiftSentence(times(first, second), back) }),
-    ]
+  const opening = scaled.map((factor) =>
+    methodLine(lastPlace(factor) < 0 ? 'method.makeWhole' : 'method.makeSmaller', {
+      sum: shiftSentence(factor, -lastPlace(factor)),
+    })
   );
+  return withLines(opening, viaEasierSum(multiplyMethods(first, second)[0]), [
+    back === 0
+      ? methodLine('method.changesCancel', { sum: numberSentence(a, 'multiply', b) })
+      : methodLine('method.scaleBack', { sum: shiftSentence(times(first, second), back) }),
+  ]);
 }
 
 export function multiplyMethods(a: Rational, b: Rational): Method[] {
@@ -166,16 +164,14 @@ export function multiplyMethods(a: Rational, b: Rational): Method[] {
   const sum = numberSentence(a, 'multiply', b);
   if (isZero(small)) {
     const lines = [methodLine('method.emptyGroups', { sum })];
-    return [
-      { name: 'methodName.zero', picture: groupsOf(big, 0n, 0n) ?? amountPicture(small), lines },
-    ];
+    return [createMethod('methodName.zero', groupsOf(big, 0n, 0n) ?? amountPicture(small), lines)];
   }
   if (isSame(a, ONE) || isSame(b, ONE)) {
     const lines = [
       methodLine('method.oneGroup', { size: times(a, b) }),
       methodLine('method.staysSame', { sum }),
     ];
-    return [{ name: 'methodName.one', picture: amountPicture(times(a, b)), lines }];
+    return [createMethod('methodName.one', amountPicture(times(a, b)), lines)];
   }
   const rows = byRows(small, big);
   const moved = byMovingDigits(small, 'multiply', big) ?? byMovingDigits(big, 'multiply', small);

@@ -8,21 +8,23 @@ import {
   minus,
   ONE,
   opposite,
-  parseRational,
   type Rational,
   rational,
   shareOf,
   squareOf,
   times,
+  type WrittenNumber,
 } from '@/services/numbers';
 import type { Fill, Picture } from '@/types/pictures';
 
 import {
+  createMethod,
+  equation,
   isSame,
   isZero,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
   totalSentence,
   whole,
@@ -74,10 +76,9 @@ function partLines(part: EasyPart, amount: Rational, last?: EasyPart): MethodLin
           parts,
           sum: numberSentence(amount, 'divide', parts),
         });
+  const all = equation(`100%*${exactText(amount)}`, exactText(amount));
   return withoutEmpty(
-    isSame(parts, ONE)
-      ? methodLine('method.allOfIt', { sum: `100%*${exactText(amount)}=${exactText(amount)}` })
-      : finding,
+    isSame(parts, ONE) ? methodLine('method.allOfIt', { sum: all }) : finding,
     !isSame(part.lots, ONE) &&
       methodLine('method.lotsOfPercent', {
         percent: percentText(rateOf(part)),
@@ -109,17 +110,17 @@ function partsPicture(rate: Rational, first: Rational, amount: Rational): Pictur
   );
 }
 
-export function percentOfMethods(percent: string, wholeText: string): Method[] {
-  const result = times(parseRational(percent), parseRational(wholeText));
-  const rate = times(absRational(parseRational(percent)), HUNDRED);
-  const amount = absRational(parseRational(wholeText));
+export function percentOfMethods(percent: WrittenNumber, of: WrittenNumber): Method[] {
+  const result = times(percent.value, of.value);
+  const rate = times(absRational(percent.value), HUNDRED);
+  const amount = absRational(of.value);
   const parts = easyParts(rate);
   const rates = parts.map(rateOf);
   const several = parts.length > 1;
   const lines = withoutEmpty(
     several &&
       methodLine('method.easyParts', {
-        sum: `${percentText(rate)}=${rates.map(percentText).join('+')}`,
+        sum: equation(percentText(rate), rates.map(percentText).join('+')),
       }),
     ...parts.flatMap((part, at) => partLines(part, amount, parts[at - 1])),
     several &&
@@ -131,14 +132,14 @@ export function percentOfMethods(percent: string, wholeText: string): Method[] {
         sum: numberSentence(opposite(ONE), 'multiply', absRational(result)),
       })
   );
-  return [{ name: 'methodName.easyParts', picture: partsPicture(rate, rates[0], amount), lines }];
+  return [createMethod('methodName.easyParts', partsPicture(rate, rates[0], amount), lines)];
 }
 
-export function hundredthsMethods(percent: string): Method[] {
-  const rate = times(parseRational(percent), HUNDRED);
+export function hundredthsMethods(percent: WrittenNumber): Method[] {
+  const rate = times(percent.value, HUNDRED);
   const lines = [
     methodLine('method.outOfHundred', { percent, rate }),
     methodLine('method.byHundred', { sum: numberSentence(rate, 'divide', HUNDRED) }),
   ];
-  return [{ name: 'methodName.easyParts', picture: squareOf(percent), lines }];
+  return [createMethod('methodName.easyParts', squareOf(percent.plain), lines)];
 }

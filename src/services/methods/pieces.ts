@@ -1,80 +1,72 @@
 /** Fractions as counts of pieces, and the lines that get them ready or tidy them up. */
 import {
-  fractionParts,
   fractionText,
   highestCommonFactor,
-  parseRational,
+  parseNumber,
   piesOf,
-  rational,
+  type WrittenNumber,
 } from '@/services/numbers';
+import type { KeyTaking } from '@/types/phrase';
 
-import { methodLine, type MethodLine, withoutEmpty } from './method';
+import { type Equation, equation, type MethodLine, methodLine, withoutEmpty } from './method';
 
-/** As written, not simplified: two quarters is 2 pieces of size 4. */
-export interface Pieces {
-  readonly count: bigint;
-  readonly size: bigint;
+/** One fraction, not simplified: two quarters is 2 pieces of size 4. */
+export type Pieces = WrittenNumber & Readonly<Record<'count' | 'size', bigint>>;
+
+export function inPieces(count: bigint, size: bigint): Pieces {
+  return { ...parseNumber(`${count}|${size}`), count, size };
 }
 
-export const piecesText = ({ count, size }: Pieces): string => `${count}|${size}`;
-
-export function piecesOf(text: string): Pieces {
-  const { numerator, denominator } = parseRational(text);
-  const size = BigInt(fractionParts(text)?.denominator ?? denominator);
-  return { count: (numerator * size) / denominator, size };
+export function piecesOf({ value, fraction, percent }: WrittenNumber): Pieces {
+  // The pieces of ½% are two-hundredths, not halves.
+  const size = fraction && !percent ? BigInt(fraction.denominator) : value.denominator;
+  return inPieces((value.numerator * size) / value.denominator, size);
 }
+
+/** Each number beside its pieces, where they are not written alike. */
+const rewritten = (numbers: WrittenNumber[], cut: Pieces[]): Equation[] =>
+  numbers.flatMap(({ plain }, at) =>
+    plain === cut[at].plain ? [] : equation(plain, cut[at].plain)
+  );
 
 /** Rewrites a whole number, a decimal or a mixed number as one fraction. */
-export function readyLines(texts: readonly string[]): MethodLine[] {
-  return texts
-    .filter((text) => text !== piecesText(piecesOf(text)))
-    .map((text) =>
-      methodLine('method.asOneFraction', { sum: `${text}=${piecesText(piecesOf(text))}` })
-    );
-}
+export const readyLines = (pair: WrittenNumber[]): MethodLine[] =>
+  rewritten(pair, pair.map(piecesOf)).map((sum) => methodLine('method.asOneFraction', { sum }));
 
 /** From a count of pieces to lowest terms, with any wholes taken out. */
-export function tidyLines(pieces: Pieces): MethodLine[] {
-  const factor = highestCommonFactor(pieces.count, pieces.size);
-  const value = rational(pieces.count, pieces.size);
-  const answer = fractionText(value);
-  const start = piecesText(pieces);
-  if (value.denominator === 1n)
-    return [methodLine('method.makesWhole', { sum: `${start}=${answer}` })];
-  const lowest = piecesText({ count: value.numerator, size: value.denominator });
+export function tidyLines(start: Pieces): MethodLine[] {
+  const answer = parseNumber(fractionText(start.value));
+  if (!answer.fraction)
+    return [methodLine('method.makesWhole', { sum: equation(start.plain, answer.plain) })];
+  const lowest = inPieces(start.value.numerator, start.value.denominator);
+  const factor = String(start.size / lowest.size);
   return withoutEmpty(
-    factor > 1n && {
-      ...methodLine('method.simplify', { factor: String(factor), sum: `${start}=${lowest}` }),
+    lowest.size < start.size && {
+      ...methodLine('method.simplify', { factor, sum: equation(start.plain, lowest.plain) }),
       picture: piesOf([start, lowest], '='),
     },
-    lowest !== answer && {
-      ...methodLine('method.takeOutWholes', { sum: `${lowest}=${answer}` }),
+    lowest.count > lowest.size && {
+      ...methodLine('method.takeOutWholes', { sum: equation(lowest.plain, answer.plain) }),
       picture: piesOf([answer]),
     }
   );
 }
 
+/** The line where a sum reaches a count of pieces, and those that tidy it. */
+export const resultLines = (key: KeyTaking<'sum'>, asked: string, result: Pieces): MethodLine[] => [
+  { ...methodLine(key, { sum: equation(asked, result.plain) }), picture: piesOf([result]) },
+  ...tidyLines(result),
+];
+
 /** Cuts two amounts into pieces of one size. */
-export function sameSize(
-  texts: readonly string[],
-  sign: string
-): { cut: Pieces[]; lines: MethodLine[] } {
-  const [a, b] = texts.map(piecesOf);
+export function sameSize(pair: WrittenNumber[], sign: string): [Pieces[], MethodLine[]] {
+  const [a, b] = pair.map(piecesOf);
   const size = (a.size * b.size) / highestCommonFactor(a.size, b.size);
-  const cut = [a, b].map((pieces) => ({ count: (pieces.count * size) / pieces.size, size }));
-  const pieces = { pieces: String(size) };
-  const recut = texts.flatMap((text, at) =>
-    text === piecesText(cut[at]) ? [] : [`${text}=${piecesText(cut[at])}`]
-  );
-  const lines = [
-    {
-      ...methodLine(a.size === b.size ? 'method.sameSize' : 'method.differentSizes'),
-      picture: piesOf(texts, sign),
-    },
-    ...recut.map((sum, at) => ({
-      ...methodLine('method.cutInto', { pieces, sum }),
-      picture: at === recut.length - 1 ? piesOf(cut.map(piecesText), sign) : undefined,
-    })),
-  ];
-  return { cut, lines };
+  const cut = [a, b].map((pieces) => inPieces((pieces.count * size) / pieces.size, size));
+  const opening = methodLine(a.size === b.size ? 'method.sameSize' : 'method.differentSizes');
+  const cutting = rewritten(pair, cut).map((sum, at, all) => ({
+    ...methodLine('method.cutInto', { pieces: { pieces: String(size) }, sum }),
+    picture: at === all.length - 1 ? piesOf(cut, sign) : undefined,
+  }));
+  return [cut, [{ ...opening, picture: piesOf(pair, sign) }, ...cutting]];
 }

@@ -1,111 +1,86 @@
 /** Powers written out as repeated multiplying, and roots as the question they answer. */
 import {
-  absRational,
   asTerm,
   dividedBy,
   exactText,
   fractionText,
   ONE,
-  parseRational,
+  parseNumber,
   piesOf,
+  placesOf,
   type Rational,
   repeated,
   times,
+  unsigned,
+  type WrittenNumber,
 } from '@/services/numbers';
 import { workOut } from '@/services/sums';
 import type { Picture } from '@/types/pictures';
 
 import {
+  createMethod,
+  equation,
   isWholeUpTo,
   type Method,
-  methodLine,
   type MethodLine,
+  methodLine,
   numberSentence,
-  withoutEmpty,
 } from './method';
 import { amountPicture, dotsOf, gridOf, LARGEST_TABLE } from './methodPictures';
 
 const MOST_FACTORS = 12n;
 
-const writtenOut = (text: string, count: bigint): string => repeated(asTerm(text), count).join('*');
+const writtenOut = ({ plain }: WrittenNumber, count: bigint): string =>
+  repeated(asTerm(plain), count).join('*');
 
 function squarePicture(side: Rational): Picture | undefined {
-  if (side.numerator <= 0n || exactText(side).includes('|')) return undefined;
+  if (side.numerator <= 0n || placesOf(side) === Infinity) return undefined;
   if (isWholeUpTo(side, LARGEST_TABLE))
     return dotsOf(Number(side.numerator), Number(side.numerator));
   return gridOf([side], [side], numberSentence(side, 'multiply', side));
 }
 
-function repeatLines(
-  base: string,
-  count: bigint,
-  textOf: (value: Rational) => string
-): MethodLine[] {
-  const power = `${asTerm(base)}^${count}`;
-  if (count === 1n) return [methodLine('method.powerOne', { sum: `${power}=${base}` })];
-  const lines = [
-    methodLine('method.writeOut', {
-      base,
-      lots: String(count),
-      sum: `${power}=${writtenOut(base, count)}`,
-    }),
-  ];
-  for (
-    let total = parseRational(base);
-    lines.length < count;
-    total = times(total, parseRational(base))
-  ) {
-    const sum = numberSentence(total, 'multiply', parseRational(base), textOf);
-    lines.push(
-      methodLine(lines.length === 1 ? 'method.multiply' : 'method.multiplyAgain', { sum })
-    );
+function repeatLines(base: WrittenNumber, count: bigint, textOf: typeof exactText): MethodLine[] {
+  const power = `${asTerm(base.plain)}^${count}`;
+  if (count === 1n) return [methodLine('method.powerOne', { sum: equation(power, base.plain) })];
+  const product = equation(power, writtenOut(base, count));
+  const lines = [methodLine('method.writeOut', { base, lots: String(count), sum: product })];
+  for (let total = base.value; lines.length < count; total = times(total, base.value)) {
+    const key = lines.length === 1 ? 'method.multiply' : 'method.multiplyAgain';
+    lines.push(methodLine(key, { sum: numberSentence(total, 'multiply', base.value, textOf) }));
   }
   return lines;
 }
 
-export function powerMethods(base: string, exponent: string): Method[] {
-  const { numerator: count, denominator: degree } = absRational(parseRational(exponent));
+export function powerMethods(base: WrittenNumber, exponent: WrittenNumber): Method[] {
+  const { numerator: count, denominator: degree } = unsigned(exponent).value;
   if (count > MOST_FACTORS || degree > MOST_FACTORS) return [];
   const name = 'methodName.writeOut';
-  const textOf = base.includes('|') ? fractionText : exactText;
+  const textOf = base.fraction ? fractionText : exactText;
   if (count === 0n) {
-    const sum = numberSentence(parseRational(base), 'divide', parseRational(base), textOf);
-    return [
-      {
-        name,
-        lines: [methodLine('method.powerDown', { base }), methodLine('method.powerZero', { sum })],
-      },
-    ];
+    const sum = numberSentence(base.value, 'divide', base.value, textOf);
+    const opening = methodLine('method.powerDown', { base });
+    return [createMethod(name, undefined, [opening, methodLine('method.powerZero', { sum })])];
   }
 
-  const root =
-    degree === 1n ? base : workOut({ mode: 'sum', text: `(${base})^(1/${degree})` }).result;
-  if (root.includes('~')) return [];
-  const power = repeated(parseRational(root), count).reduce(times);
-  const lines = withoutEmpty(
-    exponent[0] === '-' && methodLine('method.negativePower'),
+  const text = `(${base.plain})^(1/${degree})`;
+  const root = degree === 1n ? base : parseNumber(workOut({ mode: 'sum', text }).result);
+  if (root.approximate) return [];
+  const power = repeated(root.value, count).reduce(times);
+  const rooted = `${asTerm(base.plain)}^${count === 1n ? unsigned(exponent).plain : `1|${degree}`}`;
+  const product = equation(writtenOut(root, degree), base.plain);
+  const lines = [
+    exponent.negative && methodLine('method.negativePower'),
     degree > 1n && methodLine('method.meansRoot'),
-    degree > 1n &&
-      methodLine('method.findRoot', {
-        base,
-        lots: String(degree),
-        sum: `${writtenOut(root, degree)}=${base}`,
-      }),
-    degree > 1n &&
-      methodLine('method.so', {
-        sum: `${asTerm(base)}^${count === 1n ? exponent.replace('-', '') : `1|${degree}`}=${root}`,
-      }),
+    degree > 1n && methodLine('method.findRoot', { base, lots: String(degree), sum: product }),
+    degree > 1n && methodLine('method.so', { sum: equation(rooted, root.plain) }),
     ...(degree > 1n && count === 1n ? [] : repeatLines(root, count, textOf)),
-    exponent[0] === '-' &&
-      methodLine('method.oneOver', { sum: numberSentence(ONE, 'divide', power, textOf) })
-  );
-  const isSquare = count === 2n || (degree === 2n && count === 1n);
-  const picture = isSquare ? squarePicture(parseRational(root)) : amountPicture(power);
-  return [
-    {
-      name,
-      picture: exponent[0] === '-' ? piesOf([fractionText(dividedBy(ONE, power))]) : picture,
-      lines,
-    },
   ];
+  if (exponent.negative) {
+    const sum = numberSentence(ONE, 'divide', power, textOf);
+    const pies = piesOf([parseNumber(fractionText(dividedBy(ONE, power)))]);
+    return [createMethod(name, pies, [...lines, methodLine('method.oneOver', { sum })])];
+  }
+  const isSquare = count === 2n || (degree === 2n && count === 1n);
+  return [createMethod(name, isSquare ? squarePicture(root.value) : amountPicture(power), lines)];
 }

@@ -12,41 +12,42 @@ import {
   lineBetween,
   minus,
   OPERATE,
-  parseRational,
   plus,
   type Rational,
   rational,
+  roundForDisplay,
   times,
   toPlace,
   toSignificant,
   unitOf,
+  type WrittenNumber,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 
-import { isSame, isWholeUpTo, isZero, type Method, methodLine } from './method';
+import {
+  createMethod,
+  equation,
+  isSame,
+  isWholeUpTo,
+  isZero,
+  type Method,
+  methodLine,
+} from './method';
 import { LARGEST_TABLE } from './methodPictures';
 
-export function roundMethods(text: string, placesText: string): Method[] {
-  const places = Number(placesText);
-  const value = parseRational(text);
+export function roundMethods(number: WrittenNumber, places: number): Method[] {
+  const { value, plain } = number;
   const floor = floorTo(value, -places);
   const ceiling = plus(floor, unitOf(-places));
   const [low, high] = [floor, ceiling].map((end) => decimalText(end, places));
-  const shown = asDecimal(text).includes('~') ? asDecimal(text, places + 2) : text;
+  const shown = roundForDisplay(number).approximate ? asDecimal(plain, places + 2) : plain;
   const halfway = isSame(minus(value, floor), minus(ceiling, value));
-  const sum = `${shown}=~${decimalText(value, places)}`;
-  return [
-    {
-      name: 'methodName.line',
-      picture: lineBetween(low, shown, high),
-      lines: [
-        methodLine('picture.between', { low, high, value: shown }),
-        methodLine(halfway ? 'method.halfway' : 'method.nearer', { sum }),
-      ],
-    },
-  ];
+  const sum = equation(shown, `~${decimalText(value, places)}`);
+  const between = methodLine('picture.between', { low, high, value: shown });
+  const nearer = methodLine(halfway ? 'method.halfway' : 'method.nearer', { sum });
+  return [createMethod('methodName.line', lineBetween(low, shown, high), [between, nearer])];
 }
 
 /** A rough answer further out than this would mislead. */

@@ -11,12 +11,19 @@ import {
 import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-import { isSame, type Method, methodLine, numberSentence, withoutEmpty } from './method';
+import {
+  createMethod,
+  type Equation,
+  isSame,
+  type Method,
+  methodLine,
+  numberSentence,
+} from './method';
 
 /** Moves every digit `by` places to the left; a negative `by` moves them right. */
 export const shifted = (value: Rational, by: number): Rational => times(value, unitOf(by));
 
-export const shiftSentence = (value: Rational, by: number): string =>
+export const shiftSentence = (value: Rational, by: number): Equation =>
   numberSentence(value, by > 0 ? 'multiply' : 'divide', unitOf(Math.abs(by)));
 
 export function shiftChart(value: Rational, by: number): Picture {
@@ -45,15 +52,11 @@ export function byMovingDigits(
 
   const way = by > 0 ? 'left' : 'right';
   const gainsZeros = placesIn(result).length > placesIn(a).length;
-  return {
-    name: 'methodName.moveDigits',
-    picture: shiftChart(a, by),
-    lines: withoutEmpty(
-      methodLine(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
-      methodLine(`method.move.${way}`, { places: Math.abs(by), count: Math.abs(by) }),
-      methodLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', {
-        sum: numberSentence(a, operator, b),
-      })
-    ),
-  };
+  return createMethod('methodName.moveDigits', shiftChart(a, by), [
+    methodLine(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
+    methodLine(`method.move.${way}`, { places: Math.abs(by), count: Math.abs(by) }),
+    methodLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', {
+      sum: numberSentence(a, operator, b),
+    }),
+  ]);
 }

@@ -7,9 +7,10 @@ import {
   fractionText,
   jumpsThrough,
   OPERATE,
-  parseRational,
   type Rational,
+  unsigned,
   withLandmark,
+  type WrittenNumber,
   ZERO,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
@@ -18,20 +19,22 @@ import type { KeyTaking } from '@/types/phrase';
 
 import { addMethods, byZeroRule, subtractMethods } from './adding';
 import { divideMethods } from './dividing';
-import { asEasyFraction, fractionMethods, simplifyMethod } from './fractions';
+import { asEasyFraction, fractionMethods } from './fractions';
 import {
+  type AdditiveOperator,
+  createMethod,
+  equation,
   isWholeUpTo,
   isZero,
   type Method,
   methodLine,
-  type MethodLine,
   numberSentence,
+  withLines,
   withoutEmpty,
 } from './method';
 import { MOST_ON_FRAMES } from './methodPictures';
 import { multiplyMethods } from './multiplying';
-
-type AdditiveOperator = 'add' | 'subtract';
+import { piecesOf, tidyLines } from './pieces';
 
 const DECIMAL_METHODS = {
   add: addMethods,
@@ -40,25 +43,17 @@ const DECIMAL_METHODS = {
   divide: divideMethods,
 } as const;
 
-const sizeText = (text: string): string => text.replace('-', '');
-
-function sizeMethods(a: string, operator: BasicOperator, b: string): Method[] {
-  const [first, second] = [sizeText(a), sizeText(b)];
-  if (a.includes('|') || b.includes('|')) return fractionMethods(first, operator, second);
-  const methods = DECIMAL_METHODS[operator](parseRational(first), parseRational(second));
+function sizeMethods(a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): Method[] {
+  const [first, second] = [unsigned(a), unsigned(b)];
+  if (a.fraction || b.fraction) return fractionMethods(first, operator, second);
+  const methods = DECIMAL_METHODS[operator](first.value, second.value);
   return withoutEmpty(asEasyFraction(first, operator, second), ...methods).slice(0, 2);
 }
 
-const opened = (opening: readonly MethodLine[], method: Method): Method => ({
-  ...method,
-  lines: [...opening, ...method.lines],
-});
-
 /** Ends a method that found the size of the answer with the line that gives it its sign. */
 function signed(method: Method, key: KeyTaking<'sum'>, asked: string, negative: boolean): Method {
-  const size = String(method.lines[method.lines.length - 1].values?.sum).split('=')[1];
-  const sum = `${asked}=${negative ? '-' : ''}${size}`;
-  return { ...method, lines: [...method.lines, methodLine(key, { sum })] };
+  const sum = equation(asked, (negative ? '-' : '') + method.result);
+  return withLines([], method, [methodLine(key, { sum })]);
 }
 
 /** `size` is positive, and the start or the end is below zero. */
@@ -73,7 +68,7 @@ function alongLine(start: Rational, operator: AdditiveOperator, size: Rational):
       methodLine('method.stillToGo', { sum: numberSentence(size, 'subtract', absRational(start)) }),
       methodLine('method.pastZero', { sum: numberSentence(ZERO, operator, absRational(end)) }),
     ];
-    return { name, picture: jumpsThrough([start, ZERO, end]), lines };
+    return createMethod(name, jumpsThrough([start, ZERO, end]), lines);
   }
   const jump = jumpsThrough([start, end]);
   const touchesZero = isZero(start) || isZero(end);
@@ -82,26 +77,22 @@ function alongLine(start: Rational, operator: AdditiveOperator, size: Rational):
     operator === 'add' ? 'subtract' : 'add',
     size
   );
-  return {
-    name,
-    picture: touchesZero ? jump : withLandmark(jump, 'right', '0'),
-    lines: [
-      opening,
-      methodLine(`method.distance.${operator}`, { sum: distance }),
-      methodLine(isZero(end) ? 'method.so' : 'method.belowZero', {
-        sum: numberSentence(start, operator, size),
-      }),
-    ],
-  };
+  return createMethod(name, touchesZero ? jump : withLandmark(jump, 'right', '0'), [
+    opening,
+    methodLine(`method.distance.${operator}`, { sum: distance }),
+    methodLine(isZero(end) ? 'method.so' : 'method.belowZero', {
+      sum: numberSentence(start, operator, size),
+    }),
+  ]);
 }
 
 /** `b` is positive. */
-function moveMethods(a: string, operator: AdditiveOperator, b: string): Method[] {
-  const [start, size] = [parseRational(a), parseRational(b)];
+function moveMethods(a: WrittenNumber, operator: AdditiveOperator, b: WrittenNumber): Method[] {
+  const [start, size] = [a.value, b.value];
   const end = OPERATE[operator](start, size);
   if (start.numerator >= 0n && end.numerator >= 0n) return sizeMethods(a, operator, b);
 
-  const onLine = !`${a}${b}`.includes('|') && alongLine(start, operator, size);
+  const onLine = !a.fraction && !b.fraction && alongLine(start, operator, size);
   // For small numbers the sign rule only invites turning 3 − 8 into 8 − 3.
   const easy = [absRational(start), size].every((value) => isWholeUpTo(value, MOST_ON_FRAMES));
   if (onLine && (easy || isZero(start) || isZero(end))) return [onLine];
@@ -112,59 +103,45 @@ function moveMethods(a: string, operator: AdditiveOperator, b: string): Method[]
   const verdict = (['method.belowZero', 'method.so', 'method.aboveZero'] as const)[
     compare(end, ZERO) + 1
   ];
-  const bySizes = opened(
-    [methodLine(together ? 'method.sameWay' : 'method.oppositeWays')],
-    signed(
-      { ...inner, name: 'methodName.signRule' },
-      verdict,
-      a + KEY_SIGNS[operator] + b,
-      end.numerator < 0n
-    )
-  );
-  return withoutEmpty(onLine, bySizes);
+  const asked = a.plain + KEY_SIGNS[operator] + b.plain;
+  const opening = methodLine(together ? 'method.sameWay' : 'method.oppositeWays');
+  const bySizes = withLines([opening], signed(inner, verdict, asked, end.numerator < 0n));
+  return withoutEmpty<Method>(onLine, { ...bySizes, name: 'methodName.signRule' });
 }
 
-export function basicMethods(a: string, operator: BasicOperator, b: string): Method[] {
-  const asked = a + KEY_SIGNS[operator] + asTerm(b);
-  const [first, second] = [parseRational(a), parseRational(b)];
+export function basicMethods(
+  a: WrittenNumber,
+  operator: BasicOperator,
+  b: WrittenNumber
+): Method[] {
+  const asked = a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
   if (operator === 'multiply' || operator === 'divide') {
     const methods = sizeMethods(a, operator, b);
-    if ((first.numerator > 0n && second.numerator > 0n) || isZero(first) || isZero(second))
-      return methods;
-    const differ = first.numerator * second.numerator < 0n;
+    if ((!a.negative && !b.negative) || isZero(a.value) || isZero(b.value)) return methods;
+    const differ = a.negative !== b.negative;
     const rule = differ ? 'method.oneNegative' : 'method.twoNegatives';
-    return methods.map((method) =>
-      opened([methodLine('method.sizesFirst')], signed(method, rule, asked, differ))
-    );
+    const opening = methodLine('method.sizesFirst');
+    return methods.map((method) => withLines([opening], signed(method, rule, asked, differ)));
   }
-  if (isZero(second) && !a.includes('|')) return [byZeroRule(first, operator)];
-  if (second.numerator >= 0n) return moveMethods(a, operator, b);
+  if (isZero(b.value) && !a.fraction) return [byZeroRule(a.value, operator)];
+  if (!b.negative) return moveMethods(a, operator, b);
   const turned = operator === 'add' ? 'subtract' : 'add';
-  const sum = `${asked}=${a}${KEY_SIGNS[turned]}${sizeText(b)}`;
-  const opening = [methodLine(`method.negative.${operator}`, { sum })];
-  return moveMethods(a, turned, sizeText(b)).map((method) => opened(opening, method));
+  const sum = equation(asked, a.plain + KEY_SIGNS[turned] + unsigned(b).plain);
+  const opening = methodLine(`method.negative.${operator}`, { sum });
+  return moveMethods(a, turned, unsigned(b)).map((method) => withLines([opening], method));
 }
 
-export function negateMethods(text: string): Method[] {
-  const value = parseRational(text);
-  const size = sizeText(text);
-  return [
-    {
-      name: 'methodName.line',
-      picture: jumpsThrough(
-        [value, ZERO, absRational(value)],
-        text.includes('|') ? fractionText : exactText
-      ),
-      lines: [
-        methodLine('method.signMeansOpposite'),
-        methodLine('method.otherSide', { sum: `-(${text})=${size}` }),
-      ],
-    },
-  ];
+export function negateMethods(number: WrittenNumber): Method[] {
+  const { value, plain, fraction } = number;
+  const line = jumpsThrough([value, ZERO, absRational(value)], fraction ? fractionText : exactText);
+  const sum = equation(`-(${plain})`, unsigned(number).plain);
+  const lines = [methodLine('method.signMeansOpposite'), methodLine('method.otherSide', { sum })];
+  return [createMethod('methodName.line', line, lines)];
 }
 
-export function simplifyMethods(text: string): Method[] {
-  const method = simplifyMethod(sizeText(text));
-  if (text.endsWith('%') || method.lines.length < 2) return [];
-  return [text[0] === '-' ? signed(method, 'method.signStays', text, true) : method];
+export function simplifyMethods(number: WrittenNumber): Method[] {
+  const lines = [methodLine('method.sameAmount'), ...tidyLines(piecesOf(unsigned(number)))];
+  if (number.percent || lines.length < 2) return [];
+  const method = createMethod('methodName.simplify', undefined, lines);
+  return [number.negative ? signed(method, 'method.signStays', number.plain, true) : method];
 }

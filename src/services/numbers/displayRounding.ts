@@ -1,47 +1,54 @@
-/** Rounding for display. Plain form goes in and comes out, with `~` where the value changed. */
+/** Rounding for display, with `~` where the value changed. */
 import { LIMITS } from './limits';
-import { decimalText, figuresValue, fractionText, partsOf, placesOf } from './plainForm';
+import {
+  decimalText,
+  figuresValue,
+  fractionText,
+  type Numeral,
+  parseNumeral,
+  placesOf,
+  writeNumeral,
+} from './plainForm';
 import { compare, leadingPlace, type Rational, rounded } from './rational';
 
 const PLACES_SHOWN_WHOLE = 12;
 const ROUNDED_DIGITS = 4;
 
-/** Four places, or more where that is needed to reach four significant digits. */
-const placesToShow = (size: Rational): number =>
-  Math.max(ROUNDED_DIGITS, ROUNDED_DIGITS - 1 - leadingPlace(size));
-
-function autoPlaces(size: Rational, approximate: boolean): number {
+/** All of a short exact decimal. Otherwise four, or enough to reach four significant digits. */
+export function shownPlaces(size: Rational, approximate: boolean): number {
   const places = placesOf(size);
-  if (approximate) return Math.min(places, placesToShow(size));
-  return places <= PLACES_SHOWN_WHOLE ? places : placesToShow(size);
+  const cut = Math.max(ROUNDED_DIGITS, ROUNDED_DIGITS - 1 - leadingPlace(size));
+  if (approximate) return Math.min(places, cut);
+  return places <= PLACES_SHOWN_WHOLE ? places : cut;
 }
 
 /** A number as a decimal: to fixed places, or by the automatic rule where `places` is null. */
-export function asDecimal(plain: string, places: number | null = null): string {
-  const { negative, approximate, percent, figures } = partsOf(plain);
-  const size = figuresValue(figures);
-  const kept = places ?? autoPlaces(size, approximate);
+export function roundForDisplay(numeral: Numeral, places: number | null = null): Numeral {
+  const size = figuresValue(numeral);
+  const kept = places ?? shownPlaces(size, numeral.approximate);
   const shown = rounded(size, kept);
-  const sign = negative && shown.numerator !== 0n ? '-' : '';
-  const mark = approximate || compare(shown, size) !== 0 ? '~' : '';
-  return sign + mark + decimalText(shown, kept) + (percent ? '%' : '');
+  const negative = numeral.negative && shown.numerator !== 0n;
+  const approximate = numeral.approximate || compare(shown, size) !== 0;
+  return writeNumeral({ ...numeral, negative, approximate, figures: decimalText(shown, kept) });
 }
+
+export const asDecimal = (plain: string, places: number | null = null): string =>
+  roundForDisplay(parseNumeral(plain), places).plain;
 
 /** A final answer. Fixed places win over fractions, and an inexact value is never a fraction. */
 export function asAnswer(plain: string, inFractions: boolean, places: number | null): string {
-  const { negative, approximate, percent, figures } = partsOf(plain);
-  if (!inFractions || approximate || places !== null) return asDecimal(plain, places);
-  return (negative ? '-' : '') + fractionText(figuresValue(figures)) + (percent ? '%' : '');
+  const numeral = parseNumeral(plain);
+  if (!inFractions || numeral.approximate || places !== null) return asDecimal(plain, places);
+  return writeNumeral({ ...numeral, figures: fractionText(figuresValue(numeral)) }).plain;
 }
 
 /** Every number of a middle step. What is short enough to read stays as it was typed. */
-export function asWorking(text: string, inFractions: boolean): string {
-  return text.replace(/~?[\d.|]+/g, (number) => {
-    if (number[0] === '~') return asDecimal(number);
-    const size = figuresValue(number);
-    const stays = number.includes('|')
+export const asWorking = (text: string, inFractions: boolean): string =>
+  text.replace(/~?[\d.|]+/g, (plain) => {
+    const numeral = parseNumeral(plain);
+    const size = figuresValue(numeral);
+    const stays = numeral.fraction
       ? inFractions || (size.denominator <= LIMITS.pieBottom && placesOf(size) === Infinity)
       : placesOf(size) <= PLACES_SHOWN_WHOLE;
-    return stays ? number : asDecimal(number);
+    return stays && !numeral.approximate ? plain : roundForDisplay(numeral).plain;
   });
-}

@@ -3,7 +3,13 @@ import { phrase, type PhraseValue } from '@/types/phrase';
 import type { Fill, PictureOf, PieAmount, Portion } from '@/types/pictures';
 
 import { LIMITS } from './limits';
-import { exactText, fractionParts, parseRational, partsOf } from './plainForm';
+import {
+  exactText,
+  parseNumber,
+  parseNumeral,
+  parseRational,
+  type WrittenNumber,
+} from './plainForm';
 import { absRational, compare, minus, ONE, type Rational, rational, shareOf } from './rational';
 
 export const listOf = (list: readonly PhraseValue[]): PhraseValue => ({ list, joiner: ',' });
@@ -14,49 +20,35 @@ export const inTurn = (list: readonly PhraseValue[]): PhraseValue => ({ list, jo
 export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
   new Array<Item>(Number(count)).fill(item);
 
-export function fitsPie(plain: string): boolean {
-  const { negative, percent, figures } = partsOf(plain);
-  const fraction = fractionParts(figures);
-  return (
-    !negative && !percent && fraction !== null && Number(fraction.denominator) <= LIMITS.pieBottom
-  );
-}
+export const fitsPie = ({ negative, percent, fraction }: WrittenNumber): boolean =>
+  !negative && !percent && fraction !== null && Number(fraction.denominator) <= LIMITS.pieBottom;
 
-export const fitsSquare = (plain: string): boolean =>
-  plain[plain.length - 1] === '%' && plain[0] !== '-' && compare(parseRational(plain), ONE) <= 0;
+export const fitsSquare = ({ negative, percent, value }: WrittenNumber): boolean =>
+  percent && !negative && compare(value, ONE) <= 0;
 
 /** Keeps the pieces as they were written, so two quarters is not drawn as a half. */
-function pieAmount(text: string): PieAmount {
-  const pieces = BigInt(fractionParts(text)?.denominator ?? 1);
-  const { numerator, denominator } = parseRational(text);
-  const count = (numerator * pieces) / denominator;
-  return {
-    text,
-    wholes: String(count / pieces),
-    filled: Number(count % pieces),
-    pieces: Number(pieces),
-  };
+function pieAmount({ plain, fraction, value }: WrittenNumber): PieAmount {
+  const pieces = BigInt(fraction?.denominator ?? 1);
+  const count = (value.numerator * pieces) / value.denominator;
+  const wholes = String(count / pieces);
+  return { text: plain, wholes, filled: Number(count % pieces), pieces: Number(pieces) };
 }
 
-export function piesOf(fractions: readonly string[], sign?: string): PictureOf<'pies'> | undefined {
+export function piesOf(fractions: WrittenNumber[], sign?: string): PictureOf<'pies'> | undefined {
   if (fractions.length === 0 || !fractions.every(fitsPie)) return undefined;
-  return {
-    kind: 'pies',
-    amounts: fractions.map(pieAmount),
-    sign,
-    says: phrase('picture.pies', { amounts: inTurn(fractions) }),
-  };
+  const says = phrase('picture.pies', { amounts: inTurn(fractions.map(({ plain }) => plain)) });
+  return { kind: 'pies', amounts: fractions.map(pieAmount), sign, says };
 }
 
-export function squareOf(
-  percent: string,
-  shown: string = percent
-): PictureOf<'square'> | undefined {
+export function squareOf(exact: string, shown: string = exact): PictureOf<'square'> | undefined {
+  const percent = parseNumber(exact);
   if (!fitsSquare(percent)) return undefined;
+  const { approximate, figures } = parseNumeral(shown);
+  const says = phrase('picture.square', { shaded: (approximate ? '~' : '') + figures });
   return {
     kind: 'square',
-    portions: [{ share: shareOf(parseRational(percent), ONE), fill: 'first' }],
-    says: phrase('picture.square', { shaded: shown.slice(0, -1) }),
+    portions: [{ share: shareOf(percent.value, ONE), fill: 'first' }],
+    says,
   };
 }
 
@@ -64,11 +56,7 @@ export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'fram
   const counters = amounts.flatMap(([count, fill]) => repeated(fill, count));
   const gone = String(counters.filter((fill) => fill === 'gone').length);
   const key = gone === '0' ? 'picture.frames' : 'picture.framesCrossed';
-  return {
-    kind: 'frames',
-    counters,
-    says: phrase(key, { all: String(counters.length), gone }),
-  };
+  return { kind: 'frames', counters, says: phrase(key, { all: String(counters.length), gone }) };
 }
 
 /** A number line through the stops, given in the order they are visited. */

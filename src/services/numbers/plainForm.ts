@@ -4,32 +4,48 @@
  */
 import {
   absBigInt,
+  absRational,
   dividedBy,
   fromUnits,
   HUNDRED,
+  opposite,
   type Rational,
   rational,
   roundedUnits,
   tenTo,
+  times,
 } from './rational';
 
-export interface NumberParts {
-  readonly negative: boolean;
+export interface Quantity {
+  /** For a percentage, its hundredths: 15% holds 0.15. */
+  readonly value: Rational;
   readonly approximate: boolean;
   readonly percent: boolean;
-  /** What is left: digits with their point or fraction bars. */
-  readonly figures: string;
 }
 
-export function partsOf(plain: string): NumberParts {
+/** How a number is written. It may be half typed, as `1|` is, and so have no value yet. */
+export interface Numeral extends Omit<Quantity, 'value'> {
+  readonly plain: string;
+  readonly negative: boolean;
+  /** The digits, with their point or fraction bars. */
+  readonly figures: string;
+  readonly fraction: FractionParts | null;
+}
+
+export type WrittenNumber = Numeral & Quantity;
+
+export function parseNumeral(plain: string): Numeral {
   const negative = plain[0] === '-';
   const approximate = plain[negative ? 1 : 0] === '~';
   const percent = plain[plain.length - 1] === '%';
-  const figures = plain.slice(
-    Number(negative) + Number(approximate),
-    plain.length - Number(percent)
-  );
-  return { negative, approximate, percent, figures };
+  const figures = plain.slice(Number(negative) + Number(approximate), percent ? -1 : undefined);
+  return { plain, negative, approximate, percent, figures, fraction: fractionParts(figures) };
+}
+
+export function writeNumeral(parts: Omit<Numeral, 'plain' | 'fraction'>): Numeral {
+  const { negative, approximate, percent, figures } = parts;
+  const plain = (negative ? '-' : '') + (approximate ? '~' : '') + figures + (percent ? '%' : '');
+  return { plain, negative, approximate, percent, figures, fraction: fractionParts(figures) };
 }
 
 /** Whole digits in groups of three, counted from the right. */
@@ -50,14 +66,11 @@ export function fractionParts(figures: string): FractionParts | null {
 }
 
 /** The value of well-formed figures. The caller makes sure that a denominator is not zero. */
-export function figuresValue(figures: string): Rational {
-  const fraction = fractionParts(figures);
+export function figuresValue({ figures, fraction }: Numeral): Rational {
   if (fraction) {
     const denominator = BigInt(fraction.denominator);
-    return rational(
-      BigInt(fraction.whole || 0) * denominator + BigInt(fraction.numerator),
-      denominator
-    );
+    const wholes = BigInt(fraction.whole) * denominator;
+    return rational(wholes + BigInt(fraction.numerator), denominator);
   }
   const point = figures.indexOf('.');
   if (point < 0) return rational(BigInt(figures));
@@ -67,16 +80,33 @@ export function figuresValue(figures: string): Rational {
 
 const WELL_FORMED = /^-?~?(\d+(\.\d*)?|\.\d+|(\d+\|)?\d+\|0*[1-9]\d*)%?$/;
 
-/** Whether the text is a single finished number in plain form, which `parseRational` can read. */
+/** Whether the text is a single finished number in plain form, which `parseNumber` can read. */
 export const isPlainNumber = (text: string): boolean => WELL_FORMED.test(text);
 
-/** `15%` has the value 0.15. */
-export function parseRational(plain: string): Rational {
-  const { negative, percent, figures } = partsOf(plain);
-  const { numerator, denominator } = figuresValue(figures);
-  const value = { numerator: negative ? -numerator : numerator, denominator };
-  return percent ? dividedBy(value, HUNDRED) : value;
+function signedValue(numeral: Numeral): Rational {
+  const size = numeral.percent ? dividedBy(figuresValue(numeral), HUNDRED) : figuresValue(numeral);
+  return numeral.negative ? opposite(size) : size;
 }
+
+export function withValue(numeral: Numeral, value: Rational = signedValue(numeral)): WrittenNumber {
+  // Copied by name, as a spread here makes every sum a fifth slower.
+  const { plain, negative, approximate, percent, figures, fraction } = numeral;
+  return { plain, negative, approximate, percent, figures, fraction, value };
+}
+
+export const parseNumber = (plain: string): WrittenNumber => withValue(parseNumeral(plain));
+
+export const parseRational = (plain: string): Rational => parseNumber(plain).value;
+
+/** Written with digits alone, as a count of things is. */
+export const isCount = ({ plain }: Numeral): boolean => /^\d+$/.test(plain);
+
+/** The same figures with the other sign. Zero has none. */
+export const negated = (number: WrittenNumber): WrittenNumber =>
+  withValue(writeNumeral({ ...number, negative: number.value.numerator > 0n }));
+
+export const unsigned = (number: WrittenNumber): WrittenNumber =>
+  number.negative ? negated(number) : number;
 
 /** How many decimal places the value has; Infinity if it never ends. */
 export function placesOf({ denominator }: Rational): number {
@@ -110,4 +140,13 @@ export function exactText(value: Rational): string {
   if (value.denominator === 1n) return String(value.numerator);
   const places = placesOf(value);
   return places === Infinity ? fractionText(value) : decimalText(value, places);
+}
+
+/** Exact. An approximate value is never written as a fraction. */
+export function writeNumber(quantity: Quantity, inFractions: boolean): WrittenNumber {
+  const { value, approximate, percent } = quantity;
+  const size = absRational(percent ? times(value, HUNDRED) : value);
+  const figures = inFractions && !approximate ? fractionText(size) : exactText(size);
+  const negative = value.numerator < 0n;
+  return withValue(writeNumeral({ negative, approximate, percent, figures }), value);
 }

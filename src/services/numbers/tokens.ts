@@ -1,12 +1,13 @@
 /** Cuts a sum in plain form into numbers and single signs. The sum may be unfinished. */
 import type { TextRange } from '@/types/outcome';
 
-import { isPlainNumber } from './plainForm';
+import { isPlainNumber, type Numeral, parseNumeral } from './plainForm';
 
 export interface Token extends TextRange {
   readonly text: string;
   /** `sign` is a minus that makes what follows negative; `mark` is any other character. */
   readonly kind: 'number' | 'sign' | 'mark';
+  readonly numeral: Numeral | null;
   readonly startsValue: boolean;
   readonly endsValue: boolean;
 }
@@ -33,14 +34,16 @@ export function tokenise(text: string): Token[] {
     const own = text.slice(start, end);
     const startsValue = kind !== 'mark' || own === '(' || own === '?';
     const endsValue = kind === 'number' || own === ')' || own === '?' || own === '%';
-    previous = { text: own, kind, start, end, startsValue, endsValue };
+    const numeral = kind === 'number' ? parseNumeral(own) : null;
+    previous = { text: own, kind, numeral, start, end, startsValue, endsValue };
     tokens.push(previous);
   }
   return tokens;
 }
 
 /** A number as it stands after an operator: a negative one goes in brackets. */
-export const asTerm = (plain: string): string => (plain[0] === '-' ? `(${plain})` : plain);
+export const asTerm = (plain: string): string =>
+  parseNumeral(plain).negative ? `(${plain})` : plain;
 
 /** The earlier answer inside a sum, with any % that was typed after it. */
 export const previousAnswerToken = (

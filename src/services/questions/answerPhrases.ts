@@ -4,6 +4,7 @@ import {
   asDecimal,
   asWorking,
   fractionParts,
+  parseNumeral,
   previousAnswerToken,
   tokenise,
 } from '@/services/numbers';
@@ -50,12 +51,12 @@ export function ruleOf({ rule }: Step, inFractions: boolean): Phrase {
 export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
   if (step.line) return [step.line];
   const now = phrase('workings.nowWeHave', { sum: asWorking(step.after, inFractions) });
-  if (step.pictogram === 'balance') {
-    const [left, right] = asWorking(step.before, inFractions).split('=');
+  if (step.balance) {
+    const [left, right] = step.balance.sides.map((side) => asWorking(side, inFractions));
     return [phrase('picture.balance', { left, right }), now];
   }
   // "10% equals 8" would be false, and the rule has already said it in full.
-  if (step.ruleKey === 'rule.share') return [now];
+  if (step.ruleGivesResult) return [now];
   const part = step.before.slice(step.highlightStart, step.highlightEnd);
   const result = step.after.slice(step.resultStart, step.resultEnd);
   const change = `${asWorking(part, inFractions)}=${step.operation === 'round' ? '~' : ''}${asWorking(result, inFractions)}`;
@@ -65,8 +66,8 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
 /** Links a last step that ends in a fraction to the decimal that is given as the answer. */
 export function closingDecimal(step: Step, { steps, inFractions }: Explained): Phrase | null {
   if (inFractions || step.line || step.index < steps.length - 1) return null;
-  const result = step.after.slice(step.resultStart, step.resultEnd).replace(/[()]/g, '');
-  return asWorking(result, false).includes('|')
+  const result = step.after.slice(step.resultStart, step.resultEnd);
+  return parseNumeral(asWorking(result, false)).fraction
     ? phrase('workings.asDecimal', { number: asDecimal(result) })
     : null;
 }

@@ -1,4 +1,4 @@
-import { asAnswer, isPlainNumber, partsOf } from '@/services/numbers';
+import { asAnswer, isPlainNumber, parseNumeral } from '@/services/numbers';
 import { hasTypedFraction } from '@/services/sums';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 
@@ -17,7 +17,7 @@ export function summariseEntry(
     return {
       asked: shownSum(tokens),
       found: (kind === 'unknown' ? '?=' : '') + asAnswer(result, hasTypedFraction(tokens), places),
-      value: { kind: partsOf(result).percent ? 'percent' : 'number', number: result },
+      value: { kind: parseNumeral(result).percent ? 'percent' : 'number', number: result },
     };
   }
   const outcome = explainRounded(places, tokens);

@@ -3,12 +3,12 @@ import {
   asDecimal,
   exactText,
   fitsPie,
-  fitsSquare,
   fractionText,
   framesOf,
+  isCount,
   isWhole,
-  parseRational,
-  partsOf,
+  parseNumber,
+  parseNumeral,
   piesOf,
   squareOf,
 } from '@/services/numbers';
@@ -22,9 +22,10 @@ const MOST_COUNTERS = 20n;
 
 function remainderOf({ kind, steps }: Explained): Phrase | null {
   const last = steps[steps.length - 1];
-  if (kind !== 'arithmetic' || last?.operation !== 'divide' || last.after[0] === '-') return null;
-  if (!last.operands.every((operand) => /^\d+$/.test(operand))) return null;
-  const [amount, groups] = last.operands.map(BigInt);
+  if (kind !== 'arithmetic' || last?.operation !== 'divide') return null;
+  const operands = last.operands.map(parseNumber);
+  if (!operands.every(isCount)) return null;
+  const [amount, groups] = operands.map(({ value }) => value.numerator);
   if (amount < groups) return null;
   const values = { whole: String(amount / groups), left: String(amount % groups) };
   return phrase('workings.remainder', values);
@@ -32,31 +33,33 @@ function remainderOf({ kind, steps }: Explained): Phrase | null {
 
 /** The most useful other way to write an answer that was shown as `shown`. */
 export function otherFormOf(answer: Explained, shown: string): Phrase | null {
-  const { approximate, percent } = partsOf(answer.result);
-  const value = parseRational(answer.result);
+  const { approximate, percent, negative, value } = parseNumber(answer.result);
   if (approximate) return null;
-  if (percent || shown.includes('|')) {
+  if (percent || parseNumeral(shown).fraction) {
     return phrase('workings.asDecimal', { number: asDecimal(exactText(value)) });
   }
   if (isWhole(value)) return null;
   const fraction = phrase('workings.asFraction', { number: fractionText(value) });
-  return remainderOf(answer) ?? (value.denominator <= LARGEST_USEFUL_BOTTOM ? fraction : null);
+  const remainder = negative ? null : remainderOf(answer);
+  return remainder ?? (value.denominator <= LARGEST_USEFUL_BOTTOM ? fraction : null);
 }
 
 /** The answer at a glance, where it is small enough to draw. */
 export function thumbnailFor(shown: string): Picture | undefined {
-  const pies = piesOf([shown]);
+  const number = parseNumber(shown);
+  const { value, negative, approximate, fraction, percent } = number;
+  const pies = piesOf([number]);
   if (pies) return { ...pies, bare: true };
-  if (!/^\d+(\.0+)?$/.test(shown)) return squareOf(shown);
-  const count = parseRational(shown).numerator;
-  return count <= MOST_COUNTERS ? framesOf([count, 'first']) : undefined;
+  if (percent) return squareOf(shown);
+  if (negative || approximate || fraction || !isWhole(value)) return undefined;
+  return value.numerator <= MOST_COUNTERS ? framesOf([value.numerator, 'first']) : undefined;
 }
 
 export function stepPictures({ pictogram, operands }: Step): Picture[] {
-  if (pictogram === 'pie') return [piesOf(operands.filter(fitsPie))].filter((pies) => !!pies);
-  if (pictogram !== 'grid100') return [];
-  return operands.filter(fitsSquare).flatMap((percent) => {
-    const square = squareOf(percent, asDecimal(percent));
+  const pies = pictogram === 'pie' && piesOf(operands.map(parseNumber).filter(fitsPie));
+  if (pictogram !== 'grid100') return pies ? [pies] : [];
+  return operands.flatMap((operand) => {
+    const square = squareOf(operand, asDecimal(operand));
     return square ? [{ ...square, captions: [square.says] }] : [];
   });
 }

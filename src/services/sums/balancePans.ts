@@ -1,68 +1,59 @@
 /** What lies on the balance during a step that does the same to both sides. */
-import { asTerm, repeated } from '@/services/numbers';
-import type { Step } from '@/types/outcome';
-import type { MessageKey } from '@/types/phrase';
-import type { Fill, Load, Pans } from '@/types/pictures';
+import { asTerm, isCount, repeated, type WrittenNumber } from '@/services/numbers';
+import { KEY_SIGNS } from '@/types/keys';
+import type { BasicOperator } from '@/types/outcome';
+import type { Fill, Load } from '@/types/pictures';
+
+import type { SumNode } from './syntaxTree';
+
+/** The side of an equation that hides the "?", and the total that it equals. */
+export type Sides<Side = string> = Readonly<Record<'hidden' | 'total', Side>>;
+
+/** What is done to both sides. */
+export interface Change {
+  readonly operator: BasicOperator;
+  readonly number: WrittenNumber;
+  /** Where this very number is undone: the part that it is joined to, and their order. */
+  readonly beside?: SumNode;
+  readonly numberFirst?: boolean;
+}
 
 const MOST_COUNTERS = 20;
 const ROW = 5;
 const UNKNOWN: Load = { kind: 'unknown' };
 
-const CHANGE_SIGNS: Partial<Record<MessageKey, string>> = {
-  'rule.bothSides.add': '+',
-  'rule.bothSides.subtract': '-',
-  'rule.bothSides.multiply': '*',
-  'rule.bothSides.divide': '/',
-};
-
 const counters = (count: number, fill: Fill): Load[] => repeated({ kind: 'counter', fill }, count);
 
-/** Rows of five, the full ones at the denominator. */
-function stacked(loads: readonly Load[]): Load[][] {
-  const rows = Math.ceil(loads.length / ROW);
-  return Array.from({ length: rows }, (_, row) =>
-    loads.slice(row * ROW, (row + 1) * ROW)
-  ).reverse();
-}
+/** Rows of five, the full ones at the bottom. */
+const stacked = (loads: Load[]): Load[][] =>
+  loads.length > ROW ? [...stacked(loads.slice(ROW)), loads.slice(0, ROW)] : [loads];
 
-function counterPans(hidden: string, total: number): Pans | null {
-  if (!Number.isInteger(total) || total < 1 || total > MOST_COUNTERS) return null;
-  if (!/^(\d+[+*]\?|\?[+*]\d+)$/.test(hidden)) return null;
-  const known = Number(hidden.replace(/\D/g, ''));
-  if (hidden.includes('+')) {
-    if (known > total) return null;
+function counterPans(total: number, change: Change): Sides<Load[][]> | null {
+  const { operator, number, numberFirst } = change;
+  if (!isCount(number) || total < 1 || total > MOST_COUNTERS) return null;
+  const known = Number(number.value.numerator);
+  if (operator === 'subtract' && known <= total) {
     const gone = counters(known, 'gone');
-    return [
-      stacked(hidden[0] === '?' ? [UNKNOWN, ...gone] : [...gone, UNKNOWN]),
-      stacked([...gone, ...counters(total - known, 'first')]),
-    ];
+    const hidden = stacked(numberFirst ? [...gone, UNKNOWN] : [UNKNOWN, ...gone]);
+    return { hidden, total: stacked([...gone, ...counters(total - known, 'first')]) };
   }
   const each = total / known;
-  if (!Number.isInteger(each) || each > ROW || known > ROW) return null;
+  if (operator !== 'divide' || !Number.isInteger(each) || each > ROW || known > ROW) return null;
   // One row for each "?", with one share picked out.
-  return [
-    repeated([UNKNOWN], known),
-    [counters(each, 'second'), ...repeated(counters(each, 'first'), known - 1)],
-  ];
+  const shares = [counters(each, 'second'), ...repeated(counters(each, 'first'), known - 1)];
+  return { hidden: repeated([UNKNOWN], known), total: shares };
 }
 
-function blockPans(step: Step, hidden: string, total: string): Pans {
-  const sign = CHANGE_SIGNS[step.ruleKey];
-  const number = String(step.rule.values?.number);
-  const change: Load[][] = sign ? [[{ kind: 'change', text: sign + asTerm(number) }]] : [];
-  const pan = (text: string): Load[][] => [...change, [{ kind: 'block', text }]];
-  if (sign !== '-' || (hidden !== `?+${number}` && hidden !== `${number}+?`)) {
-    return [pan(hidden), pan(total)];
-  }
-  const gone: Load = { kind: 'block', text: number, gone: true };
-  return [[hidden[0] === '?' ? [UNKNOWN, gone] : [gone, UNKNOWN]], pan(total)];
-}
+/** Counters where a "?" stands with one small number, and otherwise labelled blocks. */
+export function pansFor(sides: Sides, total: WrittenNumber, change?: Change): Sides<Load[][]> {
+  const label = change && KEY_SIGNS[change.operator] + asTerm(change.number.plain);
+  const onTop: Load[][] = label ? [[{ kind: 'change', text: label }]] : [];
+  const pan = (text: string): Load[][] => [...onTop, [{ kind: 'block', text }]];
+  const blocks = { hidden: pan(sides.hidden), total: pan(sides.total) };
+  if (change?.beside?.kind !== 'unknown') return blocks;
 
-export function pansFor(step: Step): Pans {
-  const sides = step.before.split('=');
-  const hiddenFirst = sides[0].includes('?');
-  const [hidden, total] = hiddenFirst ? sides : sides.reverse();
-  const counted = /^\d+$/.test(total) ? counterPans(hidden, Number(total)) : null;
-  const pans = counted ?? blockPans(step, hidden, total);
-  return hiddenFirst ? pans : [...pans].reverse();
+  const counted = isCount(total) && counterPans(Number(total.value.numerator), change);
+  if (counted || change.operator !== 'subtract') return counted || blocks;
+  const gone: Load = { kind: 'block', text: change.number.plain, gone: true };
+  return { ...blocks, hidden: [change.numberFirst ? [gone, UNKNOWN] : [UNKNOWN, gone]] };
 }

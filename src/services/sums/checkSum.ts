@@ -1,30 +1,35 @@
 /** Finds the first thing that stops a sum being read, marks it, and offers the obvious mend. */
-import { isOperator, isPlainNumber, LIMITS, refuse, type Token } from '@/services/numbers';
-import { type KeyTaking, phrase } from '@/types/phrase';
+import {
+  isOperator,
+  isPlainNumber,
+  LIMITS,
+  type Numeral,
+  refuse,
+  type Token,
+} from '@/services/numbers';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 /** Steps and mends may nest a little deeper than typing can. */
 const DEEPEST = 2 * LIMITS.bracketDepth;
 
 /** What is wrong with a number that more digits cannot put right. */
-export function faultInFigures(text: string): KeyTaking | null {
-  if (/\.\d*\./.test(text)) return 'sum.secondPoint';
-  return /\|.*\|.*\|/.test(text) ? 'sum.fractionParts' : null;
+export function faultInFigures(text: string): Phrase | null {
+  if (/\.\d*\./.test(text)) return phrase('sum.secondPoint');
+  return /\|.*\|.*\|/.test(text) ? phrase('sum.fractionParts') : null;
 }
 
-function numberFault(text: string): KeyTaking<'sign'> {
-  if (!text.includes('|')) return faultInFigures(text) ?? 'sum.strange';
-  if (text.includes('.')) return 'sum.fractionParts';
-  const finished = /^~?\d+(\|\d+)+%?$/.test(text);
-  return faultInFigures(text) ?? (finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
+const strange = (text: string): Phrase => phrase('sum.strange', { sign: { text } });
+
+function numberFault({ plain, figures, fraction }: Numeral): Phrase {
+  if (!fraction) return faultInFigures(figures) ?? strange(plain);
+  if (figures.includes('.')) return phrase('sum.fractionParts');
+  const finished = /^\d+(\|\d+)+$/.test(figures);
+  return faultInFigures(figures) ?? phrase(finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
 }
 
-function refuseAt(key: KeyTaking<'sign'>, token: Token, mends: SumQuestion[] = []): never {
-  const sign = key === 'sum.strange' ? { text: token.text } : token.text;
-  return refuse(phrase(key, { sign }), {
-    textRange: { start: token.start, end: token.end },
-    mends,
-  });
+function refuseAt({ start, end }: Token, message: Phrase, mends: SumQuestion[] = []): never {
+  return refuse(message, { textRange: { start, end }, mends });
 }
 
 const spliced = (question: SumQuestion, start: number, end: number, put: string): SumQuestion => ({
@@ -47,23 +52,30 @@ function asDivision(question: SumQuestion, { text, start, end }: Token): SumQues
 }
 
 function checkToken(question: SumQuestion, token: Token): void {
-  if (token.kind === 'number') {
-    if (!isPlainNumber(token.text))
-      refuseAt(numberFault(token.text), token, asDivision(question, token));
-  } else if (!'+-*/^()?=%'.includes(token.text)) {
-    refuseAt('sum.strange', token);
+  if (!token.numeral) {
+    if (!'+-*/^()?=%'.includes(token.text)) refuseAt(token, strange(token.text));
+  } else if (!isPlainNumber(token.text)) {
+    refuseAt(token, numberFault(token.numeral), asDivision(question, token));
   }
 }
 
-/** Checks that two neighbours may stand together. One is missing at each end of the sum. */
+/**
+ * Values and operators must take turns, so at each gap either a value ends or a value starts.
+ * Both at once is a missing ×, as in `2(3)`. Neither is a missing number, as in `2+*3`.
+ * At the two ends of the sum, one neighbour is absent.
+ */
 function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
+  // A number's own % is part of its token, so this one follows something else.
   if (right?.text === '%') {
-    refuseAt(left?.text === '?' ? 'sum.tooTrickyPercent' : 'sum.numberBefore', right);
+    const key = left?.text === '?' ? 'sum.tooTrickyPercent' : 'sum.numberBefore';
+    refuseAt(right, phrase(key, { sign: '%' }));
   }
-  if (!left?.endsValue !== !right?.startsValue) return;
+  const valueEnds = left?.endsValue ?? false;
+  const valueStarts = right?.startsValue ?? false;
+  if (valueEnds !== valueStarts) return;
   if (left && right) {
     const textRange = { start: left.start, end: right.end };
-    if (left.endsValue) {
+    if (valueEnds) {
       refuse(phrase('sum.missingTimes', { left: left.text, right: right.text, times: '*' }), {
         textRange,
         mends: [spliced(question, left.end, left.end, '*')],
@@ -71,10 +83,12 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
     }
     if (left.text === '(' && right.text === ')') refuse(phrase('sum.emptyBrackets'), { textRange });
   }
+  // A number is missing. Mark the sign that waits for it, or else the one that came too soon.
   if (left && (!right || isOperator(left.text))) {
-    refuseAt(left.text === '=' ? 'sum.otherSide' : 'sum.numberAfter', left);
+    const sign = left.text;
+    refuseAt(left, sign === '=' ? phrase('sum.otherSide') : phrase('sum.numberAfter', { sign }));
   }
-  if (right) refuseAt('sum.numberBefore', right);
+  if (right) refuseAt(right, phrase('sum.numberBefore', { sign: right.text }));
   refuse(phrase('sum.empty'));
 }
 
@@ -87,7 +101,7 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
       refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), { textRange: token });
     } else if (token.text === ')' && !open.pop()) {
       const sideStart = question.text.lastIndexOf('=', token.start) + 1;
-      refuseAt('sum.unopened', token, [
+      refuseAt(token, phrase('sum.unopened'), [
         spliced(question, sideStart, sideStart, '('),
         spliced(question, token.start, token.end, ''),
       ]);
@@ -98,7 +112,7 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
   }
   if (open.length === 0) return;
   const closed = spliced(question, sideEnd, sideEnd, ')'.repeat(open.length));
-  refuseAt('sum.unclosed', open[open.length - 1], [closed]);
+  refuseAt(open[open.length - 1], phrase('sum.unclosed'), [closed]);
 }
 
 export function checkSum(question: SumQuestion, tokens: readonly Token[]): void {

@@ -1,5 +1,12 @@
 /** The way into the arithmetic: text in, answer and steps out, or a refusal. */
-import { catchRefusal, LIMITS, previousAnswerToken, refuse, tokenise } from '@/services/numbers';
+import {
+  catchRefusal,
+  LIMITS,
+  previousAnswerToken,
+  refuse,
+  type Token,
+  tokenise,
+} from '@/services/numbers';
 import type { Explained, Refused } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
@@ -18,11 +25,9 @@ function refuseLength(): never {
   return refuse(phrase('sum.tooLong', { most: LIMITS.sumLength }));
 }
 
-export function hasTypedFraction({ text, carried }: SumQuestion): boolean {
-  if (!text.includes('|')) return false;
-  const tokens = tokenise(text);
-  const earlier = previousAnswerToken(tokens, carried);
-  return tokens.some((token) => token !== earlier && token.text.includes('|'));
+export function hasTypedFraction(sum: SumQuestion, tokens: Token[] = tokenise(sum.text)): boolean {
+  const earlier = previousAnswerToken(tokens, sum.carried);
+  return tokens.some((token) => token !== earlier && token.numeral?.fraction);
 }
 
 /** For a sum that the engine made itself, and so knows to be sound. */
@@ -33,7 +38,7 @@ export function workOut(question: SumQuestion): Explained {
   if (tokens.length > MOST_TOKENS) refuseLength();
   checkSum(question, tokens);
 
-  const inFractions = hasTypedFraction(question);
+  const inFractions = hasTypedFraction(question, tokens);
   if (text.includes('?') || text.includes('=')) return solve(question, tokens, inFractions);
   const rewriter = new SumRewriter(text, tokens, inFractions);
   const result = finish(rewriter, reduce(rewriter, parseSum(tokens)) as NumberNode);

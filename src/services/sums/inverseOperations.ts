@@ -1,10 +1,19 @@
 /** Frees the "?" by undoing the outermost operation each time, keeping both sides equal. */
-import { asTerm, ONE, opposite, refuse } from '@/services/numbers';
+import {
+  asTerm,
+  negated,
+  ONE,
+  type Quantity,
+  refuse,
+  writeNumber,
+  type WrittenNumber,
+} from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, TextRange } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 
-import { applyOperator, type Quantity, quantityText } from './quantity';
+import { type Change, pansFor, type Sides } from './balancePans';
+import { applyOperator } from './quantity';
 import type { Reason, SumRewriter } from './sumRewriter';
 import {
   type BinaryNode,
@@ -13,8 +22,6 @@ import {
   type SumNode,
   withoutBrackets,
 } from './syntaxTree';
-
-type Written = Quantity & { readonly text: string };
 
 const INVERSE = {
   add: 'subtract',
@@ -25,45 +32,51 @@ const INVERSE = {
 
 const spanFrom = (start: number, text: string): TextRange => ({ start, end: start + text.length });
 
-const rearranging = (rule: Phrase): Reason => ({
-  rule,
-  operation: null,
-  operands: [],
-  pictogram: 'balance',
-});
-
 /** The equation, as the side that hides the "?" and the total that it equals. */
 export class EquationSolver {
+  private readonly hiddenFirst: boolean;
+  private sides: Sides;
+  private total: WrittenNumber;
+
   constructor(
     private readonly rewriter: SumRewriter,
-    private readonly hiddenFirst: boolean,
-    public total: Written
-  ) {}
+    private readonly hidden: SumNode,
+    total: NumberNode
+  ) {
+    this.hiddenFirst = hidden.from < total.from;
+    this.sides = { hidden: rewriter.textOf(hidden), total: rewriter.textOf(total) };
+    this.total = total.number;
+  }
 
-  undoAll(side: SumNode): void {
-    let node = withoutBrackets(side);
+  solve(): WrittenNumber {
+    let node = withoutBrackets(this.hidden);
     while (node.kind === 'signed' || node.kind === 'binary') {
       node = node.kind === 'binary' ? this.undoPair(node) : this.undoSign(node.inner);
     }
+    return this.total;
   }
 
-  private written(quantity: Quantity): Written {
-    return { ...quantity, text: quantityText(quantity, this.rewriter.inFractions) };
+  private written(quantity: Quantity): WrittenNumber {
+    return writeNumber(quantity, this.rewriter.inFractions);
+  }
+
+  private leftThenRight<Side>({ hidden, total }: Sides<Side>): [Side, Side] {
+    return this.hiddenFirst ? [hidden, total] : [total, hidden];
+  }
+
+  private rearranging(rule: Phrase, change?: Change): Reason {
+    const pans = this.leftThenRight(pansFor(this.sides, this.total, change));
+    const balance = { sides: this.leftThenRight(this.sides), pans };
+    return { rule, operation: null, operands: [], pictogram: 'balance', balance };
   }
 
   /** Writes both sides anew. `changed` says which one holds the step's result. */
-  private rewrite(
-    sides: { readonly hidden: string; readonly total: string },
-    changed: 'hidden' | 'total',
-    highlight: TextRange,
-    reason: Reason
-  ): TextRange {
-    const [first, second] = this.hiddenFirst
-      ? [sides.hidden, sides.total]
-      : [sides.total, sides.hidden];
-    const isFirst = this.hiddenFirst === (changed === 'hidden');
-    const result = spanFrom(isFirst ? 0 : first.length + 1, sides[changed]);
-    this.rewriter.record(`${first}=${second}`, highlight, result, reason);
+  private rewrite(sides: Sides, changed: keyof Sides, part: TextRange, reason: Reason): TextRange {
+    const [left, right] = this.leftThenRight(sides);
+    const isLeft = this.hiddenFirst === (changed === 'hidden');
+    const result = spanFrom(isLeft ? 0 : left.length + 1, sides[changed]);
+    this.rewriter.record(`${left}=${right}`, part, result, reason);
+    this.sides = sides;
     return result;
   }
 
@@ -76,21 +89,17 @@ export class EquationSolver {
   private undoSign(inner: SumNode): SumNode {
     const rest = withoutBrackets(inner);
     const { start, end } = this.find(inner);
-    this.total = this.written({ ...this.total, value: opposite(this.total.value) });
-    const sides = { hidden: this.rewriter.textOf(rest), total: this.total.text };
-    this.rewrite(
-      sides,
-      'total',
-      { start: start - 1, end },
-      rearranging(phrase('rule.bothSides.opposite'))
-    );
+    const reason = this.rearranging(phrase('rule.bothSides.opposite'));
+    this.total = this.written(negated(this.total));
+    const sides = { hidden: this.rewriter.textOf(rest), total: this.total.plain };
+    this.rewrite(sides, 'total', { start: start - 1, end }, reason);
     return rest;
   }
 
   private undoPair(both: BinaryNode): SumNode {
     const operator = both.operator as BasicOperator;
     const numberFirst = both.left.kind === 'number';
-    const number = (numberFirst ? both.left : both.right) as NumberNode;
+    const { number } = (numberFirst ? both.left : both.right) as NumberNode;
     const hidden = numberFirst ? both.right : both.left;
     const rest = withoutBrackets(hidden);
     const highlight = numberFirst
@@ -101,16 +110,15 @@ export class EquationSolver {
     if (number.percent) {
       this.undoShare(operator, number, hidden, highlight, textRange);
     } else if (numberFirst && operator === 'subtract') {
-      const reason = rearranging(
-        phrase('rule.findTaken', { start: number.text, left: this.total.text })
-      );
+      const rule = phrase('rule.findTaken', { start: number.plain, left: this.total.plain });
+      const reason = this.rearranging(rule);
       this.move(rest, [number, 'subtract', this.total], highlight, reason, textRange);
-    } else if (isAdditive(both) && number.value.numerator < 0n) {
+    } else if (isAdditive(both) && number.negative) {
       // Adding 3 is plainer than subtracting −3.
-      const size = { ...number, value: opposite(number.value), text: number.text.slice(1) };
-      this.onBothSides(operator, size, rest, highlight, textRange);
+      this.onBothSides({ operator, number: negated(number) }, rest, highlight, textRange);
     } else {
-      this.onBothSides(INVERSE[operator], number, rest, highlight, textRange);
+      const change = { operator: INVERSE[operator], number, beside: hidden, numberFirst };
+      this.onBothSides(change, rest, highlight, textRange);
     }
     return rest;
   }
@@ -118,7 +126,7 @@ export class EquationSolver {
   /** `? + 10%` first becomes `? × 1.1`. */
   private undoShare(
     operator: BasicOperator,
-    percent: NumberNode,
+    percent: WrittenNumber,
     hidden: SumNode,
     highlight: TextRange,
     textRange: TextRange
@@ -127,49 +135,45 @@ export class EquationSolver {
     const share = this.written(applyOperator(operator, whole, percent, textRange));
     const factor = this.written({ ...share, percent: false });
     const text = this.rewriter.textOf(hidden);
-    const multiplying = `*${asTerm(factor.text)}`;
+    const multiplying = `*${asTerm(factor.plain)}`;
     const { end } = this.rewrite(
-      { hidden: (isAdditive(hidden) ? `(${text})` : text) + multiplying, total: this.total.text },
+      { hidden: (isAdditive(hidden) ? `(${text})` : text) + multiplying, total: this.total.plain },
       'hidden',
       highlight,
-      rearranging(phrase('rule.shareAsTimes', { share: share.text, factor: factor.text }))
+      this.rearranging(phrase('rule.shareAsTimes', { share: share.plain, factor: factor.plain }))
     );
     const next = { start: end - multiplying.length, end };
-    this.onBothSides('divide', factor, withoutBrackets(hidden), next, textRange);
+    const change = { operator: 'divide', number: factor, beside: hidden } as const;
+    this.onBothSides(change, withoutBrackets(hidden), next, textRange);
   }
 
-  private onBothSides(
-    operator: BasicOperator,
-    number: Written,
-    rest: SumNode,
-    highlight: TextRange,
-    textRange: TextRange
-  ): void {
+  private onBothSides(change: Change, rest: SumNode, part: TextRange, textRange: TextRange): void {
+    const { operator, number } = change;
     if (operator === 'divide' && number.value.numerator === 0n) {
-      refuse(phrase(this.total.value.numerator === 0n ? 'sum.anyNumber' : 'sum.noNumber'), {
-        textRange,
-      });
+      const anyNumber = this.total.value.numerator === 0n;
+      refuse(phrase(anyNumber ? 'sum.anyNumber' : 'sum.noNumber'), { textRange });
     }
-    const reason = rearranging(phrase(`rule.bothSides.${operator}`, { number: number.text }));
-    this.move(rest, [this.total, operator, number], highlight, reason, textRange);
+    const rule = phrase(`rule.bothSides.${operator}`, { number: number.plain });
+    const reason = this.rearranging(rule, change);
+    this.move(rest, [this.total, operator, number], part, reason, textRange);
   }
 
   /** Two steps: leave `rest` alone with a new sum opposite it, then work that sum out. */
   private move(
     rest: SumNode,
-    [a, operator, b]: readonly [Written, BasicOperator, Written],
+    [a, operator, b]: readonly [WrittenNumber, BasicOperator, WrittenNumber],
     highlight: TextRange,
     reason: Reason,
     textRange: TextRange
   ): void {
     const hidden = this.rewriter.textOf(rest);
-    const sum = a.text + KEY_SIGNS[operator] + asTerm(b.text);
+    const sum = a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
     const sumRange = this.rewrite({ hidden, total: sum }, 'total', highlight, reason);
     this.total = this.written(applyOperator(operator, a, b, textRange));
-    this.rewrite({ hidden, total: this.total.text }, 'total', sumRange, {
+    this.rewrite({ hidden, total: this.total.plain }, 'total', sumRange, {
       rule: phrase(`rule.only.${operator}`),
       operation: operator,
-      operands: [a.text, b.text],
+      operands: [a, b],
       pictogram: 'none',
     });
   }

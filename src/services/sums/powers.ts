@@ -5,6 +5,7 @@ import {
   isWhole,
   ONE,
   opposite,
+  type Quantity,
   type Rational,
   rational,
   refuse,
@@ -13,7 +14,7 @@ import {
 import type { TextRange } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
-import { limitPrecision, type Quantity } from './quantity';
+import { limitPrecision } from './quantity';
 import { bitsIn, seriesPower } from './series';
 
 /** A result estimated past this is sure to have over 100 digits, so it is never built. */

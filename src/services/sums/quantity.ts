@@ -1,28 +1,18 @@
-/** A value inside a sum, and the four operations that keep it exact for as long as it can be. */
+/** The four operations, which keep a value exact for as long as it can be. */
 import {
   absBigInt,
   absRational,
   compare,
-  exactText,
-  fractionText,
-  HUNDRED,
   OPERATE,
+  type Quantity,
   type Rational,
   refuse,
   tenTo,
-  times,
   toSignificant,
   ZERO,
 } from '@/services/numbers';
 import type { BasicOperator, TextRange } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
-
-export interface Quantity {
-  /** For a percentage, its hundredths: 15% holds 0.15. */
-  readonly value: Rational;
-  readonly approximate: boolean;
-  readonly percent: boolean;
-}
 
 const LARGEST = tenTo(100);
 const KEPT_DIGITS = 30;
@@ -66,13 +56,4 @@ export function applyOperator(
       absRational(a.value)
     ) < 0;
   return limitPrecision(cancels ? ZERO : value, approximate, a.percent && b.percent, textRange);
-}
-
-export function quantityText(
-  { value, approximate, percent }: Quantity,
-  inFractions: boolean
-): string {
-  const shown = percent ? times(value, HUNDRED) : value;
-  const text = inFractions && !approximate ? fractionText(shown) : exactText(shown);
-  return (approximate ? text.replace(/^-?/, '$&~') : text) + (percent ? '%' : '');
 }

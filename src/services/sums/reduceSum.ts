@@ -1,10 +1,17 @@
 /** Works a tree out in school order, one step at a time. Parts that hold a "?" are left standing. */
-import { fitsPie, fitsSquare, opposite, refuse } from '@/services/numbers';
+import {
+  fitsPie,
+  fitsSquare,
+  negated,
+  refuse,
+  writeNumber,
+  type WrittenNumber,
+} from '@/services/numbers';
 import type { Pictogram } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
 import { raiseToPower } from './powers';
-import { applyOperator, quantityText } from './quantity';
+import { applyOperator } from './quantity';
 import { type NodeContext, orderRule, ROOT_CONTEXT } from './rules';
 import type { SumRewriter } from './sumRewriter';
 import {
@@ -13,77 +20,66 @@ import {
   isAdditive,
   isPercent,
   type NumberNode,
-  numberNode,
   PRECEDENCE,
   type SumNode,
   type UnaryNode,
 } from './syntaxTree';
 
-const pieFor = (rewriter: SumRewriter, operands: readonly string[]): Pictogram =>
+const pieFor = (rewriter: SumRewriter, operands: readonly WrittenNumber[]): Pictogram =>
   rewriter.inFractions && operands.some(fitsPie) ? 'pie' : 'none';
 
-const squareFor = (percent: NumberNode): Pictogram =>
-  fitsSquare(percent.text) ? 'grid100' : 'none';
+const squareFor = (percent: WrittenNumber): Pictogram => (fitsSquare(percent) ? 'grid100' : 'none');
 
 export function asHundredths<Part extends SumNode>(
   rewriter: SumRewriter,
   part: Part
 ): Part | NumberNode {
-  if (part.kind !== 'number' || !part.percent) return part;
-  const operands = [part.text];
-  return rewriter.replace(
-    part,
-    { ...part, percent: false },
-    {
-      rule: phrase('rule.hundredths'),
-      operation: 'hundredths',
-      operands,
-      pictogram: squareFor(part),
-    }
-  );
+  if (part.kind !== 'number' || !part.number.percent) return part;
+  const decimal = { ...part.number, percent: false };
+  return rewriter.replace(part, decimal, {
+    rule: phrase('rule.hundredths'),
+    operation: 'hundredths',
+    operands: [part.number],
+    pictogram: squareFor(part.number),
+  });
 }
 
 /** Works out a percentage of an amount, in place of `part`. */
 function asShare(
   rewriter: SumRewriter,
-  percent: NumberNode,
-  whole: NumberNode,
+  [percent, whole]: readonly WrittenNumber[],
   part: SumNode,
-  ruleKey: KeyTaking | null
+  order: KeyTaking | null
 ): NumberNode {
-  const share = applyOperator('multiply', percent, whole, rewriter.textRangeOf(part));
-  const operands = [percent.text, whole.text];
-  return rewriter.replace(part, share, {
-    rule: ruleKey
-      ? phrase(ruleKey)
-      : phrase('rule.share', {
-          percent: percent.text,
-          whole: whole.text,
-          share: quantityText(share, rewriter.inFractions),
-        }),
+  const result = applyOperator('multiply', percent, whole, rewriter.textRangeOf(part));
+  const share = writeNumber(result, rewriter.inFractions).plain;
+  const values = { percent: percent.plain, whole: whole.plain, share };
+  return rewriter.replace(part, result, {
+    rule: order ? phrase(order) : phrase('rule.share', values),
     operation: 'percentOf',
-    operands,
+    operands: [percent, whole],
     pictogram: squareFor(percent),
+    ruleGivesResult: !order,
   });
 }
 
 /** After + or −, a percentage is a share of what went before. Elsewhere it is hundredths. */
 function withPercentsRead(rewriter: SumRewriter, both: BinaryNode): BinaryNode {
   const { operator, left, right } = both;
-  if (!(isAdditive(both) && right.kind === 'number' && right.percent)) {
+  if (!isAdditive(both) || right.kind !== 'number' || !right.number.percent) {
     return binaryNode(operator, asHundredths(rewriter, left), asHundredths(rewriter, right));
   }
-  if (left.kind !== 'number' || left.percent) return both;
-  return binaryNode(operator, left, asShare(rewriter, right, left, right, null));
+  if (left.kind !== 'number' || left.number.percent) return both;
+  return binaryNode(operator, left, asShare(rewriter, [right.number, left.number], right, null));
 }
 
 function loneRule(
   rewriter: SumRewriter,
   operator: BinaryNode['operator'],
-  operands: readonly string[]
+  operands: readonly WrittenNumber[]
 ): KeyTaking {
   if (operator === 'power') return 'rule.power';
-  if (rewriter.inFractions && operands.every((text) => text.includes('|'))) {
+  if (rewriter.inFractions && operands.every(({ fraction }) => fraction)) {
     return `rule.fractions.${operator}`;
   }
   return rewriter.steps.length === 0 ? `rule.only.${operator}` : `rule.last.${operator}`;
@@ -91,33 +87,24 @@ function loneRule(
 
 function reducePair(rewriter: SumRewriter, both: BinaryNode, context: NodeContext): SumNode {
   const { left: a, right: b } = both;
-  if (
-    both.operator === 'multiply' &&
-    a.kind === 'number' &&
-    b.kind === 'number' &&
-    a.percent !== b.percent
-  ) {
-    return asShare(
-      rewriter,
-      a.percent ? a : b,
-      a.percent ? b : a,
-      both,
-      orderRule(both.operator, context)
-    );
+  if (both.operator === 'multiply' && a.kind === 'number' && b.kind === 'number') {
+    const [percent, whole] = a.number.percent ? [a.number, b.number] : [b.number, a.number];
+    if (percent.percent && !whole.percent)
+      return asShare(rewriter, [percent, whole], both, orderRule(both.operator, context));
   }
   const read = isPercent(a) || isPercent(b) ? withPercentsRead(rewriter, both) : both;
   const { operator, left, right } = read;
   if (right.kind !== 'number') return read;
-  if (operator === 'divide' && right.value.numerator === 0n) {
+  if (operator === 'divide' && right.number.value.numerator === 0n) {
     refuse(phrase('sum.zeroDivisor'), { textRange: rewriter.textRangeOf(right) });
   }
   if (left.kind !== 'number') return read;
   const textRange = rewriter.textRangeOf(read);
   const result =
     operator === 'power'
-      ? raiseToPower(left, right, textRange)
-      : applyOperator(operator, left, right, textRange);
-  const operands = [left.text, right.text];
+      ? raiseToPower(left.number, right.number, textRange)
+      : applyOperator(operator, left.number, right.number, textRange);
+  const operands = [left.number, right.number];
   return rewriter.replace(read, result, {
     rule: phrase(orderRule(operator, context) ?? loneRule(rewriter, operator, operands)),
     operation: operator,
@@ -127,20 +114,16 @@ function reducePair(rewriter: SumRewriter, both: BinaryNode, context: NodeContex
 }
 
 /** A sign on a positive number is just a negative number. On a negative one it takes a step. */
-function applySign(rewriter: SumRewriter, signed: UnaryNode, inner: NumberNode): NumberNode {
-  const quantity = {
-    value: opposite(inner.value),
-    approximate: inner.approximate,
-    percent: inner.percent,
-  };
-  if (inner.value.numerator >= 0n) {
-    const text = inner.value.numerator === 0n ? inner.text : `-${inner.text}`;
-    return numberNode(quantity, text, signed.from, signed.to);
-  }
-  return rewriter.replace(signed, quantity, {
+function applySign(
+  rewriter: SumRewriter,
+  { from, to }: UnaryNode,
+  { number }: NumberNode
+): SumNode {
+  if (!number.negative) return { kind: 'number', from, to, number: negated(number) };
+  return rewriter.replace({ from, to }, negated(number), {
     rule: phrase('rule.twoSigns'),
     operation: 'negate',
-    operands: [inner.text],
+    operands: [number],
     pictogram: 'none',
   });
 }
@@ -160,12 +143,10 @@ function sweep(
       return node;
     case 'brackets': {
       if (precedence !== PRECEDENCE.brackets) return node;
-      const inner = reduce(rewriter, node.inner, {
-        ...ROOT_CONTEXT,
-        enclosed: enclosed || parent !== null,
-      });
+      const inside = { parent: null, waiting: null, enclosed: enclosed || parent !== null };
+      const inner = reduce(rewriter, node.inner, inside);
       if (inner.kind !== 'number') return { ...node, inner };
-      return numberNode(inner, inner.text, node.from, node.to);
+      return { kind: 'number', from: node.from, to: node.to, number: inner.number };
     }
     case 'signed': {
       const inner = sweep(rewriter, node.inner, precedence, { parent: node, waiting, enclosed });
@@ -198,14 +179,15 @@ export function reduce(
 
 /** The text of the final value. A fraction that no step has touched may need one to tidy it. */
 export function finish(rewriter: SumRewriter, last: NumberNode): string {
-  if (rewriter.steps.length > 0) return last.text;
-  const result = quantityText(last, rewriter.inFractions);
-  if (!rewriter.inFractions || !last.text.includes('|') || result === last.text) return result;
-  const sameBottom = last.text.endsWith(`|${last.value.denominator}`);
-  return rewriter.replace(last, last, {
-    rule: phrase(sameBottom ? 'rule.takeOutWholes' : 'rule.simplify'),
+  const { plain, fraction, value, percent } = last.number;
+  if (rewriter.steps.length > 0) return plain;
+  const result = writeNumber(last.number, rewriter.inFractions).plain;
+  if (!rewriter.inFractions || !fraction || result === plain) return result;
+  const inLowestTerms = !percent && fraction.denominator === String(value.denominator);
+  return rewriter.replace(last, last.number, {
+    rule: phrase(inLowestTerms ? 'rule.takeOutWholes' : 'rule.simplify'),
     operation: 'simplify',
-    operands: [last.text],
-    pictogram: pieFor(rewriter, [last.text]),
-  }).text;
+    operands: [last.number],
+    pictogram: pieFor(rewriter, [last.number]),
+  }).number.plain;
 }

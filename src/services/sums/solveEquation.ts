@@ -5,7 +5,6 @@ import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { EquationSolver } from './inverseOperations';
-import { quantityText } from './quantity';
 import { asHundredths, finish, reduce } from './reduceSum';
 import { SumRewriter } from './sumRewriter';
 import {
@@ -20,16 +19,9 @@ import {
 
 /** The operations still wrapped around the "?" once everything else is worked out. */
 function pairsAround(node: SumNode): BinaryNode[] {
-  const pairs: BinaryNode[] = [];
-  for (let at = node; at.kind !== 'number' && at.kind !== 'unknown';) {
-    if (at.kind === 'binary') {
-      pairs.push(at);
-      at = at.left.kind === 'number' ? at.right : at.left;
-    } else {
-      at = at.inner;
-    }
-  }
-  return pairs;
+  if (node.kind === 'number' || node.kind === 'unknown') return [];
+  if (node.kind !== 'binary') return pairsAround(node.inner);
+  return [node, ...pairsAround(node.left.kind === 'number' ? node.right : node.left)];
 }
 
 const isLinear = ({ operator, left }: BinaryNode): boolean =>
@@ -42,8 +34,9 @@ function withoutDivisor(rewriter: SumRewriter, hidden: SumNode, total: NumberNod
   const outer = withoutBrackets(hidden);
   if (outer.kind !== 'binary' || outer.operator !== 'divide' || outer.left.kind !== 'number')
     return null;
-  if (outer.left.value.numerator === 0n || total.value.numerator === 0n) return null;
-  return `${total.text}*${rewriter.textOf(outer.right)}=${outer.left.text}`;
+  const [dividend, quotient] = [outer.left.number, total.number];
+  if (dividend.value.numerator === 0n || quotient.value.numerator === 0n) return null;
+  return `${quotient.plain}*${rewriter.textOf(outer.right)}=${dividend.plain}`;
 }
 
 function solvable(question: SumQuestion): SumQuestion[] {
@@ -84,23 +77,19 @@ export function solve(
       mends: mend ? solvable({ mode: 'sum', text: mend }) : [],
     });
   }
-  if (total.percent && pairs.some(isShare)) {
+  if (total.number.percent && pairs.some(isShare)) {
     refuse(phrase('sum.tooTrickyPercent'), { textRange: rewriter.textRangeOf(total) });
   }
   if (totalWasSum) {
     const textRange = rewriter.textRangeOf(total);
-    const mend = text.slice(0, textRange.start) + total.text + text.slice(textRange.end);
+    const mend = text.slice(0, textRange.start) + total.number.plain + text.slice(textRange.end);
     refuse(phrase('sum.tooTricky'), { textRange, mends: solvable({ mode: 'sum', text: mend }) });
   }
 
-  let result: string;
-  if (withoutBrackets(hidden).kind === 'unknown') {
-    result = finish(rewriter, total);
-  } else {
-    const solver = new EquationSolver(rewriter, hiddenFirst, asHundredths(rewriter, total));
-    solver.undoAll(hidden);
-    result = quantityText(solver.total, inFractions);
-  }
+  const result =
+    withoutBrackets(hidden).kind === 'unknown'
+      ? finish(rewriter, total)
+      : new EquationSolver(rewriter, hidden, asHundredths(rewriter, total)).solve().plain;
   const leads = unknown.start === 0 || '(='.includes(text[unknown.start - 1]);
   const check = text.replace('?', leads ? result : asTerm(result));
   return { ok: true, kind: 'unknown', result, steps: rewriter.steps, inFractions, check };

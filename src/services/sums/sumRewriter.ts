@@ -1,17 +1,11 @@
 /** The sum as it stands. Every change to it is recorded as a step. */
-import type { Token } from '@/services/numbers';
-import type { Pictogram, Step, StepOperation, TextRange } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { type Quantity, type Token, writeNumber, type WrittenNumber } from '@/services/numbers';
+import type { Step, TextRange } from '@/types/outcome';
 
-import { type Quantity, quantityText } from './quantity';
-import { type NumberNode, numberNode, type TokenRange } from './syntaxTree';
+import type { NumberNode, TokenRange } from './syntaxTree';
 
-export interface Reason {
-  readonly rule: Phrase;
-  readonly operation: StepOperation | null;
-  readonly operands: readonly string[];
-  readonly pictogram: Pictogram;
-}
+type Described = 'rule' | 'ruleGivesResult' | 'operation' | 'pictogram' | 'balance';
+export type Reason = Pick<Step, Described> & { readonly operands: readonly WrittenNumber[] };
 
 export class SumRewriter {
   readonly steps: Step[] = [];
@@ -49,7 +43,9 @@ export class SumRewriter {
       resultEnd: result.end,
       pictogram: reason.pictogram,
       operation: reason.operation,
-      operands: reason.operands,
+      operands: reason.operands.map(({ plain }) => plain),
+      ruleGivesResult: reason.ruleGivesResult,
+      balance: reason.balance,
     });
     this.text = after;
   }
@@ -64,12 +60,12 @@ export class SumRewriter {
       end += this.pieces[at].length;
       this.pieces[at] = '';
     }
-    const text = quantityText(quantity, this.inFractions);
-    const written = this.needsBrackets(text, from, to) ? `(${text})` : text;
+    const number = writeNumber(quantity, this.inFractions);
+    const written = this.needsBrackets(number, from, to) ? `(${number.plain})` : number.plain;
     this.pieces[from] = written;
     const after = this.text.slice(0, start) + written + this.text.slice(end);
     this.record(after, { start, end }, { start, end: start + written.length }, reason);
-    return numberNode(quantity, text, part.from, part.to);
+    return { kind: 'number', from: part.from, to: part.to, number };
   }
 
   private markAt(at: number): string {
@@ -87,8 +83,8 @@ export class SumRewriter {
     return { from, to };
   }
 
-  private needsBrackets(text: string, from: number, to: number): boolean {
-    if (text[0] !== '-') return false;
+  private needsBrackets(number: WrittenNumber, from: number, to: number): boolean {
+    if (!number.negative) return false;
     const leads = from === 0 || this.markAt(from - 1) === '(' || this.markAt(from - 1) === '=';
     return !leads || this.markAt(to) === '^';
   }

@@ -1,8 +1,8 @@
 /** Turns checked tokens into a tree that follows the precedence of the operators. */
-import { parseRational, type Token } from '@/services/numbers';
+import { type Token, withValue, type WrittenNumber } from '@/services/numbers';
 import type { BasicOperator } from '@/types/outcome';
 
-import { checkSize, type Quantity } from './quantity';
+import { checkSize } from './quantity';
 
 /** A run of tokens; `to` is exclusive. */
 export interface TokenRange {
@@ -10,10 +10,10 @@ export interface TokenRange {
   readonly to: number;
 }
 
-export interface NumberNode extends TokenRange, Quantity {
+export interface NumberNode extends TokenRange {
   readonly kind: 'number';
   /** The number alone, without any brackets around it. */
-  readonly text: string;
+  readonly number: WrittenNumber;
 }
 
 export interface BinaryNode extends TokenRange {
@@ -32,21 +32,6 @@ export interface UnaryNode extends TokenRange {
 
 export type SumNode =
   NumberNode | BinaryNode | UnaryNode | (TokenRange & { readonly kind: 'unknown' });
-
-export const numberNode = (
-  quantity: Quantity,
-  text: string,
-  from: number,
-  to: number
-): NumberNode => ({
-  kind: 'number',
-  from,
-  to,
-  text,
-  value: quantity.value,
-  approximate: quantity.approximate,
-  percent: quantity.percent,
-});
 
 export const PRECEDENCE = {
   brackets: 0,
@@ -81,7 +66,7 @@ export const isAdditive = (
 ): node is BinaryNode & { operator: 'add' | 'subtract' } =>
   node?.kind === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
 
-export const isPercent = (node: SumNode): boolean => node.kind === 'number' && node.percent;
+export const isPercent = (node: SumNode): boolean => node.kind === 'number' && node.number.percent;
 
 export const withoutBrackets = (node: SumNode): SumNode =>
   node.kind === 'brackets' ? withoutBrackets(node.inner) : node;
@@ -129,20 +114,14 @@ class SumParser {
   private single(): SumNode {
     const from = this.at;
     const token = this.tokens[this.at++];
-    const { text } = token;
-    if (text === '?') return { kind: 'unknown', from, to: this.at };
-    if (text === '(') {
-      const inner = this.terms();
-      return { kind: 'brackets', from, to: ++this.at, inner };
+    if (token.numeral) {
+      const number = withValue(token.numeral);
+      checkSize(number.value, token);
+      return { kind: 'number', from, to: this.at, number };
     }
-    const value = parseRational(text);
-    checkSize(value, token);
-    return numberNode(
-      { value, approximate: text[0] === '~', percent: text.endsWith('%') },
-      text,
-      from,
-      this.at
-    );
+    if (token.text === '?') return { kind: 'unknown', from, to: this.at };
+    const inner = this.terms();
+    return { kind: 'brackets', from, to: ++this.at, inner };
   }
 }
 

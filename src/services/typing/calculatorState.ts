@@ -1,11 +1,13 @@
 /** The calculator as a value: each key, paste or mend gives the next one. */
 import {
-  asDecimal,
   asTerm,
   catchRefusal,
   isOperator,
   isPlainNumber,
   LIMITS,
+  parseNumber,
+  roundForDisplay,
+  unsigned,
 } from '@/services/numbers';
 import { explainSum } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
@@ -71,12 +73,17 @@ function workedOut(calculator: CalculatorState): CalculatorState {
 }
 
 function continueFromAnswer({ result, inFractions }: Explained): Draft {
-  const size = result.replace('-', '');
-  const shownExactly = !(inFractions ? size : asDecimal(size)).includes('~');
-  const typable = shownExactly && size.length <= LIMITS.typedDigits;
-  return draftOf(asTerm(result), typable ? undefined : size);
+  const size = unsigned(parseNumber(result));
+  const shown = inFractions ? size : roundForDisplay(size);
+  const typable = !shown.approximate && size.plain.length <= LIMITS.typedDigits;
+  return draftOf(asTerm(result), typable ? undefined : size.plain);
 }
 
+/**
+ * "=" either works the sum out or types the middle of an equation. It types after a finished side
+ * that holds a "?" (`3+?`), and after a lone number, which may be the start of `5=3+?`.
+ * Pressed again after that number, it takes the sign back and works the number out: 2/4 gives ½.
+ */
 function applyEquals(calculator: CalculatorState): CalculatorState {
   if (calculator.answer) return { ...calculator, message: null };
   const { text, carried } = calculator.draft;

@@ -34,7 +34,7 @@ function checkLimits(next: Draft, textRange: Token | undefined): void {
     }
     if (token.kind !== 'number' || token === earlier) continue;
     const fault = faultInFigures(token.text);
-    if (fault) refuse(phrase(fault), { textRange });
+    if (fault) refuse(fault, { textRange });
     if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
       refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), { textRange });
     }

@@ -7,16 +7,21 @@ import type { Separator } from '@/types/settings';
 /** Spaces and currency marks make pasted text longer than its plain form. */
 const LONGEST_PASTE = 5 * LIMITS.sumLength;
 
-/** A mixed number, a fraction with a true fraction slash, or digits with their marks and gaps. */
+/**
+ * `2 3/4`; or `3⁄4` with the true fraction slash; or digits with marks and gaps, as in `1 234,5`.
+ * Its one group makes `split` give the numbers at odd indexes and the signs between them at even.
+ */
 const NUMBER =
   /(\d+ \d{1,2}\/\d+(?![\d.,])|(?:\d+ )?\d+⁄\d+|[.,]?\d+(?:(?: ?[.,] ?|['’ ])\d+)*[.,]?)/;
 
+/** `3/4` with no spaces, where it is not part of a decimal, a power or a chain like `8/4/2`. */
 const TIGHT_FRACTION = /(?<![\d.,/^])(\d{1,2})\/(\d+)(?![\d.,/])/g;
 
 function withPlainSigns(pasted: string): string {
   const tidy = tidyTyping(pasted);
   // Beside a division sign of another kind, a tight slash makes a fraction: 3/4 ÷ 1/2.
   const text = (/[÷:]| \/ /.test(tidy) ? tidy.replace(TIGHT_FRACTION, '$1⁄$2') : tidy)
+    // ¶ marks numbers that must not run together, so that `2²3` is refused and not read as 2^23.
     .replace(/⁻?[⁰¹²³⁴-⁹]+/g, (raised) => `^${raised.normalize('NFKC').replace('−', '-')}¶`)
     .replace(/¶(?! ?\d)/g, '')
     .replace(/\*\*/g, '^')
@@ -25,7 +30,9 @@ function withPlainSigns(pasted: string): string {
     .replace(/[[{]/g, '(')
     .replace(/[\]}]/g, ')')
     .replace(/_+|[□☐]/g, '?')
+    // A worksheet's `2 + 3 =` or `2 + 3 = ?` only asks for the answer.
     .replace(/^([^?=]*)= ?\??$/, '$1');
+  // An x means times, unless it is an equation's only x and no number or bracket follows it.
   const xIsUnknown = /^[^x?]*x(?! ?[\d(])[^x?]*$/i.test(text) && text.includes('=');
   return text.replace(/(?<![a-z])x(?![a-z])/gi, xIsUnknown ? '?' : '*');
 }

@@ -3,7 +3,7 @@ import { type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
-import { LANGUAGES, printedNumber } from './spelling';
+import { LANGUAGES, sizeInWords } from './spelling';
 
 export type LinkName =
   | Exclude<SignKey, 'point' | 'fraction'>
@@ -47,10 +47,10 @@ export function sumInWords(
       spoken.push({ words: opening && at === 0 ? opening.unknown(words) : words, link: false });
     } else if (token.kind === 'sign' && tokens[at + 1]?.kind === 'number') {
       sign = `${linkWords('negative')} `;
-    } else if (token.kind === 'number') {
+    } else if (token.numeral) {
       const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
-      const lead = token.text[0] === '~' && !afterEquals ? `${about} ` : '';
-      const words = lead + sign + printedNumber(token.text.replace('~', ''), language);
+      const lead = token.numeral.approximate && !afterEquals ? `${about} ` : '';
+      const words = lead + sign + sizeInWords(token.numeral, language);
       const opens = opening && at === 0 && tokens.length > 1;
       spoken.push({ words: opens ? opening.number(words) : words, link: false });
       sign = '';
@@ -59,7 +59,8 @@ export function sumInWords(
       const { words, link } = spoken[spoken.length - 1];
       spoken[spoken.length - 1] = { words: `${words} ${linkWords(power)}`, link };
     } else {
-      const roughly = /^=-?~/.test(text.slice(token.start, token.start + 3)) && 'aboutEquals';
+      const next = tokens[at + (tokens[at + 1]?.kind === 'sign' ? 2 : 1)];
+      const roughly = token.text === '=' && next?.numeral?.approximate && 'aboutEquals';
       const name = token.kind === 'sign' ? 'negative' : (KEY_FOR_SIGN[token.text] as LinkName);
       spoken.push({ words: linkWords(roughly || name), link: true });
     }

@@ -1,5 +1,5 @@
 /** One number in words. It may be half typed, as `3.` or `1|` are. */
-import { fractionParts, inThrees, partsOf } from '@/services/numbers';
+import { type FractionParts, inThrees, type Numeral, parseNumeral } from '@/services/numbers';
 import type { Language } from '@/types/settings';
 
 import { english } from './english';
@@ -29,33 +29,26 @@ export function piecesName(denominator: string, language: Language, many: boolea
   return named ? LANGUAGES[language].pieces(size, many) : null;
 }
 
-function figureWords(figures: string, language: Language): string {
-  const table = LANGUAGES[language];
-  const fraction = fractionParts(figures);
-  if (fraction) {
-    const spoken = table.fraction({
-      whole: fraction.whole && figureWords(fraction.whole, language),
-      numerator: fraction.numerator && figureWords(fraction.numerator, language),
-      denominator: fraction.denominator && figureWords(fraction.denominator, language),
-      pieces: piecesName(fraction.denominator, language, Number(fraction.numerator) !== 1),
-    });
-    return spoken.trim();
-  }
+function decimalWords(figures: string, table: LanguageTable): string {
   const [whole, decimals] = figures.split('.');
   const front = wholeWords(whole || '0', table);
   return decimals === undefined ? front : spaced(front, table.point, digitByDigit(decimals, table));
 }
 
-/** For print: long German words keep their soft hyphens. */
-export function printedNumber(plain: string, language: Language): string {
-  const { negative, approximate, percent, figures } = partsOf(plain);
+function fractionWords(parts: FractionParts, language: Language): string {
   const table = LANGUAGES[language];
-  const words = figureWords(figures, language);
-  return spaced(
-    approximate && table.about,
-    negative && table.minus,
-    percent ? table.percent(words) : words
+  const [whole, numerator, denominator] = [parts.whole, parts.numerator, parts.denominator].map(
+    (figures) => figures && decimalWords(figures, table)
   );
+  const pieces = piecesName(parts.denominator, language, Number(parts.numerator) !== 1);
+  return table.fraction({ whole, numerator, denominator, pieces }).trim();
+}
+
+/** Without its sign or "about". It is for print, so long German words keep their soft hyphens. */
+export function sizeInWords({ figures, fraction, percent }: Numeral, language: Language): string {
+  const table = LANGUAGES[language];
+  const words = fraction ? fractionWords(fraction, language) : decimalWords(figures, table);
+  return percent ? table.percent(words) : words;
 }
 
 export interface OnesFirst {
@@ -67,8 +60,8 @@ export interface OnesFirst {
 
 /** The first two digits of a number that the language says in the other order. */
 export function onesFirstIn(plain: string, language: Language): OnesFirst | undefined {
-  const { figures } = partsOf(plain);
-  if (fractionParts(figures)) return undefined;
+  const { figures, fraction } = parseNumeral(plain);
+  if (fraction) return undefined;
   return inThrees(figures.split('.')[0]).flatMap((group) => {
     const words = LANGUAGES[language].onesFirst?.(Number(group) % 100);
     return words ? { number: group.slice(-2), words } : [];
@@ -78,5 +71,8 @@ export function onesFirstIn(plain: string, language: Language): OnesFirst | unde
 export const unhyphenated = (words: string): string => words.split(SOFT_HYPHEN).join('');
 
 export function spellNumber(plain: string, language: Language): string {
-  return unhyphenated(printedNumber(plain, language));
+  const numeral = parseNumeral(plain);
+  const { about, minus } = LANGUAGES[language];
+  const size = unhyphenated(sizeInWords(numeral, language));
+  return spaced(numeral.approximate && about, numeral.negative && minus, size);
 }

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { meaningOf, methodsFor, roughEstimateFor } from '@/services/methods';
+import { meaningOf, methodsFor, offersMethod, roughEstimateFor } from '@/services/methods';
 
 import { faultsIn } from '../../support/methodCheck';
 import {
   check,
+  fractions,
   joined,
   numbers,
   operators,
@@ -45,6 +46,20 @@ test.each([
   const method = best(text);
   expect(method.picture.kind).toBe(picture);
   expect(method.lines.flatMap(({ values }) => values.sum ?? []).join(' ')).toBe(facts);
+});
+
+test('percentages with fractions in them, such as 33⅓%, have true methods', () => {
+  const percent = joined(fc.constantFrom('', '-'), fc.oneof(fractions, upTo(120)), '%');
+  check(
+    fc.property(joined(percent, operators, percent), (text) => {
+      expect((sum(text).steps ?? []).flatMap(faultsIn)).toEqual([]);
+    }),
+    300
+  );
+});
+
+test('a percentage that is only simplified is offered no method', () => {
+  expect(offersMethod(sum('6|4%').steps[0])).toBe(false);
 });
 
 test('awkward numbers get a size check, and easy ones do not', () => {

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
 
-import { pansFor } from '@/services/sums';
-
 import { exactly } from '../../support/reference';
 import { check, joined, numbers, operators, sum, written } from '../../support/sums';
 
@@ -46,13 +44,14 @@ test.each([
 
 test('small whole numbers are counters on the balance, and others are blocks', () => {
   const loads = (text) =>
-    pansFor(sum(text).steps[0]).map((pan) =>
+    sum(text).steps[0].balance.pans.map((pan) =>
       pan.flat().map((load) => load.fill ?? load.text ?? '?')
     );
   expect(loads('2+?=3')).toEqual([
     ['gone', 'gone', '?'],
     ['gone', 'gone', 'first'],
   ]);
+  expect(loads('(2+?)=(3)')).toEqual(loads('2+?=3'));
   expect(loads('60=2.5*?')).toEqual([
     ['/2.5', '60'],
     ['/2.5', '2.5*?'],
@@ -80,6 +79,12 @@ test('a solution satisfies its equation, every step of it, and the equation befo
       for (const equation of [text, outcome.check, ...outcome.steps.map((step) => step.after)]) {
         const [left, right] = equation.replace('?', `(${outcome.result})`).split('=');
         expect(exactly(left)).toBe(exactly(right));
+      }
+      expect(JSON.parse(JSON.stringify(outcome))).toEqual(outcome);
+      for (const { balance, before } of outcome.steps.filter(
+        (step) => step.pictogram === 'balance'
+      )) {
+        expect(balance.sides.join('=')).toBe(before);
       }
       outcome.steps
         .slice(1)
