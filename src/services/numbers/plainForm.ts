@@ -6,7 +6,7 @@ import {
   absBigInt,
   absRational,
   dividedBy,
-  fromUnits,
+  highestCommonFactor,
   HUNDRED,
   opposite,
   type Rational,
@@ -60,9 +60,16 @@ export interface FractionParts {
 
 /** The parts of a fraction as written, not simplified; null for a decimal. */
 export function fractionParts(figures: string): FractionParts | null {
-  if (!figures.includes('|')) return null;
-  const [denominator, numerator, whole = ''] = figures.split('|').reverse();
-  return { whole, numerator, denominator };
+  // Every number passes through here, and `split` would make sums a tenth slower.
+  const firstBar = figures.indexOf('|');
+  if (firstBar < 0) return null;
+  const lastBar = Math.max(firstBar, figures.indexOf('|', firstBar + 1));
+  const mixed = lastBar > firstBar;
+  return {
+    whole: mixed ? figures.slice(0, firstBar) : '',
+    numerator: figures.slice(mixed ? firstBar + 1 : 0, lastBar),
+    denominator: figures.slice(lastBar + 1),
+  };
 }
 
 /** The value of well-formed figures. The caller makes sure that a denominator is not zero. */
@@ -75,7 +82,7 @@ export function figuresValue({ figures, fraction }: Numeral): Rational {
   const point = figures.indexOf('.');
   if (point < 0) return rational(BigInt(figures));
   const decimals = figures.slice(point + 1);
-  return fromUnits(BigInt(figures.slice(0, point) + decimals), decimals.length);
+  return rational(BigInt(figures.slice(0, point) + decimals), tenTo(decimals.length));
 }
 
 const WELL_FORMED = /^-?~?(\d+(\.\d*)?|\.\d+|(\d+\|)?\d+\|0*[1-9]\d*)%?$/;
@@ -110,11 +117,13 @@ export const unsigned = (number: WrittenNumber): WrittenNumber =>
 
 /** How many decimal places the value has; Infinity if it never ends. */
 export function placesOf({ denominator }: Rational): number {
-  // A denominator of n digits that goes into any power of ten needs between n − 1 and 4n places.
-  const digits = String(denominator).length;
-  if (tenTo(4 * digits) % denominator !== 0n) return Infinity;
-  let places = digits - 1;
-  while (tenTo(places) % denominator !== 0n) places++;
+  let places = 0;
+  // Each place uses up a 2 and a 5 of the denominator. Any other factor never goes.
+  for (let rest = denominator; rest > 1n; places++) {
+    const factor = highestCommonFactor(rest, 10n);
+    if (factor === 1n) return Infinity;
+    rest /= factor;
+  }
   return places;
 }
 

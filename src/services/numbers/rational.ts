@@ -38,7 +38,8 @@ export const ZERO: Rational = rational(0n);
 export const ONE: Rational = rational(1n);
 export const HUNDRED: Rational = rational(100n);
 
-// Adding and multiplying cancel before they combine, which keeps the search for factors short.
+// Adding and multiplying cancel before they combine. A long sum of percentages reaches 100 digits,
+// and this keeps the search for their factors short.
 
 export function plus(a: Rational, b: Rational): Rational {
   if (a.denominator === b.denominator) return rational(a.numerator + b.numerator, a.denominator);
@@ -94,23 +95,8 @@ export function roundedUnits(value: Rational, places: number): bigint {
   return value.numerator < 0n ? -units : units;
 }
 
-/** So many units of a decimal place. Only twos and fives can cancel, so no long search is needed. */
-export function fromUnits(units: bigint, places: number): Rational {
-  let numerator = units;
-  let denominator = tenTo(places);
-  while (denominator % 2n === 0n && numerator % 2n === 0n) {
-    numerator /= 2n;
-    denominator /= 2n;
-  }
-  while (denominator % 5n === 0n && numerator % 5n === 0n) {
-    numerator /= 5n;
-    denominator /= 5n;
-  }
-  return { numerator, denominator };
-}
-
 export const rounded = (value: Rational, places: number): Rational =>
-  fromUnits(roundedUnits(value, places), places);
+  rational(roundedUnits(value, places), tenTo(places));
 
 /** One unit of a place: 0 is ones, 2 hundreds, −1 tenths. */
 export const unitOf = (place: number): Rational =>

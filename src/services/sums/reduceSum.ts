@@ -135,7 +135,6 @@ function sweep(
   precedence: number,
   context: NodeContext
 ): SumNode {
-  if (node.kind === 'binary' && node.soonest > precedence) return node;
   const { parent, waiting, enclosed } = context;
   switch (node.kind) {
     case 'number':
@@ -159,8 +158,7 @@ function sweep(
         waiting: isAdditive(node) ? node.operator : waiting,
         enclosed,
       });
-      const both =
-        left === node.left && right === node.right ? node : binaryNode(node.operator, left, right);
+      const both = binaryNode(node.operator, left, right);
       return PRECEDENCE[node.operator] === precedence ? reducePair(rewriter, both, context) : both;
     }
   }

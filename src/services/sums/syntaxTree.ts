@@ -21,8 +21,6 @@ export interface BinaryNode extends TokenRange {
   readonly operator: BasicOperator | 'power';
   readonly left: SumNode;
   readonly right: SumNode;
-  /** The first rank that has anything to do in here. */
-  readonly soonest: number;
 }
 
 export interface UnaryNode extends TokenRange {
@@ -42,24 +40,11 @@ export const PRECEDENCE = {
   subtract: 3,
 } as const;
 
-function soonestIn(node: SumNode): number {
-  if (node.kind === 'binary') return node.soonest;
-  return node.kind === 'number' ? PRECEDENCE.add : PRECEDENCE.brackets;
-}
-
 export const binaryNode = (
   operator: BinaryNode['operator'],
   left: SumNode,
   right: SumNode
-): BinaryNode => ({
-  kind: 'binary',
-  from: left.from,
-  to: right.to,
-  operator,
-  left,
-  right,
-  soonest: Math.min(PRECEDENCE[operator], soonestIn(left), soonestIn(right)),
-});
+): BinaryNode => ({ kind: 'binary', from: left.from, to: right.to, operator, left, right });
 
 export const isAdditive = (
   node: SumNode | null
