@@ -31,7 +31,7 @@ interface Props {
 const UNBROKEN_SHARE = 0.85;
 
 /** What follows a value with no space, such as a comma or the "-mal" of "3-mal". */
-const CLINGING = /^\S+/;
+const SUFFIX = /^\S+/;
 
 const needsDrawing = (run: Run): run is { name: string; value: string } =>
   typeof run === 'object' && typeof run.value === 'string' && needsNotation(run.value);
@@ -64,7 +64,7 @@ export function Sentence({
     return unbroken && !silent ? text.replace(/ /g, NO_BREAK) : text;
   }
 
-  const print = (run: Run, key: number): ReactElement => (
+  const renderText = (run: Run, key: number): ReactElement => (
     <AppText
       key={key}
       points={points}
@@ -77,15 +77,15 @@ export function Sentence({
   );
 
   /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
-  function laidOut(run: Run, at: number): ReactElement | ReactElement[] {
+  function renderByWord(run: Run, at: number): ReactElement | ReactElement[] {
     if (typeof run === 'string') {
-      const words = (at > 0 ? run.replace(CLINGING, '') : run).match(/[^ \n]+|\n/g) ?? [];
+      const words = (at > 0 ? run.replace(SUFFIX, '') : run).match(/[^ \n]+|\n/g) ?? [];
       return words.map((word, key) =>
-        word === '\n' ? <View key={key} style={styles.newLine} /> : print(word, key)
+        word === '\n' ? <View key={key} style={styles.newLine} /> : renderText(word, key)
       );
     }
     const next = runs[at + 1];
-    const stop = typeof next === 'string' ? CLINGING.exec(next)?.[0] : undefined;
+    const stop = typeof next === 'string' ? SUFFIX.exec(next)?.[0] : undefined;
     const drawn = needsDrawing(run) ? (
       <NotationLabel
         glyphs={glyphsOf(run.value)}
@@ -95,12 +95,12 @@ export function Sentence({
         light={!bold && !isPhrase}
       />
     ) : (
-      print(run, 0)
+      renderText(run, 0)
     );
     return (
       <View key={at} style={styles.value}>
         {marksResult && run.name === 'result' ? <Marked as="became">{drawn}</Marked> : drawn}
-        {stop && !(stop === '.' && next === stop) && print(stop, 1)}
+        {stop && !(stop === '.' && next === stop) && renderText(stop, 1)}
       </View>
     );
   }
@@ -112,12 +112,12 @@ export function Sentence({
     centred && styles.centred,
   ];
   const content = byWord ? (
-    runs.map(laidOut)
+    runs.map(renderByWord)
   ) : (
     <AppText points={points} colour={colour} bold={bold} style={centred && flexStyles.centred}>
       {isPhrase && !bold
         ? runs.map((run, at) =>
-            typeof run === 'string' && !run.includes(NO_BREAK) ? run : print(run, at)
+            typeof run === 'string' && !run.includes(NO_BREAK) ? run : renderText(run, at)
           )
         : translator.toFigures(value)}
     </AppText>

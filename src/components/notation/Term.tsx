@@ -2,7 +2,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Numeral } from '@/services/numbers';
 import { RADII, useAppTheme } from '@/theme';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
@@ -14,7 +13,7 @@ interface GlyphProps {
   readonly notationStyle: NotationStyle;
 }
 
-function Numeral({ glyph: { text, start, numeral }, notationStyle }: GlyphProps): ReactElement {
+function NumberGlyph({ glyph: { text, start, numeral }, notationStyle }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
   const fraction = numeral?.fraction;
   if (!fraction) return <Figures text={text} start={start} notationStyle={notationStyle} />;
@@ -44,7 +43,7 @@ function Numeral({ glyph: { text, start, numeral }, notationStyle }: GlyphProps)
   );
 }
 
-function Drawn({ glyph, notationStyle }: GlyphProps): ReactElement {
+function DrawnGlyph({ glyph, notationStyle }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
   const { text, kind, start, end } = glyph;
   const { points, cursor, onPlace } = notationStyle;
@@ -68,7 +67,7 @@ function Drawn({ glyph, notationStyle }: GlyphProps): ReactElement {
       />
     );
   if ((text !== '?' || notationStyle.found) && text.length === end - start)
-    return <Numeral glyph={glyph} notationStyle={notationStyle} />;
+    return <NumberGlyph glyph={glyph} notationStyle={notationStyle} />;
 
   // The cursor stands beside a "?" or a rounded number, never inside.
   const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));
@@ -90,7 +89,7 @@ function Drawn({ glyph, notationStyle }: GlyphProps): ReactElement {
           />
         </View>
       ) : (
-        <Numeral glyph={glyph} notationStyle={inner} />
+        <NumberGlyph glyph={glyph} notationStyle={inner} />
       )}
       {cursor === end && <Caret points={points} />}
     </>
@@ -111,7 +110,7 @@ function TermOf({ glyphs, holder, overlong, ...notationStyle }: Props): ReactEle
       {glyphs.map((glyph, at) => {
         const points = levelPoints(notationStyle.points, glyph.level);
         const drawn = (
-          <Drawn
+          <DrawnGlyph
             key={at}
             glyph={glyph}
             notationStyle={{

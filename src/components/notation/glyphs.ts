@@ -42,7 +42,7 @@ function termEnd(tokens: readonly Token[], from: number): number {
 }
 
 /** "≈" goes before a sign, and takes the place of an "=" that it follows. */
-function markAbout(glyphs: Glyph[], { level, ...number }: Glyph): void {
+function markApproximate(glyphs: Glyph[], { level, ...number }: Glyph): void {
   const last = glyphs[glyphs.length - 1];
   const signed = last?.kind === 'tight' && last.text === '-';
   const at = glyphs.length - Number(signed);
@@ -84,7 +84,7 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       if (shown.fraction && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
       const own = shown.figures + (shown.percent ? '%' : '');
       const number: Glyph = { start, end, text: own, kind: 'number', numeral: shown, level };
-      if (shown.approximate) markAbout(glyphs, number);
+      if (shown.approximate) markApproximate(glyphs, number);
       glyphs.push(number);
     } else {
       const before = tokens[at - 1]?.text;

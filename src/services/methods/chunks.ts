@@ -84,7 +84,7 @@ export function byChunks(a: Rational, b: Rational): Method {
   const ends = placesOf(exact) <= places;
   // A step shows such an answer as a mixed number, so the chunks stop at its wholes.
   const asMixed =
-    !ends && exact.denominator <= LIMITS.pieBottom && exact.numerator > exact.denominator;
+    !ends && exact.denominator <= LIMITS.pieDenominator && exact.numerator > exact.denominator;
   const chunks = chunksOf(floorTo(exact, asMixed ? 0 : -places));
   if (ends && chunks.length === 1) return byInverseFact(a, b);
 

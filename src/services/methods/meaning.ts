@@ -67,7 +67,7 @@ function lineAround({ plain: shown, percent, fraction }: Numeral, value: Rationa
   const [from, to] = [low, plus(low, unitOf(place))].map((end) => exactText(end) + unit);
   const picture = isZero(value)
     ? lineBetween(`-5${unit}`, shown, `5${unit}`)
-    : lineBetween(from, shown, to, pieces <= LIMITS.pieBottom ? pieces : undefined);
+    : lineBetween(from, shown, to, pieces <= LIMITS.pieDenominator ? pieces : undefined);
   return { ...picture, captions: [picture.says] };
 }
 

@@ -48,7 +48,7 @@ export const asWorking = (text: string, inFractions: boolean): string =>
     const numeral = parseNumeral(plain);
     const size = figuresValue(numeral);
     const stays = numeral.fraction
-      ? inFractions || (size.denominator <= LIMITS.pieBottom && placesOf(size) === Infinity)
+      ? inFractions || (size.denominator <= LIMITS.pieDenominator && placesOf(size) === Infinity)
       : placesOf(size) <= PLACES_SHOWN_WHOLE;
     return stays && !numeral.approximate ? plain : roundForDisplay(numeral).plain;
   });

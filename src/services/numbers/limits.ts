@@ -10,5 +10,5 @@ export const LIMITS = {
   hours: 999,
   durationRows: 50,
   /** The largest denominator that is drawn as a pie. */
-  pieBottom: 12,
+  pieDenominator: 12,
 } as const;

@@ -21,7 +21,10 @@ export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
   new Array<Item>(Number(count)).fill(item);
 
 export const fitsPie = ({ negative, percent, fraction }: WrittenNumber): boolean =>
-  !negative && !percent && fraction !== null && Number(fraction.denominator) <= LIMITS.pieBottom;
+  !negative &&
+  !percent &&
+  fraction !== null &&
+  Number(fraction.denominator) <= LIMITS.pieDenominator;
 
 export const fitsSquare = ({ negative, percent, value }: WrittenNumber): boolean =>
   percent && !negative && compare(value, ONE) <= 0;

@@ -17,7 +17,7 @@ import { phrase, type Phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 /** Past this, a fraction tells a reader less than its decimal does. */
-const LARGEST_USEFUL_BOTTOM = 100n;
+const LARGEST_USEFUL_DENOMINATOR = 100n;
 const MOST_COUNTERS = 20n;
 
 function remainderOf({ kind, steps }: Explained): Phrase | null {
@@ -41,7 +41,7 @@ export function otherFormOf(answer: Explained, shown: string): Phrase | null {
   if (isWhole(value)) return null;
   const fraction = phrase('workings.asFraction', { number: fractionText(value) });
   const remainder = negative ? null : remainderOf(answer);
-  return remainder ?? (value.denominator <= LARGEST_USEFUL_BOTTOM ? fraction : null);
+  return remainder ?? (value.denominator <= LARGEST_USEFUL_DENOMINATOR ? fraction : null);
 }
 
 /** The answer at a glance, where it is small enough to draw. */

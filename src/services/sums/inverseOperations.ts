@@ -30,7 +30,7 @@ const INVERSE = {
   divide: 'multiply',
 } as const;
 
-const spanFrom = (start: number, text: string): TextRange => ({ start, end: start + text.length });
+const rangeFrom = (start: number, text: string): TextRange => ({ start, end: start + text.length });
 
 /** The equation, as the side that hides the "?" and the total that it equals. */
 export class EquationSolver {
@@ -51,7 +51,7 @@ export class EquationSolver {
   solve(): WrittenNumber {
     let node = withoutBrackets(this.hidden);
     while (node.kind === 'signed' || node.kind === 'binary') {
-      node = node.kind === 'binary' ? this.undoPair(node) : this.undoSign(node.inner);
+      node = node.kind === 'binary' ? this.undoBinary(node) : this.undoSign(node.inner);
     }
     return this.total;
   }
@@ -74,7 +74,7 @@ export class EquationSolver {
   private rewrite(sides: Sides, changed: keyof Sides, part: TextRange, reason: Reason): TextRange {
     const [left, right] = this.leftThenRight(sides);
     const isLeft = this.hiddenFirst === (changed === 'hidden');
-    const result = spanFrom(isLeft ? 0 : left.length + 1, sides[changed]);
+    const result = rangeFrom(isLeft ? 0 : left.length + 1, sides[changed]);
     this.rewriter.record(`${left}=${right}`, part, result, reason);
     this.sides = sides;
     return result;
@@ -83,7 +83,7 @@ export class EquationSolver {
   /** Where a part that holds the "?" now stands. There is only one, so its text finds it. */
   private find(part: SumNode): TextRange {
     const text = this.rewriter.textOf(part);
-    return spanFrom(this.rewriter.text.indexOf(text), text);
+    return rangeFrom(this.rewriter.text.indexOf(text), text);
   }
 
   private undoSign(inner: SumNode): SumNode {
@@ -96,16 +96,16 @@ export class EquationSolver {
     return rest;
   }
 
-  private undoPair(both: BinaryNode): SumNode {
-    const operator = both.operator as BasicOperator;
-    const numberFirst = both.left.kind === 'number';
-    const { number } = (numberFirst ? both.left : both.right) as NumberNode;
-    const hidden = numberFirst ? both.right : both.left;
+  private undoBinary(node: BinaryNode): SumNode {
+    const operator = node.operator as BasicOperator;
+    const numberFirst = node.left.kind === 'number';
+    const { number } = (numberFirst ? node.left : node.right) as NumberNode;
+    const hidden = numberFirst ? node.right : node.left;
     const rest = withoutBrackets(hidden);
     const highlight = numberFirst
-      ? { start: this.find(both).start, end: this.find(hidden).start - 1 }
-      : { start: this.find(hidden).end, end: this.find(both).end };
-    const textRange = this.rewriter.textRangeOf(both);
+      ? { start: this.find(node).start, end: this.find(hidden).start - 1 }
+      : { start: this.find(hidden).end, end: this.find(node).end };
+    const textRange = this.rewriter.textRangeOf(node);
 
     if (number.percent) {
       this.undoShare(operator, number, hidden, highlight, textRange);
@@ -113,7 +113,7 @@ export class EquationSolver {
       const rule = phrase('rule.findTaken', { start: number.plain, left: this.total.plain });
       const reason = this.rearranging(rule);
       this.move(rest, [number, 'subtract', this.total], highlight, reason, textRange);
-    } else if (isAdditive(both) && number.negative) {
+    } else if (isAdditive(node) && number.negative) {
       // Adding 3 is plainer than subtracting −3.
       this.onBothSides({ operator, number: negated(number) }, rest, highlight, textRange);
     } else {

@@ -20,7 +20,7 @@ import { bitsIn, seriesPower } from './series';
 /** A result estimated past this is sure to have over 100 digits, so it is never built. */
 const MOST_EXACT_BITS = 700n;
 /** Past this, the rounding in an inexact base would reach the digits that are shown. */
-const LARGEST_ABOUT_EXPONENT = tenTo(15);
+const LARGEST_INEXACT_EXPONENT = tenTo(15);
 
 function wholeRoot(whole: bigint, degree: bigint): bigint | null {
   if (whole === 1n || degree === 1n) return whole;
@@ -59,7 +59,7 @@ export function raiseToPower(base: Quantity, exponent: Quantity, textRange: Text
   if (negative && (denominator % 2n === 0n || (exponent.approximate && !isWhole(exponent.value)))) {
     refuse(phrase('sum.negativeRoot'), { textRange });
   }
-  if (base.approximate && absBigInt(numerator) > LARGEST_ABOUT_EXPONENT * denominator) {
+  if (base.approximate && absBigInt(numerator) > LARGEST_INEXACT_EXPONENT * denominator) {
     refuse(phrase('sum.tooBig'), { textRange });
   }
   const exact = exactPower(absRational(base.value), exponent.value);

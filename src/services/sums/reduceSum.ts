@@ -64,16 +64,16 @@ function asShare(
 }
 
 /** After + or −, a percentage is a share of what went before. Elsewhere it is hundredths. */
-function withPercentsRead(rewriter: SumRewriter, both: BinaryNode): BinaryNode {
-  const { operator, left, right } = both;
-  if (!isAdditive(both) || right.kind !== 'number' || !right.number.percent) {
+function resolvePercents(rewriter: SumRewriter, node: BinaryNode): BinaryNode {
+  const { operator, left, right } = node;
+  if (!isAdditive(node) || right.kind !== 'number' || !right.number.percent) {
     return binaryNode(operator, asHundredths(rewriter, left), asHundredths(rewriter, right));
   }
-  if (left.kind !== 'number' || left.number.percent) return both;
+  if (left.kind !== 'number' || left.number.percent) return node;
   return binaryNode(operator, left, asShare(rewriter, [right.number, left.number], right, null));
 }
 
-function loneRule(
+function operationRule(
   rewriter: SumRewriter,
   operator: BinaryNode['operator'],
   operands: readonly WrittenNumber[]
@@ -85,28 +85,28 @@ function loneRule(
   return rewriter.steps.length === 0 ? `rule.only.${operator}` : `rule.last.${operator}`;
 }
 
-function reducePair(rewriter: SumRewriter, both: BinaryNode, context: NodeContext): SumNode {
-  const { left: a, right: b } = both;
-  if (both.operator === 'multiply' && a.kind === 'number' && b.kind === 'number') {
+function reduceBinary(rewriter: SumRewriter, node: BinaryNode, context: NodeContext): SumNode {
+  const { left: a, right: b } = node;
+  if (node.operator === 'multiply' && a.kind === 'number' && b.kind === 'number') {
     const [percent, whole] = a.number.percent ? [a.number, b.number] : [b.number, a.number];
     if (percent.percent && !whole.percent)
-      return asShare(rewriter, [percent, whole], both, orderRule(both.operator, context));
+      return asShare(rewriter, [percent, whole], node, orderRule(node.operator, context));
   }
-  const read = isPercent(a) || isPercent(b) ? withPercentsRead(rewriter, both) : both;
-  const { operator, left, right } = read;
-  if (right.kind !== 'number') return read;
+  const resolved = isPercent(a) || isPercent(b) ? resolvePercents(rewriter, node) : node;
+  const { operator, left, right } = resolved;
+  if (right.kind !== 'number') return resolved;
   if (operator === 'divide' && right.number.value.numerator === 0n) {
     refuse(phrase('sum.zeroDivisor'), { textRange: rewriter.textRangeOf(right) });
   }
-  if (left.kind !== 'number') return read;
-  const textRange = rewriter.textRangeOf(read);
+  if (left.kind !== 'number') return resolved;
+  const textRange = rewriter.textRangeOf(resolved);
   const result =
     operator === 'power'
       ? raiseToPower(left.number, right.number, textRange)
       : applyOperator(operator, left.number, right.number, textRange);
   const operands = [left.number, right.number];
-  return rewriter.replace(read, result, {
-    rule: phrase(orderRule(operator, context) ?? loneRule(rewriter, operator, operands)),
+  return rewriter.replace(resolved, result, {
+    rule: phrase(orderRule(operator, context) ?? operationRule(rewriter, operator, operands)),
     operation: operator,
     operands,
     pictogram: pieFor(rewriter, operands),
@@ -129,7 +129,7 @@ function applySign(
 }
 
 /** One pass from left to right that works out everything of one precedence. */
-function sweep(
+function reduceAtPrecedence(
   rewriter: SumRewriter,
   node: SumNode,
   precedence: number,
@@ -148,18 +148,28 @@ function sweep(
       return { kind: 'number', from: node.from, to: node.to, number: inner.number };
     }
     case 'signed': {
-      const inner = sweep(rewriter, node.inner, precedence, { parent: node, waiting, enclosed });
+      const inner = reduceAtPrecedence(rewriter, node.inner, precedence, {
+        parent: node,
+        waiting,
+        enclosed,
+      });
       return inner.kind === 'number' ? applySign(rewriter, node, inner) : { ...node, inner };
     }
     case 'binary': {
-      const left = sweep(rewriter, node.left, precedence, { parent: node, waiting, enclosed });
-      const right = sweep(rewriter, node.right, precedence, {
+      const left = reduceAtPrecedence(rewriter, node.left, precedence, {
+        parent: node,
+        waiting,
+        enclosed,
+      });
+      const right = reduceAtPrecedence(rewriter, node.right, precedence, {
         parent: node,
         waiting: isAdditive(node) ? node.operator : waiting,
         enclosed,
       });
-      const both = binaryNode(node.operator, left, right);
-      return PRECEDENCE[node.operator] === precedence ? reducePair(rewriter, both, context) : both;
+      const next = binaryNode(node.operator, left, right);
+      return PRECEDENCE[node.operator] === precedence
+        ? reduceBinary(rewriter, next, context)
+        : next;
     }
   }
 }
@@ -171,7 +181,7 @@ export function reduce(
 ): SumNode {
   let node = tree;
   for (let precedence = 0; precedence <= PRECEDENCE.add && node.kind !== 'number'; precedence++)
-    node = sweep(rewriter, node, precedence, context);
+    node = reduceAtPrecedence(rewriter, node, precedence, context);
   return node;
 }
 

@@ -1,4 +1,4 @@
-/** Names the real reason why a pair is the next thing to work out. */
+/** Names the real reason why an operation is the next thing to work out. */
 import type { KeyTaking } from '@/types/phrase';
 
 import { type BinaryNode, isAdditive, type SumNode } from './syntaxTree';

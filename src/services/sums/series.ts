@@ -10,7 +10,7 @@ const LARGEST_LOG = 231n;
 
 export const bitsIn = (whole: bigint): bigint => BigInt(whole.toString(2).length);
 
-/** ln(top ÷ denominator) by the series for atanh, which is quick when the two are close. */
+/** ln(numerator ÷ denominator) by the series for atanh, which is quick when the two are close. */
 function lnNearOne(numerator: bigint, denominator: bigint, bits: bigint): bigint {
   const z = (absBigInt(numerator - denominator) << bits) / (numerator + denominator);
   const zSquared = (z * z) >> bits;
@@ -46,10 +46,10 @@ function exp(log: bigint): Rational {
   for (let term = one, n = 1n; term > 0n; term = ((term * rest) >> PRECISION) / n, n += 1n) {
     total += term;
   }
-  const growToFit = total << doublings;
+  const scaled = total << doublings;
   return log < 0n
-    ? { numerator: one, denominator: growToFit }
-    : { numerator: growToFit, denominator: one };
+    ? { numerator: one, denominator: scaled }
+    : { numerator: scaled, denominator: one };
 }
 
 /** For a positive base. The result is not in lowest terms: round it before using it. */

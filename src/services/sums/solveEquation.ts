@@ -18,16 +18,16 @@ import {
 } from './syntaxTree';
 
 /** The operations still wrapped around the "?" once everything else is worked out. */
-function pairsAround(node: SumNode): BinaryNode[] {
+function operationsAround(node: SumNode): BinaryNode[] {
   if (node.kind === 'number' || node.kind === 'unknown') return [];
-  if (node.kind !== 'binary') return pairsAround(node.inner);
-  return [node, ...pairsAround(node.left.kind === 'number' ? node.right : node.left)];
+  if (node.kind !== 'binary') return operationsAround(node.inner);
+  return [node, ...operationsAround(node.left.kind === 'number' ? node.right : node.left)];
 }
 
 const isLinear = ({ operator, left }: BinaryNode): boolean =>
   operator !== 'power' && !(operator === 'divide' && left.kind === 'number');
 
-const isShare = (both: BinaryNode): boolean => isAdditive(both) && isPercent(both.right);
+const isShare = (node: BinaryNode): boolean => isAdditive(node) && isPercent(node.right);
 
 /** `24 ÷ ? = 6` has the same solution as `6 × ? = 24`, as long as neither number is 0. */
 function withoutDivisor(rewriter: SumRewriter, hidden: SumNode, total: NumberNode): string | null {
@@ -68,16 +68,16 @@ export function solve(
   const total = reduce(rewriter, sides[hiddenFirst ? 1 : 0]) as NumberNode;
   const totalWasSum = rewriter.steps.length > 0;
   const hidden = reduce(rewriter, sides[hiddenFirst ? 0 : 1]);
-  const pairs = pairsAround(hidden);
+  const operations = operationsAround(hidden);
 
-  if (!pairs.every(isLinear)) {
+  if (!operations.every(isLinear)) {
     const mend = withoutDivisor(rewriter, hidden, total);
     refuse(phrase('sum.tooTricky'), {
       textRange: unknown,
       mends: mend ? solvable({ mode: 'sum', text: mend }) : [],
     });
   }
-  if (total.number.percent && pairs.some(isShare)) {
+  if (total.number.percent && operations.some(isShare)) {
     refuse(phrase('sum.tooTrickyPercent'), { textRange: rewriter.textRangeOf(total) });
   }
   if (totalWasSum) {

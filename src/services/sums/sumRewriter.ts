@@ -52,7 +52,7 @@ export class SumRewriter {
 
   /** Puts a value in place of a part, as one step. */
   replace(part: TokenRange, quantity: Quantity, reason: Reason): NumberNode {
-    const { from, to } = this.withLeftovers(part, quantity.value.numerator === 0n);
+    const { from, to } = this.widened(part, quantity.value.numerator === 0n);
     let start = 0;
     for (let at = 0; at < from; at++) start += this.pieces[at].length;
     let end = start;
@@ -73,12 +73,12 @@ export class SumRewriter {
   }
 
   /** Widens a part over the brackets that it finishes, and over a sign that would make −0. */
-  private withLeftovers({ from, to }: TokenRange, isZero: boolean): TokenRange {
+  private widened({ from, to }: TokenRange, isZero: boolean): TokenRange {
     if (this.markAt(from - 1) === '(' && this.markAt(to) === ')') {
-      return this.withLeftovers({ from: from - 1, to: to + 1 }, isZero);
+      return this.widened({ from: from - 1, to: to + 1 }, isZero);
     }
     if (isZero && from > 0 && this.tokens[from - 1].kind === 'sign' && this.markAt(to) !== '^') {
-      return this.withLeftovers({ from: from - 1, to }, isZero);
+      return this.widened({ from: from - 1, to }, isZero);
     }
     return { from, to };
   }

@@ -48,7 +48,7 @@ export const questionOf = ({ text, carried }: Draft): SumQuestion =>
   carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
 
 /** Applies an edit, or keeps everything and says why not. */
-function edited(calculator: CalculatorState, edit: () => Draft): CalculatorState {
+function applyEdit(calculator: CalculatorState, edit: () => Draft): CalculatorState {
   const draft = catchRefusal(edit);
   if ('refusal' in draft) return { ...calculator, message: draft };
   if (draft.text === calculator.draft.text && !calculator.answer)
@@ -60,12 +60,12 @@ function edited(calculator: CalculatorState, edit: () => Draft): CalculatorState
   return { draft, answer: null, message: null, past };
 }
 
-const hinted = (calculator: CalculatorState, key: KeyTaking): CalculatorState => ({
+const withHint = (calculator: CalculatorState, key: KeyTaking): CalculatorState => ({
   ...calculator,
   message: { ok: false, refusal: phrase(key), mends: [] },
 });
 
-function workedOut(calculator: CalculatorState): CalculatorState {
+function withAnswer(calculator: CalculatorState): CalculatorState {
   const outcome = explainSum(questionOf(calculator.draft));
   return outcome.ok
     ? { ...calculator, answer: outcome, message: null }
@@ -89,19 +89,21 @@ function applyEquals(calculator: CalculatorState): CalculatorState {
   const { text, carried } = calculator.draft;
   const lone = isPlainNumber(text);
   if (!text.includes('=') && (lone || /\?(.*[\d.)%])?$/.test(text))) {
-    const next = edited(calculator, () => inserted(draftOf(text, carried), '='));
-    return next.message ? next : hinted(next, lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
+    const next = applyEdit(calculator, () => inserted(draftOf(text, carried), '='));
+    return next.message
+      ? next
+      : withHint(next, lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
   }
   const number = text.slice(0, -1);
   const loneTwice = text.endsWith('=') && isPlainNumber(number);
-  return workedOut(loneTwice ? { ...calculator, draft: draftOf(number, carried) } : calculator);
+  return withAnswer(loneTwice ? { ...calculator, draft: draftOf(number, carried) } : calculator);
 }
 
-function undone(calculator: CalculatorState): CalculatorState {
+function applyUndo(calculator: CalculatorState): CalculatorState {
   const last = calculator.past[calculator.past.length - 1];
   if (!last) return { ...calculator, message: null };
   const restored = { ...BLANK_CALCULATOR, draft: last.draft, past: calculator.past.slice(0, -1) };
-  return last.answered ? workedOut(restored) : restored;
+  return last.answered ? withAnswer(restored) : restored;
 }
 
 export function applyKey(
@@ -114,17 +116,17 @@ export function applyKey(
     case 'equals':
       return applyEquals(calculator);
     case 'undo':
-      return undone(calculator);
+      return applyUndo(calculator);
     case 'clear':
-      return edited(calculator, () => BLANK_CALCULATOR.draft);
+      return applyEdit(calculator, () => BLANK_CALCULATOR.draft);
     case 'delete':
-      return edited(calculator, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
+      return applyEdit(calculator, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
   }
   const character = isDigit(key) ? key : KEY_SIGNS[key];
   const carriesOn = isOperator(character) || key === 'percent' || key === 'fraction';
   const afterAnswer = answer && (carriesOn ? continueFromAnswer(answer) : BLANK_CALCULATOR.draft);
   const start = afterAnswer ?? draft;
-  return edited(calculator, () =>
+  return applyEdit(calculator, () =>
     isOperator(character)
       ? withOperator(start, character, simpleKeypad)
       : withCharacter(start, character)
@@ -140,7 +142,7 @@ export const applyCursorMove = (calculator: CalculatorState, cursor: number): Ca
 export const applyMend = (
   calculator: CalculatorState,
   { text, carried }: SumQuestion
-): CalculatorState => edited(calculator, () => draftOf(text, carried));
+): CalculatorState => applyEdit(calculator, () => draftOf(text, carried));
 
 export function applyPaste(
   calculator: CalculatorState,
@@ -148,7 +150,7 @@ export function applyPaste(
   separator: Separator
 ): CalculatorState {
   const put = (text: string): CalculatorState =>
-    edited(calculator, () =>
+    applyEdit(calculator, () =>
       inserted(calculator.answer ? BLANK_CALCULATOR.draft : calculator.draft, text)
     );
   const parsed = parseTypedSum(pasted, separator);
@@ -167,7 +169,7 @@ export function insertAnswer(calculator: CalculatorState, answer: Explained): Ca
   const joins = !calculator.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
   if (joins && fits)
-    return edited(calculator, () => draftOf(text + sent.text, carried ?? sent.carried));
-  const next = edited(calculator, () => sent);
-  return calculator.answer || text === '' ? next : hinted(next, 'typing.undoRestores');
+    return applyEdit(calculator, () => draftOf(text + sent.text, carried ?? sent.carried));
+  const next = applyEdit(calculator, () => sent);
+  return calculator.answer || text === '' ? next : withHint(next, 'typing.undoRestores');
 }

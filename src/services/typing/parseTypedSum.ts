@@ -44,13 +44,13 @@ export function parseTypedSum(pasted: string, separator: Separator): ParseResult
   }
   // Every ambiguous number is read one way in the first version, and the other way in the second.
   let versions = ['', ''];
-  let doubt: Refusal | undefined;
+  let ambiguity: Refusal | undefined;
   for (const [at, part] of withPlainSigns(pasted).split(NUMBER).entries()) {
     let readings: readonly string[] = [part.replace(/ /g, '')];
     if (at % 2 === 1) {
       const number = parseTypedNumber(part, separator);
       if (!number.ok && number.mends.length === 0) return number;
-      if (!number.ok) doubt ??= number.refusal;
+      if (!number.ok) ambiguity ??= number.refusal;
       readings = number.ok ? [number.value] : number.mends;
     } else if (part.includes('¶')) {
       return refused(phrase('typing.separateNumbers'));
@@ -63,5 +63,7 @@ export function parseTypedSum(pasted: string, separator: Separator): ParseResult
     versions = versions.map((text, version) => text + (readings[version] ?? readings[0]));
   }
   if (versions[0] === '') return refused(phrase('typing.nothingToPaste'));
-  return doubt ? { ok: false, refusal: doubt, mends: versions } : { ok: true, value: versions[0] };
+  return ambiguity
+    ? { ok: false, refusal: ambiguity, mends: versions }
+    : { ok: true, value: versions[0] };
 }
