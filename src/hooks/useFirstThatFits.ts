@@ -27,10 +27,26 @@ export function useFirstThatFits<Layout>(
 
   function checkFit(): void {
     const [frame, content] = [frameRef.current, contentRef.current];
-    if (!frame || !content || index === layouts.length - 1) return;
+    if (!frame || !content || index >= layouts.length - 1) return;
     if (content.offsetHeight > frame.offsetHeight) setTried({ inputs, index: index + 1 });
   }
   useLayoutEffect(checkFit);
 
   return [layouts[index], { frameRef, contentRef, checkFit }];
+}
+
+interface OneLine {
+  /** For a row with `flexStyles.oneLine` and no padding above or below. */
+  readonly rowProps: { readonly ref: RefObject<View | null>; readonly onLayout: () => void };
+  /** For any child of the row. A row that is taller than its child has wrapped. */
+  readonly childRef: RefObject<View | null>;
+}
+
+/** The first of the layouts in which a row does not wrap. */
+export function useFirstOnOneLine<Layout>(
+  layouts: readonly Layout[],
+  ...shown: readonly unknown[]
+): [Layout, OneLine] {
+  const [layout, { frameRef, contentRef, checkFit }] = useFirstThatFits(layouts, ...shown);
+  return [layout, { rowProps: { ref: contentRef, onLayout: checkFit }, childRef: frameRef }];
 }

@@ -5,12 +5,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Percent from 'lucide-react-native/icons/percent';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { flexStyles } from '@/components/common/flexStyles';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
@@ -29,16 +30,17 @@ const TAB_ICONS: Readonly<Record<TabName, LucideIcon>> = {
   settings: Settings,
 };
 
-const SMALLEST_WORD = 10;
+/** Words shrink until the five tabs fit one line. Last of all, the icons stand alone. */
+const WORD_POINTS = [24, 21, 18, 16, 15, 14, 13, 12, 11, 10, 0];
 
 interface TabProps {
   readonly tab: TabName;
   /** The size of its word, or 0 for none. */
   readonly points: number;
-  readonly width?: number;
+  readonly ref?: Ref<View>;
 }
 
-function Tab({ tab, points, width }: TabProps): ReactElement {
+function Tab({ tab, points, ref }: TabProps): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
   const { stopSpeech } = useSpeech();
@@ -54,12 +56,13 @@ function Tab({ tab, points, width }: TabProps): ReactElement {
 
   return (
     <LabelledPressable
+      ref={ref}
       role="tab"
       aria-selected={chosen}
       testID={`tab-${tab}`}
       label={t(`tab.${tab}`)}
       onPress={open}
-      style={[flexStyles.middle, styles.tab, { flexBasis: width }]}
+      style={[flexStyles.middle, styles.tab]}
     >
       <View
         style={[
@@ -71,7 +74,7 @@ function Tab({ tab, points, width }: TabProps): ReactElement {
         <Icon size={22} color={palette[colour]} />
       </View>
       {points > 0 && (
-        <AppText points={points} bold={chosen} colour={colour} style={flexStyles.centred}>
+        <AppText points={points} colour={colour} style={flexStyles.centred}>
           {t(`tab.${tab}`)}
         </AppText>
       )}
@@ -80,47 +83,31 @@ function Tab({ tab, points, width }: TabProps): ReactElement {
 }
 
 export const TabBar = memo(function TabBar(): ReactElement {
-  const { t } = useTranslator();
-  const { palette, scaleFont, estimateTextWidth } = useAppTheme();
-  const { shape, width } = useWindowLayout();
-
-  const rail = shape === 'side';
-
-  // Tabs share the bar by the length of their words. If those cannot fit, the icons stand alone.
-  const widthsAt = (size: number): number[] =>
-    TABS.map((tab) => Math.max(MIN_TAP_SIZE, estimateTextWidth(t(`tab.${tab}`), size) + 4));
-  const fits = (size: number): boolean =>
+  const { palette, scaleFont } = useAppTheme();
+  const rail = useWindowLayout().shape === 'side';
+  const [points, { rowProps, childRef }] = useFirstOnOneLine(
+    rail ? [FONT_SIZES.tiny] : WORD_POINTS.filter((size) => size <= scaleFont(FONT_SIZES.tiny)),
     rail
-      ? Math.max(...widthsAt(size)) <= RAIL_WIDTH
-      : widthsAt(size).reduce((a, b) => a + b) <= width;
-  let points = scaleFont(FONT_SIZES.tiny);
-  while (points >= SMALLEST_WORD && !fits(points)) points--;
-  const worded = points >= SMALLEST_WORD;
-  const widths = widthsAt(worded ? points : 0);
-
+  );
+  const colours = { backgroundColor: palette.card, borderColor: palette.hairline };
   return (
-    <View
-      role="tablist"
-      style={[
-        rail ? styles.rail : styles.bar,
-        { backgroundColor: palette.card, borderColor: palette.hairline },
-      ]}
-      {...arrowsMoveFocus}
-    >
-      {TABS.map((tab, at) => (
-        <Tab
-          key={tab}
-          tab={tab}
-          points={worded ? points : 0}
-          width={rail ? undefined : widths[at]}
-        />
-      ))}
+    <View style={[rail ? styles.rail : styles.bar, colours]}>
+      <View
+        role="tablist"
+        style={rail ? flexStyles.fill : flexStyles.oneLine}
+        {...rowProps}
+        {...arrowsMoveFocus}
+      >
+        {TABS.map((tab, at) => (
+          <Tab key={tab} ref={at === 0 ? childRef : undefined} tab={tab} points={points} />
+        ))}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { borderTopWidth: 1 },
   rail: { width: RAIL_WIDTH, borderRightWidth: 1 },
   tab: { flexGrow: 1, paddingVertical: 4 },
   pill: {

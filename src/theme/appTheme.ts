@@ -27,7 +27,7 @@ export interface AppTheme extends ColourScheme {
   estimateTextWidth(text: string, points: number): number;
   /** The size, or less if that is what it takes for the longest word to fit a width. */
   shrinkToFit(text: string, size: number, width: number): number;
-  /** As `scaleFont`, but text stops growing before its longest word would have to break. */
+  /** As `shrinkToFit`, but a heading shrinks only to body size, and other text only stops growing. */
   growToFit(text: string, size: number, width: number): number;
   /** How a short label fits a box on one line or two; null if it cannot at the least size. */
   fitLabel(text: string, size: number, least: number, width: number, height: number): Fit | null;
@@ -61,7 +61,9 @@ function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): 
     estimateTextWidth: (text, points) => Math.ceil(emsIn(text, fontSpec) * points),
     shrinkToFit,
     growToFit: (text, size, width) =>
-      scale === 1 ? size : Math.max(size, shrinkToFit(text, size, width)),
+      scale === 1 && size <= FONT_SIZES.body
+        ? size
+        : Math.max(Math.min(size, FONT_SIZES.body), shrinkToFit(text, size, width)),
     fitLabel(text, size, least, width, height) {
       const single = Math.floor(Math.min(scaleFont(size), width / emsIn(text, fontSpec), height));
       const halves =

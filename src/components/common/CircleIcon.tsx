@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAvailableWidth } from '@/hooks/useLayout';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
 import { flexStyles } from './flexStyles';
 
-const LEAST_EMS = 13;
+/** The narrowest window that has room for it, in ems of body text. */
+const LEAST_EMS = 15;
 
 /** An icon on a pale disc. It gives way where large text needs the room. */
 export function CircleIcon({
@@ -18,7 +19,7 @@ export function CircleIcon({
   readonly size?: number;
 }): ReactElement | null {
   const { palette, scaleFont } = useAppTheme();
-  if (useAvailableWidth() < LEAST_EMS * scaleFont(FONT_SIZES.body)) return null;
+  if (useWindowLayout().width < LEAST_EMS * scaleFont(FONT_SIZES.body)) return null;
   return (
     <View
       style={[

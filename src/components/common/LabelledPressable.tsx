@@ -1,10 +1,11 @@
 /** The base of everything that can be tapped. It cannot be used without a spoken name. */
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -19,6 +20,7 @@ export interface LabelledPressableProps extends Omit<
   readonly label: string;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<View>;
   readonly children?: ReactNode;
 }
 

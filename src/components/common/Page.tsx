@@ -8,7 +8,7 @@ import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { listenToKeyboard, moveFocusTo } from '@/services/device';
-import { MIN_TAP_SIZE, SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
+import { SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
 import { flexStyles } from './flexStyles';
 import { Heading } from './Heading';
@@ -107,9 +107,7 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
           <ChevronLeft size={28} color={useAppTheme().palette.ink} />
         </LabelledPressable>
         <View ref={heading} accessible tabIndex={-1} style={flexStyles.shrink}>
-          <Heading level={1} beside={MIN_TAP_SIZE - SPACE.base}>
-            {title}
-          </Heading>
+          <Heading level={1}>{title}</Heading>
         </View>
       </View>
       {children}

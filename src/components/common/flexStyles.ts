@@ -11,6 +11,8 @@ export const flexStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   // Only for a row whose width comes from its parent: see docs/architecture.md.
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
+  // For useFirstOnOneLine: every child is as tall as its line.
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap' },
   // Shares a wrapping row. With flexShrink, Yoga would drop its flexBasis and never wrap it.
   inWrap: { flexGrow: 1, maxWidth: '100%' },
   fullWidth: { width: '100%' },

@@ -6,44 +6,46 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { flexStyles } from '@/components/common/flexStyles';
-import { useAvailableWidth } from '@/hooks/useLayout';
+import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+
+const LAYOUTS = [
+  ...[FONT_SIZES.big, FONT_SIZES.lead, FONT_SIZES.body].map((most) => ({ most, iconOnly: false })),
+  ...[FONT_SIZES.lead, FONT_SIZES.body, FONT_SIZES.small].map((most) => ({ most, iconOnly: true })),
+];
 
 export const Greeting = memo(function Greeting(): ReactElement {
   const { t } = useTranslator();
-  const { estimateTextWidth, scaleFont } = useAppTheme();
+  const { scaleFont } = useAppTheme();
   const navigation = useNavigation();
-  const availableWidth = useAvailableWidth() - 3 * SPACE.tight - MIN_TAP_SIZE;
   const greeting = useSetting('greeting')[0].trim() || t('calculator.hello');
-  const label = t('everyday.title');
-  const beside = availableWidth - estimateTextWidth(label, scaleFont(FONT_SIZES.body));
-  const iconOnly = estimateTextWidth(greeting, FONT_SIZES.body) > beside;
-  const fitting = Math.floor(
-    ((iconOnly ? availableWidth : beside) * FONT_SIZES.body) /
-      estimateTextWidth(greeting, FONT_SIZES.body)
-  );
+  const [layout, { rowProps, childRef }] = useFirstOnOneLine(LAYOUTS, greeting);
   return (
-    <View style={[flexStyles.row, styles.greeting]}>
+    <View style={[flexStyles.oneLine, styles.row]} {...rowProps}>
       <AppText
         role="heading"
         aria-level={1}
         bold
-        points={Math.max(FONT_SIZES.small, Math.min(scaleFont(FONT_SIZES.lead), fitting))}
-        style={flexStyles.fill}
+        points={Math.min(scaleFont(FONT_SIZES.lead), layout.most)}
+        style={[styles.greeting, layout === LAYOUTS.at(-1) ? flexStyles.fill : flexStyles.inWrap]}
       >
         {greeting}
       </AppText>
       <Button
+        ref={childRef}
         kind="bare"
         icon={Lightbulb}
-        iconOnly={iconOnly}
-        label={label}
+        iconOnly={layout.iconOnly}
+        label={t('everyday.title')}
         onPress={() => navigation.navigate('Everyday')}
       />
     </View>
   );
 });
 
-const styles = StyleSheet.create({ greeting: { paddingHorizontal: SPACE.base } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.base, gap: SPACE.tight },
+  greeting: { alignSelf: 'center' },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { flexStyles } from '@/components/common/flexStyles';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { FONT_SIZES, type Palette, RADII, useAppTheme } from '@/theme';
@@ -34,18 +35,21 @@ function coloursOf(name: KeyName): [fill: keyof Palette, edge: keyof Palette, in
 
 interface Props {
   readonly name: KeyName;
-  readonly width: number;
+  /** Its part of the row's width, margins included. */
+  readonly share: number;
+  readonly margin: number;
   readonly height: number;
 }
 
-export function KeyFace({ name, width, height }: Props): ReactElement {
+export function KeyFace({ name, share, margin, height }: Props): ReactElement {
+  const width = useAvailableWidth() * share - 2 * margin;
   const theme = useAppTheme();
   const { keyWord } = useTranslator();
   const [worded] = useSetting('wordsOnKeys');
   const [fill, edge, ink] = coloursOf(name);
   const cap = [
     keyFaceStyles.cap,
-    { height, backgroundColor: theme.palette[fill], borderColor: theme.palette[edge] },
+    { height, margin, backgroundColor: theme.palette[fill], borderColor: theme.palette[edge] },
   ];
 
   if (isDigit(name)) {

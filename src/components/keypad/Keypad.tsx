@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { useAvailableWidth } from '@/hooks/useLayout';
+import { Pane } from '@/components/common/Pane';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { MIN_TAP_SIZE } from '@/theme';
+import { MIN_TAP_SIZE, SPACE } from '@/theme';
 import { isDigit, type KeyName } from '@/types/keys';
 
 import { KeyFace } from './KeyFace';
@@ -26,7 +26,6 @@ interface Props {
 
 export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactElement {
   const { t, keyWord } = useTranslator();
-  const availableWidth = useAvailableWidth();
   const [layout] = useSetting('layout');
   const [digitKeys] = useSetting('digitKeys');
   const [simpleKeypad] = useSetting('simpleKeypad');
@@ -37,7 +36,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
     MIN_TAP_SIZE,
     Math.min(TALLEST_KEY, Math.floor(height / (rows.length + rampRows)))
   );
-  const padding = rowHeight > 52 ? 3 : 2;
+  const margin = rowHeight > 52 ? 3 : 2;
 
   function spokenName(key: KeyName): string {
     if (isDigit(key)) return key;
@@ -48,7 +47,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
   }
 
   return (
-    <View>
+    <Pane padding={SPACE.hair}>
       {rampRows > 0 && (
         <Ramp
           height={Math.max(
@@ -69,19 +68,15 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
                 label={spokenName(key)}
                 testID={`key-${key}`}
                 onPress={() => onKey(key)}
-                style={{ width: `${share * 100}%`, padding }}
+                style={{ width: `${share * 100}%` }}
               >
-                <KeyFace
-                  name={key}
-                  width={availableWidth * share - 2 * padding}
-                  height={rowHeight - 2 * padding}
-                />
+                <KeyFace name={key} share={share} height={rowHeight - 2 * margin} margin={margin} />
               </LabelledPressable>
             );
           })}
         </View>
       ))}
-    </View>
+    </Pane>
   );
 });
 

@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, MIN_TAP_SIZE, useAppTheme } from '@/theme';
 import { DIGITS, type KeyName } from '@/types/keys';
 
@@ -19,10 +18,9 @@ interface Props {
 
 export function Ramp({ height, rising, onKey }: Props): ReactElement {
   const { palette, fontSpec, scaleFont } = useAppTheme();
-  const keyWidth = useAvailableWidth() / DIGITS.length;
   const points = Math.min(scaleFont(FONT_SIZES.title), Math.floor(height * 0.3));
   const lineHeight = Math.round(points * fontSpec.tightLeading);
-  const pitch = Math.min(14, keyWidth / 3, (height - lineHeight - 10) / 5);
+  const pitch = Math.min(14, (height - lineHeight - 10) / 5);
   const lowest = Math.max(MIN_TAP_SIZE, lineHeight + pitch);
   const colours = { backgroundColor: palette.card, borderColor: palette.edge };
 
@@ -46,7 +44,12 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
           >
             <View style={[keyFaceStyles.cap, styles.cap, colours, { height: capHeight }]}>
               {amount > 0 && (
-                <Svg width={2 * pitch} height={rows * pitch}>
+                <Svg
+                  width="75%"
+                  height={rows * pitch}
+                  viewBox={`0 0 ${2 * pitch} ${rows * pitch}`}
+                  preserveAspectRatio="xMidYMax meet"
+                >
                   <Path
                     d={dots.join('')}
                     stroke={palette.accent}

@@ -1,6 +1,6 @@
 /** A word for each key. The keys themselves are the preview, and a tap picks the one to change. */
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
@@ -8,7 +8,6 @@ import { InlineMessage } from '@/components/common/InlineMessage';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { KeyFace } from '@/components/keypad/KeyFace';
-import { useAvailableWidth } from '@/hooks/useLayout';
 import { suggestedWords, useTranslator } from '@/i18n';
 import { useStoreSelector } from '@/store';
 import { RADII, useAppTheme } from '@/theme';
@@ -55,7 +54,6 @@ function OwnWord({ title, start, onSave, onClose }: OwnWordProps): ReactElement 
 export function KeyLabelEditor(): ReactElement {
   const { t, keyWord, language } = useTranslator();
   const { palette } = useAppTheme();
-  const keyWidth = useAvailableWidth() / 3 - 10;
   const setKeyLabel = useStoreSelector((state) => state.setKeyLabel);
   const [key, setKey] = useState<WordedKey>('add');
   const [writing, setWriting] = useState(false);
@@ -76,12 +74,18 @@ export function KeyLabelEditor(): ReactElement {
               word: { text: keyWord(name) },
             })}
             onPress={() => setKey(name)}
-            style={[
-              styles.key,
-              { borderColor: name === key ? palette.selectionRing : palette.card },
-            ]}
+            style={styles.key}
           >
-            <KeyFace name={name} width={keyWidth} height={54} />
+            {name === key && (
+              <View
+                style={[
+                  StyleSheet.absoluteFill,
+                  styles.ring,
+                  { borderColor: palette.selectionRing },
+                ]}
+              />
+            )}
+            <KeyFace name={name} share={1 / 3} margin={5} height={54} />
           </LabelledPressable>
         ))}
       </LabelledRadioGroup>
@@ -110,5 +114,6 @@ export function KeyLabelEditor(): ReactElement {
 
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap' },
-  key: { width: '33.3%', padding: 2, borderWidth: 3, borderRadius: RADII.card },
+  key: { width: '33.3%' },
+  ring: { borderWidth: 3, borderRadius: RADII.card },
 });

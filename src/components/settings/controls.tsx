@@ -12,7 +12,7 @@ import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { Toggle } from '@/components/common/Toggle';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { SPACE, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import type { KeyTaking } from '@/types/phrase';
 import { CHOICES, type Choices, RANGES } from '@/types/settings';
 
@@ -28,9 +28,7 @@ export function Section({ icon: Icon, title, children }: SectionProps): ReactEle
     <View style={flexStyles.stack}>
       <View style={flexStyles.row}>
         <Icon size={22} color={useAppTheme().palette.accent} />
-        <Heading level={2} beside={SPACE.wide}>
-          {t(title)}
-        </Heading>
+        <Heading level={2}>{t(title)}</Heading>
       </View>
       <Card>{children}</Card>
     </View>

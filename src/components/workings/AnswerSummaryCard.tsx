@@ -14,7 +14,6 @@ import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { shownInSum, summarySentences } from '@/services/questions';
 import { insertAnswer } from '@/services/typing';
@@ -28,18 +27,12 @@ function Headlines({
 }: {
   readonly summary: AnswerSummary;
 }): ReactElement {
-  const theme = useAppTheme();
   const { toFigures, toSpeechText } = useTranslator();
   const navigation = useNavigation();
-  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE;
   const size = headlines.length > 1 ? FONT_SIZES.title : 28;
-  const points = Math.max(
-    FONT_SIZES.body,
-    theme.shrinkToFit(headlines.map(toFigures).join(' '), size, availableWidth)
-  );
   const isNumber = typeof found === 'string';
   const lines = headlines.map((line, at) => (
-    <Sentence key={at} value={line} points={points} bold colour="accent" silent={isNumber} />
+    <Sentence key={at} value={line} size={size} bold colour="accent" silent={isNumber} />
   ));
   if (!isNumber) return <View style={styles.headlines}>{lines}</View>;
   return (
@@ -127,7 +120,7 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.tight },
+  top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.snug },
   headlines: { flex: 1, minHeight: MIN_TAP_SIZE, justifyContent: 'center' },
   row: { paddingVertical: SPACE.hair, rowGap: 0 },
   total: { borderTopWidth: 2 },

@@ -8,13 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { flexStyles } from '@/components/common/flexStyles';
 import { ReadButton } from '@/components/common/ReadButton';
-import { useAvailableWidth } from '@/hooks/useLayout';
+import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import type { SpeechText } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { SPACE } from '@/theme';
 
-/** Three icons with their padding, borders and gaps. */
-const AROUND_WORDS = 166;
+const SIDE_BUTTONS = [{ iconOnly: false, style: flexStyles.grow }, { iconOnly: true }];
 
 interface Props {
   readonly speechText: SpeechText;
@@ -25,13 +24,9 @@ interface Props {
 
 export function StepBar({ speechText, onPrevious, onNext, onDone }: Props): ReactElement {
   const { t } = useTranslator();
-  const { estimateTextWidth, scaleFont } = useAppTheme();
-  const words = t('workings.previous') + t('workings.read') + t('workings.next');
-  const iconOnly =
-    estimateTextWidth(words, scaleFont(FONT_SIZES.body)) + AROUND_WORDS > useAvailableWidth();
-  const side = { iconOnly, style: !iconOnly && flexStyles.grow };
+  const [side, { rowProps, childRef }] = useFirstOnOneLine(SIDE_BUTTONS);
   return (
-    <View style={[flexStyles.row, styles.bar]}>
+    <View style={[flexStyles.oneLine, styles.bar]} {...rowProps}>
       <Button
         icon={ArrowLeft}
         label={t('workings.previous')}
@@ -41,18 +36,19 @@ export function StepBar({ speechText, onPrevious, onNext, onDone }: Props): Reac
       />
       <ReadButton kind="outlined" label={t('workings.read')} speechText={speechText} {...side} />
       <Button
+        ref={childRef}
         testID="step-next"
         kind="filled"
         icon={onNext ? ArrowRight : Check}
         iconAfter
         label={t(onNext ? 'workings.next' : 'common.done')}
         onPress={onNext ?? onDone}
-        style={[flexStyles.grow, flexStyles.shrink]}
+        style={side.iconOnly ? flexStyles.fill : flexStyles.grow}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.base, paddingVertical: SPACE.tight },
+  bar: { paddingHorizontal: SPACE.base, marginVertical: SPACE.tight, gap: SPACE.tight },
 });
