@@ -9,7 +9,7 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 
 /** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
 export const ALWAYS_IN_VIEW =
-  /^(sum-line|sum-words|result-line|picked-time|snackbar|step-next|key-\w+|tab-\w+)$/;
+  /^(sum-line|sum-words|result-line|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|tab-\w+)$/;
 
 /** Starts on the welcome page of a device with no voice, and pauses at each screen. */
 export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, language, pause) {
@@ -53,6 +53,9 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tap(words.calculator.read);
   await waitForId('snackbar');
   await pause('notice');
+  await show('notice-mends', '2+3)=');
+  await show('notice-long-answer', '987654*98765=');
+  await show('notice-again', '7');
   await tap(words.common.close);
   await work('workings', '2+3*4');
   await work('number-line', '52-27');
@@ -63,6 +66,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('sharing', '17/5', showAll);
   await work('fractions', '1|2+1|3', showAll);
   await work('mixed-numbers', '7|3|4-3|1|2', showAll);
+  await show('scrolling-answer', '2^80=');
   await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
   await work('long-numbers', '123456789012345*987654');
   await work('solve', '3+?=5');

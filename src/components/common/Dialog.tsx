@@ -21,6 +21,8 @@ interface Props {
   readonly title: string;
   /** Twice as wide, for content in two columns. */
   readonly broad?: boolean;
+  /** Shares the title's row, and keeps it in view. */
+  readonly besideTitle?: ReactNode;
   /** Stays in view, with the title, while the rest scrolls. */
   readonly pinned?: ReactNode;
   /** The button that closes it, if that is not a plain Cancel. */
@@ -33,6 +35,7 @@ interface Props {
 export function Dialog({
   title,
   broad,
+  besideTitle,
   pinned,
   decline,
   confirm,
@@ -44,6 +47,7 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min((broad ? 2 : 1) * WIDEST, useWindowLayout().width - 2 * SPACE.snug);
   const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
+  const titlePinned = Boolean(pinned || besideTitle);
   const heading = <Heading level={2}>{title}</Heading>;
   return (
     <Modal
@@ -66,14 +70,17 @@ export function Dialog({
             style={[styles.sheet, place, { backgroundColor: palette.card }]}
           >
             <AvailableWidthContext value={width - 2 * SPACE.base}>
-              {pinned && (
+              {titlePinned && (
                 <View style={styles.pinned}>
-                  {heading}
+                  <View style={flexStyles.row}>
+                    <View style={flexStyles.fill}>{heading}</View>
+                    {besideTitle && <View style={flexStyles.fill}>{besideTitle}</View>}
+                  </View>
                   {pinned}
                 </View>
               )}
               <ScrollArea cued focusable contentStyle={styles.content}>
-                {!pinned && <LiveRegion words={title}>{heading}</LiveRegion>}
+                {!titlePinned && <LiveRegion words={title}>{heading}</LiveRegion>}
                 {children}
               </ScrollArea>
             </AvailableWidthContext>

@@ -82,8 +82,9 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
   function update(changes: Partial<typeof sizes.current>): void {
     const { frame, content, offset } = Object.assign(sizes.current, changes);
     if (!('offset' in changes)) fit?.checkFit();
-    // The keyboard has come or gone.
-    if (changes.frame && lastTarget.current) scrollIntoView(lastTarget.current);
+    // The keyboard has come or gone, or a sum has pushed its cursor onto a new line.
+    const moved = changes.frame || (cued && changes.content);
+    if (moved && lastTarget.current) scrollIntoView(lastTarget.current);
     if (!cued || frame === 0) return;
     setMoreAbove(offset > 1 && content > frame + 1);
     setMoreBelow(offset + frame < content - 1);

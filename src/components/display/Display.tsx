@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { flexStyles } from '@/components/common/flexStyles';
+import { Pane } from '@/components/common/Pane';
 import { ScrollArea } from '@/components/common/ScrollArea';
 import { NoticeSnackbar } from '@/components/common/Snackbar';
 import { TextScaleLimit } from '@/components/common/TextScaleLimit';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useFirstThatFits } from '@/hooks/useFirstThatFits';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 
 import { Greeting } from './Greeting';
-import { DISPLAY_LAYOUTS } from './layouts';
+import { displayLayouts } from './layouts';
 import { ResultLine } from './ResultLine';
 import { TypedSum } from './TypedSum';
 
@@ -30,33 +32,37 @@ function useShortenings(length: number): number {
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
   const { draft, answer, message } = useStoreSelector((state) => state.calculator);
   const notice = useStoreSelector((state) => state.notice);
+  const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : 'typing';
   const [layout, fit] = useFirstThatFits(
-    DISPLAY_LAYOUTS[message ? 'message' : answer ? 'answer' : 'typing'],
+    displayLayouts(message ? 'message' : answer ? 'answer' : typing, notice !== null),
+    typing,
     message ?? answer ?? draft.text === '',
     useShortenings(draft.text.length),
     notice,
     useStoreSelector((state) => state.settings)
   );
-  const greets = layout.greeting && !notice;
   return (
     <>
-      <NoticeSnackbar />
-      <TextScaleLimit most={GREETING_SCALE}>{greets && <Greeting />}</TextScaleLimit>
-      <Card style={[styles.card, !greets && styles.topmost]}>
-        <TextScaleLimit most={layout.textScale}>
-          <ScrollArea cued fit={fit} contentStyle={styles.content}>
-            <TypedSum actions={actions} layout={layout} />
-            <View style={flexStyles.fill} />
-            <ResultLine actions={actions} layout={layout} />
-          </ScrollArea>
-        </TextScaleLimit>
-      </Card>
+      {layout.notice && <NoticeSnackbar />}
+      <TextScaleLimit most={GREETING_SCALE}>{layout.greeting && <Greeting />}</TextScaleLimit>
+      <Pane padding={SPACE.tight} style={[styles.pane, !layout.greeting && styles.topmost]}>
+        <Card style={styles.card}>
+          <TextScaleLimit most={layout.textScale}>
+            <ScrollArea cued fit={fit} contentStyle={styles.content}>
+              <TypedSum actions={actions} layout={layout} />
+              <View style={flexStyles.fill} />
+              <ResultLine actions={actions} layout={layout} />
+            </ScrollArea>
+          </TextScaleLimit>
+        </Card>
+      </Pane>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, minHeight: 60, marginHorizontal: SPACE.tight, padding: 0, overflow: 'hidden' },
+  pane: { flex: 1, minHeight: 60 },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
   topmost: { marginTop: SPACE.hair },
   content: { paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
 });

@@ -1,20 +1,18 @@
 /** Under the sum: its answer, or a message with its mends, or a way to paste. */
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { InlineMessage } from '@/components/common/InlineMessage';
 import { InWords } from '@/components/common/InWords';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton } from '@/components/notation/MendButton';
 import type { CalculatorActions } from '@/hooks/useCalculator';
-import { useTranslator } from '@/i18n';
 import { shownAnswer, shownSum } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
+import { AnswerActions } from './AnswerActions';
 import { CopyButton } from './CopyButton';
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
@@ -25,7 +23,6 @@ interface Props {
 }
 
 export const ResultLine = memo(function ResultLine({ actions, layout }: Props): ReactElement {
-  const { t } = useTranslator();
   const { palette } = useAppTheme();
   const answer = useStoreSelector(({ calculator }) => calculator.answer);
   const message = useStoreSelector(({ calculator }) => calculator.message);
@@ -62,15 +59,15 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       style={[styles.answered, { borderColor: palette.hairline }]}
     >
       <View style={styles.line}>
-        <AnswerLine answer={answer} places={places} largest={layout.largestAnswer} />
-        <CopyButton key={shown} number={shown} />
-        <Button
-          icon={ChevronRight}
-          iconAfter
-          iconOnly={!layout.buttonWords}
-          label={t('calculator.steps')}
-          onPress={actions.openWorkings}
+        <AnswerLine
+          answer={answer}
+          places={places}
+          largest={layout.largestAnswer}
+          dense={!layout.scrollerWords}
         />
+        <AnswerActions iconOnly={!layout.buttonWords} onSteps={actions.openWorkings}>
+          <CopyButton key={shown} number={shown} />
+        </AnswerActions>
       </View>
       {layout.answerWords && <InWords value={shown} />}
     </View>

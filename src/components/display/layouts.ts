@@ -7,7 +7,9 @@ const ROOMY = {
   sumWords: true,
   answerWords: true,
   buttonWords: true,
+  scrollerWords: true,
   greeting: true,
+  notice: false,
   textScale: LARGEST_TEXT_SCALE as number,
   denseMessage: false,
 };
@@ -21,10 +23,18 @@ const givingUp = (...changes: readonly Partial<DisplayLayout>[]): DisplayLayout[
     [ROOMY]
   );
 
-export const DISPLAY_LAYOUTS = {
+const DISPLAY_LAYOUTS = {
   typing: givingUp(
     { largestSum: FONT_SIZES.big, buttonWords: false },
     { textScale: 1.5 },
+    { sumWords: false },
+    { textScale: 1 },
+    { largestSum: FONT_SIZES.lead },
+    { greeting: false }
+  ),
+  // The card is high and narrow, so Paste stays under the sum.
+  typingSideways: givingUp(
+    { largestSum: FONT_SIZES.big, textScale: 1.5 },
     { sumWords: false },
     { textScale: 1 },
     { largestSum: FONT_SIZES.lead },
@@ -35,8 +45,10 @@ export const DISPLAY_LAYOUTS = {
     { sumWords: false },
     { buttonWords: false, textScale: 1.5 },
     { answerWords: false, buttonWords: true },
-    { textScale: 1, largestSum: FONT_SIZES.title, buttonWords: false },
+    { textScale: 1, largestSum: FONT_SIZES.title },
+    { buttonWords: false },
     { greeting: false },
+    { scrollerWords: false },
     { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title }
   ),
   message: givingUp(
@@ -47,3 +59,13 @@ export const DISPLAY_LAYOUTS = {
     { textScale: 1, largestSum: FONT_SIZES.lead }
   ),
 };
+
+/** A notice takes the greeting's place. If nothing fits under it, it waits until there is room. */
+export function displayLayouts(
+  showing: keyof typeof DISPLAY_LAYOUTS,
+  notice: boolean
+): DisplayLayout[] {
+  const layouts = DISPLAY_LAYOUTS[showing];
+  if (!notice) return layouts;
+  return [...layouts.map((layout) => ({ ...layout, notice, greeting: false })), ...layouts];
+}

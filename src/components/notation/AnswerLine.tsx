@@ -16,13 +16,22 @@ import { glyphsOf } from './glyphs';
 import { OPERATOR_GAP, sizeThatFits } from './measure';
 import { Notation } from './Notation';
 
+/** A long answer gives up the user's text size, and shrinks this far, before it scrolls. */
+const LAST_SIZES = [FONT_SIZES.title, FONT_SIZES.lead, 18, FONT_SIZES.body];
+
 interface Props {
   readonly answer: Explained;
   readonly places: number | null;
   readonly largest?: number;
+  readonly dense?: boolean;
 }
 
-export function AnswerLine({ answer, places, largest = FONT_SIZES.huge }: Props): ReactElement {
+export function AnswerLine({
+  answer,
+  places,
+  largest = FONT_SIZES.huge,
+  dense,
+}: Props): ReactElement {
   const theme = useAppTheme();
   const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
@@ -31,8 +40,11 @@ export function AnswerLine({ answer, places, largest = FONT_SIZES.huge }: Props)
   const sizes = [FONT_SIZES.huge, FONT_SIZES.big, FONT_SIZES.title].map((size) =>
     Math.min(size, largest)
   );
-  const fitting = sizeThatFits(glyphs, sizes, useAvailableWidth(), theme);
-  const points = fitting ?? theme.scaleFont(sizes[1]);
+  const width = useAvailableWidth();
+  const fitting =
+    sizeThatFits(glyphs, sizes, width, theme) ??
+    sizeThatFits(glyphs, LAST_SIZES, width, theme.scaledUpTo(1));
+  const points = fitting ?? theme.scaleFont(FONT_SIZES.lead);
   const button = (
     <LabelledPressable
       testID="answer-line"
@@ -46,7 +58,13 @@ export function AnswerLine({ answer, places, largest = FONT_SIZES.huge }: Props)
       <Notation glyphs={glyphs} points={points} colour="accent" found />
     </LabelledPressable>
   );
-  return fitting ? button : <HorizontalScroller key={line}>{button}</HorizontalScroller>;
+  return fitting ? (
+    button
+  ) : (
+    <HorizontalScroller dense={dense} key={line}>
+      {button}
+    </HorizontalScroller>
+  );
 }
 
 const styles = StyleSheet.create({

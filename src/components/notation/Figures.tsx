@@ -99,6 +99,6 @@ export function Figures({ text, start, notationStyle, padding = 0 }: Props): Rea
 
 const styles = StyleSheet.create({
   run: { maxWidth: '100%' },
-  caret: { width: 3, marginHorizontal: -1.5, borderRadius: 2 },
+  caret: { width: 3, marginLeft: 1, borderRadius: 2 },
   blank: { margin: 3, borderWidth: 1.5, borderRadius: 3 },
 });

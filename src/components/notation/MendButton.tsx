@@ -9,7 +9,7 @@ import { Sentence } from './Sentence';
 
 interface Props {
   readonly value: PhraseValue;
-  /** Leaves out the word, so that two fit side by side. */
+  /** Leaves out the word, so that two short ones fit side by side. */
   readonly valueOnly?: boolean;
   readonly onPress: () => void;
 }
@@ -21,12 +21,11 @@ export function MendButton({ value, valueOnly, onPress }: Props): ReactElement {
     <Button
       label={useTranslator().toSpeechText(offer)}
       onPress={onPress}
-      style={valueOnly ? flexStyles.fill : flexStyles.fullWidth}
+      style={valueOnly ? flexStyles.inWrap : flexStyles.fullWidth}
     >
       <Sentence
         value={valueOnly ? value : offer}
-
-        centred
+        centred={!valueOnly}
         bold
         colour="accent"
         silent

@@ -8,14 +8,10 @@ import { AccessibleGroup } from '@/components/common/AccessibleGroup';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { ClockDial, HANDS } from '@/components/pictures/ClockDial';
 import { disc, type Point, stroke, towards } from '@/components/pictures/paths';
-import { useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { draggedTo, type Hand, handAngle } from '@/services/time';
 import { SPACE } from '@/theme';
 
-const SMALLEST = 160;
-const LARGEST = 260;
-const REST_OF_DIALOG = 390;
 const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
 const tipOf = (hand: Hand, minutes: number, size: number): Point =>
@@ -46,9 +42,10 @@ function dragging(pickedTime: StoreApi<number>, size: number): PanGesture {
 
 interface Props {
   readonly pickedTime: StoreApi<number>;
+  readonly size: number;
 }
 
-function Hands({ pickedTime, size }: Props & { readonly size: number }): ReactElement {
+function Hands({ pickedTime, size }: Props): ReactElement {
   const minutes = useStore(pickedTime);
   return (
     <Canvas width={size} height={size}>
@@ -69,13 +66,8 @@ function Hands({ pickedTime, size }: Props & { readonly size: number }): ReactEl
   );
 }
 
-export function DraggableClock({ pickedTime }: Props): ReactElement {
+export function DraggableClock({ pickedTime, size }: Props): ReactElement {
   const { t } = useTranslator();
-  const size = Math.min(
-    LARGEST,
-    useAvailableWidth(),
-    Math.max(SMALLEST, useWindowLayout().height - REST_OF_DIALOG)
-  );
   const gesture = useMemo(() => dragging(pickedTime, size), [pickedTime, size]);
   return (
     <GestureDetector gesture={gesture}>

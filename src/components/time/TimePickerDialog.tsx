@@ -34,7 +34,9 @@ import { Wheel } from './Wheel';
 type PickedTime = StoreApi<number>;
 
 /** The dialog fills a window this high, so text grows only in a higher one. */
-const LOW_WINDOW = 540;
+const LOW_WINDOW = 550;
+/** The clock grows with what a window has beyond that. */
+const CLOCK_SIZES = { least: 160, most: 260 };
 
 function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElement {
   const { toFigures } = useTranslator();
@@ -92,6 +94,10 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
   const { t } = useTranslator();
   const { shape, height } = useWindowLayout();
   const onSide = shape === 'side';
+  const clockSize = Math.min(
+    CLOCK_SIZES.most,
+    CLOCK_SIZES.least + Math.max(0, height - LOW_WINDOW)
+  );
   const [vibration] = useSetting('vibration');
   const [pickedTime] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
@@ -133,15 +139,17 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
       <Dialog
         broad={onSide}
         title={title}
+        besideTitle={onSide && chooser}
         pinned={!onSide && readout}
         onClose={onClose}
         confirm={{ label: t('common.done'), onPress: finish }}
       >
         <View style={onSide ? styles.sides : flexStyles.stack}>
           {!onSide && chooser}
-          <View style={[styles.controls, onSide && flexStyles.fill]}>
+          {/* Wheels take the clock's height, so that choosing one or the other moves nothing. */}
+          <View style={[styles.controls, { height: clockSize }, onSide && flexStyles.fill]}>
             {view === 'clock' ? (
-              <DraggableClock pickedTime={pickedTime} />
+              <DraggableClock pickedTime={pickedTime} size={clockSize} />
             ) : (
               <>
                 <UnitWheel pickedTime={pickedTime} unit="hours" />
@@ -149,10 +157,9 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
               </>
             )}
           </View>
-          <View style={[flexStyles.stack, onSide && flexStyles.fill]}>
+          <View style={onSide && [flexStyles.fill, flexStyles.spread]}>
             {onSide && readout}
-            {onSide && chooser}
-            <View style={[flexStyles.wrap, styles.steppers]}>
+            <View testID="time-steppers" style={[flexStyles.wrap, styles.steppers]}>
               <NumberStepper label={t('time.hours')} onStep={(way) => moveBy(way * HOUR)} />
               <NumberStepper label={t('time.minutes')} onStep={moveBy} />
             </View>
@@ -167,10 +174,11 @@ const styles = StyleSheet.create({
   // The margins leave somewhere to scroll the dialog from.
   controls: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.tight,
     marginHorizontal: SPACE.tight,
   },
-  sides: { flexDirection: 'row', alignItems: 'flex-start' },
+  sides: { flexDirection: 'row' },
   steppers: { justifyContent: 'center', columnGap: SPACE.wide },
 });
