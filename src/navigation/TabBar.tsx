@@ -74,7 +74,7 @@ function Tab({ tab, points, ref }: TabProps): ReactElement {
         <Icon size={22} color={palette[colour]} />
       </View>
       {points > 0 && (
-        <AppText points={points} colour={colour} style={flexStyles.centred}>
+        <AppText points={points} colour={colour} style={styles.word}>
           {t(`tab.${tab}`)}
         </AppText>
       )}
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   rail: { width: RAIL_WIDTH, borderRightWidth: 1 },
   tab: { flexGrow: 1, paddingVertical: 4 },
+  word: { textAlign: 'center', paddingHorizontal: 3 },
   pill: {
     width: 46,
     height: 30,

@@ -47,8 +47,9 @@ const DISPLAY_LAYOUTS = {
     { answerWords: false, buttonWords: true },
     { textScale: 1, largestSum: FONT_SIZES.title },
     { buttonWords: false },
-    { greeting: false },
+    { greeting: false, buttonWords: true },
     { scrollerWords: false },
+    { buttonWords: false },
     { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title }
   ),
   message: givingUp(
