@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { fill, open, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
+import { drawnClock } from '../support/clock';
 
 async function ask(fields) {
   await fill(fields);
@@ -24,6 +25,7 @@ describe('Time', () => {
     await tap('Work it out');
     expect(shown('answer-card')).toMatch(/^09:45to12:002h15mintwohoursandfifteenminutes/);
     expect(shown('picture-clock')).toBe('123456789101112');
+    expect(drawnClock()).toEqual({ hands: [9.75], arcs: Array(3).fill([9.75, 10.875, 12]) });
     expect(storage.saved('history')).toMatchObject([{ kind: 'time', result: '135' }]);
 
     await tapId('tab-history');
