@@ -32,6 +32,7 @@ export function HorizontalScroller({ dense, children }: Props): ReactElement {
         horizontal
         persistentScrollbar
         tabIndex={0}
+        style={!dense && styles.above}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (seen.current.offset = nativeEvent.contentOffset.x)}
         onLayout={({ nativeEvent }) => (seen.current.width = nativeEvent.layout.width)}
@@ -52,4 +53,4 @@ export function HorizontalScroller({ dense, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ below: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({ above: { flexGrow: 0 }, below: { alignSelf: 'flex-end' } });
