@@ -15,10 +15,10 @@ import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
+import { type TabName, TABS } from '@/routes';
 import { arrowsMoveFocus } from '@/services/device';
 import { useStoreSelector } from '@/store';
-import { FONT_SIZES, MIN_TAP_SIZE, RADII, useAppTheme } from '@/theme';
-import { type TabName, TABS } from '@/routes';
+import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
 export const RAIL_WIDTH = 96;
 

@@ -18,7 +18,7 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Large text stops growing once a word takes this much of a line: icons may need the rest. */
-const WORD_SHARE = 0.72;
+const WORD_SHARES = { heading: 0.88, other: 0.72 };
 
 /** In ems. Neither bundled font has a narrow space, and one has a very wide no-break space. */
 const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.24, [NO_BREAK]: 0.3 };
@@ -56,9 +56,9 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const theme = useAppTheme();
-  const availableWidth = useAvailableWidth() * WORD_SHARE;
+  const width = useAvailableWidth() * WORD_SHARES[rest.role === 'heading' ? 'heading' : 'other'];
   const shown =
-    points ?? theme.growToFit(typeof children === 'string' ? children : '', size, availableWidth);
+    points ?? theme.growToFit(typeof children === 'string' ? children : '', size, width);
   return (
     <Text
       accessibilityLanguage={useTranslator().language}

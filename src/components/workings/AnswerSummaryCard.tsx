@@ -27,7 +27,7 @@ function Headlines({
 }: {
   readonly summary: AnswerSummary;
 }): ReactElement {
-  const { toFigures, toSpeechText } = useTranslator();
+  const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
   const size = headlines.length > 1 ? FONT_SIZES.title : 28;
   const isNumber = typeof found === 'string';
