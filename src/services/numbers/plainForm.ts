@@ -6,7 +6,6 @@ import {
   absBigInt,
   absRational,
   dividedBy,
-  highestCommonFactor,
   HUNDRED,
   opposite,
   type Rational,
@@ -117,13 +116,12 @@ export const unsigned = (number: WrittenNumber): WrittenNumber =>
 
 /** How many decimal places the value has; Infinity if it never ends. */
 export function placesOf({ denominator }: Rational): number {
-  let places = 0;
-  // Each place uses up a 2 and a 5 of the denominator. Any other factor never goes.
-  for (let rest = denominator; rest > 1n; places++) {
-    const factor = highestCommonFactor(rest, 10n);
-    if (factor === 1n) return Infinity;
-    rest /= factor;
-  }
+  // The answer is the first power of ten that the denominator goes into. For n digits, that lies
+  // between n − 1 and 4n. Dividing out each 2 and 5 instead doubles a long sum's time on Hermes.
+  const digits = String(denominator).length;
+  if (tenTo(4 * digits) % denominator !== 0n) return Infinity;
+  let places = digits - 1;
+  while (tenTo(places) % denominator !== 0n) places++;
   return places;
 }
 
