@@ -57,7 +57,10 @@ export const CHECKS = {
     for (const tab of ['Time', 'Percent & Tax', 'History', 'Calculator']) {
       await user.press(tab);
       await expect.poll(() => layoutFaults(page, 'OpenDyslexic')).toEqual([]);
-      await expect(page.getByRole('tablist')).toHaveCSS('background-color', 'rgb(241, 247, 254)');
+      await expect(page.getByRole('tablist').locator('..')).toHaveCSS(
+        'background-color',
+        'rgb(241, 247, 254)'
+      );
     }
   },
   async '7: 09:45 to 12:00 is 2 h 15 min, with a clock'(page, user) {

@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   wrapped: { width: '100%', flexWrap: 'wrap' },
   centred: { justifyContent: 'center' },
-  mark: { paddingHorizontal: SPACE.tight, borderRadius: RADII.key },
+  mark: { maxWidth: '100%', paddingHorizontal: SPACE.tight, borderRadius: RADII.key },
   working: { borderWidth: 2 },
   became: {
     borderBottomWidth: 3,
