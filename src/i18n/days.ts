@@ -7,7 +7,7 @@ export function dayName(day: Date, today: Date, { t }: Translator): string {
   if (day.toDateString() === yesterday.toDateString()) return t('history.yesterday');
   const date = t('history.date', {
     weekday: { text: t('history.weekdays').split('/')[day.getDay()] },
-    day: String(day.getDate()),
+    day: day.getDate(),
     month: { text: t('history.months').split('/')[day.getMonth()] },
   });
   return day.getFullYear() === today.getFullYear() ? date : `${date} ${day.getFullYear()}`;

@@ -1,23 +1,25 @@
-/** Times of day and lengths of time, as phrases in figures or in words. */
-import { dayPartOf, dialHour, hoursAndMinutes, minutesOf, twoDigits } from '@/services/time';
+/** Times of day and durations, as phrases in figures or in words. */
+import {
+  dayPartPhrase,
+  dialHour,
+  dialText,
+  halfOf,
+  hoursAndMinutes,
+  minutesOf,
+} from '@/services/time';
 import { LANGUAGES } from '@/services/words';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
 
 export function timeInFigures(time: string, uses24Hours: boolean): PhraseValue {
   if (uses24Hours) return { text: time };
-  const [hour, minute] = hoursAndMinutes(minutesOf(time));
-  const half = phrase(hour < 12 ? 'time.am' : 'time.pm');
-  return phrase('time.withHalf', {
-    time: { text: `${dialHour(hour)}:${twoDigits(minute)}` },
-    half,
-  });
+  const half = phrase(`time.${halfOf(minutesOf(time))}`);
+  return phrase('time.withHalf', { time: { text: dialText(minutesOf(time)) }, half });
 }
 
 export function timeInWords(time: string, language: Language): Phrase {
   const [hour, minute] = hoursAndMinutes(minutesOf(time));
-  const text = LANGUAGES[language].clock(dialHour(hour), minute);
-  return phrase(`time.dayPart.${dayPartOf(minutesOf(time))}`, { time: { text } });
+  return dayPartPhrase(minutesOf(time), LANGUAGES[language].clock(dialHour(hour), minute));
 }
 
 /** With a language the numbers and units are words; without one, figures and short units. */
@@ -25,7 +27,7 @@ export function durationPhrase(length: number, inWords?: Language): Phrase {
   const style = inWords ? 'long' : 'short';
   const unit = (name: 'hours' | 'minutes', count: number): Phrase =>
     phrase(`time.${style}.${name}`, {
-      number: inWords ? { text: LANGUAGES[inWords].counting(count) } : String(count),
+      number: inWords ? { text: LANGUAGES[inWords].counting(count) } : count,
       count,
     });
   const [hours, minutes] = hoursAndMinutes(length);

@@ -18,13 +18,10 @@ import { type Run, runsOf, template } from './messages';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
 import { durationPhrase, timeInFigures, timeInWords } from './times';
 
-export interface TranslatorSettings extends Pick<
-  Settings,
-  'language' | 'decimalSeparator' | 'signs'
-> {
+type TranslatorSettings = Pick<Settings, 'language' | 'decimalSeparator' | 'signs'> & {
   readonly uses24Hours: boolean;
   readonly keyLabels: readonly KeyLabel[];
-}
+};
 
 export interface Translator extends TranslatorSettings {
   readonly marks: Marks;
@@ -43,15 +40,14 @@ export interface Translator extends TranslatorSettings {
 }
 
 function placeName(language: Language, place: number): PhraseValue {
-  const text = template(language, place < 0 ? 'place.parts' : 'place.wholes').split('/')[
-    place < 0 ? -place - 1 : place
-  ];
+  const names = template(language, place < 0 ? 'place.parts' : 'place.wholes').split('/');
+  const text = names[place < 0 ? -place - 1 : place];
   return text ? { text } : phrase('place.other', { unit: exactText(unitOf(place)) });
 }
 
-export function createTranslator(choices: TranslatorSettings): Translator {
-  const { language, keyLabels } = choices;
-  const marks = marksFor(choices);
+export function createTranslator(settings: TranslatorSettings): Translator {
+  const { language, keyLabels, uses24Hours } = settings;
+  const marks = marksFor(settings);
   const links: Record<string, string> = {};
   // The display asks twice for each key: once for its words and once for its spoken name.
   let last = { text: '', spoken: [] as Spoken[] };
@@ -81,9 +77,8 @@ export function createTranslator(choices: TranslatorSettings): Translator {
     if ('minutes' in value)
       return again(durationPhrase(value.minutes, inWords ? language : undefined));
     if ('time' in value) {
-      return again(
-        inWords ? timeInWords(value.time, language) : timeInFigures(value.time, choices.uses24Hours)
-      );
+      const { time } = value;
+      return again(inWords ? timeInWords(time, language) : timeInFigures(time, uses24Hours));
     }
     if ('pieces' in value) {
       const unnamed = phrase('place.pieces', { piece: `1|${value.pieces}` });
@@ -95,7 +90,7 @@ export function createTranslator(choices: TranslatorSettings): Translator {
   }
 
   return {
-    ...choices,
+    ...settings,
     marks,
     sumWords,
     t: (key, ...values) => render(phrase(key, ...values), false),

@@ -1,119 +1,110 @@
 /** Checks saved data as it is read. One bad field or entry costs only itself. */
 import * as z from 'zod/mini';
 
-import { checkField, type NumberFieldSpec, RATE_FIELDS } from '@/services/forms';
+import { deviceLanguage } from '@/services/device';
+import { checkField, RATE_FIELDS } from '@/services/forms';
 import { questionSchema } from '@/services/questions';
+import { LANGUAGES } from '@/services/words';
 import { ANSWER_KINDS } from '@/types/outcome';
-import { CHOICES, LONGEST_TEXT, RANGES, type Settings, WORDED_KEYS } from '@/types/settings';
+import {
+  CHOICES,
+  type Choices,
+  LONGEST_TEXT,
+  RANGES,
+  type Settings,
+  WORDED_KEYS,
+} from '@/types/settings';
 
-import { DEFAULT_LISTS, defaultSettings } from './defaults';
-import type { HistoryEntry, SavedData, SavedKey } from './savedData';
+import { DEFAULT_LISTS, type SavedData, type SavedKey } from './savedData';
 
 const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z.maxLength(length));
 
-const within = ({ least, most }: { least: number; most: number }): z.core.$ZodCheck<number>[] => [
-  z.gte(least),
-  z.lte(most),
-];
+const within = ({ least, most }: { least: number; most: number }): z.core.$ZodCheck<number> =>
+  z.refine((value) => value >= least && value <= most);
 
-const rate = (field: NumberFieldSpec): z.ZodMiniType<string> =>
-  z.coerce.string().check(z.refine((plain) => checkField(field, plain).ok));
+const flag = (initial: boolean): z.ZodMiniType<boolean> => z.catch(z.boolean(), initial);
 
-function parseSettings(data: unknown): Settings {
-  const stored = z.catch(z.record(z.string(), z.unknown()), {}).parse(data);
-  const flag = z.boolean();
-  const fields = {
-    ...Object.fromEntries(
-      Object.entries(CHOICES).map(([name, choices]) => [name, z.enum(choices)])
-    ),
-    greeting: textUpTo(LONGEST_TEXT.greeting),
-    shadeStrength: z.int().check(...within(RANGES.shadeStrength)),
-    speechRate: z.number().check(...within(RANGES.speechRate)),
-    decimalPlaces: z.int().check(...within(RANGES.decimalPlaces)),
-    readAloud: flag,
-    separatorChosen: flag,
-    simpleKeypad: flag,
-    wordsOnKeys: flag,
-    numbersInWords: flag,
-    vibration: flag,
-    toldNoVoice: z.array(z.enum(CHOICES.language)),
-    onboarded: flag,
-  };
-  const good: Partial<Settings> = Object.fromEntries(
-    Object.entries(fields)
-      .filter(([name, schema]) => name in stored && schema.safeParse(stored[name]).success)
-      .map(([name]) => [name, stored[name]])
-  );
-  return { ...defaultSettings(good.language), ...good };
+const rate = (list: keyof typeof RATE_FIELDS): z.ZodMiniType<string> =>
+  z.coerce.string().check(z.refine((plain) => checkField(RATE_FIELDS[list], plain).ok));
+
+const choiceSchemas = Object.fromEntries<z.ZodMiniType>(
+  Object.entries(CHOICES).map(([name, choices]) => [name, z.catch(z.enum(choices), choices[0])])
+) as { [Name in keyof Choices]: z.ZodMiniType<Choices[Name]> };
+
+const settingsSchema = z.object({
+  ...choiceSchemas,
+  language: z.catch(z.enum(CHOICES.language), deviceLanguage),
+  decimalSeparator: z.catch(z.nullable(z.enum(CHOICES.decimalSeparator)), null),
+  greeting: z.catch(textUpTo(LONGEST_TEXT.greeting), ''),
+  shadeStrength: z.catch(z.int().check(within(RANGES.shadeStrength)), 60),
+  speechRate: z.catch(z.number().check(within(RANGES.speechRate)), 1),
+  decimalPlaces: z.catch(z.int().check(within(RANGES.decimalPlaces)), 2),
+  readAloud: flag(false),
+  separatorChosen: flag(false),
+  simpleKeypad: flag(false),
+  wordsOnKeys: flag(true),
+  numbersInWords: flag(true),
+  vibration: flag(true),
+  toldNoVoice: z.catch(z.array(z.enum(CHOICES.language)), []),
+  onboarded: flag(false),
+});
+
+/** The good settings in `data`, with defaults for all the others. */
+export function settingsFrom(data: unknown): Settings {
+  const found = settingsSchema.safeParse(data).data ?? settingsSchema.parse({});
+  const decimalSeparator = found.decimalSeparator ?? LANGUAGES[found.language].decimalSeparator;
+  return { id: 1, ...found, decimalSeparator };
 }
 
-function goodEntries<Entry>(data: unknown, schema: z.ZodMiniType<Entry>): Entry[] | undefined {
-  return Array.isArray(data)
-    ? data.flatMap((entry) => schema.safeParse(entry).data ?? [])
-    : undefined;
-}
+const keyLabelSchema = z.object({
+  key: z.enum(WORDED_KEYS),
+  label: textUpTo(LONGEST_TEXT.keyWord).check(z.minLength(1)),
+  language: z.enum(CHOICES.language),
+});
 
-const historyEntrySchema = (): z.ZodMiniType<HistoryEntry> =>
-  z.object({
-    id: z.number(),
-    createdAt: z.string().check(z.refine((time) => !Number.isNaN(Date.parse(time)))),
-    kind: z.enum(ANSWER_KINDS),
-    inputText: z.catch(z.string(), ''),
-    tokens: questionSchema,
-    result: z.catch(z.string(), ''),
-    steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
-  });
+const presetFields = { id: z.int(), sortOrder: z.catch(z.int(), 0) };
+const percentPresetSchema = z.object({ ...presetFields, value: rate('percentPresets') });
+const taxPresetSchema = z.object({
+  ...presetFields,
+  name: z.catch(textUpTo(LONGEST_TEXT.presetName), ''),
+  ratePercent: rate('taxPresets'),
+});
 
-const PARSERS: { readonly [Key in SavedKey]: (data: unknown) => SavedData[Key] | undefined } = {
-  settings: parseSettings,
-  keyLabels: (data) =>
-    goodEntries(
-      data,
-      z.object({
-        key: z.enum(WORDED_KEYS),
-        label: textUpTo(LONGEST_TEXT.keyWord).check(z.minLength(1)),
-        language: z.enum(CHOICES.language),
-      })
-    ),
-  taxPresets: (data) =>
-    goodEntries(
-      data,
-      z.object({
-        id: z.int(),
-        name: z.catch(textUpTo(LONGEST_TEXT.presetName), ''),
-        ratePercent: rate(RATE_FIELDS.taxPresets),
-        sortOrder: z.catch(z.int(), 0),
-      })
-    ),
-  percentPresets: (data) =>
-    goodEntries(
-      data,
-      z.object({
-        id: z.int(),
-        value: rate(RATE_FIELDS.percentPresets),
-        sortOrder: z.catch(z.int(), 0),
-      })
-    ),
-  history: (data) => goodEntries(data, historyEntrySchema()),
+const historyEntrySchema = z.object({
+  id: z.number(),
+  createdAt: z.string().check(z.refine((time) => !Number.isNaN(Date.parse(time)))),
+  kind: z.enum(ANSWER_KINDS),
+  inputText: z.catch(z.string(), ''),
+  // Lazy, so that a start with no history does not load every question.
+  tokens: z.lazy(() => questionSchema),
+  result: z.catch(z.string(), ''),
+  steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
+});
+
+type Parser<Value> = (data: unknown) => Value;
+
+const goodEntries =
+  <Entry>(schema: z.ZodMiniType<Entry>, initial: readonly Entry[] = []): Parser<readonly Entry[]> =>
+  (data) =>
+    Array.isArray(data) ? data.flatMap((entry) => schema.safeParse(entry).data ?? []) : initial;
+
+const PARSERS: { readonly [Key in SavedKey]: Parser<SavedData[Key]> } = {
+  settings: settingsFrom,
+  keyLabels: goodEntries(keyLabelSchema),
+  taxPresets: goodEntries(taxPresetSchema, DEFAULT_LISTS.taxPresets),
+  percentPresets: goodEntries(percentPresetSchema, DEFAULT_LISTS.percentPresets),
+  history: goodEntries(historyEntrySchema),
 };
 
-function parsed(json: string): unknown {
+export const SAVED_KEYS = Object.keys(PARSERS) as SavedKey[];
+
+function parseJson(json: string | null): unknown {
   try {
-    return JSON.parse(json);
+    return json && JSON.parse(json);
   } catch {
     return undefined;
   }
 }
 
-export function parseSavedData<Key extends SavedKey>(
-  key: Key,
-  json: string | null
-): SavedData[Key] {
-  const found = json === null ? undefined : PARSERS[key](parsed(json));
-  return (
-    found ??
-    ((key === 'settings'
-      ? defaultSettings()
-      : DEFAULT_LISTS[key as keyof typeof DEFAULT_LISTS]) as SavedData[Key])
-  );
-}
+export const parseSavedData = (key: SavedKey, json: string | null): SavedData[SavedKey] =>
+  PARSERS[key](parseJson(json));

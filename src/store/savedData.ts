@@ -24,3 +24,19 @@ export interface SavedData {
 }
 
 export type SavedKey = keyof SavedData;
+
+/** What a fresh install starts with, and resetting the settings brings back. */
+export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history'> = {
+  keyLabels: [],
+  taxPresets: ['10', '15', '20'].map((ratePercent, at) => ({
+    id: at + 1,
+    name: '',
+    ratePercent,
+    sortOrder: at,
+  })),
+  percentPresets: ['5', '10', '20', '25', '50'].map((value, at) => ({
+    id: at + 1,
+    value,
+    sortOrder: at,
+  })),
+};

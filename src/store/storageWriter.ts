@@ -1,16 +1,8 @@
 /** Reads saved data, and writes each change through in order. */
 import type { KeyValueStorage } from '@/services/storage';
-import type { SavedData, SavedKey } from './savedData';
 
 import { parseSavedData } from './parseSavedData';
-
-export const SAVED_KEYS: readonly SavedKey[] = [
-  'settings',
-  'keyLabels',
-  'taxPresets',
-  'percentPresets',
-  'history',
-];
+import type { SavedData, SavedKey } from './savedData';
 
 export class StorageWriter {
   /** Keys whose read was rejected. They may hold good data, so nothing is written over them. */

@@ -110,4 +110,5 @@ export interface Refused<Mend = SumQuestion> {
 }
 
 /** What typed text was read as. Where it is ambiguous, the mends are its possible readings. */
-export type ParseResult<Value> = { readonly ok: true; readonly value: Value } | Refused<Value>;
+export type ParseResult<Value, Failure = Refused<Value>> =
+  { readonly ok: true; readonly value: Value } | Failure;

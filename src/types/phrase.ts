@@ -43,3 +43,9 @@ export function phrase<Key extends MessageKey>(key: Key, ...values: ValuesFor<Ke
 export function phrase(key: MessageKey, values?: Phrase['values']): Omit<Phrase, 'checked'> {
   return { key, values };
 }
+
+/** A message that needs no values may be given by its key alone. */
+export type KeyOrPhrase = KeyTaking | Phrase;
+
+export const asPhrase = (message: KeyOrPhrase): Phrase =>
+  typeof message === 'string' ? phrase(message) : message;

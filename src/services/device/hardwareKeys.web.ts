@@ -9,30 +9,19 @@ export const listenToKeyboard: typeof Phone.listenToKeyboard = ({ onKey, onPaste
   const listening = new AbortController();
   const options = { signal: listening.signal, capture: true };
   const elsewhere = 'input, [aria-modal]';
-  document.addEventListener(
-    'keydown',
-    (event) => {
-      if (isWithin(event.target, elsewhere)) return;
-      const modified = event.ctrlKey || event.metaKey || event.altKey;
-      // On a German keyboard ^ is a dead key.
-      const key = event.key === 'Dead' && event.code === 'Backquote' ? '^' : event.key;
-      if (
-        onKey(
-          modified ? `Mod+${key}` : key,
-          isWithin(event.target, 'button, [role=tab], [role=radio]')
-        )
-      ) {
-        event.preventDefault();
-      }
-    },
-    options
-  );
-  document.addEventListener(
-    'paste',
-    (event) =>
-      isWithin(event.target, elsewhere) || onPaste?.(event.clipboardData?.getData('text') ?? ''),
-    options
-  );
+  function onKeyDown(event: KeyboardEvent): void {
+    if (isWithin(event.target, elsewhere)) return;
+    const modified = event.ctrlKey || event.metaKey || event.altKey;
+    // On a German keyboard ^ is a dead key.
+    const key = event.key === 'Dead' && event.code === 'Backquote' ? '^' : event.key;
+    const onControl = isWithin(event.target, 'button, [role=tab], [role=radio]');
+    if (onKey(modified ? `Mod+${key}` : key, onControl)) event.preventDefault();
+  }
+  function onClipboard({ target, clipboardData }: ClipboardEvent): void {
+    if (!isWithin(target, elsewhere)) onPaste?.(clipboardData?.getData('text') ?? '');
+  }
+  document.addEventListener('keydown', onKeyDown, options);
+  document.addEventListener('paste', onClipboard, options);
   return () => listening.abort();
 };
 

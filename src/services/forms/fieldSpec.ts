@@ -1,8 +1,9 @@
 /** What every kind of form field owns. A value goes from `Input` to `Saved` to `Value`. */
 import type { ZodMiniType } from 'zod/mini';
 
-import { catchRefusal } from '@/services/numbers';
-import type { KeyTaking, Phrase, PhraseValue } from '@/types/phrase';
+import { catchRefusal, refused } from '@/services/numbers';
+import type { ParseResult, Refused } from '@/types/outcome';
+import type { KeyTaking, PhraseValue } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
 
 /** How this user writes numbers and times. */
@@ -17,16 +18,12 @@ export interface Suggestion<Input> {
   readonly input: Input;
 }
 
-export interface FieldError<Input> {
-  readonly ok: false;
-  readonly refusal: Phrase;
-  readonly mends: readonly Suggestion<Input>[];
+export interface FieldError<Input> extends Refused<Suggestion<Input>> {
   /** Which of the field's rows it is about. */
   readonly row?: number;
 }
 
-export type FieldResult<Value, Input> =
-  { readonly ok: true; readonly value: Value } | FieldError<Input>;
+export type FieldResult<Value, Input> = ParseResult<Value, FieldError<Input>>;
 
 export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   readonly label: KeyTaking;
@@ -41,18 +38,12 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   check(saved: Saved): Value;
 }
 
-export const fieldError = (refusal: Phrase): FieldError<never> => ({
-  ok: false,
-  refusal,
-  mends: [],
-});
-
 export function checkField<Saved, Value>(
   field: FieldSpec<unknown, Saved, Value>,
   saved: Saved
 ): FieldResult<Value, never> {
   const checked = catchRefusal(() => ({ ok: true as const, value: field.check(saved) }));
-  return checked.ok ? checked : fieldError(checked.refusal);
+  return checked.ok ? checked : refused(checked.refusal);
 }
 
 /** What an input is saved as, if it can be read and keeps to the field's limits. */

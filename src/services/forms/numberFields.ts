@@ -17,6 +17,7 @@ import {
   type Rational,
   rational,
   refuse,
+  refused,
   times,
 } from '@/services/numbers';
 import type { AnswerValue } from '@/types/outcome';
@@ -49,16 +50,16 @@ export interface NumberFieldSpec extends FieldSpec<string, string, Amount> {
 }
 
 function checkAmount(text: string, { zero, most, places }: NumberOptions): Amount {
-  if (text === '') refuse(phrase('number.empty'));
+  if (text === '') refuse('number.empty');
   if (text.length > LIMITS.sumLength)
     refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }));
-  if (!isPlainNumber(text) || parseNumeral(text).percent) refuse(phrase('number.unreadable'));
+  if (!isPlainNumber(text) || parseNumeral(text).percent) refuse('number.unreadable');
   const value = parseRational(text);
-  if (value.numerator < 0n) refuse(phrase('number.negative'));
-  if (zero && value.numerator === 0n) refuse(phrase(zero));
+  if (value.numerator < 0n) refuse('number.negative');
+  if (zero && value.numerator === 0n) refuse(zero);
   if (most && compare(value, rational(BigInt(most[0]))) > 0)
     refuse(phrase(most[1], { most: most[0] }));
-  if (places && placesOf(value) > places[0]) refuse(phrase(places[1]));
+  if (places && placesOf(value) > places[0]) refuse(places[1]);
   return { value, text };
 }
 
@@ -78,7 +79,7 @@ function parseAmount(
   // "1/3" is more often a third off than a third of one percent.
   const rates = [fractionText(times(parseRational(parsed.value), HUNDRED)), parsed.value];
   const mends = rates.map((rate) => offer(`${rate}%`));
-  return { ok: false, refusal: phrase('percent.fractionOfWhat'), mends };
+  return refused('percent.fractionOfWhat', mends);
 }
 
 export function numberField(label: KeyTaking, options: NumberOptions = {}): NumberFieldSpec {

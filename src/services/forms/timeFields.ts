@@ -1,8 +1,9 @@
 /** Fields for times of day and durations. Both are worked with as minutes. */
 import * as z from 'zod/mini';
 
-import { LIMITS, refuse } from '@/services/numbers';
+import { LIMITS, refuse, refused } from '@/services/numbers';
 import {
+  DURATION_TOO_LONG,
   type DurationInput,
   hoursAndMinutes,
   isBlankDuration,
@@ -14,13 +15,7 @@ import {
 } from '@/services/time';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
-import {
-  fieldError,
-  type FieldResult,
-  type FieldSpec,
-  type InputFormat,
-  type Suggestion,
-} from './fieldSpec';
+import type { FieldResult, FieldSpec, InputFormat, Suggestion } from './fieldSpec';
 
 export type TimeFieldSpec = FieldSpec<string, string, number> & { readonly kind: 'time' };
 
@@ -29,10 +24,7 @@ export const timeField = (label: KeyTaking): TimeFieldSpec => ({
   label,
   blank: '',
   schema: z.string(),
-  parse(input) {
-    const parsed = parseTypedTime(input);
-    return parsed.ok ? parsed : fieldError(parsed.refusal);
-  },
+  parse: parseTypedTime,
   toInput: (time, format) => format.toInputText({ time }),
   check(time) {
     const parsed = parseTypedTime(time);
@@ -54,16 +46,12 @@ export const switchField = (label: KeyTaking): SwitchFieldSpec => ({
 
 type Rows = readonly DurationInput[];
 
-export interface DurationFieldSpec<Saved = unknown, Value = unknown> extends FieldSpec<
-  Rows,
-  Saved,
-  Value
-> {
+export type DurationFieldSpec<Saved = unknown, Value = Saved> = FieldSpec<Rows, Saved, Value> & {
   readonly kind: 'duration';
   readonly mostRows: number;
   /** For the button that adds a row. Rows beyond the blank ones can be removed again. */
   readonly addLabel?: KeyTaking;
-}
+};
 
 export const BLANK_DURATION: DurationInput = { hours: '', minutes: '' };
 
@@ -86,28 +74,22 @@ function parseRows(rows: Rows, format: InputFormat): FieldResult<number[], Rows>
   for (const [row, input] of rows.entries()) {
     if (isBlankDuration(input)) continue;
     const parsed = parseDuration(input, format.decimalSeparator);
-    if (!parsed.ok)
-      return {
-        ...parsed,
-        row,
-        mends: parsed.mends.map((mend) => suggestDuration(rows, row, mend)),
-      };
+    if (!parsed.ok) {
+      const mends = parsed.mends.map((mend) => suggestDuration(rows, row, mend));
+      return { ...parsed, row, mends };
+    }
     value.push(parsed.value);
   }
   return { ok: true, value };
 }
 
 function checkDuration(minutes: number): number {
-  if (minutes < 0) refuse(phrase('number.negative'));
-  if (minutes > LONGEST_MINUTES)
-    refuse(phrase('time.tooLong', { most: { minutes: LONGEST_MINUTES } }));
-  return Number.isInteger(minutes) ? minutes : refuse(phrase('time.partMinutes'));
+  if (minutes < 0) refuse('number.negative');
+  if (minutes > LONGEST_MINUTES) refuse(DURATION_TOO_LONG);
+  return Number.isInteger(minutes) ? minutes : refuse('time.partMinutes');
 }
 
-export const durationField = (
-  label: KeyTaking,
-  sharedId?: string
-): DurationFieldSpec<number, number> => ({
+export const durationField = (label: KeyTaking, sharedId?: string): DurationFieldSpec<number> => ({
   kind: 'duration',
   label,
   sharedId,
@@ -115,7 +97,7 @@ export const durationField = (
   blank: [BLANK_DURATION],
   schema: z.number(),
   parse(rows, format) {
-    if (rows.every(isBlankDuration)) return fieldError(phrase('time.noLength'));
+    if (rows.every(isBlankDuration)) return refused('time.noLength');
     const parsed = parseRows(rows, format);
     return parsed.ok ? { ok: true, value: parsed.value[0] } : parsed;
   },
@@ -136,9 +118,7 @@ export const breakField = (label: KeyTaking): DurationFieldSpec<number | undefin
   check: (minutes = 0) => checkDuration(minutes),
 });
 
-export const durationListField = (
-  label: KeyTaking
-): DurationFieldSpec<readonly number[], readonly number[]> => ({
+export const durationListField = (label: KeyTaking): DurationFieldSpec<readonly number[]> => ({
   kind: 'duration',
   label,
   mostRows: LIMITS.durationRows,
@@ -148,7 +128,7 @@ export const durationListField = (
   parse: parseRows,
   toInput: (durations) => durations.map(toDurationInput),
   check(durations) {
-    if (durations.length === 0) refuse(phrase('time.noLength'));
+    if (durations.length === 0) refuse('time.noLength');
     if (durations.length > LIMITS.durationRows)
       refuse(phrase('time.tooManyRows', { most: LIMITS.durationRows }));
     checkDuration(totalMinutes(durations.map(checkDuration)));

@@ -16,18 +16,18 @@ import { byJumps, countUp } from './jumps';
 import {
   type AdditiveOperator,
   createMethod,
+  factLine,
   isSame,
   isZero,
   type Method,
   methodLine,
-  numberSentence,
   smallerFirst,
   viaEasierSum,
   withLines,
   withoutEmpty,
 } from './method';
 import { amountPicture } from './methodPictures';
-import { shifted, shiftSentence } from './scaling';
+import { shifted, shiftFact } from './scaling';
 
 /** More jumps than this are harder to hold in mind than columns are. */
 const MOST_EASY_PARTS = 2;
@@ -35,7 +35,7 @@ const MOST_EASY_PARTS = 2;
 export const byZeroRule = (a: Rational, operator: AdditiveOperator): Method =>
   createMethod('methodName.zero', amountPicture(a), [
     methodLine(`method.nothing.${operator}`),
-    methodLine('method.staysSame', { sum: numberSentence(a, operator, ZERO) }),
+    factLine('method.staysSame', a, operator, ZERO),
   ]);
 
 /** 0.1 + 0.2 is 1 + 2 counted in tenths, and 300 + 400 is 3 + 4 counted in hundreds. */
@@ -45,7 +45,7 @@ function inUnits(a: Rational, operator: AdditiveOperator, b: Rational): Method |
   const [first, second] = [shifted(a, -place), shifted(b, -place)];
   const [inner] = operator === 'add' ? addMethods(first, second) : subtractMethods(first, second);
   const values = { place: { place }, a, b, first, second };
-  const sum = shiftSentence(OPERATE[operator](first, second), place);
+  const sum = shiftFact(OPERATE[operator](first, second), place);
   const easier = viaEasierSum(inner, methodLine('picture.countsIn', values));
   const closing = methodLine('method.backFrom', { ...values, sum });
   return inner.picture && withLines([methodLine('method.thinkIn', values)], easier, [closing]);
@@ -80,7 +80,7 @@ export function subtractMethods(a: Rational, b: Rational): Method[] {
   if (isZero(b)) return [byZeroRule(a, 'subtract')];
   const frames = takeOnFrames(a, b);
   if (isSame(a, b)) {
-    const lines = [methodLine('method.allTaken', { sum: numberSentence(a, 'subtract', b) })];
+    const lines = [factLine('method.allTaken', a, 'subtract', b)];
     return [createMethod('methodName.zero', frames?.picture ?? amountPicture(a), lines)];
   }
   const [up, back] = [countUp(a, b), byJumps(a, 'subtract', b)];

@@ -1,8 +1,8 @@
 /** Dividing by taking away easy multiples, on into decimals. */
 import {
   asDecimal,
+  cutBar,
   dividedBy,
-  equalPortions,
   exactText,
   floorTo,
   jumpsThrough,
@@ -15,16 +15,16 @@ import {
   shownPlaces,
   times,
 } from '@/services/numbers';
-import type { Picture } from '@/types/pictures';
 
 import {
   createMethod,
-  equation,
+  equationLine,
+  fact,
+  factLine,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
-  totalSentence,
+  totalFact,
   whole,
   withoutEmpty,
 } from './method';
@@ -38,43 +38,29 @@ function chunksOf(lots: Rational): Rational[] {
   return parts.length === 1 && overFive.numerator > 0n ? [five, overFive] : parts;
 }
 
-const cutBar = (a: Rational, parts: Rational, size: Rational): Picture => ({
-  kind: 'bars',
-  bars: [
-    { label: exactText(a), portions: equalPortions(parts.numerator, parts.numerator, 'first') },
-  ],
-  legend: [{ fill: 'first', title: methodLine('picture.eachPart', { size }) }],
-  says: methodLine('picture.cutBar', { whole: a, parts }),
-});
-
 /** For an answer with one digit that is not 0, such as 4, 20 or 0.3. */
 function byInverseFact(a: Rational, b: Rational): Method {
   const lots = dividedBy(a, b);
   const place = leadingPlace(lots);
   const digit = shifted(lots, -place);
-  return createMethod(
-    'methodName.turnRound',
-    place === 0 ? cutBar(a, lots, b) : shiftChart(digit, place),
-    [
-      methodLine('method.whatTimes', { a, b }),
-      place !== 0 && methodLine('method.easyFact', { sum: numberSentence(digit, 'multiply', b) }),
-      methodLine(place === 0 ? 'method.thisFits' : 'method.moveToMatch', {
-        sum: numberSentence(lots, 'multiply', b),
-      }),
-      methodLine('method.so', { sum: numberSentence(a, 'divide', b) }),
-    ]
-  );
+  const picture = place === 0 ? cutBar(exactText(a), lots.numerator) : shiftChart(digit, place);
+  return createMethod('methodName.turnRound', picture, [
+    methodLine('method.whatTimes', { a, b }),
+    place !== 0 && factLine('method.easyFact', digit, 'multiply', b),
+    factLine(place === 0 ? 'method.thisFits' : 'method.moveToMatch', lots, 'multiply', b),
+    factLine('method.so', a, 'divide', b),
+  ]);
 }
 
-/** Cuts up what is left after `each` whole ones have gone to every group. */
-export function leftoverLines(a: Rational, b: Rational, each: Rational): MethodLine[] {
-  const left = minus(a, times(each, b));
-  const exact = exactText(dividedBy(a, b));
-  const recurs = placesOf(dividedBy(a, b)) === Infinity;
+/** Cuts up what is left after every group has had its whole ones. */
+export function leftoverLines(a: Rational, b: Rational): MethodLine[] {
+  const share = dividedBy(a, b);
+  const each = floorTo(share, 0);
+  const exact = exactText(share);
   return withoutEmpty(
-    methodLine('method.shareRest', { sum: numberSentence(left, 'divide', b) }),
-    methodLine('method.putTogether', { sum: numberSentence(each, 'add', dividedBy(left, b)) }),
-    recurs && methodLine('method.asDecimal', { sum: equation(exact, asDecimal(exact)) })
+    factLine('method.shareRest', minus(a, times(each, b)), 'divide', b),
+    factLine('method.putTogether', each, 'add', minus(share, each)),
+    placesOf(share) === Infinity && equationLine('method.asDecimal', exact, asDecimal(exact))
   );
 }
 
@@ -92,16 +78,15 @@ export function byChunks(a: Rational, b: Rational): Method {
   const lines = chunks.map((lots) => {
     const left = route[route.length - 1];
     route.push(minus(left, times(lots, b)));
-    const sum = numberSentence(left, 'subtract', times(lots, b));
-    return methodLine('method.takeChunk', { chunk: numberSentence(lots, 'multiply', b), sum });
+    const sum = fact(left, 'subtract', times(lots, b));
+    return methodLine('method.takeChunk', { chunk: fact(lots, 'multiply', b), sum });
   });
-  if (chunks.length > 1)
-    lines.push(methodLine('method.countLots', { b, sum: totalSentence(chunks) }));
-  const sum = equation(`${exactText(a)}/${exactText(b)}`, asDecimal(exactText(exact)));
-  if (asMixed) lines.push(...leftoverLines(a, b, floorTo(exact, 0)));
-  else if (!ends) lines.push(methodLine('method.keepsGoing', { sum }));
+  const asked = `${exactText(a)}/${exactText(b)}`;
   return createMethod('methodName.chunks', jumpsThrough(route), [
     methodLine('method.takeLots', { a, b }),
     ...lines,
+    chunks.length > 1 && methodLine('method.countLots', { b, sum: totalFact(chunks) }),
+    ...(asMixed ? leftoverLines(a, b) : []),
+    !asMixed && !ends && equationLine('method.keepsGoing', asked, asDecimal(exactText(exact))),
   ]);
 }

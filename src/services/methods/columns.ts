@@ -5,13 +5,12 @@ import type { Picture } from '@/types/pictures';
 
 import {
   createMethod,
+  fact,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
-  totalSentence,
+  totalFact,
   whole,
-  withoutEmpty,
 } from './method';
 
 function inColumns(
@@ -26,7 +25,7 @@ function inColumns(
   // Empty decimal places are filled with 0, so that the points visibly line up.
   const cell = (value: Rational, place: number): string =>
     writtenAt(value, place) || (place < 0 ? '0' : '');
-  const sum = numberSentence(a, operator, b);
+  const sum = fact(a, operator, b);
   const picture: Picture = {
     kind: 'columns',
     sign: KEY_SIGNS[operator],
@@ -48,21 +47,17 @@ function inColumns(
 
 export function addInColumns(a: Rational, b: Rational): Method {
   const carried = new Map<number, number>();
-  const lines = placesIn(a, b, plus(a, b))
-    .reverse()
-    .map((place) => {
-      const digits = withoutEmpty(
-        writtenAt(a, place),
-        writtenAt(b, place),
-        carried.has(place) && '1'
-      ).map(Number);
-      const total = digits.reduce((sum, digit) => sum + digit, 0);
-      const values = { place: { place }, digit: String(total % 10) };
-      if (digits.length < 2) return methodLine('method.columnAlone', values);
-      if (total >= 10) carried.set(place + 1, 1);
-      const sum = totalSentence(digits.map(whole));
-      return methodLine(total >= 10 ? 'method.columnCarry' : 'method.column', { ...values, sum });
-    });
+  const places = placesIn(a, b, plus(a, b)).reverse();
+  const lines = places.map((place) => {
+    const cells = [writtenAt(a, place), writtenAt(b, place), carried.get(place)];
+    const digits = cells.filter(Boolean).map(Number);
+    const total = digits.reduce((sum, digit) => sum + digit, 0);
+    const values = { place: { place }, digit: total % 10 };
+    if (digits.length < 2) return methodLine('method.columnAlone', values);
+    if (total >= 10) carried.set(place + 1, 1);
+    const sum = totalFact(digits.map(whole));
+    return methodLine(total >= 10 ? 'method.columnCarry' : 'method.column', { ...values, sum });
+  });
   return inColumns(a, 'add', b, carried, lines);
 }
 
@@ -79,23 +74,16 @@ export function subtractInColumns(a: Rational, b: Rational): Method {
   }
 
   for (const place of placesIn(a, b).reverse()) {
-    const taken = whole(digitAt(b, place));
-    if (topAt(place) < taken.numerator) {
-      lines.push(
-        methodLine('method.notEnough', { place: { place }, top: whole(topAt(place)), taken })
-      );
+    const taken = digitAt(b, place);
+    if (topAt(place) < taken) {
+      lines.push(methodLine('method.notEnough', { place: { place }, top: topAt(place), taken }));
       exchangeInto(place);
     }
-    const top = whole(topAt(place));
     if (writtenAt(b, place)) {
-      lines.push(
-        methodLine('method.column', {
-          place: { place },
-          sum: numberSentence(top, 'subtract', taken),
-        })
-      );
+      const sum = fact(whole(topAt(place)), 'subtract', whole(taken));
+      lines.push(methodLine('method.column', { place: { place }, sum }));
     } else if (writtenAt(minus(a, b), place)) {
-      lines.push(methodLine('method.columnAlone', { place: { place }, digit: top }));
+      lines.push(methodLine('method.columnAlone', { place: { place }, digit: topAt(place) }));
     }
   }
   return inColumns(a, 'subtract', b, changed, lines);

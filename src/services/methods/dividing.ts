@@ -1,7 +1,6 @@
 /** Chooses how to divide two decimals that are not negative. */
 import {
   asDecimal,
-  dividedBy,
   exactText,
   lastPlace,
   ONE,
@@ -14,13 +13,15 @@ import { byChunks, leftoverLines } from './chunks';
 import {
   createMethod,
   equation,
+  equationLine,
+  fact,
+  factLine,
   isSame,
   isWholeUpTo,
   isZero,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
   viaEasierSum,
   whole,
   withLines,
@@ -33,42 +34,35 @@ import { byMovingDigits, shifted } from './scaling';
 const MOST_TO_SHARE = 60;
 
 /** Five each is an easy first deal. */
-function dealingLines(groups: Rational, each: Rational): MethodLine[] {
-  const deals =
-    each.numerator > 5n && each.numerator !== 10n ? [each.numerator > 10n ? 10n : 5n] : [];
-  const [first, more] = [...deals, each.numerator - (deals[0] ?? 0n)].map(whole);
+function dealingLines(groups: Rational, each: bigint): MethodLine[] {
+  const dealt = [10n, 5n].find((easy) => easy <= each) ?? each;
+  const [first, more] = [dealt, each - dealt].map(whole);
   const opening = methodLine('method.giveEach', lotsOf(groups, first));
-  if (!more) return [opening];
+  if (isZero(more)) return [opening];
   return [
     opening,
     methodLine('method.giveMore', lotsOf(groups, more)),
-    methodLine('method.eachGets', { sum: numberSentence(first, 'add', more) }),
+    factLine('method.eachGets', first, 'add', more),
   ];
 }
 
 function bySharing(a: Rational, b: Rational): Method | undefined {
   if (!isWholeUpTo(a, MOST_TO_SHARE) || !isWholeUpTo(b, LARGEST_TABLE)) return undefined;
-  const each = whole(a.numerator / b.numerator);
-  const left = whole(a.numerator % b.numerator);
-  const answer = asDecimal(exactText(dividedBy(a, b)));
-  if (isZero(each)) {
-    const piece = `${a.numerator}|${b.numerator}`;
-    const lines = [
+  const [amount, groups] = [a.numerator, b.numerator];
+  const each = amount / groups;
+  if (each === 0n) {
+    const piece = `${amount}|${groups}`;
+    return createMethod('methodName.share', piesOf([parseNumber(piece)]), [
       methodLine('method.cutWholes', { b }),
-      methodLine('method.pieceOfEach', { sum: equation(`${a.numerator}/${b.numerator}`, piece) }),
-      methodLine('method.asDecimal', { sum: equation(piece, answer) }),
-    ];
-    return createMethod('methodName.share', piesOf([parseNumber(piece)]), lines);
+      equationLine('method.pieceOfEach', `${amount}/${groups}`, piece),
+      equationLine('method.asDecimal', piece, asDecimal(piece)),
+    ]);
   }
-  const rest = isZero(left)
-    ? [methodLine('method.noneLeft', { sum: numberSentence(a, 'divide', b) })]
-    : [
-        methodLine('method.seeLeft', {
-          sum: numberSentence(a, 'subtract', whole(a.numerator - left.numerator)),
-        }),
-        ...leftoverLines(a, b, each),
-      ];
-  return createMethod('methodName.share', groupsOf(b, each.numerator, left.numerator), [
+  const dealt = whole(each * groups);
+  const rest = isSame(dealt, a)
+    ? [factLine('method.noneLeft', a, 'divide', b)]
+    : [factLine('method.seeLeft', a, 'subtract', dealt), ...leftoverLines(a, b)];
+  return createMethod('methodName.share', groupsOf(a, b), [
     methodLine('method.shareInto', { a, b }),
     ...dealingLines(b, each),
     ...rest,
@@ -88,10 +82,10 @@ function byScalingBoth(a: Rational, b: Rational): Method | undefined {
 }
 
 export function divideMethods(a: Rational, b: Rational): Method[] {
-  const sum = numberSentence(a, 'divide', b);
+  const sum = fact(a, 'divide', b);
   if (isZero(a)) {
     const lines = [methodLine('method.nothingToShare', { sum })];
-    return [createMethod('methodName.zero', groupsOf(b, 0n, 0n) ?? amountPicture(a), lines)];
+    return [createMethod('methodName.zero', groupsOf(a, b) ?? amountPicture(a), lines)];
   }
   if (isSame(b, ONE) || isSame(a, b)) {
     const lines = [methodLine(isSame(b, ONE) ? 'method.oneGetsAll' : 'method.fitsOnce', { sum })];

@@ -1,7 +1,7 @@
 /** Methods for steps with a fraction in them. Neither number is negative. */
 import {
+  cutBar,
   dividedBy,
-  equalPortions,
   fractionText,
   isCount,
   OPERATE,
@@ -12,18 +12,18 @@ import {
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
-import type { Picture } from '@/types/pictures';
 
 import {
   type AdditiveOperator,
   createMethod,
-  type Equation,
   equation,
+  equationLine,
+  fact,
+  factLine,
   isZero,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
   whole,
   withLines,
   withoutEmpty,
@@ -32,9 +32,8 @@ import { inPieces, type Pieces, piecesOf, readyLines, resultLines, sameSize } fr
 
 function bySameSize(a: WrittenNumber, operator: AdditiveOperator, b: WrittenNumber): Method {
   const [[first, second], lines] = sameSize([a, b], KEY_SIGNS[operator]);
-  const counts = [whole(first.count), whole(second.count)] as const;
-  const result = inPieces(OPERATE[operator](...counts).numerator, first.size);
-  const sum = numberSentence(counts[0], operator, counts[1]);
+  const sum = fact(whole(first.count), operator, whole(second.count));
+  const result = inPieces(BigInt(sum.result), first.size);
   return createMethod('methodName.sameSize', undefined, [
     ...lines,
     methodLine('method.countPieces', { pieces: { pieces: String(result.size) }, sum }),
@@ -47,8 +46,7 @@ function sideBySide(a: WrittenNumber, b: WrittenNumber): Method | undefined {
   const [wholes, part] = a.fraction ? [b, a] : [a, b];
   const mixed = parseNumber(fractionText(OPERATE.add(a.value, b.value)));
   if (mixed.plain !== `${wholes.plain}|${part.plain}`) return undefined;
-  const sum = equation(`${a.plain}+${b.plain}`, mixed.plain);
-  const lines = [methodLine('method.sideBySide', { sum })];
+  const lines = [equationLine('method.sideBySide', `${a.plain}+${b.plain}`, mixed.plain)];
   return createMethod('methodName.mixed', piesOf([mixed]), lines);
 }
 
@@ -59,36 +57,19 @@ function ofAnAmount(share: WrittenNumber, of: WrittenNumber): Method | undefined
   const part = dividedBy(amount, whole(size));
   if (isZero(amount) || count === 0n || count > size || placesOf(part) > placesOf(amount))
     return undefined;
-  const portions = [
-    ...equalPortions(count, size, 'first'),
-    ...equalPortions(size - count, size, 'empty'),
-  ];
-  const picture: Picture = {
-    kind: 'bars',
-    bars: [{ label: of.plain, portions }],
-    legend: [{ fill: 'first', title: methodLine('picture.eachPart', { size: part }) }],
-    says: methodLine('picture.cutBar', { whole: amount, parts: String(size) }),
-  };
-  return createMethod('methodName.ofAmount', picture, [
-    methodLine('method.cutAmount', {
-      amount,
-      parts: String(size),
-      sum: numberSentence(amount, 'divide', whole(size)),
-    }),
-    count > 1n &&
-      methodLine('method.takeParts', {
-        parts: String(count),
-        sum: numberSentence(whole(count), 'multiply', part),
-      }),
+  const sum = fact(amount, 'divide', whole(size));
+  const taking = fact(whole(count), 'multiply', part);
+  return createMethod('methodName.ofAmount', cutBar(of.plain, size, count), [
+    methodLine('method.cutAmount', { amount, parts: size, sum }),
+    count > 1n && methodLine('method.takeParts', { parts: count, sum: taking }),
   ]);
 }
 
 function acrossLines(a: Pieces, b: Pieces): MethodLine[] {
-  const product = (x: bigint, y: bigint): Equation => equation(`${x}*${y}`, String(x * y));
   const result = inPieces(a.count * b.count, a.size * b.size);
   return [
-    methodLine('method.multiplyTops', { sum: product(a.count, b.count) }),
-    methodLine('method.multiplyBottoms', { sum: product(a.size, b.size) }),
+    factLine('method.multiplyTops', whole(a.count), 'multiply', whole(b.count)),
+    factLine('method.multiplyBottoms', whole(a.size), 'multiply', whole(b.size)),
     ...resultLines('method.so', `${a.plain}*${b.plain}`, result),
   ];
 }
@@ -101,11 +82,10 @@ function byMultiplyingAcross(a: WrittenNumber, b: WrittenNumber): Method {
 function byFitting(a: WrittenNumber, b: WrittenNumber): Method | undefined {
   if (!b.fraction || dividedBy(a.value, b.value).denominator !== 1n) return undefined;
   const [cut, lines] = sameSize([a, b], '/');
-  const sum = numberSentence(whole(cut[0].count), 'divide', whole(cut[1].count));
   return createMethod('methodName.howManyFit', undefined, [
     methodLine('method.howManyFit', { a, b }),
     ...lines,
-    methodLine('method.seeHowManyFit', { sum }),
+    factLine('method.seeHowManyFit', whole(cut[0].count), 'divide', whole(cut[1].count)),
   ]);
 }
 
@@ -151,11 +131,10 @@ function wholesThenParts(
   const part = OPERATE[operator](first.part.value, second.part.value);
   const wholes = OPERATE[operator](first.wholes, second.wholes);
   if (part.numerator < 0n || wholes.numerator < 0n || a.percent) return undefined;
-  const sum = numberSentence(first.wholes, operator, second.wholes);
   return createMethod('methodName.mixed', piesOf([a, b], KEY_SIGNS[operator]), [
-    methodLine('method.wholesFirst', { sum }),
+    factLine('method.wholesFirst', first.wholes, operator, second.wholes),
     ...bySameSize(first.part, operator, second.part).lines,
-    methodLine('method.putTogether', { sum: numberSentence(wholes, 'add', part, fractionText) }),
+    factLine('method.putTogether', wholes, 'add', part, fractionText),
   ]);
 }
 

@@ -3,11 +3,12 @@ import { framesOf, minus, plus, type Rational } from '@/services/numbers';
 
 import {
   createMethod,
+  fact,
+  factLine,
   isWholeUpTo,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
   whole,
 } from './method';
 import { MOST_ON_FRAMES } from './methodPictures';
@@ -29,63 +30,51 @@ export function setAside(
   const changed = operator === 'add' ? plus(rest, b) : minus(rest, b);
   return [
     splitLine(a, kept),
-    methodLine('method.keepAside', { kept, sum: numberSentence(rest, operator, b) }),
-    methodLine('method.putTogether', { sum: numberSentence(kept, 'add', changed) }),
+    methodLine('method.keepAside', { kept, sum: fact(rest, operator, b) }),
+    factLine('method.putTogether', kept, 'add', changed),
   ];
 }
 
 function addingLines(big: Rational, small: Rational): MethodLine[] {
   const total = big.numerator + small.numerator;
   const mark = total > 10n ? TEN : FIVE;
-  if (total === 10n)
-    return [
-      methodLine('method.fillsFrame', { big, small, sum: numberSentence(big, 'add', small) }),
-    ];
-  if (total <= 5n) return [methodLine('method.oneRow', { sum: numberSentence(big, 'add', small) })];
-  if (big.numerator === mark.numerator)
-    return [
-      methodLine('method.fullAndMore', { big, small, sum: numberSentence(big, 'add', small) }),
-    ];
+  const values = { big, small, sum: fact(big, 'add', small) };
+  if (total === 10n) return [methodLine('method.fillsFrame', values)];
+  if (total <= 5n) return [factLine('method.oneRow', big, 'add', small)];
+  if (big.numerator === mark.numerator) return [methodLine('method.fullAndMore', values)];
   if (big.numerator > mark.numerator) return setAside(big, mark, 'add', small);
   const gap = minus(mark, big);
   return [
     splitLine(small, gap),
-    methodLine('method.fillUpTo', { mark, sum: numberSentence(big, 'add', gap) }),
-    methodLine('method.addRest', { sum: numberSentence(mark, 'add', minus(small, gap)) }),
+    methodLine('method.fillUpTo', { mark, sum: fact(big, 'add', gap) }),
+    factLine('method.addRest', mark, 'add', minus(small, gap)),
   ];
 }
 
 export function addOnFrames(big: Rational, small: Rational): Method | undefined {
   if (big.denominator !== 1n || !isWholeUpTo(plus(big, small), MOST_ON_FRAMES)) return undefined;
-  return createMethod(
-    'methodName.frames',
-    framesOf([big.numerator, 'first'], [small.numerator, 'second']),
-    addingLines(big, small)
-  );
+  const picture = framesOf([big.numerator, 'first'], [small.numerator, 'second']);
+  return createMethod('methodName.frames', picture, addingLines(big, small));
 }
 
-const crossingOut = (a: Rational, b: Rational): MethodLine[] => [
-  methodLine('method.crossOut', { a, b }),
-  methodLine('method.seeLeft', { sum: numberSentence(a, 'subtract', b) }),
-];
+function takingLines(a: Rational, b: Rational): MethodLine[] {
+  const overTen = minus(a, TEN);
+  const rest = minus(b, overTen);
+  if (b.numerator >= 10n || overTen.numerator <= 0n || rest.numerator <= 0n)
+    return [methodLine('method.crossOut', { a, b }), factLine('method.seeLeft', a, 'subtract', b)];
+  return [
+    splitLine(b, overTen),
+    methodLine('method.downTo', { mark: TEN, sum: fact(a, 'subtract', overTen) }),
+    factLine('method.takeRest', TEN, 'subtract', rest),
+  ];
+}
 
 export function takeOnFrames(a: Rational, b: Rational): Method | undefined {
   if (b.denominator !== 1n || !isWholeUpTo(a, MOST_ON_FRAMES)) return undefined;
   const left = a.numerator - b.numerator;
-  const overTen = minus(a, TEN);
-  if (b.numerator >= 10n) {
-    const picture = framesOf([b.numerator, 'gone'], [left, 'first']);
-    return createMethod('methodName.frames', picture, crossingOut(a, b));
-  }
-  const lines =
-    overTen.numerator > 0n && left < 10n
-      ? [
-          splitLine(b, overTen),
-          methodLine('method.downTo', { mark: TEN, sum: numberSentence(a, 'subtract', overTen) }),
-          methodLine('method.takeRest', {
-            sum: numberSentence(TEN, 'subtract', minus(b, overTen)),
-          }),
-        ]
-      : crossingOut(a, b);
-  return createMethod('methodName.frames', framesOf([left, 'first'], [b.numerator, 'gone']), lines);
+  const picture =
+    b.numerator >= 10n
+      ? framesOf([b.numerator, 'gone'], [left, 'first'])
+      : framesOf([left, 'first'], [b.numerator, 'gone']);
+  return createMethod('methodName.frames', picture, takingLines(a, b));
 }

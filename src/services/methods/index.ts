@@ -1,3 +1,4 @@
-export { methodsFor, offersMethod, roughEstimateFor } from './methodsFor';
-export { type Meaning, meaningOf, type PlacedDigit } from './meaning';
+export * from './meaning';
 export type { Method, MethodLine } from './method';
+export * from './methodsFor';
+export { roughEstimateFor } from './rounding';

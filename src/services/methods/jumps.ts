@@ -20,12 +20,13 @@ import { setAside } from './frames';
 import {
   type AdditiveOperator,
   createMethod,
+  fact,
+  factLine,
   isSame,
   isZero,
   type Method,
   methodLine,
-  numberSentence,
-  totalSentence,
+  totalFact,
 } from './method';
 
 /** One jump for each place of `b`. The last one rests at a round number if it passes one. */
@@ -42,19 +43,18 @@ function routeFor(a: Rational, operator: AdditiveOperator, b: Rational): Rationa
 /** A single jump would only repeat the sum, so the lines show the one place that changes. */
 function bySingleJump(a: Rational, operator: AdditiveOperator, b: Rational): Method | undefined {
   const name = `methodName.jumps.${operator}` as const;
-  const picture = jumpsThrough([a, OPERATE[operator](a, b)]);
+  const end = OPERATE[operator](a, b);
+  const picture = jumpsThrough([a, end]);
   const place = leadingPlace(b);
   const digit = minus(floorTo(a, place), floorTo(a, place + 1));
   if (operator === 'add' && isZero(digit)) {
-    const values = { a, b, place: { place }, sum: numberSentence(a, operator, b) };
+    const values = { a, b, place: { place }, sum: fact(a, operator, b) };
     return createMethod(name, picture, [methodLine('method.emptyPlace', values)]);
   }
   const borrows = operator === 'subtract' && compare(digit, b) < 0;
   const kept = minus(a, borrows ? plus(digit, unitOf(place + 1)) : digit);
   if (isZero(kept)) return undefined;
-  const marked = isSame(kept, OPERATE[operator](a, b))
-    ? picture
-    : withLandmark(picture, 'left', exactText(kept));
+  const marked = isSame(kept, end) ? picture : withLandmark(picture, 'left', exactText(kept));
   return createMethod(name, marked, setAside(a, kept, operator, b));
 }
 
@@ -62,13 +62,10 @@ export function byJumps(a: Rational, operator: AdditiveOperator, b: Rational): M
   const route = routeFor(a, operator, b);
   const jumps = gapsIn(route);
   if (jumps.length === 1) return bySingleJump(a, operator, b);
-  const lines = [
-    methodLine('method.cutIntoJumps', { a, b, sum: totalSentence(jumps) }),
-    ...jumps.map((jump, at) =>
-      methodLine(`method.jump.${operator}`, { sum: numberSentence(route[at], operator, jump) })
-    ),
-  ];
-  return createMethod(`methodName.jumps.${operator}`, jumpsThrough(route), lines);
+  return createMethod(`methodName.jumps.${operator}`, jumpsThrough(route), [
+    methodLine('method.cutIntoJumps', { a, b, sum: totalFact(jumps) }),
+    ...jumps.map((jump, at) => factLine(`method.jump.${operator}`, route[at], operator, jump)),
+  ]);
 }
 
 export function countUp(a: Rational, b: Rational): Method | undefined {
@@ -76,6 +73,6 @@ export function countUp(a: Rational, b: Rational): Method | undefined {
   if (stops.length < 3) return undefined;
   return createMethod('methodName.countUp', jumpsThrough(stops), [
     methodLine('method.jumpUpTo', { a, b }),
-    methodLine('method.addJumps', { sum: totalSentence(gapsIn(stops)) }),
+    methodLine('method.addJumps', { sum: totalFact(gapsIn(stops)) }),
   ]);
 }

@@ -41,10 +41,11 @@ export interface Method {
   readonly lines: readonly MethodLine[];
 }
 
-type LineValue = PhraseValue | Rational | WrittenNumber | Equation;
+type LineValue = PhraseValue | bigint | Rational | WrittenNumber | Equation;
 type Lines = readonly (MethodLine | false)[];
 
 function asPhraseValue(value: LineValue): PhraseValue {
+  if (typeof value === 'bigint') return String(value);
   if (typeof value !== 'object') return value;
   if ('plain' in value) return value.plain;
   return 'numerator' in value ? exactText(value) : value;
@@ -72,7 +73,7 @@ export function equation(left: string, result: string): Equation {
 }
 
 /** `a + b = c`, with c worked out. */
-export const numberSentence = (
+export const fact = (
   a: Rational,
   operator: BasicOperator,
   b: Rational,
@@ -80,7 +81,14 @@ export const numberSentence = (
 ): Equation =>
   equation(textOf(a) + KEY_SIGNS[operator] + asTerm(textOf(b)), textOf(OPERATE[operator](a, b)));
 
-export const totalSentence = (parts: readonly Rational[]): Equation =>
+/** A line whose only value is one fact. */
+export const factLine = (key: KeyTaking<'sum'>, ...parts: Parameters<typeof fact>): MethodLine =>
+  methodLine(key, { sum: fact(...parts) });
+
+export const equationLine = (key: KeyTaking<'sum'>, left: string, result: string): MethodLine =>
+  methodLine(key, { sum: equation(left, result) });
+
+export const totalFact = (parts: readonly Rational[]): Equation =>
   equation(parts.map(exactText).join('+'), exactText(parts.reduce(plus, ZERO)));
 
 export const whole = (count: number | bigint): Rational => rational(BigInt(count));

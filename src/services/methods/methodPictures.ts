@@ -1,6 +1,5 @@
 /** Pictures that several methods share. */
 import { digitAt, exactText, framesOf, type Rational, times } from '@/services/numbers';
-import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { type Equation, isWholeUpTo, isZero, methodLine } from './method';
@@ -14,25 +13,21 @@ export function amountPicture(value: Rational): Picture | undefined {
   if (value.numerator < 0n || !isWholeUpTo(value, MOST_IN_BLOCKS)) return undefined;
   if (value.numerator <= MOST_ON_FRAMES) return framesOf([value.numerator, 'first']);
   const [ones, tens, hundreds, thousands] = [0, 1, 2, 3].map((place) => digitAt(value, place));
-  const says = phrase('picture.blocks', { number: String(value.numerator) });
+  const says = methodLine('picture.blocks', { number: value });
   return { kind: 'blocks', thousands, hundreds, tens, ones, says };
 }
 
 export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
-  const says = methodLine('picture.dots', { rows: String(rows), size: String(inRow), times: '*' });
+  const says = methodLine('picture.dots', { rows, size: inRow, times: '*' });
   return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
 }
 
-export function groupsOf(groups: Rational, each: bigint, left: bigint): Picture | undefined {
-  if (isZero(groups) || !isWholeUpTo(groups, LARGEST_TABLE)) return undefined;
-  const says = methodLine('picture.groups', { groups, each: String(each), left: String(left) });
-  return {
-    kind: 'groups',
-    groups: Number(groups.numerator),
-    each: Number(each),
-    left: Number(left),
-    says,
-  };
+/** A small whole amount shared into equal groups. */
+export function groupsOf(amount: Rational, among: Rational): Picture | undefined {
+  if (isZero(among) || !isWholeUpTo(among, LARGEST_TABLE)) return undefined;
+  const [all, groups] = [amount.numerator, among.numerator].map(Number);
+  const counts = { groups, each: Math.floor(all / groups), left: all % groups };
+  return { kind: 'groups', ...counts, says: methodLine('picture.groups', counts) };
 }
 
 export function gridOf(down: Rational[], across: Rational[], sum: Equation): Picture {

@@ -1,19 +1,15 @@
 /** Picks what a teacher would show for a step's very numbers. */
-import { OPERATE, parseNumber, placesOf } from '@/services/numbers';
-import type { BasicOperator, Step, StepOperation } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { parseNumber, placesOf } from '@/services/numbers';
+import type { Step } from '@/types/outcome';
 
-import { type Method } from './method';
+import type { Method } from './method';
 import { hundredthsMethods, percentOfMethods } from './percents';
 import { powerMethods } from './powers';
-import { roughEstimate, roundMethods } from './rounding';
+import { roundMethods } from './rounding';
 import { basicMethods, negateMethods, simplifyMethods } from './signs';
 
 /** Nobody works longer numbers than this by hand. */
 const LONGEST_OPERAND = 14;
-
-const isBasic = (work: StepOperation | null): work is BasicOperator =>
-  work !== null && work in OPERATE;
 
 /** Whether to offer "Show me how". It is quick, so that methods need not be built to know. */
 export function offersMethod({ operation, operands }: Step): boolean {
@@ -47,12 +43,4 @@ export function methodsFor(step: Step): Method[] {
     default:
       return basicMethods(a, step.operation, b);
   }
-}
-
-/** "About 20 × 5, so about 100", where the numbers are awkward. */
-export function roughEstimateFor({ operation, operands }: Step): Phrase | undefined {
-  if (!isBasic(operation)) return undefined;
-  const [a, b] = operands.map(parseNumber);
-  // Rounding a fraction to a decimal would be a harder sum than the one it checks.
-  return a.fraction || b.fraction ? undefined : roughEstimate(a.value, operation, b.value);
 }

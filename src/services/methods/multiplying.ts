@@ -13,22 +13,23 @@ import {
 import {
   createMethod,
   type Equation,
+  fact,
+  factLine,
   isSame,
   isWholeUpTo,
   isZero,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
   smallerFirst,
-  totalSentence,
+  totalFact,
   viaEasierSum,
   whole,
   withLines,
   withoutEmpty,
 } from './method';
 import { amountPicture, dotsOf, gridOf, groupsOf, LARGEST_TABLE } from './methodPictures';
-import { byMovingDigits, shifted, shiftSentence } from './scaling';
+import { byMovingDigits, shifted, shiftFact } from './scaling';
 
 const MOST_CELL_LINES = 6;
 
@@ -42,37 +43,23 @@ export const lotsOf = (
   times: '*',
   is: '=',
   total: times(lots, size),
-  sum: numberSentence(lots, 'multiply', size),
+  sum: fact(lots, 'multiply', size),
 });
 
 /** Every table fact is built from doubles, fives and tens. */
 function rowLines(rows: number, size: Rational, firstRows: number): MethodLine[] {
   const lots = (count: number): Rational => times(whole(count), size);
-  const double = methodLine('method.double', { sum: numberSentence(size, 'add', size) });
+  const double = factLine('method.double', size, 'add', size);
   const rowsOf = (count: number): MethodLine =>
     methodLine('method.rows', { ...lotsOf(whole(count), size), count });
   if (rows === 2) return [double];
-  if (rows === 4)
-    return [
-      double,
-      methodLine('method.doubleAgain', { sum: numberSentence(lots(2), 'add', lots(2)) }),
-    ];
-  if (rows === 5)
-    return [
-      rowsOf(10),
-      methodLine('method.halfOfTen', { sum: numberSentence(lots(10), 'divide', whole(2)) }),
-    ];
-  if (rows === 9)
-    return [
-      rowsOf(10),
-      methodLine('method.oneRowLess', { sum: numberSentence(lots(10), 'subtract', size) }),
-    ];
+  if (rows === 4) return [double, factLine('method.doubleAgain', lots(2), 'add', lots(2))];
+  if (rows === 5) return [rowsOf(10), factLine('method.halfOfTen', lots(10), 'divide', whole(2))];
+  if (rows === 9) return [rowsOf(10), factLine('method.oneRowLess', lots(10), 'subtract', size)];
   return [
     rowsOf(firstRows),
     rowsOf(rows - firstRows),
-    methodLine('method.putTogether', {
-      sum: numberSentence(lots(firstRows), 'add', lots(rows - firstRows)),
-    }),
+    factLine('method.putTogether', lots(firstRows), 'add', lots(rows - firstRows)),
   ];
 }
 
@@ -81,11 +68,8 @@ function byRows(small: Rational, big: Rational): Method | undefined {
   const [count, size] = small.numerator <= 5n ? [small, big] : [big, small];
   const rows = Number(count.numerator);
   const firstRows = rows === 5 || rows === 9 ? rows : ([10, 5, 2].find((easy) => easy < rows) ?? 1);
-  return createMethod(
-    'methodName.rows',
-    dotsOf(rows, Number(size.numerator), firstRows),
-    rowLines(rows, size, firstRows)
-  );
+  const dots = dotsOf(rows, Number(size.numerator), firstRows);
+  return createMethod('methodName.rows', dots, rowLines(rows, size, firstRows));
 }
 
 function byGrid(a: Rational, b: Rational): Method | undefined {
@@ -94,27 +78,17 @@ function byGrid(a: Rational, b: Rational): Method | undefined {
   const cells = down.length * across.length;
   if (cells < 2) return undefined;
   const products = down.map((row) => across.map((column) => times(row, column)));
-  const lines =
-    cells <= MOST_CELL_LINES || across.length === 1
-      ? [
-          ...down.flatMap((row) =>
-            across.map((column) =>
-              methodLine('method.box', { sum: numberSentence(row, 'multiply', column) })
-            )
-          ),
-          methodLine('method.addBoxes', { sum: totalSentence(products.flat()) }),
-        ]
-      : [
-          ...products.map((row, at) =>
-            methodLine('method.boxRow', { row: down[at], sum: totalSentence(row) })
-          ),
-          methodLine('method.addRows', {
-            sum: totalSentence(down.map((row) => times(row, short))),
-          }),
-        ];
-  return createMethod('methodName.grid', gridOf(down, across, numberSentence(a, 'multiply', b)), [
+  const boxByBox = cells <= MOST_CELL_LINES || across.length === 1;
+  return createMethod('methodName.grid', gridOf(down, across, fact(a, 'multiply', b)), [
     methodLine('method.splitByPlace'),
-    ...lines,
+    ...down.flatMap((row, at) =>
+      boxByBox
+        ? across.map((column) => factLine('method.box', row, 'multiply', column))
+        : methodLine('method.boxRow', { row, sum: totalFact(products[at]) })
+    ),
+    boxByBox
+      ? methodLine('method.addBoxes', { sum: totalFact(products.flat()) })
+      : methodLine('method.addRows', { sum: totalFact(down.map((row) => times(row, short))) }),
   ]);
 }
 
@@ -122,23 +96,14 @@ function byGrid(a: Rational, b: Rational): Method | undefined {
 function byRoundingUp(near: Rational, other: Rational): Method | undefined {
   const extra = unitOf(lastPlace(near));
   const round = plus(near, extra);
-  if (
-    placeParts(near).length < 2 ||
-    placeParts(round).length > 1 ||
-    !isWholeUpTo(other, LARGEST_TABLE)
-  )
-    return undefined;
-  return createMethod(
-    'methodName.roundUp',
-    jumpsThrough([times(round, other), times(near, other)]),
-    [
-      methodLine('method.almost', { near, round, sum: numberSentence(round, 'multiply', other) }),
-      methodLine('method.tooMuch', { sum: numberSentence(extra, 'multiply', other) }),
-      methodLine('method.takeOffExtra', {
-        sum: numberSentence(times(round, other), 'subtract', times(extra, other)),
-      }),
-    ]
-  );
+  const nearlyRound = placeParts(near).length > 1 && placeParts(round).length === 1;
+  if (!nearlyRound || !isWholeUpTo(other, LARGEST_TABLE)) return undefined;
+  const tooMuch = times(round, other);
+  return createMethod('methodName.roundUp', jumpsThrough([tooMuch, times(near, other)]), [
+    methodLine('method.almost', { near, round, sum: fact(round, 'multiply', other) }),
+    factLine('method.tooMuch', extra, 'multiply', other),
+    factLine('method.takeOffExtra', tooMuch, 'subtract', times(extra, other)),
+  ]);
 }
 
 /** Leaves out points and trailing zeros, multiplies, and scales back. */
@@ -149,33 +114,33 @@ function byScaling(a: Rational, b: Rational): Method | undefined {
   const back = lastPlace(a) + lastPlace(b);
   const opening = scaled.map((factor) =>
     methodLine(lastPlace(factor) < 0 ? 'method.makeWhole' : 'method.makeSmaller', {
-      sum: shiftSentence(factor, -lastPlace(factor)),
+      sum: shiftFact(factor, -lastPlace(factor)),
     })
   );
   return withLines(opening, viaEasierSum(multiplyMethods(first, second)[0]), [
     back === 0
-      ? methodLine('method.changesCancel', { sum: numberSentence(a, 'multiply', b) })
-      : methodLine('method.scaleBack', { sum: shiftSentence(times(first, second), back) }),
+      ? factLine('method.changesCancel', a, 'multiply', b)
+      : methodLine('method.scaleBack', { sum: shiftFact(times(first, second), back) }),
   ]);
 }
 
 export function multiplyMethods(a: Rational, b: Rational): Method[] {
   const [small, big] = smallerFirst(a, b);
-  const sum = numberSentence(a, 'multiply', b);
+  const sum = fact(a, 'multiply', b);
   if (isZero(small)) {
     const lines = [methodLine('method.emptyGroups', { sum })];
-    return [createMethod('methodName.zero', groupsOf(big, 0n, 0n) ?? amountPicture(small), lines)];
+    return [createMethod('methodName.zero', groupsOf(small, big) ?? amountPicture(small), lines)];
   }
   if (isSame(a, ONE) || isSame(b, ONE)) {
+    const size = times(a, b);
     const lines = [
-      methodLine('method.oneGroup', { size: times(a, b) }),
+      methodLine('method.oneGroup', { size }),
       methodLine('method.staysSame', { sum }),
     ];
-    return [createMethod('methodName.one', amountPicture(times(a, b)), lines)];
+    return [createMethod('methodName.one', amountPicture(size), lines)];
   }
-  const rows = byRows(small, big);
   const moved = byMovingDigits(small, 'multiply', big) ?? byMovingDigits(big, 'multiply', small);
-  if (moved) return withoutEmpty(moved);
+  if (moved) return [moved];
   const grid = byGrid(a, b);
   const scaled = byScaling(a, b);
   const scaleFirst =
@@ -184,5 +149,5 @@ export function multiplyMethods(a: Rational, b: Rational): Method[] {
     small.numerator < small.denominator;
   return scaleFirst
     ? withoutEmpty(scaled, grid)
-    : withoutEmpty(rows, byRoundingUp(a, b) ?? byRoundingUp(b, a), grid, scaled);
+    : withoutEmpty(byRows(small, big), byRoundingUp(a, b) ?? byRoundingUp(b, a), grid, scaled);
 }

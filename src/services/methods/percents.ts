@@ -5,9 +5,9 @@ import {
   exactText,
   floorTo,
   HUNDRED,
+  isWhole,
   minus,
   ONE,
-  opposite,
   type Rational,
   rational,
   shareOf,
@@ -19,14 +19,15 @@ import type { Fill, Picture } from '@/types/pictures';
 
 import {
   createMethod,
-  equation,
+  equationLine,
+  fact,
+  factLine,
   isSame,
   isZero,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
-  totalSentence,
+  totalFact,
   whole,
   withoutEmpty,
 } from './method';
@@ -43,17 +44,12 @@ const shareAt = (rate: Rational, amount: Rational): Rational =>
   dividedBy(times(rate, amount), HUNDRED);
 
 function easyParts(rate: Rational): EasyPart[] {
-  const quarters = [100n, 50n, 25n]
-    .map(whole)
-    .find((easy) => dividedBy(rate, easy).denominator === 1n);
+  const quarters = [100n, 50n, 25n].map(whole).find((easy) => isWhole(dividedBy(rate, easy)));
   if (quarters) return [{ easy: quarters, lots: dividedBy(rate, quarters) }];
   let rest = rate;
   // Each is half of the one before. 2.5% helps only where it finishes the job.
-  const halves =
-    dividedBy(minus(rate, rational(15n, 2n)), whole(10)).denominator === 1n
-      ? [rational(5n, 2n)]
-      : [];
-  const parts = [whole(10), whole(5), ...halves].map((easy) => {
+  const finishes = isWhole(dividedBy(minus(rate, rational(15n, 2n)), whole(10)));
+  const parts = withoutEmpty(whole(10), whole(5), finishes && rational(5n, 2n)).map((easy) => {
     const part = { easy, lots: floorTo(dividedBy(rest, easy), 0) };
     rest = minus(rest, rateOf(part));
     return part;
@@ -61,77 +57,58 @@ function easyParts(rate: Rational): EasyPart[] {
   return [...parts, { easy: ONE, lots: rest }].filter(({ lots }) => !isZero(lots));
 }
 
-function partLines(part: EasyPart, amount: Rational, last?: EasyPart): MethodLine[] {
-  const parts = dividedBy(HUNDRED, part.easy);
-  const easy = percentText(part.easy);
-  const finding =
-    last && isSame(last.easy, times(part.easy, whole(2)))
-      ? methodLine('method.halfPercent', {
-          easy,
-          double: percentText(last.easy),
-          sum: numberSentence(shareAt(last.easy, amount), 'divide', whole(2)),
-        })
-      : methodLine('method.easyPercent', {
-          easy,
-          parts,
-          sum: numberSentence(amount, 'divide', parts),
-        });
-  const all = equation(`100%*${exactText(amount)}`, exactText(amount));
-  return withoutEmpty(
-    isSame(parts, ONE) ? methodLine('method.allOfIt', { sum: all }) : finding,
-    !isSame(part.lots, ONE) &&
-      methodLine('method.lotsOfPercent', {
-        percent: percentText(rateOf(part)),
-        lots: part.lots,
-        easy,
-        sum: numberSentence(part.lots, 'multiply', shareAt(part.easy, amount)),
-      })
-  );
+/** Finds an easy percentage, by halving the last one where it can. */
+function findingLine(rate: Rational, amount: Rational, last?: Rational): MethodLine {
+  const parts = dividedBy(HUNDRED, rate);
+  const easy = percentText(rate);
+  const all = exactText(amount);
+  if (isSame(parts, ONE)) return equationLine('method.allOfIt', `100%*${all}`, all);
+  if (last && isSame(last, times(rate, whole(2)))) {
+    const sum = fact(shareAt(last, amount), 'divide', whole(2));
+    return methodLine('method.halfPercent', { easy, double: percentText(last), sum });
+  }
+  return methodLine('method.easyPercent', { easy, parts, sum: fact(amount, 'divide', parts) });
+}
+
+function lotsLine({ easy, lots }: EasyPart, amount: Rational): MethodLine {
+  const sum = fact(lots, 'multiply', shareAt(easy, amount));
+  const percent = percentText(times(easy, lots));
+  return methodLine('method.lotsOfPercent', { percent, lots, easy: percentText(easy), sum });
 }
 
 /** The largest part in one fill, and whatever is added to it in the other. */
 function partsPicture(rate: Rational, first: Rational, amount: Rational): Picture | undefined {
   const square = squareOf(percentText(rate));
+  if (!square) return undefined;
   const rates = [first, minus(rate, first)].filter((part) => !isZero(part));
   const fills: readonly Fill[] = ['first', 'second'];
-  return (
-    square && {
-      ...square,
-      portions: rates.map((part, at) => ({ share: shareOf(part, HUNDRED), fill: fills[at] })),
-      legend: rates.map((part, at) => ({
-        fill: fills[at],
-        title: methodLine('percent.partIs', {
-          percent: percentText(part),
-          part: shareAt(part, amount),
-        }),
-      })),
-      captions: [methodLine('percent.squareIs', { whole: amount })],
-    }
-  );
+  const legend = rates.map((part, at) => {
+    const values = { percent: percentText(part), part: shareAt(part, amount) };
+    return { fill: fills[at], title: methodLine('percent.partIs', values) };
+  });
+  const portions = rates.map((part, at) => ({ share: shareOf(part, HUNDRED), fill: fills[at] }));
+  const captions = [methodLine('percent.squareIs', { whole: amount })];
+  return { ...square, portions, legend, captions };
 }
 
 export function percentOfMethods(percent: WrittenNumber, of: WrittenNumber): Method[] {
-  const result = times(percent.value, of.value);
+  const negative = times(percent.value, of.value).numerator < 0n;
   const rate = times(absRational(percent.value), HUNDRED);
   const amount = absRational(of.value);
   const parts = easyParts(rate);
   const rates = parts.map(rateOf);
+  const shares = rates.map((part) => shareAt(part, amount));
   const several = parts.length > 1;
-  const lines = withoutEmpty(
+  const lines = [
     several &&
-      methodLine('method.easyParts', {
-        sum: equation(percentText(rate), rates.map(percentText).join('+')),
-      }),
-    ...parts.flatMap((part, at) => partLines(part, amount, parts[at - 1])),
-    several &&
-      methodLine('method.putTogether', {
-        sum: totalSentence(rates.map((part) => shareAt(part, amount))),
-      }),
-    result.numerator < 0n &&
-      methodLine('method.oneNegative', {
-        sum: numberSentence(opposite(ONE), 'multiply', absRational(result)),
-      })
-  );
+      equationLine('method.easyParts', percentText(rate), rates.map(percentText).join('+')),
+    ...parts.flatMap((part, at) => [
+      findingLine(part.easy, amount, parts[at - 1]?.easy),
+      !isSame(part.lots, ONE) && lotsLine(part, amount),
+    ]),
+    several && methodLine('method.putTogether', { sum: totalFact(shares) }),
+    negative && factLine('method.oneNegative', whole(-1), 'multiply', shareAt(rate, amount)),
+  ];
   return [createMethod('methodName.easyParts', partsPicture(rate, rates[0], amount), lines)];
 }
 
@@ -139,7 +116,7 @@ export function hundredthsMethods(percent: WrittenNumber): Method[] {
   const rate = times(percent.value, HUNDRED);
   const lines = [
     methodLine('method.outOfHundred', { percent, rate }),
-    methodLine('method.byHundred', { sum: numberSentence(rate, 'divide', HUNDRED) }),
+    factLine('method.byHundred', rate, 'divide', HUNDRED),
   ];
   return [createMethod('methodName.easyParts', squareOf(percent.plain), lines)];
 }

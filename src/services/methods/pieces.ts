@@ -8,7 +8,14 @@ import {
 } from '@/services/numbers';
 import type { KeyTaking } from '@/types/phrase';
 
-import { type Equation, equation, type MethodLine, methodLine, withoutEmpty } from './method';
+import {
+  type Equation,
+  equation,
+  equationLine,
+  type MethodLine,
+  methodLine,
+  withoutEmpty,
+} from './method';
 
 /** One fraction, not simplified: two quarters is 2 pieces of size 4. */
 export type Pieces = WrittenNumber & Readonly<Record<'count' | 'size', bigint>>;
@@ -36,17 +43,16 @@ export const readyLines = (pair: WrittenNumber[]): MethodLine[] =>
 /** From a count of pieces to lowest terms, with any wholes taken out. */
 export function tidyLines(start: Pieces): MethodLine[] {
   const answer = parseNumber(fractionText(start.value));
-  if (!answer.fraction)
-    return [methodLine('method.makesWhole', { sum: equation(start.plain, answer.plain) })];
+  if (!answer.fraction) return [equationLine('method.makesWhole', start.plain, answer.plain)];
   const lowest = inPieces(start.value.numerator, start.value.denominator);
-  const factor = String(start.size / lowest.size);
+  const factor = start.size / lowest.size;
   return withoutEmpty(
     lowest.size < start.size && {
       ...methodLine('method.simplify', { factor, sum: equation(start.plain, lowest.plain) }),
       picture: piesOf([start, lowest], '='),
     },
     lowest.count > lowest.size && {
-      ...methodLine('method.takeOutWholes', { sum: equation(lowest.plain, answer.plain) }),
+      ...equationLine('method.takeOutWholes', lowest.plain, answer.plain),
       picture: piesOf([answer]),
     }
   );
@@ -54,7 +60,7 @@ export function tidyLines(start: Pieces): MethodLine[] {
 
 /** The line where a sum reaches a count of pieces, and those that tidy it. */
 export const resultLines = (key: KeyTaking<'sum'>, asked: string, result: Pieces): MethodLine[] => [
-  { ...methodLine(key, { sum: equation(asked, result.plain) }), picture: piesOf([result]) },
+  { ...equationLine(key, asked, result.plain), picture: piesOf([result]) },
   ...tidyLines(result),
 ];
 

@@ -20,11 +20,13 @@ import type { Picture } from '@/types/pictures';
 import {
   createMethod,
   equation,
+  equationLine,
+  fact,
+  factLine,
   isWholeUpTo,
   type Method,
   type MethodLine,
   methodLine,
-  numberSentence,
 } from './method';
 import { amountPicture, dotsOf, gridOf, LARGEST_TABLE } from './methodPictures';
 
@@ -37,17 +39,17 @@ function squarePicture(side: Rational): Picture | undefined {
   if (side.numerator <= 0n || placesOf(side) === Infinity) return undefined;
   if (isWholeUpTo(side, LARGEST_TABLE))
     return dotsOf(Number(side.numerator), Number(side.numerator));
-  return gridOf([side], [side], numberSentence(side, 'multiply', side));
+  return gridOf([side], [side], fact(side, 'multiply', side));
 }
 
 function repeatLines(base: WrittenNumber, count: bigint, textOf: typeof exactText): MethodLine[] {
   const power = `${asTerm(base.plain)}^${count}`;
-  if (count === 1n) return [methodLine('method.powerOne', { sum: equation(power, base.plain) })];
+  if (count === 1n) return [equationLine('method.powerOne', power, base.plain)];
   const product = equation(power, writtenOut(base, count));
-  const lines = [methodLine('method.writeOut', { base, lots: String(count), sum: product })];
+  const lines = [methodLine('method.writeOut', { base, lots: count, sum: product })];
   for (let total = base.value; lines.length < count; total = times(total, base.value)) {
     const key = lines.length === 1 ? 'method.multiply' : 'method.multiplyAgain';
-    lines.push(methodLine(key, { sum: numberSentence(total, 'multiply', base.value, textOf) }));
+    lines.push(factLine(key, total, 'multiply', base.value, textOf));
   }
   return lines;
 }
@@ -58,9 +60,8 @@ export function powerMethods(base: WrittenNumber, exponent: WrittenNumber): Meth
   const name = 'methodName.writeOut';
   const textOf = base.fraction ? fractionText : exactText;
   if (count === 0n) {
-    const sum = numberSentence(base.value, 'divide', base.value, textOf);
-    const opening = methodLine('method.powerDown', { base });
-    return [createMethod(name, undefined, [opening, methodLine('method.powerZero', { sum })])];
+    const closing = factLine('method.powerZero', base.value, 'divide', base.value, textOf);
+    return [createMethod(name, undefined, [methodLine('method.powerDown', { base }), closing])];
   }
 
   const text = `(${base.plain})^(1/${degree})`;
@@ -72,14 +73,14 @@ export function powerMethods(base: WrittenNumber, exponent: WrittenNumber): Meth
   const lines = [
     exponent.negative && methodLine('method.negativePower'),
     degree > 1n && methodLine('method.meansRoot'),
-    degree > 1n && methodLine('method.findRoot', { base, lots: String(degree), sum: product }),
-    degree > 1n && methodLine('method.so', { sum: equation(rooted, root.plain) }),
+    degree > 1n && methodLine('method.findRoot', { base, lots: degree, sum: product }),
+    degree > 1n && equationLine('method.so', rooted, root.plain),
     ...(degree > 1n && count === 1n ? [] : repeatLines(root, count, textOf)),
   ];
   if (exponent.negative) {
-    const sum = numberSentence(ONE, 'divide', power, textOf);
+    const closing = factLine('method.oneOver', ONE, 'divide', power, textOf);
     const pies = piesOf([parseNumber(fractionText(dividedBy(ONE, power)))]);
-    return [createMethod(name, pies, [...lines, methodLine('method.oneOver', { sum })])];
+    return [createMethod(name, pies, [...lines, closing])];
   }
   const isSquare = count === 2n || (degree === 2n && count === 1n);
   return [createMethod(name, isSquare ? squarePicture(root.value) : amountPicture(power), lines)];

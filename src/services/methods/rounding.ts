@@ -8,10 +8,12 @@ import {
   dividedBy,
   exactText,
   floorTo,
+  fractionParts,
   leadingPlace,
   lineBetween,
   minus,
   OPERATE,
+  parseRational,
   plus,
   type Rational,
   rational,
@@ -23,7 +25,7 @@ import {
   type WrittenNumber,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
-import type { BasicOperator } from '@/types/outcome';
+import type { BasicOperator, Step } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 
 import {
@@ -53,15 +55,13 @@ export function roundMethods(number: WrittenNumber, places: number): Method[] {
 /** A rough answer further out than this would mislead. */
 const TOLERANCE = rational(1n, 3n);
 
+const isBasic = (operation: Step['operation']): operation is BasicOperator =>
+  operation !== null && operation in OPERATE;
+
 const rough = (value: Rational, digits: number): Rational =>
   isWholeUpTo(absRational(value), LARGEST_TABLE) ? value : toSignificant(value, digits);
 
-function roughPair(
-  a: Rational,
-  operator: BasicOperator,
-  b: Rational,
-  digits: number
-): [Rational, Rational] {
+function roughPair(a: Rational, operator: BasicOperator, b: Rational, digits: number): Rational[] {
   if (operator === 'multiply') return [rough(a, digits), rough(b, 1)];
   if (operator === 'divide') {
     // The first number is moved to one that the second goes into.
@@ -72,11 +72,11 @@ function roughPair(
   return [toPlace(a, place), toPlace(b, place)];
 }
 
-export function roughEstimate(
-  a: Rational,
-  operator: BasicOperator,
-  b: Rational
-): Phrase | undefined {
+/** "About 20 × 5, so about 100", where the numbers are awkward. */
+export function roughEstimateFor({ operation: operator, operands }: Step): Phrase | undefined {
+  // Rounding a fraction to a decimal would be a harder sum than the one it checks.
+  if (!isBasic(operator) || operands.some(fractionParts)) return undefined;
+  const [a, b] = operands.map(parseRational);
   const easyDigits = operator === 'multiply' ? 1 : 2;
   if ([a, b].every((value) => isSame(rough(value, easyDigits), value))) return undefined;
   const exact = OPERATE[operator](a, b);

@@ -1,6 +1,5 @@
 /** Multiplying and dividing by 10, 100 and 1000, which also turns decimals into whole numbers. */
 import {
-  exactText,
   leadingPlace,
   placesIn,
   type Rational,
@@ -8,23 +7,23 @@ import {
   unitOf,
   writtenAt,
 } from '@/services/numbers';
-import { phrase } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import {
   createMethod,
   type Equation,
+  fact,
+  factLine,
   isSame,
   type Method,
   methodLine,
-  numberSentence,
 } from './method';
 
 /** Moves every digit `by` places to the left; a negative `by` moves them right. */
 export const shifted = (value: Rational, by: number): Rational => times(value, unitOf(by));
 
-export const shiftSentence = (value: Rational, by: number): Equation =>
-  numberSentence(value, by > 0 ? 'multiply' : 'divide', unitOf(Math.abs(by)));
+export const shiftFact = (value: Rational, by: number): Equation =>
+  fact(value, by > 0 ? 'multiply' : 'divide', unitOf(Math.abs(by)));
 
 export function shiftChart(value: Rational, by: number): Picture {
   const result = shifted(value, by);
@@ -35,7 +34,7 @@ export function shiftChart(value: Rational, by: number): Picture {
     by,
     from: places.map((place) => writtenAt(value, place)),
     to: places.map((place) => writtenAt(result, place)),
-    says: phrase('picture.shift', { from: exactText(value), to: exactText(result) }),
+    says: methodLine('picture.shift', { from: value, to: result }),
   };
 }
 
@@ -48,15 +47,11 @@ export function byMovingDigits(
   const place = leadingPlace(b);
   if (!isSame(b, unitOf(place))) return undefined;
   const by = operator === 'multiply' ? place : -place;
-  const result = shifted(a, by);
-
   const way = by > 0 ? 'left' : 'right';
-  const gainsZeros = placesIn(result).length > placesIn(a).length;
+  const gainsZeros = placesIn(shifted(a, by)).length > placesIn(a).length;
   return createMethod('methodName.moveDigits', shiftChart(a, by), [
     methodLine(`method.worth.${way}`, { factor: unitOf(Math.abs(by)) }),
     methodLine(`method.move.${way}`, { places: Math.abs(by), count: Math.abs(by) }),
-    methodLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', {
-      sum: numberSentence(a, operator, b),
-    }),
+    factLine(gainsZeros ? 'method.fillZeros' : 'method.readNew', a, operator, b),
   ]);
 }

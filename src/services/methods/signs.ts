@@ -5,6 +5,7 @@ import {
   compare,
   exactText,
   fractionText,
+  INVERSE,
   jumpsThrough,
   OPERATE,
   type Rational,
@@ -24,11 +25,12 @@ import {
   type AdditiveOperator,
   createMethod,
   equation,
+  equationLine,
+  factLine,
   isWholeUpTo,
   isZero,
   type Method,
   methodLine,
-  numberSentence,
   withLines,
   withoutEmpty,
 } from './method';
@@ -52,37 +54,28 @@ function sizeMethods(a: WrittenNumber, operator: BasicOperator, b: WrittenNumber
 
 /** Ends a method that found the size of the answer with the line that gives it its sign. */
 function signed(method: Method, key: KeyTaking<'sum'>, asked: string, negative: boolean): Method {
-  const sum = equation(asked, (negative ? '-' : '') + method.result);
-  return withLines([], method, [methodLine(key, { sum })]);
+  return withLines([], method, [equationLine(key, asked, (negative ? '-' : '') + method.result)]);
 }
 
 /** `size` is positive, and the start or the end is below zero. */
 function alongLine(start: Rational, operator: AdditiveOperator, size: Rational): Method {
   const end = OPERATE[operator](start, size);
-  const name = 'methodName.line';
+  const fromZero = absRational(start);
   const opening = methodLine(`method.startAndGo.${operator}`, { start, size });
   if (start.numerator * end.numerator < 0n) {
-    const lines = [
+    return createMethod('methodName.line', jumpsThrough([start, ZERO, end]), [
       opening,
-      methodLine('method.toZero', { sum: numberSentence(start, operator, absRational(start)) }),
-      methodLine('method.stillToGo', { sum: numberSentence(size, 'subtract', absRational(start)) }),
-      methodLine('method.pastZero', { sum: numberSentence(ZERO, operator, absRational(end)) }),
-    ];
-    return createMethod(name, jumpsThrough([start, ZERO, end]), lines);
+      factLine('method.toZero', start, operator, fromZero),
+      factLine('method.stillToGo', size, 'subtract', fromZero),
+      factLine('method.pastZero', ZERO, operator, absRational(end)),
+    ]);
   }
   const jump = jumpsThrough([start, end]);
   const touchesZero = isZero(start) || isZero(end);
-  const distance = numberSentence(
-    absRational(start),
-    operator === 'add' ? 'subtract' : 'add',
-    size
-  );
-  return createMethod(name, touchesZero ? jump : withLandmark(jump, 'right', '0'), [
+  return createMethod('methodName.line', touchesZero ? jump : withLandmark(jump, 'right', '0'), [
     opening,
-    methodLine(`method.distance.${operator}`, { sum: distance }),
-    methodLine(isZero(end) ? 'method.so' : 'method.belowZero', {
-      sum: numberSentence(start, operator, size),
-    }),
+    factLine(`method.distance.${operator}`, fromZero, INVERSE[operator], size),
+    factLine(isZero(end) ? 'method.so' : 'method.belowZero', start, operator, size),
   ]);
 }
 
@@ -125,7 +118,7 @@ export function basicMethods(
   }
   if (isZero(b.value) && !a.fraction) return [byZeroRule(a.value, operator)];
   if (!b.negative) return moveMethods(a, operator, b);
-  const turned = operator === 'add' ? 'subtract' : 'add';
+  const turned = INVERSE[operator];
   const sum = equation(asked, a.plain + KEY_SIGNS[turned] + unsigned(b).plain);
   const opening = methodLine(`method.negative.${operator}`, { sum });
   return moveMethods(a, turned, unsigned(b)).map((method) => withLines([opening], method));

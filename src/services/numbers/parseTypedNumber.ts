@@ -1,9 +1,10 @@
-/** The one reader of numbers as people type or paste them. */
+/** The one parser of numbers as people type or paste them. */
 import type { ParseResult } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 import { DECIMAL_MARKS, type Separator } from '@/types/settings';
 
 import { LIMITS } from './limits';
+import { refused } from './refusal';
 
 const CURRENCY =
   /(?:\b(?:NZ|AU|US|A))?\$|[€£¥₹]|(?<![a-z])(?:NZD|AUD|USD|GBP|CHF|EUROS?|EUR)(?![a-z])/gi;
@@ -46,13 +47,10 @@ function readingsOf(text: string, ownMark: string | null): string[] {
 }
 
 export function parseTypedNumber(typed: string, separator: Separator): ParseResult<string> {
-  const refuse = (key: KeyTaking<'typed' | 'most'>, mends: string[] = []): ParseResult<string> => ({
-    ok: false,
-    refusal: phrase(key, { typed: { text: typed.trim() }, most: LIMITS.typedDigits }),
-    mends,
-  });
-  if (typed.length > LIMITS.sumLength) return refuse('number.tooLong');
-  if (typed.trim() === '') return refuse('number.empty');
+  const fault = (key: KeyTaking<'typed' | 'most'>, mends?: string[]): ParseResult<string> =>
+    refused(phrase(key, { typed: { text: typed.trim() }, most: LIMITS.typedDigits }), mends);
+  if (typed.length > LIMITS.sumLength) return fault('number.tooLong');
+  if (typed.trim() === '') return fault('number.empty');
 
   // A price such as "5,-" has no cents.
   const tidy = tidyTyping(typed).replace(/(\d)[.,]-+$/, '$1');
@@ -63,11 +61,11 @@ export function parseTypedNumber(typed: string, separator: Separator): ParseResu
     sign === '-' && /[1-9]/.test(reading) ? `-${reading}` : reading
   );
   if (readings.length === 0)
-    return refuse(/\d ?[a-z]+$/i.test(tidy) ? 'number.hasUnit' : 'number.unreadable');
-  if (readings.length > 1) return refuse('number.ambiguous', readings);
+    return fault(/\d ?[a-z]+$/i.test(tidy) ? 'number.hasUnit' : 'number.unreadable');
+  if (readings.length > 1) return fault('number.ambiguous', readings);
 
   const [plain] = readings;
-  if (plain.replace(/\D/g, '').length > LIMITS.typedDigits) return refuse('number.tooLong');
-  if (/\|0+$/.test(plain)) return refuse('number.zeroBottom');
+  if (plain.replace(/\D/g, '').length > LIMITS.typedDigits) return fault('number.tooLong');
+  if (/\|0+$/.test(plain)) return fault('number.zeroBottom');
   return { ok: true, value: plain };
 }

@@ -48,18 +48,15 @@ export function squareOf(exact: string, shown: string = exact): PictureOf<'squar
   if (!fitsSquare(percent)) return undefined;
   const { approximate, figures } = parseNumeral(shown);
   const says = phrase('picture.square', { shaded: (approximate ? '~' : '') + figures });
-  return {
-    kind: 'square',
-    portions: [{ share: shareOf(percent.value, ONE), fill: 'first' }],
-    says,
-  };
+  const share = shareOf(percent.value, ONE);
+  return { kind: 'square', portions: [{ share, fill: 'first' }], says };
 }
 
 export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'frames'> {
   const counters = amounts.flatMap(([count, fill]) => repeated(fill, count));
-  const gone = String(counters.filter((fill) => fill === 'gone').length);
-  const key = gone === '0' ? 'picture.frames' : 'picture.framesCrossed';
-  return { kind: 'frames', counters, says: phrase(key, { all: String(counters.length), gone }) };
+  const gone = counters.filter((fill) => fill === 'gone').length;
+  const key = gone === 0 ? 'picture.frames' : 'picture.framesCrossed';
+  return { kind: 'frames', counters, says: phrase(key, { all: counters.length, gone }) };
 }
 
 /** A number line through the stops, given in the order they are visited. */
@@ -73,13 +70,13 @@ export function jumpsThrough(
   return {
     kind: 'jumps',
     backwards,
-    stops: stops.map((stop) => textOf(stop)),
+    stops: stops.map(textOf),
     hops: gapsIn(stops).map((gap) => ({
       sign: backwards ? '-' : '+',
       size: textOf(gap),
       share: shareOf(gap, length),
     })),
-    says: phrase('picture.jumps', { stops: inTurn(route.map((stop) => textOf(stop))) }),
+    says: phrase('picture.jumps', { stops: inTurn(route.map(textOf)) }),
   };
 }
 
@@ -115,4 +112,17 @@ const MOST_CUTS = 24;
 export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion[] {
   if (outOf <= MOST_CUTS) return repeated({ share: 1 / Number(outOf), fill }, count);
   return count === 0n ? [] : [{ share: shareOf(rational(count), rational(outOf)), fill }];
+}
+
+/** An amount as a bar that is cut into equal parts, with some of them taken. */
+export function cutBar(amount: string, parts: bigint, taken: bigint = parts): PictureOf<'bars'> {
+  const whole = parseRational(amount);
+  const size = exactText(rational(whole.numerator, whole.denominator * parts));
+  const rest = equalPortions(parts - taken, parts, 'empty');
+  return {
+    kind: 'bars',
+    bars: [{ label: amount, portions: [...equalPortions(taken, parts, 'first'), ...rest] }],
+    legend: [{ fill: 'first', title: phrase('picture.eachPart', { size }) }],
+    says: phrase('picture.cutBar', { whole: exactText(whole), parts: String(parts) }),
+  };
 }

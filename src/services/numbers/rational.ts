@@ -27,10 +27,8 @@ export function highestCommonFactor(first: bigint, second: bigint): bigint {
 /** The caller makes sure that `denominator` is not zero. */
 export function rational(numerator: bigint, denominator: bigint = 1n): Rational {
   if (denominator === 1n) return { numerator, denominator };
-  const factor =
-    denominator < 0n
-      ? -highestCommonFactor(numerator, denominator)
-      : highestCommonFactor(numerator, denominator);
+  const common = highestCommonFactor(numerator, denominator);
+  const factor = denominator < 0n ? -common : common;
   return { numerator: numerator / factor, denominator: denominator / factor };
 }
 
@@ -77,6 +75,13 @@ export const OPERATE: Readonly<Record<BasicOperator, (a: Rational, b: Rational) 
   divide: dividedBy,
 };
 
+export const INVERSE = {
+  add: 'subtract',
+  subtract: 'add',
+  multiply: 'divide',
+  divide: 'multiply',
+} as const;
+
 export const absRational = (a: Rational): Rational => (a.numerator < 0n ? opposite(a) : a);
 
 export const isWhole = (a: Rational): boolean => a.denominator === 1n;
@@ -88,11 +93,9 @@ export function compare(a: Rational, b: Rational): -1 | 0 | 1 {
 }
 
 /** The value counted in units of its last kept place, rounded half away from zero. */
-export function roundedUnits(value: Rational, places: number): bigint {
-  const units =
-    (2n * absBigInt(value.numerator) * tenTo(places) + value.denominator) /
-    (2n * value.denominator);
-  return value.numerator < 0n ? -units : units;
+export function roundedUnits({ numerator, denominator }: Rational, places: number): bigint {
+  const units = (2n * absBigInt(numerator) * tenTo(places) + denominator) / (2n * denominator);
+  return numerator < 0n ? -units : units;
 }
 
 export const rounded = (value: Rational, places: number): Rational =>
@@ -112,10 +115,7 @@ export function leadingPlace({ numerator, denominator }: Rational): number {
 
 export function toPlace(value: Rational, place: number): Rational {
   if (place <= 0) return rounded(value, -place);
-  const unit = tenTo(place);
-  return rational(
-    roundedUnits({ numerator: value.numerator, denominator: value.denominator * unit }, 0) * unit
-  );
+  return times(rounded(dividedBy(value, unitOf(place)), 0), unitOf(place));
 }
 
 export const toSignificant = (value: Rational, digits: number): Rational =>

@@ -1,6 +1,6 @@
 /** Lets any depth of the engine give up with a message. `catchRefusal` turns that into an outcome. */
-import type { Refusal, Refused } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import type { Refused, TextRange } from '@/types/outcome';
+import { asPhrase, type KeyOrPhrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 // Not an Error: a refusal is ordinary, and needs no stack trace.
@@ -8,12 +8,14 @@ class RefusalSignal {
   constructor(readonly refused: Refused) {}
 }
 
-interface Details extends Pick<Refusal, 'textRange'> {
-  readonly mends?: readonly SumQuestion[];
+export function refused<Mend = never>(message: KeyOrPhrase, mends: Mend[] = []): Refused<Mend> {
+  return { ok: false, refusal: asPhrase(message), mends };
 }
 
-export function refuse(message: Phrase, { mends = [], textRange }: Details = {}): never {
-  throw new RefusalSignal({ ok: false, refusal: { ...message, textRange }, mends });
+/** `part` is the part of the sum that the message is about. */
+export function refuse(message: KeyOrPhrase, part?: TextRange, mends: SumQuestion[] = []): never {
+  const textRange = part && { start: part.start, end: part.end };
+  throw new RefusalSignal({ ok: false, refusal: { ...asPhrase(message), textRange }, mends });
 }
 
 export function catchRefusal<Result>(work: () => Result): Result | Refused {

@@ -1,7 +1,7 @@
 /** Collects the steps of a question asked in words. Each step is a small sum of its own. */
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, Step } from '@/types/outcome';
-import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
+import { asPhrase, type KeyOrPhrase } from '@/types/phrase';
 
 import { exactText, parseRational } from './plainForm';
 import { OPERATE, type Rational } from './rational';
@@ -15,8 +15,8 @@ export class StepRecorder {
     private readonly shown: (sum: string) => string = (sum) => sum
   ) {}
 
-  record(rule: KeyTaking | Phrase, sum: string, result: string, more: Partial<Step> = {}): string {
-    const reason = typeof rule === 'string' ? phrase(rule) : rule;
+  record(rule: KeyOrPhrase, sum: string, result: string, more: Partial<Step> = {}): string {
+    const reason = asPhrase(rule);
     const [before, after] = [sum, result].map(this.shown);
     this.steps.push({
       index: this.steps.length,
@@ -36,10 +36,10 @@ export class StepRecorder {
     return result;
   }
 
-  calculate(rule: KeyTaking | Phrase, a: string, work: BasicOperator, b: string): string {
-    const result = this.textOf(OPERATE[work](parseRational(a), parseRational(b)));
-    return this.record(rule, a + KEY_SIGNS[work] + b, result, {
-      operation: work === 'multiply' && a.endsWith('%') ? 'percentOf' : work,
+  calculate(rule: KeyOrPhrase, a: string, operator: BasicOperator, b: string): string {
+    const result = this.textOf(OPERATE[operator](parseRational(a), parseRational(b)));
+    return this.record(rule, a + KEY_SIGNS[operator] + b, result, {
+      operation: operator === 'multiply' && a.endsWith('%') ? 'percentOf' : operator,
       operands: [a, b],
     });
   }

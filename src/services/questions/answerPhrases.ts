@@ -13,8 +13,7 @@ import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 /** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
-export function shownSum(question: SumQuestion): string {
-  const { text, carried } = question;
+export function shownSum({ text, carried }: SumQuestion): string {
   const earlier = carried && previousAnswerToken(tokenise(text), carried);
   if (!earlier) return text;
   return text.slice(0, earlier.start) + asDecimal(earlier.text) + text.slice(earlier.end);

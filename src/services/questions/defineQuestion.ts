@@ -38,6 +38,9 @@ export interface SolveOptions {
   readonly places: number | null;
 }
 
+/** The mode lets several questions share one `solve`. */
+export type ModeOptions<Mode> = SolveOptions & { readonly mode: Mode };
+
 interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
   readonly mode: Mode;
   readonly topic: OfTopic;
@@ -45,7 +48,7 @@ interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
   readonly fields: Fields;
   solve(
     values: CheckedValues<Fields>,
-    options: SolveOptions
+    options: ModeOptions<NoInfer<Mode>>
   ): Solution | NoInfer<Unanswered<Fields>>;
 }
 
@@ -81,7 +84,7 @@ export function defineQuestion<
         if (!checked.ok) return { ok: false, refusal: { ...checked.refusal, field }, mends: [] };
         values[field] = checked.value;
       }
-      const solved = solve(values as CheckedValues<Fields>, options);
+      const solved = solve(values as CheckedValues<Fields>, { ...options, mode });
       if ('result' in solved) return { ok: true, kind: topic, ...solved };
       const { refusal, field, detail, choices = [] } = solved;
       return {

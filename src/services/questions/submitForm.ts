@@ -1,11 +1,6 @@
 /** From what is typed in a form to its question and answer, or to what stands in the way. */
-import {
-  type FieldError,
-  fieldError,
-  type FieldSpec,
-  type InputFormat,
-  parseField,
-} from '@/services/forms';
+import { type FieldError, type FieldSpec, type InputFormat, parseField } from '@/services/forms';
+import { refused } from '@/services/numbers';
 import type { Explained, Refused } from '@/types/outcome';
 
 import type { SolveOptions } from './defineQuestion';
@@ -46,7 +41,7 @@ export function submitForm(
   if (outcome.ok) return { question, answer: outcome };
   const { field } = outcome.refusal;
   return field
-    ? { fieldErrors: { [field]: fieldError(outcome.refusal) } }
+    ? { fieldErrors: { [field]: refused(outcome.refusal) } }
     : { question, clarification: outcome };
 }
 

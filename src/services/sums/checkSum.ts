@@ -7,29 +7,25 @@ import {
   refuse,
   type Token,
 } from '@/services/numbers';
-import { phrase, type Phrase } from '@/types/phrase';
+import { type KeyOrPhrase, type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 /** Steps and mends may nest a little deeper than typing can. */
 const DEEPEST = 2 * LIMITS.bracketDepth;
 
 /** What is wrong with a number that more digits cannot put right. */
-export function faultInFigures(text: string): Phrase | null {
-  if (/\.\d*\./.test(text)) return phrase('sum.secondPoint');
-  return /\|.*\|.*\|/.test(text) ? phrase('sum.fractionParts') : null;
+export function faultInFigures(text: string): KeyTaking | null {
+  if (/\.\d*\./.test(text)) return 'sum.secondPoint';
+  return /\|.*\|.*\|/.test(text) ? 'sum.fractionParts' : null;
 }
 
 const strange = (text: string): Phrase => phrase('sum.strange', { sign: { text } });
 
-function numberFault({ plain, figures, fraction }: Numeral): Phrase {
+function numberFault({ plain, figures, fraction }: Numeral): KeyOrPhrase {
   if (!fraction) return faultInFigures(figures) ?? strange(plain);
-  if (figures.includes('.')) return phrase('sum.fractionParts');
+  if (figures.includes('.')) return 'sum.fractionParts';
   const finished = /^\d+(\|\d+)+$/.test(figures);
-  return faultInFigures(figures) ?? phrase(finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
-}
-
-function refuseAt({ start, end }: Token, message: Phrase, mends: SumQuestion[] = []): never {
-  return refuse(message, { textRange: { start, end }, mends });
+  return faultInFigures(figures) ?? (finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
 }
 
 const spliced = (question: SumQuestion, start: number, end: number, put: string): SumQuestion => ({
@@ -53,9 +49,9 @@ function asDivision(question: SumQuestion, { text, start, end }: Token): SumQues
 
 function checkToken(question: SumQuestion, token: Token): void {
   if (!token.numeral) {
-    if (!'+-*/^()?=%'.includes(token.text)) refuseAt(token, strange(token.text));
+    if (!'+-*/^()?=%'.includes(token.text)) refuse(strange(token.text), token);
   } else if (!isPlainNumber(token.text)) {
-    refuseAt(token, numberFault(token.numeral), asDivision(question, token));
+    refuse(numberFault(token.numeral), token, asDivision(question, token));
   }
 }
 
@@ -68,7 +64,7 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
   // A number's own % is part of its token, so this one follows something else.
   if (right?.text === '%') {
     const key = left?.text === '?' ? 'sum.tooTrickyPercent' : 'sum.numberBefore';
-    refuseAt(right, phrase(key, { sign: '%' }));
+    refuse(phrase(key, { sign: '%' }), right);
   }
   const valueEnds = left?.endsValue ?? false;
   const valueStarts = right?.startsValue ?? false;
@@ -76,20 +72,18 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
   if (left && right) {
     const textRange = { start: left.start, end: right.end };
     if (valueEnds) {
-      refuse(phrase('sum.missingTimes', { left: left.text, right: right.text, times: '*' }), {
-        textRange,
-        mends: [spliced(question, left.end, left.end, '*')],
-      });
+      const fault = phrase('sum.missingTimes', { left: left.text, right: right.text, times: '*' });
+      refuse(fault, textRange, [spliced(question, left.end, left.end, '*')]);
     }
-    if (left.text === '(' && right.text === ')') refuse(phrase('sum.emptyBrackets'), { textRange });
+    if (left.text === '(' && right.text === ')') refuse('sum.emptyBrackets', textRange);
   }
   // A number is missing. Mark the sign that waits for it, or else the one that came too soon.
   if (left && (!right || isOperator(left.text))) {
     const sign = left.text;
-    refuseAt(left, sign === '=' ? phrase('sum.otherSide') : phrase('sum.numberAfter', { sign }));
+    refuse(sign === '=' ? 'sum.otherSide' : phrase('sum.numberAfter', { sign }), left);
   }
-  if (right) refuseAt(right, phrase('sum.numberBefore', { sign: right.text }));
-  refuse(phrase('sum.empty'));
+  if (right) refuse(phrase('sum.numberBefore', { sign: right.text }), right);
+  refuse('sum.empty');
 }
 
 /** Brackets must balance on each side of an "=". */
@@ -98,10 +92,10 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
   let sideEnd = question.text.length;
   for (const token of tokens) {
     if (token.text === '(' && open.push(token) > DEEPEST) {
-      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), { textRange: token });
+      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), token);
     } else if (token.text === ')' && !open.pop()) {
       const sideStart = question.text.lastIndexOf('=', token.start) + 1;
-      refuseAt(token, phrase('sum.unopened'), [
+      refuse('sum.unopened', token, [
         spliced(question, sideStart, sideStart, '('),
         spliced(question, token.start, token.end, ''),
       ]);
@@ -112,7 +106,7 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
   }
   if (open.length === 0) return;
   const closed = spliced(question, sideEnd, sideEnd, ')'.repeat(open.length));
-  refuseAt(open[open.length - 1], phrase('sum.unclosed'), [closed]);
+  refuse('sum.unclosed', open[open.length - 1], [closed]);
 }
 
 export function checkSum(question: SumQuestion, tokens: readonly Token[]): void {

@@ -12,18 +12,14 @@ import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { checkSum } from './checkSum';
-import { finish, reduce } from './reduceSum';
+import { SumReducer } from './reduceSum';
 import { solve } from './solveEquation';
-import { SumRewriter } from './sumRewriter';
 import { type NumberNode, parseSum } from './syntaxTree';
 
 // A step or a carried answer may be far longer than a typed sum, but has hardly more parts.
 const MOST_CHARACTERS = 50_000;
 const MOST_TOKENS = 2_500;
-
-function refuseLength(): never {
-  return refuse(phrase('sum.tooLong', { most: LIMITS.sumLength }));
-}
+const TOO_LONG = phrase('sum.tooLong', { most: LIMITS.sumLength });
 
 export function hasTypedFraction(sum: SumQuestion, tokens: Token[] = tokenise(sum.text)): boolean {
   const earlier = previousAnswerToken(tokens, sum.carried);
@@ -33,16 +29,16 @@ export function hasTypedFraction(sum: SumQuestion, tokens: Token[] = tokenise(su
 /** For a sum that the engine made itself, and so knows to be sound. */
 export function workOut(question: SumQuestion): Explained {
   const { text } = question;
-  if (text.length > MOST_CHARACTERS) refuseLength();
+  if (text.length > MOST_CHARACTERS) refuse(TOO_LONG);
   const tokens = tokenise(text);
-  if (tokens.length > MOST_TOKENS) refuseLength();
+  if (tokens.length > MOST_TOKENS) refuse(TOO_LONG);
   checkSum(question, tokens);
 
   const inFractions = hasTypedFraction(question, tokens);
-  if (text.includes('?') || text.includes('=')) return solve(question, tokens, inFractions);
-  const rewriter = new SumRewriter(text, tokens, inFractions);
-  const result = finish(rewriter, reduce(rewriter, parseSum(tokens)) as NumberNode);
-  return { ok: true, kind: 'arithmetic', result, steps: rewriter.steps, inFractions };
+  const sum = new SumReducer(text, tokens, inFractions);
+  if (text.includes('?') || text.includes('=')) return solve(sum);
+  const result = sum.finish(sum.reduce(parseSum(tokens)) as NumberNode);
+  return { ok: true, kind: 'arithmetic', result, steps: sum.steps, inFractions };
 }
 
 export const explainSum = (question: SumQuestion): Explained | Refused =>

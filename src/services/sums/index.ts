@@ -1,3 +1,3 @@
+export * from './answerExtras';
 export { faultInFigures } from './checkSum';
-export { otherFormOf, stepPictures, thumbnailFor } from './answerExtras';
-export { explainSum, hasTypedFraction, workOut } from './explainSum';
+export * from './explainSum';

@@ -1,6 +1,7 @@
 /** Frees the "?" by undoing the outermost operation each time, keeping both sides equal. */
 import {
   asTerm,
+  INVERSE,
   negated,
   ONE,
   type Quantity,
@@ -23,12 +24,7 @@ import {
   withoutBrackets,
 } from './syntaxTree';
 
-const INVERSE = {
-  add: 'subtract',
-  subtract: 'add',
-  multiply: 'divide',
-  divide: 'multiply',
-} as const;
+type Calculation = readonly [WrittenNumber, BasicOperator, WrittenNumber];
 
 const rangeFrom = (start: number, text: string): TextRange => ({ start, end: start + text.length });
 
@@ -40,7 +36,8 @@ export class EquationSolver {
 
   constructor(
     private readonly rewriter: SumRewriter,
-    private readonly hidden: SumNode,
+    /** What is still wrapped around the "?". */
+    private hidden: SumNode,
     total: NumberNode
   ) {
     this.hiddenFirst = hidden.from < total.from;
@@ -49,11 +46,17 @@ export class EquationSolver {
   }
 
   solve(): WrittenNumber {
-    let node = withoutBrackets(this.hidden);
-    while (node.kind === 'signed' || node.kind === 'binary') {
-      node = node.kind === 'binary' ? this.undoBinary(node) : this.undoSign(node.inner);
+    this.hidden = withoutBrackets(this.hidden);
+    for (;;) {
+      if (this.hidden.kind === 'binary') this.hidden = this.undoBinary(this.hidden);
+      else if (this.hidden.kind === 'signed') this.hidden = this.undoSign(this.hidden.inner);
+      else return this.total;
     }
-    return this.total;
+  }
+
+  /** What a refusal marks in the sum as it was typed. */
+  private get textRange(): TextRange {
+    return this.rewriter.textRangeOf(this.hidden);
   }
 
   private written(quantity: Quantity): WrittenNumber {
@@ -105,34 +108,26 @@ export class EquationSolver {
     const highlight = numberFirst
       ? { start: this.find(node).start, end: this.find(hidden).start - 1 }
       : { start: this.find(hidden).end, end: this.find(node).end };
-    const textRange = this.rewriter.textRangeOf(node);
 
     if (number.percent) {
-      this.undoShare(operator, number, hidden, highlight, textRange);
+      this.undoShare({ operator, number }, hidden, highlight);
     } else if (numberFirst && operator === 'subtract') {
       const rule = phrase('rule.findTaken', { start: number.plain, left: this.total.plain });
-      const reason = this.rearranging(rule);
-      this.move(rest, [number, 'subtract', this.total], highlight, reason, textRange);
+      this.move(rest, [number, 'subtract', this.total], highlight, this.rearranging(rule));
     } else if (isAdditive(node) && number.negative) {
       // Adding 3 is plainer than subtracting −3.
-      this.onBothSides({ operator, number: negated(number) }, rest, highlight, textRange);
+      this.onBothSides({ operator, number: negated(number) }, rest, highlight);
     } else {
       const change = { operator: INVERSE[operator], number, beside: hidden, numberFirst };
-      this.onBothSides(change, rest, highlight, textRange);
+      this.onBothSides(change, rest, highlight);
     }
     return rest;
   }
 
   /** `? + 10%` first becomes `? × 1.1`. */
-  private undoShare(
-    operator: BasicOperator,
-    percent: WrittenNumber,
-    hidden: SumNode,
-    highlight: TextRange,
-    textRange: TextRange
-  ): void {
+  private undoShare({ operator, number }: Change, hidden: SumNode, highlight: TextRange): void {
     const whole = { value: ONE, approximate: false, percent: true };
-    const share = this.written(applyOperator(operator, whole, percent, textRange));
+    const share = this.written(applyOperator(operator, whole, number, this.textRange));
     const factor = this.written({ ...share, percent: false });
     const text = this.rewriter.textOf(hidden);
     const multiplying = `*${asTerm(factor.plain)}`;
@@ -144,32 +139,25 @@ export class EquationSolver {
     );
     const next = { start: end - multiplying.length, end };
     const change = { operator: 'divide', number: factor, beside: hidden } as const;
-    this.onBothSides(change, withoutBrackets(hidden), next, textRange);
+    this.onBothSides(change, withoutBrackets(hidden), next);
   }
 
-  private onBothSides(change: Change, rest: SumNode, part: TextRange, textRange: TextRange): void {
+  private onBothSides(change: Change, rest: SumNode, part: TextRange): void {
     const { operator, number } = change;
     if (operator === 'divide' && number.value.numerator === 0n) {
       const anyNumber = this.total.value.numerator === 0n;
-      refuse(phrase(anyNumber ? 'sum.anyNumber' : 'sum.noNumber'), { textRange });
+      refuse(anyNumber ? 'sum.anyNumber' : 'sum.noNumber', this.textRange);
     }
     const rule = phrase(`rule.bothSides.${operator}`, { number: number.plain });
-    const reason = this.rearranging(rule, change);
-    this.move(rest, [this.total, operator, number], part, reason, textRange);
+    this.move(rest, [this.total, operator, number], part, this.rearranging(rule, change));
   }
 
   /** Two steps: leave `rest` alone with a new sum opposite it, then work that sum out. */
-  private move(
-    rest: SumNode,
-    [a, operator, b]: readonly [WrittenNumber, BasicOperator, WrittenNumber],
-    highlight: TextRange,
-    reason: Reason,
-    textRange: TextRange
-  ): void {
+  private move(rest: SumNode, [a, operator, b]: Calculation, part: TextRange, why: Reason): void {
     const hidden = this.rewriter.textOf(rest);
     const sum = a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
-    const sumRange = this.rewrite({ hidden, total: sum }, 'total', highlight, reason);
-    this.total = this.written(applyOperator(operator, a, b, textRange));
+    const sumRange = this.rewrite({ hidden, total: sum }, 'total', part, why);
+    this.total = this.written(applyOperator(operator, a, b, this.textRange));
     this.rewrite({ hidden, total: this.total.plain }, 'total', sumRange, {
       rule: phrase(`rule.only.${operator}`),
       operation: operator,

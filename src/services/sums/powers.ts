@@ -12,7 +12,6 @@ import {
   tenTo,
 } from '@/services/numbers';
 import type { TextRange } from '@/types/outcome';
-import { phrase } from '@/types/phrase';
 
 import { limitPrecision } from './quantity';
 import { bitsIn, seriesPower } from './series';
@@ -51,20 +50,19 @@ export function raiseToPower(base: Quantity, exponent: Quantity, textRange: Text
   const approximate = base.approximate || exponent.approximate;
   const { numerator, denominator } = exponent.value;
   if (base.value.numerator === 0n) {
-    if (numerator <= 0n)
-      refuse(phrase(numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor'), { textRange });
+    if (numerator <= 0n) refuse(numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor', textRange);
     return base;
   }
   const negative = base.value.numerator < 0n;
   if (negative && (denominator % 2n === 0n || (exponent.approximate && !isWhole(exponent.value)))) {
-    refuse(phrase('sum.negativeRoot'), { textRange });
+    refuse('sum.negativeRoot', textRange);
   }
   if (base.approximate && absBigInt(numerator) > LARGEST_INEXACT_EXPONENT * denominator) {
-    refuse(phrase('sum.tooBig'), { textRange });
+    refuse('sum.tooBig', textRange);
   }
   const exact = exactPower(absRational(base.value), exponent.value);
   const size = exact ?? seriesPower(absRational(base.value), exponent.value);
-  if (typeof size === 'string') refuse(phrase(size), { textRange });
+  if (typeof size === 'string') refuse(size, textRange);
   const value = negative && numerator % 2n !== 0n ? opposite(size) : size;
   return limitPrecision(value, approximate || exact === null, false, textRange);
 }

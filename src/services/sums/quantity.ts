@@ -12,7 +12,6 @@ import {
   ZERO,
 } from '@/services/numbers';
 import type { BasicOperator, TextRange } from '@/types/outcome';
-import { phrase } from '@/types/phrase';
 
 const LARGEST = tenTo(100);
 const KEPT_DIGITS = 30;
@@ -20,9 +19,8 @@ const CANCELLED = tenTo(25);
 
 export function checkSize({ numerator, denominator }: Rational, textRange: TextRange): void {
   const size = absBigInt(numerator);
-  if (size > LARGEST && size > LARGEST * denominator) refuse(phrase('sum.tooBig'), { textRange });
-  if (denominator > LARGEST && size * LARGEST < denominator)
-    refuse(phrase('sum.tooSmall'), { textRange });
+  if (size > LARGEST && size > LARGEST * denominator) refuse('sum.tooBig', textRange);
+  if (denominator > LARGEST && size * LARGEST < denominator) refuse('sum.tooSmall', textRange);
 }
 
 /** Keeps a value exact unless it already is not, or its exact form passes 100 digits. */

@@ -13,7 +13,7 @@ import { type KeyTaking, phrase } from '@/types/phrase';
 import { raiseToPower } from './powers';
 import { applyOperator } from './quantity';
 import { type NodeContext, orderRule, ROOT_CONTEXT } from './rules';
-import type { SumRewriter } from './sumRewriter';
+import { SumRewriter } from './sumRewriter';
 import {
   type BinaryNode,
   binaryNode,
@@ -22,180 +22,150 @@ import {
   type NumberNode,
   PRECEDENCE,
   type SumNode,
-  type UnaryNode,
 } from './syntaxTree';
 
-const pieFor = (rewriter: SumRewriter, operands: readonly WrittenNumber[]): Pictogram =>
-  rewriter.inFractions && operands.some(fitsPie) ? 'pie' : 'none';
+type Operands = readonly WrittenNumber[];
 
 const squareFor = (percent: WrittenNumber): Pictogram => (fitsSquare(percent) ? 'grid100' : 'none');
 
-export function asHundredths<Part extends SumNode>(
-  rewriter: SumRewriter,
-  part: Part
-): Part | NumberNode {
-  if (part.kind !== 'number' || !part.number.percent) return part;
-  const decimal = { ...part.number, percent: false };
-  return rewriter.replace(part, decimal, {
-    rule: phrase('rule.hundredths'),
-    operation: 'hundredths',
-    operands: [part.number],
-    pictogram: squareFor(part.number),
-  });
-}
-
-/** Works out a percentage of an amount, in place of `part`. */
-function asShare(
-  rewriter: SumRewriter,
-  [percent, whole]: readonly WrittenNumber[],
-  part: SumNode,
-  order: KeyTaking | null
-): NumberNode {
-  const result = applyOperator('multiply', percent, whole, rewriter.textRangeOf(part));
-  const share = writeNumber(result, rewriter.inFractions).plain;
-  const values = { percent: percent.plain, whole: whole.plain, share };
-  return rewriter.replace(part, result, {
-    rule: order ? phrase(order) : phrase('rule.share', values),
-    operation: 'percentOf',
-    operands: [percent, whole],
-    pictogram: squareFor(percent),
-    ruleGivesResult: !order,
-  });
-}
-
-/** After + or −, a percentage is a share of what went before. Elsewhere it is hundredths. */
-function resolvePercents(rewriter: SumRewriter, node: BinaryNode): BinaryNode {
-  const { operator, left, right } = node;
-  if (!isAdditive(node) || right.kind !== 'number' || !right.number.percent) {
-    return binaryNode(operator, asHundredths(rewriter, left), asHundredths(rewriter, right));
+export class SumReducer extends SumRewriter {
+  reduce(tree: SumNode, context: NodeContext = ROOT_CONTEXT): SumNode {
+    let node = tree;
+    for (let precedence = 0; precedence <= PRECEDENCE.add && node.kind !== 'number'; precedence++)
+      node = this.reduceAt(precedence, node, context);
+    return node;
   }
-  if (left.kind !== 'number' || left.number.percent) return node;
-  return binaryNode(operator, left, asShare(rewriter, [right.number, left.number], right, null));
-}
 
-function operationRule(
-  rewriter: SumRewriter,
-  operator: BinaryNode['operator'],
-  operands: readonly WrittenNumber[]
-): KeyTaking {
-  if (operator === 'power') return 'rule.power';
-  if (rewriter.inFractions && operands.every(({ fraction }) => fraction)) {
-    return `rule.fractions.${operator}`;
+  /** The text of the final value. A fraction that no step has touched may need one to tidy it. */
+  finish(last: NumberNode): string {
+    const { plain, fraction, value, percent } = last.number;
+    if (this.steps.length > 0) return plain;
+    const result = writeNumber(last.number, this.inFractions).plain;
+    if (!this.inFractions || !fraction || result === plain) return result;
+    const inLowestTerms = !percent && fraction.denominator === String(value.denominator);
+    return this.replace(last, last.number, {
+      rule: phrase(inLowestTerms ? 'rule.takeOutWholes' : 'rule.simplify'),
+      operation: 'simplify',
+      operands: [last.number],
+      pictogram: this.pieFor([last.number]),
+    }).number.plain;
   }
-  return rewriter.steps.length === 0 ? `rule.only.${operator}` : `rule.last.${operator}`;
-}
 
-function reduceBinary(rewriter: SumRewriter, node: BinaryNode, context: NodeContext): SumNode {
-  const { left: a, right: b } = node;
-  if (node.operator === 'multiply' && a.kind === 'number' && b.kind === 'number') {
-    const [percent, whole] = a.number.percent ? [a.number, b.number] : [b.number, a.number];
-    if (percent.percent && !whole.percent)
-      return asShare(rewriter, [percent, whole], node, orderRule(node.operator, context));
+  asHundredths<Part extends SumNode>(part: Part): Part | NumberNode {
+    if (part.kind !== 'number' || !part.number.percent) return part;
+    const decimal = { ...part.number, percent: false };
+    return this.replace(part, decimal, {
+      rule: phrase('rule.hundredths'),
+      operation: 'hundredths',
+      operands: [part.number],
+      pictogram: squareFor(part.number),
+    });
   }
-  const resolved = isPercent(a) || isPercent(b) ? resolvePercents(rewriter, node) : node;
-  const { operator, left, right } = resolved;
-  if (right.kind !== 'number') return resolved;
-  if (operator === 'divide' && right.number.value.numerator === 0n) {
-    refuse(phrase('sum.zeroDivisor'), { textRange: rewriter.textRangeOf(right) });
-  }
-  if (left.kind !== 'number') return resolved;
-  const textRange = rewriter.textRangeOf(resolved);
-  const result =
-    operator === 'power'
-      ? raiseToPower(left.number, right.number, textRange)
-      : applyOperator(operator, left.number, right.number, textRange);
-  const operands = [left.number, right.number];
-  return rewriter.replace(resolved, result, {
-    rule: phrase(orderRule(operator, context) ?? operationRule(rewriter, operator, operands)),
-    operation: operator,
-    operands,
-    pictogram: pieFor(rewriter, operands),
-  });
-}
 
-/** A sign on a positive number is just a negative number. On a negative one it takes a step. */
-function applySign(
-  rewriter: SumRewriter,
-  { from, to }: UnaryNode,
-  { number }: NumberNode
-): SumNode {
-  if (!number.negative) return { kind: 'number', from, to, number: negated(number) };
-  return rewriter.replace({ from, to }, negated(number), {
-    rule: phrase('rule.twoSigns'),
-    operation: 'negate',
-    operands: [number],
-    pictogram: 'none',
-  });
-}
-
-/** One pass from left to right that works out everything of one precedence. */
-function reduceAtPrecedence(
-  rewriter: SumRewriter,
-  node: SumNode,
-  precedence: number,
-  context: NodeContext
-): SumNode {
-  const { parent, waiting, enclosed } = context;
-  switch (node.kind) {
-    case 'number':
-    case 'unknown':
-      return node;
-    case 'brackets': {
-      if (precedence !== PRECEDENCE.brackets) return node;
-      const inside = { parent: null, waiting: null, enclosed: enclosed || parent !== null };
-      const inner = reduce(rewriter, node.inner, inside);
-      if (inner.kind !== 'number') return { ...node, inner };
-      return { kind: 'number', from: node.from, to: node.to, number: inner.number };
-    }
-    case 'signed': {
-      const inner = reduceAtPrecedence(rewriter, node.inner, precedence, {
-        parent: node,
-        waiting,
-        enclosed,
-      });
-      return inner.kind === 'number' ? applySign(rewriter, node, inner) : { ...node, inner };
-    }
-    case 'binary': {
-      const left = reduceAtPrecedence(rewriter, node.left, precedence, {
-        parent: node,
-        waiting,
-        enclosed,
-      });
-      const right = reduceAtPrecedence(rewriter, node.right, precedence, {
-        parent: node,
-        waiting: isAdditive(node) ? node.operator : waiting,
-        enclosed,
-      });
-      const next = binaryNode(node.operator, left, right);
-      return PRECEDENCE[node.operator] === precedence
-        ? reduceBinary(rewriter, next, context)
-        : next;
+  /** One pass from left to right that works out everything of one precedence. */
+  private reduceAt(precedence: number, node: SumNode, context: NodeContext): SumNode {
+    const { parent, waiting, enclosed } = context;
+    switch (node.kind) {
+      case 'number':
+      case 'unknown':
+        return node;
+      case 'brackets': {
+        if (precedence !== PRECEDENCE.brackets) return node;
+        const inside = { parent: null, waiting: null, enclosed: enclosed || parent !== null };
+        const inner = this.reduce(node.inner, inside);
+        if (inner.kind !== 'number') return { ...node, inner };
+        return { kind: 'number', from: node.from, to: node.to, number: inner.number };
+      }
+      case 'signed': {
+        const inner = this.reduceAt(precedence, node.inner, { parent: node, waiting, enclosed });
+        return inner.kind === 'number' ? this.applySign(node, inner) : { ...node, inner };
+      }
+      case 'binary': {
+        const { operator } = node;
+        const left = this.reduceAt(precedence, node.left, { parent: node, waiting, enclosed });
+        const right = this.reduceAt(precedence, node.right, {
+          parent: node,
+          waiting: isAdditive(node) ? node.operator : waiting,
+          enclosed,
+        });
+        const next = binaryNode(operator, left, right);
+        return PRECEDENCE[operator] === precedence ? this.reduceBinary(next, context) : next;
+      }
     }
   }
-}
 
-export function reduce(
-  rewriter: SumRewriter,
-  tree: SumNode,
-  context: NodeContext = ROOT_CONTEXT
-): SumNode {
-  let node = tree;
-  for (let precedence = 0; precedence <= PRECEDENCE.add && node.kind !== 'number'; precedence++)
-    node = reduceAtPrecedence(rewriter, node, precedence, context);
-  return node;
-}
+  /** A sign on a positive number is just a negative number. On a negative one it takes a step. */
+  private applySign({ from, to }: SumNode, { number }: NumberNode): SumNode {
+    if (!number.negative) return { kind: 'number', from, to, number: negated(number) };
+    return this.replace({ from, to }, negated(number), {
+      rule: phrase('rule.twoSigns'),
+      operation: 'negate',
+      operands: [number],
+      pictogram: 'none',
+    });
+  }
 
-/** The text of the final value. A fraction that no step has touched may need one to tidy it. */
-export function finish(rewriter: SumRewriter, last: NumberNode): string {
-  const { plain, fraction, value, percent } = last.number;
-  if (rewriter.steps.length > 0) return plain;
-  const result = writeNumber(last.number, rewriter.inFractions).plain;
-  if (!rewriter.inFractions || !fraction || result === plain) return result;
-  const inLowestTerms = !percent && fraction.denominator === String(value.denominator);
-  return rewriter.replace(last, last.number, {
-    rule: phrase(inLowestTerms ? 'rule.takeOutWholes' : 'rule.simplify'),
-    operation: 'simplify',
-    operands: [last.number],
-    pictogram: pieFor(rewriter, [last.number]),
-  }).number.plain;
+  private reduceBinary(node: BinaryNode, context: NodeContext): SumNode {
+    const { operator, left: a, right: b } = node;
+    const order = orderRule(operator, context);
+    if (operator === 'multiply' && a.kind === 'number' && b.kind === 'number') {
+      const [percent, whole] = a.number.percent ? [a.number, b.number] : [b.number, a.number];
+      if (percent.percent && !whole.percent) return this.asShare([percent, whole], node, order);
+    }
+    const resolved = isPercent(a) || isPercent(b) ? this.resolvePercents(node) : node;
+    const { left, right } = resolved;
+    if (right.kind !== 'number') return resolved;
+    if (operator === 'divide' && right.number.value.numerator === 0n) {
+      refuse('sum.zeroDivisor', this.textRangeOf(right));
+    }
+    if (left.kind !== 'number') return resolved;
+    const textRange = this.textRangeOf(resolved);
+    const result =
+      operator === 'power'
+        ? raiseToPower(left.number, right.number, textRange)
+        : applyOperator(operator, left.number, right.number, textRange);
+    const operands = [left.number, right.number];
+    return this.replace(resolved, result, {
+      rule: phrase(order ?? this.operationRule(operator, operands)),
+      operation: operator,
+      operands,
+      pictogram: this.pieFor(operands),
+    });
+  }
+
+  /** After + or −, a percentage is a share of what went before. Elsewhere it is hundredths. */
+  private resolvePercents(node: BinaryNode): BinaryNode {
+    const { operator, left, right } = node;
+    if (!isAdditive(node) || right.kind !== 'number' || !right.number.percent) {
+      return binaryNode(operator, this.asHundredths(left), this.asHundredths(right));
+    }
+    if (left.kind !== 'number' || left.number.percent) return node;
+    return binaryNode(operator, left, this.asShare([right.number, left.number], right, null));
+  }
+
+  /** Works out a percentage of an amount, in place of `part`. */
+  private asShare([percent, whole]: Operands, part: SumNode, order: KeyTaking | null): NumberNode {
+    const result = applyOperator('multiply', percent, whole, this.textRangeOf(part));
+    const share = writeNumber(result, this.inFractions).plain;
+    const values = { percent: percent.plain, whole: whole.plain, share };
+    return this.replace(part, result, {
+      rule: order ? phrase(order) : phrase('rule.share', values),
+      operation: 'percentOf',
+      operands: [percent, whole],
+      pictogram: squareFor(percent),
+      ruleGivesResult: !order,
+    });
+  }
+
+  private operationRule(operator: BinaryNode['operator'], operands: Operands): KeyTaking {
+    if (operator === 'power') return 'rule.power';
+    if (this.inFractions && operands.every(({ fraction }) => fraction)) {
+      return `rule.fractions.${operator}`;
+    }
+    return this.steps.length === 0 ? `rule.only.${operator}` : `rule.last.${operator}`;
+  }
+
+  private pieFor(operands: Operands): Pictogram {
+    return this.inFractions && operands.some(fitsPie) ? 'pie' : 'none';
+  }
 }

@@ -14,7 +14,7 @@ export class SumRewriter {
 
   constructor(
     public text: string,
-    private readonly tokens: readonly Token[],
+    readonly tokens: readonly Token[],
     readonly inFractions: boolean
   ) {
     this.pieces = tokens.map((token) => token.text);

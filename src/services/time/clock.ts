@@ -48,9 +48,9 @@ export function draggedTo(minutes: number, hand: Hand, angle: number): number {
   return wrapped(minutes + Math.round((turned * TURN[hand]) / 360 / notch) * notch, DAY);
 }
 
-export type DayPart = 'midnight' | 'noon' | 'night' | 'morning' | 'afternoon' | 'evening';
+type DayPart = 'midnight' | 'noon' | 'night' | 'morning' | 'afternoon' | 'evening';
 
-export function dayPartOf(minutes: number): DayPart {
+function dayPartOf(minutes: number): DayPart {
   if (minutes === 0) return 'midnight';
   if (minutes === HALF_DAY) return 'noon';
   const [hour] = hoursAndMinutes(minutes);
@@ -59,12 +59,14 @@ export function dayPartOf(minutes: number): DayPart {
   return hour < 17 ? 'afternoon' : 'evening';
 }
 
-/** "5:42 in the evening", "noon". */
-export function dayPartPhrase(minutes: number): Phrase {
+export function dialText(minutes: number): string {
   const [hour, minute] = hoursAndMinutes(minutes);
-  const time = { text: `${dialHour(hour)}:${twoDigits(minute)}` };
-  return phrase(`time.dayPart.${dayPartOf(minutes)}`, { time });
+  return `${dialHour(hour)}:${twoDigits(minute)}`;
 }
+
+/** "5:42 in the evening", "noon". */
+export const dayPartPhrase = (minutes: number, text: string = dialText(minutes)): Phrase =>
+  phrase(`time.dayPart.${dayPartOf(minutes)}`, { time: { text } });
 
 export const totalMinutes = (durations: readonly number[]): number =>
   durations.reduce((a, b) => a + b, 0);

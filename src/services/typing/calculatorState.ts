@@ -6,13 +6,13 @@ import {
   isPlainNumber,
   LIMITS,
   parseNumber,
+  refused,
   roundForDisplay,
   unsigned,
 } from '@/services/numbers';
 import { explainSum } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
 import type { Explained, Refused } from '@/types/outcome';
-import { type KeyTaking, phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 import type { Separator } from '@/types/settings';
 
@@ -48,28 +48,18 @@ export const questionOf = ({ text, carried }: Draft): SumQuestion =>
   carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
 
 /** Applies an edit, or keeps everything and says why not. */
-function applyEdit(calculator: CalculatorState, edit: () => Draft): CalculatorState {
+function applyEdit(state: CalculatorState, edit: () => Draft): CalculatorState {
   const draft = catchRefusal(edit);
-  if ('refusal' in draft) return { ...calculator, message: draft };
-  if (draft.text === calculator.draft.text && !calculator.answer)
-    return { ...calculator, draft, message: null };
-  const past = [
-    ...calculator.past.slice(1 - UNDO_DEPTH),
-    { draft: calculator.draft, answered: !!calculator.answer },
-  ];
+  if ('refusal' in draft) return { ...state, message: draft };
+  if (draft.text === state.draft.text && !state.answer) return { ...state, draft, message: null };
+  const before = { draft: state.draft, answered: !!state.answer };
+  const past = [...state.past, before].slice(-UNDO_DEPTH);
   return { draft, answer: null, message: null, past };
 }
 
-const withHint = (calculator: CalculatorState, key: KeyTaking): CalculatorState => ({
-  ...calculator,
-  message: { ok: false, refusal: phrase(key), mends: [] },
-});
-
-function withAnswer(calculator: CalculatorState): CalculatorState {
-  const outcome = explainSum(questionOf(calculator.draft));
-  return outcome.ok
-    ? { ...calculator, answer: outcome, message: null }
-    : { ...calculator, message: outcome };
+function withAnswer(state: CalculatorState): CalculatorState {
+  const outcome = explainSum(questionOf(state.draft));
+  return outcome.ok ? { ...state, answer: outcome, message: null } : { ...state, message: outcome };
 }
 
 function continueFromAnswer({ result, inFractions }: Explained): Draft {
@@ -84,92 +74,87 @@ function continueFromAnswer({ result, inFractions }: Explained): Draft {
  * that holds a "?" (`3+?`), and after a lone number, which may be the start of `5=3+?`.
  * Pressed again after that number, it takes the sign back and works the number out: 2/4 gives ½.
  */
-function applyEquals(calculator: CalculatorState): CalculatorState {
-  if (calculator.answer) return { ...calculator, message: null };
-  const { text, carried } = calculator.draft;
+function applyEquals(state: CalculatorState): CalculatorState {
+  if (state.answer) return { ...state, message: null };
+  const { text, carried } = state.draft;
   const lone = isPlainNumber(text);
   if (!text.includes('=') && (lone || /\?(.*[\d.)%])?$/.test(text))) {
-    const next = applyEdit(calculator, () => inserted(draftOf(text, carried), '='));
-    return next.message
-      ? next
-      : withHint(next, lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
+    const next = applyEdit(state, () => inserted(draftOf(text, carried), '='));
+    const hint = refused(lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
+    return { ...next, message: next.message ?? hint };
   }
   const number = text.slice(0, -1);
   const loneTwice = text.endsWith('=') && isPlainNumber(number);
-  return withAnswer(loneTwice ? { ...calculator, draft: draftOf(number, carried) } : calculator);
+  return withAnswer(loneTwice ? { ...state, draft: draftOf(number, carried) } : state);
 }
 
-function applyUndo(calculator: CalculatorState): CalculatorState {
-  const last = calculator.past[calculator.past.length - 1];
-  if (!last) return { ...calculator, message: null };
-  const restored = { ...BLANK_CALCULATOR, draft: last.draft, past: calculator.past.slice(0, -1) };
+function applyUndo(state: CalculatorState): CalculatorState {
+  const last = state.past[state.past.length - 1];
+  if (!last) return { ...state, message: null };
+  const restored = { ...BLANK_CALCULATOR, draft: last.draft, past: state.past.slice(0, -1) };
   return last.answered ? withAnswer(restored) : restored;
 }
 
 export function applyKey(
-  calculator: CalculatorState,
+  state: CalculatorState,
   key: KeyName,
   simpleKeypad: boolean
 ): CalculatorState {
-  const { draft, answer } = calculator;
+  const { draft, answer } = state;
   switch (key) {
     case 'equals':
-      return applyEquals(calculator);
+      return applyEquals(state);
     case 'undo':
-      return applyUndo(calculator);
+      return applyUndo(state);
     case 'clear':
-      return applyEdit(calculator, () => BLANK_CALCULATOR.draft);
+      return applyEdit(state, () => BLANK_CALCULATOR.draft);
     case 'delete':
-      return applyEdit(calculator, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
+      return applyEdit(state, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
   }
   const character = isDigit(key) ? key : KEY_SIGNS[key];
   const carriesOn = isOperator(character) || key === 'percent' || key === 'fraction';
   const afterAnswer = answer && (carriesOn ? continueFromAnswer(answer) : BLANK_CALCULATOR.draft);
   const start = afterAnswer ?? draft;
-  return applyEdit(calculator, () =>
+  return applyEdit(state, () =>
     isOperator(character)
       ? withOperator(start, character, simpleKeypad)
       : withCharacter(start, character)
   );
 }
 
-export const applyCursorMove = (calculator: CalculatorState, cursor: number): CalculatorState => ({
-  ...calculator,
-  draft: withCursor(calculator.draft, cursor),
+export const applyCursorMove = (state: CalculatorState, cursor: number): CalculatorState => ({
+  ...state,
+  draft: withCursor(state.draft, cursor),
   answer: null,
 });
 
-export const applyMend = (
-  calculator: CalculatorState,
-  { text, carried }: SumQuestion
-): CalculatorState => applyEdit(calculator, () => draftOf(text, carried));
+export const applyMend = (state: CalculatorState, mend: SumQuestion): CalculatorState =>
+  applyEdit(state, () => draftOf(mend.text, mend.carried));
 
 export function applyPaste(
-  calculator: CalculatorState,
+  state: CalculatorState,
   pasted: string,
   separator: Separator
 ): CalculatorState {
   const put = (text: string): CalculatorState =>
-    applyEdit(calculator, () =>
-      inserted(calculator.answer ? BLANK_CALCULATOR.draft : calculator.draft, text)
-    );
+    applyEdit(state, () => inserted(state.answer ? BLANK_CALCULATOR.draft : state.draft, text));
   const parsed = parseTypedSum(pasted, separator);
   if (parsed.ok) return put(parsed.value);
   const mends = parsed.mends
     .map(put)
     .filter((next) => !next.message)
     .map((next) => questionOf(next.draft));
-  return { ...calculator, message: { ...parsed, mends } };
+  return { ...state, message: { ...parsed, mends } };
 }
 
 /** A number from another screen joins a sum that is waiting for one, or else starts a new sum. */
-export function insertAnswer(calculator: CalculatorState, answer: Explained): CalculatorState {
+export function insertAnswer(state: CalculatorState, answer: Explained): CalculatorState {
   const sent = continueFromAnswer(answer);
-  const { text, carried } = calculator.draft;
-  const joins = !calculator.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
+  const { text, carried } = state.draft;
+  const joins = !state.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
   if (joins && fits)
-    return applyEdit(calculator, () => draftOf(text + sent.text, carried ?? sent.carried));
-  const next = applyEdit(calculator, () => sent);
-  return calculator.answer || text === '' ? next : withHint(next, 'typing.undoRestores');
+    return applyEdit(state, () => draftOf(text + sent.text, carried ?? sent.carried));
+  const next = applyEdit(state, () => sent);
+  return state.answer || text === '' ? next : { ...next, message: refused('typing.undoRestores') };
 }

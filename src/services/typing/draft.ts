@@ -30,13 +30,13 @@ function checkLimits(next: Draft, textRange: Token | undefined): void {
   for (const token of tokens) {
     depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
     if (depth > LIMITS.bracketDepth) {
-      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), { textRange });
+      refuse(phrase('sum.tooDeep', { most: LIMITS.bracketDepth }), textRange);
     }
     if (token.kind !== 'number' || token === earlier) continue;
     const fault = faultInFigures(token.text);
-    if (fault) refuse(fault, { textRange });
+    if (fault) refuse(fault, textRange);
     if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
-      refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), { textRange });
+      refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), textRange);
     }
   }
 }
@@ -47,11 +47,9 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   const front = text.slice(0, cursor - over) + put;
   const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
   if (draft.carried && !previousAnswerIn(next))
-    refuse(phrase('typing.carriedWhole'), { textRange: previousAnswerIn(draft) });
-  checkLimits(
-    next,
-    tokenise(text).find(({ start, end }) => start < cursor && cursor <= end)
-  );
+    refuse('typing.carriedWhole', previousAnswerIn(draft));
+  const atCursor = tokenise(text).find(({ start, end }) => start < cursor && cursor <= end);
+  checkLimits(next, atCursor);
   return next;
 }
 
@@ -83,7 +81,7 @@ export function withOperator(draft: Draft, operator: string, simple: boolean): D
 export function withCharacter(draft: Draft, character: string): Draft {
   const front = draft.text.slice(0, draft.cursor);
   if (character === '.' && !/[\d.]$/.test(front)) return inserted(draft, '0.');
-  if (character === '|' && !/[\d?)]$/.test(front)) refuse(phrase('typing.topFirst'));
+  if (character === '|' && !/[\d?)]$/.test(front)) refuse('typing.topFirst');
   if (character === '%' && !/[\d.?]$/.test(front))
     refuse(phrase('sum.numberBefore', { sign: '%' }));
   const afterLoneZero = isDigit(character) && /(^|[^\d.])0$/.test(front);

@@ -1,5 +1,5 @@
 /** A sum copied from a worksheet, a message or a web page, turned into plain form. */
-import { LIMITS, parseTypedNumber, tidyTyping } from '@/services/numbers';
+import { LIMITS, parseTypedNumber, refused, tidyTyping } from '@/services/numbers';
 import type { ParseResult, Refusal } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
@@ -38,7 +38,6 @@ function withPlainSigns(pasted: string): string {
 }
 
 export function parseTypedSum(pasted: string, separator: Separator): ParseResult<string> {
-  const refused = (refusal: Refusal): ParseResult<string> => ({ ok: false, refusal, mends: [] });
   if (pasted.length > LONGEST_PASTE) {
     return refused(phrase('sum.tooLong', { most: LIMITS.sumLength }));
   }
@@ -53,17 +52,15 @@ export function parseTypedSum(pasted: string, separator: Separator): ParseResult
       if (!number.ok) ambiguity ??= number.refusal;
       readings = number.ok ? [number.value] : number.mends;
     } else if (part.includes('¶')) {
-      return refused(phrase('typing.separateNumbers'));
+      return refused('typing.separateNumbers');
     } else {
       const strange = /[^-+*/^()?=% ]{1,12}/u.exec(part);
       if (strange) return refused(phrase('sum.strange', { sign: { text: strange[0] } }));
     }
     if (/\d$/.test(versions[0]) && /^\d/.test(readings[0]))
-      return refused(phrase('typing.separateNumbers'));
+      return refused('typing.separateNumbers');
     versions = versions.map((text, version) => text + (readings[version] ?? readings[0]));
   }
-  if (versions[0] === '') return refused(phrase('typing.nothingToPaste'));
-  return ambiguity
-    ? { ok: false, refusal: ambiguity, mends: versions }
-    : { ok: true, value: versions[0] };
+  if (versions[0] === '') return refused('typing.nothingToPaste');
+  return ambiguity ? refused(ambiguity, versions) : { ok: true, value: versions[0] };
 }

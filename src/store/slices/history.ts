@@ -1,11 +1,9 @@
 /** Past questions, newest first. */
-import type { StateCreator } from 'zustand';
-
 import type { Question } from '@/services/questions';
 import type { HistoryEntry } from '@/store/savedData';
 import type { Explained } from '@/types/outcome';
 
-import type { SavedDataSlice } from './savedData';
+import type { SliceCreator } from './savedData';
 
 const MOST_ENTRIES = 500;
 /** Keeps a full history under the 1 MB that every Android phone can read back. */
@@ -35,24 +33,14 @@ export function createHistoryEntry(
     result: answer.result,
     steps: [],
   };
-  const steps = answer.steps.map(
-    ({ index, before, highlightStart, highlightEnd, ruleKey, after, pictogram }) => ({
-      index,
-      before,
-      highlightStart,
-      highlightEnd,
-      ruleKey,
-      after,
-      pictogram,
-    })
-  );
+  const steps = answer.steps.map((step) => {
+    const { index, before, highlightStart, highlightEnd, ruleKey, after, pictogram } = step;
+    return { index, before, highlightStart, highlightEnd, ruleKey, after, pictogram };
+  });
   return [{ ...bare, steps }, bare].find(fits) ?? { ...bare, inputText: '' };
 }
 
-export const createHistorySlice: StateCreator<SavedDataSlice, [], [], HistorySlice> = (
-  _set,
-  get
-) => {
+export const createHistorySlice: SliceCreator<HistorySlice> = (_set, get) => {
   const keepNewest = (entries: readonly HistoryEntry[]): void =>
     get().updateAndSave({ history: entries.slice(0, MOST_ENTRIES) });
   return {

@@ -1,11 +1,10 @@
 /** Changes to the settings, key words and presets. */
-import type { StateCreator } from 'zustand';
-
 import { LANGUAGES } from '@/services/words';
-import type { Settings, WordedKey } from '@/types/settings';
+import type { PercentPreset, Settings, TaxPreset, WordedKey } from '@/types/settings';
 
-import { DEFAULT_LISTS, defaultSettings } from '../defaults';
-import type { SavedDataSlice } from './savedData';
+import { settingsFrom } from '../parseSavedData';
+import { DEFAULT_LISTS } from '../savedData';
+import type { SliceCreator } from './savedData';
 
 export type PresetList = 'taxPresets' | 'percentPresets';
 
@@ -23,10 +22,7 @@ export interface PreferencesSlice {
   resetSettings(): void;
 }
 
-export const createPreferencesSlice: StateCreator<SavedDataSlice, [], [], PreferencesSlice> = (
-  _set,
-  get
-) => ({
+export const createPreferencesSlice: SliceCreator<PreferencesSlice> = (_set, get) => ({
   updateSettings(change) {
     const next = { ...get().settings, ...change };
     if (change.decimalSeparator) next.separatorChosen = true;
@@ -40,32 +36,13 @@ export const createPreferencesSlice: StateCreator<SavedDataSlice, [], [], Prefer
     get().updateAndSave({ keyLabels: [...others, { key, label, language }] });
   },
   savePresets(list, presets) {
-    get().updateAndSave(
+    const saved = presets.map(({ id, name, rate }, sortOrder): TaxPreset | PercentPreset =>
       list === 'taxPresets'
-        ? {
-            taxPresets: presets.map(({ id, name, rate }, sortOrder) => ({
-              id,
-              name,
-              ratePercent: rate,
-              sortOrder,
-            })),
-          }
-        : {
-            percentPresets: presets.map(({ id, rate }, sortOrder) => ({
-              id,
-              value: rate,
-              sortOrder,
-            })),
-          }
+        ? { id, name, ratePercent: rate, sortOrder }
+        : { id, value: rate, sortOrder }
     );
+    get().updateAndSave({ [list]: saved });
   },
-  resetSettings() {
-    const { keyLabels, taxPresets, percentPresets } = DEFAULT_LISTS;
-    get().overwrite({
-      settings: { ...defaultSettings(), onboarded: true },
-      keyLabels,
-      taxPresets,
-      percentPresets,
-    });
-  },
+  resetSettings: () =>
+    get().overwrite({ ...DEFAULT_LISTS, settings: settingsFrom({ onboarded: true }) }),
 });

@@ -1,11 +1,11 @@
-/** The data that is kept on the device. Every change to it goes through `keep`. */
+/** The data that is kept on the device. Every change to it goes through `updateAndSave`. */
 import type { StateCreator } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/storage';
-import type { SavedData, SavedKey } from '@/store/savedData';
 
-import { DEFAULT_LISTS, defaultSettings } from '../defaults';
-import { SAVED_KEYS, StorageWriter } from '../storageWriter';
+import { SAVED_KEYS, settingsFrom } from '../parseSavedData';
+import { DEFAULT_LISTS, type SavedData, type SavedKey } from '../savedData';
+import { StorageWriter } from '../storageWriter';
 import type { ShellSlice } from './shell';
 
 export interface SavedDataSlice extends SavedData {
@@ -13,25 +13,28 @@ export interface SavedDataSlice extends SavedData {
   /** Reads one key, or all of them. */
   load(key?: string | null): Promise<void>;
   updateAndSave(change: Partial<SavedData>): void;
-  /** As `keep`, and also over data that could not be read. Only for what the user confirmed. */
+  /** Saves even over data that could not be read. Only for what the user confirmed. */
   overwrite(change: Partial<SavedData>): void;
 }
 
+/** Makes a slice that can reach the saved data and show a notice. */
+export type SliceCreator<Slice> = StateCreator<SavedDataSlice & ShellSlice, [], [], Slice>;
+
 export const createSavedDataSlice =
-  (storage: KeyValueStorage): StateCreator<SavedDataSlice & ShellSlice, [], [], SavedDataSlice> =>
+  (storage: KeyValueStorage): SliceCreator<SavedDataSlice> =>
   (set, get) => {
     const writer = new StorageWriter(storage);
 
     return {
       ...DEFAULT_LISTS,
+      history: [],
       // Asking the device for its language is slow, and is not needed where one is saved.
-      settings: defaultSettings('en'),
+      settings: settingsFrom({ language: 'en' }),
       loaded: false,
       async load(only) {
         const found = await writer.read(SAVED_KEYS.filter((key) => !only || key === only));
         // If settings cannot be read this is no fresh install, so there is no welcome.
-        if (!get().loaded && !found.settings)
-          set({ settings: { ...defaultSettings(), onboarded: true } });
+        if (!get().loaded && !found.settings) set({ settings: settingsFrom({ onboarded: true }) });
         set({ ...found, loaded: true });
       },
       updateAndSave(change) {

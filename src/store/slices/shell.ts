@@ -1,8 +1,8 @@
 /** What surrounds the screens: the open tab, a notice, and what screen readers are told. */
 import type { StateCreator } from 'zustand';
 
-import type { KeyTaking } from '@/types/phrase';
 import type { TabName } from '@/routes';
+import type { KeyTaking } from '@/types/phrase';
 
 export interface ShellSlice {
   readonly tab: TabName;

@@ -34,27 +34,20 @@ export const cheaper = defineQuestion({
     secondPrice: numberField('field.secondPrice'),
   },
   solve(values) {
-    const packs = (['first', 'second'] as const).map((name) => ({
-      name,
-      size: values[`${name}Size`].value,
-      price: moneyText(values[`${name}Price`].value),
-    }));
     // Grams and millilitres are easier to compare by the hundred.
-    const unit = packs.every(({ size }) => leadingPlace(size) >= 2) ? '100' : '1';
+    const sizes = [values.firstSize, values.secondSize];
+    const unit = sizes.every(({ value }) => leadingPlace(value) >= 2) ? '100' : '1';
 
     const recorder = moneyRecorder();
-    const [first, second] = packs.map(({ name, size, price }) => {
-      const forOne = recorder.calculate(
-        `ask.cheaper.${name}ForOne`,
-        price,
-        'divide',
-        exactText(size)
-      );
+    const [first, second] = (['first', 'second'] as const).map((name) => {
+      const size = exactText(values[`${name}Size`].value);
+      const price = moneyText(values[`${name}Price`].value);
+      const forOne = recorder.calculate(`ask.cheaper.${name}ForOne`, price, 'divide', size);
       const cost =
         unit === '1'
           ? forOne
           : recorder.calculate('ask.cheaper.forHundred', forOne, 'multiply', unit);
-      const offer = phrase('ask.cheaper.offer', { size: exactText(size), price });
+      const offer = phrase('ask.cheaper.offer', { size, price });
       return { name, offer, forOne: parseRational(forOne), cost: parseRational(cost) };
     });
 

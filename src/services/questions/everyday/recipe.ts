@@ -37,17 +37,13 @@ export const recipe = defineQuestion({
 
     const found = asAnswer(result, inFractions, null);
     const most = serves > eating ? serves : eating;
-    const bars = (
-      [
-        [serves, amount],
-        [eating, found],
-      ] as const
-    ).map(([people, needed]) => ({
-      label: phrase('ask.recipe.bar', { people: String(people), needed }),
+    const bars = [serves, eating].map((people, at) => ({
+      label: phrase('ask.recipe.bar', { people: String(people), needed: [amount, found][at] }),
       portions: equalPortions(people, most, 'first'),
     }));
     const each = asWorking(forOne, inFractions);
     const values = { amount, serves: String(serves), eating: String(eating), found, each };
+    const says = phrase('picture.bars', { bars: listOf(bars.map((bar) => bar.label)) });
     return {
       result,
       inFractions,
@@ -57,14 +53,7 @@ export const recipe = defineQuestion({
         found,
         headlines: [phrase('ask.recipe.answer', values)],
         notes: [phrase('ask.recipe.note')],
-        pictures: [
-          {
-            kind: 'bars',
-            bars,
-            captions: [phrase('ask.recipe.each', values)],
-            says: phrase('picture.bars', { bars: listOf(bars.map((bar) => bar.label)) }),
-          },
-        ],
+        pictures: [{ kind: 'bars', bars, captions: [phrase('ask.recipe.each', values)], says }],
         value: { kind: 'measure', number: result },
       },
     };

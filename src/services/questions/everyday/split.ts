@@ -48,6 +48,10 @@ export const split = defineQuestion({
 
     const even = payers.length === 1;
     const values = { total, people, share };
+    const portions = payers.flatMap((group) => equalPortions(group.count, count, group.fill));
+    const bars = [{ label: phrase('ask.split.bill', values), portions }];
+    const legend = payers.map(({ count, share, fill }) => ({ fill, title: `${count}*${share}` }));
+    const says = phrase('picture.cutBar', { whole: total, parts: people });
     return {
       result: exactText(parseRational(exact)),
       steps: recorder.steps,
@@ -56,22 +60,7 @@ export const split = defineQuestion({
         found: even ? share : phrase('ask.split.either', { share, larger: payers[0].share }),
         headlines: even ? [phrase('ask.split.eachPays', values)] : payers.map(paying),
         notes: [phrase('ask.split.note', values)],
-        pictures: [
-          {
-            kind: 'bars',
-            bars: [
-              {
-                label: phrase('ask.split.bill', values),
-                portions: payers.flatMap((group) => equalPortions(group.count, count, group.fill)),
-              },
-            ],
-            legend: payers.map((group) => ({
-              fill: group.fill,
-              title: `${group.count}*${group.share}`,
-            })),
-            says: phrase('picture.cutBar', { whole: total, parts: people }),
-          },
-        ],
+        pictures: [{ kind: 'bars', bars, legend, says }],
         value: { kind: 'money', number: share },
       },
     };

@@ -2,42 +2,41 @@
 import { numberField, percentField, RATE_FIELDS } from '@/services/forms';
 import { asDecimal, compare, squareOf, StepRecorder } from '@/services/numbers';
 import { type KeyTaking, phrase } from '@/types/phrase';
-import type { Picture } from '@/types/pictures';
+import type { LegendRow, Picture } from '@/types/pictures';
 
 import { defineQuestion, type Solution } from '../defineQuestion';
 import { recordShare } from './share';
 
-/** The numbers of the answer's sentence, as they are shown. */
-type Shown = Readonly<Record<'percent' | 'part' | 'whole', string>>;
+/** The numbers of the answer's sentence, in plain form. */
+type Numbers = Readonly<Record<'percent' | 'part' | 'whole', string>>;
 
-function partPictures(exactPercent: string, values: Shown): Picture[] {
+function partPictures(exactPercent: string, values: Numbers): Picture[] {
   const square = squareOf(exactPercent, values.percent);
   if (!square) return [];
-  return [
-    {
-      ...square,
-      legend: [{ fill: 'first', title: phrase('percent.partIs', values) }],
-      captions: [phrase('percent.squareIs', values)],
-    },
-  ];
+  const legend: LegendRow[] = [{ fill: 'first', title: phrase('percent.partIs', values) }];
+  return [{ ...square, legend, captions: [phrase('percent.squareIs', values)] }];
 }
 
+/** The question that finds each of the three numbers. */
+const MODES = { part: 'of', percent: 'whatPercent', whole: 'findWhole' } as const;
+
+/** `exact` holds the two numbers that were given and the one that was found. */
 function partAnswer(
-  asked: KeyTaking<keyof Shown>,
-  recorder: StepRecorder,
-  result: string,
-  exactPercent: string,
-  values: Shown,
-  found: 'percent' | 'part' | 'whole'
+  found: keyof Numbers,
+  exact: Numbers,
+  { steps }: StepRecorder,
+  places: number | null
 ): Solution {
+  const result = exact[found];
+  const values = { ...exact, [found]: asDecimal(result, places) };
   return {
     result,
-    steps: recorder.steps,
+    steps,
     summary: {
-      asked: phrase(asked, values),
+      asked: phrase(`ask.${MODES[found]}.asked`, values),
       found: values[found],
       headlines: [phrase(`percent.found.${found}`, values)],
-      pictures: partPictures(exactPercent, values),
+      pictures: partPictures(exact.percent, values),
       value: { kind: found === 'percent' ? 'percent' : 'number', number: result },
     },
   };
@@ -49,13 +48,9 @@ export const percentOf = defineQuestion({
   fields: { percent: RATE_FIELDS.percentPresets, whole: numberField('field.ofNumber') },
   solve({ percent, whole }, { places }) {
     const recorder = new StepRecorder();
-    const result = recordShare(recorder, percent.value, whole.text);
-    const values = {
-      percent: `${percent.text}%`,
-      whole: whole.text,
-      part: asDecimal(result, places),
-    };
-    return partAnswer('ask.of.asked', recorder, result, values.percent, values, 'part');
+    const part = recordShare(recorder, percent.value, whole.text);
+    const exact = { percent: `${percent.text}%`, part, whole: whole.text };
+    return partAnswer('part', exact, recorder, places);
   },
 });
 
@@ -77,9 +72,8 @@ export const whatPercent = defineQuestion({
   fields: { part: PART_FIELD, whole: numberField('field.whole', { zero: 'percent.zeroWhole' }) },
   solve({ part, whole }, { places }) {
     const recorder = new StepRecorder();
-    const result = recordAsPercent(recorder, 'percent.partByWhole', part.text, whole.text);
-    const values = { percent: asDecimal(result, places), part: part.text, whole: whole.text };
-    return partAnswer('ask.whatPercent.asked', recorder, result, result, values, 'percent');
+    const percent = recordAsPercent(recorder, 'percent.partByWhole', part.text, whole.text);
+    return partAnswer('percent', { percent, part: part.text, whole: whole.text }, recorder, places);
   },
 });
 
@@ -94,13 +88,9 @@ export const findWhole = defineQuestion({
     const recorder = new StepRecorder();
     const findOne = phrase('percent.findEasy', { easy: '1%', parts: percent.text });
     const one = recorder.calculate(findOne, part.text, 'divide', percent.text);
-    const result = recorder.calculate('percent.wholeIsHundred', one, 'multiply', '100');
-    const values = {
-      percent: `${percent.text}%`,
-      part: part.text,
-      whole: asDecimal(result, places),
-    };
-    return partAnswer('ask.findWhole.asked', recorder, result, values.percent, values, 'whole');
+    const whole = recorder.calculate('percent.wholeIsHundred', one, 'multiply', '100');
+    const exact = { percent: `${percent.text}%`, part: part.text, whole };
+    return partAnswer('whole', exact, recorder, places);
   },
 });
 

@@ -20,9 +20,14 @@ import {
 } from '@/services/numbers';
 import type { AnswerSummary } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
-import type { LegendRow, Picture } from '@/types/pictures';
+import type { Fill, LegendRow, Picture, Portion } from '@/types/pictures';
 
-import { type CheckedValues, defineQuestion, type Solution } from '../defineQuestion';
+import {
+  type CheckedValues,
+  defineQuestion,
+  type ModeOptions,
+  type Solution,
+} from '../defineQuestion';
 import { recordShare } from './share';
 
 type Mode = 'percentOff' | 'percentOn' | 'addTax' | 'removeTax';
@@ -39,12 +44,8 @@ const TAX_FIELDS = {
 function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: Rational): string {
   if (mode !== 'removeTax') {
     const share = recordShare(recorder, rate, amount);
-    return recorder.calculate(
-      `ask.${mode}.apply`,
-      amount,
-      mode === 'percentOff' ? 'subtract' : 'add',
-      share
-    );
+    const operator = mode === 'percentOff' ? 'subtract' : 'add';
+    return recorder.calculate(`ask.${mode}.apply`, amount, operator, share);
   }
   const whole = `${exactText(plus(HUNDRED, rate))}%`;
   recorder.record('percent.priceAndTax', `100%+${exactText(rate)}%`, whole);
@@ -55,42 +56,24 @@ function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: R
   return recorder.calculate('ask.removeTax.apply', amount, 'divide', factor);
 }
 
-const legendRow = (
-  fill: LegendRow['fill'],
-  key: KeyTaking,
-  percent: string,
-  part: string
-): LegendRow => ({
-  fill,
-  title: phrase(key),
-  detail: phrase('percent.partIs', { percent, part }),
-});
+function legendRow(fill: Fill, key: KeyTaking, percent: string, part: string): LegendRow {
+  return { fill, title: phrase(key), detail: phrase('percent.partIs', { percent, part }) };
+}
 
-function pricePictures(
-  mode: Mode,
-  rate: Rational,
-  { percent, amount, answer, gap }: Shown
-): Picture[] {
+function pricePictures(mode: Mode, rate: Rational, values: Shown): Picture[] {
+  const { percent, amount, answer, gap } = values;
   const square = squareOf(percent);
   if (!square) return [];
-  const [{ share }] = square.portions;
+  const gapPortion: Portion = { ...square.portions[0], fill: 'second' };
   const gapRow = legendRow('second', `ask.${mode}.gap`, percent, gap);
   if (mode === 'percentOff') {
     const kept = `${exactText(minus(HUNDRED, rate))}%`;
-    return [
-      {
-        ...square,
-        portions: [
-          { share: 1 - share, fill: 'first' },
-          { share, fill: 'second' },
-        ],
-        legend: [legendRow('first', 'ask.percentOff.kept', kept, answer), gapRow],
-      },
-    ];
+    const portions: Portion[] = [{ share: 1 - gapPortion.share, fill: 'first' }, gapPortion];
+    const legend = [legendRow('first', 'ask.percentOff.kept', kept, answer), gapRow];
+    return [{ ...square, portions, legend }];
   }
-  const whole = mode === 'removeTax' ? answer : amount;
-  const captions = [phrase('percent.squareIs', { whole })];
-  return [{ ...square, portions: [{ share, fill: 'second' }], legend: [gapRow], captions }];
+  const captions = [phrase('percent.squareIs', { whole: mode === 'removeTax' ? answer : amount })];
+  return [{ ...square, portions: [gapPortion], legend: [gapRow], captions }];
 }
 
 function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 'receipt'> {
@@ -108,9 +91,8 @@ function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 're
 }
 
 function changePrice(
-  mode: Mode,
   fields: CheckedValues<typeof TAX_FIELDS>,
-  fixed: number | null
+  { mode, places: fixed }: ModeOptions<Mode>
 ): Solution {
   const places = fixed ?? CENT_PLACES;
   const [given, rate] = [fields.amount.value, fields.rate.value];
@@ -155,26 +137,17 @@ export const percentOff = defineQuestion({
     amount: PRICE_FIELD,
     rate: percentField('field.percentOff', { most: [100, 'percent.tooMuchOff'] }),
   },
-  solve: (values, { places }) => changePrice('percentOff', values, places),
+  solve: changePrice,
 });
 
 export const percentOn = defineQuestion({
   mode: 'percentOn',
   topic: 'percent',
   fields: { amount: PRICE_FIELD, rate: percentField('field.percentOn') },
-  solve: (values, { places }) => changePrice('percentOn', values, places),
+  solve: changePrice,
 });
 
-export const addTax = defineQuestion({
-  mode: 'addTax',
-  topic: 'tax',
-  fields: TAX_FIELDS,
-  solve: (values, { places }) => changePrice('addTax', values, places),
-});
+const TAX_QUESTION = { topic: 'tax', fields: TAX_FIELDS, solve: changePrice } as const;
 
-export const removeTax = defineQuestion({
-  mode: 'removeTax',
-  topic: 'tax',
-  fields: TAX_FIELDS,
-  solve: (values, { places }) => changePrice('removeTax', values, places),
-});
+export const addTax = defineQuestion({ mode: 'addTax', ...TAX_QUESTION });
+export const removeTax = defineQuestion({ mode: 'removeTax', ...TAX_QUESTION });

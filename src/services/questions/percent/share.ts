@@ -10,12 +10,8 @@ export function recordShare(recorder: StepRecorder, rate: Rational, whole: strin
   const inReach = isWhole(rate) && rate.numerator > 0n && rate.numerator < 100n;
   const easy = inReach ? EASY.find((part) => rate.numerator % part === 0n) : undefined;
   if (!easy) {
-    return recorder.calculate(
-      phrase('percent.findShare', { percent, whole }),
-      percent,
-      'multiply',
-      whole
-    );
+    const rule = phrase('percent.findShare', { percent, whole });
+    return recorder.calculate(rule, percent, 'multiply', whole);
   }
   const parts = String(100n / easy);
   const count = String(rate.numerator / easy);

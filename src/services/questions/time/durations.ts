@@ -1,26 +1,29 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a duration. */
 import { breakField, durationListField, switchField, timeField } from '@/services/forms';
 import { asDecimal, exactText, rational, StepRecorder } from '@/services/numbers';
-import { DAY, HALF_DAY, HOUR, hoursAndMinutes, timeText, totalMinutes } from '@/services/time';
+import { DAY, HALF_DAY, HOUR, timeText, totalMinutes } from '@/services/time';
 import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { defineQuestion, type Solution } from '../defineQuestion';
-import { atTime, clockOf, jumpPictures, recordJump, timeJumpsOf, timelineOf } from './timeJumps';
+import { atTime, clockOf, jumpPictures, recordJumps, timeJumpsOf, timelineOf } from './timeJumps';
 
 const lasting = (minutes: number): PhraseValue => ({ minutes });
-const added = (durations: readonly number[]): PhraseValue => ({
-  list: durations.map(lasting),
-  joiner: '+',
-});
+const inMinutes = (number: number): PhraseValue => phrase('time.short.minutes', { number });
+const added = (list: PhraseValue[]): PhraseValue => ({ list, joiner: '+' });
 
-function recordTotal(recorder: StepRecorder, rule: KeyTaking, all: readonly number[]): void {
+/** Adds durations up, as a step if there is more than one. */
+function recordTotal(
+  recorder: StepRecorder,
+  rule: KeyTaking,
+  all: readonly number[],
+  shown: typeof lasting = lasting
+): number {
   const durations = all.filter((duration) => duration > 0);
-  if (durations.length < 2) return;
   const total = totalMinutes(durations);
-  recorder.record(rule, durations.join('+'), String(total), {
-    line: phrase('time.makes', { parts: added(durations), result: lasting(total) }),
-  });
+  const line = phrase('time.makes', { parts: added(durations.map(shown)), result: shown(total) });
+  if (durations.length > 1) recorder.record(rule, durations.join('+'), String(total), { line });
+  return total;
 }
 
 function durationAnswer(
@@ -30,7 +33,7 @@ function durationAnswer(
   pictures: Picture[]
 ): Solution {
   const hours = exactText(rational(BigInt(minutes), BigInt(HOUR)));
-  const values = { hours: asDecimal(hours) };
+  const shown = asDecimal(hours);
   return {
     result: String(minutes),
     steps: recorder.steps,
@@ -38,7 +41,7 @@ function durationAnswer(
       asked,
       found: lasting(minutes),
       headlines: [lasting(minutes)],
-      notes: [phrase('time.decimalHours', { ...values, count: values.hours === '1' ? 1 : 2 })],
+      notes: [phrase('time.decimalHours', { hours: shown, count: shown === '1' ? 1 : 2 })],
       pictures,
       value: { kind: 'duration', minutes, number: hours },
     },
@@ -76,31 +79,15 @@ export const difference = defineQuestion({
     if (rest > span)
       return { refusal: phrase('time.breakTooLong', { span: lasting(span) }), field: 'breakMin' };
 
-    const recorder = new StepRecorder();
     const jumps = timeJumpsOf(start, span, 1);
-    for (const jump of jumps) {
-      recordJump(
-        recorder,
-        `time.difference.${jump.name}`,
-        jump,
-        phrase('time.difference.line', {
-          from: atTime(jump.from),
-          to: atTime(jump.to),
-          result: lasting(jump.minutes),
-        })
-      );
-    }
-    recordTotal(
-      recorder,
-      'rule.addJumps',
-      jumps.map((jump) => jump.minutes)
+    const recorder = recordJumps('difference', jumps, ({ from, to, minutes }) =>
+      phrase('time.difference.line', { from: atTime(from), to: atTime(to), result: { minutes } })
     );
+    const sizes = jumps.map((jump) => jump.minutes);
+    recordTotal(recorder, 'rule.addJumps', sizes);
 
     const times = { from: atTime(start), to: atTime(end) };
-    let asked: PhraseValue = phrase(
-      nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked',
-      times
-    );
+    let asked = phrase(nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked', times);
     if (rest > 0) {
       const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
       recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
@@ -112,46 +99,25 @@ export const difference = defineQuestion({
   },
 });
 
-/** Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step. */
-function recordMinutes(recorder: StepRecorder, all: readonly number[]): void {
-  const bare = (minutes: number): PhraseValue =>
-    phrase('time.short.minutes', { number: String(minutes) });
-  const durations = all.filter((duration) => duration > 0);
-  const total = totalMinutes(durations);
-  if (durations.length > 1) {
-    const parts: PhraseValue = { list: durations.map(bare), joiner: '+' };
-    recorder.record('time.addDurations.minutes', durations.join('+'), String(total), {
-      line: phrase('time.makes', { parts, result: bare(total) }),
-    });
-  }
-  if (total >= HOUR) {
-    recorder.record('time.addDurations.exchange', String(total), String(total), {
-      line: phrase('time.makes', { parts: bare(total), result: lasting(total) }),
-    });
-  }
-}
-
 export const addDurations = defineQuestion({
   mode: 'addDurations',
   topic: 'time',
   fields: { durationsMin: durationListField('field.length') },
   solve({ durationsMin: durations }) {
-    const total = totalMinutes(durations);
     const recorder = new StepRecorder();
-    const minutes = durations.map((duration) => hoursAndMinutes(duration)[1]);
-    const hours = durations.map((duration, row) => duration - minutes[row]);
-    recordTotal(recorder, 'time.addDurations.hours', hours);
-    recordMinutes(recorder, minutes);
-    recordTotal(recorder, 'time.addDurations.together', [
-      totalMinutes(hours),
-      totalMinutes(minutes),
-    ]);
+    const minuteParts = durations.map((duration) => duration % HOUR);
+    const hourParts = durations.map((duration, row) => duration - minuteParts[row]);
+    const hours = recordTotal(recorder, 'time.addDurations.hours', hourParts);
+    // Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step.
+    const minutes = recordTotal(recorder, 'time.addDurations.minutes', minuteParts, inMinutes);
+    if (minutes >= HOUR) {
+      const line = phrase('time.makes', { parts: inMinutes(minutes), result: { minutes } });
+      recorder.record('time.addDurations.exchange', String(minutes), String(minutes), { line });
+    }
+    const total = recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
 
-    const running = new Set([
-      0,
-      ...durations.map((_, row) => totalMinutes(durations.slice(0, row + 1))),
-    ]);
-    const pictures = [clockOf(0, total), ...timelineOf([...running], lasting)];
-    return durationAnswer(total, recorder, added(durations), pictures);
+    const running = durations.map((_, row) => totalMinutes(durations.slice(0, row + 1)));
+    const pictures = [clockOf(0, total), ...timelineOf([...new Set([0, ...running])], lasting)];
+    return durationAnswer(total, recorder, added(durations.map(lasting)), pictures);
   },
 });

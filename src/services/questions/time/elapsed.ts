@@ -1,18 +1,15 @@
 /** "When does it end?" and "When do I leave?": moving along the clock by a duration. */
 import { durationField, timeField } from '@/services/forms';
-import { StepRecorder } from '@/services/numbers';
 import { DAY, dayPartPhrase, timeText, wrapped } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import { defineQuestion, type Solution } from '../defineQuestion';
-import { atTime, jumpPictures, recordJump, timeJumpsOf } from './timeJumps';
+import { atTime, jumpPictures, recordJumps, timeJumpsOf } from './timeJumps';
 
 function whichDay(daysLater: number): Phrase[] {
   const count = Math.abs(daysLater);
   const key = daysLater > 0 ? 'time.daysLater' : 'time.daysEarlier';
-  return count === 0
-    ? []
-    : [phrase(count === 1 ? `${key}.one` : `${key}.more`, { days: String(count) })];
+  return count === 0 ? [] : [phrase(count === 1 ? `${key}.one` : `${key}.more`, { days: count })];
 }
 
 function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack'): Solution {
@@ -20,20 +17,14 @@ function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack
   const end = start + direction * duration;
   const jumps = timeJumpsOf(start, duration, direction);
 
-  const recorder = new StepRecorder();
-  for (const jump of jumps) {
-    recordJump(
-      recorder,
-      `time.${mode}.${jump.name}`,
-      jump,
-      phrase(jump.to === end ? `time.${mode}.lastLine` : `time.${mode}.line`, {
-        from: atTime(jump.from),
-        length: { minutes: jump.minutes },
-        result: atTime(jump.to),
-        left: { minutes: Math.abs(end - jump.to) },
-      })
-    );
-  }
+  const recorder = recordJumps(mode, jumps, ({ from, to, minutes }) =>
+    phrase(to === end ? `time.${mode}.lastLine` : `time.${mode}.line`, {
+      from: atTime(from),
+      length: { minutes },
+      result: atTime(to),
+      left: { minutes: Math.abs(end - to) },
+    })
+  );
 
   const daysLater = Math.floor(end / DAY);
   const day = whichDay(daysLater);

@@ -1,7 +1,7 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
-import { inTurn, type StepRecorder } from '@/services/numbers';
+import { inTurn, StepRecorder } from '@/services/numbers';
 import { handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time';
-import { type KeyTaking, phrase, type Phrase, type PhraseValue } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 export interface TimeJump {
@@ -11,7 +11,7 @@ export interface TimeJump {
   readonly minutes: number;
 }
 
-/** To the hour, whole hours, then minutes. A leg that is empty or would overshoot is left out. */
+/** To the hour, whole hours, then minutes. A jump that is empty or would overshoot is left out. */
 export function timeJumpsOf(start: number, length: number, direction: 1 | -1): TimeJump[] {
   const gap = wrapped(-direction * start, HOUR);
   const toHour = gap <= length ? gap : 0;
@@ -71,12 +71,19 @@ export function jumpPictures(start: number, jumps: readonly TimeJump[]): Picture
   return [clockOf(from, to - from, span), ...timelineOf(route, atTime)];
 }
 
-export function recordJump(
-  recorder: StepRecorder,
-  rule: KeyTaking,
-  { from, to, minutes }: TimeJump,
-  line: Phrase
-): void {
-  const operands = [String(minutes)];
-  recorder.record(rule, timeText(from), timeText(to), { pictogram: 'clock', operands, line });
+/** One step for each jump. */
+export function recordJumps(
+  mode: 'elapsed' | 'countBack' | 'difference',
+  jumps: readonly TimeJump[],
+  lineFor: (jump: TimeJump) => Phrase
+): StepRecorder {
+  const recorder = new StepRecorder();
+  for (const jump of jumps) {
+    recorder.record(`time.${mode}.${jump.name}`, timeText(jump.from), timeText(jump.to), {
+      pictogram: 'clock',
+      operands: [String(jump.minutes)],
+      line: lineFor(jump),
+    });
+  }
+  return recorder;
 }
