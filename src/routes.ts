@@ -1,4 +1,6 @@
 /** The screens of the stack and the tabs inside its root. */
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
 import type { FormMode, Question } from '@/services/questions';
 import type { Explained } from '@/types/outcome';
 
@@ -16,6 +18,8 @@ export type Routes = {
   Everyday: undefined;
   EverydayQuestion: { mode: FormMode };
 };
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const screenFor = (kind?: Explained['kind']): 'Solve' | 'Workings' =>
   kind === 'unknown' ? 'Solve' : 'Workings';

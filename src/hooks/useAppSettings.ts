@@ -1,22 +1,21 @@
-/** Turns the settings and the device's own choices into the look and the wording. */
+/** Turns the settings and the device's own choices into the theme and the translator. */
 import { isLoaded, loadAsync } from 'expo-font';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { createTranslator, type Translator } from '@/i18n';
 import { afterPaint, declareLanguage, deviceUses24Hours } from '@/services/device';
 import { useStoreSelector } from '@/store';
 import { type AppTheme, buildTheme, FONTS } from '@/theme';
 
+import { useSetting } from './useSetting';
+
 /** Null until the first font is ready. After that, the old font stays until the new one is. */
 export function useThemeFromSettings(): AppTheme | null {
-  const [wanted, textSize, shadeColor, shadeStrength] = useStoreSelector(
-    useShallow(
-      ({ settings }) =>
-        [settings.font, settings.textSize, settings.shadeColor, settings.shadeStrength] as const
-    )
-  );
+  const [wanted] = useSetting('font');
+  const [textSize] = useSetting('textSize');
+  const [shadeColor] = useSetting('shadeColor');
+  const [shadeStrength] = useSetting('shadeStrength');
   const { fontScale } = useWindowDimensions();
   const [font, setFont] = useState(() =>
     Object.keys(FONTS[wanted].files).every(isLoaded) ? wanted : null
@@ -36,18 +35,11 @@ export function useThemeFromSettings(): AppTheme | null {
 }
 
 export function useTranslatorFromSettings(): Translator {
-  const [language, decimalSeparator, signs, clock, keyLabels] = useStoreSelector(
-    useShallow(
-      ({ settings, keyLabels: words }) =>
-        [
-          settings.language,
-          settings.decimalSeparator,
-          settings.signs,
-          settings.clock,
-          words,
-        ] as const
-    )
-  );
+  const [language] = useSetting('language');
+  const [decimalSeparator] = useSetting('decimalSeparator');
+  const [signs] = useSetting('signs');
+  const [clock] = useSetting('clock');
+  const keyLabels = useStoreSelector((state) => state.keyLabels);
   const [device24Hours, setDevice24Hours] = useState(true);
 
   // The calculator shows no times, so the slow first asking waits until it is painted. Android

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 
+import { screenFor } from '@/routes';
 import { afterPaint, playHaptic } from '@/services/device';
-import { answerSentence } from '@/services/questions';
+import { answerSentence, shownSum } from '@/services/questions';
 import {
   applyCursorMove,
   applyKey,
@@ -15,8 +16,8 @@ import {
 } from '@/services/typing';
 import { fixedPlaces, useStoreApi } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
+import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
-import { screenFor } from '@/routes';
 
 import { useSpeech } from './useSpeech';
 
@@ -27,6 +28,7 @@ export interface CalculatorActions {
   paste(text: string): void;
   pasteFromClipboard(): void;
   openWorkings(): void;
+  readAloud(): void;
 }
 
 /** `workingsBeside`: the screen already shows the steps next to the keys. */
@@ -36,19 +38,19 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
   const speech = useSpeech();
 
   return useMemo(() => {
+    const { updateCalculator, notify } = store.getState();
+
     function change(edit: (calculator: CalculatorState) => CalculatorState): CalculatorState {
-      store.getState().updateCalculator(edit);
+      updateCalculator(edit);
       const { calculator } = store.getState();
       const refusal = calculator.message?.refusal;
-      if (refusal) speech.announceAndSpeak((translator) => translator.toSpeechText(refusal));
+      if (refusal) speech.announceAndSpeak([refusal]);
       return calculator;
     }
 
     function openWorkings(): void {
       const { draft, answer } = store.getState().calculator;
-      navigation.navigate(screenFor(answer?.kind), {
-        question: questionOf(draft),
-      });
+      navigation.navigate(screenFor(answer?.kind), { question: questionOf(draft) });
     }
 
     function press(key: KeyName): void {
@@ -59,45 +61,44 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
         applyKey(calculator, key, simpleKeypad)
       );
       if (key !== 'equals' || !answer) {
-        if (!message)
-          speech.speakIfEnabled((translator) =>
-            isDigit(key) ? translator.toSpeechText(key) : translator.keyWord(key)
-          );
+        if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
         return;
       }
       const question = questionOf(draft);
       if (!state.calculator.answer) afterPaint(() => state.addHistoryEntry(question, answer));
       if (afterEquals !== 'stepsFirst') {
-        speech.announceAndSpeak((translator) =>
-          translator.toSpeechText(answerSentence(question, answer, fixedPlaces(state)))
-        );
+        speech.announceAndSpeak([answerSentence(question, answer, fixedPlaces(state))]);
       }
       if (afterEquals === 'stepsFirst' || (afterEquals === 'workings' && !workingsBeside))
         openWorkings();
     }
 
     function paste(text: string): void {
-      change((calculator) =>
-        applyPaste(calculator, text, store.getState().settings.decimalSeparator)
-      );
+      const { decimalSeparator } = store.getState().settings;
+      change((calculator) => applyPaste(calculator, text, decimalSeparator));
+    }
+
+    function readAloud(): void {
+      const state = store.getState();
+      const { draft, answer } = state.calculator;
+      const question = questionOf(draft);
+      if (answer) speech.speakNow([answerSentence(question, answer, fixedPlaces(state))]);
+      else speech.speakNow([shownSum(question) || phrase('calculator.prompt')]);
     }
 
     return {
       press,
       paste,
       openWorkings,
+      readAloud,
       moveCursor: (to) =>
-        store
-          .getState()
-          .updateCalculator((calculator) =>
-            applyCursorMove(calculator, to(calculator.draft.cursor))
-          ),
+        updateCalculator((calculator) => applyCursorMove(calculator, to(calculator.draft.cursor))),
       mend(question) {
         change((calculator) => applyMend(calculator, question));
-        speech.announceAndSpeak((translator) => translator.toSpeechText(question.text));
+        speech.announceAndSpeak([question.text]);
       },
       pasteFromClipboard: () =>
-        void getStringAsync().then(paste, () => store.getState().notify('notice.noClipboard')),
+        void getStringAsync().then(paste, () => notify('notice.noClipboard')),
     };
   }, [store, navigation, speech, workingsBeside]);
 }

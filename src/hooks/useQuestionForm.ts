@@ -80,15 +80,14 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     setLast({ ...submission, mode, assumed });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
-    if (clarification)
-      return speech.speakIfEnabled(({ toSpeechText }) => toSpeechText(clarification.refusal));
+    if (clarification) return speech.speakIfEnabled([clarification.refusal]);
     const sentences = answer?.summary
       ? summarySentences(answer.summary)
       : Object.entries(fieldErrors).flatMap(([name, { refusal }]) => [
           phrase(fields[name].label),
           refusal,
         ]);
-    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...sentences));
+    speech.announceAndSpeak(sentences);
     if (!question || !answer) return;
     Keyboard.dismiss();
     if (!answered) afterPaint(() => addHistoryEntry(question, answer));

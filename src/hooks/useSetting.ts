@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
-import { type Preset, type PresetList, useStoreSelector } from '@/store';
+import { type Preset, type PresetList, useStoreApi, useStoreSelector } from '@/store';
 import type { Settings } from '@/types/settings';
 
 export function useSetting<Name extends keyof Settings>(
   name: Name
 ): [value: Settings[Name], set: (value: Settings[Name]) => void] {
-  const choose = useStoreSelector((state) => state.updateSettings);
-  return [useStoreSelector((state) => state.settings[name]), (value) => choose({ [name]: value })];
+  const { updateSettings } = useStoreApi().getState();
+  const current = useStoreSelector((state) => state.settings[name]);
+  return [current, (value) => updateSettings({ [name]: value })];
 }
 
 export function usePresets(list: PresetList): Preset[] {

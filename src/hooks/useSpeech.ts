@@ -5,16 +5,21 @@ import { createTranslator, type Translator, useTranslator } from '@/i18n';
 import { screenReaderIsOn } from '@/services/device';
 import type { SpeechController, SpeechProblem } from '@/services/speech';
 import { useStoreApi } from '@/store';
+import type { NamedKey } from '@/types/keys';
+import type { PhraseValue } from '@/types/phrase';
 
-/** What to say. It is a function because a device with no voice for a language needs it in English. */
-export type SpeechText = (translator: Translator) => string;
+/** Sentences, or a key's word. Not yet text: a device with no voice for a language needs English. */
+export type SpeechText = readonly PhraseValue[] | NamedKey;
+
+const wordsOf = (speechText: SpeechText, { keyWord, toSpeechText }: Translator): string =>
+  typeof speechText === 'string' ? keyWord(speechText) : toSpeechText(...speechText);
 
 export interface SpeechActions {
   /** On request: speaks whatever the read-aloud setting is. */
   speakNow(speechText: SpeechText): void;
   /** Speaks if read-aloud is on and no screen reader is already talking. */
   speakIfEnabled(speechText: SpeechText): void;
-  /** For answers and messages: tells screen readers, and echoes. */
+  /** For answers and messages: tells screen readers, and speaks if enabled. */
   announceAndSpeak(speechText: SpeechText): void;
   stopSpeech(): void;
 }
@@ -37,7 +42,7 @@ export function useSpeech(): SpeechActions {
     }
     function speak(speechText: SpeechText, asked: boolean): void {
       void speechController.speak(
-        (language) => speechText(createTranslator({ ...translator, language })),
+        (language) => wordsOf(speechText, createTranslator({ ...translator, language })),
         translator.language,
         store.getState().settings.speechRate,
         (problem) => report(problem, asked)
@@ -48,7 +53,7 @@ export function useSpeech(): SpeechActions {
         speak(speechText, false);
     }
     function announceAndSpeak(speechText: SpeechText): void {
-      store.getState().announce(speechText(translator));
+      store.getState().announce(wordsOf(speechText, translator));
       void speakIfEnabled(speechText);
     }
     return {

@@ -17,7 +17,7 @@ import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { type TabName, TABS } from '@/routes';
 import { arrowsMoveFocus } from '@/services/device';
-import { useStoreSelector } from '@/store';
+import { useStoreApi, useStoreSelector } from '@/store';
 import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
 export const RAIL_WIDTH = 96;
@@ -42,10 +42,10 @@ interface TabProps {
 
 function Tab({ tab, points, ref }: TabProps): ReactElement {
   const { t } = useTranslator();
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
   const { stopSpeech } = useSpeech();
   const chosen = useStoreSelector((state) => state.tab === tab);
-  const openTab = useStoreSelector((state) => state.openTab);
+  const { openTab } = useStoreApi().getState();
   const Icon = TAB_ICONS[tab];
   const colour = chosen ? 'accent' : 'quiet';
 
@@ -64,13 +64,7 @@ function Tab({ tab, points, ref }: TabProps): ReactElement {
       onPress={open}
       style={[flexStyles.middle, styles.tab]}
     >
-      <View
-        style={[
-          flexStyles.middle,
-          styles.pill,
-          chosen && { backgroundColor: palette.accentSoft, borderColor: palette.accent },
-        ]}
-      >
+      <View style={[flexStyles.middle, styles.pill, chosen && boxColours('accentSoft', 'accent')]}>
         <Icon size={22} color={palette[colour]} />
       </View>
       {points > 0 && (
@@ -83,15 +77,14 @@ function Tab({ tab, points, ref }: TabProps): ReactElement {
 }
 
 export const TabBar = memo(function TabBar(): ReactElement {
-  const { palette, scaleFont } = useAppTheme();
+  const { boxColours, scaleFont } = useAppTheme();
   const rail = useWindowLayout().shape === 'side';
   const [points, { rowProps, childRef }] = useFirstOnOneLine(
     rail ? [FONT_SIZES.tiny] : WORD_POINTS.filter((size) => size <= scaleFont(FONT_SIZES.tiny)),
     rail
   );
-  const colours = { backgroundColor: palette.card, borderColor: palette.hairline };
   return (
-    <View style={[rail ? styles.rail : styles.bar, colours]}>
+    <View style={[rail ? styles.rail : styles.bar, boxColours('card', 'hairline')]}>
       <View
         role="tablist"
         style={rail ? flexStyles.fill : flexStyles.oneLine}

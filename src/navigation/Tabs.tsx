@@ -14,9 +14,9 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { flexStyles } from '@/components/common/flexStyles';
 import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
-import { CalculatorScreen } from '@/screens/CalculatorScreen';
-import { useStoreSelector } from '@/store';
 import { type TabName, TABS } from '@/routes';
+import { CalculatorScreen } from '@/screens/CalculatorScreen';
+import { useStoreApi, useStoreSelector } from '@/store';
 
 import { lazyScreen, loadLazyScreens } from './lazyScreen';
 import { RAIL_WIDTH, TabBar } from './TabBar';
@@ -43,7 +43,7 @@ const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): R
 export function Tabs(): ReactElement {
   const { shape, width } = useWindowLayout();
   const current = useStoreSelector((state) => state.tab);
-  const openTab = useStoreSelector((state) => state.openTab);
+  const { openTab } = useStoreApi().getState();
   const [opened, setOpened] = useState<readonly TabName[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
 

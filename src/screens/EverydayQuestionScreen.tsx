@@ -1,28 +1,24 @@
 /** One everyday question, with its form and answer. */
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { PushedPage } from '@/components/common/Page';
-import { FormBody } from '@/components/forms/FormBody';
-import { FormCard } from '@/components/forms/FormCard';
+import { Body, PushedPage } from '@/components/common/Page';
+import { Form } from '@/components/forms/Form';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import type { Routes } from '@/routes';
+import type { ScreenProps } from '@/routes';
 
-export function EverydayQuestionScreen({
-  route,
-}: NativeStackScreenProps<Routes, 'EverydayQuestion'>): ReactElement {
+export function EverydayQuestionScreen({ route }: ScreenProps<'EverydayQuestion'>): ReactElement {
   const { t } = useTranslator();
   const { mode } = route.params;
   const form = useQuestionForm(mode);
   return (
     <PushedPage title={t(`ask.${mode}.title`)}>
-      <FormBody form={form}>
-        <FormCard form={form}>
+      <Body>
+        <Form form={form}>
           <AppText colour="quiet">{t(`ask.${mode}.example`)}</AppText>
-        </FormCard>
-      </FormBody>
+        </Form>
+      </Body>
     </PushedPage>
   );
 }

@@ -1,22 +1,20 @@
 /** Past questions, newest first under their dates. */
-import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Heading } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { EmptyState } from '@/components/common/EmptyState';
-import { Heading } from '@/components/common/Heading';
 import { pageStyles, TabPage } from '@/components/common/Page';
 import { Snackbar } from '@/components/common/Snackbar';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { dayName, useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';
-import { SPACE } from '@/theme';
-import { screenFor } from '@/routes';
 import type { HistoryEntry } from '@/store/savedData';
+import { SPACE } from '@/theme';
 
 const dayOf = (entry?: HistoryEntry): string | undefined =>
   entry && new Date(entry.createdAt).toDateString();
@@ -24,7 +22,6 @@ const dayOf = (entry?: HistoryEntry): string | undefined =>
 export function HistoryScreen(): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const navigation = useNavigation();
   const history = useStoreSelector((state) => state.history);
   const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, announce, openTab } =
     useStoreApi().getState();
@@ -33,10 +30,6 @@ export function HistoryScreen(): ReactElement {
   // Newest first, so that undo can take back several deletions in turn.
   const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
 
-  const open = useCallback(
-    ({ kind, tokens }: HistoryEntry) => navigation.navigate(screenFor(kind), { question: tokens }),
-    [navigation]
-  );
   const remove = useCallback(
     (entry: HistoryEntry) => {
       deleteHistoryEntry(entry.id);
@@ -56,24 +49,17 @@ export function HistoryScreen(): ReactElement {
     setDeleted([]);
   }
 
-  function row({ item, index }: { item: HistoryEntry; index: number }): ReactElement {
+  function renderRow({ item, index }: ListRenderItemInfo<HistoryEntry>): ReactElement {
     const first = dayOf(item) !== dayOf(history[index - 1]);
+    const last = dayOf(item) !== dayOf(history[index + 1]);
     return (
       <>
         {first && (
           <View style={styles.day}>
-            <Heading level={2}>
-              {dayName(new Date(item.createdAt), new Date(today), translator)}
-            </Heading>
+            <Heading>{dayName(new Date(item.createdAt), new Date(today), translator)}</Heading>
           </View>
         )}
-        <HistoryRow
-          entry={item}
-          first={first}
-          last={dayOf(item) !== dayOf(history[index + 1])}
-          onOpen={open}
-          onDelete={remove}
-        />
+        <HistoryRow entry={item} first={first} last={last} onDelete={remove} />
       </>
     );
   }
@@ -92,7 +78,7 @@ export function HistoryScreen(): ReactElement {
           testID="history-list"
           data={history}
           keyExtractor={({ id }) => String(id)}
-          renderItem={row}
+          renderItem={renderRow}
           initialNumToRender={8}
           windowSize={5}
           contentContainerStyle={[pageStyles.body, styles.list]}

@@ -2,16 +2,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
+import { Heading } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
 import { flexStyles } from '@/components/common/flexStyles';
-import { Heading } from '@/components/common/Heading';
-import { TabPage } from '@/components/common/Page';
+import { Body, TabPage } from '@/components/common/Page';
 import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { FormBody } from '@/components/forms/FormBody';
-import { FormCard } from '@/components/forms/FormCard';
+import { Form } from '@/components/forms/Form';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
@@ -34,7 +33,7 @@ export function PercentScreen(): ReactElement {
 
   return (
     <TabPage title={t('percent.title')}>
-      <FormBody form={form}>
+      <Body>
         <SegmentedControl
           label={t('form.kind')}
           choices={['percent', 'tax']}
@@ -42,7 +41,7 @@ export function PercentScreen(): ReactElement {
           nameOf={(name) => t(`percent.topic.${name}`)}
           onChoose={setTopic}
         />
-        <FormCard form={form}>
+        <Form form={form}>
           {topic === 'percent' ? (
             <Button
               icon={ChevronDown}
@@ -54,7 +53,7 @@ export function PercentScreen(): ReactElement {
             />
           ) : (
             <>
-              <Heading level={2}>{title}</Heading>
+              <Heading>{title}</Heading>
               <RadioGroup label={t('percent.topic.tax')}>
                 {modesOf('tax').map((way) => (
                   <Chip
@@ -67,8 +66,8 @@ export function PercentScreen(): ReactElement {
               </RadioGroup>
             </>
           )}
-        </FormCard>
-      </FormBody>
+        </Form>
+      </Body>
       {choosing && (
         <Dialog title={t('form.whichQuestion')} onClose={() => setChoosing(false)}>
           <QuestionCards modes={modesOf('percent')} onChoose={choose} />

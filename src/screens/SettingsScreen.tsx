@@ -1,18 +1,126 @@
-/** The Settings tab. Every change applies at once. */
+/** The Settings tab. Every change applies at once, and rare choices fold away. */
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Palette from 'lucide-react-native/icons/palette';
+import Percent from 'lucide-react-native/icons/percent';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText, Caption } from '@/components/common/AppText';
+import { Collapsible } from '@/components/common/Collapsible';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Body, TabPage } from '@/components/common/Page';
-import { SECTIONS } from '@/components/settings/sections';
+import { ReadButton } from '@/components/common/ReadButton';
+import { Sentence } from '@/components/notation/Sentence';
+import {
+  ChipSetting,
+  GreetingSetting,
+  RangeSetting,
+  Section,
+  SwitchSetting,
+} from '@/components/settings/controls';
+import { KeyLabelEditor } from '@/components/settings/KeyLabelEditor';
+import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { Presets } from '@/components/settings/Presets';
+import { LayoutChoice, TintChoice } from '@/components/settings/PreviewChoices';
+import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
+import { answerLine, explain } from '@/services/questions';
+import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
+import { RADII, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
+
+import { version } from '../../package.json';
+
+/** One answer that ends and one that does not, which between them show every format. */
+const PREVIEW_SUMS = ['2469/2', '2/3'];
+
+function NumberPreview(): ReactElement {
+  const places = useStoreSelector(fixedPlaces);
+  return (
+    <View testID="number-preview" style={[styles.preview, useAppTheme().boxColours('page')]}>
+      {PREVIEW_SUMS.map((text) => {
+        const outcome = explain({ mode: 'sum', text });
+        if (!outcome.ok) return null;
+        return <Sentence key={text} value={text + answerLine(outcome, places)} size="lead" bold />;
+      })}
+    </View>
+  );
+}
 
 export function SettingsScreen(): ReactElement {
+  const { t } = useTranslator();
+  const [tint] = useSetting('shadeColor');
+  const [layout] = useSetting('layout');
+  const [decimalMode] = useSetting('decimalMode');
+  const { resetSettings } = useStoreApi().getState();
   return (
-    <TabPage title={useTranslator().t('tab.settings')}>
+    <TabPage title={t('tab.settings')}>
       <Body>
-        {SECTIONS.map((Part, at) => (
-          <Part key={at} />
-        ))}
+        <Section icon={UserRound} title="settings.section.you">
+          <GreetingSetting />
+          <LanguageChoice />
+        </Section>
+        <Section icon={Palette} title="settings.section.look">
+          <ChipSetting name="font" />
+          <ChipSetting name="textSize" />
+          <TintChoice />
+          {tint !== 'none' && <RangeSetting name="shadeStrength" />}
+        </Section>
+        <Section icon={Keyboard} title="settings.section.keys">
+          <LayoutChoice />
+          <KeyLabelEditor />
+          <Collapsible label={t('settings.moreKeys')}>
+            {layout === 'magnitude' && <ChipSetting name="digitKeys" />}
+            <ChipSetting name="signs" />
+            <ChipSetting name="afterEquals" />
+            <SwitchSetting name="simpleKeypad" />
+            <SwitchSetting name="wordsOnKeys" />
+            <SwitchSetting name="vibration" />
+          </Collapsible>
+        </Section>
+        <Section icon={Volume2} title="settings.section.aloud">
+          <SwitchSetting name="readAloud" />
+          <RangeSetting name="speechRate" words={t('settings.speechRate.names').split('/')} />
+          <ReadButton
+            kind="outlined"
+            iconOnly={false}
+            label={t('settings.testVoice')}
+            speechText={[phrase('settings.testWords')]}
+          />
+          <Caption>{t('settings.testHint')}</Caption>
+        </Section>
+        <Section icon={Hash} title="settings.section.numbers">
+          <NumberPreview />
+          <ChipSetting name="decimalMode" />
+          {decimalMode === 'fixed' && <RangeSetting name="decimalPlaces" />}
+          <ChipSetting name="decimalSeparator" />
+          <Collapsible label={t('settings.moreNumbers')}>
+            <SwitchSetting name="numbersInWords" />
+            <ChipSetting name="clock" />
+          </Collapsible>
+        </Section>
+        <Section icon={Percent} title="percent.title">
+          <Collapsible label={t('settings.taxPresets.title')} startsOpen>
+            <Presets list="taxPresets" />
+          </Collapsible>
+          <Collapsible label={t('settings.percentPresets.title')}>
+            <Presets list="percentPresets" />
+          </Collapsible>
+        </Section>
+        <ConfirmButton about="settings.reset" icon={RotateCcw} onConfirm={resetSettings} />
+        <Section icon={Info} title="settings.section.about">
+          <AppText bold>{t('settings.version', { version: { text: version } })}</AppText>
+          <AppText>{t('settings.privacy')}</AppText>
+          <Caption>{t('settings.credits')}</Caption>
+        </Section>
       </Body>
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({ preview: { padding: SPACE.snug, borderRadius: RADII.key } });

@@ -1,13 +1,12 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
 import { type ReactElement, useState } from 'react';
 
+import { Heading } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
-import { Heading } from '@/components/common/Heading';
-import { TabPage } from '@/components/common/Page';
+import { Body, TabPage } from '@/components/common/Page';
 import { RadioGroup } from '@/components/common/RadioGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { FormBody } from '@/components/forms/FormBody';
-import { FormCard } from '@/components/forms/FormCard';
+import { Form } from '@/components/forms/Form';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import { type FormMode, modesOf } from '@/services/questions';
@@ -19,7 +18,7 @@ export function TimeScreen(): ReactElement {
   const group = mode === 'countBack' ? 'elapsed' : mode;
   return (
     <TabPage title={t('tab.time')}>
-      <FormBody form={form}>
+      <Body>
         <SegmentedControl
           label={t('form.kind')}
           choices={modesOf('time').filter((name) => name !== 'countBack')}
@@ -27,8 +26,8 @@ export function TimeScreen(): ReactElement {
           nameOf={(name) => t(`time.${name}.name`)}
           onChoose={setMode}
         />
-        <FormCard form={form}>
-          <Heading level={2}>{t(`ask.${mode}.title`)}</Heading>
+        <Form form={form}>
+          <Heading>{t(`ask.${mode}.title`)}</Heading>
           {group === 'elapsed' && (
             <RadioGroup label={t('time.direction')}>
               {(['elapsed', 'countBack'] as const).map((way) => (
@@ -41,8 +40,8 @@ export function TimeScreen(): ReactElement {
               ))}
             </RadioGroup>
           )}
-        </FormCard>
-      </FormBody>
+        </Form>
+      </Body>
     </TabPage>
   );
 }

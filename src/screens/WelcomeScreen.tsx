@@ -4,10 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption, Heading } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { flexStyles } from '@/components/common/flexStyles';
-import { Heading } from '@/components/common/Heading';
 import { Logo } from '@/components/common/Logo';
 import { Body, Column } from '@/components/common/Page';
 import { NoticeSnackbar } from '@/components/common/Snackbar';
@@ -15,14 +14,14 @@ import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { LimitedField } from '@/components/settings/LimitedField';
 import { LayoutChoice } from '@/components/settings/PreviewChoices';
 import { useTranslator } from '@/i18n';
-import { useStoreSelector } from '@/store';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { useStoreApi } from '@/store';
+import { SPACE, useAppTheme } from '@/theme';
 import { LONGEST_TEXT } from '@/types/settings';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
-  const choose = useStoreSelector((state) => state.updateSettings);
+  const { updateSettings } = useStoreApi().getState();
   const [name, setName] = useState('');
   const greeting = name.trim() && `${t('calculator.hello')}, ${name.trim()}`;
 
@@ -36,11 +35,11 @@ export function WelcomeScreen(): ReactElement {
             kind="bare"
             testID="welcome-skip"
             label={t('welcome.skip')}
-            onPress={() => choose({ onboarded: true })}
+            onPress={() => updateSettings({ onboarded: true })}
           />
         </View>
         <View>
-          <Heading level={1} size={28}>
+          <Heading level={1} size="headline">
             {t('welcome.title')}
           </Heading>
           <AppText colour="quiet">{t('welcome.tagline')}</AppText>
@@ -55,16 +54,14 @@ export function WelcomeScreen(): ReactElement {
         <LayoutChoice />
         <View style={[flexStyles.row, styles.promise]}>
           <ShieldCheck size={20} color={palette.quiet} />
-          <AppText size={FONT_SIZES.small} colour="quiet" style={flexStyles.fill}>
-            {t('welcome.privacy')}
-          </AppText>
+          <Caption style={flexStyles.fill}>{t('welcome.privacy')}</Caption>
         </View>
         <Button
           kind="filled"
           icon={ArrowRight}
           iconAfter
           label={t('welcome.start')}
-          onPress={() => choose({ greeting, onboarded: true })}
+          onPress={() => updateSettings({ greeting, onboarded: true })}
         />
       </Body>
     </Column>

@@ -1,5 +1,4 @@
 /** Workings and Solve: any question's answer with its steps, one at a time. */
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +16,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import type { Routes } from '@/routes';
+import type { ScreenProps } from '@/routes';
 import {
   answerSentence,
   explainRounded,
@@ -32,10 +31,9 @@ interface WalkProps {
   readonly answer: Explained;
   /** The answer and buttons stand beside the steps, not above and below them. */
   readonly split: boolean;
-  readonly onDone: () => void;
 }
 
-function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactElement {
+function Walkthrough({ question, answer, split }: WalkProps): ReactElement {
   const { t } = useTranslator();
   const speech = useSpeech();
   const places = useStoreSelector(fixedPlaces);
@@ -46,13 +44,11 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   const answerLast = afterEquals === 'stepsFirst' && steps.length > 0 && sum;
   const end = answerLast ? steps.length : steps.length - 1;
 
-  const answerSpeechText: SpeechText = ({ toSpeechText }) =>
-    toSpeechText(
-      ...(sum ? [answerSentence(sum, answer, places)] : []),
-      ...(summary ? summarySentences(summary) : [])
-    );
-  const speechTextAt = (at: number): SpeechText =>
-    steps[at] ? stepSpeechText(steps[at], answer) : answerSpeechText;
+  function speechTextAt(at: number): SpeechText {
+    if (steps[at]) return stepSpeechText(steps[at], answer);
+    if (sum) return [answerSentence(sum, answer, places)];
+    return summary ? summarySentences(summary) : [];
+  }
 
   function moveTo(at: number): void {
     setCurrent(at);
@@ -72,7 +68,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
     <View style={flexStyles.stack}>
       {steps.length === 0 && <AppText colour="quiet">{t('workings.noSteps')}</AppText>}
       {answerLast && answerCard}
-      <CheckCard answer={answer} />
+      <CheckCard {...answer} />
     </View>
   );
   const opening = answerLast ? (
@@ -92,12 +88,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
     />
   );
   const bar = (
-    <StepBar
-      speechText={speechTextAt(current)}
-      onPrevious={current > 0 ? () => moveTo(current - 1) : undefined}
-      onNext={current < end ? () => moveTo(current + 1) : undefined}
-      onDone={onDone}
-    />
+    <StepBar speechText={speechTextAt(current)} current={current} last={end} onMove={moveTo} />
   );
   if (!split)
     return (
@@ -114,27 +105,17 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   );
 }
 
-export function WorkingsScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<Routes, 'Workings' | 'Solve'>): ReactElement {
+export function WorkingsScreen({ route }: ScreenProps<'Workings' | 'Solve'>): ReactElement {
   const { t } = useTranslator();
   const { question } = route.params;
   const split = useWindowLayout().shape !== 'tall';
   const places = useStoreSelector(fixedPlaces);
   const outcome = useMemo(() => explainRounded(places, question), [places, question]);
+  const title = t(route.name === 'Solve' ? 'workings.solve' : 'workings.title');
   return (
-    <PushedPage
-      broad={split}
-      title={t(route.name === 'Solve' ? 'workings.solve' : 'workings.title')}
-    >
+    <PushedPage broad={split} title={title}>
       {outcome.ok ? (
-        <Walkthrough
-          question={question}
-          answer={outcome}
-          split={split}
-          onDone={navigation.goBack}
-        />
+        <Walkthrough question={question} answer={outcome} split={split} />
       ) : (
         <Body>
           <InlineMessage message={outcome.refusal} />

@@ -1,11 +1,11 @@
-/** The colours and lettering that the settings add up to. */
+/** The colours and text styles that the settings add up to. */
 import { createContext, useContext } from 'react';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import type { Settings } from '@/types/settings';
 
 import { emsIn, FONTS, type FontSpec } from './fonts';
-import { COLOUR_SCHEMES, type ColourScheme, type Palette, tinted } from './palette';
+import { COLOUR_SCHEMES, type ColourRole, type ColourScheme, tinted } from './palette';
 import { FONT_SIZES, LARGEST_TEXT_SCALE } from './tokens';
 
 const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
@@ -13,11 +13,6 @@ const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
   large: 1.25,
   largest: 1.5,
 };
-
-interface Fit {
-  readonly points: number;
-  readonly lines: number;
-}
 
 export interface AppTheme extends ColourScheme {
   readonly fontSpec: FontSpec;
@@ -29,14 +24,14 @@ export interface AppTheme extends ColourScheme {
   shrinkToFit(text: string, size: number, width: number): number;
   /** As `shrinkToFit`, but a heading shrinks only to body size, and other text only stops growing. */
   growToFit(text: string, size: number, width: number): number;
-  /** How a short label fits a box on one line or two; null if it cannot at the least size. */
-  fitLabel(text: string, size: number, least: number, width: number, height: number): Fit | null;
-  textStyleFor(points: number, bold: boolean, colour: keyof Palette, tight: boolean): TextStyle;
-  /** The same look with text no larger than this scale. */
+  /** A box's background and border. */
+  boxColours(fill: ColourRole, edge?: ColourRole): ViewStyle;
+  textStyleFor(points: number, bold: boolean, colour: ColourRole, tight: boolean): TextStyle;
+  /** The same theme with text no larger than this scale. */
   scaledUpTo(most: number): AppTheme;
 }
 
-export type ThemeSettings = Pick<Settings, 'font' | 'textSize' | 'shadeColor' | 'shadeStrength'>;
+type ThemeSettings = Pick<Settings, 'font' | 'textSize' | 'shadeColor' | 'shadeStrength'>;
 
 function lineStyle(fontSpec: FontSpec, points: number, tight: boolean): TextStyle {
   const lineHeight = Math.round(points * (tight ? fontSpec.tightLeading : fontSpec.leading));
@@ -46,6 +41,7 @@ function lineStyle(fontSpec: FontSpec, points: number, tight: boolean): TextStyl
 }
 
 function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): AppTheme {
+  const { palette } = colours;
   const scaleFont = (size: number): number =>
     Math.round(size + (scale - 1) * Math.min(size, FONT_SIZES.body));
   function shrinkToFit(text: string, size: number, width: number): number {
@@ -64,21 +60,16 @@ function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): 
       scale === 1 && size <= FONT_SIZES.body
         ? size
         : Math.max(Math.min(size, FONT_SIZES.body), shrinkToFit(text, size, width)),
-    fitLabel(text, size, least, width, height) {
-      const single = Math.floor(Math.min(scaleFont(size), width / emsIn(text, fontSpec), height));
-      const halves =
-        text.split(' ').length === 2
-          ? Math.min(shrinkToFit(text, size, width), Math.floor(height / 2))
-          : 0;
-      const fit = halves > single ? { points: halves, lines: 2 } : { points: single, lines: 1 };
-      return fit.points >= least ? fit : null;
-    },
+    boxColours: (fill, edge = fill) => ({
+      backgroundColor: palette[fill],
+      borderColor: palette[edge],
+    }),
     textStyleFor: (points, bold, colour, tight) =>
       (made[`${points} ${bold} ${colour} ${tight}`] ??= StyleSheet.create({
         text: {
           ...(bold ? fontSpec.bold : fontSpec.regular),
           ...lineStyle(fontSpec, points, tight),
-          color: colours.palette[colour],
+          color: palette[colour],
         },
       }).text),
     scaledUpTo: (most) =>

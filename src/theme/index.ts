@@ -1,4 +1,4 @@
-export { FONTS } from './fonts';
+export { emsIn, FONTS } from './fonts';
 export { type AppTheme, AppThemeContext, buildTheme, useAppTheme } from './appTheme';
-export type { Palette } from './palette';
+export type { ColourRole } from './palette';
 export * from './tokens';

@@ -55,10 +55,10 @@ const LIGHT = {
   },
 };
 
-export type Palette = Readonly<typeof LIGHT.palette>;
+export type ColourRole = keyof typeof LIGHT.palette;
 
 export interface ColourScheme {
-  readonly palette: Palette;
+  readonly palette: Readonly<Record<ColourRole, string>>;
   readonly tints: Readonly<Record<Tint, string>>;
 }
 
@@ -77,12 +77,9 @@ function mixed(from: string, to: string, share: number): string {
   return `#${channels.join('')}`;
 }
 
-export function tinted(
-  { palette, tints }: ColourScheme,
-  tint: Tint,
-  strength: number
-): ColourScheme {
-  if (tint === 'none') return { palette, tints };
+export function tinted(scheme: ColourScheme, tint: Tint, strength: number): ColourScheme {
+  if (tint === 'none') return scheme;
+  const { palette, tints } = scheme;
   const page = mixed(palette.page, tints[tint], strength / 100);
   const card = mixed(palette.card, tints[tint], (CARD_SHARE * strength) / 100);
   return { palette: { ...palette, page, card }, tints };

@@ -8,9 +8,12 @@ export const FONT_SIZES = {
   body: 16,
   lead: 20,
   title: 24,
+  headline: 28,
   big: 32,
   huge: 40,
 } as const;
+
+export type FontSizeName = keyof typeof FONT_SIZES;
 
 export const LARGEST_TEXT_SCALE = 2;
 

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { NO_BREAK, useTranslator } from '@/i18n';
-import { useStoreSelector } from '@/store';
+import { useStoreApi, useStoreSelector } from '@/store';
 
 import { AppText } from './AppText';
 import { LiveRegion } from './LiveRegion';
@@ -11,7 +11,7 @@ import { LiveRegion } from './LiveRegion';
 export function Announcer(): ReactElement {
   const { t } = useTranslator();
   const { words, turn } = useStoreSelector((state) => state.announcement);
-  const announce = useStoreSelector((state) => state.announce);
+  const { announce } = useStoreApi().getState();
   const notice = useStoreSelector((state) => state.notice && t(state.notice));
   useEffect(() => (notice ? announce(notice) : undefined), [notice, announce]);
   // A live region speaks only when its text changes.

@@ -4,17 +4,19 @@ import { Platform, Text, type TextProps } from 'react-native';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { DIGIT_GAP, NO_BREAK, useTranslator } from '@/i18n';
-import { FONT_SIZES, type Palette, useAppTheme } from '@/theme';
+import { type ColourRole, FONT_SIZES, type FontSizeName, useAppTheme } from '@/theme';
+
+import { flexStyles } from './flexStyles';
 
 export interface AppTextProps extends TextProps {
-  /** One of TYPE. It grows with the user's text size. */
-  readonly size?: number;
+  /** It grows with the user's text size. */
+  readonly size?: FontSizeName;
   /** An exact size, for text that has already been fitted. */
   readonly points?: number;
   readonly bold?: boolean;
   /** A lower line, for a label on a key. */
   readonly tight?: boolean;
-  readonly colour?: keyof Palette;
+  readonly colour?: ColourRole;
 }
 
 /** Large text stops growing once a word takes this much of a line: icons may need the rest. */
@@ -46,7 +48,7 @@ function withGaps(text: string, points: number, noBreakWidth: number): ReactNode
 }
 
 export function AppText({
-  size = FONT_SIZES.body,
+  size = 'body',
   points,
   bold = false,
   tight = false,
@@ -57,8 +59,8 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const theme = useAppTheme();
   const width = useAvailableWidth() * WORD_SHARES[rest.role === 'heading' ? 'heading' : 'other'];
-  const shown =
-    points ?? theme.growToFit(typeof children === 'string' ? children : '', size, width);
+  const text = typeof children === 'string' ? children : '';
+  const shown = points ?? theme.growToFit(text, FONT_SIZES[size], width);
   return (
     <Text
       accessibilityLanguage={useTranslator().language}
@@ -67,7 +69,28 @@ export function AppText({
       {...(rest.onPress && NOT_A_LINK)}
       {...rest}
     >
-      {typeof children === 'string' ? withGaps(children, shown, theme.fontSpec.noBreak) : children}
+      {text ? withGaps(text, shown, theme.fontSpec.noBreak) : children}
     </Text>
   );
+}
+
+export function Heading({
+  level = 2,
+  ...rest
+}: AppTextProps & { readonly level?: 1 | 2 }): ReactElement {
+  const size = level === 1 ? 'title' : 'lead';
+  return (
+    <AppText
+      role="heading"
+      aria-level={level}
+      bold
+      size={size}
+      style={flexStyles.shrink}
+      {...rest}
+    />
+  );
+}
+
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText size="small" colour="quiet" {...props} />;
 }

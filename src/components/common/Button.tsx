@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SPACE, useAppTheme } from '@/theme';
@@ -24,32 +24,31 @@ export function Button({
   iconOnly,
   style,
   children,
-  ...tap
+  ...rest
 }: ButtonProps): ReactElement {
-  const { palette } = useAppTheme();
-  const colour = kind === 'filled' ? 'onAccent' : 'accent';
-  const box = kind !== 'bare' && [
-    styles.boxed,
-    {
-      borderColor: palette.accent,
-      backgroundColor: kind === 'filled' ? palette.accent : palette.card,
-    },
-  ];
+  const { palette, boxColours } = useAppTheme();
+  const filled = kind === 'filled';
+  const colour = filled ? 'onAccent' : 'accent';
+  const box = kind !== 'bare' && [styles.boxed, boxColours(filled ? 'accent' : 'card', 'accent')];
   return (
     <LabelledPressable
-      style={[styles.button, box, iconAfter && styles.reversed, tap.disabled && styles.off, style]}
-      {...tap}
+      style={[styles.button, box, iconAfter && styles.reversed, rest.disabled && styles.off, style]}
+      {...rest}
     >
       {Icon && <Icon size={iconOnly ? 24 : 20} color={palette[colour]} style={styles.icon} />}
       {children ??
         (!iconOnly && (
           <AppText bold colour={colour} style={[flexStyles.shrink, flexStyles.centred]}>
-            {tap.label}
+            {rest.label}
           </AppText>
         ))}
     </LabelledPressable>
   );
 }
+
+export const IconButton = memo(function IconButton(props: ButtonProps): ReactElement {
+  return <Button kind="bare" iconOnly {...props} />;
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -11,11 +11,7 @@ interface Props extends ViewProps {
 }
 
 export function Card({ outlined, style, children, ...rest }: Props): ReactElement {
-  const { palette } = useAppTheme();
-  const colours = {
-    backgroundColor: palette.card,
-    borderColor: outlined ? palette.accent : palette.card,
-  };
+  const colours = useAppTheme().boxColours('card', outlined ? 'accent' : 'card');
   return (
     <View style={[styles.card, colours, style]} {...rest}>
       <AvailableWidthContext value={useAvailableWidth() - 2 * SPACE.base}>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE, useAppTheme } from '@/theme';
@@ -10,13 +10,12 @@ import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
 import { LabelledPressable } from './LabelledPressable';
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly label: string;
   readonly icon?: LucideIcon;
   readonly startsOpen?: boolean;
   /** Shown above it until it is opened. */
   readonly whileCollapsed?: ReactNode;
-  readonly children: ReactNode;
 }
 
 /** Children are not drawn until it is opened. */

@@ -1,5 +1,5 @@
 /** The one dialog. It is shown for as long as it is drawn. */
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,15 +9,15 @@ import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useTranslator } from '@/i18n';
 import { RADII, SPACE, useAppTheme } from '@/theme';
 
+import { Heading } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { flexStyles } from './flexStyles';
-import { Heading } from './Heading';
 import { LiveRegion } from './LiveRegion';
 import { ScrollArea } from './ScrollArea';
 
 const WIDEST = 420;
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly title: string;
   /** Twice as wide, for content in two columns. */
   readonly broad?: boolean;
@@ -29,7 +29,6 @@ interface Props {
   readonly decline?: ButtonProps;
   readonly confirm?: ButtonProps;
   readonly onClose: () => void;
-  readonly children?: ReactNode;
 }
 
 export function Dialog({
@@ -48,7 +47,7 @@ export function Dialog({
   const width = Math.min((broad ? 2 : 1) * WIDEST, useWindowLayout().width - 2 * SPACE.snug);
   const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
   const titlePinned = Boolean(pinned || besideTitle);
-  const heading = <Heading level={2}>{title}</Heading>;
+  const heading = <Heading>{title}</Heading>;
   return (
     <Modal
       transparent

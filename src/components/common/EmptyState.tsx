@@ -1,17 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FONT_SIZES, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 
 import { AppText } from './AppText';
 import { CircleIcon } from './CircleIcon';
 import { flexStyles } from './flexStyles';
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly icon: LucideIcon;
   readonly text: string;
-  readonly children?: ReactNode;
 }
 
 /** Says what will appear in a space that has nothing in it yet. */
@@ -19,7 +18,7 @@ export function EmptyState({ icon, text, children }: Props): ReactElement {
   return (
     <View style={[flexStyles.middle, styles.empty]}>
       <CircleIcon icon={icon} size={72} />
-      <AppText size={FONT_SIZES.lead} colour="quiet" style={flexStyles.centred}>
+      <AppText size="lead" colour="quiet" style={flexStyles.centred}>
         {text}
       </AppText>
       {children}

@@ -1,5 +1,5 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '@/i18n';
@@ -7,10 +7,9 @@ import { useTranslator } from '@/i18n';
 import { Button } from './Button';
 import { flexStyles } from './flexStyles';
 
-interface Props {
+interface Props extends PropsWithChildren {
   /** Saves a row: the button is an icon beside the content. */
   readonly dense?: boolean;
-  readonly children: ReactNode;
 }
 
 /** For what is too wide to wrap: it scrolls from its start, and a button shows that there is more. */

@@ -3,7 +3,7 @@ import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 import type { Phrase } from '@/types/phrase';
 
 import { AppText } from './AppText';
@@ -28,7 +28,7 @@ export function InlineMessage({ message, dense, children, ...rest }: Props): Rea
     >
       <View style={flexStyles.row}>
         {!dense && <Info size={22} color={palette.messageIcon} />}
-        <AppText size={dense ? FONT_SIZES.small : FONT_SIZES.body} style={flexStyles.fill}>
+        <AppText size={dense ? 'small' : 'body'} style={flexStyles.fill}>
           {text}
         </AppText>
       </View>

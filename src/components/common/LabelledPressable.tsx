@@ -1,27 +1,16 @@
 /** The base of everything that can be tapped. It cannot be used without a spoken name. */
-import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, type ReactElement, type Ref, useContext } from 'react';
+import { Pressable, StyleSheet, type View, type ViewProps } from 'react-native';
 
 import { useTranslator } from '@/i18n';
 import { onKeys } from '@/services/device';
 import { MIN_TAP_SIZE, MOTION } from '@/theme';
 
-export interface LabelledPressableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress'
-> {
+export interface LabelledPressableProps extends ViewProps {
   readonly label: string;
   readonly onPress: () => void;
-  readonly style?: StyleProp<ViewStyle>;
+  readonly disabled?: boolean;
   readonly ref?: Ref<View>;
-  readonly children?: ReactNode;
 }
 
 /** The label of the choices around a pressable. Phones do not read out a group's own label. */

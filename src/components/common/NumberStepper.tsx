@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,7 +23,7 @@ export function NumberStepper({ label, shown, onStep }: Props): ReactElement {
   const values = { name: { text: label } };
   return (
     <View style={shown ? [flexStyles.wrap, flexStyles.spread] : flexStyles.middle}>
-      <AppText size={shown ? FONT_SIZES.body : FONT_SIZES.small} style={flexStyles.shrink}>
+      <AppText size={shown ? 'body' : 'small'} style={flexStyles.shrink}>
         {label}
       </AppText>
       <View style={[flexStyles.row, flexStyles.shrink]}>

@@ -1,7 +1,13 @@
 /** The frame of a screen: a centred column with a title, and a body that scrolls. */
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
@@ -10,16 +16,15 @@ import { useTranslator } from '@/i18n';
 import { listenToKeyboard, moveFocusTo } from '@/services/device';
 import { SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
+import { Heading } from './AppText';
 import { flexStyles } from './flexStyles';
-import { Heading } from './Heading';
 import { LabelledPressable } from './LabelledPressable';
 import { ScrollArea } from './ScrollArea';
 import { NoticeSnackbar } from './Snackbar';
 
-interface ColumnProps {
+interface ColumnProps extends PropsWithChildren {
   /** Uses the whole width, for a screen that splits itself in two. */
   readonly broad?: boolean;
-  readonly children: ReactNode;
 }
 
 export function Column({ broad, children }: ColumnProps): ReactElement {
@@ -54,13 +59,11 @@ export function SideBySide({
 
 interface PageProps extends ColumnProps {
   readonly title: string;
+  /** Stands at the end of a tab's title row. */
+  readonly action?: ReactNode;
 }
 
-export function TabPage({
-  title,
-  action,
-  children,
-}: PageProps & { readonly action?: ReactNode }): ReactElement {
+export function TabPage({ title, action, children }: PageProps): ReactElement {
   return (
     <Column>
       <NoticeSnackbar />
@@ -74,7 +77,7 @@ export function TabPage({
 }
 
 /** A screen on top of the tabs. It takes focus, gives it back, and stops any speech on leaving. */
-export function PushedPage({ title, broad, children }: PageProps): ReactElement {
+export function PushedPage({ title, broad, children }: Omit<PageProps, 'action'>): ReactElement {
   const { t } = useTranslator();
   const { stopSpeech } = useSpeech();
   const navigation = useNavigation();
@@ -82,17 +85,14 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
 
   useEffect(() => (heading.current ? moveFocusTo(heading.current) : undefined), []);
   useEffect(() => stopSpeech, [stopSpeech]);
-  useEffect(
-    () =>
-      listenToKeyboard({
-        onKey(key) {
-          const leaves = key === 'Escape' && navigation.isFocused();
-          if (leaves) navigation.goBack();
-          return leaves;
-        },
-      }),
-    [navigation]
-  );
+  useEffect(() => {
+    function onKey(key: string): boolean {
+      const leaves = key === 'Escape' && navigation.isFocused();
+      if (leaves) navigation.goBack();
+      return leaves;
+    }
+    return listenToKeyboard({ onKey });
+  }, [navigation]);
 
   return (
     <Column broad={broad}>
@@ -115,7 +115,7 @@ export function PushedPage({ title, broad, children }: PageProps): ReactElement 
   );
 }
 
-export function Body({ children }: { readonly children: ReactNode }): ReactElement {
+export function Body({ children }: PropsWithChildren): ReactElement {
   return <ScrollArea contentStyle={pageStyles.body}>{children}</ScrollArea>;
 }
 
@@ -126,12 +126,7 @@ export const pageStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   sides: { flex: 1, flexDirection: 'row' },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    paddingHorizontal: SPACE.hair,
-  },
+  header: { ...flexStyles.gaplessRow, minHeight: 56, paddingHorizontal: SPACE.hair },
   tabHeader: {
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -1,17 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { arrowsMoveFocus } from '@/services/device';
-import { FONT_SIZES } from '@/theme';
 
 import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
 import { GroupLabelContext } from './LabelledPressable';
 
-interface GroupProps {
+interface GroupProps extends Pick<ViewProps, 'style' | 'children'> {
   readonly label: string;
-  readonly style?: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
 }
 
 export function RadioGroup({ label, style = flexStyles.wrap, children }: GroupProps): ReactElement {
@@ -26,7 +23,7 @@ export function RadioGroup({ label, style = flexStyles.wrap, children }: GroupPr
 export function LabelledRadioGroup(group: GroupProps): ReactElement {
   return (
     <View style={flexStyles.stack}>
-      <AppText size={FONT_SIZES.small} bold>
+      <AppText size="small" bold>
         {group.label}
       </AppText>
       <RadioGroup {...group} />

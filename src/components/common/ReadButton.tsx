@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 
-import { Button, type ButtonProps } from './Button';
+import { type ButtonProps, IconButton } from './Button';
 
 interface Props extends Omit<ButtonProps, 'onPress'> {
   readonly speechText: SpeechText;
@@ -11,13 +11,5 @@ interface Props extends Omit<ButtonProps, 'onPress'> {
 
 export function ReadButton({ speechText, ...button }: Props): ReactElement {
   const speech = useSpeech();
-  return (
-    <Button
-      kind="bare"
-      iconOnly
-      icon={Volume2}
-      onPress={() => speech.speakNow(speechText)}
-      {...button}
-    />
-  );
+  return <IconButton icon={Volume2} onPress={() => speech.speakNow(speechText)} {...button} />;
 }

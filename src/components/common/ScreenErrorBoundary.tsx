@@ -1,5 +1,5 @@
 /** If a screen fails to draw, this shows a plain message and a way back to the calculator. */
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
 import { useTranslator } from '@/i18n';
 import { applyKey } from '@/services/typing';
@@ -30,10 +30,7 @@ function ErrorFallback({ onBack }: { readonly onBack: () => void }): ReactElemen
   );
 }
 
-export class ScreenErrorBoundary extends Component<
-  { readonly children: ReactNode },
-  { failed: boolean }
-> {
+export class ScreenErrorBoundary extends Component<PropsWithChildren, { failed: boolean }> {
   state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
@@ -41,10 +38,7 @@ export class ScreenErrorBoundary extends Component<
   }
 
   render(): ReactNode {
-    return this.state.failed ? (
-      <ErrorFallback onBack={() => this.setState({ failed: false })} />
-    ) : (
-      this.props.children
-    );
+    if (!this.state.failed) return this.props.children;
+    return <ErrorFallback onBack={() => this.setState({ failed: false })} />;
   }
 }

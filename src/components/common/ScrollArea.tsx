@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {
   createContext,
+  type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
   type RefObject,
   useCallback,
   useContext,
@@ -32,25 +32,21 @@ export function useScrollIntoView(reason: unknown): RefObject<View | null> {
 }
 
 function Cue({ edge }: { readonly edge: 'top' | 'bottom' }): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
   const Chevron = edge === 'top' ? ChevronUp : ChevronDown;
   return (
-    <View
-      testID="scroll-cue"
-      style={[styles.cue, { [edge]: 0, backgroundColor: palette.accentSoft }]}
-    >
+    <View testID="scroll-cue" style={[styles.cue, { [edge]: 0 }, boxColours('accentSoft')]}>
       <Chevron size={CUE_HEIGHT} strokeWidth={3} color={palette.accent} />
     </View>
   );
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   /** Marks each edge that has more behind it. A page needs no mark; a box inside one does. */
   readonly cued?: boolean;
   readonly focusable?: boolean;
   readonly fit?: Fit;
   readonly contentStyle?: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
 }
 
 export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Props): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
@@ -24,12 +24,9 @@ export function SegmentedControl<Value extends string>({
   nameOf,
   onChoose,
 }: Props<Value>): ReactElement {
-  const { palette } = useAppTheme();
+  const { boxColours } = useAppTheme();
   return (
-    <RadioGroup
-      label={label}
-      style={[styles.track, { backgroundColor: palette.accentSoft, borderColor: palette.chipEdge }]}
-    >
+    <RadioGroup label={label} style={[styles.track, boxColours('accentSoft', 'chipEdge')]}>
       {choices.map((value) => (
         <LabelledPressable
           key={value}
@@ -37,14 +34,10 @@ export function SegmentedControl<Value extends string>({
           aria-checked={value === chosen}
           label={nameOf(value)}
           onPress={() => onChoose(value)}
-          style={[
-            flexStyles.middle,
-            styles.segment,
-            value === chosen && { backgroundColor: palette.accent },
-          ]}
+          style={[flexStyles.middle, styles.segment, value === chosen && boxColours('accent')]}
         >
           <AppText
-            size={FONT_SIZES.small}
+            size="small"
             bold
             colour={value === chosen ? 'onAccent' : 'accent'}
             style={flexStyles.centred}
@@ -64,10 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.key,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  segment: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.tight,
-    borderRadius: RADII.key,
-  },
+  segment: { ...flexStyles.inWrap, paddingHorizontal: SPACE.tight, borderRadius: RADII.key },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { useStoreSelector } from '@/store';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { useStoreApi, useStoreSelector } from '@/store';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
@@ -27,14 +27,14 @@ export function Snackbar({ text, action, onClose }: Props): ReactElement {
   const { palette } = useAppTheme();
   const { width, height } = useWindowLayout();
   return (
-    <View testID="snackbar" style={[styles.strip, { backgroundColor: palette.inverse }]}>
+    <View testID="snackbar" style={[styles.bar, { backgroundColor: palette.inverse }]}>
       <TextScaleLimit most={Math.min(width, height) / SMALL_WINDOW}>
-        <AppText size={FONT_SIZES.small} colour="onInverse" style={styles.text}>
+        <AppText size="small" colour="onInverse" style={styles.text}>
           {text}
         </AppText>
         {action && (
           <LabelledPressable style={[flexStyles.middle, styles.action]} {...action}>
-            <AppText size={FONT_SIZES.small} bold colour="inverseAccent">
+            <AppText size="small" bold colour="inverseAccent">
               {action.label}
             </AppText>
           </LabelledPressable>
@@ -51,14 +51,13 @@ export function Snackbar({ text, action, onClose }: Props): ReactElement {
 export const NoticeSnackbar = memo(function NoticeSnackbar(): ReactElement | null {
   const { t } = useTranslator();
   const notice = useStoreSelector((state) => state.notice);
-  const notify = useStoreSelector((state) => state.notify);
+  const { notify } = useStoreApi().getState();
   return notice && <Snackbar text={t(notice)} onClose={() => notify(null)} />;
 });
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  bar: {
+    ...flexStyles.gaplessRow,
     marginHorizontal: SPACE.tight,
     marginVertical: SPACE.hair,
     paddingLeft: SPACE.snug,

@@ -5,12 +5,13 @@ import { useTranslator } from '@/i18n';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { flexStyles } from './flexStyles';
 import { NumberWords } from './InWords';
 import { useScrollIntoView } from './ScrollArea';
 
 export interface TextFieldProps extends TextInputProps {
   readonly label: string;
-  /** Numbers are set large and bold. */
+  /** Numbers are set large and bold, and typed on a decimal keypad. */
   readonly figures?: boolean;
   /** A unit or a button, inside the box after the text. */
   readonly after?: ReactNode;
@@ -21,27 +22,24 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
-  figures = false,
+  figures,
   after,
   helper,
   onEnter,
   ...input
 }: TextFieldProps): ReactElement {
-  const { palette, fontSpec, scaleFont } = useAppTheme();
+  const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
   const { t, language } = useTranslator();
   const [focused, setFocused] = useState(false);
-  const textStyleFor = {
+  const textStyle = {
     ...(figures ? fontSpec.bold : fontSpec.regular),
     fontSize: scaleFont(figures ? FONT_SIZES.lead : FONT_SIZES.body),
     color: palette.ink,
   };
-  const colours = {
-    backgroundColor: palette.card,
-    borderColor: focused ? palette.accent : palette.edge,
-  };
+  const colours = boxColours('card', focused ? 'accent' : 'edge');
   return (
     <View ref={useScrollIntoView(focused)} style={styles.field}>
-      <AppText size={FONT_SIZES.small} bold aria-hidden>
+      <AppText size="small" bold aria-hidden>
         {label}
       </AppText>
       <View style={[styles.box, focused && styles.focused, colours]}>
@@ -54,37 +52,32 @@ export function TextField({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
+          inputMode={figures ? 'decimal' : undefined}
           returnKeyType="done"
           inputAccessoryViewButtonLabel={t('common.done')}
           onSubmitEditing={Platform.select({ web: onEnter })}
           placeholderTextColor={palette.quiet}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, textStyleFor]}
+          style={[styles.input, textStyle]}
           {...input}
         />
         {typeof after === 'string' ? (
-          <AppText size={FONT_SIZES.lead} bold style={styles.unit}>
+          <AppText size="lead" bold style={styles.unit}>
             {after}
           </AppText>
         ) : (
           after
         )}
       </View>
-      {helper ? <NumberWords size={FONT_SIZES.small}>{helper}</NumberWords> : null}
+      {helper ? <NumberWords size="small">{helper}</NumberWords> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.hair },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADII.key,
-    borderWidth: 1,
-    padding: 2,
-  },
+  box: { ...flexStyles.gaplessRow, borderRadius: RADII.key, borderWidth: 1, padding: 2 },
   focused: { borderWidth: 3, padding: 0 },
   input: {
     flex: 1,

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppThemeContext, useAppTheme } from '@/theme';
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly most: number;
-  readonly children: ReactNode;
 }
 
 /** Holds large text back, where the user would otherwise lose sight of something that they need. */

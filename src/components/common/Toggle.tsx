@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
+import { RADII, useAppTheme } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { flexStyles } from './flexStyles';
 import { LabelledPressable } from './LabelledPressable';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** A switch whose whole row is the target. */
 export function Toggle({ label, helper, on, onChange }: Props): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
   return (
     <LabelledPressable
       role="switch"
@@ -29,20 +29,10 @@ export function Toggle({ label, helper, on, onChange }: Props): ReactElement {
     >
       <View style={flexStyles.fill}>
         <AppText>{label}</AppText>
-        {helper && (
-          <AppText size={FONT_SIZES.small} colour="quiet">
-            {helper}
-          </AppText>
-        )}
+        {helper && <Caption>{helper}</Caption>}
       </View>
-      <View
-        style={[
-          styles.track,
-          on && styles.on,
-          { backgroundColor: on ? palette.accent : palette.edge },
-        ]}
-      >
-        <View style={[flexStyles.middle, styles.knob, { backgroundColor: palette.switchKnob }]}>
+      <View style={[styles.track, on && styles.on, boxColours(on ? 'accent' : 'edge')]}>
+        <View style={[flexStyles.middle, styles.knob, boxColours('switchKnob')]}>
           {on && <Check size={16} strokeWidth={3} color={palette.accent} />}
         </View>
       </View>

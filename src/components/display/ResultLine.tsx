@@ -2,18 +2,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineMessage } from '@/components/common/InlineMessage';
+import { flexStyles } from '@/components/common/flexStyles';
 import { InWords } from '@/components/common/InWords';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { AnswerLine } from '@/components/notation/AnswerLine';
-import { MendButton } from '@/components/notation/MendButton';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { shownAnswer, shownSum } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
 import { AnswerActions } from './AnswerActions';
-import { CopyButton } from './CopyButton';
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
 
@@ -30,17 +29,14 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
   const answered = useScrollIntoView(answer && layout);
 
   if (message) {
+    const mends = message.mends.map((input) => ({ input, shown: shownSum(input) }));
     return (
-      <InlineMessage testID="result-line" message={message.refusal} dense={layout.denseMessage}>
-        {message.mends.map((mend) => (
-          <MendButton
-            key={mend.text}
-            value={shownSum(mend)}
-            valueOnly={layout.denseMessage && message.mends.length > 1}
-            onPress={() => actions.mend(mend)}
-          />
-        ))}
-      </InlineMessage>
+      <RefusalMessage
+        testID="result-line"
+        error={{ refusal: message.refusal, mends }}
+        dense={layout.denseMessage}
+        onMend={actions.mend}
+      />
     );
   }
   if (!answer) {
@@ -61,13 +57,15 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       <View style={styles.line}>
         <AnswerLine
           answer={answer}
-          places={places}
+
           largest={layout.largestAnswer}
           dense={!layout.scrollerWords}
         />
-        <AnswerActions iconOnly={!layout.buttonWords} onSteps={actions.openWorkings}>
-          <CopyButton key={shown} number={shown} />
-        </AnswerActions>
+        <AnswerActions
+          number={shown}
+          iconOnly={!layout.buttonWords}
+          onSteps={actions.openWorkings}
+        />
       </View>
       {layout.answerWords && <InWords value={shown} />}
     </View>
@@ -77,10 +75,5 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
 const styles = StyleSheet.create({
   paste: { alignItems: 'flex-end' },
   answered: { borderTopWidth: 1, paddingTop: SPACE.hair },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  line: { ...flexStyles.gaplessRow, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

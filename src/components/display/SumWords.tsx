@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { NumberWords } from '@/components/common/InWords';
 import { useTranslator } from '@/i18n';
+import type { Spoken } from '@/services/words';
 
 interface TermWords {
   link: string;
@@ -24,15 +25,20 @@ const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactEle
   );
 });
 
-export function SumWords({ text }: { readonly text: string }): ReactElement {
+/** Each number with the operator words that come before it. */
+function groupIntoTerms(spoken: readonly Spoken[]): TermWords[] {
   const terms: TermWords[] = [];
-  for (const { words, link } of useTranslator().sumWords(text)) {
-    if (terms.length === 0 || terms[terms.length - 1].number !== '')
-      terms.push({ link: '', number: '' });
+  for (const { words, link } of spoken) {
+    if (terms.at(-1)?.number !== '') terms.push({ link: '', number: '' });
     const last = terms[terms.length - 1];
     if (link) last.link += `${words} `;
     else last.number = words;
   }
+  return terms;
+}
+
+export function SumWords({ text }: { readonly text: string }): ReactElement {
+  const terms = groupIntoTerms(useTranslator().sumWords(text));
   return (
     <View testID="sum-words" aria-hidden style={styles.words}>
       {terms.map((term, at) => (

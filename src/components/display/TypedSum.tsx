@@ -1,10 +1,11 @@
 /** The sum that is being typed, in figures and in words. */
-import { memo, type ReactElement, useCallback, useRef } from 'react';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/components/common/AccessibleGroup';
 import { AppText } from '@/components/common/AppText';
-import { ReadButton } from '@/components/common/ReadButton';
+import { IconButton } from '@/components/common/Button';
 import { Caret } from '@/components/notation/Figures';
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { sizeThatFits } from '@/components/notation/measure';
@@ -14,11 +15,10 @@ import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { answerSentence, shownSum } from '@/services/questions';
+import { shownSum } from '@/services/questions';
 import { questionOf } from '@/services/typing';
-import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
+import { useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
-import { phrase, type PhraseValue } from '@/types/phrase';
 
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
@@ -26,23 +26,6 @@ import { SumWords } from './SumWords';
 
 /** No sum longer than this fits one line, so it is not measured. */
 const LONGEST_LINE = 40;
-
-const ReadSum = memo(function ReadSum(): ReactElement {
-  const store = useStoreApi();
-  function sentence(): PhraseValue {
-    const state = store.getState();
-    const { draft, answer } = state.calculator;
-    if (answer) return answerSentence(questionOf(draft), answer, fixedPlaces(state));
-    return shownSum(questionOf(draft)) || phrase('calculator.prompt');
-  }
-  return (
-    <ReadButton
-      label={useTranslator().t('calculator.read')}
-      speechText={({ toSpeechText }) => toSpeechText(sentence())}
-      style={styles.read}
-    />
-  );
-});
 
 interface Props {
   readonly actions: CalculatorActions;
@@ -99,7 +82,12 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
           )}
         </AccessibleGroup>
         {pasteBeside && <PasteButton iconOnly onPress={actions.pasteFromClipboard} />}
-        <ReadSum />
+        <IconButton
+          icon={Volume2}
+          label={t('calculator.read')}
+          onPress={actions.readAloud}
+          style={styles.read}
+        />
       </View>
       {shown ? (
         inWords && layout.sumWords && <SumWords text={shown} />

@@ -9,17 +9,13 @@ import type { FormQuestion } from '@/services/questions';
 import { LANGUAGES } from '@/services/words';
 import type { Refused } from '@/types/outcome';
 
-interface Props extends Refused<FormQuestion> {
+interface Props {
+  readonly clarification: Refused<FormQuestion>;
   readonly onChoose: (mend?: FormQuestion) => void;
 }
 
-export function ClarificationDialog({
-  refusal,
-  detail,
-  mends,
-  mendLabels,
-  onChoose,
-}: Props): ReactElement {
+export function ClarificationDialog({ clarification, onChoose }: Props): ReactElement {
+  const { refusal, detail, mends, mendLabels } = clarification;
   const translator = useTranslator();
   const { t, toFigures, language, uses24Hours } = translator;
   const [saidNo, setSaidNo] = useState(false);

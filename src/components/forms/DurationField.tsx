@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { flexStyles } from '@/components/common/flexStyles';
 import { InlineMessage } from '@/components/common/InlineMessage';
 import { InWords } from '@/components/common/InWords';
 import { TextField } from '@/components/common/TextField';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import { BLANK_DURATION, type DurationFieldSpec, suggestDuration, withRow } from '@/services/forms';
@@ -17,7 +18,6 @@ import { type DurationInput, parseDuration } from '@/services/time';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
-import { FieldMessage } from './FieldMessage';
 import { LastAnswerChip } from './LastAnswerChip';
 
 export function DurationField(field: FormField<DurationFieldSpec>): ReactElement {
@@ -37,9 +37,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
             {title}
           </AppText>
           {rows.length > spec.blank.length && (
-            <Button
-              kind="bare"
-              iconOnly
+            <IconButton
               icon={X}
               label={t('common.remove', { name: { text: title } })}
               onPress={() => onChange(rows.filter((_, at) => at !== row))}
@@ -54,7 +52,6 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
                 label={t(`time.${unit}`)}
                 aria-label={`${title}: ${t(`time.${unit}`)}`}
                 value={input[unit]}
-                inputMode="decimal"
                 onChangeText={(text) => onChange(withRow(rows, row, { ...input, [unit]: text }))}
                 onEnter={onSubmit}
               />
@@ -70,7 +67,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
             onChange={onChange}
           />
         )}
-        {error?.row === row && <FieldMessage {...field} />}
+        {error?.row === row && <RefusalMessage error={error} onMend={onChange} />}
       </View>
     );
   }
@@ -78,7 +75,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
   return (
     <>
       {rows.map(renderRow)}
-      {error?.row === undefined && <FieldMessage {...field} />}
+      {error && error.row === undefined && <RefusalMessage error={error} onMend={onChange} />}
       {!isFull && spec.addLabel && (
         <Button
           kind="bare"

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import type { InputModeOptions } from 'react-native';
 
 import { TextField } from '@/components/common/TextField';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import type { NumberFieldSpec, NumberUse } from '@/services/forms';
 
-import { FieldMessage } from './FieldMessage';
 import { LastAnswerChip } from './LastAnswerChip';
 
 /** A decimal keypad has no slash for a measure's fraction. */
@@ -18,7 +18,7 @@ const INPUT_MODES: Partial<Record<NumberUse, InputModeOptions>> = {
 };
 
 export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
-  const { spec, input, onChange, onSubmit } = field;
+  const { spec, input, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const [inWords] = useSetting('numbersInWords');
   const parsed = spec.parse(input, translator);
@@ -35,12 +35,9 @@ export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
         onEnter={onSubmit}
       />
       {input === '' && (
-        <LastAnswerChip
-          suggest={(answer) => spec.suggest(answer, translator)}
-          onChange={onChange}
-        />
+        <LastAnswerChip suggest={(last) => spec.suggest(last, translator)} onChange={onChange} />
       )}
-      <FieldMessage {...field} />
+      {error && <RefusalMessage error={error} onMend={onChange} />}
     </>
   );
 }

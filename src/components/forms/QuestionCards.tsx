@@ -20,8 +20,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
 import { CircleIcon } from '@/components/common/CircleIcon';
+import { flexStyles } from '@/components/common/flexStyles';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { useTranslator } from '@/i18n';
 import type { FormMode } from '@/services/questions';
@@ -57,31 +58,24 @@ export function QuestionCards<Mode extends FormMode>({
   onChoose,
 }: Props<Mode>): ReactElement {
   const { t } = useTranslator();
-  const { palette, scaleFont } = useAppTheme();
-  const card = {
-    flexBasis: scaleFont(FONT_SIZES.body) * 16,
-    backgroundColor: palette.card,
-    borderColor: palette.hairline,
-  };
+  const { boxColours, scaleFont } = useAppTheme();
+  const flexBasis = scaleFont(FONT_SIZES.body) * 16;
   return (
     <View style={styles.grid}>
       {modes.map((mode: Mode) => {
-        const [title, example] = (['title', 'example'] as const).map((part) =>
-          t(`ask.${mode as FormMode}.${part}`)
-        );
+        const title = t(`ask.${mode as FormMode}.title`);
+        const example = t(`ask.${mode as FormMode}.example`);
         return (
           <LabelledPressable
             key={mode}
             label={`${title} ${example}`}
             onPress={() => onChoose(mode)}
-            style={[styles.card, card]}
+            style={[styles.card, boxColours('card', 'hairline'), { flexBasis }]}
           >
             <CircleIcon icon={ICONS[mode]} />
-            <View style={styles.words}>
+            <View style={flexStyles.fill}>
               <AppText bold>{title}</AppText>
-              <AppText size={FONT_SIZES.small} colour="quiet">
-                {example}
-              </AppText>
+              <Caption>{example}</Caption>
             </View>
           </LabelledPressable>
         );
@@ -93,14 +87,12 @@ export function QuestionCards<Mode extends FormMode>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   card: {
+    ...flexStyles.row,
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.snug,
     padding: SPACE.snug,
     borderWidth: 1,
     borderRadius: RADII.card,
   },
-  words: { flex: 1 },
 });

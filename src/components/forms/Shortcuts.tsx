@@ -11,7 +11,7 @@ import type { FormField } from '@/hooks/useQuestionForm';
 import { usePresets } from '@/hooks/useSetting';
 import { type Translator, useTranslator } from '@/i18n';
 import { type NumberFieldSpec, withFraction } from '@/services/forms';
-import { type Preset, type PresetList, useStoreSelector } from '@/store';
+import { type Preset, useStoreApi } from '@/store';
 
 type Props = FormField<NumberFieldSpec>;
 
@@ -20,15 +20,12 @@ const KITCHEN_FRACTIONS = ['1|4', '1|3', '1|2', '2|3', '3|4'];
 export const presetName = ({ name, rate }: Preset, { toFigures }: Translator): string =>
   `${name} ${toFigures(`${rate}%`)}`.trim();
 
-function Rates({
-  spec,
-  input,
-  onChange,
-  list,
-}: Props & { readonly list: PresetList }): ReactElement {
+function Rates({ spec, input, onChange }: Props): ReactElement {
   const translator = useTranslator();
+  const { t } = translator;
+  const list = spec.use === 'tax' ? 'taxPresets' : 'percentPresets';
   const presets = usePresets(list);
-  const openTab = useStoreSelector((state) => state.openTab);
+  const { openTab } = useStoreApi().getState();
   const parsed = spec.parse(input, translator);
   const [tapped, setTapped] = useState<number>();
   // Two presets may have the same rate.
@@ -41,19 +38,10 @@ function Rates({
   }
 
   if (presets.length === 0) {
-    return (
-      <Button
-        kind="bare"
-        label={translator.t('form.noRates')}
-        onPress={() => openTab('settings')}
-      />
-    );
+    return <Button kind="bare" label={t('form.noRates')} onPress={() => openTab('settings')} />;
   }
   return (
-    <RadioGroup
-      label={translator.t(`settings.${list}.title`)}
-      style={[flexStyles.wrap, styles.close]}
-    >
+    <RadioGroup label={t(`settings.${list}.title`)} style={[flexStyles.wrap, styles.close]}>
       {presets.map((preset) => (
         <Chip
           key={preset.id}
@@ -86,7 +74,7 @@ function Fractions({ input, onChange }: Props): ReactElement {
 
 export function Shortcuts(field: Props): ReactElement | null {
   const { use } = field.spec;
-  if (use === 'percent' || use === 'tax') return <Rates {...field} list={`${use}Presets`} />;
+  if (use === 'percent' || use === 'tax') return <Rates {...field} />;
   return use === 'measure' ? <Fractions {...field} /> : null;
 }
 

@@ -2,19 +2,18 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { TimeFieldSpec } from '@/services/forms';
 import { dayPartPhrase, HALF_DAY, halfOf, inHalf, minutesOf, timeText } from '@/services/time';
 
-import { FieldMessage } from './FieldMessage';
-
 export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
-  const { spec, input, onChange, onSubmit } = field;
+  const { spec, input, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const { t, toFigures, uses24Hours } = translator;
   const [picking, setPicking] = useState(false);
@@ -29,14 +28,11 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
         figures
         label={label}
         value={input}
-        inputMode="decimal"
         helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
         onChangeText={onChange}
         onEnter={onSubmit}
         after={
-          <Button
-            kind="bare"
-            iconOnly
+          <IconButton
             icon={Clock}
             label={t('time.pick', { name: { text: label } })}
             onPress={() => setPicking(true)}
@@ -53,7 +49,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           onChoose={(half) => set(inHalf(minutes, half))}
         />
       )}
-      <FieldMessage {...field} />
+      {error && <RefusalMessage error={error} onMend={onChange} />}
       {picking && (
         <TimePickerDialog
           title={label}

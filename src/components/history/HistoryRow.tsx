@@ -1,4 +1,5 @@
 /** One past question. A tap reopens it; a swipe or the bin deletes it. */
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,11 +17,12 @@ import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { Sentence } from '@/components/notation/Sentence';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
+import { screenFor } from '@/routes';
 import { summariseEntry } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
-import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
-import { phrase } from '@/types/phrase';
 import type { HistoryEntry } from '@/store/savedData';
+import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
+import { phrase } from '@/types/phrase';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -38,7 +40,6 @@ interface Props {
   /** Whether it starts or ends its day's card. */
   readonly first: boolean;
   readonly last: boolean;
-  readonly onOpen: (entry: HistoryEntry) => void;
   readonly onDelete: (entry: HistoryEntry) => void;
 }
 
@@ -46,32 +47,26 @@ export const HistoryRow = memo(function HistoryRow({
   entry,
   first,
   last,
-  onOpen,
   onDelete,
 }: Props): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
+  const navigation = useNavigation();
   const { toSpeechText } = useTranslator();
   const { asked, found } = summariseEntry(entry, useStoreSelector(fixedPlaces));
   return (
     <View testID="history-row" style={[styles.clip, first && styles.first, last && styles.last]}>
       <SwipeToDelete testID={`swipe-${entry.id}`} onSwiped={() => onDelete(entry)}>
-        <View
-          style={[
-            styles.row,
-            !last && styles.ruled,
-            { backgroundColor: palette.card, borderColor: palette.hairline },
-          ]}
-        >
+        <View style={[styles.row, !last && styles.ruled, boxColours('card', 'hairline')]}>
           <LabelledPressable
             label={toSpeechText(asked, found)}
-            onPress={() => onOpen(entry)}
+            onPress={() => navigation.navigate(screenFor(entry.kind), { question: entry.tokens })}
             style={styles.opener}
           >
             <CircleIcon icon={KIND_ICONS[entry.kind]} />
             <View style={flexStyles.fill}>
               <AvailableWidthContext value={useAvailableWidth() - 2 * MIN_TAP_SIZE}>
                 <Sentence value={asked} silent />
-                <Sentence value={found} size={FONT_SIZES.lead} bold colour="accent" silent />
+                <Sentence value={found} size="lead" bold colour="accent" silent />
               </AvailableWidthContext>
             </View>
           </LabelledPressable>
@@ -97,13 +92,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.card,
     marginBottom: SPACE.snug,
   },
-  row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.hair },
+  row: { ...flexStyles.gaplessRow, padding: SPACE.hair },
   ruled: { borderBottomWidth: 1 },
-  opener: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.snug,
-    padding: SPACE.tight,
-  },
+  opener: { ...flexStyles.row, flex: 1, gap: SPACE.snug, padding: SPACE.tight },
 });

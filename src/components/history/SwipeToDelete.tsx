@@ -1,6 +1,6 @@
 /** A row that can be swiped off to either side. Up and down still scrolls the list. */
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,14 +11,13 @@ import { SPACE, useAppTheme } from '@/theme';
 const STARTS_AFTER = 12;
 const DELETES_AFTER = 80;
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly testID: string;
   readonly onSwiped: () => void;
-  readonly children: ReactNode;
 }
 
 export function SwipeToDelete({ testID, onSwiped, children }: Props): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
   const slide = useSlide();
   const [touched, setTouched] = useState(false);
   const swipe = Gesture.Pan()
@@ -35,15 +34,7 @@ export function SwipeToDelete({ testID, onSwiped, children }: Props): ReactEleme
   return (
     <>
       {touched && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            flexStyles.row,
-            flexStyles.spread,
-            styles.behind,
-            { backgroundColor: palette.inverse },
-          ]}
-        >
+        <View style={[StyleSheet.absoluteFill, styles.behind, boxColours('inverse')]}>
           <Trash color={palette.onInverse} />
           <Trash color={palette.onInverse} />
         </View>
@@ -57,4 +48,6 @@ export function SwipeToDelete({ testID, onSwiped, children }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ behind: { paddingHorizontal: SPACE.loose } });
+const styles = StyleSheet.create({
+  behind: { ...flexStyles.row, ...flexStyles.spread, paddingHorizontal: SPACE.loose },
+});

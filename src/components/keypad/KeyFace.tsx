@@ -7,7 +7,7 @@ import { flexStyles } from '@/components/common/flexStyles';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, type Palette, RADII, useAppTheme } from '@/theme';
+import { type AppTheme, type ColourRole, emsIn, FONT_SIZES, RADII, useAppTheme } from '@/theme';
 import { isDigit, type KeyName } from '@/types/keys';
 
 import { KeySign } from './KeySign';
@@ -27,10 +27,22 @@ const OPERATOR_KEYS: readonly KeyName[] = [
 ];
 const EDITING_KEYS: readonly KeyName[] = ['delete', 'clear', 'undo'];
 
-function coloursOf(name: KeyName): [fill: keyof Palette, edge: keyof Palette, ink: keyof Palette] {
+function coloursOf(name: KeyName): [fill: ColourRole, edge: ColourRole, ink: ColourRole] {
   if (name === 'equals') return ['accent', 'accent', 'onAccent'];
   if (OPERATOR_KEYS.includes(name)) return ['accentSoft', 'accent', 'accent'];
   return [EDITING_KEYS.includes(name) ? 'page' : 'card', 'edge', 'ink'];
+}
+
+type WordFit = Readonly<Record<'points' | 'lines', number>>;
+
+/** A word takes one line or two, whichever lets it be larger. Null if it would be too small. */
+function fitWord(word: string, width: number, height: number, theme: AppTheme): WordFit | null {
+  const whole = Math.min(theme.scaleFont(FONT_SIZES.small), width / emsIn(word, theme.fontSpec));
+  const single = Math.floor(Math.min(whole, height));
+  const halved = Math.min(theme.shrinkToFit(word, FONT_SIZES.small, width), Math.floor(height / 2));
+  const breaks = word.split(' ').length === 2 && halved > single;
+  const fit = breaks ? { points: halved, lines: 2 } : { points: single, lines: 1 };
+  return fit.points >= SMALLEST_WORD ? fit : null;
 }
 
 interface Props {
@@ -47,18 +59,13 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
   const { keyWord } = useTranslator();
   const [worded] = useSetting('wordsOnKeys');
   const [fill, edge, ink] = coloursOf(name);
-  const cap = [
-    keyFaceStyles.cap,
-    { height, margin, backgroundColor: theme.palette[fill], borderColor: theme.palette[edge] },
-  ];
+  const cap = [keyFaceStyles.cap, { height, margin }, theme.boxColours(fill, edge)];
 
   if (isDigit(name)) {
+    const tallest = Math.floor((height - 2) / theme.fontSpec.leading);
     return (
       <View style={cap}>
-        <AppText
-          bold
-          points={Math.min(theme.scaleFont(28), Math.floor((height - 2) / theme.fontSpec.leading))}
-        >
+        <AppText bold points={Math.min(theme.scaleFont(FONT_SIZES.headline), tallest)}>
           {name}
         </AppText>
       </View>
@@ -67,20 +74,11 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
   const word = keyWord(name);
   const inside = height - 4;
   const { tightLeading } = theme.fontSpec;
-  const fit =
-    worded &&
-    theme.fitLabel(
-      word,
-      FONT_SIZES.small,
-      SMALLEST_WORD,
-      width - 4,
-      (inside - SMALLEST_SIGN) / tightLeading
-    );
-  const lineHeight = fit ? Math.round(fit.points * tightLeading) : 0;
-  const signSize = Math.min(LARGEST_SIGN, inside - (fit ? fit.lines * lineHeight : 0));
+  const fit = worded && fitWord(word, width - 4, (inside - SMALLEST_SIGN) / tightLeading, theme);
+  const wordHeight = fit ? fit.lines * Math.round(fit.points * tightLeading) : 0;
   return (
     <View style={cap}>
-      <KeySign name={name} size={signSize} colour={theme.palette[ink]} />
+      <KeySign name={name} size={Math.min(LARGEST_SIGN, inside - wordHeight)} colour={ink} />
       {fit && (
         <AppText points={fit.points} colour={ink} tight style={flexStyles.centred}>
           {word}
@@ -91,5 +89,5 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
 }
 
 export const keyFaceStyles = StyleSheet.create({
-  cap: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADII.key },
+  cap: { ...flexStyles.middle, borderWidth: 1, borderRadius: RADII.key },
 });

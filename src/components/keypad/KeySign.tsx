@@ -3,10 +3,12 @@ import Delete from 'lucide-react-native/icons/delete';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
+import { Shape } from '@/components/pictures/Canvas';
 import { disc } from '@/components/pictures/paths';
 import { useTranslator } from '@/i18n';
+import { type ColourRole, useAppTheme } from '@/theme';
 import { KEY_SIGNS, type NamedKey, type SignKey } from '@/types/keys';
 
 /** A stroke of no length, whose round ends make a dot. */
@@ -40,25 +42,20 @@ const ICONS = { delete: Delete, clear: Eraser, undo: Undo2 } as const;
 interface Props {
   readonly name: NamedKey;
   readonly size: number;
-  readonly colour: string;
+  readonly colour: ColourRole;
 }
 
 export function KeySign({ name, size, colour }: Props): ReactElement {
+  const { palette } = useAppTheme();
   const { marks } = useTranslator();
   if (name === 'delete' || name === 'clear' || name === 'undo') {
     const Icon = ICONS[name];
-    return <Icon size={size} color={colour} />;
+    return <Icon size={size} color={palette[colour]} />;
   }
+  const strokes = OTHER_STROKES[marks[KEY_SIGNS[name]] ?? ''] ?? STROKES[name];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path
-        d={OTHER_STROKES[marks[KEY_SIGNS[name]] ?? ''] ?? STROKES[name]}
-        stroke={colour}
-        strokeWidth={name === 'fraction' ? 2 : 2.8}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        fill="none"
-      />
+      <Shape d={strokes} stroke={colour} weight={name === 'fraction' ? 2 : 2.8} />
     </Svg>
   );
 }

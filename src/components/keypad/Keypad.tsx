@@ -6,17 +6,12 @@ import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { Pane } from '@/components/common/Pane';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { MIN_TAP_SIZE, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 import { isDigit, type KeyName } from '@/types/keys';
 
 import { KeyFace } from './KeyFace';
-import { hasDigitRow, keyRows } from './layouts';
+import { keypadLayout } from './layouts';
 import { Ramp } from './Ramp';
-
-const TALLEST_KEY = 76;
-/** The height of the row of digits, in ordinary rows. */
-const RAMP_ROWS = 1.7;
-const LOWEST_RAMP = 68;
 
 interface Props {
   /** The height to aim for. Keys never go under the least target size to meet it. */
@@ -29,13 +24,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
   const [layout] = useSetting('layout');
   const [digitKeys] = useSetting('digitKeys');
   const [simpleKeypad] = useSetting('simpleKeypad');
-  const choices = { layout, digitKeys, simpleKeypad };
-  const rows = keyRows(choices);
-  const rampRows = hasDigitRow(choices) ? RAMP_ROWS : 0;
-  const rowHeight = Math.max(
-    MIN_TAP_SIZE,
-    Math.min(TALLEST_KEY, Math.floor(height / (rows.length + rampRows)))
-  );
+  const { rows, rowHeight, rampHeight } = keypadLayout({ layout, digitKeys, simpleKeypad }, height);
   const margin = rowHeight > 52 ? 3 : 2;
 
   function spokenName(key: KeyName): string {
@@ -48,16 +37,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
 
   return (
     <Pane padding={SPACE.hair}>
-      {rampRows > 0 && (
-        <Ramp
-          height={Math.max(
-            LOWEST_RAMP,
-            Math.min(rowHeight * rampRows, height - rowHeight * rows.length)
-          )}
-          rising={digitKeys === 'ramp'}
-          onKey={onKey}
-        />
-      )}
+      {rampHeight && <Ramp height={rampHeight} rising={digitKeys === 'ramp'} onKey={onKey} />}
       {rows.map((row) => (
         <View key={row[0]} style={styles.row}>
           {[...new Set(row)].map((key) => {

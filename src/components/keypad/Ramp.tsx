@@ -1,10 +1,12 @@
 /** 0 to 9 in one row. Each key carries its amount as paired dots, and may rise with it. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { Shape } from '@/components/pictures/Canvas';
+import { each } from '@/components/pictures/paths';
 import { FONT_SIZES, MIN_TAP_SIZE, useAppTheme } from '@/theme';
 import { DIGITS, type KeyName } from '@/types/keys';
 
@@ -17,22 +19,19 @@ interface Props {
 }
 
 export function Ramp({ height, rising, onKey }: Props): ReactElement {
-  const { palette, fontSpec, scaleFont } = useAppTheme();
+  const { boxColours, fontSpec, scaleFont } = useAppTheme();
   const points = Math.min(scaleFont(FONT_SIZES.title), Math.floor(height * 0.3));
   const lineHeight = Math.round(points * fontSpec.tightLeading);
   const pitch = Math.min(14, (height - lineHeight - 10) / 5);
   const lowest = Math.max(MIN_TAP_SIZE, lineHeight + pitch);
-  const colours = { backgroundColor: palette.card, borderColor: palette.edge };
+  const colours = boxColours('card', 'edge');
 
   return (
     <View style={[styles.ramp, { height }]}>
       {DIGITS.map((digit, amount) => {
         const rows = Math.ceil(amount / 2);
-        const dots = Array.from(
-          { length: amount },
-          (_, at) =>
-            `M${((at % 2) + 0.5) * pitch} ${(rows - Math.floor(at / 2) - 0.5) * pitch}h0.01`
-        );
+        const dot = (at: number): string =>
+          `M${((at % 2) + 0.5) * pitch} ${(rows - Math.floor(at / 2) - 0.5) * pitch}h0.01`;
         const capHeight = rising ? lowest + ((height - lowest) * amount) / 9 : height;
         return (
           <LabelledPressable
@@ -50,12 +49,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
                   viewBox={`0 0 ${2 * pitch} ${rows * pitch}`}
                   preserveAspectRatio="xMidYMax meet"
                 >
-                  <Path
-                    d={dots.join('')}
-                    stroke={palette.accent}
-                    strokeWidth={pitch * 0.72}
-                    strokeLinecap="round"
-                  />
+                  <Shape d={each(amount, dot)} stroke="accent" weight={pitch * 0.72} />
                 </Svg>
               )}
               <AppText bold tight points={points}>

@@ -1,4 +1,5 @@
 /** Which keys go where. The operators stand in a column, one row for each rank. */
+import { MIN_TAP_SIZE } from '@/theme';
 import type { KeyName } from '@/types/keys';
 import type { Settings } from '@/types/settings';
 
@@ -39,15 +40,31 @@ const SIMPLE_TRADITIONAL: Rows = [
   ...TRADITIONAL.slice(3),
 ];
 
-export type KeypadChoices = Pick<Settings, 'layout' | 'digitKeys' | 'simpleKeypad'>;
+const TALLEST_KEY = 76;
+/** The height of the row of digits, in ordinary rows. */
+const RAMP_ROWS = 1.7;
+const LOWEST_RAMP = 68;
 
-/** Whether 0 to 9 stand in one row of their own above the other rows. */
-export const hasDigitRow = ({ layout, digitKeys }: KeypadChoices): boolean =>
-  layout === 'magnitude' && digitKeys !== 'wide';
+type KeypadChoices = Pick<Settings, 'layout' | 'digitKeys' | 'simpleKeypad'>;
 
-export function keyRows(choices: KeypadChoices): Rows {
-  if (choices.layout === 'traditional')
-    return choices.simpleKeypad ? SIMPLE_TRADITIONAL : TRADITIONAL;
-  const rows = choices.simpleKeypad ? SIMPLE_MAGNITUDE : MAGNITUDE;
-  return hasDigitRow(choices) ? rows : [...WIDE_DIGITS, ...rows];
+interface KeypadLayout {
+  readonly rows: Rows;
+  readonly rowHeight: number;
+  /** Only where 0 to 9 stand in one row of their own above the other rows. */
+  readonly rampHeight?: number;
+}
+
+function keyRows({ layout, digitKeys, simpleKeypad }: KeypadChoices): Rows {
+  if (layout === 'traditional') return simpleKeypad ? SIMPLE_TRADITIONAL : TRADITIONAL;
+  const rows = simpleKeypad ? SIMPLE_MAGNITUDE : MAGNITUDE;
+  return digitKeys === 'wide' ? [...WIDE_DIGITS, ...rows] : rows;
+}
+
+export function keypadLayout(choices: KeypadChoices, height: number): KeypadLayout {
+  const rows = keyRows(choices);
+  const hasRamp = choices.layout === 'magnitude' && choices.digitKeys !== 'wide';
+  const evenHeight = Math.floor(height / (rows.length + (hasRamp ? RAMP_ROWS : 0)));
+  const rowHeight = Math.max(MIN_TAP_SIZE, Math.min(TALLEST_KEY, evenHeight));
+  const spare = Math.min(rowHeight * RAMP_ROWS, height - rowHeight * rows.length);
+  return { rows, rowHeight, rampHeight: hasRamp ? Math.max(LOWEST_RAMP, spare) : undefined };
 }

@@ -5,54 +5,42 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { DIGIT_GAP, grouped, useTranslator } from '@/i18n';
-import { type Palette, useAppTheme } from '@/theme';
+import { type ColourRole, useAppTheme } from '@/theme';
 
 export interface NotationStyle {
   readonly points: number;
-  readonly colour?: keyof Palette;
+  readonly colour?: ColourRole;
   readonly light?: boolean;
   /** The "?" has been found, so it loses its dashed box. */
   readonly found?: boolean;
-  /** The cursor's offset in the sum, if it falls in what this pen draws. */
+  /** The cursor's offset in the sum, if it falls in what is drawn here. */
   readonly cursor?: number;
   readonly onPlace?: (offset: number) => void;
 }
 
 export function Caret({ points }: { readonly points: number }): ReactElement {
+  const colours = useAppTheme().boxColours('accent');
+  const ref = useScrollIntoView(points);
   return (
-    <View
-      ref={useScrollIntoView(points)}
-      testID="cursor"
-      style={[
-        styles.caret,
-        { height: points * 1.2, backgroundColor: useAppTheme().palette.accent },
-      ]}
-    />
+    <View ref={ref} testID="cursor" style={[styles.caret, colours, { height: points * 1.2 }]} />
   );
 }
 
 /** Where something has still to be typed. */
 function Blank({ points }: { readonly points: number }): ReactElement {
-  return (
-    <View
-      style={[
-        styles.blank,
-        { width: points * 0.7, height: points, borderColor: useAppTheme().palette.edge },
-      ]}
-    />
-  );
+  const borderColor = useAppTheme().palette.edge;
+  return <View style={[styles.blank, { width: points * 0.7, height: points, borderColor }]} />;
 }
 
-interface Props {
+interface Props extends NotationStyle {
   readonly text: string;
   /** The offset of its first character in the sum. */
   readonly start: number;
-  readonly notationStyle: NotationStyle;
   readonly padding?: number;
 }
 
-export function Figures({ text, start, notationStyle, padding = 0 }: Props): ReactElement {
-  const { points, colour, light, cursor = -1, onPlace } = notationStyle;
+export function Figures({ text, start, padding = 0, ...style }: Props): ReactElement {
+  const { points, colour, light, cursor = -1, onPlace } = style;
   const { marks } = useTranslator();
   const theme = useAppTheme();
   // One piece for each character, with any gap that goes before it.
@@ -66,10 +54,8 @@ export function Figures({ text, start, notationStyle, padding = 0 }: Props): Rea
     function place({ nativeEvent }: GestureResponderEvent): void {
       // A browser's click has offsetX where a phone's touch has locationX.
       const x = nativeEvent.locationX ?? (nativeEvent as unknown as MouseEvent).offsetX;
-      const share = Math.max(
-        0,
-        Math.min(1, (x - padding) / theme.estimateTextWidth(shown, points))
-      );
+      const width = theme.estimateTextWidth(shown, points);
+      const share = Math.max(0, Math.min(1, (x - padding) / width));
       onPlace?.(start + from + Math.round(share * (to - from)));
     }
     return (

@@ -1,8 +1,8 @@
 /** A sum as it is written on paper. One part of it may be marked. */
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
@@ -12,25 +12,20 @@ import { rowWidth } from './measure';
 import { Term } from './Term';
 
 /** The part being worked on is boxed; what it became is underlined. */
-export type Marking = 'working' | 'became';
+type Marking = 'working' | 'became';
 
 const HIGHLIGHTS = { working: 'stepHighlight', became: 'resultHighlight' } as const;
 
 /** What a mark adds to the width of what it holds. */
 export const MARK_WIDTH = 2 * (SPACE.tight + 2);
 
-export function Marked({
-  as,
-  overlong,
-  children,
-}: {
+interface MarkedProps extends PropsWithChildren {
   readonly as: Marking;
   readonly overlong?: boolean;
-  readonly children: ReactNode;
-}): ReactElement {
-  const { palette } = useAppTheme();
-  const role = HIGHLIGHTS[as];
-  const colours = { backgroundColor: palette[role], borderColor: palette[`${role}Edge`] };
+}
+
+export function Marked({ as, overlong, children }: MarkedProps): ReactElement {
+  const colours = useAppTheme().boxColours(HIGHLIGHTS[as], `${HIGHLIGHTS[as]}Edge`);
   return (
     <View
       testID={`mark-${as}`}
@@ -45,6 +40,9 @@ interface Props extends NotationStyle {
   readonly glyphs: readonly Glyph[];
   readonly mark?: TextRange;
   readonly markAs?: Marking;
+  readonly centred?: boolean;
+  /** Given this, it fills its parent and wraps, and a term that is wider breaks inside. */
+  readonly wrapAt?: number;
 }
 
 function cursorHolder(glyphs: readonly Glyph[], cursor: number): Glyph | undefined {
@@ -55,19 +53,12 @@ function cursorHolder(glyphs: readonly Glyph[], cursor: number): Glyph | undefin
   );
 }
 
-/** The terms of a sum, for a row to lay out. Given a `availableWidth`, one that is wider breaks inside. */
-function Terms({
-  glyphs,
-  mark,
-  markAs = 'working',
-  cursor,
-  availableWidth,
-  ...notationStyle
-}: Props & { readonly availableWidth?: number }): ReactElement {
+export function Notation(props: Props): ReactElement {
+  const { glyphs, mark, markAs = 'working', centred, wrapAt, cursor, ...style } = props;
   const theme = useAppTheme();
+  const wraps = wrapAt !== undefined;
   const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
-    availableWidth !== undefined &&
-    rowWidth(part, notationStyle.points, theme) + (inMark ? MARK_WIDTH : 0) > availableWidth;
+    wraps && rowWidth(part, style.points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
   const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor);
   const parts = splitAround(glyphs, mark);
   const [before, marked, after] = parts.map((part) =>
@@ -80,13 +71,13 @@ function Terms({
           holder={holder}
           overlong={isOverlong(term, part === parts[1])}
           cursor={holder < 0 ? undefined : cursor}
-          {...notationStyle}
+          {...style}
         />
       );
     })
   );
   return (
-    <>
+    <View style={[styles.line, wraps && styles.wrapped, centred && styles.centred]}>
       {before}
       {marked.length > 0 && (
         <Marked as={markAs} overlong={isOverlong(parts[1], true)}>
@@ -94,50 +85,27 @@ function Terms({
         </Marked>
       )}
       {after}
-    </>
-  );
-}
-
-/** On one line, as wide as it needs. */
-export function Notation(sum: Props): ReactElement {
-  return (
-    <View style={styles.line}>
-      <Terms {...sum} />
     </View>
   );
 }
 
 /** As wide as its parent. It wraps before operators, and shrinks before it would break a term. */
-export function WrappedNotation({
-  centred,
-  ...sum
-}: Props & { readonly centred?: boolean }): ReactElement {
+export function WrappedNotation(sum: Props): ReactElement {
   const theme = useAppTheme();
   const availableWidth = useAvailableWidth();
+  const { wrapAt = availableWidth } = sum;
   const widest = Math.max(...termsOf(sum.glyphs).map((term) => rowWidth(term, sum.points, theme)));
-  const fitting = Math.floor(
-    (sum.points * (availableWidth - SPACE.hair - (sum.mark ? MARK_WIDTH : 0))) / widest
-  );
-  const points = Math.min(sum.points, Math.max(FONT_SIZES.small, fitting));
-  return (
-    <View style={[styles.line, styles.wrapped, centred && styles.centred]}>
-      <Terms {...sum} points={points} availableWidth={availableWidth} />
-    </View>
-  );
+  const room = wrapAt - SPACE.hair - (sum.mark ? MARK_WIDTH : 0);
+  const fitting = Math.max(FONT_SIZES.small, Math.floor((sum.points * room) / widest));
+  return <Notation {...sum} points={Math.min(sum.points, fitting)} wrapAt={wrapAt} />;
 }
 
-/** In a picture or a sentence: on one line if that fits `availableWidth`, or else wrapped to it. */
-export function NotationLabel({
-  availableWidth,
-  ...sum
-}: Props & { readonly availableWidth: number }): ReactElement {
-  if (rowWidth(sum.glyphs, sum.points, useAppTheme()) <= availableWidth)
-    return <Notation {...sum} />;
+/** In a picture or a sentence: on one line if that fits, or else wrapped. */
+export function NotationLabel({ wrapAt = Infinity, ...sum }: Props): ReactElement {
+  if (rowWidth(sum.glyphs, sum.points, useAppTheme()) <= wrapAt) return <Notation {...sum} />;
   return (
-    <View style={{ width: availableWidth, maxWidth: '100%' }}>
-      <AvailableWidthContext value={availableWidth}>
-        <WrappedNotation {...sum} />
-      </AvailableWidthContext>
+    <View style={{ width: wrapAt, maxWidth: '100%' }}>
+      <WrappedNotation {...sum} wrapAt={wrapAt} />
     </View>
   );
 }

@@ -3,22 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText } from '@/components/common/AppText';
+import { AppText, type AppTextProps } from '@/components/common/AppText';
 import { flexStyles } from '@/components/common/flexStyles';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { NO_BREAK, type Run, useTranslator } from '@/i18n';
-import { FONT_SIZES, type Palette, useAppTheme } from '@/theme';
+import { FONT_SIZES, useAppTheme } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
 
 import { glyphsOf, needsNotation } from './glyphs';
 import { Marked, NotationLabel } from './Notation';
 
-interface Props {
+interface Props extends Pick<AppTextProps, 'size' | 'bold' | 'colour'> {
   readonly value: PhraseValue;
-  readonly size?: number;
-  readonly points?: number;
-  readonly bold?: boolean;
-  readonly colour?: keyof Palette;
   /** Fills its parent's width, with its lines in the middle. */
   readonly centred?: boolean;
   /** Marks the value named `result` as a step's outcome. */
@@ -38,29 +34,24 @@ const needsDrawing = (run: Run): run is { name: string; value: string } =>
 
 export function Sentence({
   value,
-  size = FONT_SIZES.body,
+  size = 'body',
   bold,
   colour,
   centred,
   marksResult,
   silent,
-  ...rest
 }: Props): ReactElement {
   const translator = useTranslator();
   const theme = useAppTheme();
-  const availableWidth = useAvailableWidth();
-  const points =
-    rest.points ??
-    theme.growToFit(translator.toFigures(value), size, availableWidth * UNBROKEN_SHARE);
+  const width = useAvailableWidth() * UNBROKEN_SHARE;
+  const points = theme.growToFit(translator.toFigures(value), FONT_SIZES[size], width);
   const isPhrase = typeof value === 'object' && 'key' in value;
   const runs = isPhrase ? translator.runs(value) : [{ name: '', value }];
 
   /** A sum that fits on a line of its own is not split over two. */
   function written(part: PhraseValue): string {
     const text = translator.toFigures(part);
-    const unbroken =
-      typeof part === 'string' &&
-      theme.estimateTextWidth(text, points) < availableWidth * UNBROKEN_SHARE;
+    const unbroken = typeof part === 'string' && theme.estimateTextWidth(text, points) < width;
     return unbroken && !silent ? text.replace(/ /g, NO_BREAK) : text;
   }
 
@@ -70,7 +61,7 @@ export function Sentence({
       points={points}
       colour={colour}
       bold={bold || (isPhrase && typeof run === 'object')}
-      style={styles.part}
+      style={flexStyles.shrink}
     >
       {typeof run === 'string' ? run : written(run.value)}
     </AppText>
@@ -81,7 +72,7 @@ export function Sentence({
     if (typeof run === 'string') {
       const words = (at > 0 ? run.replace(SUFFIX, '') : run).match(/[^ \n]+|\n/g) ?? [];
       return words.map((word, key) =>
-        word === '\n' ? <View key={key} style={styles.newLine} /> : renderText(word, key)
+        word === '\n' ? <View key={key} style={flexStyles.fullWidth} /> : renderText(word, key)
       );
     }
     const next = runs[at + 1];
@@ -90,7 +81,7 @@ export function Sentence({
       <NotationLabel
         glyphs={glyphsOf(run.value)}
         points={points}
-        availableWidth={availableWidth * UNBROKEN_SHARE}
+        wrapAt={width}
         colour={colour}
         light={!bold && !isPhrase}
       />
@@ -107,7 +98,7 @@ export function Sentence({
 
   const byWord = marksResult || runs.some(needsDrawing);
   const style = [
-    styles.part,
+    flexStyles.shrink,
     byWord && [styles.words, { columnGap: points * 0.3 }],
     centred && styles.centred,
   ];
@@ -131,8 +122,6 @@ export function Sentence({
 }
 
 const styles = StyleSheet.create({
-  newLine: { width: '100%' },
-  part: { flexShrink: 1 },
   centred: { flexGrow: 1, justifyContent: 'center' },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

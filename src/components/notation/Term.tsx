@@ -8,88 +8,63 @@ import { Caret, Figures, type NotationStyle } from './Figures';
 import { type Glyph, isStacked } from './glyphs';
 import { fractionPoints, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
 
-interface GlyphProps {
+interface GlyphProps extends NotationStyle {
   readonly glyph: Glyph;
-  readonly notationStyle: NotationStyle;
 }
 
-function NumberGlyph({ glyph: { text, start, numeral }, notationStyle }: GlyphProps): ReactElement {
+function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
   const fraction = numeral?.fraction;
-  if (!fraction) return <Figures text={text} start={start} notationStyle={notationStyle} />;
+  if (!fraction) return <Figures text={text} start={start} {...style} />;
   const { whole, numerator, denominator } = fraction;
-  const small = { ...notationStyle, points: fractionPoints(notationStyle.points) };
+  const small = { ...style, points: fractionPoints(style.points) };
   const percentStart = start + numeral.figures.length;
   const bottomStart = percentStart - denominator.length;
   const topStart = bottomStart - 1 - numerator.length;
   // The denominator already draws a cursor that stands just before the %.
-  const cursor = notationStyle.cursor === percentStart ? undefined : notationStyle.cursor;
+  const cursor = style.cursor === percentStart ? undefined : style.cursor;
   return (
     <>
-      {whole !== '' && <Figures text={whole} start={start} notationStyle={notationStyle} />}
+      {whole !== '' && <Figures text={whole} start={start} {...style} />}
       <View style={styles.stack}>
         <View style={styles.term}>
-          <Figures text={numerator} start={topStart} notationStyle={small} />
+          <Figures text={numerator} start={topStart} {...small} />
         </View>
-        <View style={[styles.bar, { backgroundColor: palette[notationStyle.colour ?? 'ink'] }]} />
+        <View style={[styles.bar, { backgroundColor: palette[style.colour ?? 'ink'] }]} />
         <View style={styles.term}>
-          <Figures text={denominator} start={bottomStart} notationStyle={small} />
+          <Figures text={denominator} start={bottomStart} {...small} />
         </View>
       </View>
-      {numeral.percent && (
-        <Figures text="%" start={percentStart} notationStyle={{ ...notationStyle, cursor }} />
-      )}
+      {numeral.percent && <Figures text="%" start={percentStart} {...style} cursor={cursor} />}
     </>
   );
 }
 
-function DrawnGlyph({ glyph, notationStyle }: GlyphProps): ReactElement {
+function DrawnGlyph({ glyph, ...style }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
   const { text, kind, start, end } = glyph;
-  const { points, cursor, onPlace } = notationStyle;
-  if (text === '^') return <Figures text="" start={end} notationStyle={notationStyle} />;
+  const { points, cursor, onPlace } = style;
+  const run = { ...style, text, start };
+  if (text === '^') return <Figures text="" start={end} {...style} />;
   if (kind === 'added')
-    return (
-      <Figures
-        text={text}
-        start={start}
-        notationStyle={{ ...notationStyle, onPlace: undefined }}
-        padding={text === '~' ? 3 : 0}
-      />
-    );
-  if (kind === 'operator')
-    return (
-      <Figures
-        text={text}
-        start={start}
-        notationStyle={notationStyle}
-        padding={points * OPERATOR_GAP}
-      />
-    );
-  if ((text !== '?' || notationStyle.found) && text.length === end - start)
-    return <NumberGlyph glyph={glyph} notationStyle={notationStyle} />;
+    return <Figures {...run} onPlace={undefined} padding={text === '~' ? 3 : 0} />;
+  if (kind === 'operator') return <Figures {...run} padding={points * OPERATOR_GAP} />;
+  if ((text !== '?' || style.found) && text.length === end - start)
+    return <NumberGlyph glyph={glyph} {...style} />;
 
   // The cursor stands beside a "?" or a rounded number, never inside.
   const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));
-  const inner = { ...notationStyle, cursor: undefined, onPlace: beside };
+  const inner = { ...style, cursor: undefined, onPlace: beside };
+  const box = { minWidth: points * UNKNOWN_WIDTH, borderColor: palette.accent };
   return (
     <>
       {cursor === start && <Caret points={points} />}
       {text === '?' ? (
-        <View
-          style={[
-            styles.unknown,
-            { minWidth: points * UNKNOWN_WIDTH, borderColor: palette.accent },
-          ]}
-        >
-          <Figures
-            text="?"
-            start={start}
-            notationStyle={{ ...inner, colour: 'accent', light: false }}
-          />
+        <View style={[styles.unknown, box]}>
+          <Figures text="?" start={start} {...inner} colour="accent" light={false} />
         </View>
       ) : (
-        <NumberGlyph glyph={glyph} notationStyle={inner} />
+        <NumberGlyph glyph={glyph} {...inner} />
       )}
       {cursor === end && <Caret points={points} />}
     </>
@@ -104,27 +79,20 @@ interface Props extends NotationStyle {
   readonly overlong: boolean;
 }
 
-function TermOf({ glyphs, holder, overlong, ...notationStyle }: Props): ReactElement {
+function TermOf({ glyphs, holder, overlong, ...style }: Props): ReactElement {
   return (
     <View style={[styles.term, overlong && styles.overlong]}>
       {glyphs.map((glyph, at) => {
-        const points = levelPoints(notationStyle.points, glyph.level);
+        const points = levelPoints(style.points, glyph.level);
+        const cursor = at === holder ? style.cursor : undefined;
         const drawn = (
-          <DrawnGlyph
-            key={at}
-            glyph={glyph}
-            notationStyle={{
-              ...notationStyle,
-              points,
-              cursor: at === holder ? notationStyle.cursor : undefined,
-            }}
-          />
+          <DrawnGlyph key={at} glyph={glyph} {...style} points={points} cursor={cursor} />
         );
         if (glyph.level === 0) return drawn;
         // A fraction goes wholly above the line, or it would read as a mixed number.
         const besideBase = isStacked(glyph) && glyphs[at - 1]?.level !== glyph.level;
         const paddingBottom =
-          notationStyle.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
+          style.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
         return (
           <View key={at} style={[styles.term, { paddingBottom }]}>
             {drawn}

@@ -114,13 +114,8 @@ export const workingGlyphs = (text: string, inFractions: boolean): Glyph[] =>
   glyphsOf(text, (token) => asWorking(token.text, inFractions));
 
 /** The glyphs before a span, inside it, and after it. */
-export function splitAround(
-  glyphs: readonly Glyph[],
-  span?: TextRange
-): [Glyph[], Glyph[], Glyph[]] {
-  const inside = glyphs.map(
-    ({ start, end }) => span !== undefined && start >= span.start && end <= span.end
-  );
+export function splitAround(glyphs: readonly Glyph[], span?: TextRange): Glyph[][] {
+  const inside = glyphs.map(({ start, end }) => span && start >= span.start && end <= span.end);
   const first = inside.indexOf(true);
   if (first < 0) return [[...glyphs], [], []];
   const after = inside.lastIndexOf(true) + 1;

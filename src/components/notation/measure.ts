@@ -19,11 +19,8 @@ export const fractionPoints = (points: number): number => smaller(points, 0.74);
 function glyphWidth({ text, kind, numeral, level }: Glyph, full: number, theme: AppTheme): number {
   const points = levelPoints(full, level);
   if (text === '?') return points * (UNKNOWN_WIDTH + 0.2);
-  if (!numeral)
-    return (
-      theme.estimateTextWidth(text, points) + (kind === 'operator' ? 2 * OPERATOR_GAP * points : 0)
-    );
-  const { fraction } = numeral;
+  if (kind === 'operator') return theme.estimateTextWidth(text, points) + 2 * OPERATOR_GAP * points;
+  const fraction = numeral?.fraction;
   if (!fraction) return theme.estimateTextWidth(grouped(text), points);
   const stacked = [fraction.numerator, fraction.denominator].map((part) =>
     theme.estimateTextWidth(grouped(part), fractionPoints(points))

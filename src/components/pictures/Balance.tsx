@@ -15,15 +15,19 @@ import { stroke } from './paths';
 const LIP = 8;
 const BLOCK_SIDES = 16;
 
-interface LoadProps {
-  readonly load: Load;
-  readonly availableWidth: number;
+interface Props {
+  readonly pans: Pans;
   readonly inFractions: boolean;
 }
 
-function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement {
+interface LoadProps extends Pick<Props, 'inFractions'> {
+  readonly load: Load;
+  readonly width: number;
+}
+
+function Weight({ load, width, inFractions }: LoadProps): ReactElement {
   const { palette, scaleFont } = useAppTheme();
-  const cell = Math.min(24, Math.floor(availableWidth / 5.6));
+  const cell = Math.min(24, Math.floor(width / 5.6));
   if (load.kind === 'counter') {
     return (
       <Canvas width={cell} height={cell}>
@@ -34,15 +38,10 @@ function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement 
       </Canvas>
     );
   }
-  const label = (
-    <NotationLabel
-      availableWidth={availableWidth - BLOCK_SIDES}
-      glyphs={workingGlyphs(load.kind === 'unknown' ? '?' : load.text, inFractions)}
-      points={scaleFont(
-        load.kind !== 'unknown' && load.text.length > 7 ? FONT_SIZES.small : FONT_SIZES.lead
-      )}
-    />
-  );
+  const text = load.kind === 'unknown' ? '?' : load.text;
+  const glyphs = workingGlyphs(text, inFractions);
+  const points = scaleFont(text.length > 7 ? FONT_SIZES.small : FONT_SIZES.lead);
+  const label = <NotationLabel glyphs={glyphs} points={points} wrapAt={width - BLOCK_SIDES} />;
   if (load.kind === 'unknown') return label;
   const changing = load.kind === 'change' || load.gone;
   const colours = {
@@ -57,23 +56,14 @@ function Weight({ load, availableWidth, inFractions }: LoadProps): ReactElement 
   );
 }
 
-export function Balance({
-  pans,
-  inFractions,
-}: {
-  readonly pans: Pans;
-  readonly inFractions: boolean;
-}): ReactElement {
+export function Balance({ pans, inFractions }: Props): ReactElement {
   const width = Math.min(useAvailableWidth(), 380);
   const pan = width / 2 - SPACE.tight;
-  const dish = (left: number): string =>
-    stroke([left + 2, 2], [left + LIP, LIP + 2], [left + pan - LIP, LIP + 2], [left + pan - 2, 2]);
-  const beam = stroke(
-    [pan / 2, LIP + 2],
-    [pan / 2, 24],
-    [width - pan / 2, 24],
-    [width - pan / 2, LIP + 2]
-  );
+  const dish = (x: number): string =>
+    stroke([x + 2, 2], [x + LIP, LIP + 2], [x + pan - LIP, LIP + 2], [x + pan - 2, 2]);
+  const [left, right] = [pan / 2, width - pan / 2];
+  const beam = stroke([left, LIP + 2], [left, 24], [right, 24], [right, LIP + 2]);
+  const pivot = stroke([width / 2, 26], [width / 2 + 14, 46], [width / 2 - 14, 46]);
   return (
     <View testID="picture-balance" style={{ width }}>
       <View style={styles.pans}>
@@ -82,12 +72,7 @@ export function Balance({
             {rows.map((loads, row) => (
               <View key={row} style={styles.row}>
                 {loads.map((load, at) => (
-                  <Weight
-                    key={at}
-                    load={load}
-                    availableWidth={pan - 2 * LIP}
-                    inFractions={inFractions}
-                  />
+                  <Weight key={at} load={load} width={pan - 2 * LIP} inFractions={inFractions} />
                 ))}
               </View>
             ))}
@@ -96,11 +81,7 @@ export function Balance({
       </View>
       <Canvas width={width} height={48}>
         <Shape d={[dish(0), dish(width - pan), beam]} weight={3} />
-        <Shape
-          d={`${stroke([width / 2, 26], [width / 2 + 14, 46], [width / 2 - 14, 46])}z`}
-          fill="quiet"
-          stroke="quiet"
-        />
+        <Shape d={`${pivot}z`} fill="quiet" stroke="quiet" />
       </Canvas>
     </View>
   );

@@ -18,28 +18,16 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
   const xOf = (at: number): number => 1 + at * pitch + (at >= 5 ? unit : 0);
   const oneAt = (at: number): string =>
     box(1 + Math.floor(at / 5) * pitch, 1 + side - unit - (at % 5) * pitch, unit, unit);
-  const far = side + DEPTH + 1;
-  const sides = stroke(
-    [1, DEPTH + 1],
-    [DEPTH + 1, 1],
-    [far, 1],
-    [far, side + 1],
-    [side + 1, far],
-    [side + 1, DEPTH + 1]
-  );
+  const [near, front, far] = [DEPTH + 1, side + 1, side + DEPTH + 1];
+  const outline = stroke([1, near], [near, 1], [far, 1], [far, front], [front, far], [front, near]);
+  const cubeSides = [`${outline}z`, stroke([front, near], [far, 1])];
   return (
-    <View style={[flexStyles.wrap, flexStyles.fullWidth, styles.floor]}>
+    <View style={[flexStyles.centredWrap, styles.floor]}>
       {each(thousands + hundreds, (at) => {
         const depth = at < thousands ? DEPTH : 0;
         return (
           <Canvas key={at} width={side + depth + 2} height={side + depth + 2}>
-            {depth > 0 && (
-              <Shape
-                d={[`${sides}z`, stroke([side + 1, DEPTH + 1], [far, 1])]}
-                fill="accent"
-                weight={1}
-              />
-            )}
+            {depth > 0 && <Shape d={cubeSides} fill="accent" weight={1} />}
             <Shape
               d={[box(1, depth + 1, side, side), lattice([1, depth + 1], 10, 10, unit)]}
               fill="firstAmount"
@@ -66,4 +54,4 @@ export function Blocks({ thousands, hundreds, tens, ones }: PictureOf<'blocks'>)
   );
 }
 
-const styles = StyleSheet.create({ floor: { alignItems: 'flex-end', justifyContent: 'center' } });
+const styles = StyleSheet.create({ floor: { alignItems: 'flex-end' } });

@@ -1,13 +1,13 @@
 /** The drawing surface and marks that all pictures share. Labels are real text laid over it. */
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
-import { type AppTheme, FONT_SIZES, type Palette, useAppTheme } from '@/theme';
+import { type AppTheme, type ColourRole, FONT_SIZES, useAppTheme } from '@/theme';
 import type { Fill } from '@/types/pictures';
 
-export const FILL_COLOURS: Readonly<Record<Fill, keyof Palette>> = {
+export const FILL_COLOURS: Readonly<Record<Fill, ColourRole>> = {
   first: 'firstAmount',
   second: 'secondAmount',
   gone: 'secondAmount',
@@ -19,7 +19,7 @@ export interface Label {
   /** Its centre. */
   readonly x: number;
   readonly y: number;
-  readonly colour?: keyof Palette;
+  readonly colour?: ColourRole;
   readonly points?: number;
 }
 
@@ -32,11 +32,10 @@ export const labelHeight = (theme: AppTheme): number =>
 export const labelWidth = (text: string, theme: AppTheme): number =>
   widestLine(text, labelPoints(theme), theme) + 6;
 
-interface CanvasProps {
+interface CanvasProps extends PropsWithChildren {
   readonly width: number;
   readonly height: number;
   readonly labels?: readonly Label[];
-  readonly children: ReactNode;
 }
 
 export function Canvas({ width, height, labels = [], children }: CanvasProps): ReactElement {
@@ -65,8 +64,8 @@ export function Canvas({ width, height, labels = [], children }: CanvasProps): R
 
 interface ShapeProps {
   readonly d: string | readonly string[];
-  readonly fill?: keyof Palette;
-  readonly stroke?: keyof Palette;
+  readonly fill?: ColourRole;
+  readonly stroke?: ColourRole;
   readonly weight?: number;
 }
 

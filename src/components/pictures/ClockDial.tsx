@@ -46,27 +46,18 @@ export function SpanClock({ hand, from, sweep }: PictureOf<'clock'>): ReactEleme
   const radius = SPAN_SIZE / 2 - RIM;
   const { reach, weight, colour } = HANDS[hand];
   const orbit = radius * 0.52;
+  const tip = arrowhead(towards(centre, orbit, from + sweep), from + sweep + 85);
+  const pointer = stroke(centre, towards(centre, radius * reach, from));
   return (
     <ClockDial size={SPAN_SIZE}>
       {sweep > 0 && (
         <>
           <Shape d={wedge(centre, radius, from, sweep)} fill="secondAmount" weight={0} />
           <Shape d={arc(centre, radius, from, sweep)} stroke="secondAmountEdge" weight={8} />
-          <Shape
-            d={[
-              arc(centre, orbit, from, sweep),
-              arrowhead(towards(centre, orbit, from + sweep), from + sweep + 85),
-            ]}
-            stroke="annotation"
-            weight={2.5}
-          />
+          <Shape d={[arc(centre, orbit, from, sweep), tip]} stroke="annotation" weight={2.5} />
         </>
       )}
-      <Shape
-        d={[stroke(centre, towards(centre, radius * reach, from)), disc(centre, 2)]}
-        stroke={colour}
-        weight={weight}
-      />
+      <Shape d={[pointer, disc(centre, 2)]} stroke={colour} weight={weight} />
     </ClockDial>
   );
 }

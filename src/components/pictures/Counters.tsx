@@ -15,26 +15,22 @@ interface PlacedCounter {
   readonly fill: Fill;
 }
 
-/** The first amount is solid, the second is ringed, and what is taken away is crossed out. */
-export function CounterShapes({
-  spots,
-  radius,
-}: {
+interface ShapesProps {
   readonly spots: readonly PlacedCounter[];
   readonly radius: number;
-}): ReactElement {
+}
+
+/** The first amount is solid, the second is ringed, and what is taken away is crossed out. */
+export function CounterShapes({ spots, radius }: ShapesProps): ReactElement {
   const at = (...fills: Fill[]): Point[] =>
     spots.filter(({ fill }) => fills.includes(fill)).map((spot) => spot.at);
+  const counter = (centre: Point): string => disc(centre, radius);
   const crossing = (centre: Point): string =>
     stroke(towards(centre, radius * 1.25, 45), towards(centre, radius * 1.25, 225));
   return (
     <>
-      <Shape d={at('first').map((centre) => disc(centre, radius))} fill="accent" stroke="accent" />
-      <Shape
-        d={at('second', 'gone').map((centre) => disc(centre, radius))}
-        fill="secondAmount"
-        stroke="secondAmountEdge"
-      />
+      <Shape d={at('first').map(counter)} fill="accent" stroke="accent" />
+      <Shape d={at('second', 'gone').map(counter)} fill="secondAmount" stroke="secondAmountEdge" />
       <Shape d={at('gone').map(crossing)} weight={2.5} />
     </>
   );
@@ -48,7 +44,7 @@ const cellCentre = (index: number, inRow: number, cell: number, margin: number):
 export function TenFramePicture({ counters }: PictureOf<'frames'>): ReactElement {
   const cell = Math.max(21, Math.min(32, Math.floor((useAvailableWidth() - SPACE.tight - 4) / 10)));
   return (
-    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
+    <View style={flexStyles.centredWrap}>
       {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
         <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
           <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
@@ -83,18 +79,12 @@ export function DotArray({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactEl
 const GROUP_CELL = 17;
 const GROUP_MARGIN = 5;
 
-function CounterGroup({
-  count,
-  fill,
-}: {
-  readonly count: number;
-  readonly fill: Fill;
-}): ReactElement {
+function renderGroup(count: number, fill: Fill, key?: number): ReactElement {
   const inRow = count > 10 ? 5 : 2;
   const width = inRow * GROUP_CELL + 2 * GROUP_MARGIN;
   const height = Math.max(1, Math.ceil(count / inRow)) * GROUP_CELL + 2 * GROUP_MARGIN;
   return (
-    <Canvas width={width} height={height}>
+    <Canvas key={key} width={width} height={height}>
       {fill === 'first' && <Shape d={box(1, 1, width - 2, height - 2)} stroke="edge" />}
       <CounterShapes
         radius={5.5}
@@ -107,11 +97,9 @@ function CounterGroup({
 /** What is left over lies outside the boxes. */
 export function EqualGroups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
   return (
-    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth]}>
-      {each(groups, (group) => (
-        <CounterGroup key={group} count={size} fill="first" />
-      ))}
-      {left > 0 && <CounterGroup count={left} fill="second" />}
+    <View style={flexStyles.centredWrap}>
+      {each(groups, (group) => renderGroup(size, 'first', group))}
+      {left > 0 && renderGroup(left, 'second')}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-/** Draws any picture, with its key, its captions and its spoken description. */
+/** Draws any picture, with its legend, its captions and its spoken description. */
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { HorizontalScroller } from '@/components/common/HorizontalScroller';
 import { Sentence } from '@/components/notation/Sentence';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Blocks } from './Blocks';
@@ -52,18 +52,12 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
   );
   return (
     <View style={styles.whole}>
-      <View style={[flexStyles.wrap, flexStyles.middle, styles.withKey]}>
+      <View style={[flexStyles.wrap, flexStyles.middle, styles.withLegend]}>
         {tooWide ? <HorizontalScroller>{drawing}</HorizontalScroller> : drawing}
         {picture.legend && <Legend rows={picture.legend} />}
       </View>
       {picture.captions?.map((caption) => (
-        <Sentence
-          key={caption.key}
-          value={caption}
-          size={FONT_SIZES.small}
-          colour="quiet"
-          centred
-        />
+        <Sentence key={caption.key} value={caption} size="small" colour="quiet" centred />
       ))}
     </View>
   );
@@ -71,6 +65,6 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
 
 const styles = StyleSheet.create({
   whole: { gap: SPACE.hair },
-  withKey: { columnGap: SPACE.base },
+  withLegend: { columnGap: SPACE.base },
   alone: { width: '100%', alignItems: 'center' },
 });

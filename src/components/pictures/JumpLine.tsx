@@ -25,79 +25,62 @@ interface Plan {
   readonly height: number;
   readonly line: string;
   readonly points: readonly Point[];
-  readonly labels: readonly Label[];
+  readonly stopLabels: readonly Label[];
+  readonly hopLabels: readonly Label[];
   /** How far, and which way, an arc's control point stands from the line. */
   readonly bulge: Point;
 }
 
-function across(
-  { stops, hops, shares }: Texts,
-  availableWidth: number,
-  theme: AppTheme
-): Plan | null {
+function across({ stops, hops, shares }: Texts, maxWidth: number, theme: AppTheme): Plan | null {
   const widths = stops.map((text) => labelWidth(text, theme));
   const least = hops.map((text, at) =>
     Math.max(LEAST_HOP, labelWidth(text, theme), (widths[at] + widths[at + 1]) / 2 + 4)
   );
   const needed = least.reduce((a, b) => a + b, (widths[0] + widths[widths.length - 1]) / 2);
-  const width = Math.min(availableWidth, Math.max(WIDEST, needed));
+  const width = Math.min(maxWidth, Math.max(WIDEST, needed));
   if (needed > width) return null;
 
-  const text = labelHeight(theme);
-  const y = text + ARC + 4;
+  const row = labelHeight(theme);
+  const y = row + ARC + 4;
   const xs = [widths[0] / 2];
   least.forEach((gap, at) => xs.push(xs[at] + gap + (width - needed) * shares[at]));
   return {
     width,
-    height: y + 8 + text,
+    height: y + 8 + row,
     line: stroke([1, y], [width - 1, y]),
     points: xs.map((x) => [x, y]),
     bulge: [0, -2 * ARC],
-    labels: [
-      ...stops.map((stop, at) => ({ text: stop, x: xs[at], y: y + 8 + text / 2 })),
-      ...hops.map((hop, at): Label => ({
-        text: hop,
-        x: (xs[at] + xs[at + 1]) / 2,
-        y: text / 2,
-        colour: 'accent',
-      })),
-    ],
+    stopLabels: stops.map((text, at) => ({ text, x: xs[at], y: y + 8 + row / 2 })),
+    hopLabels: hops.map((text, at) => ({ text, x: (xs[at] + xs[at + 1]) / 2, y: row / 2 })),
   };
 }
 
-function downwards(texts: Texts, availableWidth: number, theme: AppTheme): Plan {
+function downwards(texts: Texts, maxWidth: number, theme: AppTheme): Plan {
   const widest = (labels: readonly string[]): number =>
     Math.max(...labels.map((text) => labelWidth(text, theme)));
   // "2 h 15 min" takes two lines before any label gets smaller.
-  const tight = widest(texts.stops) + widest(texts.hops) > availableWidth - ARC - 12;
+  const tight = widest(texts.stops) + widest(texts.hops) > maxWidth - ARC - 12;
   const [stops, hops] = [texts.stops, texts.hops].map((labels) =>
     labels.map((text) => (tight ? text.replace(' ', '\n') : text))
   );
   const [left, right] = [stops, hops].map(widest);
   const lines = labelHeight(theme) * (tight ? 2 : 1);
-  const squeeze = Math.min(1, (availableWidth - ARC - 12) / (left + right));
+  const squeeze = Math.min(1, (maxWidth - ARC - 12) / (left + right));
   const points = Math.floor(labelPoints(theme) * squeeze);
   const half = (text: string): number => (labelWidth(text, theme) * squeeze) / 2;
   const pitch = Math.max(LEAST_HOP + 6, lines + 12);
   const x = left * squeeze + 8;
+  const hopsX = x + ARC + 4;
   const yOf = (at: number): number => lines / 2 + at * pitch;
   const height = yOf(hops.length) + yOf(0);
   return {
-    width: x + ARC + 4 + right * squeeze,
+    width: hopsX + right * squeeze,
     height,
     line: stroke([x, 1], [x, height - 1]),
     points: stops.map((_, at) => [x, yOf(at)]),
     bulge: [2 * ARC, 0],
-    labels: [
-      ...stops.map((text, at) => ({ text, points, x: x - 8 - half(text), y: yOf(at) })),
-      ...hops.map((text, at): Label => ({
-        text,
-        points,
-        x: x + ARC + 4 + half(text),
-        y: yOf(at + 0.5),
-        colour: 'accent',
-      })),
-    ],
+    stopLabels: stops.map((text, at) => ({ text, points, x: x - 8 - half(text), y: yOf(at) })),
+    hopLabels: hops.map((text, at) => ({ text, points, x: hopsX + half(text), y: yOf(at + 0.5) })),
   };
 }
 
@@ -117,18 +100,19 @@ const reversed = ({ stops, hops, shares }: Texts): Texts => ({
 
 export function JumpLine({ stops, hops, backwards }: PictureOf<'jumps'>): ReactElement {
   const theme = useAppTheme();
-  const availableWidth = useAvailableWidth();
+  const maxWidth = useAvailableWidth();
   const { toFigures } = useTranslator();
   const texts = {
     stops: stops.map(toFigures),
     hops: hops.map((hop) => (hop ? toFigures(hop.sign ?? '') + toFigures(hop.size) : '')),
     shares: hops.map((hop) => (hops.includes(null) ? 1 / hops.length : (hop?.share ?? 0))),
   };
-  const flat = across(texts, availableWidth, theme);
+  const flat = across(texts, maxWidth, theme);
   // Downwards, the journey always starts at the top.
   const drawn = !flat && backwards ? reversed(texts) : texts;
-  const { width, height, line, points, labels, bulge } =
-    flat ?? downwards(drawn, availableWidth, theme);
+  const { width, height, line, points, stopLabels, hopLabels, bulge } =
+    flat ?? downwards(drawn, maxWidth, theme);
+  const labels = [...stopLabels, ...hopLabels.map((hop): Label => ({ ...hop, colour: 'accent' }))];
   const arcs = drawn.hops.flatMap((text, at) => {
     const [from, to] =
       flat && backwards ? [points[at + 1], points[at]] : [points[at], points[at + 1]];

@@ -1,4 +1,4 @@
-/** Parts of a whole: the 100-square, bars, and the key that names their fills. */
+/** Parts of a whole: the 100-square, bars, and the legend that names their fills. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,16 +18,15 @@ const BAR = 32;
 /** With less room than this beside its picture, a legend goes below it. */
 const LEGEND_EMS = 9;
 
-/** The second fill is striped as well as yellow. */
-function Filled({
-  areas,
-  fill,
-  outlined,
-}: {
+interface FilledProps {
   readonly areas: readonly Area[];
   readonly fill: Fill;
   readonly outlined?: boolean;
-}): ReactElement {
+}
+
+/** The second fill is striped as well as yellow. */
+function Filled({ areas, fill, outlined }: FilledProps): ReactElement {
+  const boxes = areas.map((area) => box(...area));
   const stripes = (fill === 'second' ? areas : []).flatMap(([x, y, width, height]) => {
     const pitch = outlined ? STRIPE : height;
     return each(Math.floor(width / pitch + 1e-6), (at) =>
@@ -36,11 +35,7 @@ function Filled({
   });
   return (
     <>
-      <Shape
-        d={areas.map((area) => box(...area))}
-        fill={FILL_COLOURS[fill]}
-        weight={outlined ? 1.5 : 0}
-      />
+      <Shape d={boxes} fill={FILL_COLOURS[fill]} weight={outlined ? 1.5 : 0} />
       <Shape d={stripes} stroke="secondAmountEdge" weight={1} />
     </>
   );
@@ -78,7 +73,7 @@ export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
     <View style={[flexStyles.stack, { width: length + 2 }]}>
       {bars.map(({ label, portions }, row) => (
         <View key={row}>
-          <Sentence value={label} size={FONT_SIZES.small} bold={typeof label === 'string'} silent />
+          <Sentence value={label} size="small" bold={typeof label === 'string'} silent />
           <Canvas width={length + 2} height={BAR + 2}>
             {laidEndToEnd(portions).map(({ from, share, fill }, at) => (
               <Filled
@@ -105,8 +100,8 @@ export function Legend({ rows }: { readonly rows: readonly LegendRow[] }): React
             <Filled fill={fill} outlined areas={[[1, 1, 14, 18]]} />
           </Canvas>
           <View style={flexStyles.fill}>
-            <Sentence value={title} size={FONT_SIZES.small} bold={detail !== undefined} />
-            {detail && <Sentence value={detail} size={FONT_SIZES.small} colour="quiet" />}
+            <Sentence value={title} size="small" bold={detail !== undefined} />
+            {detail && <Sentence value={detail} size="small" colour="quiet" />}
           </View>
         </View>
       ))}

@@ -16,39 +16,31 @@ import { disc, each, type Point, stroke, towards, wedge } from './paths';
 
 const MOST_PIES = 6;
 
-function Pie({
-  filled,
-  pieces,
-  size,
-}: Pick<PieAmount, 'filled' | 'pieces'> & { readonly size: number }): ReactElement {
+interface PieProps extends Pick<PieAmount, 'filled' | 'pieces'> {
+  readonly size: number;
+}
+
+function Pie({ filled, pieces, size }: PieProps): ReactElement {
   const centre: Point = [size / 2, size / 2];
   const radius = size / 2 - 1;
   const cuts = each(pieces > 1 ? pieces : 0, (at) =>
     stroke(centre, towards(centre, radius, (at * 360) / pieces))
   );
+  const slice = wedge(centre, radius, 0, (filled * 360) / pieces);
   return (
     <Canvas width={size} height={size}>
-      {filled > 0 && (
-        <Shape
-          d={wedge(centre, radius, 0, (filled * 360) / pieces)}
-          fill="firstAmount"
-          weight={0}
-        />
-      )}
+      {filled > 0 && <Shape d={slice} fill="firstAmount" weight={0} />}
       <Shape d={[disc(centre, radius), ...cuts]} />
     </Canvas>
   );
 }
 
-function PieRow({
-  amount,
-  large,
-}: {
-  readonly amount: PieAmount;
+interface RowProps extends PieAmount {
   readonly large?: boolean;
-}): ReactElement {
+}
+
+function PieRow({ wholes, filled, pieces, large }: RowProps): ReactElement {
   const { toFigures } = useTranslator();
-  const { wholes, filled, pieces } = amount;
   const partPies = filled > 0 || wholes === '0' ? 1 : 0;
   const pies = Number(wholes) + partPies;
   const counted = pies > MOST_PIES;
@@ -68,9 +60,9 @@ function PieRow({
 export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
   const { toFigures } = useTranslator();
   const points = useAppTheme().scaleFont(FONT_SIZES.title);
-  const availableWidth = useAvailableWidth();
+  const width = useAvailableWidth();
   return (
-    <View style={[flexStyles.wrap, flexStyles.middle, flexStyles.fullWidth, !sign && styles.apart]}>
+    <View style={[flexStyles.centredWrap, !sign && styles.apart]}>
       {amounts.map((amount, at) => (
         <View key={at} style={[styles.amount, amount.wholes !== '0' && styles.ownLine]}>
           {at > 0 && sign && (
@@ -78,14 +70,8 @@ export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
               {toFigures(sign)}
             </AppText>
           )}
-          {!bare && (
-            <NotationLabel
-              glyphs={glyphsOf(amount.text)}
-              points={points}
-              availableWidth={availableWidth}
-            />
-          )}
-          <PieRow amount={amount} large={bare} />
+          {!bare && <NotationLabel glyphs={glyphsOf(amount.text)} points={points} wrapAt={width} />}
+          <PieRow {...amount} large={bare} />
         </View>
       ))}
     </View>

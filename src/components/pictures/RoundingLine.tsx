@@ -22,7 +22,7 @@ export function RoundingLine({
   share,
   parts,
 }: PictureOf<'between'>): ReactElement {
-  const { scaleFont } = useAppTheme();
+  const [body, small] = [FONT_SIZES.body, FONT_SIZES.small].map(useAppTheme().scaleFont);
   const width = Math.min(useAvailableWidth(), 460);
   const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
   const ticks = each(parts + 1, (at) => {
@@ -33,12 +33,7 @@ export function RoundingLine({
     <View style={{ width }}>
       <View style={{ flexDirection: 'row' }}>
         <View style={{ flexGrow: share }} />
-        <NotationLabel
-          glyphs={glyphsOf(value)}
-          points={scaleFont(FONT_SIZES.body)}
-          availableWidth={width}
-          colour="accent"
-        />
+        <NotationLabel glyphs={glyphsOf(value)} points={body} wrapAt={width} colour="accent" />
         <View style={{ flexGrow: 1 - share }} />
       </View>
       <Canvas width={width} height={LINE + 12}>
@@ -55,8 +50,8 @@ export function RoundingLine({
           <NotationLabel
             key={end}
             glyphs={glyphsOf(end)}
-            points={scaleFont(FONT_SIZES.small)}
-            availableWidth={width / 2 - SPACE.tight}
+            points={small}
+            wrapAt={width / 2 - SPACE.tight}
           />
         ))}
       </View>

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { type Translator, useTranslator } from '@/i18n';
-import { type AppTheme, FONT_SIZES, useAppTheme } from '@/theme';
+import { type AppTheme, type ColourRole, FONT_SIZES, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Canvas, type Label, labelHeight, labelWidth, Shape } from './Canvas';
@@ -12,11 +12,8 @@ const digitPoints = (theme: AppTheme): number => theme.scaleFont(FONT_SIZES.lead
 const digitCell = (theme: AppTheme): number =>
   Math.max(labelWidth('TTh', theme), Math.round(digitPoints(theme) * 1.7));
 
-function gridWidths(
-  { down, across, cells }: PictureOf<'grid'>,
-  theme: AppTheme,
-  { toFigures }: Translator
-): number[] {
+function gridWidths(grid: PictureOf<'grid'>, theme: AppTheme, { toFigures }: Translator): number[] {
+  const { down, across, cells } = grid;
   const columns = [down, ...across.map((head, at) => [head, ...cells.map((row) => row[at])])];
   const least = cells.flat().length === 1 ? 96 : 56;
   return columns.map((texts, at) =>
@@ -28,90 +25,70 @@ function gridWidths(
 export function leastWidth(picture: Picture, theme: AppTheme, translator: Translator): number {
   if (picture.kind === 'columns') return (picture.columns.length + 1) * digitCell(theme);
   if (picture.kind === 'shift') return picture.places.length * digitCell(theme) + 2;
-  return picture.kind === 'grid'
-    ? gridWidths(picture, theme, translator).reduce((a, b) => a + b, 2)
-    : 0;
+  if (picture.kind !== 'grid') return 0;
+  return gridWidths(picture, theme, translator).reduce((a, b) => a + b, 2);
+}
+
+interface PlaceColumns {
+  readonly cell: number;
+  readonly heads: readonly Label[];
+  xOf(column: number): number;
+  row(digits: readonly string[], y: number, colour?: ColourRole): Label[];
+  /** Every other column is shaded. */
+  bands(height: number): string[];
 }
 
 /** Lays digits out under the letters of their places. */
-function usePlaceColumns(
-  places: readonly number[],
-  left: number
-): {
-  cell: number;
-  xOf(column: number): number;
-  heads: Label[];
-  row(digits: readonly string[], y: number, colour?: Label['colour']): Label[];
-} {
+function usePlaceColumns(places: readonly number[], left: number): PlaceColumns {
   const theme = useAppTheme();
   const { t, toFigures } = useTranslator();
   const cell = digitCell(theme);
   const points = digitPoints(theme);
   const xOf = (column: number): number => left + (column + 0.5) * cell;
   // The letters run from thousandths to millions.
-  const letters = t('place.letters').split('/');
+  const letters = places.map((place) => t('place.letters').split('/')[place + 3] ?? '');
+  const headY = labelHeight(theme) / 2;
   const tenths = places.indexOf(-1);
+  const decimalMark = { text: toFigures('.'), x: xOf(tenths - 0.5), points };
   return {
     cell,
     xOf,
-    heads: places.map((place, at) => ({
-      text: letters[place + 3] ?? '',
-      x: xOf(at),
-      y: labelHeight(theme) / 2,
-      colour: 'quiet',
-    })),
+    heads: letters.map((text, at) => ({ text, x: xOf(at), y: headY, colour: 'quiet' })),
     row: (digits, y, colour) => [
       ...digits.map((text, at) => ({ text, x: xOf(at), y, colour, points })),
-      ...(digits[tenths]
-        ? [{ text: toFigures('.'), x: xOf(tenths - 0.5), y, colour, points }]
-        : []),
+      ...(digits[tenths] ? [{ ...decimalMark, y, colour }] : []),
     ],
+    bands: (height) =>
+      places.map((place, at) => (place % 2 === 0 ? box(xOf(at - 0.5), 0, cell, height) : '')),
   };
 }
 
 export function ColumnMethod({ sign, columns }: PictureOf<'columns'>): ReactElement {
   const theme = useAppTheme();
   const { toFigures } = useTranslator();
-  const { cell, xOf, heads, row } = usePlaceColumns(
-    columns.map(({ place }) => place),
-    digitCell(theme)
+  const places = columns.map(({ place }) => place);
+  const [above, top, bottom, result] = (['above', 'top', 'bottom', 'result'] as const).map((line) =>
+    columns.map((column) => column[line])
   );
+  const { cell, xOf, heads, row, bands } = usePlaceColumns(places, digitCell(theme));
   const small = labelHeight(theme);
-  const start = small * (columns.some(({ above }) => above) ? 2 : 1);
+  const start = small * (above.some(Boolean) ? 2 : 1);
   const yOf = (line: number): number => start + (line + 0.5) * cell;
   const width = (columns.length + 1) * cell;
   const labels = [
     ...heads,
-    ...columns.map(({ above }, at): Label => ({
-      text: above,
-      x: xOf(at),
-      y: small * 1.5,
-      colour: 'accent',
-    })),
-    ...row(
-      columns.map(({ top }) => top),
-      yOf(0)
-    ),
+    ...above.map((text, at): Label => ({ text, x: xOf(at), y: small * 1.5, colour: 'accent' })),
+    ...row(top, yOf(0)),
     { text: toFigures(sign), x: cell / 2, y: yOf(1), points: digitPoints(theme) },
-    ...row(
-      columns.map(({ bottom }) => bottom),
-      yOf(1)
-    ),
-    ...row(
-      columns.map(({ result }) => result),
-      yOf(2),
-      'accent'
-    ),
+    ...row(bottom, yOf(1)),
+    ...row(result, yOf(2), 'accent'),
   ];
-  const exchanged = columns.map(({ above }, at) =>
-    sign === '-' && above ? stroke([xOf(at - 0.3), yOf(0.25)], [xOf(at + 0.3), yOf(-0.25)]) : ''
-  );
-  const bands = columns.map(({ place }, at) =>
-    place % 2 === 0 ? box(xOf(at - 0.5), 0, cell, yOf(2.5)) : ''
+  const exchanged = above.map((digit, at) =>
+    sign === '-' && digit ? stroke([xOf(at - 0.3), yOf(0.25)], [xOf(at + 0.3), yOf(-0.25)]) : ''
   );
   return (
     <Canvas width={width} height={yOf(2.5)} labels={labels}>
-      <Shape d={bands} fill="accentSoft" weight={0} />
+      <Shape d={bands(yOf(2.5))} fill="accentSoft" weight={0} />
       <Shape d={stroke([4, yOf(1.5)], [width - 1, yOf(1.5)])} weight={2} />
       <Shape d={exchanged} stroke="annotation" weight={2.5} />
     </Canvas>
@@ -119,26 +96,19 @@ export function ColumnMethod({ sign, columns }: PictureOf<'columns'>): ReactElem
 }
 
 export function PlaceValueShift({ places, from, to, by }: PictureOf<'shift'>): ReactElement {
-  const start = labelHeight(useAppTheme());
-  const { cell, xOf, heads, row } = usePlaceColumns(places, 1);
-  const height = start + 3 * cell;
+  const top = labelHeight(useAppTheme());
+  const { cell, xOf, heads, row, bands } = usePlaceColumns(places, 1);
+  const height = top + 3 * cell;
   const arrows = from.map((digit, at) => {
     if (digit === '' || digit === '0') return '';
-    const tail: Point = [xOf(at), start + cell];
-    const tip: Point = [xOf(at - by), start + 2 * cell];
+    const tail: Point = [xOf(at), top + cell];
+    const tip: Point = [xOf(at - by), top + 2 * cell];
     return stroke(tail, tip) + arrowhead(tip, 180 + (Math.atan(by) * 180) / Math.PI);
   });
-  const bands = places.map((place, at) =>
-    place % 2 === 0 ? box(xOf(at - 0.5), 0, cell, height) : ''
-  );
-  const labels = [
-    ...heads,
-    ...row(from, start + cell / 2),
-    ...row(to, start + 2.5 * cell, 'accent'),
-  ];
+  const labels = [...heads, ...row(from, top + cell / 2), ...row(to, top + 2.5 * cell, 'accent')];
   return (
     <Canvas width={places.length * cell + 2} height={height} labels={labels}>
-      <Shape d={bands} fill="accentSoft" weight={0} />
+      <Shape d={bands(height)} fill="accentSoft" weight={0} />
       <Shape d={arrows} stroke="annotation" weight={2} />
     </Canvas>
   );
@@ -165,12 +135,9 @@ export function GridMethod(picture: PictureOf<'grid'>): ReactElement {
   const boxes = cells.flatMap((row, y) =>
     row.map((_, x) => box(leftOf(x + 1), head + y * rowHeight, widths[x + 1], rowHeight))
   );
+  const height = head + down.length * rowHeight + 1;
   return (
-    <Canvas
-      width={leftOf(widths.length) + 1}
-      height={head + down.length * rowHeight + 1}
-      labels={labels}
-    >
+    <Canvas width={leftOf(widths.length) + 1} height={height} labels={labels}>
       <Shape d={boxes} fill="accentSoft" />
     </Canvas>
   );

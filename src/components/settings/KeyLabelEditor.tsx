@@ -9,7 +9,7 @@ import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { KeyFace } from '@/components/keypad/KeyFace';
 import { suggestedWords, useTranslator } from '@/i18n';
-import { useStoreSelector } from '@/store';
+import { useStoreApi } from '@/store';
 import { RADII, useAppTheme } from '@/theme';
 import { KEY_SIGNS } from '@/types/keys';
 import { phrase } from '@/types/phrase';
@@ -53,8 +53,8 @@ function OwnWord({ title, start, onSave, onClose }: OwnWordProps): ReactElement 
 
 export function KeyLabelEditor(): ReactElement {
   const { t, keyWord, language } = useTranslator();
-  const { palette } = useAppTheme();
-  const setKeyLabel = useStoreSelector((state) => state.setKeyLabel);
+  const borderColor = useAppTheme().palette.selectionRing;
+  const { setKeyLabel } = useStoreApi().getState();
   const [key, setKey] = useState<WordedKey>('add');
   const [writing, setWriting] = useState(false);
   const suggestions = suggestedWords(language, key);
@@ -77,13 +77,7 @@ export function KeyLabelEditor(): ReactElement {
             style={styles.key}
           >
             {name === key && (
-              <View
-                style={[
-                  StyleSheet.absoluteFill,
-                  styles.ring,
-                  { borderColor: palette.selectionRing },
-                ]}
-              />
+              <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor }]} />
             )}
             <KeyFace name={name} share={1 / 3} margin={5} height={54} />
           </LabelledPressable>

@@ -20,7 +20,7 @@ export function LimitedField({ longest, onChangeText, ...field }: Props): ReactE
   function type(text: string): void {
     const tooLong = text.length > longest;
     setStopped(tooLong);
-    if (tooLong) speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(message));
+    if (tooLong) speech.announceAndSpeak([message]);
     // A full field keeps what it has; a long paste is cut, though never inside an emoji.
     if (!tooLong || text.startsWith(field.value))
       onChangeText(text.slice(0, longest).replace(/[\ud800-\udbff]$/, ''));

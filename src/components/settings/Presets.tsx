@@ -6,17 +6,17 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { flexStyles } from '@/components/common/flexStyles';
 import { TextField } from '@/components/common/TextField';
-import { FieldMessage } from '@/components/forms/FieldMessage';
 import { presetName } from '@/components/forms/Shortcuts';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { usePresets } from '@/hooks/useSetting';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { type FieldError, parseField, RATE_FIELDS } from '@/services/forms';
-import { type Preset, type PresetList, useStoreSelector } from '@/store';
+import { type Preset, type PresetList, useStoreApi } from '@/store';
 import { LONGEST_TEXT } from '@/types/settings';
 
 import { LimitedField } from './LimitedField';
@@ -45,7 +45,7 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
     const parsed = parseField(RATE_FIELDS[list], rate, translator);
     if (parsed.ok) return onSave({ id: preset.id, name: name.trim(), rate: parsed.value });
     setError(parsed);
-    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(parsed.refusal));
+    speech.announceAndSpeak([parsed.refusal]);
   }
 
   return (
@@ -58,12 +58,11 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
         figures
         label={t(RATE_FIELDS[list].label)}
         value={rate}
-        inputMode="decimal"
         after="%"
         onChangeText={changeRate}
         onEnter={save}
       />
-      <FieldMessage error={error} onChange={changeRate} />
+      {error && <RefusalMessage error={error} onMend={changeRate} />}
       {list === 'taxPresets' && (
         <LimitedField
           label={t('settings.presetName')}
@@ -79,7 +78,7 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
 export function Presets({ list }: { readonly list: PresetList }): ReactElement {
   const translator = useTranslator();
   const presets = usePresets(list);
-  const savePresets = useStoreSelector((state) => state.savePresets);
+  const { savePresets } = useStoreApi().getState();
   const [editing, setEditing] = useState<Preset | null>(null);
   const nextId = Math.max(0, ...presets.map(({ id }) => id)) + 1;
 
@@ -97,16 +96,12 @@ export function Presets({ list }: { readonly list: PresetList }): ReactElement {
         return (
           <View key={preset.id} style={flexStyles.row}>
             <AppText style={flexStyles.fill}>{name.text}</AppText>
-            <Button
-              kind="bare"
-              iconOnly
+            <IconButton
               icon={Pencil}
               label={translator.t('common.edit', { name })}
               onPress={() => setEditing(preset)}
             />
-            <Button
-              kind="bare"
-              iconOnly
+            <IconButton
               icon={Trash}
               label={translator.t('common.delete', { name })}
               onPress={() => savePresets(list, others)}

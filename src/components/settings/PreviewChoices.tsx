@@ -3,12 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
+import type { ChipProps } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
-import {
-  LabelledPressable,
-  type LabelledPressableProps,
-} from '@/components/common/LabelledPressable';
+import { LabelledPressable } from '@/components/common/LabelledPressable';
 import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { box, each } from '@/components/pictures/paths';
@@ -17,23 +15,15 @@ import { useTranslator } from '@/i18n';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import { CHOICES } from '@/types/settings';
 
-function PreviewChoice({
-  chosen,
-  style,
-  children,
-  ...tap
-}: LabelledPressableProps & { readonly chosen: boolean }): ReactElement {
-  const { palette } = useAppTheme();
-  const colours = {
-    backgroundColor: palette.card,
-    borderColor: chosen ? palette.accent : palette.edge,
-  };
+function PreviewChoice({ chosen, style, children, ...rest }: ChipProps): ReactElement {
+  const { palette, boxColours } = useAppTheme();
+  const colours = boxColours('card', chosen ? 'accent' : 'edge');
   return (
     <LabelledPressable
       role="radio"
       aria-checked={chosen}
       style={[flexStyles.middle, styles.card, chosen && styles.chosen, colours, style]}
-      {...tap}
+      {...rest}
     >
       {children}
       {chosen && (
@@ -58,10 +48,8 @@ export function LayoutChoice(): ReactElement {
     <LabelledRadioGroup label={t('settings.layout.title')} style={styles.cards}>
       {CHOICES.layout.map((layout) => {
         const colour = layout === current ? 'accent' : 'edge';
-        const [name, detail] = [
-          t(`settings.layout.${layout}`),
-          t(`settings.layout.${layout}Detail`),
-        ];
+        const name = t(`settings.layout.${layout}`);
+        const detail = t(`settings.layout.${layout}Detail`);
         return (
           <PreviewChoice
             key={layout}
@@ -74,9 +62,7 @@ export function LayoutChoice(): ReactElement {
               <Shape d={SKETCHES[layout]} fill={colour} stroke={colour} weight={4} />
             </Canvas>
             <AppText bold>{name}</AppText>
-            <AppText size={FONT_SIZES.small} colour="quiet" style={flexStyles.centred}>
-              {detail}
-            </AppText>
+            <Caption style={flexStyles.centred}>{detail}</Caption>
           </PreviewChoice>
         );
       })}
@@ -98,7 +84,7 @@ export function TintChoice(): ReactElement {
           onPress={() => choose(tint)}
           style={[styles.tint, { backgroundColor: tints[tint] }]}
         >
-          <AppText size={FONT_SIZES.small}>{t(`settings.shadeColor.${tint}`)}</AppText>
+          <AppText size="small">{t(`settings.shadeColor.${tint}`)}</AppText>
         </PreviewChoice>
       ))}
     </LabelledRadioGroup>
@@ -107,13 +93,7 @@ export function TintChoice(): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  card: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    padding: SPACE.tight,
-    borderWidth: 1,
-    borderRadius: RADII.key,
-  },
+  card: { ...flexStyles.inWrap, padding: SPACE.tight, borderWidth: 1, borderRadius: RADII.key },
   chosen: { padding: SPACE.tight - 2, borderWidth: 3 },
   tick: { position: 'absolute', top: -9, left: -9 },
   tint: { flexGrow: 0, minWidth: 72 },

@@ -1,12 +1,12 @@
 /** Controls that are each bound to one setting. */
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Heading } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { flexStyles } from '@/components/common/flexStyles';
-import { Heading } from '@/components/common/Heading';
 import { NumberStepper } from '@/components/common/NumberStepper';
 import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { Toggle } from '@/components/common/Toggle';
@@ -14,12 +14,13 @@ import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { useAppTheme } from '@/theme';
 import type { KeyTaking } from '@/types/phrase';
-import { CHOICES, type Choices, RANGES } from '@/types/settings';
+import { CHOICES, type Choices, LONGEST_TEXT, RANGES } from '@/types/settings';
 
-interface SectionProps {
+import { LimitedField } from './LimitedField';
+
+interface SectionProps extends PropsWithChildren {
   readonly icon: LucideIcon;
   readonly title: KeyTaking;
-  readonly children: ReactNode;
 }
 
 export function Section({ icon: Icon, title, children }: SectionProps): ReactElement {
@@ -28,10 +29,24 @@ export function Section({ icon: Icon, title, children }: SectionProps): ReactEle
     <View style={flexStyles.stack}>
       <View style={flexStyles.row}>
         <Icon size={22} color={useAppTheme().palette.accent} />
-        <Heading level={2}>{t(title)}</Heading>
+        <Heading>{t(title)}</Heading>
       </View>
       <Card>{children}</Card>
     </View>
+  );
+}
+
+export function GreetingSetting(): ReactElement {
+  const { t } = useTranslator();
+  const [greeting, setGreeting] = useSetting('greeting');
+  return (
+    <LimitedField
+      label={t('settings.greeting')}
+      placeholder={t('calculator.hello')}
+      value={greeting}
+      longest={LONGEST_TEXT.greeting}
+      onChangeText={setGreeting}
+    />
   );
 }
 
@@ -72,17 +87,18 @@ export function SwitchSetting({ name }: { readonly name: Switched }): ReactEleme
 
 interface RangeProps {
   readonly name: keyof typeof RANGES;
-  readonly nameOf?: (value: number) => string;
+  /** A word for each value, from the least, in place of its number. */
+  readonly words?: readonly string[];
 }
 
-export function RangeSetting({ name, nameOf = String }: RangeProps): ReactElement {
+export function RangeSetting({ name, words }: RangeProps): ReactElement {
   const { t } = useTranslator();
   const [value, set] = useSetting(name);
   const { least, most, by } = RANGES[name];
   return (
     <NumberStepper
       label={t(`settings.${name}.title`)}
-      shown={nameOf(value)}
+      shown={words?.[Math.round((value - least) / by)] ?? String(value)}
       onStep={(way) => set(Math.max(least, Math.min(most, (Math.round(value / by) + way) * by)))}
     />
   );

@@ -14,12 +14,10 @@ import { SPACE } from '@/theme';
 
 const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
-const tipOf = (hand: Hand, minutes: number, size: number): Point =>
-  towards(
-    [size / 2, size / 2],
-    (size / 2 - SPACE.snug) * HANDS[hand].reach,
-    handAngle(minutes, hand)
-  );
+function tipOf(hand: Hand, minutes: number, size: number): Point {
+  const length = (size / 2 - SPACE.snug) * HANDS[hand].reach;
+  return towards([size / 2, size / 2], length, handAngle(minutes, hand));
+}
 
 function dragging(pickedTime: StoreApi<number>, size: number): PanGesture {
   let hand: Hand = 'minute';
@@ -52,15 +50,8 @@ function Hands({ pickedTime, size }: Props): ReactElement {
       {BOTH_HANDS.map((hand) => {
         const { colour, weight } = HANDS[hand];
         const tip = tipOf(hand, minutes, size);
-        return (
-          <Shape
-            key={hand}
-            d={[stroke([size / 2, size / 2], tip), disc(tip, 6)]}
-            fill={colour}
-            stroke={colour}
-            weight={weight}
-          />
-        );
+        const path = [stroke([size / 2, size / 2], tip), disc(tip, 6)];
+        return <Shape key={hand} d={path} fill={colour} stroke={colour} weight={weight} />;
       })}
     </Canvas>
   );

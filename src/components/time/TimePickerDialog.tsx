@@ -1,9 +1,9 @@
 /** The dialog that sets a time on wheels, on a clock, by steps, or to now. */
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
 import { Dialog } from '@/components/common/Dialog';
 import { flexStyles } from '@/components/common/flexStyles';
@@ -15,16 +15,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { playHaptic } from '@/services/device';
-import {
-  DAY,
-  dayPartPhrase,
-  dialHour,
-  HOUR,
-  hoursAndMinutes,
-  timeText,
-  twoDigits,
-  wrapped,
-} from '@/services/time';
+import { DAY, dayPartPhrase, HOUR, timeText, wrapped } from '@/services/time';
 import { FONT_SIZES, SPACE } from '@/theme';
 
 import { DraggableClock } from './DraggableClock';
@@ -36,7 +27,8 @@ type PickedTime = StoreApi<number>;
 /** The dialog fills a window this high, so text grows only in a higher one. */
 const LOW_WINDOW = 550;
 /** The clock grows with what a window has beyond that. */
-const CLOCK_SIZES = { least: 160, most: 260 };
+const SMALLEST_CLOCK = 160;
+const LARGEST_CLOCK = 260;
 
 function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElement {
   const { toFigures } = useTranslator();
@@ -49,37 +41,8 @@ function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElem
           {time}
         </AppText>
       </LiveRegion>
-      <AppText size={FONT_SIZES.small} colour="quiet">
-        {toFigures(dayPartPhrase(minutes))}
-      </AppText>
+      <Caption>{toFigures(dayPartPhrase(minutes))}</Caption>
     </View>
-  );
-}
-
-interface UnitProps {
-  readonly pickedTime: PickedTime;
-  readonly unit: 'hours' | 'minutes';
-}
-
-function UnitWheel({ pickedTime, unit }: UnitProps): ReactElement {
-  const { t, uses24Hours } = useTranslator();
-  const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
-  const value = useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[part]);
-  const nameOf = (shown: number): string =>
-    unit === 'minutes' || uses24Hours
-      ? twoDigits(shown)
-      : `${dialHour(shown)} ${t(shown < 12 ? 'time.am' : 'time.pm')}`;
-  // A wheel changes only its own part; the steppers carry into the hour.
-  const turn = useCallback(
-    (rows: number) =>
-      pickedTime.setState((minutes) => {
-        const old = hoursAndMinutes(minutes)[part];
-        return minutes + (wrapped(old + rows, count) - old) * size;
-      }),
-    [pickedTime, part, count, size]
-  );
-  return (
-    <Wheel label={t(`time.${unit}`)} value={value} count={count} nameOf={nameOf} onTurn={turn} />
   );
 }
 
@@ -94,10 +57,7 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
   const { t } = useTranslator();
   const { shape, height } = useWindowLayout();
   const onSide = shape === 'side';
-  const clockSize = Math.min(
-    CLOCK_SIZES.most,
-    CLOCK_SIZES.least + Math.max(0, height - LOW_WINDOW)
-  );
+  const clockSize = Math.min(LARGEST_CLOCK, SMALLEST_CLOCK + Math.max(0, height - LOW_WINDOW));
   const [vibration] = useSetting('vibration');
   const [pickedTime] = useState(() => createStore(() => start));
   const [view, setView] = useState<'wheels' | 'clock'>('wheels');
@@ -152,8 +112,8 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
               <DraggableClock pickedTime={pickedTime} size={clockSize} />
             ) : (
               <>
-                <UnitWheel pickedTime={pickedTime} unit="hours" />
-                <UnitWheel pickedTime={pickedTime} unit="minutes" />
+                <Wheel pickedTime={pickedTime} unit="hours" />
+                <Wheel pickedTime={pickedTime} unit="minutes" />
               </>
             )}
           </View>

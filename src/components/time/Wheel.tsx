@@ -1,14 +1,15 @@
-/** An endless wheel of a few rows with the middle one bold. */
-import { memo, type ReactElement, useMemo } from 'react';
+/** An endless wheel of hours or minutes, with the middle row bold. */
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { type StoreApi, useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { type Slide, useSlide } from '@/hooks/useSlide';
 import { useTranslator } from '@/i18n';
 import { onKeys } from '@/services/device';
-import { wrapped } from '@/services/time';
+import { dialHour, HOUR, hoursAndMinutes, twoDigits, wrapped } from '@/services/time';
 import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
 
 const ROW = 40;
@@ -40,13 +41,12 @@ function turning(slide: Slide, onTurn: (rows: number) => void): PanGesture {
     });
 }
 
-const Row = memo(function Row({
-  name,
-  middle,
-}: {
+interface RowProps {
   readonly name: string;
   readonly middle: boolean;
-}): ReactElement {
+}
+
+const Row = memo(function Row({ name, middle }: RowProps): ReactElement {
   return (
     <View style={styles.row}>
       <AppText
@@ -61,15 +61,29 @@ const Row = memo(function Row({
 });
 
 interface Props {
-  readonly label: string;
-  readonly value: number;
-  readonly count: number;
-  readonly nameOf: (value: number) => string;
-  readonly onTurn: (rows: number) => void;
+  readonly pickedTime: StoreApi<number>;
+  readonly unit: 'hours' | 'minutes';
 }
 
-export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElement {
-  const { palette } = useAppTheme();
+export function Wheel({ pickedTime, unit }: Props): ReactElement {
+  const { t, language, uses24Hours } = useTranslator();
+  const { boxColours } = useAppTheme();
+  const label = t(`time.${unit}`);
+  const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
+  const value = useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[part]);
+  const nameOf = (shown: number): string =>
+    unit === 'minutes' || uses24Hours
+      ? twoDigits(shown)
+      : `${dialHour(shown)} ${t(shown < 12 ? 'time.am' : 'time.pm')}`;
+  // A wheel changes only its own part; the steppers carry into the hour.
+  const onTurn = useCallback(
+    (rows: number) =>
+      pickedTime.setState((minutes) => {
+        const old = hoursAndMinutes(minutes)[part];
+        return minutes + (wrapped(old + rows, count) - old) * size;
+      }),
+    [pickedTime, part, count, size]
+  );
   const slide = useSlide();
   const gesture = useMemo(() => turning(slide, onTurn).withTestId(label), [slide, onTurn, label]);
 
@@ -77,7 +91,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        accessibilityLanguage={useTranslator().language}
+        accessibilityLanguage={language}
         accessibilityRole="adjustable"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -92,12 +106,7 @@ export function Wheel({ label, value, count, nameOf, onTurn }: Props): ReactElem
         {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
         style={[styles.wheel, { height: ROW * (useWindowLayout().height < LOW_WINDOW ? 3 : 5) }]}
       >
-        <View
-          style={[
-            styles.band,
-            { backgroundColor: palette.accentSoft, borderColor: palette.accent },
-          ]}
-        />
+        <View style={[styles.band, boxColours('accentSoft', 'accent')]} />
         <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
           {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (
             <Row key={shown} name={nameOf(shown)} middle={shown === value} />

@@ -18,18 +18,14 @@ import { useTranslator } from '@/i18n';
 import { shownInSum, summarySentences } from '@/services/questions';
 import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
-import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
-function Headlines({
-  summary: { headlines, found },
-}: {
-  readonly summary: AnswerSummary;
-}): ReactElement {
+function Headlines({ headlines, found }: AnswerSummary): ReactElement {
   const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
-  const size = headlines.length > 1 ? FONT_SIZES.title : 28;
+  const size = headlines.length > 1 ? 'title' : 'headline';
   const isNumber = typeof found === 'string';
   const lines = headlines.map((line, at) => (
     <Sentence key={at} value={line} size={size} bold colour="accent" silent={isNumber} />
@@ -93,11 +89,8 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
       <View>
         <Sentence value={summary.asked} />
         <View style={styles.top}>
-          <Headlines summary={summary} />
-          <ReadButton
-            label={t('form.readAnswer')}
-            speechText={({ toSpeechText }) => toSpeechText(...summarySentences(summary))}
-          />
+          <Headlines {...summary} />
+          <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
         {(typeof found !== 'object' || 'minutes' in found) && <InWords value={found} />}
         {summary.notes?.map((note) => (

@@ -12,7 +12,7 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
-const SIZES = [28, FONT_SIZES.title, FONT_SIZES.lead];
+const SIZES = [FONT_SIZES.headline, FONT_SIZES.title, FONT_SIZES.lead];
 const FUNNEL = 20;
 
 /** Before the mark, inside it and after it. */
@@ -36,6 +36,7 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   };
   const [top, bottom] = [above, below].map((line) => rowWidth(line[1], points, theme) + MARK_WIDTH);
   const [from, to] = [top, bottom].map((width) => (42 * width) / Math.max(top, bottom));
+  const funnel = `M${-from} 0H${from}L${to} 10H${-to}z`;
 
   const cell = (line: Thirds, column: number): ReactElement => {
     const sum = <Notation glyphs={line[column]} points={points} />;
@@ -61,11 +62,7 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
                     viewBox="-50 0 100 10"
                     preserveAspectRatio="none"
                   >
-                    <Path
-                      d={`M${-from} 0H${from}L${to} 10H${-to}z`}
-                      fill={theme.palette.stepHighlight}
-                      opacity={0.55}
-                    />
+                    <Path d={funnel} fill={theme.palette.stepHighlight} opacity={0.55} />
                   </Svg>
                 )}
               </View>
@@ -77,13 +74,12 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   );
 }
 
-export function BeforeAfter({
-  step,
-  inFractions,
-}: {
+interface Props {
   readonly step: Step;
   readonly inFractions: boolean;
-}): ReactElement {
+}
+
+export function BeforeAfter({ step, inFractions }: Props): ReactElement {
   const theme = useAppTheme();
   const availableWidth = useAvailableWidth() - MARK_WIDTH;
   const part = { start: step.highlightStart, end: step.highlightEnd };

@@ -16,7 +16,7 @@ import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[] }): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, boxColours } = useAppTheme();
   const { toFigures, toWords, toSpeechText } = useTranslator();
   return (
     <View testID="place-chart" style={flexStyles.stack}>
@@ -26,14 +26,8 @@ export function PlaceChart({ digits }: { readonly digits: readonly PlacedDigit[]
           label={toSpeechText(phrase('meaning.digit', { digit, place: { place }, worth: spoken }))}
           style={[flexStyles.row, place === -1 && [styles.point, { borderColor: palette.edge }]]}
         >
-          <View
-            style={[
-              flexStyles.middle,
-              styles.digit,
-              { backgroundColor: palette.accentSoft, borderColor: palette.accent },
-            ]}
-          >
-            <AppText size={FONT_SIZES.title} bold colour="accent">
+          <View style={[flexStyles.middle, styles.digit, boxColours('accentSoft', 'accent')]}>
+            <AppText size="title" bold colour="accent">
               {digit}
             </AppText>
           </View>
@@ -64,21 +58,17 @@ export function Crossover({ number, words }: OnesFirst): ReactElement {
   const upTo = (count: number): number => widths.slice(0, count).reduce((a, b) => a + b, 0);
   const centres = widths.map((own, at) => (width - upTo(words.length)) / 2 + upTo(at) + own / 2);
   const row = labelHeight(theme) * 2;
-  const xs = {
-    tens: width / 2 - 16,
-    ones: width / 2 + 16,
-    first: centres[0],
-    second: centres[words.length - 1],
-  };
+  const [tensX, onesX] = [width / 2 - 16, width / 2 + 16];
+  const last = words.length - 1;
   const labels: Label[] = [
-    { text: number[0], x: xs.tens, y: row / 2, points: FONT_SIZES.big, colour: 'accent' },
-    { text: number[1], x: xs.ones, y: row / 2, points: FONT_SIZES.big },
+    { text: number[0], x: tensX, y: row / 2, points: FONT_SIZES.big, colour: 'accent' },
+    { text: number[1], x: onesX, y: row / 2, points: FONT_SIZES.big },
     ...words.map((text, at): Label => ({
       text,
       x: centres[at],
       y: row * 2.4,
       points,
-      colour: at === words.length - 1 ? 'accent' : 'ink',
+      colour: at === last ? 'accent' : 'ink',
     })),
   ];
   return (
@@ -91,8 +81,12 @@ export function Crossover({ number, words }: OnesFirst): ReactElement {
         style={flexStyles.middle}
       >
         <Canvas width={width} height={row * 2.9} labels={labels}>
-          <Shape d={stroke([xs.tens, row + 4], [xs.second, row * 2])} stroke="accent" weight={3} />
-          <Shape d={stroke([xs.ones, row + 4], [xs.first, row * 2])} weight={3} />
+          <Shape
+            d={stroke([tensX, row + 4], [centres[last], row * 2])}
+            stroke="accent"
+            weight={3}
+          />
+          <Shape d={stroke([onesX, row + 4], [centres[0], row * 2])} weight={3} />
         </Canvas>
       </AccessibleGroup>
     </View>

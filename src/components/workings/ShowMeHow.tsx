@@ -14,13 +14,13 @@ import { Illustration } from '@/components/pictures/Illustration';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { type Method, methodsFor, roughEstimateFor } from '@/services/methods';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
 /** This many lines can be taken in at once. The rest come one at a time. */
 const FIRST_LINES = 3;
 
-function Lines({ method: { picture, lines } }: { readonly method: Method }): ReactElement {
+function Lines({ picture, lines }: Method): ReactElement {
   const { t } = useTranslator();
   const speech = useSpeech();
   const [count, setCount] = useState(FIRST_LINES);
@@ -28,7 +28,7 @@ function Lines({ method: { picture, lines } }: { readonly method: Method }): Rea
 
   function reveal(upTo: number): void {
     setCount(upTo);
-    speech.announceAndSpeak(({ toSpeechText }) => toSpeechText(...lines.slice(count, upTo)));
+    speech.announceAndSpeak(lines.slice(count, upTo));
   }
 
   return (
@@ -55,11 +55,7 @@ function Lines({ method: { picture, lines } }: { readonly method: Method }): Rea
             />
           </>
         )}
-        <ReadButton
-          label={t('workings.readMethod')}
-          speechText={({ toSpeechText }) => toSpeechText(...shown)}
-          style={styles.read}
-        />
+        <ReadButton label={t('workings.readMethod')} speechText={shown} style={styles.read} />
       </View>
     </>
   );
@@ -77,7 +73,7 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
         <View style={flexStyles.row}>
           <Ruler size={20} color={palette.quiet} />
           <View style={flexStyles.fill}>
-            <Sentence value={roughEstimate} size={FONT_SIZES.small} colour="quiet" />
+            <Sentence value={roughEstimate} size="small" colour="quiet" />
           </View>
         </View>
       )}
@@ -88,7 +84,7 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
           ))}
         </RadioGroup>
       )}
-      {methods[chosen] && <Lines key={chosen} method={methods[chosen]} />}
+      {methods[chosen] && <Lines key={chosen} {...methods[chosen]} />}
     </View>
   );
 }

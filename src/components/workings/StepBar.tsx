@@ -1,4 +1,5 @@
 /** Previous, Read and Next. The first two give up their words when all three would not fit. */
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -17,21 +18,23 @@ const SIDE_BUTTONS = [{ iconOnly: false, style: flexStyles.grow }, { iconOnly: t
 
 interface Props {
   readonly speechText: SpeechText;
-  readonly onPrevious?: () => void;
-  readonly onNext?: () => void;
-  readonly onDone: () => void;
+  readonly current: number;
+  readonly last: number;
+  readonly onMove: (to: number) => void;
 }
 
-export function StepBar({ speechText, onPrevious, onNext, onDone }: Props): ReactElement {
+export function StepBar({ speechText, current, last, onMove }: Props): ReactElement {
   const { t } = useTranslator();
+  const navigation = useNavigation();
+  const hasNext = current < last;
   const [side, { rowProps, childRef }] = useFirstOnOneLine(SIDE_BUTTONS);
   return (
     <View style={[flexStyles.oneLine, styles.bar]} {...rowProps}>
       <Button
         icon={ArrowLeft}
         label={t('workings.previous')}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
+        disabled={current === 0}
+        onPress={() => onMove(current - 1)}
         {...side}
       />
       <ReadButton kind="outlined" label={t('workings.read')} speechText={speechText} {...side} />
@@ -39,10 +42,10 @@ export function StepBar({ speechText, onPrevious, onNext, onDone }: Props): Reac
         ref={childRef}
         testID="step-next"
         kind="filled"
-        icon={onNext ? ArrowRight : Check}
+        icon={hasNext ? ArrowRight : Check}
         iconAfter
-        label={t(onNext ? 'workings.next' : 'common.done')}
-        onPress={onNext ?? onDone}
+        label={t(hasNext ? 'workings.next' : 'common.done')}
+        onPress={hasNext ? () => onMove(current + 1) : navigation.goBack}
         style={side.iconOnly ? flexStyles.fill : flexStyles.grow}
       />
     </View>

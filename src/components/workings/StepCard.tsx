@@ -11,24 +11,22 @@ import { flexStyles } from '@/components/common/flexStyles';
 import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import type { SpeechText } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
 import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { Explained, Step } from '@/types/outcome';
-import { phrase, type Phrase } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 
 import { BeforeAfter } from './BeforeAfter';
 import { ShowMeHow } from './ShowMeHow';
 
 const numbered = ({ index }: Step): Phrase => phrase('workings.step', { number: index + 1 });
 
-export const stepSpeechText =
-  (step: Step, { inFractions = false }: Explained): SpeechText =>
-  ({ toSpeechText }) =>
-    toSpeechText(numbered(step), ruleOf(step, inFractions), ...changeIn(step, inFractions));
+export function stepSpeechText(step: Step, { inFractions = false }: Explained): PhraseValue[] {
+  return [numbered(step), ruleOf(step, inFractions), ...changeIn(step, inFractions)];
+}
 
 interface Props {
   readonly step: Step;
@@ -45,7 +43,7 @@ export const StepCard = memo(function StepCard({
   readable,
 }: Props): ReactElement {
   const { palette, scaleFont } = useAppTheme();
-  const translator = useTranslator();
+  const { t, toFigures, toSpeechText } = useTranslator();
   const { inFractions = false } = answer;
   const decimal = closingDecimal(step, answer);
   const speechText = stepSpeechText(step, answer);
@@ -54,11 +52,11 @@ export const StepCard = memo(function StepCard({
   ));
   return (
     <Card testID="step-card" outlined={current} aria-current={current ? 'step' : undefined}>
-      <AccessibleGroup label={speechText(translator)} style={styles.body}>
+      <AccessibleGroup label={toSpeechText(...speechText)} style={flexStyles.stack}>
         <View style={[flexStyles.wrap, readable && styles.besideButton]}>
           <View style={[styles.badge, { backgroundColor: palette.accent }]}>
-            <AppText size={FONT_SIZES.small} bold colour="onAccent">
-              {translator.toFigures(numbered(step))}
+            <AppText size="small" bold colour="onAccent">
+              {toFigures(numbered(step))}
             </AppText>
           </View>
           <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 9 }]}>
@@ -66,7 +64,7 @@ export const StepCard = memo(function StepCard({
           </View>
         </View>
         {step.line ? (
-          <Sentence value={step.line} size={FONT_SIZES.lead} marksResult silent />
+          <Sentence value={step.line} size="lead" marksResult silent />
         ) : (
           <BeforeAfter step={step} inFractions={inFractions} />
         )}
@@ -74,14 +72,14 @@ export const StepCard = memo(function StepCard({
       </AccessibleGroup>
       {readable && (
         <ReadButton
-          label={translator.t('workings.readStep', { number: step.index + 1 })}
+          label={t('workings.readStep', { number: step.index + 1 })}
           speechText={speechText}
           style={styles.read}
         />
       )}
       {offersMethod(step) ? (
         <Collapsible
-          label={translator.t('workings.showMeHow')}
+          label={t('workings.showMeHow')}
           icon={Lightbulb}
           startsOpen={answer.steps.length === 1}
           whileCollapsed={pictures}
@@ -96,7 +94,6 @@ export const StepCard = memo(function StepCard({
 });
 
 const styles = StyleSheet.create({
-  body: { gap: SPACE.tight },
   besideButton: { paddingRight: SPACE.wide + SPACE.hair },
   badge: { paddingHorizontal: 10, paddingVertical: SPACE.hair, borderRadius: RADII.pill },
   read: { position: 'absolute', top: SPACE.hair, right: SPACE.hair },

@@ -20,7 +20,7 @@ export function StepsBeside(): ReactElement {
     <View style={[flexStyles.fill, { paddingTop: MIN_TAP_SIZE }]}>
       <Column>
         {answer?.steps.length ? (
-          <StepList answer={answer} footer={<CheckCard answer={answer} />} />
+          <StepList answer={answer} footer={<CheckCard {...answer} />} />
         ) : (
           <EmptyState
             icon={ListOrdered}

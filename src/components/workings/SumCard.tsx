@@ -52,7 +52,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
     <Card testID="answer-card" style={flexStyles.wrap}>
       <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 8 }]}>
         <AskedSum question={question} />
-        <AnswerLine answer={answer} places={places} />
+        <AnswerLine answer={answer} />
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />
         {otherForm && <Sentence value={otherForm} colour="quiet" />}
       </View>
@@ -67,9 +67,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
   );
 }
 
-export function CheckCard({
-  answer: { check, inFractions = false },
-}: Pick<Props, 'answer'>): ReactElement | null {
+export function CheckCard({ check, inFractions = false }: Explained): ReactElement | null {
   const { palette } = useAppTheme();
   if (!check) return null;
   return (

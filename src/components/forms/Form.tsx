@@ -1,5 +1,5 @@
-/** The one form. Each question describes its fields as data, and this lays them out. */
-import { type ComponentType, createElement, type ReactElement, type ReactNode, type Ref } from 'react';
+/** The one form, above its answer and steps. Each question describes its fields as data. */
+import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -7,6 +7,8 @@ import { Card } from '@/components/common/Card';
 import { flexStyles } from '@/components/common/flexStyles';
 import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { Toggle } from '@/components/common/Toggle';
+import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
+import { StepCard } from '@/components/workings/StepCard';
 import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { SwitchFieldSpec } from '@/services/forms';
@@ -43,6 +45,17 @@ const FIELD_PARTS: {
 const partsOf = ({ spec }: FormField): FieldParts<FormField> =>
   FIELD_PARTS[spec.kind] as FieldParts<FormField>;
 
+/** Two neighbours share a row if both can. */
+function groupIntoRows(fields: readonly FormField[]): FormField[][] {
+  const rows: FormField[][] = [];
+  for (const field of fields) {
+    const last = rows.at(-1);
+    if (last?.length === 1 && partsOf(last[0]).ems && partsOf(field).ems) last.push(field);
+    else rows.push([field]);
+  }
+  return rows;
+}
+
 interface RowProps extends Pick<QuestionForm, 'fields'> {
   readonly ref?: Ref<View>;
 }
@@ -51,17 +64,26 @@ function FieldRow({ fields, ref }: RowProps): ReactElement {
   const { t, uses24Hours } = useTranslator();
   const { scaleFont } = useAppTheme();
   // Both get the wider one's basis, so they stay equal. A label's letter is about 0.42 of these ems.
-  const ems = fields.flatMap((field) => [partsOf(field).ems?.(uses24Hours) ?? 0, 0.42 * t(field.spec.label).length]);
+  const ems = fields.flatMap((field) => [
+    partsOf(field).ems?.(uses24Hours) ?? 0,
+    0.42 * t(field.spec.label).length,
+  ]);
   // A message needs the full width.
-  const flexBasis = fields.some(({ error }) => error) ? '100%' : Math.max(...ems) * scaleFont(FONT_SIZES.lead);
+  const flexBasis = fields.some(({ error }) => error)
+    ? '100%'
+    : Math.max(...ems) * scaleFont(FONT_SIZES.lead);
+  const cell = [flexStyles.stack, flexStyles.inWrap, { flexBasis } as const];
   return (
     <>
       <View ref={ref} style={[flexStyles.wrap, styles.row]}>
-        {fields.map((field) => (
-          <View key={field.spec.label} testID={`field-${field.name}`} style={[flexStyles.stack, flexStyles.inWrap, { flexBasis }]}>
-            {createElement(partsOf(field).Input, field)}
-          </View>
-        ))}
+        {fields.map((field) => {
+          const { Input } = partsOf(field);
+          return (
+            <View key={field.spec.label} testID={`field-${field.name}`} style={cell}>
+              <Input {...field} />
+            </View>
+          );
+        })}
       </View>
       {fields.map((field) => {
         const { Below } = partsOf(field);
@@ -71,30 +93,41 @@ function FieldRow({ fields, ref }: RowProps): ReactElement {
   );
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly form: QuestionForm;
-  readonly children?: ReactNode;
 }
 
-export function FormCard({ form, children }: Props): ReactElement {
-  const rows: FormField[][] = [];
-  for (const field of form.fields) {
-    const last = rows.at(-1);
-    if (last?.length === 1 && partsOf(last[0]).ems && partsOf(field).ems) last.push(field);
-    else rows.push([field]);
-  }
+export function Form({ form, children }: Props): ReactElement {
+  const { fields, clarification, answer } = form;
   // The first message comes into view with its field. One far down a list does that by itself.
-  const first = form.fields.find(({ error }) => error);
+  const first = fields.find(({ error }) => error);
   const firstRef = useScrollIntoView(!first?.error?.row && first?.error);
+  const answerRef = useScrollIntoView(answer);
   return (
-    <Card>
-      {children}
-      {rows.map((row) => (
-        <FieldRow key={row[0].spec.label} ref={first && row.includes(first) ? firstRef : null} fields={row} />
+    <>
+      <Card>
+        {children}
+        {groupIntoRows(fields).map((row) => (
+          <FieldRow
+            key={row[0].spec.label}
+            fields={row}
+            ref={first && row.includes(first) ? firstRef : null}
+          />
+        ))}
+        <Button kind="filled" label={useTranslator().t('form.workItOut')} onPress={form.submit} />
+        {clarification && (
+          <ClarificationDialog clarification={clarification} onChoose={form.clarify} />
+        )}
+      </Card>
+      {answer?.summary && (
+        <View ref={answerRef}>
+          <AnswerSummaryCard answer={answer} summary={answer.summary} />
+        </View>
+      )}
+      {answer?.steps.map((step) => (
+        <StepCard key={step.index} step={step} answer={answer} readable />
       ))}
-      <Button kind="filled" label={useTranslator().t('form.workItOut')} onPress={form.submit} />
-      {form.clarification && <ClarificationDialog {...form.clarification} onChoose={form.clarify} />}
-    </Card>
+    </>
   );
 }
 
