@@ -10,9 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Announcer } from '@/components/common/Announcer';
-import { flexStyles } from '@/components/common/flexStyles';
-import { ScreenErrorBoundary } from '@/components/common/ScreenErrorBoundary';
+import { Announcer, flexStyles, ScreenErrorBoundary } from '@/components/common';
 import { useThemeFromSettings, useTranslatorFromSettings } from '@/hooks/useAppSettings';
 import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
 import { ReducedMotionContext, useDeviceReducedMotion } from '@/hooks/usePrefersReducedMotion';

@@ -8,9 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { flexStyles } from '@/components/common/flexStyles';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { AppText, flexStyles, LabelledPressable } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useSpeech } from '@/hooks/useSpeech';
@@ -80,7 +78,7 @@ export const TabBar = memo(function TabBar(): ReactElement {
   const { boxColours, scaleFont } = useAppTheme();
   const rail = useWindowLayout().shape === 'side';
   const [points, { rowProps, childRef }] = useFirstOnOneLine(
-    rail ? [FONT_SIZES.tiny] : WORD_POINTS.filter((size) => size <= scaleFont(FONT_SIZES.tiny)),
+    rail ? [FONT_SIZES.tiny] : WORD_POINTS.filter((size) => size <= scaleFont('tiny')),
     rail
   );
   return (

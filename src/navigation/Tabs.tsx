@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
 import { type TabName, TABS } from '@/routes';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';

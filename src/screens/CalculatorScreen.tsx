@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Pane } from '@/components/common/Pane';
+import { Pane } from '@/components/common';
 import { Display } from '@/components/display/Display';
 import { Keypad } from '@/components/keypad/Keypad';
 import { StepsBeside } from '@/components/workings/StepsBeside';

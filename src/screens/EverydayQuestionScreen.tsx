@@ -1,8 +1,7 @@
 /** One everyday question, with its form and answer. */
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
-import { Body, PushedPage } from '@/components/common/Page';
+import { AppText, Body, PushedPage } from '@/components/common';
 import { Form } from '@/components/forms/Form';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';

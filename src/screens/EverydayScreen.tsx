@@ -1,8 +1,7 @@
 /** The everyday questions, named in plain words. */
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
-import { Body, PushedPage } from '@/components/common/Page';
+import { AppText, Body, PushedPage } from '@/components/common';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';

@@ -4,12 +4,8 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Heading } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, EmptyState, Heading, pageStyles, Snackbar, TabPage } from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
-import { EmptyState } from '@/components/common/EmptyState';
-import { pageStyles, TabPage } from '@/components/common/Page';
-import { Snackbar } from '@/components/common/Snackbar';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { dayName, useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';

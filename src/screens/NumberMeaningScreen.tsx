@@ -2,12 +2,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Heading } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { NumberWords } from '@/components/common/InWords';
-import { Body, PushedPage } from '@/components/common/Page';
-import { ReadButton } from '@/components/common/ReadButton';
+import {
+  AppText,
+  Body,
+  Card,
+  flexStyles,
+  Heading,
+  NumberWords,
+  PushedPage,
+  ReadButton,
+} from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { Crossover, PlaceChart } from '@/components/workings/PlaceChart';

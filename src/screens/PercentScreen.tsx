@@ -2,14 +2,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
-import { Heading } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
+import {
+  Body,
+  Button,
+  Chip,
+  flexStyles,
+  Heading,
+  RadioGroup,
+  SegmentedControl,
+  TabPage,
+} from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
-import { flexStyles } from '@/components/common/flexStyles';
-import { Body, TabPage } from '@/components/common/Page';
-import { RadioGroup } from '@/components/common/RadioGroup';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Form } from '@/components/forms/Form';
 import { QuestionCards } from '@/components/forms/QuestionCards';
 import { useQuestionForm } from '@/hooks/useQuestionForm';

@@ -10,11 +10,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Caption } from '@/components/common/AppText';
-import { Collapsible } from '@/components/common/Collapsible';
+import { AppText, Body, Caption, Collapsible, ReadButton, TabPage } from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
-import { Body, TabPage } from '@/components/common/Page';
-import { ReadButton } from '@/components/common/ReadButton';
 import { Sentence } from '@/components/notation/Sentence';
 import {
   ChipSetting,

@@ -1,11 +1,7 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
 import { type ReactElement, useState } from 'react';
 
-import { Heading } from '@/components/common/AppText';
-import { Chip } from '@/components/common/Chip';
-import { Body, TabPage } from '@/components/common/Page';
-import { RadioGroup } from '@/components/common/RadioGroup';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Body, Chip, Heading, RadioGroup, SegmentedControl, TabPage } from '@/components/common';
 import { Form } from '@/components/forms/Form';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';

@@ -4,12 +4,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Caption, Heading } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
-import { Logo } from '@/components/common/Logo';
-import { Body, Column } from '@/components/common/Page';
-import { NoticeSnackbar } from '@/components/common/Snackbar';
+import {
+  AppText,
+  Body,
+  Button,
+  Caption,
+  Column,
+  flexStyles,
+  Heading,
+  Logo,
+  NoticeSnackbar,
+} from '@/components/common';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { LimitedField } from '@/components/settings/LimitedField';
 import { LayoutChoice } from '@/components/settings/PreviewChoices';
@@ -30,7 +35,7 @@ export function WelcomeScreen(): ReactElement {
       <NoticeSnackbar />
       <Body>
         <View style={[flexStyles.wrap, flexStyles.spread, styles.top]}>
-          <Logo size={64} />
+          <Logo />
           <Button
             kind="bare"
             testID="welcome-skip"

@@ -2,11 +2,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { InlineMessage } from '@/components/common/InlineMessage';
-import { Body, PushedPage, SideBySide } from '@/components/common/Page';
+import {
+  AppText,
+  Body,
+  Card,
+  flexStyles,
+  InlineMessage,
+  PushedPage,
+  SideBySide,
+} from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepBar } from '@/components/workings/StepBar';
 import { stepSpeechText } from '@/components/workings/StepCard';

@@ -6,7 +6,7 @@ import type { Settings } from '@/types/settings';
 
 import { emsIn, FONTS, type FontSpec } from './fonts';
 import { COLOUR_SCHEMES, type ColourRole, type ColourScheme, tinted } from './palette';
-import { FONT_SIZES, LARGEST_TEXT_SCALE } from './tokens';
+import { FONT_SIZES, type FontSizeName, LARGEST_TEXT_SCALE } from './tokens';
 
 const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
   normal: 1,
@@ -17,7 +17,7 @@ const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
 export interface AppTheme extends ColourScheme {
   readonly fontSpec: FontSpec;
   /** A type size at the user's scale. Headings grow by no more points than body text does. */
-  scaleFont(size: number): number;
+  scaleFont(size: FontSizeName | number): number;
   /** A generous estimate of bold text's width at a size in points. */
   estimateTextWidth(text: string, points: number): number;
   /** The size, or less if that is what it takes for the longest word to fit a width. */
@@ -42,8 +42,10 @@ function lineStyle(fontSpec: FontSpec, points: number, tight: boolean): TextStyl
 
 function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): AppTheme {
   const { palette } = colours;
-  const scaleFont = (size: number): number =>
-    Math.round(size + (scale - 1) * Math.min(size, FONT_SIZES.body));
+  function scaleFont(size: FontSizeName | number): number {
+    const points = typeof size === 'number' ? size : FONT_SIZES[size];
+    return Math.round(points + (scale - 1) * Math.min(points, FONT_SIZES.body));
+  }
   function shrinkToFit(text: string, size: number, width: number): number {
     const longest = Math.max(...text.split(/[ \n\u00ad]/).map((word) => emsIn(word, fontSpec)));
     return Math.min(scaleFont(size), Math.floor(width / longest));

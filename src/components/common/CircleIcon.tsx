@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useLayout';
-import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
+import { RADII, useAppTheme } from '@/theme';
 
 import { flexStyles } from './flexStyles';
 
@@ -18,7 +18,7 @@ interface Props {
 /** An icon on a pale disc. It gives way where large text needs the room. */
 export function CircleIcon({ icon: Icon, size = 40 }: Props): ReactElement | null {
   const { palette, scaleFont } = useAppTheme();
-  if (useWindowLayout().width < LEAST_EMS * scaleFont(FONT_SIZES.body)) return null;
+  if (useWindowLayout().width < LEAST_EMS * scaleFont('body')) return null;
   const disc = { width: size, height: size, borderRadius: RADII.pill };
   return (
     <View style={[flexStyles.middle, disc, { backgroundColor: palette.accentSoft }]}>

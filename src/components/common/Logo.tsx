@@ -3,9 +3,9 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { LOGO } from '@/theme/logo';
 
-export function Logo({ size }: { readonly size: number }): ReactElement {
+export function Logo(): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100">
+    <Svg width={64} height={64} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={22} fill={LOGO.colours.square} />
       <Circle {...LOGO.sun} fill={LOGO.colours.sun} />
       {LOGO.bars.map((bar) => (

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
+import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { flexStyles } from './flexStyles';
@@ -33,12 +33,12 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const textStyle = {
     ...(figures ? fontSpec.bold : fontSpec.regular),
-    fontSize: scaleFont(figures ? FONT_SIZES.lead : FONT_SIZES.body),
+    fontSize: scaleFont(figures ? 'lead' : 'body'),
     color: palette.ink,
   };
   const colours = boxColours('card', focused ? 'accent' : 'edge');
   return (
-    <View ref={useScrollIntoView(focused)} style={styles.field}>
+    <View ref={useScrollIntoView(focused)} style={flexStyles.closeStack}>
       <AppText size="small" bold aria-hidden>
         {label}
       </AppText>
@@ -76,7 +76,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.hair },
   box: { ...flexStyles.gaplessRow, borderRadius: RADII.key, borderWidth: 1, padding: 2 },
   focused: { borderWidth: 3, padding: 0 },
   input: {

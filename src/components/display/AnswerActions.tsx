@@ -6,9 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
-import { TextScaleLimit } from '@/components/common/TextScaleLimit';
+import { Button, flexStyles, IconButton, TextScaleLimit } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';

@@ -2,12 +2,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { Pane } from '@/components/common/Pane';
-import { ScrollArea } from '@/components/common/ScrollArea';
-import { NoticeSnackbar } from '@/components/common/Snackbar';
-import { TextScaleLimit } from '@/components/common/TextScaleLimit';
+import {
+  Card,
+  flexStyles,
+  NoticeSnackbar,
+  Pane,
+  ScrollArea,
+  TextScaleLimit,
+} from '@/components/common';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useFirstThatFits } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';

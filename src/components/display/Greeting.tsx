@@ -3,9 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
+import { AppText, Button, flexStyles } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
@@ -28,7 +26,7 @@ export const Greeting = memo(function Greeting(): ReactElement {
         role="heading"
         aria-level={1}
         bold
-        points={Math.min(scaleFont(FONT_SIZES.lead), layout.most)}
+        points={Math.min(scaleFont('lead'), layout.most)}
         style={[styles.greeting, layout === LAYOUTS.at(-1) ? flexStyles.fill : flexStyles.inWrap]}
       >
         {greeting}

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { memo, type ReactElement } from 'react';
 
-import { Button, type ButtonProps } from '@/components/common/Button';
+import { Button, type ButtonProps } from '@/components/common';
 import { useTranslator } from '@/i18n';
 
 export const PasteButton = memo(function PasteButton(

@@ -2,9 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
-import { InWords } from '@/components/common/InWords';
-import { useScrollIntoView } from '@/components/common/ScrollArea';
+import { flexStyles, InWords, useScrollIntoView } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';

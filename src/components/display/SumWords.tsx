@@ -2,8 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { NumberWords } from '@/components/common/InWords';
+import { AppText, NumberWords } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import type { Spoken } from '@/services/words';
 

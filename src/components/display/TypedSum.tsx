@@ -3,16 +3,14 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText } from '@/components/common/AppText';
-import { IconButton } from '@/components/common/Button';
+import { AccessibleGroup, AppText, IconButton } from '@/components/common';
 import { Caret } from '@/components/notation/Figures';
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { sizeThatFits } from '@/components/notation/measure';
 import { WrappedNotation } from '@/components/notation/Notation';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
-import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { shownSum } from '@/services/questions';
@@ -68,15 +66,14 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
         >
           <AppText onPress={() => place(Infinity)} style={StyleSheet.absoluteFill} />
           {shown ? (
-            <AvailableWidthContext value={availableWidth}>
-              <WrappedNotation
-                glyphs={glyphs}
-                points={points}
-                mark={message?.refusal.textRange}
-                cursor={answer ? undefined : draft.cursor}
-                onPlace={place}
-              />
-            </AvailableWidthContext>
+            <WrappedNotation
+              wrapAt={availableWidth}
+              glyphs={glyphs}
+              points={points}
+              mark={message?.refusal.textRange}
+              cursor={answer ? undefined : draft.cursor}
+              onPlace={place}
+            />
           ) : (
             <Caret points={points} />
           )}

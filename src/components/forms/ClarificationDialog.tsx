@@ -1,8 +1,7 @@
 /** A form's yes-or-no question. Yes takes its first mend, and No offers the others. */
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { AppText, Button } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
 import { createTranslator, useTranslator } from '@/i18n';
 import type { FormQuestion } from '@/services/questions';

@@ -2,20 +2,23 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Button, IconButton } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
-import { InlineMessage } from '@/components/common/InlineMessage';
-import { InWords } from '@/components/common/InWords';
-import { TextField } from '@/components/common/TextField';
+import {
+  AppText,
+  Button,
+  flexStyles,
+  IconButton,
+  InlineMessage,
+  InWords,
+  TextField,
+} from '@/components/common';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import { BLANK_DURATION, type DurationFieldSpec, suggestDuration, withRow } from '@/services/forms';
 import { type DurationInput, parseDuration } from '@/services/time';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 import { LastAnswerChip } from './LastAnswerChip';
@@ -23,7 +26,7 @@ import { LastAnswerChip } from './LastAnswerChip';
 export function DurationField(field: FormField<DurationFieldSpec>): ReactElement {
   const { spec, input: rows, error, onChange, onSubmit } = field;
   const { t, decimalSeparator } = useTranslator();
-  const flexBasis = 5 * useAppTheme().scaleFont(FONT_SIZES.small);
+  const flexBasis = 5 * useAppTheme().scaleFont('small');
   const isList = spec.mostRows > 1;
   const isFull = rows.length >= spec.mostRows;
 
@@ -31,7 +34,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
     const title = isList ? `${t(spec.label)} ${row + 1}` : t(spec.label);
     const parsed = parseDuration(input, decimalSeparator);
     return (
-      <View key={row} style={styles.row}>
+      <View key={row} style={flexStyles.closeStack}>
         <View style={flexStyles.row}>
           <AppText bold style={flexStyles.fill}>
             {title}
@@ -82,7 +85,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
           icon={Plus}
           label={t(spec.addLabel)}
           onPress={() => onChange([...rows, BLANK_DURATION])}
-          style={styles.add}
+          style={flexStyles.ownWidth}
         />
       )}
       {isFull && isList && (
@@ -91,5 +94,3 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { gap: SPACE.hair }, add: { alignSelf: 'flex-start' } });

@@ -2,18 +2,14 @@
 import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { useScrollIntoView } from '@/components/common/ScrollArea';
-import { Toggle } from '@/components/common/Toggle';
+import { Button, Card, flexStyles, Toggle, useScrollIntoView } from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepCard } from '@/components/workings/StepCard';
 import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { SwitchFieldSpec } from '@/services/forms';
 import type { QuestionField } from '@/services/questions';
-import { FONT_SIZES, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 
 import { ClarificationDialog } from './ClarificationDialog';
 import { DurationField } from './DurationField';
@@ -71,7 +67,7 @@ function FieldRow({ fields, ref }: RowProps): ReactElement {
   // A message needs the full width.
   const flexBasis = fields.some(({ error }) => error)
     ? '100%'
-    : Math.max(...ems) * scaleFont(FONT_SIZES.lead);
+    : Math.max(...ems) * scaleFont('lead');
   const cell = [flexStyles.stack, flexStyles.inWrap, { flexBasis } as const];
   return (
     <>

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
+import { Chip } from '@/components/common';
+import { flexStyles } from '@/components/common/flexStyles';
 import { useTranslator } from '@/i18n';
 import type { Suggestion } from '@/services/forms';
 import { summariseEntry } from '@/services/questions';
@@ -21,7 +21,7 @@ export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): Reac
   const suggestion = answer && suggest(answer);
   if (!suggestion) return null;
   const label = t('form.useLast', { value: suggestion.shown });
-  return <Chip label={label} onPress={() => onChange(suggestion.input)} style={styles.chip} />;
+  return (
+    <Chip label={label} onPress={() => onChange(suggestion.input)} style={flexStyles.ownWidth} />
+  );
 }
-
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import type { InputModeOptions } from 'react-native';
 
-import { TextField } from '@/components/common/TextField';
+import { TextField } from '@/components/common';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';

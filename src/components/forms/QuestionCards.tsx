@@ -20,13 +20,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Caption } from '@/components/common/AppText';
-import { CircleIcon } from '@/components/common/CircleIcon';
-import { flexStyles } from '@/components/common/flexStyles';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { AppText, Caption, CircleIcon, flexStyles, LabelledPressable } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import type { FormMode } from '@/services/questions';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 
 const ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   elapsed: AlarmClock,
@@ -59,9 +56,9 @@ export function QuestionCards<Mode extends FormMode>({
 }: Props<Mode>): ReactElement {
   const { t } = useTranslator();
   const { boxColours, scaleFont } = useAppTheme();
-  const flexBasis = scaleFont(FONT_SIZES.body) * 16;
+  const flexBasis = scaleFont('body') * 16;
   return (
-    <View style={styles.grid}>
+    <View style={flexStyles.grid}>
       {modes.map((mode: Mode) => {
         const title = t(`ask.${mode as FormMode}.title`);
         const example = t(`ask.${mode as FormMode}.example`);
@@ -85,7 +82,6 @@ export function QuestionCards<Mode extends FormMode>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   card: {
     ...flexStyles.row,
     flexGrow: 1,

@@ -2,10 +2,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
-import { flexStyles } from '@/components/common/flexStyles';
-import { RadioGroup } from '@/components/common/RadioGroup';
+import { Button, Chip, flexStyles, RadioGroup } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { usePresets } from '@/hooks/useSetting';

@@ -2,9 +2,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
-import { IconButton } from '@/components/common/Button';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { TextField } from '@/components/common/TextField';
+import { IconButton, SegmentedControl, TextField } from '@/components/common';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
 import type { FormField } from '@/hooks/useQuestionForm';

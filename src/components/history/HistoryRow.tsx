@@ -11,9 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CircleIcon } from '@/components/common/CircleIcon';
-import { flexStyles } from '@/components/common/flexStyles';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { CircleIcon, flexStyles, LabelledPressable } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';

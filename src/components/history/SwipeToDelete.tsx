@@ -4,7 +4,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import { useSlide } from '@/hooks/useSlide';
 import { SPACE, useAppTheme } from '@/theme';
 

@@ -2,8 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { flexStyles } from '@/components/common/flexStyles';
+import { AppText, flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
@@ -37,7 +36,7 @@ type WordFit = Readonly<Record<'points' | 'lines', number>>;
 
 /** A word takes one line or two, whichever lets it be larger. Null if it would be too small. */
 function fitWord(word: string, width: number, height: number, theme: AppTheme): WordFit | null {
-  const whole = Math.min(theme.scaleFont(FONT_SIZES.small), width / emsIn(word, theme.fontSpec));
+  const whole = Math.min(theme.scaleFont('small'), width / emsIn(word, theme.fontSpec));
   const single = Math.floor(Math.min(whole, height));
   const halved = Math.min(theme.shrinkToFit(word, FONT_SIZES.small, width), Math.floor(height / 2));
   const breaks = word.split(' ').length === 2 && halved > single;
@@ -65,7 +64,7 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
     const tallest = Math.floor((height - 2) / theme.fontSpec.leading);
     return (
       <View style={cap}>
-        <AppText bold points={Math.min(theme.scaleFont(FONT_SIZES.headline), tallest)}>
+        <AppText bold points={Math.min(theme.scaleFont('headline'), tallest)}>
           {name}
         </AppText>
       </View>

@@ -37,7 +37,7 @@ const OTHER_STROKES: Readonly<Record<string, string>> = {
   ',': `${ring(12, 13)}M13.4 13.5q0 5-3 7`,
 };
 
-const ICONS = { delete: Delete, clear: Eraser, undo: Undo2 } as const;
+const ICONS = { delete: Delete, clear: Eraser, undo: Undo2 };
 
 interface Props {
   readonly name: NamedKey;

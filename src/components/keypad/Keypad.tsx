@@ -1,9 +1,9 @@
 /** The keypad. Its size comes from the window alone, so keys never move while someone types. */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { Pane } from '@/components/common/Pane';
+import { LabelledPressable, Pane } from '@/components/common';
+import { flexStyles } from '@/components/common/flexStyles';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { SPACE } from '@/theme';
@@ -39,7 +39,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
     <Pane padding={SPACE.hair}>
       {rampHeight && <Ramp height={rampHeight} rising={digitKeys === 'ramp'} onKey={onKey} />}
       {rows.map((row) => (
-        <View key={row[0]} style={styles.row}>
+        <View key={row[0]} style={flexStyles.columns}>
           {[...new Set(row)].map((key) => {
             const share = row.filter((name) => name === key).length / row.length;
             return (
@@ -59,5 +59,3 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
     </Pane>
   );
 });
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

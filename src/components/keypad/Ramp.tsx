@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { AppText } from '@/components/common/AppText';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { AppText, LabelledPressable } from '@/components/common';
 import { Shape } from '@/components/pictures/Canvas';
 import { each } from '@/components/pictures/paths';
-import { FONT_SIZES, MIN_TAP_SIZE, useAppTheme } from '@/theme';
+import { MIN_TAP_SIZE, useAppTheme } from '@/theme';
 import { DIGITS, type KeyName } from '@/types/keys';
 
 import { keyFaceStyles } from './KeyFace';
@@ -20,7 +19,7 @@ interface Props {
 
 export function Ramp({ height, rising, onKey }: Props): ReactElement {
   const { boxColours, fontSpec, scaleFont } = useAppTheme();
-  const points = Math.min(scaleFont(FONT_SIZES.title), Math.floor(height * 0.3));
+  const points = Math.min(scaleFont('title'), Math.floor(height * 0.3));
   const lineHeight = Math.round(points * fontSpec.tightLeading);
   const pitch = Math.min(14, (height - lineHeight - 10) / 5);
   const lowest = Math.max(MIN_TAP_SIZE, lineHeight + pitch);

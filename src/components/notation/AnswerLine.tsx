@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HorizontalScroller } from '@/components/common/HorizontalScroller';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
+import { HorizontalScroller, LabelledPressable } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { answerLine, shownAnswer } from '@/services/questions';
@@ -39,7 +38,7 @@ export function AnswerLine({ answer, largest = FONT_SIZES.huge, dense }: Props):
   const fitting =
     sizeThatFits(glyphs, sizes, width, theme) ??
     sizeThatFits(glyphs, LAST_SIZES, width, theme.scaledUpTo(1));
-  const points = fitting ?? theme.scaleFont(FONT_SIZES.lead);
+  const points = fitting ?? theme.scaleFont('lead');
   const marginLeft = fitting && glyphs[0].kind === 'operator' ? -points * OPERATOR_GAP : 0;
   const button = (
     <LabelledPressable

@@ -2,8 +2,7 @@
 import type { ReactElement } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { useScrollIntoView } from '@/components/common/ScrollArea';
+import { AppText, useScrollIntoView } from '@/components/common';
 import { DIGIT_GAP, grouped, useTranslator } from '@/i18n';
 import { type ColourRole, useAppTheme } from '@/theme';
 
@@ -24,12 +23,6 @@ export function Caret({ points }: { readonly points: number }): ReactElement {
   return (
     <View ref={ref} testID="cursor" style={[styles.caret, colours, { height: points * 1.2 }]} />
   );
-}
-
-/** Where something has still to be typed. */
-function Blank({ points }: { readonly points: number }): ReactElement {
-  const borderColor = useAppTheme().palette.edge;
-  return <View style={[styles.blank, { width: points * 0.7, height: points, borderColor }]} />;
 }
 
 interface Props extends NotationStyle {
@@ -72,7 +65,9 @@ export function Figures({ text, start, padding = 0, ...style }: Props): ReactEle
   }
 
   const split = cursor - start;
-  const blank = text === '' && <Blank points={points} />;
+  // An empty box stands where something has still to be typed.
+  const box = { width: points * 0.7, height: points, borderColor: theme.palette.edge };
+  const blank = text === '' && <View style={[styles.blank, box]} />;
   if (split < 0 || split > text.length) return blank || <>{run(0, text.length)}</>;
   return (
     <>

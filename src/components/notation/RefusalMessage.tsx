@@ -1,9 +1,7 @@
 /** What is wrong with a sum or a field, and a button for each mend, such as "Use 2 × (3)". */
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
-import { InlineMessage } from '@/components/common/InlineMessage';
+import { Button, flexStyles, InlineMessage } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import type { FieldError } from '@/services/forms';
 import { phrase } from '@/types/phrase';
@@ -11,7 +9,7 @@ import { phrase } from '@/types/phrase';
 import { Sentence } from './Sentence';
 
 interface Props<Input> {
-  readonly error: FieldError<Input>;
+  readonly error: Omit<FieldError<Input>, 'ok'>;
   readonly onMend: (input: Input) => void;
   readonly dense?: boolean;
   readonly testID?: string;

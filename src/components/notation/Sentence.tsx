@@ -2,9 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText, type AppTextProps } from '@/components/common/AppText';
-import { flexStyles } from '@/components/common/flexStyles';
+import { AccessibleGroup, AppText, type AppTextProps, flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { NO_BREAK, type Run, useTranslator } from '@/i18n';
 import { FONT_SIZES, useAppTheme } from '@/theme';

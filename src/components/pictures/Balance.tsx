@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { workingGlyphs } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 import type { Load, Pans } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -40,7 +40,7 @@ function Weight({ load, width, inFractions }: LoadProps): ReactElement {
   }
   const text = load.kind === 'unknown' ? '?' : load.text;
   const glyphs = workingGlyphs(text, inFractions);
-  const points = scaleFont(text.length > 7 ? FONT_SIZES.small : FONT_SIZES.lead);
+  const points = scaleFont(text.length > 7 ? 'small' : 'lead');
   const label = <NotationLabel glyphs={glyphs} points={points} wrapAt={width - BLOCK_SIDES} />;
   if (load.kind === 'unknown') return label;
   const changing = load.kind === 'change' || load.gone;

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';

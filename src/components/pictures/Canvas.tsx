@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '@/components/common/AppText';
-import { type AppTheme, type ColourRole, FONT_SIZES, useAppTheme } from '@/theme';
+import { AppText } from '@/components/common';
+import { type AppTheme, type ColourRole, useAppTheme } from '@/theme';
 import type { Fill } from '@/types/pictures';
 
 export const FILL_COLOURS: Readonly<Record<Fill, ColourRole>> = {
@@ -26,7 +26,7 @@ export interface Label {
 const widestLine = (text: string, points: number, theme: AppTheme): number =>
   Math.max(...text.split('\n').map((line) => theme.estimateTextWidth(line, points)));
 
-export const labelPoints = (theme: AppTheme): number => theme.scaleFont(FONT_SIZES.small);
+export const labelPoints = (theme: AppTheme): number => theme.scaleFont('small');
 export const labelHeight = (theme: AppTheme): number =>
   Math.round(labelPoints(theme) * theme.fontSpec.leading);
 export const labelWidth = (text: string, theme: AppTheme): number =>

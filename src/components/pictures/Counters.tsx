@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { SPACE } from '@/theme';
 import type { Fill, PictureOf } from '@/types/pictures';

@@ -2,9 +2,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { flexStyles } from '@/components/common/flexStyles';
-import { HorizontalScroller } from '@/components/common/HorizontalScroller';
+import { AccessibleGroup, flexStyles, HorizontalScroller } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
@@ -51,7 +49,7 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
     </AccessibleGroup>
   );
   return (
-    <View style={styles.whole}>
+    <View style={flexStyles.closeStack}>
       <View style={[flexStyles.wrap, flexStyles.middle, styles.withLegend]}>
         {tooWide ? <HorizontalScroller>{drawing}</HorizontalScroller> : drawing}
         {picture.legend && <Legend rows={picture.legend} />}
@@ -64,7 +62,6 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
 }
 
 const styles = StyleSheet.create({
-  whole: { gap: SPACE.hair },
   withLegend: { columnGap: SPACE.base },
   alone: { width: '100%', alignItems: 'center' },
 });

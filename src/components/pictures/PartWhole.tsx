@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { FONT_SIZES, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import type { Fill, LegendRow, PictureOf, Portion } from '@/types/pictures';
 
 import { Canvas, FILL_COLOURS, Shape } from './Canvas';
@@ -91,7 +91,7 @@ export function Bars({ bars }: PictureOf<'bars'>): ReactElement {
 }
 
 export function Legend({ rows }: { readonly rows: readonly LegendRow[] }): ReactElement {
-  const flexBasis = useAppTheme().scaleFont(FONT_SIZES.small) * LEGEND_EMS;
+  const flexBasis = useAppTheme().scaleFont('small') * LEGEND_EMS;
   return (
     <View style={[flexStyles.stack, flexStyles.inWrap, { flexBasis }]}>
       {rows.map(({ fill, title, detail }) => (

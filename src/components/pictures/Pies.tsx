@@ -2,13 +2,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { flexStyles } from '@/components/common/flexStyles';
+import { AppText, flexStyles } from '@/components/common';
 import { glyphsOf } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { PictureOf, PieAmount } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -59,7 +58,7 @@ function PieRow({ wholes, filled, pieces, large }: RowProps): ReactElement {
 
 export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
   const { toFigures } = useTranslator();
-  const points = useAppTheme().scaleFont(FONT_SIZES.title);
+  const points = useAppTheme().scaleFont('title');
   const width = useAvailableWidth();
   return (
     <View style={[flexStyles.centredWrap, !sign && styles.apart]}>

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { flexStyles } from '@/components/common/flexStyles';
+import { flexStyles } from '@/components/common';
 import { glyphsOf } from '@/components/notation/glyphs';
 import { NotationLabel } from '@/components/notation/Notation';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
@@ -22,7 +22,7 @@ export function RoundingLine({
   share,
   parts,
 }: PictureOf<'between'>): ReactElement {
-  const [body, small] = [FONT_SIZES.body, FONT_SIZES.small].map(useAppTheme().scaleFont);
+  const { scaleFont } = useAppTheme();
   const width = Math.min(useAvailableWidth(), 460);
   const xOf = (part: number): number => MARGIN + (width - 2 * MARGIN) * part;
   const ticks = each(parts + 1, (at) => {
@@ -31,9 +31,14 @@ export function RoundingLine({
   });
   return (
     <View style={{ width }}>
-      <View style={{ flexDirection: 'row' }}>
+      <View style={flexStyles.columns}>
         <View style={{ flexGrow: share }} />
-        <NotationLabel glyphs={glyphsOf(value)} points={body} wrapAt={width} colour="accent" />
+        <NotationLabel
+          glyphs={glyphsOf(value)}
+          points={scaleFont('body')}
+          wrapAt={width}
+          colour="accent"
+        />
         <View style={{ flexGrow: 1 - share }} />
       </View>
       <Canvas width={width} height={LINE + 12}>
@@ -50,7 +55,7 @@ export function RoundingLine({
           <NotationLabel
             key={end}
             glyphs={glyphsOf(end)}
-            points={small}
+            points={scaleFont('small')}
             wrapAt={width / 2 - SPACE.tight}
           />
         ))}

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 
 import { type Translator, useTranslator } from '@/i18n';
-import { type AppTheme, type ColourRole, FONT_SIZES, useAppTheme } from '@/theme';
+import { type AppTheme, type ColourRole, useAppTheme } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Canvas, type Label, labelHeight, labelWidth, Shape } from './Canvas';
 import { arrowhead, box, type Point, stroke } from './paths';
 
-const digitPoints = (theme: AppTheme): number => theme.scaleFont(FONT_SIZES.lead);
+const digitPoints = (theme: AppTheme): number => theme.scaleFont('lead');
 const digitCell = (theme: AppTheme): number =>
   Math.max(labelWidth('TTh', theme), Math.round(digitPoints(theme) * 1.7));
 

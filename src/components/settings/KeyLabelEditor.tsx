@@ -2,11 +2,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
+import { Chip, InlineMessage, LabelledPressable, LabelledRadioGroup } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
-import { InlineMessage } from '@/components/common/InlineMessage';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { LabelledRadioGroup } from '@/components/common/RadioGroup';
 import { KeyFace } from '@/components/keypad/KeyFace';
 import { suggestedWords, useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/common/Chip';
-import { LabelledRadioGroup } from '@/components/common/RadioGroup';
+import { Chip, LabelledRadioGroup } from '@/components/common';
 import { translateGreeting, useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';
 import { CHOICES, type Language } from '@/types/settings';

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { InlineMessage } from '@/components/common/InlineMessage';
-import { TextField, type TextFieldProps } from '@/components/common/TextField';
+import { InlineMessage, TextField, type TextFieldProps } from '@/components/common';
 import { useSpeech } from '@/hooks/useSpeech';
 import { phrase } from '@/types/phrase';
 

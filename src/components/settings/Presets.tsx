@@ -5,11 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Button, IconButton } from '@/components/common/Button';
+import { AppText, Button, flexStyles, IconButton, TextField } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
-import { flexStyles } from '@/components/common/flexStyles';
-import { TextField } from '@/components/common/TextField';
 import { presetName } from '@/components/forms/Shortcuts';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { usePresets } from '@/hooks/useSetting';

@@ -3,16 +3,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Caption } from '@/components/common/AppText';
-import type { ChipProps } from '@/components/common/Chip';
-import { flexStyles } from '@/components/common/flexStyles';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { LabelledRadioGroup } from '@/components/common/RadioGroup';
+import {
+  AppText,
+  Caption,
+  type ChipProps,
+  flexStyles,
+  LabelledPressable,
+  LabelledRadioGroup,
+} from '@/components/common';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { box, each } from '@/components/pictures/paths';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 import { CHOICES } from '@/types/settings';
 
 function PreviewChoice({ chosen, style, children, ...rest }: ChipProps): ReactElement {
@@ -45,7 +48,7 @@ export function LayoutChoice(): ReactElement {
   const { scaleFont } = useAppTheme();
   const [current, choose] = useSetting('layout');
   return (
-    <LabelledRadioGroup label={t('settings.layout.title')} style={styles.cards}>
+    <LabelledRadioGroup label={t('settings.layout.title')} style={flexStyles.grid}>
       {CHOICES.layout.map((layout) => {
         const colour = layout === current ? 'accent' : 'edge';
         const name = t(`settings.layout.${layout}`);
@@ -56,7 +59,7 @@ export function LayoutChoice(): ReactElement {
             label={`${name}, ${detail}`}
             chosen={layout === current}
             onPress={() => choose(layout)}
-            style={{ flexBasis: scaleFont(FONT_SIZES.body) * 7.5, paddingVertical: SPACE.snug }}
+            style={{ flexBasis: scaleFont('body') * 7.5, paddingVertical: SPACE.snug }}
           >
             <Canvas width={110} height={60}>
               <Shape d={SKETCHES[layout]} fill={colour} stroke={colour} weight={4} />
@@ -75,7 +78,7 @@ export function TintChoice(): ReactElement {
   const { tints } = useAppTheme();
   const [current, choose] = useSetting('shadeColor');
   return (
-    <LabelledRadioGroup label={t('settings.shadeColor.title')} style={styles.cards}>
+    <LabelledRadioGroup label={t('settings.shadeColor.title')} style={flexStyles.grid}>
       {CHOICES.shadeColor.map((tint) => (
         <PreviewChoice
           key={tint}
@@ -92,7 +95,6 @@ export function TintChoice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   card: { ...flexStyles.inWrap, padding: SPACE.tight, borderWidth: 1, borderRadius: RADII.key },
   chosen: { padding: SPACE.tight - 2, borderWidth: 3 },
   tick: { position: 'absolute', top: -9, left: -9 },

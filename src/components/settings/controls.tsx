@@ -3,13 +3,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Heading } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
-import { flexStyles } from '@/components/common/flexStyles';
-import { NumberStepper } from '@/components/common/NumberStepper';
-import { LabelledRadioGroup } from '@/components/common/RadioGroup';
-import { Toggle } from '@/components/common/Toggle';
+import {
+  Card,
+  Chip,
+  flexStyles,
+  Heading,
+  LabelledRadioGroup,
+  NumberStepper,
+  Toggle,
+} from '@/components/common';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { useAppTheme } from '@/theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { type StoreApi, useStore } from 'zustand';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
+import { AccessibleGroup } from '@/components/common';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { ClockDial, HANDS } from '@/components/pictures/ClockDial';
 import { disc, type Point, stroke, towards } from '@/components/pictures/paths';

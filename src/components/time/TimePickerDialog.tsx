@@ -3,14 +3,17 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { AppText, Caption } from '@/components/common/AppText';
-import { Chip } from '@/components/common/Chip';
+import {
+  AppText,
+  Caption,
+  Chip,
+  flexStyles,
+  LiveRegion,
+  NumberStepper,
+  SegmentedControl,
+  TextScaleLimit,
+} from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
-import { flexStyles } from '@/components/common/flexStyles';
-import { LiveRegion } from '@/components/common/LiveRegion';
-import { NumberStepper } from '@/components/common/NumberStepper';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { TextScaleLimit } from '@/components/common/TextScaleLimit';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
@@ -104,7 +107,7 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
         onClose={onClose}
         confirm={{ label: t('common.done'), onPress: finish }}
       >
-        <View style={onSide ? styles.sides : flexStyles.stack}>
+        <View style={onSide ? flexStyles.columns : flexStyles.stack}>
           {!onSide && chooser}
           {/* Wheels take the clock's height, so that choosing one or the other moves nothing. */}
           <View style={[styles.controls, { height: clockSize }, onSide && flexStyles.fill]}>
@@ -139,6 +142,5 @@ const styles = StyleSheet.create({
     gap: SPACE.tight,
     marginHorizontal: SPACE.tight,
   },
-  sides: { flexDirection: 'row' },
   steppers: { justifyContent: 'center', columnGap: SPACE.wide },
 });

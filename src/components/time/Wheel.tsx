@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { type StoreApi, useStore } from 'zustand';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText } from '@/components/common';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { type Slide, useSlide } from '@/hooks/useSlide';
 import { useTranslator } from '@/i18n';

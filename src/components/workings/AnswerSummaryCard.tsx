@@ -4,14 +4,16 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { InWords } from '@/components/common/InWords';
-import { LabelledPressable } from '@/components/common/LabelledPressable';
-import { ReadButton } from '@/components/common/ReadButton';
+import {
+  AccessibleGroup,
+  AppText,
+  Button,
+  Card,
+  flexStyles,
+  InWords,
+  LabelledPressable,
+  ReadButton,
+} from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useTranslator } from '@/i18n';

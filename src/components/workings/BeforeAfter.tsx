@@ -98,7 +98,7 @@ export function BeforeAfter({ step, inFractions }: Props): ReactElement {
   const fitting = sizeThatFits(balance ? before : widest, SIZES, availableWidth, theme);
   if (fitting && !balance) return <Funnelled above={above} below={below} points={fitting} />;
 
-  const points = fitting ?? theme.scaleFont(FONT_SIZES.lead);
+  const points = fitting ?? theme.scaleFont('lead');
   return (
     <View style={styles.stacked}>
       <WrappedNotation centred glyphs={before} points={points} mark={part} />

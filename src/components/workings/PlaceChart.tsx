@@ -2,10 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText } from '@/components/common/AppText';
-import { flexStyles } from '@/components/common/flexStyles';
-import { NumberWords } from '@/components/common/InWords';
+import { AccessibleGroup, AppText, flexStyles, NumberWords } from '@/components/common';
 import { Canvas, type Label, labelHeight, Shape } from '@/components/pictures/Canvas';
 import { stroke } from '@/components/pictures/paths';
 import { useAvailableWidth } from '@/hooks/useLayout';

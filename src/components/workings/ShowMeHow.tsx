@@ -4,11 +4,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
-import { flexStyles } from '@/components/common/flexStyles';
-import { RadioGroup } from '@/components/common/RadioGroup';
-import { ReadButton } from '@/components/common/ReadButton';
+import { Button, Chip, flexStyles, RadioGroup, ReadButton } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useSpeech } from '@/hooks/useSpeech';

@@ -6,9 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
-import { flexStyles } from '@/components/common/flexStyles';
-import { ReadButton } from '@/components/common/ReadButton';
+import { Button, flexStyles, ReadButton } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import type { SpeechText } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';

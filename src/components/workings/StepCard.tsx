@@ -3,19 +3,21 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { Collapsible } from '@/components/common/Collapsible';
-import { flexStyles } from '@/components/common/flexStyles';
-import { ReadButton } from '@/components/common/ReadButton';
+import {
+  AccessibleGroup,
+  AppText,
+  Card,
+  Collapsible,
+  flexStyles,
+  ReadButton,
+} from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
 import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
-import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+import { RADII, SPACE, useAppTheme } from '@/theme';
 import type { Explained, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 
@@ -59,7 +61,7 @@ export const StepCard = memo(function StepCard({
               {toFigures(numbered(step))}
             </AppText>
           </View>
-          <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 9 }]}>
+          <View style={[flexStyles.inWrap, { flexBasis: scaleFont('body') * 9 }]}>
             <Sentence value={ruleOf(step, inFractions)} bold silent />
           </View>
         </View>

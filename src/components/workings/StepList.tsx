@@ -2,7 +2,7 @@
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { FlatList, type ScrollView } from 'react-native';
 
-import { pageStyles } from '@/components/common/Page';
+import { pageStyles } from '@/components/common';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
 import type { Explained, Step } from '@/types/outcome';

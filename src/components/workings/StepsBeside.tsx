@@ -3,9 +3,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { flexStyles } from '@/components/common/flexStyles';
-import { Column } from '@/components/common/Page';
+import { Column, EmptyState, flexStyles } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import { useStoreSelector } from '@/store';
 import { MIN_TAP_SIZE } from '@/theme';

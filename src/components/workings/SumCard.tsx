@@ -3,10 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/common/AccessibleGroup';
-import { Card } from '@/components/common/Card';
-import { flexStyles } from '@/components/common/flexStyles';
-import { InWords } from '@/components/common/InWords';
+import { AccessibleGroup, Card, flexStyles, InWords } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { WrappedNotation } from '@/components/notation/Notation';
@@ -18,7 +15,7 @@ import { asWorking } from '@/services/numbers';
 import { answerSentence, shownAnswer, shownSum } from '@/services/questions';
 import { otherFormOf, thumbnailFor } from '@/services/sums';
 import { fixedPlaces, useStoreSelector } from '@/store';
-import { FONT_SIZES, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
@@ -28,10 +25,7 @@ const THUMBNAIL_WIDTH = 108;
 export function AskedSum({ question }: { readonly question: SumQuestion }): ReactElement {
   return (
     <AccessibleGroup label={useTranslator().toSpeechText(shownSum(question))}>
-      <WrappedNotation
-        glyphs={typedGlyphs(question)}
-        points={useAppTheme().scaleFont(FONT_SIZES.lead)}
-      />
+      <WrappedNotation glyphs={typedGlyphs(question)} points={useAppTheme().scaleFont('lead')} />
     </AccessibleGroup>
   );
 }
@@ -50,7 +44,7 @@ export function SumCard({ question, answer }: Props): ReactElement {
   const otherForm = otherFormOf(answer, shown);
   return (
     <Card testID="answer-card" style={flexStyles.wrap}>
-      <View style={[flexStyles.inWrap, { flexBasis: scaleFont(FONT_SIZES.body) * 8 }]}>
+      <View style={[flexStyles.inWrap, { flexBasis: scaleFont('body') * 8 }]}>
         <AskedSum question={question} />
         <AnswerLine answer={answer} />
         <InWords value={solved ? answerSentence(question, answer, places) : shown} />
