@@ -5,11 +5,11 @@ import { type ReactElement, Suspense } from 'react';
 
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useSetting } from '@/hooks/useSetting';
+import type { Routes } from '@/routes';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';
 import { useAppTheme } from '@/theme';
-import type { Routes } from '@/routes';
 
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';
