@@ -14,7 +14,6 @@ import { explainSum } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
 import type { Explained, Refused } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
-import type { Separator } from '@/types/settings';
 
 import {
   deleted,
@@ -25,7 +24,7 @@ import {
   withCursor,
   withOperator,
 } from './draft';
-import { parseTypedSum } from './parseTypedSum';
+import type { TypedText } from './textInput';
 
 const UNDO_DEPTH = 500;
 
@@ -33,6 +32,8 @@ export interface CalculatorState {
   readonly draft: Draft;
   readonly answer: Explained | null;
   readonly message: Refused | null;
+  /** What was last typed on a keyboard or pasted. It lapses as soon as `draft` is replaced. */
+  readonly typed?: TypedText;
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
   readonly past: readonly { readonly draft: Draft; readonly answered: boolean }[];
 }
@@ -48,7 +49,7 @@ export const questionOf = ({ text, carried }: Draft): SumQuestion =>
   carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
 
 /** Applies an edit, or keeps everything and says why not. */
-function applyEdit(state: CalculatorState, edit: () => Draft): CalculatorState {
+export function applyEdit(state: CalculatorState, edit: () => Draft): CalculatorState {
   const draft = catchRefusal(edit);
   if ('refusal' in draft) return { ...state, message: draft };
   if (draft.text === state.draft.text && !state.answer) return { ...state, draft, message: null };
@@ -130,22 +131,6 @@ export const applyCursorMove = (state: CalculatorState, cursor: number): Calcula
 
 export const applyMend = (state: CalculatorState, mend: SumQuestion): CalculatorState =>
   applyEdit(state, () => draftOf(mend.text, mend.carried));
-
-export function applyPaste(
-  state: CalculatorState,
-  pasted: string,
-  separator: Separator
-): CalculatorState {
-  const put = (text: string): CalculatorState =>
-    applyEdit(state, () => inserted(state.answer ? BLANK_CALCULATOR.draft : state.draft, text));
-  const parsed = parseTypedSum(pasted, separator);
-  if (parsed.ok) return put(parsed.value);
-  const mends = parsed.mends
-    .map(put)
-    .filter((next) => !next.message)
-    .map((next) => questionOf(next.draft));
-  return { ...state, message: { ...parsed, mends } };
-}
 
 /** A number from another screen joins a sum that is waiting for one, or else starts a new sum. */
 export function insertAnswer(state: CalculatorState, answer: Explained): CalculatorState {

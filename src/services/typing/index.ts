@@ -1,2 +1,3 @@
 export type { Draft } from './draft';
 export * from './calculatorState';
+export * from './textInput';
