@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { recordSpeech } from './support/app';
 import { CHECKS } from './support/checks';
+import { skipPauses } from './support/touch';
 import { keyboard, touch } from './support/users';
 
 for (const userOf of [touch, keyboard]) {
@@ -9,6 +10,7 @@ for (const userOf of [touch, keyboard]) {
     test(`by ${userOf.name}, check ${name}`, async ({ page }) => {
       const user = userOf(page);
       await recordSpeech(page);
+      await skipPauses(page);
       await page.goto('./');
       await user.press('Skip');
       await page.getByTestId('key-5').waitFor();

@@ -8,6 +8,7 @@ import sirv from 'sirv';
 
 import { recordSpeech } from './support/app';
 import { CHECKS } from './support/checks';
+import { skipPauses } from './support/touch';
 import { browserTour } from './support/tour';
 import { touch } from './support/users';
 
@@ -25,6 +26,7 @@ const test = base.extend({
     );
 
     await recordSpeech(page);
+    await skipPauses(page);
     await page.goto(address);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const stop = () => server.close().closeAllConnections();

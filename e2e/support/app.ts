@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { skipPauses } from './touch';
 import { keyIdsFor } from '../../test/support/keys';
 
 /** Opens the app with saved data. What is seeded does not overwrite later changes. */
@@ -10,6 +11,7 @@ export async function seed(page, saved, address = './') {
       if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
     }
   }, saved);
+  await skipPauses(page);
   await page.goto(address);
 }
 

@@ -23,3 +23,47 @@ export async function drag(page, target, pointAt) {
   await finger.move(x + 1, y);
   await finger.up();
 }
+
+/**
+ * A script taps so fast that two steps at one spot would be a double tap. This dates each tap a
+ * second after the one before, as a person's would be, without the wait.
+ */
+export function skipPauses(page) {
+  return page.addInitScript(() => {
+    let skipped = 0;
+    window.pauseMs = 1000;
+    window.addEventListener(
+      'click',
+      (click) => {
+        const value = click.timeStamp + skipped;
+        Object.defineProperty(click, 'timeStamp', { value, configurable: true });
+        skipped += window.pauseMs;
+      },
+      { capture: true }
+    );
+  });
+}
+
+const QUICK_MS = 180;
+
+/** Taps the places where the targets are now, as quickly as a double tap, whatever appears there. */
+export async function tapQuickly(page, ...targets) {
+  await targets[0].tap({ trial: true });
+  const boxes = await Promise.all(targets.map((target) => target.boundingBox()));
+  const devtools = await page.context().newCDPSession(page);
+  await page.evaluate('pauseMs = 0');
+  const start = Date.now();
+  for (const [at, { x, y, width, height }] of boxes.entries()) {
+    // A screen dates a touch itself, however busy the machine is. A finger drifts a little.
+    const timestamp = (start + at * QUICK_MS) / 1000;
+    const touch = (type, ...touchPoints) =>
+      devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    await touch('touchStart', { x: x + width / 2 + 3 * at, y: y + height / 2 });
+    await touch('touchEnd');
+    await page.waitForTimeout(QUICK_MS);
+  }
+  await page.waitForTimeout(2 * QUICK_MS);
+  await page.evaluate('pauseMs = 1000');
+}
+
+export const doubleTap = (page, target) => tapQuickly(page, target, target);

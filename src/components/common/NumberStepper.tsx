@@ -27,7 +27,13 @@ export function NumberStepper({ label, shown, onStep }: Props): ReactElement {
         {label}
       </AppText>
       <View style={[flexStyles.row, flexStyles.shrink]}>
-        <Button iconOnly icon={Minus} label={t('common.less', values)} onPress={() => onStep(-1)} />
+        <Button
+          repeatable
+          iconOnly
+          icon={Minus}
+          label={t('common.less', values)}
+          onPress={() => onStep(-1)}
+        />
         {shown && (
           <LiveRegion words={shown} style={styles.value}>
             <AppText bold style={flexStyles.centred}>
@@ -35,7 +41,13 @@ export function NumberStepper({ label, shown, onStep }: Props): ReactElement {
             </AppText>
           </LiveRegion>
         )}
-        <Button iconOnly icon={Plus} label={t('common.more', values)} onPress={() => onStep(1)} />
+        <Button
+          repeatable
+          iconOnly
+          icon={Plus}
+          label={t('common.more', values)}
+          onPress={() => onStep(1)}
+        />
       </View>
     </View>
   );

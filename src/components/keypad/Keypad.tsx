@@ -45,6 +45,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
             return (
               <LabelledPressable
                 key={key}
+                repeatable
                 label={spokenName(key)}
                 testID={`key-${key}`}
                 onPress={() => onKey(key)}

@@ -35,6 +35,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
         return (
           <LabelledPressable
             key={digit}
+            repeatable
             label={digit}
             testID={`key-${digit}`}
             onPress={() => onKey(digit)}

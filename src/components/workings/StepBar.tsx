@@ -29,6 +29,7 @@ export function StepBar({ speechText, current, last, onMove }: Props): ReactElem
   return (
     <View style={[flexStyles.oneLine, styles.bar]} {...rowProps}>
       <Button
+        repeatable
         icon={ArrowLeft}
         label={t('workings.previous')}
         disabled={current === 0}
@@ -39,6 +40,7 @@ export function StepBar({ speechText, current, last, onMove }: Props): ReactElem
       <Button
         ref={childRef}
         testID="step-next"
+        repeatable={hasNext}
         kind="filled"
         icon={hasNext ? ArrowRight : Check}
         iconAfter

@@ -5,3 +5,4 @@ export { afterPaint } from './frames';
 export { deviceLanguage, deviceUses24Hours } from './locale';
 export { registerServiceWorker } from './offline';
 export { playHaptic } from './hapticFeedback';
+export { type Tap, tapOf } from './taps';
