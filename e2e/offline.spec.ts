@@ -1,12 +1,12 @@
 /** The built app, from a sub-path of a plain static server that is then switched off. */
 import { once } from 'node:events';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 
 import { expect, test as base } from '@playwright/test';
 import sirv from 'sirv';
 
-import { recordSpeech } from './support/app';
+import { openApp, recordSpeech } from './support/app';
 import { CHECKS } from './support/checks';
 import { skipPauses } from './support/touch';
 import { browserTour } from './support/tour';
@@ -72,4 +72,64 @@ test('a new release is picked up', async ({ page, site }) => {
   await expect
     .poll(async () => (await page.reload(), page.title()), { timeout: 30_000, intervals: [3000] })
     .toBe('New Sumlight');
+});
+
+test('an open page keeps its files through an update, and old releases are cleared', async ({
+  page,
+  site,
+}) => {
+  const bundles = '_expo/static/js/web';
+  const chunk = () =>
+    readdirSync(`${site.folder}/${bundles}`).find((name) => /lazyScreens/.test(name));
+  const first = `${bundles}/${chunk()}`;
+  const hasFirst = () => page.evaluate(async (file) => (await fetch(file)).ok, first);
+
+  async function release() {
+    const name = chunk();
+    renameSync(`${site.folder}/${bundles}/${name}`, `${site.folder}/${bundles}/new-${name}`);
+    const worker = readFileSync(`${site.folder}/sw.js`, 'utf8');
+    writeFileSync(
+      `${site.folder}/sw.js`,
+      worker.replace(name, 'new-$&').replaceAll('sumlight-', 'new-$&')
+    );
+    await page.evaluate(async () => {
+      const { installing } = await (await navigator.serviceWorker.ready).update();
+      await new Promise(
+        (done) => (installing.onstatechange = () => installing.state === 'activated' && done())
+      );
+    });
+  }
+  await release();
+  expect(await hasFirst()).toBe(true);
+  await release();
+  await release();
+  expect(await hasFirst()).toBe(false);
+  expect(await page.evaluate(() => caches.keys())).toHaveLength(3);
+});
+
+test('offline, an address with a query opens', async ({ page, site }) => {
+  await site.goOffline();
+  for (const rest of ['?from=school', 'index.html?a=1&b#top']) {
+    await page.goto(site.address + rest);
+    await expect(page.getByTestId('welcome-skip')).toBeVisible();
+  }
+});
+
+test('a failed download says so, and mends by itself', async ({ page }) => {
+  const user = touch(page);
+  await page.route('**/lazyScreens-*.js', (route) => route.abort());
+  // The service worker would supply the file.
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  await openApp(page);
+  await user.type('2+3');
+  await user.press('Everyday');
+  await user.press('Try again');
+  await user.press('Back');
+  await user.press('History');
+  await expect(page.getByText('This part has not downloaded yet.')).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(page.getByText('Your sums will appear here.')).toBeVisible();
+  await user.press('Calculator');
+  await expect(page.getByTestId('sum-line')).toHaveText('2+3');
 });

@@ -1,7 +1,7 @@
 /** The stack: the welcome page until it is done, then the tabs with screens pushed over them. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useSetting } from '@/hooks/useSetting';
@@ -11,6 +11,7 @@ import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';
 import { useAppTheme } from '@/theme';
 
+import { ForwardGuard } from './ForwardGuard';
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';
 
@@ -35,7 +36,7 @@ export function RootStack(): ReactElement {
     >
       <Navigator
         screenOptions={{ headerShown: false, header: noHeader, animation }}
-        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+        screenLayout={({ children }) => <ForwardGuard>{children}</ForwardGuard>}
       >
         {onboarded ? (
           <>

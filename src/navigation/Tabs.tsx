@@ -5,7 +5,6 @@ import {
   memo,
   type ReactElement,
   startTransition,
-  Suspense,
   useCallback,
   useEffect,
   useState,
@@ -33,11 +32,7 @@ const BUILD_PAUSE_MS = 400;
 
 const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): ReactElement {
   const Content = SCREENS[tab];
-  return (
-    <Suspense>
-      <Content />
-    </Suspense>
-  );
+  return <Content />;
 });
 
 export function Tabs(): ReactElement {
@@ -53,7 +48,7 @@ export function Tabs(): ReactElement {
     if (!next) return undefined;
     const build = (): void => setOpened((built) => [...new Set([...built, next])]);
     // If the network drops before they arrive, the calculator must carry on undisturbed.
-    const arrived = loadLazyScreens().catch(() => null);
+    const arrived = loadLazyScreens();
     const timer = setTimeout(async () => (await arrived) && startTransition(build), BUILD_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [opened]);
