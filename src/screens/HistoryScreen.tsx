@@ -1,12 +1,20 @@
 /** Past questions, newest first under their dates. */
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Button, EmptyState, Heading, pageStyles, Snackbar, TabPage } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  Heading,
+  pageStyles,
+  TabPage,
+  UndoSnackbar,
+} from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { HistoryRow } from '@/components/history/HistoryRow';
+import { useUndo } from '@/hooks/useUndo';
 import { dayName, useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';
 import type { HistoryEntry } from '@/store/savedData';
@@ -19,30 +27,25 @@ export function HistoryScreen(): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const history = useStoreSelector((state) => state.history);
-  const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, announce, openTab } =
+  const hasUnshown = useStoreSelector((state) => Boolean(state.unrecognised.history?.length));
+  const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, openTab } =
     useStoreApi().getState();
   // Read on every change to the store, so that "Today" is still right after midnight.
   const today = useStoreSelector(() => new Date().setHours(0, 0, 0, 0));
-  // Newest first, so that undo can take back several deletions in turn.
-  const [deleted, setDeleted] = useState<readonly HistoryEntry[]>([]);
+  const undo = useUndo(restoreHistoryEntry);
+  const { offer } = undo;
 
   const remove = useCallback(
     (entry: HistoryEntry) => {
       deleteHistoryEntry(entry.id);
-      setDeleted((earlier) => [entry, ...earlier]);
-      announce(t('history.deleted'));
+      offer(entry, 'history.deleted');
     },
-    [deleteHistoryEntry, announce, t]
+    [deleteHistoryEntry, offer]
   );
-
-  function undo(): void {
-    restoreHistoryEntry(deleted[0]);
-    setDeleted(deleted.slice(1));
-  }
 
   function clear(): void {
     deleteAllHistory();
-    setDeleted([]);
+    undo.dismiss();
   }
 
   function renderRow({ item, index }: ListRenderItemInfo<HistoryEntry>): ReactElement {
@@ -65,7 +68,7 @@ export function HistoryScreen(): ReactElement {
       <TabPage
         title={t('tab.history')}
         action={
-          history.length > 0 && (
+          (history.length > 0 || hasUnshown) && (
             <ConfirmButton about="history.clear" kind="bare" onConfirm={clear} />
           )
         }
@@ -84,13 +87,7 @@ export function HistoryScreen(): ReactElement {
             </EmptyState>
           }
         />
-        {deleted.length > 0 && (
-          <Snackbar
-            text={t('history.deleted')}
-            action={{ label: t('history.undo'), onPress: undo }}
-            onClose={() => setDeleted([])}
-          />
-        )}
+        <UndoSnackbar undo={undo} />
       </TabPage>
     </GestureHandlerRootView>
   );

@@ -10,7 +10,15 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Body, Caption, Collapsible, ReadButton, TabPage } from '@/components/common';
+import {
+  AppText,
+  Body,
+  Caption,
+  Collapsible,
+  ReadButton,
+  TabPage,
+  UndoSnackbar,
+} from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Sentence } from '@/components/notation/Sentence';
 import {
@@ -25,6 +33,7 @@ import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { Presets } from '@/components/settings/Presets';
 import { LayoutChoice, TintChoice } from '@/components/settings/PreviewChoices';
 import { useSetting } from '@/hooks/useSetting';
+import { useUndo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
 import { answerLine, explain } from '@/services/questions';
 import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
@@ -54,7 +63,14 @@ export function SettingsScreen(): ReactElement {
   const [tint] = useSetting('shadeColor');
   const [layout] = useSetting('layout');
   const [decimalMode] = useSetting('decimalMode');
-  const { resetSettings } = useStoreApi().getState();
+  const { resetSettings, restorePreset } = useStoreApi().getState();
+  const undo = useUndo(restorePreset);
+
+  function reset(): void {
+    resetSettings();
+    undo.dismiss();
+  }
+
   return (
     <TabPage title={t('tab.settings')}>
       <Body>
@@ -103,19 +119,20 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section icon={Percent} title="percent.title">
           <Collapsible label={t('settings.taxPresets.title')} startsOpen>
-            <Presets list="taxPresets" />
+            <Presets list="taxPresets" onDeleted={undo.offer} />
           </Collapsible>
           <Collapsible label={t('settings.percentPresets.title')}>
-            <Presets list="percentPresets" />
+            <Presets list="percentPresets" onDeleted={undo.offer} />
           </Collapsible>
         </Section>
-        <ConfirmButton about="settings.reset" icon={RotateCcw} onConfirm={resetSettings} />
+        <ConfirmButton about="settings.reset" icon={RotateCcw} onConfirm={reset} />
         <Section icon={Info} title="settings.section.about">
           <AppText bold>{t('settings.version', { version: { text: version } })}</AppText>
           <AppText>{t('settings.privacy')}</AppText>
           <Caption>{t('settings.credits')}</Caption>
         </Section>
       </Body>
+      <UndoSnackbar undo={undo} />
     </TabPage>
   );
 }

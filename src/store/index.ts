@@ -10,7 +10,7 @@ import { createPreferencesSlice, type PreferencesSlice } from './slices/preferen
 import { createSavedDataSlice, type SavedDataSlice } from './slices/savedData';
 import { createShellSlice, type ShellSlice } from './slices/shell';
 
-export type { Preset, PresetList } from './slices/preferences';
+export type { DeletedPreset, Preset, PresetDraft, PresetList } from './slices/preferences';
 
 export type SumlightState = SavedDataSlice &
   ShellSlice &

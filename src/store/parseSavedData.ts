@@ -1,9 +1,9 @@
-/** Checks saved data as it is read. One bad field or entry costs only itself. */
+/** Checks saved data as it is read. A field or entry that fails is set aside, and costs no other. */
 import * as z from 'zod/mini';
 
 import { deviceLanguage } from '@/services/device';
 import { checkField, RATE_FIELDS } from '@/services/forms';
-import { questionSchema } from '@/services/questions';
+import { explain, questionSchema } from '@/services/questions';
 import { LANGUAGES } from '@/services/words';
 import { ANSWER_KINDS } from '@/types/outcome';
 import {
@@ -15,7 +15,8 @@ import {
   WORDED_KEYS,
 } from '@/types/settings';
 
-import { DEFAULT_LISTS, type SavedData, type SavedKey } from './savedData';
+import { DEFAULT_LISTS, type HistoryEntry, type SavedData, type SavedKey } from './savedData';
+import { originals, type UnrecognisedPart } from './unrecognised';
 
 const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z.maxLength(length));
 
@@ -81,19 +82,52 @@ const historyEntrySchema = z.object({
   steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
 });
 
-type Parser<Value> = (data: unknown) => Value;
+const isRecord = (data: unknown): data is UnrecognisedPart =>
+  typeof data === 'object' && data !== null && !Array.isArray(data);
+
+/** A question with a field that this release lacks would be worked out again without it. */
+function keepsItsAnswer({ tokens, result }: HistoryEntry, saved: UnrecognisedPart): boolean {
+  if (Object.keys(saved.tokens as object).every((name) => name in tokens)) return true;
+  const outcome = explain(tokens);
+  return outcome.ok && outcome.result === result;
+}
+
+type Parser<Value> = (data: unknown, setAside: (part: UnrecognisedPart) => void) => Value;
+
+const goodSettings: Parser<Settings> = (data, setAside) => {
+  const settings = settingsFrom(data);
+  for (const [name, saved] of Object.entries(isRecord(data) ? data : {})) {
+    const used = settings[name as keyof Settings];
+    if (JSON.stringify(saved) !== JSON.stringify(used)) setAside({ [name]: saved });
+  }
+  return settings;
+};
 
 const goodEntries =
-  <Entry>(schema: z.ZodMiniType<Entry>, initial: readonly Entry[] = []): Parser<readonly Entry[]> =>
-  (data) =>
-    Array.isArray(data) ? data.flatMap((entry) => schema.safeParse(entry).data ?? []) : initial;
+  <Entry extends object>(
+    schema: z.ZodMiniType<Entry>,
+    initial: readonly Entry[] = [],
+    canShow = (_entry: Entry, _saved: UnrecognisedPart): boolean => true
+  ): Parser<readonly Entry[]> =>
+  (data, setAside) => {
+    if (!Array.isArray(data)) return initial;
+    const entries: Entry[] = [];
+    for (const saved of data.filter(isRecord)) {
+      const entry = schema.safeParse(saved).data;
+      if (entry && canShow(entry, saved)) {
+        originals.set(entry, saved);
+        entries.push(entry);
+      } else setAside(saved);
+    }
+    return entries;
+  };
 
 const PARSERS: { readonly [Key in SavedKey]: Parser<SavedData[Key]> } = {
-  settings: settingsFrom,
+  settings: goodSettings,
   keyLabels: goodEntries(keyLabelSchema),
   taxPresets: goodEntries(taxPresetSchema, DEFAULT_LISTS.taxPresets),
   percentPresets: goodEntries(percentPresetSchema, DEFAULT_LISTS.percentPresets),
-  history: goodEntries(historyEntrySchema),
+  history: goodEntries(historyEntrySchema, [], keepsItsAnswer),
 };
 
 export const SAVED_KEYS = Object.keys(PARSERS) as SavedKey[];
@@ -106,5 +140,10 @@ function parseJson(json: string | null): unknown {
   }
 }
 
-export const parseSavedData = (key: SavedKey, json: string | null): SavedData[SavedKey] =>
-  PARSERS[key](parseJson(json));
+export function parseSavedData(
+  key: SavedKey,
+  json: string | null
+): [value: SavedData[SavedKey], unrecognised: UnrecognisedPart[]] {
+  const unrecognised: UnrecognisedPart[] = [];
+  return [PARSERS[key](parseJson(json), (part) => unrecognised.push(part)), unrecognised];
+}

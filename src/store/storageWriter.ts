@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@/services/storage';
 
 import { parseSavedData } from './parseSavedData';
 import type { SavedData, SavedKey } from './savedData';
+import type { Unrecognised, UnrecognisedPart } from './unrecognised';
 
 export class StorageWriter {
   /** Keys whose read was rejected. They may hold good data, so nothing is written over them. */
@@ -13,15 +14,18 @@ export class StorageWriter {
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** A key that cannot be read is left out, and is not tried again. */
-  async read(keys: readonly SavedKey[]): Promise<Partial<SavedData>> {
+  async read(
+    keys: readonly SavedKey[]
+  ): Promise<[found: Partial<SavedData>, unrecognised: Unrecognised]> {
     const found: Record<string, unknown> = {};
+    const unrecognised: Record<string, UnrecognisedPart[]> = {};
     for (const key of keys.filter((wanted) => !this.unread.has(wanted))) {
       const json = await this.storage.getItem(key).catch(() => undefined);
       // After one rejection iOS reports every key as empty, whatever it holds.
       if (json === undefined || (json === null && this.unread.size > 0)) this.unread.add(key);
-      else found[key] = parseSavedData(key, json);
+      else [found[key], unrecognised[key]] = parseSavedData(key, json);
     }
-    return found;
+    return [found, unrecognised];
   }
 
   /** The user has cleared or reset these keys, so what they held may go. */

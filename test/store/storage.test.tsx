@@ -137,9 +137,88 @@ test('no entry passes 1,900 bytes, and one that would is saved without its steps
   expect([saved[1].steps.length, saved[198].steps.length]).toEqual([2, 0]);
 });
 
+describe('what a newer release saved', () => {
+  const [known] = entries(1);
+  const newer = (id, more) => ({ ...known, id, kind: 'later', tokens: { mode: 'later' }, ...more });
+
+  test('history entries stay in their places, unshown, until Clear all', async () => {
+    const history = [newer(9e12), { ...known, id: 3, starred: true }, newer(2), known];
+    const { state, storage } = await start({ history });
+    expect(state().history.map(({ id }) => id)).toEqual([3, 1]);
+    const [starred] = state().history;
+    state().deleteHistoryEntry(3);
+    state().addHistoryEntry(...asked('7*7'));
+    state().restoreHistoryEntry(starred);
+    state().resetSettings();
+    await pause();
+    expect(storage.saved('history')).toEqual([
+      expect.objectContaining({ result: '49' }),
+      ...history,
+    ]);
+
+    state().deleteAllHistory();
+    state().addHistoryEntry(...asked('1+1'));
+    await pause();
+    expect(storage.saved('history')).toMatchObject([{ result: '2' }]);
+  });
+
+  test('a question with a new field is shown only if it still has its answer', async () => {
+    const history = [
+      { ...known, id: 2, tokens: { ...known.tokens, doubled: true }, result: '2' },
+      { ...known, tokens: { ...known.tokens, note: 'Homework' } },
+    ];
+    const { state, storage } = await start({ history });
+    expect(state().history.map(({ id }) => id)).toEqual([1]);
+    state().addHistoryEntry(...asked('7*7'));
+    await pause();
+    expect(storage.saved('history').slice(1)).toEqual(history);
+  });
+
+  test.each([
+    ['500 entries', 500, '', 500],
+    ['1 MB', 20, 'ā'.repeat(24_600), 119],
+  ])('it counts towards %s, and the oldest go first', async (_, count, note, kept) => {
+    const history = Array.from({ length: count }, (_, at) => newer(count - at, { note }));
+    const { state, storage } = await start({ history });
+    for (let sums = 0; sums < 100; sums++) state().addHistoryEntry(...asked('7*7'));
+    await pause();
+    expect(Buffer.byteLength(storage.items.get('history'))).toBeLessThan(1_000_000);
+    expect(storage.saved('history').slice(100)).toEqual(history.slice(0, kept - 100));
+    expect((await start(storage)).state().history).toHaveLength(100);
+  });
+
+  test('a setting stays until the user changes it, or resets all', async () => {
+    const later = { laterSetting: [1], language: 'fr', font: 'later' };
+    const { state, storage } = await start({ settings: { ...fixture.settings, ...later } });
+    expect(state().settings).toMatchObject({ language: 'en', font: 'lexend' });
+    state().updateSettings({ greeting: 'Hi' });
+    await pause();
+    expect(storage.saved('settings')).toMatchObject({ ...later, greeting: 'Hi' });
+    state().updateSettings({ font: 'lexend' });
+    await pause();
+    expect(storage.saved('settings')).toMatchObject({ ...later, font: 'lexend' });
+    state().resetSettings();
+    await pause();
+    expect(storage.saved('settings')).toEqual(state().settings);
+  });
+
+  test('rates and key words stay, and keep their new fields when edited', async () => {
+    const rate = { id: 1, name: '', ratePercent: '10', sortOrder: 0, country: 'NZ' };
+    const word = { key: 'add', label: 'and', language: 'en', spoken: 'add on' };
+    const taxPresets = [rate, { id: 2, bands: ['5', '9'] }];
+    const keyLabels = [word, { key: 'add', label: 'et', language: 'fr' }];
+    const { state, storage } = await start({ taxPresets, keyLabels });
+    state().savePreset('taxPresets', { id: 1, name: '', rate: '12' });
+    state().setKeyLabel('add', 'plus');
+    await pause();
+    expect(storage.saved('taxPresets')).toEqual([{ ...rate, ratePercent: '12' }, taxPresets[1]]);
+    expect(storage.saved('keyLabels')).toEqual([{ ...word, label: 'plus' }, keyLabels[1]]);
+  });
+});
+
 test('an emptied preset list stays empty', async () => {
   const { state, storage } = await start({});
-  state().savePresets('taxPresets', []);
+  for (const { id } of state().taxPresets) state().deletePreset('taxPresets', id);
   await pause();
   expect((await start(storage)).state().taxPresets).toEqual([]);
 });

@@ -151,6 +151,8 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tap(words.settings.taxPresets.add);
   await pause('preset');
   await tap(words.common.cancel);
+  await tap(words.common.delete.replace('{{name}}', '15'));
+  await pause('preset-deleted');
   await tap(words.settings.reset.button);
   await pause('reset');
   await tap(words.common.cancel);

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useLayout';
+import type { Undo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
 import { useStoreApi, useStoreSelector } from '@/store';
 import { RADII, SPACE, useAppTheme } from '@/theme';
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** A low, dark bar. It stays until it is dealt with: nothing in the app is timed. */
-export function Snackbar({ text, action, onClose }: Props): ReactElement {
+function Snackbar({ text, action, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
   const { width, height } = useWindowLayout();
@@ -54,6 +55,13 @@ export const NoticeSnackbar = memo(function NoticeSnackbar(): ReactElement | nul
   const { notify } = useStoreApi().getState();
   return notice && <Snackbar text={t(notice)} onClose={() => notify(null)} />;
 });
+
+export function UndoSnackbar({ undo }: { readonly undo: Undo<never> }): ReactElement | null {
+  const { t } = useTranslator();
+  if (!undo.message) return null;
+  const action = { label: t('common.undo'), onPress: undo.restoreLast };
+  return <Snackbar text={t(undo.message)} action={action} onClose={undo.dismiss} />;
+}
 
 const styles = StyleSheet.create({
   bar: {

@@ -23,7 +23,7 @@ export { ReadButton } from './ReadButton';
 export { ScreenErrorBoundary } from './ScreenErrorBoundary';
 export { ScrollArea, useScrollIntoView } from './ScrollArea';
 export { SegmentedControl } from './SegmentedControl';
-export { NoticeSnackbar, Snackbar } from './Snackbar';
+export { NoticeSnackbar, UndoSnackbar } from './Snackbar';
 export { TextField, type TextFieldProps } from './TextField';
 export { TextScaleLimit } from './TextScaleLimit';
 export { Toggle } from './Toggle';

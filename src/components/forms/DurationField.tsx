@@ -12,9 +12,11 @@ import {
   InlineMessage,
   InWords,
   TextField,
+  UndoSnackbar,
 } from '@/components/common';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { FormField } from '@/hooks/useQuestionForm';
+import { useUndo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
 import { BLANK_DURATION, type DurationFieldSpec, suggestDuration, withRow } from '@/services/forms';
 import { type DurationInput, parseDuration } from '@/services/time';
@@ -29,6 +31,14 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
   const flexBasis = 5 * useAppTheme().scaleFont('small');
   const isList = spec.mostRows > 1;
   const isFull = rows.length >= spec.mostRows;
+  const undo = useUndo(([row, input]: [number, DurationInput]) =>
+    onChange([...rows.slice(0, row), input, ...rows.slice(row)])
+  );
+
+  function remove(row: number): void {
+    onChange(rows.filter((_, at) => at !== row));
+    undo.offer([row, rows[row]], 'common.rowRemoved');
+  }
 
   function renderRow(input: DurationInput, row: number): ReactElement {
     const title = isList ? `${t(spec.label)} ${row + 1}` : t(spec.label);
@@ -43,7 +53,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
             <IconButton
               icon={X}
               label={t('common.remove', { name: { text: title } })}
-              onPress={() => onChange(rows.filter((_, at) => at !== row))}
+              onPress={() => remove(row)}
             />
           )}
         </View>
@@ -79,6 +89,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
     <>
       {rows.map(renderRow)}
       {error && error.row === undefined && <RefusalMessage error={error} onMend={onChange} />}
+      {!isFull && <UndoSnackbar undo={undo} />}
       {!isFull && spec.addLabel && (
         <Button
           kind="bare"

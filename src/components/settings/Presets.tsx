@@ -11,17 +11,18 @@ import { presetName } from '@/components/forms/Shortcuts';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { usePresets } from '@/hooks/useSetting';
 import { useSpeech } from '@/hooks/useSpeech';
+import type { Undo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
 import { type FieldError, parseField, RATE_FIELDS } from '@/services/forms';
-import { type Preset, type PresetList, useStoreApi } from '@/store';
+import { type DeletedPreset, type PresetDraft, type PresetList, useStoreApi } from '@/store';
 import { LONGEST_TEXT } from '@/types/settings';
 
 import { LimitedField } from './LimitedField';
 
 interface EditorProps {
   readonly list: PresetList;
-  readonly preset: Preset;
-  readonly onSave: (preset: Preset) => void;
+  readonly preset: PresetDraft;
+  readonly onSave: (preset: PresetDraft) => void;
   readonly onClose: () => void;
 }
 
@@ -72,16 +73,19 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
   );
 }
 
-export function Presets({ list }: { readonly list: PresetList }): ReactElement {
+interface Props {
+  readonly list: PresetList;
+  readonly onDeleted: Undo<DeletedPreset>['offer'];
+}
+
+export function Presets({ list, onDeleted }: Props): ReactElement {
   const translator = useTranslator();
   const presets = usePresets(list);
-  const { savePresets } = useStoreApi().getState();
-  const [editing, setEditing] = useState<Preset | null>(null);
-  const nextId = Math.max(0, ...presets.map(({ id }) => id)) + 1;
+  const { savePreset, deletePreset } = useStoreApi().getState();
+  const [editing, setEditing] = useState<PresetDraft | null>(null);
 
-  function save(saved: Preset): void {
-    const changed = presets.map((preset) => (preset.id === saved.id ? saved : preset));
-    savePresets(list, changed.includes(saved) ? changed : [...presets, saved]);
+  function save(preset: PresetDraft): void {
+    savePreset(list, preset);
     setEditing(null);
   }
 
@@ -89,7 +93,6 @@ export function Presets({ list }: { readonly list: PresetList }): ReactElement {
     <View>
       {presets.map((preset) => {
         const name = { text: presetName(preset, translator) };
-        const others = presets.filter((other) => other !== preset);
         return (
           <View key={preset.id} style={flexStyles.row}>
             <AppText style={flexStyles.fill}>{name.text}</AppText>
@@ -101,7 +104,7 @@ export function Presets({ list }: { readonly list: PresetList }): ReactElement {
             <IconButton
               icon={Trash}
               label={translator.t('common.delete', { name })}
-              onPress={() => savePresets(list, others)}
+              onPress={() => onDeleted(deletePreset(list, preset.id), `settings.${list}.deleted`)}
             />
           </View>
         );
@@ -109,7 +112,7 @@ export function Presets({ list }: { readonly list: PresetList }): ReactElement {
       <Button
         icon={Plus}
         label={translator.t(`settings.${list}.add`)}
-        onPress={() => setEditing({ id: nextId, name: '', rate: '' })}
+        onPress={() => setEditing({ name: '', rate: '' })}
       />
       {editing && (
         <PresetEditor list={list} preset={editing} onSave={save} onClose={() => setEditing(null)} />

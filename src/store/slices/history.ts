@@ -1,12 +1,15 @@
 /** Past questions, newest first. */
 import type { Question } from '@/services/questions';
 import type { HistoryEntry } from '@/store/savedData';
+import { newestFirst, unusedId, withAllFields } from '@/store/unrecognised';
 import type { Explained } from '@/types/outcome';
 
 import type { SliceCreator } from './savedData';
 
 const MOST_ENTRIES = 500;
-/** Keeps a full history under the 1 MB that every Android phone can read back. */
+/** What every Android phone can read back. */
+const MOST_BYTES = 1_000_000;
+/** Lets a full history fit. */
 const MOST_ENTRY_BYTES = 1900;
 
 export interface HistorySlice {
@@ -16,8 +19,30 @@ export interface HistorySlice {
   deleteAllHistory(): void;
 }
 
-// Plain form is ASCII, so characters are bytes.
-const fits = (entry: HistoryEntry): boolean => JSON.stringify(entry).length <= MOST_ENTRY_BYTES;
+/** Each entry is measured once, not on every save. */
+const measured = new WeakMap<object, number>();
+
+function bytesOf(entry: object): number {
+  const bytes =
+    measured.get(entry) ?? new TextEncoder().encode(JSON.stringify(withAllFields(entry))).length;
+  measured.set(entry, bytes);
+  return bytes;
+}
+
+const fits = (entry: HistoryEntry): boolean => bytesOf(entry) <= MOST_ENTRY_BYTES;
+
+/** The newest entries that there is room for. Those from a newer release may be of any size. */
+function withinLimits(entries: readonly object[]): ReadonlySet<object> {
+  const kept = new Set<object>();
+  let total = '['.length;
+  for (const entry of [...entries].sort(newestFirst)) {
+    const bytes = bytesOf(entry) + ','.length;
+    if (kept.size === MOST_ENTRIES || total + bytes >= MOST_BYTES) continue;
+    kept.add(entry);
+    total += bytes;
+  }
+  return kept;
+}
 
 export function createHistoryEntry(
   id: number,
@@ -41,13 +66,16 @@ export function createHistoryEntry(
 }
 
 export const createHistorySlice: SliceCreator<HistorySlice> = (_set, get) => {
-  const keepNewest = (entries: readonly HistoryEntry[]): void =>
-    get().updateAndSave({ history: entries.slice(0, MOST_ENTRIES) });
+  function keepNewest(entries: readonly HistoryEntry[]): void {
+    const kept = withinLimits([...entries, ...(get().unrecognised.history ?? [])]);
+    get().dropUnrecognised('history', (part) => !kept.has(part));
+    get().updateAndSave({ history: entries.filter((entry) => kept.has(entry)) });
+  }
+
   return {
     addHistoryEntry(question, answer) {
-      const { history } = get();
-      // Ids follow the clock, so that a deleted entry's id is never given out again.
-      const id = Math.max(Date.now(), ...history.map((entry) => entry.id + 1));
+      const { history, unrecognised } = get();
+      const id = unusedId(history, unrecognised.history);
       keepNewest([createHistoryEntry(id, question, answer), ...history]);
     },
     deleteHistoryEntry: (id) => keepNewest(get().history.filter((entry) => entry.id !== id)),

@@ -6,14 +6,18 @@ import type { KeyValueStorage } from '@/services/storage';
 import { SAVED_KEYS, settingsFrom } from '../parseSavedData';
 import { DEFAULT_LISTS, type SavedData, type SavedKey } from '../savedData';
 import { StorageWriter } from '../storageWriter';
+import { type Unrecognised, type UnrecognisedPart, withUnrecognised } from '../unrecognised';
 import type { ShellSlice } from './shell';
 
 export interface SavedDataSlice extends SavedData {
   readonly loaded: boolean;
+  readonly unrecognised: Unrecognised;
   /** Reads one key, or all of them. */
   load(key?: string | null): Promise<void>;
   updateAndSave(change: Partial<SavedData>): void;
-  /** Saves even over data that could not be read. Only for what the user confirmed. */
+  /** Leaves these parts out of the key's next write. */
+  dropUnrecognised(key: SavedKey, goes: (part: UnrecognisedPart) => boolean): void;
+  /** Saves even over data that could not be read or shown. Only for what the user confirmed. */
   overwrite(change: Partial<SavedData>): void;
 }
 
@@ -31,22 +35,34 @@ export const createSavedDataSlice =
       // Asking the device for its language is slow, and is not needed where one is saved.
       settings: settingsFrom({ language: 'en' }),
       loaded: false,
+      unrecognised: {},
       async load(only) {
-        const found = await writer.read(SAVED_KEYS.filter((key) => !only || key === only));
+        const [found, unrecognised] = await writer.read(
+          SAVED_KEYS.filter((key) => !only || key === only)
+        );
         // If settings cannot be read this is no fresh install, so there is no welcome.
         if (!get().loaded && !found.settings) set({ settings: settingsFrom({ onboarded: true }) });
-        set({ ...found, loaded: true });
+        set({ ...found, unrecognised: { ...get().unrecognised, ...unrecognised }, loaded: true });
       },
       updateAndSave(change) {
         set(change);
-        for (const [key, value] of Object.entries(change)) {
+        for (const key of Object.keys(change) as SavedKey[]) {
           void writer
-            .write(key as SavedKey, value)
+            .write(key, withUnrecognised(key, change[key], get().unrecognised))
             .then((kept) => kept || get().notify('notice.notKept'));
         }
       },
+      dropUnrecognised: (key, goes) =>
+        set(({ unrecognised }) => ({
+          unrecognised: {
+            ...unrecognised,
+            [key]: unrecognised[key]?.filter((part) => !goes(part)),
+          },
+        })),
       overwrite(change) {
-        writer.release(Object.keys(change) as SavedKey[]);
+        const keys = Object.keys(change) as SavedKey[];
+        writer.release(keys);
+        keys.forEach((key) => get().dropUnrecognised(key, () => true));
         get().updateAndSave(change);
       },
     };
