@@ -1,17 +1,17 @@
 /** The state of a form: what is typed, what is wrong with it, and its answer. */
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import { useTranslator } from '@/i18n';
 import { afterPaint } from '@/services/device';
-import type { FieldError, FieldSpec } from '@/services/forms';
+import { type FieldError, type FieldSpec, type FormInputs, lengthError } from '@/services/forms';
 import {
   definitionOf,
   explainRounded,
-  type FormInputs,
   type FormMode,
   type FormQuestion,
+  inputsAfterSubmit,
   inputsOf,
   type QuestionField,
   type Submission,
@@ -28,6 +28,8 @@ export interface FormField<Spec extends FieldSpec = FieldSpec & Pick<QuestionFie
   readonly name: string;
   readonly spec: Spec;
   readonly input: Spec['blank'];
+  /** All of the form's inputs, for a field that is read in the light of others. */
+  readonly inputs: FormInputs;
   readonly error?: FieldError<Spec['blank']>;
   /** Any change takes the answer and the messages away. */
   onChange(input: Spec['blank']): void;
@@ -44,8 +46,8 @@ export interface QuestionForm extends Pick<Submission, 'clarification'> {
 
 interface Attempt extends Submission {
   readonly mode?: FormMode;
-  /** Switches that a clarification set. They hold for this one answer. */
-  readonly assumed?: FormInputs;
+  /** It stands only while the fields hold these. Another screen may fill them in too. */
+  readonly inputs?: FormInputs;
 }
 
 export function useQuestionForm(mode: FormMode): QuestionForm {
@@ -53,31 +55,30 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const speech = useSpeech();
   const translator = useTranslator();
   const places = useStoreSelector(fixedPlaces);
-  const { addHistoryEntry, setFieldInput } = useStoreApi().getState();
+  const store = useStoreApi();
+  const { addHistoryEntry, setFieldInput } = store.getState();
   const [last, setLast] = useState<Attempt>({});
-  const attempt = last.mode === mode ? last : {};
 
   const idOf = (name: string): string => fields[name].sharedId ?? `${mode}.${name}`;
-  const typed = useStoreSelector(
+  const inputs: FormInputs = useStoreSelector(
     useShallow(({ fieldInputs }) =>
       Object.fromEntries(
         Object.keys(fields).map((name) => [name, fieldInputs[idOf(name)] ?? fields[name].blank])
       )
     )
   );
-  const inputs = { ...typed, ...attempt.assumed };
+  const attempt = last.mode === mode && shallow(last.inputs, inputs) ? last : {};
 
   const answered = attempt.answer && attempt.question;
   const outcome = useMemo(() => answered && explainRounded(places, answered), [answered, places]);
 
   function submit(changes: FormInputs = {}): void {
-    const assumed = { ...attempt.assumed };
-    for (const [name, input] of Object.entries(changes)) {
-      if (fields[name].kind === 'switch') assumed[name] = input;
-      else setFieldInput(idOf(name), input);
+    const sent = inputsAfterSubmit(mode, { ...inputs, ...changes }, translator);
+    for (const [name, input] of Object.entries(sent)) {
+      if (input !== inputs[name]) setFieldInput(idOf(name), input);
     }
-    const submission = submitForm(mode, { ...inputs, ...changes }, translator, { places });
-    setLast({ ...submission, mode, assumed });
+    const submission = submitForm(mode, sent, translator, { places });
+    setLast({ ...submission, mode, inputs: sent });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
     if (clarification) return speech.speakIfEnabled([clarification.refusal]);
@@ -90,7 +91,11 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     speech.announceAndSpeak(sentences);
     if (!question || !answer) return;
     Keyboard.dismiss();
-    if (!answered) afterPaint(() => addHistoryEntry(question, answer));
+    afterPaint(() => {
+      const newest = store.getState().history.at(0);
+      const repeated = answered && JSON.stringify(newest?.tokens) === JSON.stringify(question);
+      if (!repeated) addHistoryEntry(question, answer);
+    });
   }
 
   return {
@@ -102,10 +107,13 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       name,
       spec,
       input: inputs[name],
-      error: attempt.fieldErrors?.[name],
+      inputs,
+      error: attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, inputs[name]),
       onChange(input) {
         setFieldInput(idOf(name), input);
         setLast({});
+        const tooLong = lengthError<unknown>(spec, input);
+        if (tooLong) speech.announceAndSpeak([tooLong.refusal]);
       },
       onSubmit: () => submit(),
     })),

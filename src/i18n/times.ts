@@ -1,9 +1,11 @@
 /** Times of day and durations, as phrases in figures or in words. */
 import {
+  DAY,
   dayPartPhrase,
+  decimalHours,
   dialHour,
   dialText,
-  halfOf,
+  halfPhrase,
   hoursAndMinutes,
   minutesOf,
 } from '@/services/time';
@@ -13,7 +15,8 @@ import type { Language } from '@/types/settings';
 
 export function timeInFigures(time: string, uses24Hours: boolean): PhraseValue {
   if (uses24Hours) return { text: time };
-  const half = phrase(`time.${halfOf(minutesOf(time))}`);
+  if (minutesOf(time) === DAY) return dayPartPhrase(DAY);
+  const half = halfPhrase(minutesOf(time));
   return phrase('time.withHalf', { time: { text: dialText(minutesOf(time)) }, half });
 }
 
@@ -25,6 +28,8 @@ export function timeInWords(time: string, language: Language): Phrase {
 /** With a language the numbers and units are words; without one, figures and short units. */
 export function durationPhrase(length: number, inWords?: Language): Phrase {
   const style = inWords ? 'long' : 'short';
+  if (!Number.isInteger(length))
+    return phrase(`time.${style}.hours`, { number: decimalHours(length), count: 2 });
   const unit = (name: 'hours' | 'minutes', count: number): Phrase =>
     phrase(`time.${style}.${name}`, {
       number: inWords ? { text: LANGUAGES[inWords].counting(count) } : count,

@@ -57,7 +57,7 @@ describe('Time', () => {
     await open({ clock: 'h12' });
     await tapId('tab-time');
     await tap('Take off a break');
-    await ask({ From: '9:00', To: '5:00', 'Break: Minutes': '30' });
+    await ask({ From: '9:00', To: '5:00 am', 'Break: Minutes': '30' });
     await tap('No');
     expect(screen.getByText('Swap the times')).toBeVisible();
     await tap(/Did you mean 5:00.pm\?/);

@@ -9,8 +9,8 @@ import { translatorFor } from '../support/sums';
 
 const INPUTS = {
   number: '4',
-  time: '9:45',
-  switch: true,
+  time: { text: '9:45' },
+  switch: { on: true },
   duration: [{ hours: '1', minutes: '5' }],
 };
 

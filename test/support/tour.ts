@@ -94,7 +94,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('go-back');
 
   await tapId('tab-time');
-  await fill('9:00', '5:00');
+  await fill('9:00', '05:00');
   await pause('time-form');
   await ask('midnight');
   await tap(words.common.no);

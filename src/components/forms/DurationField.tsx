@@ -1,7 +1,7 @@
 /** Durations as hours and minutes: one, an optional break, or a list to add up. */
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -19,15 +19,20 @@ import type { FormField } from '@/hooks/useQuestionForm';
 import { useUndo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
 import { BLANK_DURATION, type DurationFieldSpec, suggestDuration, withRow } from '@/services/forms';
-import { type DurationInput, parseDuration } from '@/services/time';
+import { type DurationInput, isBlankDuration, parseDuration } from '@/services/time';
 import { useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 import { LastAnswerChip } from './LastAnswerChip';
 
-export function DurationField(field: FormField<DurationFieldSpec>): ReactElement {
-  const { spec, input: rows, error, onChange, onSubmit } = field;
-  const { t, decimalSeparator } = useTranslator();
+interface Props extends FormField<DurationFieldSpec> {
+  readonly errorRef?: Ref<View>;
+}
+
+export function DurationField(field: Props): ReactElement {
+  const { spec, input: rows, error, errorRef, onChange, onSubmit } = field;
+  const translator = useTranslator();
+  const { t, decimalSeparator } = translator;
   const flexBasis = 5 * useAppTheme().scaleFont('small');
   const isList = spec.mostRows > 1;
   const isFull = rows.length >= spec.mostRows;
@@ -39,12 +44,19 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
     onChange(rows.filter((_, at) => at !== row));
     undo.offer([row, rows[row]], 'common.rowRemoved');
   }
+  const errorRow = error && (error.row ?? rows.length - 1);
+  const firstBlank = rows.findIndex(isBlankDuration);
 
   function renderRow(input: DurationInput, row: number): ReactElement {
     const title = isList ? `${t(spec.label)} ${row + 1}` : t(spec.label);
-    const parsed = parseDuration(input, decimalSeparator);
+    const parsed = parseDuration(input, decimalSeparator, spec.takesDecimals);
     return (
-      <View key={row} style={flexStyles.closeStack}>
+      <View
+        key={row}
+        ref={row === errorRow ? errorRef : null}
+        collapsable={false}
+        style={flexStyles.closeStack}
+      >
         <View style={flexStyles.row}>
           <AppText bold style={flexStyles.fill}>
             {title}
@@ -72,15 +84,15 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
           ))}
         </View>
         {parsed.ok && <InWords value={{ minutes: parsed.value }} />}
-        {spec.blank.length > 0 && rows.indexOf(BLANK_DURATION) === row && (
+        {spec.blank.length > 0 && row === firstBlank && (
           <LastAnswerChip
             suggest={(last) =>
-              last.kind === 'duration' ? suggestDuration(rows, row, last.minutes) : null
+              last.kind === 'duration' ? suggestDuration(rows, row, last.minutes, translator) : null
             }
             onChange={onChange}
           />
         )}
-        {error?.row === row && <RefusalMessage error={error} onMend={onChange} />}
+        {error && row === errorRow && <RefusalMessage error={error} onMend={onChange} />}
       </View>
     );
   }
@@ -88,7 +100,6 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
   return (
     <>
       {rows.map(renderRow)}
-      {error && error.row === undefined && <RefusalMessage error={error} onMend={onChange} />}
       {!isFull && <UndoSnackbar undo={undo} />}
       {!isFull && spec.addLabel && (
         <Button

@@ -2,12 +2,11 @@
 import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, flexStyles, Toggle, useScrollIntoView } from '@/components/common';
+import { Button, Card, flexStyles, useScrollIntoView } from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StepCard } from '@/components/workings/StepCard';
 import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
-import { useTranslator } from '@/i18n';
-import type { SwitchFieldSpec } from '@/services/forms';
+import { type Translator, useTranslator } from '@/i18n';
 import type { QuestionField } from '@/services/questions';
 import { useAppTheme } from '@/theme';
 
@@ -15,27 +14,29 @@ import { ClarificationDialog } from './ClarificationDialog';
 import { DurationField } from './DurationField';
 import { NumberField } from './NumberField';
 import { Shortcuts } from './Shortcuts';
+import { SwitchField } from './SwitchField';
 import { TimeField } from './TimeField';
 
-function SwitchField({ spec, input, onChange }: FormField<SwitchFieldSpec>): ReactElement {
-  return <Toggle label={useTranslator().t(spec.label)} on={input} onChange={onChange} />;
-}
-
 interface FieldParts<Field> {
-  readonly Input: ComponentType<Field>;
+  readonly Input: ComponentType<Field & Pick<RowProps, 'errorRef'>>;
+  /** It may be taller than the window, so it puts `errorRef` on the row that a message is about. */
+  readonly hasRows?: boolean;
   /** Stands under the field's row, at its full width. */
   readonly Below?: ComponentType<Field>;
   /** For a field that can share its row: the least width of its box, in ems. */
-  readonly ems?: (uses24Hours: boolean) => number;
+  readonly ems?: (translator: Translator) => number;
 }
+
+const timeEms = ({ uses24Hours, toInputText }: Translator): number =>
+  uses24Hours ? 6.2 : 4.2 + toInputText({ time: '12:30' }).length / 2;
 
 const FIELD_PARTS: {
   readonly [Spec in QuestionField as Spec['kind']]: FieldParts<FormField<Spec>>;
 } = {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
-  time: { Input: TimeField, ems: (uses24Hours) => (uses24Hours ? 6.2 : 8.2) },
+  time: { Input: TimeField, ems: timeEms },
   switch: { Input: SwitchField },
-  duration: { Input: DurationField },
+  duration: { Input: DurationField, hasRows: true },
 };
 
 const partsOf = ({ spec }: FormField): FieldParts<FormField> =>
@@ -53,30 +54,36 @@ function groupIntoRows(fields: readonly FormField[]): FormField[][] {
 }
 
 interface RowProps extends Pick<QuestionForm, 'fields'> {
-  readonly ref?: Ref<View>;
+  /** Goes on the view that holds the first message and the box that it is about. */
+  readonly errorRef?: Ref<View>;
 }
 
-function FieldRow({ fields, ref }: RowProps): ReactElement {
-  const { t, uses24Hours } = useTranslator();
+function FieldRow({ fields, errorRef }: RowProps): ReactElement {
+  const translator = useTranslator();
   const { scaleFont } = useAppTheme();
   // Both get the wider one's basis, so they stay equal. A label's letter is about 0.42 of these ems.
   const ems = fields.flatMap((field) => [
-    partsOf(field).ems?.(uses24Hours) ?? 0,
-    0.42 * t(field.spec.label).length,
+    partsOf(field).ems?.(translator) ?? 0,
+    0.42 * translator.t(field.spec.label).length,
   ]);
+  const firstWrong = fields.find(({ error }) => error);
   // A message needs the full width.
-  const flexBasis = fields.some(({ error }) => error)
-    ? '100%'
-    : Math.max(...ems) * scaleFont('lead');
+  const flexBasis = firstWrong ? '100%' : Math.max(...ems) * scaleFont('lead');
   const cell = [flexStyles.stack, flexStyles.inWrap, { flexBasis } as const];
   return (
     <>
-      <View ref={ref} style={[flexStyles.wrap, styles.row]}>
+      <View style={[flexStyles.wrap, styles.row]}>
         {fields.map((field) => {
-          const { Input } = partsOf(field);
+          const { Input, hasRows } = partsOf(field);
+          const ref = field === firstWrong ? errorRef : null;
           return (
-            <View key={field.spec.label} testID={`field-${field.name}`} style={cell}>
-              <Input {...field} />
+            <View
+              key={field.spec.label}
+              ref={hasRows ? null : ref}
+              testID={`field-${field.name}`}
+              style={cell}
+            >
+              <Input {...field} errorRef={ref} />
             </View>
           );
         })}
@@ -95,9 +102,9 @@ interface Props extends PropsWithChildren {
 
 export function Form({ form, children }: Props): ReactElement {
   const { fields, clarification, answer } = form;
-  // The first message comes into view with its field. One far down a list does that by itself.
+  // The first message comes into view with its field. So it does again at each try.
   const first = fields.find(({ error }) => error);
-  const firstRef = useScrollIntoView(!first?.error?.row && first?.error);
+  const firstRef = useScrollIntoView(first?.error);
   const answerRef = useScrollIntoView(answer);
   return (
     <>
@@ -107,7 +114,7 @@ export function Form({ form, children }: Props): ReactElement {
           <FieldRow
             key={row[0].spec.label}
             fields={row}
-            ref={first && row.includes(first) ? firstRef : null}
+            errorRef={first && row.includes(first) ? firstRef : null}
           />
         ))}
         <Button kind="filled" label={useTranslator().t('form.workItOut')} onPress={form.submit} />

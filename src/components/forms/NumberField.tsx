@@ -34,7 +34,7 @@ export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
         onChangeText={onChange}
         onEnter={onSubmit}
       />
-      {input === '' && (
+      {input.trim() === '' && (
         <LastAnswerChip suggest={(last) => spec.suggest(last, translator)} onChange={onChange} />
       )}
       {error && <RefusalMessage error={error} onMend={onChange} />}

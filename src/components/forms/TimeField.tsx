@@ -7,27 +7,43 @@ import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import type { TimeFieldSpec } from '@/services/forms';
-import { dayPartPhrase, HALF_DAY, halfOf, inHalf, minutesOf, timeText } from '@/services/time';
+import type { TimeFieldSpec, TimeInput } from '@/services/forms';
+import {
+  DAY,
+  dayPartPhrase,
+  HALF_DAY,
+  halfOf,
+  halfPhrase,
+  inHalf,
+  minutesOf,
+  timeText,
+} from '@/services/time';
+
+import { LastAnswerChip } from './LastAnswerChip';
 
 export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
-  const { spec, input, error, onChange, onSubmit } = field;
+  const { spec, input, inputs, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const { t, toFigures, uses24Hours } = translator;
   const [picking, setPicking] = useState(false);
-  const parsed = spec.parse(input, translator);
-  const minutes = parsed.ok ? minutesOf(parsed.value) : undefined;
+  const parsed = spec.parse(input, translator, inputs);
+  const minutes = parsed.ok ? minutesOf(parsed.value) % DAY : undefined;
   const label = t(spec.label);
-  const set = (time: number): void => onChange(spec.toInput(timeText(time), translator));
+  const inputAt = (time: number): TimeInput => spec.toInput(timeText(time), translator);
+  // The picker has no 24:00, so a time that it leaves unchanged is kept.
+  const pick = (time: number): void =>
+    onChange(
+      parsed.ok && time === minutes ? spec.toInput(parsed.value, translator) : inputAt(time)
+    );
 
   return (
     <>
       <TextField
         figures
         label={label}
-        value={input}
+        value={input.text}
         helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange({ text, tappedHalf: input.tappedHalf })}
         onEnter={onSubmit}
         after={
           <IconButton
@@ -43,8 +59,18 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           label={label}
           choices={['am', 'pm']}
           chosen={halfOf(minutes)}
-          nameOf={(half) => t(`time.${half}`)}
-          onChoose={(half) => set(inHalf(minutes, half))}
+          nameOf={(half) => toFigures(halfPhrase(inHalf(minutes, half)))}
+          onChoose={(half) => onChange({ ...inputAt(inHalf(minutes, half)), tappedHalf: half })}
+        />
+      )}
+      {input.text.trim() === '' && (
+        <LastAnswerChip
+          suggest={(last) =>
+            last.kind === 'time'
+              ? { shown: { time: timeText(last.minutes) }, input: inputAt(last.minutes) }
+              : null
+          }
+          onChange={onChange}
         />
       )}
       {error && <RefusalMessage error={error} onMend={onChange} />}
@@ -52,7 +78,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
         <TimePickerDialog
           title={label}
           start={minutes ?? HALF_DAY}
-          onSet={set}
+          onSet={pick}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,7 +1,7 @@
-/** A clock whose hands can be dragged. A drag takes the hand whose tip is nearer. */
+/** A clock whose hands can be dragged. A tap on a numeral sets the hour. */
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type StoreApi, useStore } from 'zustand';
 
 import { AccessibleGroup } from '@/components/common';
@@ -9,33 +9,48 @@ import { Canvas, Shape } from '@/components/pictures/Canvas';
 import { ClockDial, HANDS } from '@/components/pictures/ClockDial';
 import { disc, type Point, stroke, towards } from '@/components/pictures/paths';
 import { useTranslator } from '@/i18n';
-import { draggedTo, type Hand, handAngle } from '@/services/time';
+import {
+  type DialPoint,
+  draggedTo,
+  type Hand,
+  handAngle,
+  touchedHand,
+  withTappedHour,
+} from '@/services/time';
 import { SPACE } from '@/theme';
+
+import { dragOrTap, type Touch } from './dragOrTap';
 
 const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
-function tipOf(hand: Hand, minutes: number, size: number): Point {
-  const length = (size / 2 - SPACE.snug) * HANDS[hand].reach;
-  return towards([size / 2, size / 2], length, handAngle(minutes, hand));
-}
+const KNOB = 6;
 
-function dragging(pickedTime: StoreApi<number>, size: number): PanGesture {
+const lengthOf = (hand: Hand, size: number): number => (size / 2 - SPACE.snug) * HANDS[hand].reach;
+
+const tipOf = (hand: Hand, minutes: number, size: number): Point =>
+  towards([size / 2, size / 2], lengthOf(hand, size), handAngle(minutes, hand));
+
+function setting(pickedTime: StoreApi<number>, size: number): ComposedGesture {
+  const withKnob = (hand: Hand): number => lengthOf(hand, size) + KNOB;
+  const onDial = ({ x, y }: Touch): DialPoint => ({
+    angle: (Math.atan2(x - size / 2, size / 2 - y) * 180) / Math.PI,
+    distance: Math.hypot(x - size / 2, y - size / 2),
+  });
   let hand: Hand = 'minute';
-  return Gesture.Pan()
+  const drag = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(2)
-    .withTestId('hands')
-    .onBegin(({ x, y }) => {
-      const [toHour, toMinute] = BOTH_HANDS.map((name) => {
-        const tip = tipOf(name, pickedTime.getState(), size);
-        return Math.hypot(tip[0] - x, tip[1] - y);
-      });
-      hand = toHour < toMinute ? 'hour' : 'minute';
+    .onBegin((touch) => {
+      hand = touchedHand(pickedTime.getState(), onDial(touch), withKnob);
     })
-    .onUpdate(({ x, y }) => {
-      const angle = (Math.atan2(x - size / 2, size / 2 - y) * 180) / Math.PI;
-      pickedTime.setState((minutes) => draggedTo(minutes, hand, angle));
+    .onUpdate((touch) => {
+      pickedTime.setState((minutes) => draggedTo(minutes, hand, onDial(touch).angle));
     });
+  return dragOrTap('hands', drag, (touch) => {
+    const { angle, distance } = onDial(touch);
+    // The numerals lie beyond the longer hand.
+    if (distance > withKnob('minute'))
+      pickedTime.setState((minutes) => withTappedHour(minutes, angle));
+  });
 }
 
 interface Props {
@@ -50,7 +65,7 @@ function Hands({ pickedTime, size }: Props): ReactElement {
       {BOTH_HANDS.map((hand) => {
         const { colour, weight } = HANDS[hand];
         const tip = tipOf(hand, minutes, size);
-        const path = [stroke([size / 2, size / 2], tip), disc(tip, 6)];
+        const path = [stroke([size / 2, size / 2], tip), disc(tip, KNOB)];
         return <Shape key={hand} d={path} fill={colour} stroke={colour} weight={weight} />;
       })}
     </Canvas>
@@ -59,7 +74,7 @@ function Hands({ pickedTime, size }: Props): ReactElement {
 
 export function DraggableClock({ pickedTime, size }: Props): ReactElement {
   const { t } = useTranslator();
-  const gesture = useMemo(() => dragging(pickedTime, size), [pickedTime, size]);
+  const gesture = useMemo(() => setting(pickedTime, size), [pickedTime, size]);
   return (
     <GestureDetector gesture={gesture}>
       <AccessibleGroup

@@ -1,4 +1,4 @@
-/** An endless wheel of hours or minutes, with the middle row bold. */
+/** An endless wheel of hours or minutes, with the middle row bold. A tapped row goes there. */
 import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
@@ -9,8 +9,10 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { type Slide, useSlide } from '@/hooks/useSlide';
 import { useTranslator } from '@/i18n';
 import { onKeys } from '@/services/device';
-import { dialHour, HOUR, hoursAndMinutes, twoDigits, wrapped } from '@/services/time';
-import { FONT_SIZES, RADII, useAppTheme } from '@/theme';
+import { dialHour, halfPhrase, HOUR, hoursAndMinutes, twoDigits, wrapped } from '@/services/time';
+import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+
+import { dragOrTap } from './dragOrTap';
 
 const ROW = 40;
 const LOW_WINDOW = 600;
@@ -24,7 +26,6 @@ function turning(slide: Slide, onTurn: (rows: number) => void): PanGesture {
   let turned = 0;
   return Gesture.Pan()
     .runOnJS(true)
-    .minDistance(2)
     .onBegin(({ absoluteY }) => {
       grabbedAt = absoluteY;
       turned = 0;
@@ -43,10 +44,11 @@ function turning(slide: Slide, onTurn: (rows: number) => void): PanGesture {
 
 interface RowProps {
   readonly name: string;
+  readonly half?: string;
   readonly middle: boolean;
 }
 
-const Row = memo(function Row({ name, middle }: RowProps): ReactElement {
+const Row = memo(function Row({ name, half, middle }: RowProps): ReactElement {
   return (
     <View style={styles.row}>
       <AppText
@@ -56,6 +58,11 @@ const Row = memo(function Row({ name, middle }: RowProps): ReactElement {
       >
         {name}
       </AppText>
+      {half && (
+        <AppText size="small" bold={middle} colour={middle ? 'accent' : 'quiet'}>
+          {half}
+        </AppText>
+      )}
     </View>
   );
 });
@@ -66,15 +73,16 @@ interface Props {
 }
 
 export function Wheel({ pickedTime, unit }: Props): ReactElement {
-  const { t, language, uses24Hours } = useTranslator();
+  const { t, toFigures, language, uses24Hours } = useTranslator();
   const { boxColours } = useAppTheme();
   const label = t(`time.${unit}`);
   const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
   const value = useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[part]);
+  const hasHalves = unit === 'hours' && !uses24Hours;
   const nameOf = (shown: number): string =>
-    unit === 'minutes' || uses24Hours
-      ? twoDigits(shown)
-      : `${dialHour(shown)} ${t(shown < 12 ? 'time.am' : 'time.pm')}`;
+    hasHalves ? String(dialHour(shown)) : twoDigits(shown);
+  const halfAt = (shown: number): string | undefined =>
+    hasHalves ? toFigures(halfPhrase(shown * HOUR)) : undefined;
   // A wheel changes only its own part; the steppers carry into the hour.
   const onTurn = useCallback(
     (rows: number) =>
@@ -85,7 +93,14 @@ export function Wheel({ pickedTime, unit }: Props): ReactElement {
     [pickedTime, part, count, size]
   );
   const slide = useSlide();
-  const gesture = useMemo(() => turning(slide, onTurn).withTestId(label), [slide, onTurn, label]);
+  const height = ROW * (useWindowLayout().height < LOW_WINDOW ? 3 : 5);
+  const gesture = useMemo(
+    () =>
+      dragOrTap(label, turning(slide, onTurn), ({ y }) =>
+        onTurn(Math.round((y - height / 2) / ROW))
+      ),
+    [slide, onTurn, label, height]
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -101,15 +116,15 @@ export function Wheel({ pickedTime, unit }: Props): ReactElement {
         aria-valuemin={0}
         aria-valuemax={count - 1}
         aria-valuenow={value}
-        aria-valuetext={nameOf(value)}
+        aria-valuetext={[nameOf(value), halfAt(value)].join(' ').trim()}
         tabIndex={0}
         {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
-        style={[styles.wheel, { height: ROW * (useWindowLayout().height < LOW_WINDOW ? 3 : 5) }]}
+        style={[styles.wheel, hasHalves && styles.wide, { height }]}
       >
         <View style={[styles.band, boxColours('accentSoft', 'accent')]} />
         <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
           {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (
-            <Row key={shown} name={nameOf(shown)} middle={shown === value} />
+            <Row key={shown} name={nameOf(shown)} half={halfAt(shown)} middle={shown === value} />
           ))}
         </Animated.View>
       </View>
@@ -119,6 +134,7 @@ export function Wheel({ pickedTime, unit }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   wheel: { flex: 1, maxWidth: 130, justifyContent: 'center', overflow: 'hidden' },
+  wide: { flex: 2, maxWidth: 260 },
   band: {
     position: 'absolute',
     left: 0,
@@ -129,5 +145,11 @@ const styles = StyleSheet.create({
   },
   // Rows come and go as the wheel turns, and a touch that began on one would go with it.
   rows: { pointerEvents: 'none' },
-  row: { height: ROW, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    height: ROW,
+    flexDirection: 'row',
+    gap: SPACE.tight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

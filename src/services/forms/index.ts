@@ -1,3 +1,4 @@
+export * from './durationFields';
 export * from './fieldSpec';
 export * from './numberFields';
 export * from './timeFields';

@@ -10,6 +10,8 @@ import {
   HUNDRED,
   isPlainNumber,
   LIMITS,
+  moneyText,
+  parseNumber,
   parseNumeral,
   parseRational,
   parseTypedNumber,
@@ -19,11 +21,18 @@ import {
   refuse,
   refused,
   times,
+  writeNumeral,
 } from '@/services/numbers';
 import type { AnswerValue } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
-import type { FieldResult, FieldSpec, InputFormat, Suggestion } from './fieldSpec';
+import {
+  type FieldResult,
+  type FieldSpec,
+  type InputFormat,
+  parseField,
+  type Suggestion,
+} from './fieldSpec';
 
 export interface Amount {
   readonly value: Rational;
@@ -31,7 +40,28 @@ export interface Amount {
   readonly text: string;
 }
 
-export type NumberUse = 'number' | 'cash' | 'count' | 'measure' | 'percent' | 'tax';
+export type NumberUse =
+  'number' | 'price' | 'cash' | 'count' | 'size' | 'measure' | 'percent' | 'tax';
+
+/** The kinds of earlier answer that make sense in each. */
+const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][]>> = {
+  number: ['number', 'money', 'measure'],
+  price: ['number', 'money'],
+  cash: ['number', 'money'],
+  count: ['number'],
+  size: ['number', 'measure'],
+  measure: ['number', 'measure'],
+  percent: ['percent'],
+  tax: ['percent'],
+};
+
+const ABOUT = /^\s*[≈~]/;
+
+export const asApproximate = (plain: string): string =>
+  writeNumeral({ ...parseNumeral(plain), approximate: true }).plain;
+
+const amountText = (plain: string, format: InputFormat): string =>
+  (parseNumeral(plain).approximate ? '≈ ' : '') + format.toInputText(plain);
 
 interface NumberOptions {
   readonly sharedId?: string;
@@ -60,7 +90,7 @@ function checkAmount(text: string, { zero, most, places }: NumberOptions): Amoun
   if (most && compare(value, rational(BigInt(most[0]))) > 0)
     refuse(phrase(most[1], { most: most[0] }));
   if (places && placesOf(value) > places[0]) refuse(places[1]);
-  return { value, text };
+  return { value, text: parseNumeral(text).figures };
 }
 
 function parseAmount(
@@ -68,24 +98,51 @@ function parseAmount(
   use: NumberUse,
   format: InputFormat
 ): FieldResult<string, string> {
-  const offer = (shown: string): Suggestion<string> => ({
-    shown,
-    input: format.toInputText(shown),
+  const marked = (plain: string): string => (ABOUT.test(input) ? asApproximate(plain) : plain);
+  const offer = (plain: string): Suggestion<string> => ({
+    shown: marked(plain),
+    input: amountText(marked(plain), format),
   });
-  const parsed = parseTypedNumber(input, format.decimalSeparator);
+  const parsed = parseTypedNumber(input.replace(ABOUT, ''), format.decimalSeparator);
   if (!parsed.ok) return { ...parsed, mends: parsed.mends.map(offer) };
   if (use !== 'percent' || input.includes('%') || fractionParts(parsed.value)?.whole !== '')
-    return parsed;
+    return { ok: true, value: marked(parsed.value) };
   // "1/3" is more often a third off than a third of one percent.
   const rates = [fractionText(times(parseRational(parsed.value), HUNDRED)), parsed.value];
   const mends = rates.map((rate) => offer(`${rate}%`));
   return refused('percent.fractionOfWhat', mends);
 }
 
+/** The first way to write the answer that the field reads back as it is. Exact ways come first. */
+function suggestAmount(
+  field: NumberFieldSpec,
+  { kind, number }: AnswerValue,
+  format: InputFormat
+): Suggestion<string> | null {
+  const { use, unit } = field;
+  if (number === undefined || !SUITABLE_ANSWERS[use].includes(kind)) return null;
+  const { plain, value, approximate } = parseNumber(number.replace('%', ''));
+  const exact = [
+    use === 'cash' || use === 'price' ? moneyText(value) : plain,
+    `${value.numerator}|${value.denominator}`,
+  ];
+  const rounded = use === 'count' ? [] : [asDecimal(plain, use === 'cash' ? CENT_PLACES : null)];
+  for (const way of approximate ? rounded : [...exact, ...rounded]) {
+    const text = amountText(way, format);
+    // A fraction of one percent needs its sign, or the field would ask what it is a fraction of.
+    const input = [text, text + unit].find((typed) => {
+      const parsed = parseField(field, typed, format);
+      return parsed.ok && parsed.value === way;
+    });
+    if (input) return { shown: way + unit, input };
+  }
+  return null;
+}
+
 export function numberField(label: KeyTaking, options: NumberOptions = {}): NumberFieldSpec {
   const { use = 'number', sharedId } = options;
   const unit = use === 'percent' || use === 'tax' ? '%' : '';
-  return {
+  const field: NumberFieldSpec = {
     kind: 'number',
     label,
     sharedId,
@@ -93,18 +150,18 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
     unit,
     blank: '',
     schema: z.string(),
+    textsOf: (input) => [input],
     parse: (input, format) => parseAmount(input, use, format),
-    toInput: (saved, format) => format.toInputText(saved),
+    toInput: amountText,
     check: (saved) => checkAmount(saved, options),
-    suggest(answer, format) {
-      if ('minutes' in answer || (answer.kind === 'percent') !== (unit === '%')) return null;
-      const shown = asDecimal(answer.number, use === 'cash' ? CENT_PLACES : null);
-      const { negative, figures } = parseNumeral(shown);
-      if (negative || (use === 'count' && placesOf(parseRational(shown)) > 0)) return null;
-      return { shown, input: format.toInputText(figures) };
-    },
+    suggest: (answer, format) => suggestAmount(field, answer, format),
   };
+  return field;
 }
+
+/** A price or a wage, which may hold parts of a cent. */
+export const priceField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>
+  numberField(label, { use: 'price', ...options });
 
 /** Money that changes hands comes in whole cents. */
 export const cashField = (label: KeyTaking): NumberFieldSpec =>

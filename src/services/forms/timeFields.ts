@@ -1,137 +1,132 @@
-/** Fields for times of day and durations. Both are worked with as minutes. */
+/** Fields for times of day, which are worked with as minutes after midnight. */
 import * as z from 'zod/mini';
 
-import { LIMITS, refuse, refused } from '@/services/numbers';
+import { refuse, refused } from '@/services/numbers';
 import {
-  DURATION_TOO_LONG,
-  type DurationInput,
-  hoursAndMinutes,
-  isBlankDuration,
-  LONGEST_MINUTES,
+  DAY,
+  givenTimeText,
+  type Half,
+  likelyTime,
+  minutesBetween,
   minutesOf,
-  parseDuration,
   parseTypedTime,
-  totalMinutes,
 } from '@/services/time';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
-import type { FieldResult, FieldSpec, InputFormat, Suggestion } from './fieldSpec';
+import type { FieldResult, FieldSpec, FormInputs, InputFormat } from './fieldSpec';
 
-export type TimeFieldSpec = FieldSpec<string, string, number> & { readonly kind: 'time' };
+export interface TimeInput {
+  readonly text: string;
+  /** It holds for whatever is typed next, unless that names its own half. */
+  readonly tappedHalf?: Half;
+  /** The app wrote the text, so its half is not in doubt. */
+  readonly picked?: boolean;
+}
+
+export type TimeFieldSpec = FieldSpec<TimeInput, string, number> & { readonly kind: 'time' };
+
+const BLANK_TIME: TimeInput = { text: '' };
+
+/** `start` is given for a time that ends a span. */
+function parseTime(
+  { text, tappedHalf, picked }: TimeInput,
+  format: InputFormat,
+  start?: TimeInput
+): FieldResult<string, never> {
+  const typed = parseTypedTime(text);
+  if (!typed.ok) return typed;
+  if (picked) return { ok: true, value: givenTimeText(typed.value.minutes) };
+
+  const after = start && parseTime(start, format);
+  // Someone who starts at "10 pm" is telling 12-hour time, whatever their clock shows.
+  const typedStart = start && parseTypedTime(start.text);
+  const startHasHalf = typedStart?.ok && typedStart.value.notation === 'withHalf';
+  const minutes = likelyTime(typed.value, {
+    uses24Hours: format.uses24Hours && !startHasHalf,
+    tappedHalf: format.uses24Hours ? undefined : tappedHalf,
+    after: after?.ok ? minutesOf(after.value) : undefined,
+  });
+  return { ok: true, value: givenTimeText(minutes) };
+}
 
 export const timeField = (label: KeyTaking): TimeFieldSpec => ({
   kind: 'time',
   label,
-  blank: '',
+  blank: BLANK_TIME,
   schema: z.string(),
-  parse: parseTypedTime,
-  toInput: (time, format) => format.toInputText({ time }),
+  textsOf: ({ text }) => [text],
+  parse: (input, format) => parseTime(input, format),
+  toInput: (time, format) => ({ text: format.toInputText({ time }), picked: true }),
   check(time) {
     const parsed = parseTypedTime(time);
-    return parsed.ok ? minutesOf(parsed.value) : refuse(parsed.refusal);
+    return parsed.ok ? parsed.value.minutes : refuse(parsed.refusal);
   },
 });
 
-export type SwitchFieldSpec = FieldSpec<boolean, boolean, boolean> & { readonly kind: 'switch' };
+type Span = Readonly<Record<'from' | 'to', string>>;
 
-export const switchField = (label: KeyTaking): SwitchFieldSpec => ({
-  kind: 'switch',
-  label,
-  blank: false,
-  schema: z.boolean(),
-  parse: (value) => ({ ok: true, value }),
-  toInput: (on) => on,
-  check: (on) => on,
-});
+export interface SwitchInput {
+  readonly on: boolean;
+  /** The times that it has been used with. For any others it is off. */
+  readonly usedWith?: Span;
+}
 
-type Rows = readonly DurationInput[];
+export interface SwitchFieldSpec extends FieldSpec<SwitchInput, boolean, boolean> {
+  readonly kind: 'switch';
+  isOn(input: SwitchInput, format: InputFormat, form?: FormInputs): boolean;
+}
 
-export type DurationFieldSpec<Saved = unknown, Value = Saved> = FieldSpec<Rows, Saved, Value> & {
-  readonly kind: 'duration';
-  readonly mostRows: number;
-  /** For the button that adds a row. Rows beyond the blank ones can be removed again. */
-  readonly addLabel?: KeyTaking;
+const timeIn = (form: FormInputs | undefined, name: 'start' | 'end'): TimeInput =>
+  (form?.[name] as TimeInput | undefined) ?? BLANK_TIME;
+
+function spanIn(form: FormInputs | undefined, format: InputFormat): Span | undefined {
+  const from = parseTime(timeIn(form, 'start'), format);
+  const to = parseTime(timeIn(form, 'end'), format, timeIn(form, 'start'));
+  return from.ok && to.ok ? { from: from.value, to: to.value } : undefined;
+}
+
+const isOnFor = ({ on, usedWith }: SwitchInput, span?: Span): boolean =>
+  on && (!usedWith || (usedWith.from === span?.from && usedWith.to === span.to));
+
+function parseNextDay(input: SwitchInput, span?: Span): FieldResult<boolean, SwitchInput> {
+  const on = isOnFor(input, span);
+  if (
+    !span ||
+    input.usedWith ||
+    minutesBetween(minutesOf(span.from), minutesOf(span.to), on) <= DAY
+  )
+    return { ok: true, value: on };
+  return refused('time.overADay', [
+    { shown: phrase('time.difference.askedSameDay', span), input: { on: false } },
+    { shown: phrase('time.difference.askedNextDay', span), input: { on, usedWith: span } },
+  ]);
+}
+
+const END_FIELD: TimeFieldSpec = {
+  ...timeField('field.to'),
+  parse: (input, format, form) => parseTime(input, format, timeIn(form, 'start')),
 };
 
-export const BLANK_DURATION: DurationInput = { hours: '', minutes: '' };
-
-function toDurationInput(duration: number): DurationInput {
-  const [hours, minutes] = hoursAndMinutes(duration).map(String);
-  return { hours, minutes };
-}
-
-export const withRow = (rows: Rows, row: number, input: DurationInput): Rows =>
-  rows.map((old, at) => (at === row ? input : old));
-
-export const suggestDuration = (rows: Rows, row: number, minutes: number): Suggestion<Rows> => ({
-  shown: { minutes },
-  input: withRow(rows, row, toDurationInput(minutes)),
-});
-
-/** Blank rows are left out. */
-function parseRows(rows: Rows, format: InputFormat): FieldResult<number[], Rows> {
-  const value: number[] = [];
-  for (const [row, input] of rows.entries()) {
-    if (isBlankDuration(input)) continue;
-    const parsed = parseDuration(input, format.decimalSeparator);
-    if (!parsed.ok) {
-      const mends = parsed.mends.map((mend) => suggestDuration(rows, row, mend));
-      return { ...parsed, row, mends };
-    }
-    value.push(parsed.value);
-  }
-  return { ok: true, value };
-}
-
-function checkDuration(minutes: number): number {
-  if (minutes < 0) refuse('number.negative');
-  if (minutes > LONGEST_MINUTES) refuse(DURATION_TOO_LONG);
-  return Number.isInteger(minutes) ? minutes : refuse('time.partMinutes');
-}
-
-export const durationField = (label: KeyTaking, sharedId?: string): DurationFieldSpec<number> => ({
-  kind: 'duration',
-  label,
-  sharedId,
-  mostRows: 1,
-  blank: [BLANK_DURATION],
-  schema: z.number(),
-  parse(rows, format) {
-    if (rows.every(isBlankDuration)) return refused('time.noLength');
-    const parsed = parseRows(rows, format);
-    return parsed.ok ? { ok: true, value: parsed.value[0] } : parsed;
+const NEXT_DAY_FIELD: SwitchFieldSpec = {
+  kind: 'switch',
+  label: 'field.nextDay',
+  blank: { on: false },
+  schema: z.boolean(),
+  textsOf: () => [],
+  isOn: (input, format, form) => isOnFor(input, spanIn(form, format)),
+  parse: (input, format, form) => parseNextDay(input, spanIn(form, format)),
+  afterSubmit(input, format, form) {
+    const span = spanIn(form, format);
+    const parsed = parseNextDay(input, span);
+    return span && parsed.ok ? { on: parsed.value, usedWith: span } : input;
   },
-  toInput: (minutes) => [toDurationInput(minutes)],
-  check: checkDuration,
-});
+  toInput: (on) => ({ on }),
+  check: (on) => on,
+};
 
-export const breakField = (label: KeyTaking): DurationFieldSpec<number | undefined, number> => ({
-  ...durationField(label),
-  addLabel: 'time.addBreak',
-  blank: [],
-  schema: z.optional(z.number()),
-  parse: (rows, format) =>
-    rows.every(isBlankDuration)
-      ? { ok: true, value: undefined }
-      : durationField(label).parse(rows, format),
-  toInput: (minutes) => (minutes ? [toDurationInput(minutes)] : []),
-  check: (minutes = 0) => checkDuration(minutes),
-});
-
-export const durationListField = (label: KeyTaking): DurationFieldSpec<readonly number[]> => ({
-  kind: 'duration',
-  label,
-  mostRows: LIMITS.durationRows,
-  addLabel: 'time.addRow',
-  blank: [BLANK_DURATION, BLANK_DURATION],
-  schema: z.array(z.number()),
-  parse: parseRows,
-  toInput: (durations) => durations.map(toDurationInput),
-  check(durations) {
-    if (durations.length === 0) refuse('time.noLength');
-    if (durations.length > LIMITS.durationRows)
-      refuse(phrase('time.tooManyRows', { most: LIMITS.durationRows }));
-    checkDuration(totalMinutes(durations.map(checkDuration)));
-    return durations;
-  },
-});
+/** From one time to another. Each of these fields is read in the light of those before it. */
+export const SPAN_FIELDS = {
+  start: timeField('field.from'),
+  end: END_FIELD,
+  nextDay: NEXT_DAY_FIELD,
+};

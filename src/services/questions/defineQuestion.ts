@@ -2,14 +2,16 @@
 import * as z from 'zod/mini';
 
 import {
+  asApproximate,
   checkField,
   type DurationFieldSpec,
   type NumberFieldSpec,
   type SwitchFieldSpec,
   type TimeFieldSpec,
 } from '@/services/forms';
+import { parseNumeral } from '@/services/numbers';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
-import type { Phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 
 export type QuestionField = NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
@@ -60,6 +62,16 @@ export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
   explain(question: Question, options: SolveOptions): Explained | Refused<Question>;
 }
 
+/** What comes from a rounded number says so, and is passed on as not exact. */
+function fromRounded({ found, value, notes = [], ...rest }: AnswerSummary): AnswerSummary {
+  return {
+    ...rest,
+    found: typeof found === 'string' ? asApproximate(found) : found,
+    notes: [phrase('form.fromRounded'), ...notes],
+    value: value?.number ? { ...value, number: asApproximate(value.number) } : value,
+  };
+}
+
 export function defineQuestion<
   Mode extends string,
   OfTopic extends Topic,
@@ -79,13 +91,18 @@ export function defineQuestion<
     schema: schema as z.ZodMiniType<QuestionOf<Mode, Fields>>,
     explain(question, options) {
       const values: Record<string, unknown> = {};
+      let rounded = false;
       for (const [field, spec] of Object.entries(fields)) {
         const checked = checkField<unknown, unknown>(spec, question[field]);
         if (!checked.ok) return { ok: false, refusal: { ...checked.refusal, field }, mends: [] };
         values[field] = checked.value;
+        rounded ||= spec.kind === 'number' && parseNumeral(String(question[field])).approximate;
       }
       const solved = solve(values as CheckedValues<Fields>, { ...options, mode });
-      if ('result' in solved) return { ok: true, kind: topic, ...solved };
+      if ('result' in solved) {
+        const summary = rounded ? fromRounded(solved.summary) : solved.summary;
+        return { ok: true, kind: topic, ...solved, summary };
+      }
       const { refusal, field, detail, choices = [] } = solved;
       return {
         ok: false,

@@ -1,13 +1,16 @@
 /** From what is typed in a form to its question and answer, or to what stands in the way. */
-import { type FieldError, type FieldSpec, type InputFormat, parseField } from '@/services/forms';
+import {
+  type FieldError,
+  type FieldSpec,
+  type FormInputs,
+  type InputFormat,
+  parseField,
+} from '@/services/forms';
 import { refused } from '@/services/numbers';
 import type { Explained, Refused } from '@/types/outcome';
 
 import type { SolveOptions } from './defineQuestion';
 import { definitionOf, type FormMode, type FormQuestion } from './registry';
-
-/** What is typed in each field, by the field's name. */
-export type FormInputs = Readonly<Record<string, unknown>>;
 
 export interface Submission {
   readonly question?: FormQuestion;
@@ -29,7 +32,7 @@ export function submitForm(
   const saved: Record<string, unknown> = { mode };
   const fieldErrors: Record<string, FieldError<unknown>> = {};
   for (const [name, field] of fieldsOf(mode)) {
-    const parsed = parseField(field, inputs[name], format);
+    const parsed = parseField(field, inputs[name], format, inputs);
     if (!parsed.ok) fieldErrors[name] = parsed;
     else if (parsed.value !== undefined) saved[name] = parsed.value;
   }
@@ -44,6 +47,19 @@ export function submitForm(
     ? { fieldErrors: { [field]: refused(outcome.refusal) } }
     : { question, clarification: outcome };
 }
+
+/** What each field holds once the form has been sent. */
+export const inputsAfterSubmit = (
+  mode: FormMode,
+  inputs: FormInputs,
+  format: InputFormat
+): FormInputs =>
+  Object.fromEntries(
+    fieldsOf(mode).map(([name, field]) => [
+      name,
+      field.afterSubmit?.(inputs[name], format, inputs) ?? inputs[name],
+    ])
+  );
 
 /** The inputs of the fields in which a mend differs from the question that was asked. */
 export function inputsOf(

@@ -1,14 +1,9 @@
-/** Times of day as minutes after midnight, and where the hands of a clock point. */
+/** Times of day as minutes after midnight. `DAY` is 24:00, the midnight that ends a day. */
 import { phrase, type Phrase } from '@/types/phrase';
 
 export const HOUR = 60;
 export const HALF_DAY = 12 * HOUR;
 export const DAY = 24 * HOUR;
-
-export type Hand = 'hour' | 'minute';
-
-/** The minutes in one full turn of each hand. */
-export const TURN: Readonly<Record<Hand, number>> = { hour: HALF_DAY, minute: HOUR };
 
 export const wrapped = (value: number, cycle: number): number => ((value % cycle) + cycle) % cycle;
 
@@ -21,6 +16,10 @@ export const hoursAndMinutes = (minutes: number): [hours: number, minutes: numbe
 
 export const timeText = (minutes: number): string =>
   hoursAndMinutes(wrapped(minutes, DAY)).map(twoDigits).join(':');
+
+/** As `timeText`, for a time that the user gave: 24:00 stays 24:00. */
+export const givenTimeText = (minutes: number): string =>
+  minutes === DAY ? '24:00' : timeText(minutes);
 
 export const minutesOf = (time: string): number =>
   Number(time.slice(0, 2)) * HOUR + Number(time.slice(3));
@@ -35,28 +34,32 @@ export const halfOf = (minutes: number): Half => (minutes < HALF_DAY ? 'am' : 'p
 export const inHalf = (minutes: number, half: Half): number =>
   (minutes % HALF_DAY) + (half === 'pm' ? HALF_DAY : 0);
 
-export const handAngle = (minutes: number, hand: Hand): number =>
-  (wrapped(minutes, TURN[hand]) * 360) / TURN[hand];
+/** The first time after `start` at which a 12-hour dial shows `minutes`. */
+export const nextOnDial = (start: number, minutes: number): number =>
+  (start + HALF_DAY - wrapped(start - minutes, HALF_DAY)) % DAY;
 
-/**
- * The time after a hand is dragged to an angle. It goes the short way round, so the minute hand
- * carries the hour across 12, and the hour hand carries morning into afternoon.
- */
-export function draggedTo(minutes: number, hand: Hand, angle: number): number {
-  const turned = wrapped(angle - handAngle(minutes, hand) + 180, 360) - 180;
-  const notch = hand === 'hour' ? HOUR : 1;
-  return wrapped(minutes + Math.round((turned * TURN[hand]) / 360 / notch) * notch, DAY);
+/** Negative if the end comes first. 24:00 already leads into the next day, so none is added to it. */
+export function minutesBetween(start: number, end: number, nextDay: boolean): number {
+  if (start === DAY) return end;
+  return end - start + (nextDay && end < DAY ? DAY : 0);
 }
 
 type DayPart = 'midnight' | 'noon' | 'night' | 'morning' | 'afternoon' | 'evening';
 
 function dayPartOf(minutes: number): DayPart {
-  if (minutes === 0) return 'midnight';
+  if (minutes % DAY === 0) return 'midnight';
   if (minutes === HALF_DAY) return 'noon';
   const [hour] = hoursAndMinutes(minutes);
   if (hour < 4 || hour >= 22) return 'night';
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';
+}
+
+/** "am" or "pm". A language without them names the part of the day. */
+export function halfPhrase(minutes: number): Phrase {
+  const part = dayPartOf(minutes - (minutes % HOUR));
+  if (part === 'midnight' || part === 'night') return phrase(`time.half.${halfOf(minutes)}Night`);
+  return phrase(`time.half.${part}`);
 }
 
 export function dialText(minutes: number): string {

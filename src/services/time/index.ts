@@ -1,2 +1,5 @@
 export * from './clock';
+export * from './hands';
+export * from './likelyTime';
+export * from './parseDuration';
 export * from './parseTypedTime';

@@ -1,76 +1,98 @@
-/** Times of day and durations, as people type them. */
-import {
-  isWhole,
-  LIMITS,
-  parseRational,
-  parseTypedNumber,
-  plus,
-  rational,
-  refused,
-  tidyTyping,
-  times,
-} from '@/services/numbers';
+/** Times of day, as people type them and as the app writes them in each language. */
+import { LIMITS, refused } from '@/services/numbers';
 import type { ParseResult, Refused } from '@/types/outcome';
-import { phrase } from '@/types/phrase';
-import type { Separator } from '@/types/settings';
 
-import { DAY, HOUR, timeText } from './clock';
+import { DAY, HALF_DAY, HOUR, twoDigits, wrapped } from './clock';
+import { tidyTime } from './tidyTime';
 
-export const LONGEST_MINUTES = LIMITS.hours * HOUR;
-export const DURATION_TOO_LONG = phrase('time.tooLong', { most: { minutes: LONGEST_MINUTES } });
+export interface TypedTime {
+  /** As a 24-hour clock reads the text. */
+  readonly minutes: number;
+  /** As in `3:30 pm`, `15:30`, `03:30`, `3:30` and `half past 3`. */
+  readonly notation: 'withHalf' | '24-hour' | 'leadingZero' | 'bare' | 'spoken';
+}
 
-const TYPED_TIME =
-  /^(\d{1,2}?) ?(?:[:.,;h]? ?(\d\d)(?::00)?)? ?(?:([ap])\.? ?(?:m\.?)?|uhr|h|o['’]?clock)?$/;
+/** Words that end a time, and the hours that they cover. Hours past 24 are after midnight. */
+interface PartOfDay {
+  readonly ending: RegExp;
+  readonly from: number;
+  readonly until: number;
+}
 
-export function parseTypedTime(typed: string): ParseResult<string, Refused<never>> {
-  const text = tidyTyping(typed.slice(0, LIMITS.sumLength)).toLowerCase();
+const partOfDay = (words: string, from: number, until: number): PartOfDay => ({
+  ending: new RegExp(`(?: |(?<=\\d))(?:in the |at |i te )?(?:${words})\\.?$`),
+  from,
+  until,
+});
+
+const PARTS_OF_DAY = [
+  partOfDay('a(?:\\.? ?m)?|morning|morgens|früh|ata', 0, 12),
+  partOfDay('vorm|vormittags', 1, 13),
+  partOfDay('noon|midday|mittags?', 11, 15),
+  partOfDay('p(?:\\.? ?m)?|afternoon|nachm|nachmittags|ahiahi', 12, 24),
+  partOfDay('evening|abends|ahiahi p[oō]', 15, 25),
+  partOfDay('night|tonight|nachts|p[oō]', 18, 30),
+];
+
+const NOON = /^(noon|midday|mittags?|poupoutanga o te r[aā])$/;
+const MIDNIGHT = /^(12([:.]00)? ?)?(midnight|mitternacht|waenganui p[oō])$/;
+const FIGURES =
+  /^(\d{1,2}?) ?(?:(?:[:.,;h]|uhr)? ?(\d\d)(?::00)?|uhr (\d))? ?(?:uhr|h|hrs?\.?|hours|(o['’]? ?clock))?$/;
+
+/** "9 to 5" is no time of day, and "half 4" is an hour later than "halb 4", so neither is read. */
+const BESIDE_THE_HOUR: readonly (readonly [words: RegExp, minutes: (count: number) => number])[] = [
+  [/^half past$/, () => 30],
+  [/^halb$/, () => -30],
+  [/^(?:(?:a )?quarter (?:past|after)|viertel nach)$/, () => 15],
+  [/^(?:(?:a )?quarter to|viertel vor|dreiviertel)$/, () => -15],
+  [/^([12]?\d) (?:min\w* )?(?:past|after|nach)$/, (count) => count],
+  [/^([12]?\d) (?:min\w* to|(?:min\w* )?vor)$/, (count) => -count],
+];
+
+/** "quarter to 4" as "3:45". */
+function spokenInFigures(text: string): string | undefined {
+  const [, front = '', hour] = /^(.+) ([1-9]|1[0-2])(?: uhr)?$/.exec(text) ?? [];
+  for (const [words, minutesFrom] of BESIDE_THE_HOUR) {
+    const found = words.exec(front);
+    if (!found) continue;
+    const minutes = minutesFrom(Number(found[1]));
+    return `${minutes < 0 ? Number(hour) - 1 || 12 : hour}:${twoDigits(wrapped(minutes, HOUR))}`;
+  }
+  return undefined;
+}
+
+type Parsed = ParseResult<TypedTime, Refused<never>>;
+
+const read = (minutes: number, notation: TypedTime['notation']): Parsed => ({
+  ok: true,
+  value: { minutes, notation },
+});
+
+function inPartOfDay(hour: number, minute: number, { from, until }: PartOfDay): Parsed {
+  const meant = from + wrapped(hour - from, 12);
+  const onDial = hour >= 1 && hour <= 12;
+  if (meant >= until || (!onDial && meant % 24 !== hour % 24)) return refused('time.wrongHalf');
+  return read((onDial ? meant % 24 : hour) * HOUR + minute, 'withHalf');
+}
+
+export function parseTypedTime(typed: string): Parsed {
+  if (typed.length > LIMITS.sumLength) return refused('form.tooLong');
+  const text = tidyTime(typed).replace(/^(at|um) /, '');
   if (text === '') return refused('time.empty');
-  if (/^(12 )?(noon|midday|mittag)$/.test(text)) return { ok: true, value: '12:00' };
-  if (/^(12 )?(midnight|mitternacht)$/.test(text)) return { ok: true, value: '00:00' };
+  if (NOON.test(text)) return read(HALF_DAY, 'withHalf');
+  if (MIDNIGHT.test(text)) return read(DAY, 'withHalf');
 
-  const [, hourText, minuteText = '0', half] = TYPED_TIME.exec(text) ?? [];
+  const part = PARTS_OF_DAY.find(({ ending }) => ending.test(text));
+  const front = part ? text.replace(part.ending, '') : text;
+  const spoken = spokenInFigures(front);
+  const [, hourText, twoFigures, oneFigure, oClock] = FIGURES.exec(spoken ?? front) ?? [];
   if (hourText === undefined) return refused('time.unreadable');
-  const typedHour = Number(hourText);
-  const minute = Number(minuteText);
-  const contradicts = half === 'a' ? typedHour > 12 : half === 'p' && typedHour === 0;
-  const hour = half && typedHour <= 12 ? (typedHour % 12) + (half === 'p' ? 12 : 0) : typedHour;
+
+  const [hour, minute] = [hourText, twoFigures ?? oneFigure ?? 0].map(Number);
   const minutes = hour * HOUR + minute;
-  if (contradicts || minute >= HOUR || minutes > DAY) return refused('time.notOnClock');
-  return { ok: true, value: timeText(minutes) };
-}
-
-export interface DurationInput {
-  readonly hours: string;
-  readonly minutes: string;
-}
-
-export const isBlankDuration = ({ hours, minutes }: DurationInput): boolean =>
-  tidyTyping(hours + minutes) === '';
-
-/** An empty box counts as 0, as long as the other one is filled. */
-export function parseDuration(typed: DurationInput, separator: Separator): ParseResult<number> {
-  const [hours, minutes] = [typed.hours, typed.minutes].map(tidyTyping);
-  if (isBlankDuration(typed)) return refused('time.noLength');
-
-  const parseBox = (text: string, unit: RegExp): ParseResult<string> =>
-    parseTypedNumber(text.replace(unit, '') || '0', separator);
-  const inMinutes = parseBox(minutes, / ?(m|mins?\.?|minutes?)$/i);
-  const withHours = (hoursText: string, extra: number): ParseResult<number> => {
-    const inHours = parseBox(hoursText, / ?(h|hrs?|hours?|std\.?)$/i);
-    if (!inHours.ok || !inMinutes.ok) return refused('time.unreadableLength');
-    if (`${inHours.value}${inMinutes.value}`.includes('-')) return refused('number.negative');
-    const fromHours = times(parseRational(inHours.value), rational(BigInt(HOUR)));
-    const total = plus(fromHours, parseRational(inMinutes.value));
-    if (!isWhole(total)) return refused('time.partMinutes');
-    const value = Number(total.numerator) + extra;
-    return value > LONGEST_MINUTES ? refused(DURATION_TOO_LONG) : { ok: true, value };
-  };
-
-  const [, whole, mark, part] = /^(\d+)([:.,h])([0-5]\d)$/.exec(hours) ?? [];
-  if (!mark) return withHours(hours, 0);
-  const asClock = withHours(whole, Number(part));
-  if (mark === ':' || mark === 'h' || part === '00' || !asClock.ok) return asClock;
-  // 1.30 hours may mean an hour and a half, or 1.3 hours.
-  const readings = [asClock, withHours(hours, 0)].flatMap((way) => (way.ok ? way.value : []));
-  return refused('time.ambiguousHours', readings);
+  if (minute >= HOUR || minutes > DAY) return refused('time.notOnClock');
+  if (part) return inPartOfDay(hour, minute, part);
+  if (hour === 0 || hour > 12) return read(minutes, '24-hour');
+  if (spoken || oClock) return read(minutes, 'spoken');
+  return read(minutes, hourText.startsWith('0') ? 'leadingZero' : 'bare');
 }

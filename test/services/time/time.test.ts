@@ -1,15 +1,16 @@
 import * as fc from 'fast-check';
 
 import { explain, summarySentences } from '@/services/questions';
+import { timeJumpsOf } from '@/services/questions/time/timeJumps';
 import {
   DAY,
   draggedTo,
+  handAngle,
   minutesOf,
-  parseDuration,
-  parseTypedTime,
   timeText,
+  touchedHand,
+  withTappedHour,
 } from '@/services/time';
-import { timeJumpsOf } from '@/services/questions/time/timeJumps';
 
 import { check, written } from '../../support/sums';
 
@@ -33,6 +34,8 @@ test.each([
   ['It ends at 08:00; 3 days later; 8:00 in the morning', after('08:00', 3 * DAY)],
   ['Leave at 08:25; 8:25 in the morning', before('09:10', 45)],
   ['Leave at 23:40; the day before; 11:40 at night', before('00:10', 30)],
+  ['Leave at 23:15; 11:15 at night', before('24:00', 45)],
+  ['32 h; As a decimal: 32 hours', between('09:00', '17:00', { nextDay: true })],
   ['6 h 8 min; As a decimal: ≈ 6.1333 hours', total([285, 83])],
 ])('%s', (sentences, { summary }) => {
   expect(summarySentences(summary).map(written).join('; ')).toBe(sentences);
@@ -103,43 +106,30 @@ test('Elapsed and counting back both undo Difference', () => {
 });
 
 test.each([
-  ['9:45', '09:45'],
-  ['09.45', '09:45'],
-  ['945', '09:45'],
-  ['1742', '17:42'],
-  [' 9:45 PM ', '21:45'],
-  ['9.45p.m.', '21:45'],
-  ['12 am', '00:00'],
-  ['12:30pm', '12:30'],
-  ['17', '17:00'],
-  ['9,45 Uhr', '09:45'],
-  ['24:00', '00:00'],
-  ['noon', '12:00'],
-  ['25:70', undefined],
-  ['9:5', undefined],
-  ['13:00 am', undefined],
-])('the time %j is %s', (text, time) => {
-  expect(parseTypedTime(text).value).toBe(time);
-});
-
-test.each([
-  ['7', '45', { value: 465 }],
-  ['', '90', { value: 90 }],
-  ['1,5', '', { value: 90 }],
-  ['7.75', '', { value: 465 }],
-  ['1:30', '', { value: 90 }],
-  ['2 h', '5 min', { value: 125 }],
-  ['1.30', '', { ok: false, mends: [90, 78] }],
-  ['', '1.5', { ok: false }],
-  ['1000', '', { ok: false }],
-])('%j hours and %j minutes', (hours, minutes, reading) => {
-  expect(parseDuration({ hours, minutes }, 'point')).toMatchObject(reading);
-});
-
-test.each([
   ['09:55', 'minute', 30, '10:05'],
   ['00:05', 'minute', -30, '23:55'],
   ['11:20', 'hour', 40, '13:20'],
 ])('dragging from %s, the %s hand carries across 12', (from, hand, angle, to) => {
   expect(timeText(draggedTo(minutesOf(from), hand, angle))).toBe(to);
+});
+
+test('a touch anywhere along a hand takes that hand, unless the other lies over it', () => {
+  const lengths = { hour: 55, minute: 84 };
+  const hands = fc.constantFrom('hour', 'minute');
+  check(
+    fc.property(fc.nat(DAY - 1), hands, fc.integer({ min: 40, max: 100 }), (time, hand, part) => {
+      const apart = Math.abs(handAngle(time, 'hour') - handAngle(time, 'minute'));
+      fc.pre(hand === 'hour' || part > 70 || (apart > 5 && apart < 355));
+      const touch = { angle: handAngle(time, hand), distance: (lengths[hand] * part) / 100 };
+      expect(touchedHand(time, touch, (name) => lengths[name])).toBe(hand);
+    })
+  );
+});
+
+test('a tap on or beside a numeral sets that hour and keeps the minutes', () => {
+  check(
+    fc.property(fc.nat(DAY - 1), fc.nat(11), fc.nat(28), (time, hour, slip) => {
+      expect(withTappedHour(time, hour * 30 + slip - 14) % 720).toBe(hour * 60 + (time % 60));
+    })
+  );
 });

@@ -1,5 +1,5 @@
 /** Which pack is cheaper: what the same amount of each would cost. */
-import { numberField } from '@/services/forms';
+import { numberField, priceField } from '@/services/forms';
 import {
   asDecimal,
   CENT_PLACES,
@@ -28,10 +28,10 @@ export const cheaper = defineQuestion({
   mode: 'cheaper',
   topic: 'everyday',
   fields: {
-    firstSize: numberField('field.firstSize', { zero: 'everyday.noSize' }),
-    firstPrice: numberField('field.firstPrice'),
-    secondSize: numberField('field.secondSize', { zero: 'everyday.noSize' }),
-    secondPrice: numberField('field.secondPrice'),
+    firstSize: numberField('field.firstSize', { use: 'size', zero: 'everyday.noSize' }),
+    firstPrice: priceField('field.firstPrice'),
+    secondSize: numberField('field.secondSize', { use: 'size', zero: 'everyday.noSize' }),
+    secondPrice: priceField('field.secondPrice'),
   },
   solve(values) {
     // Grams and millilitres are easier to compare by the hundred.

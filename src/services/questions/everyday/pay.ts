@@ -1,5 +1,5 @@
 /** Pay for hours and minutes worked. */
-import { durationField, numberField } from '@/services/forms';
+import { durationField, priceField } from '@/services/forms';
 import {
   equalPortions,
   exactText,
@@ -9,7 +9,7 @@ import {
   roundMoney,
   StepRecorder,
 } from '@/services/numbers';
-import { HOUR, hoursAndMinutes } from '@/services/time';
+import { decimalHours, HOUR, hoursAndMinutes } from '@/services/time';
 import { phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 
@@ -39,8 +39,8 @@ export const pay = defineQuestion({
   mode: 'pay',
   topic: 'everyday',
   fields: {
-    durationMin: durationField('field.worked'),
-    hourlyRate: numberField('field.hourlyRate'),
+    durationMin: durationField('field.worked', { takesDecimals: true }),
+    hourlyRate: priceField('field.hourlyRate'),
   },
   solve({ durationMin, hourlyRate }, { places }) {
     const rate = moneyText(hourlyRate.value);
@@ -48,7 +48,8 @@ export const pay = defineQuestion({
 
     const recorder = new StepRecorder();
     let hours = whole;
-    if (minutes !== '0') {
+    if (!Number.isInteger(durationMin)) hours = decimalHours(durationMin);
+    else if (minutes !== '0') {
       hours = recorder.calculate('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
       if (whole !== '0') hours = recorder.calculate('ask.pay.addHours', whole, 'add', hours);
     }
@@ -69,7 +70,7 @@ export const pay = defineQuestion({
         headlines: [phrase('ask.pay.answer', values)],
         notes: [phrase('ask.pay.note')],
         pictures: [hoursBar(durationMin, rate)],
-        value: { kind: 'money', number: toPay },
+        value: { kind: 'money', number: values.pay },
       },
     };
   },

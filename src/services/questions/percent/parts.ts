@@ -118,7 +118,7 @@ export const percentChange = defineQuestion({
         found: headline,
         headlines: [headline],
         pictures: partPictures(size, values),
-        value: { kind: 'percent', number: result },
+        value: { kind: 'percent', number: size },
       },
     };
   },

@@ -1,5 +1,5 @@
 /** Discounts, tips and tax. The answer is rounded, and the other part comes by subtraction. */
-import { numberField, percentField, RATE_FIELDS } from '@/services/forms';
+import { percentField, priceField, RATE_FIELDS } from '@/services/forms';
 import {
   absRational,
   CENT_PLACES,
@@ -35,9 +35,9 @@ type Mode = 'percentOff' | 'percentOn' | 'addTax' | 'removeTax';
 /** As shown: the amount that was given, the answer, and the gap between them. */
 type Shown = Readonly<Record<'percent' | 'amount' | 'answer' | 'gap', string>>;
 
-const PRICE_FIELD = numberField('field.price', { sharedId: 'price' });
+const PRICE_FIELD = priceField('field.price', { sharedId: 'price' });
 const TAX_FIELDS = {
-  amount: numberField('field.taxed', { sharedId: 'taxed' }),
+  amount: priceField('field.taxed', { sharedId: 'taxed' }),
   rate: RATE_FIELDS.taxPresets,
 };
 
@@ -125,7 +125,7 @@ function changePrice(
       headlines: [phrase(`ask.${mode}.answer`, values)],
       ...breakdown(mode, values),
       pictures: pricePictures(mode, rate, values),
-      value: { kind: 'money', number: answer },
+      value: { kind: 'money', number: values.answer },
     },
   };
 }

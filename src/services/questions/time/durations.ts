@@ -1,12 +1,30 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a duration. */
-import { breakField, durationListField, switchField, timeField } from '@/services/forms';
+import { breakField, durationListField, SPAN_FIELDS } from '@/services/forms';
 import { asDecimal, exactText, rational, StepRecorder } from '@/services/numbers';
-import { DAY, HALF_DAY, HOUR, timeText, totalMinutes } from '@/services/time';
-import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
+import {
+  DAY,
+  END_OF_NIGHT,
+  givenTimeText,
+  HALF_DAY,
+  HOUR,
+  minutesBetween,
+  nextOnDial,
+  timeText,
+  totalMinutes,
+} from '@/services/time';
+import { type KeyTaking, phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
 import { defineQuestion, type Solution } from '../defineQuestion';
-import { atTime, clockOf, jumpPictures, recordJumps, timeJumpsOf, timelineOf } from './timeJumps';
+import {
+  atGivenTime,
+  atTime,
+  clockOf,
+  jumpPictures,
+  recordJumps,
+  timeJumpsOf,
+  timelineOf,
+} from './timeJumps';
 
 const lasting = (minutes: number): PhraseValue => ({ minutes });
 const inMinutes = (number: number): PhraseValue => phrase('time.short.minutes', { number });
@@ -48,32 +66,47 @@ function durationAnswer(
   };
 }
 
+interface Choice {
+  readonly label: Phrase;
+  readonly changes: { start?: string; end?: string; nextDay?: boolean };
+}
+
+/** What else an end before its start may mean, if it did not go past midnight. */
+function otherReadings(start: number, end: number): Choice[] {
+  const choices: Choice[] = [];
+  const offer = (time: PhraseValue, changes: Choice['changes']): number =>
+    choices.push({ label: phrase('time.didYouMean', { time }), changes });
+  if (end === 0)
+    choices.push({ label: phrase('time.endsAtMidnight'), changes: { end: givenTimeText(DAY) } });
+
+  // 9:00 to 5:00 may end in the afternoon, and 23:00 to 12:30 just after midnight.
+  const later = end + HALF_DAY;
+  if (later > start && later < DAY + HOUR)
+    offer(atTime(later), { end: timeText(later), nextDay: later >= DAY });
+
+  // A bare 5:00 is taken for the afternoon, but may start an early shift.
+  const early = start - HALF_DAY;
+  if (early >= HOUR && early <= END_OF_NIGHT) {
+    const until = nextOnDial(early, end);
+    const span = phrase('time.difference.asked', { from: atTime(early), to: atTime(until) });
+    offer(span, { start: timeText(early), end: timeText(until) });
+  }
+  const swapped = { start: timeText(end), end: timeText(start) };
+  return [...choices, { label: phrase('time.swap'), changes: swapped }];
+}
+
 export const difference = defineQuestion({
   mode: 'difference',
   topic: 'time',
-  fields: {
-    start: timeField('field.from'),
-    end: timeField('field.to'),
-    nextDay: switchField('field.nextDay'),
-    breakMin: breakField('field.break'),
-  },
+  fields: { ...SPAN_FIELDS, breakMin: breakField('field.break') },
   solve({ start, end, nextDay, breakMin: rest }) {
-    const span = end - start + (nextDay ? DAY : 0);
+    const span = minutesBetween(start, end, nextDay);
     if (span < 0) {
-      // 9:00 to 5:00 may end in the afternoon, and 23:00 to 12:30 just after midnight.
-      const later = end + HALF_DAY;
-      const otherHalf = {
-        label: phrase('time.didYouMean', { time: atTime(later) }),
-        changes: { end: timeText(later), nextDay: later >= DAY },
-      };
+      const yes = { label: phrase('common.yes'), changes: { nextDay: true } };
       return {
         refusal: phrase('time.midnight'),
         detail: phrase('time.endIsEarlier', { start: atTime(start), end: atTime(end) }),
-        choices: [
-          { label: phrase('common.yes'), changes: { nextDay: true } },
-          ...(later > start && later < DAY + HOUR ? [otherHalf] : []),
-          { label: phrase('time.swap'), changes: { start: timeText(end), end: timeText(start) } },
-        ],
+        choices: [yes, ...otherReadings(start, end)],
       };
     }
     if (rest > span)
@@ -86,8 +119,9 @@ export const difference = defineQuestion({
     const sizes = jumps.map((jump) => jump.minutes);
     recordTotal(recorder, 'rule.addJumps', sizes);
 
-    const times = { from: atTime(start), to: atTime(end) };
-    let asked = phrase(nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked', times);
+    const times = { from: atGivenTime(start), to: atGivenTime(end) };
+    const addsDay = span > minutesBetween(start, end, false);
+    let asked = phrase(addsDay ? 'time.difference.askedNextDay' : 'time.difference.asked', times);
     if (rest > 0) {
       const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
       recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {

@@ -4,7 +4,7 @@ import { DAY, dayPartPhrase, timeText, wrapped } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import { defineQuestion, type Solution } from '../defineQuestion';
-import { atTime, jumpPictures, recordJumps, timeJumpsOf } from './timeJumps';
+import { atGivenTime, atTime, jumpPictures, recordJumps, timeJumpsOf } from './timeJumps';
 
 function whichDay(daysLater: number): Phrase[] {
   const count = Math.abs(daysLater);
@@ -33,7 +33,10 @@ function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack
     daysLater,
     steps: recorder.steps,
     summary: {
-      asked: phrase(`time.${mode}.asked`, { time: atTime(start), length: { minutes: duration } }),
+      asked: phrase(`time.${mode}.asked`, {
+        time: atGivenTime(start),
+        length: { minutes: duration },
+      }),
       found: { list: [atTime(end), ...day], joiner: ',' },
       headlines: [phrase(`time.${mode}.answer`, { time: atTime(end) }), ...day],
       notes: [dayPartPhrase(wrapped(end, DAY))],
@@ -43,16 +46,18 @@ function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack
   };
 }
 
+const TAKES_FIELD = durationField('field.takes', { sharedId: 'takes' });
+
 export const elapsed = defineQuestion({
   mode: 'elapsed',
   topic: 'time',
-  fields: { start: timeField('field.starts'), durationMin: durationField('field.takes', 'takes') },
+  fields: { start: timeField('field.starts'), durationMin: TAKES_FIELD },
   solve: ({ start, durationMin }) => countFrom(start, durationMin, 'elapsed'),
 });
 
 export const countBack = defineQuestion({
   mode: 'countBack',
   topic: 'time',
-  fields: { end: timeField('field.arrive'), durationMin: durationField('field.takes', 'takes') },
+  fields: { end: timeField('field.arrive'), durationMin: TAKES_FIELD },
   solve: ({ end, durationMin }) => countFrom(end, durationMin, 'countBack'),
 });

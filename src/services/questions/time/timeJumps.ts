@@ -1,6 +1,6 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
 import { inTurn, StepRecorder } from '@/services/numbers';
-import { handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time';
+import { givenTimeText, handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
@@ -28,6 +28,8 @@ export function timeJumpsOf(start: number, length: number, direction: 1 | -1): T
 }
 
 export const atTime = (minutes: number): PhraseValue => ({ time: timeText(minutes) });
+
+export const atGivenTime = (minutes: number): PhraseValue => ({ time: givenTimeText(minutes) });
 
 /** One hand only: the hour hand for a span of hours, the minute hand for less. */
 export function clockOf(start: number, length: number, span?: Phrase): Picture {
