@@ -8,7 +8,7 @@ const DOUBLE_TAP_MS = 400;
 const SAME_SPOT_POINTS = 24;
 
 /** One for the whole app, as the two halves may land in different screens or windows. */
-let lastTap: (Tap & { readonly repeatable: boolean }) | null = null;
+let lastTap: (Tap & { readonly repeatable: boolean; readonly heardAt: number }) | null = null;
 
 const isDoubleTap = (first: Tap, second: Tap): boolean =>
   second.time - first.time < DOUBLE_TAP_MS &&
@@ -22,8 +22,14 @@ function recordTap(tap: Tap | null, repeatable: boolean, drawnAfter: Tap | null)
     !first ||
     !isDoubleTap(first, tap) ||
     (repeatable && first.repeatable && drawnAfter !== first);
-  lastTap = tap && { ...tap, repeatable: repeatable && counts };
+  lastTap = tap && { ...tap, repeatable: repeatable && counts, heardAt: performance.now() };
   return counts;
+}
+
+/** For a tap from the gesture library, which has no time of its own. */
+export function gestureTapCounts(x: number, y: number): boolean {
+  const time = lastTap ? lastTap.time + performance.now() - lastTap.heardAt : 0;
+  return recordTap(y ? { x, y, time } : null, false, null);
 }
 
 /** Gives a check to make once for each press: false means that the press is to be ignored. */

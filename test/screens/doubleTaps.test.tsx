@@ -1,5 +1,6 @@
 /** With the events of a phone. e2e/doubleTaps.spec.ts has real touches. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { open, settle, shown, tapKeys } from '../support/app';
 
@@ -34,6 +35,19 @@ test('keys count every tap, also on either side of their shared edge', async () 
   await touch('key-5');
   await touch('key-6', { pageX: 304 });
   expect(shown('sum-line')).toBe('556');
+});
+
+test('opening the time picker by a double tap turns no wheel', async () => {
+  await open();
+  await touch('tab-time', LATER);
+  const nativeEvent = { pageX: 150, pageY: 300, timestamp };
+  fireEvent.press(screen.getByLabelText('Pick the time: From'), { nativeEvent });
+  const row = { y: 140, absoluteX: 150, absoluteY: 300 };
+  for (const time of ['12:00', '13:00']) {
+    act(() => fireGestureHandler(getByGestureTestId('Hours-tap'), [row]));
+    expect(shown('picked-time')).toBe(time);
+    await act(() => jest.advanceTimersByTimeAsync(450));
+  }
 });
 
 test.each([
