@@ -18,7 +18,8 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { playHaptic } from '@/services/device';
-import { DAY, dayPartPhrase, HOUR, timeText, wrapped } from '@/services/time';
+import { DAY, dayPartPhrase, dialText, HOUR, timeText, wrapped } from '@/services/time';
+import { LANGUAGES } from '@/services/words';
 import { FONT_SIZES, SPACE } from '@/theme';
 
 import { DraggableClock } from './DraggableClock';
@@ -34,14 +35,16 @@ const SMALLEST_CLOCK = 160;
 const LARGEST_CLOCK = 260;
 
 function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElement {
-  const { toFigures } = useTranslator();
+  const { toFigures, language, uses24Hours } = useTranslator();
   const minutes = useStore(pickedTime);
   const time = toFigures({ time: timeText(minutes) });
+  // A part of the day is left to the caption: here it would wrap, and move the clock in mid-drag.
+  const short = uses24Hours || LANGUAGES[language].saysAmPm ? time : dialText(minutes);
   return (
     <View style={flexStyles.fill}>
       <LiveRegion words={time}>
         <AppText testID="picked-time" points={FONT_SIZES.big} bold colour="accent">
-          {time}
+          {short}
         </AppText>
       </LiveRegion>
       <Caption>{toFigures(dayPartPhrase(minutes))}</Caption>

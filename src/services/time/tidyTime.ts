@@ -26,4 +26,4 @@ export const tidyTime = (typed: string): string =>
   tidyTyping(typed.replace(/[$€£¥₹]/g, '¤'))
     .normalize()
     .toLowerCase()
-    .replace(/[a-zöü]+/g, inFigures);
+    .replace(/[a-zöü\d]+/g, inFigures);

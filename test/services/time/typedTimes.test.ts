@@ -29,6 +29,7 @@ test.each([
   ['9:5', 'Type a time like'],
   ['9 to 5', 'Type a time like'],
   ['half 4', 'Type a time like'],
+  ['9two9', 'Type a time like'],
   ['$9.45', 'Type a time like'],
 ])('the time %j is refused', (text, message) => {
   expect(written(parseTypedTime(text).refusal)).toContain(message);
