@@ -38,6 +38,37 @@ test('a tap in a number puts the cursor there', async ({ page }) => {
   await expect(page.getByTestId('sum-line')).toHaveText('2 750+4');
 });
 
+test('a price is mended by touch, and the sum survives a reload and a second tab', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, STAY);
+  await tapKeys(page, '3.94+12.99');
+  const sum = page.getByTestId('sum-line');
+  const four = await sum.getByText('4').boundingBox();
+  await page.touchscreen.tap(four.x + four.width - 1, four.y + four.height / 2);
+  await page.getByRole('button', { name: 'Move the cursor right' }).tap();
+  await page.getByTestId('key-delete').tap();
+  await tapKeys(page, '*');
+  await expect.poll(async () => (await savedValue(page, 'draft')).text).toBe('3.94*12.99');
+  await page.reload();
+  await expect(sum).toHaveText('3.94×12.99');
+  const other = await context.newPage();
+  await openApp(other, STAY);
+  await tapKeys(other, '7');
+  await expect.poll(async () => (await savedValue(page, 'draft')).text).toBe('3.94*712.99');
+  await expect(sum).toHaveText('3.94×12.99');
+});
+
+test('a tap after a sum that has wrapped puts the cursor at its end', async ({ page }) => {
+  await openApp(page, { draft: { text: '13.49+12.99+14.25+11.75+2', cursor: 2 } });
+  const sum = page.getByTestId('sum-line');
+  const { width, height } = await sum.boundingBox();
+  await sum.tap({ position: { x: width - 15, y: height - 12 } });
+  await tapKeys(page, '7');
+  await expect(sum).toHaveText(/\+27$/);
+});
+
 test('a sum is pasted, and its answer copied', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp(page, STAY);

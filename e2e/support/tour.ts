@@ -11,6 +11,7 @@ export async function browserTour(page, settings, pause, address) {
     tap: (name) => named(name).first().click(),
     tapLast: (name) => named(name).last().click(),
     tapId: (id) => withId(id).click(),
+    tapStartOfSum: () => withId('sum-line').click({ position: { x: 4, y: 16 } }),
     type: (sum) => page.keyboard.type(sum),
     fill: (at, text) => page.locator('input:visible').nth(at).fill(text),
     waitForId: (id) => withId(id).waitFor(),

@@ -43,8 +43,8 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
     function change(edit: (calculator: CalculatorState) => CalculatorState): CalculatorState {
       updateCalculator(edit);
       const { calculator } = store.getState();
-      const refusal = calculator.message?.refusal;
-      if (refusal) speech.announceAndSpeak([refusal]);
+      const { refusal, detail } = calculator.message ?? {};
+      if (refusal) speech.announceAndSpeak(detail ? [refusal, detail] : [refusal]);
       return calculator;
     }
 
@@ -57,11 +57,12 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       const state = store.getState();
       const { vibration, simpleKeypad, afterEquals } = state.settings;
       if (vibration) playHaptic();
-      const { draft, answer, message } = change((calculator) =>
+      const { draft, answer, message, note } = change((calculator) =>
         applyKey(calculator, key, simpleKeypad)
       );
       if (key !== 'equals' || !answer) {
-        if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
+        if (note && note !== state.calculator.note) speech.announceAndSpeak([note]);
+        else if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
         return;
       }
       const question = questionOf(draft);

@@ -4,6 +4,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/storage';
 
+import { keepDraft } from './keepDraft';
 import { createHistorySlice, type HistorySlice } from './slices/history';
 import { createInputSlice, type InputSlice } from './slices/input';
 import { createPreferencesSlice, type PreferencesSlice } from './slices/preferences';
@@ -19,14 +20,17 @@ export type SumlightState = SavedDataSlice &
   InputSlice;
 export type SumlightStore = StoreApi<SumlightState>;
 
-export const createSumlightStore = (storage: KeyValueStorage): SumlightStore =>
-  createStore<SumlightState>()((...tools) => ({
+export function createSumlightStore(storage: KeyValueStorage): SumlightStore {
+  const store = createStore<SumlightState>()((...tools) => ({
     ...createSavedDataSlice(storage)(...tools),
     ...createShellSlice(...tools),
     ...createPreferencesSlice(...tools),
     ...createHistorySlice(...tools),
     ...createInputSlice(...tools),
   }));
+  keepDraft(store);
+  return store;
+}
 
 export const StoreContext = createContext<SumlightStore>(null as never);
 

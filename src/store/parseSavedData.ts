@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import { deviceLanguage } from '@/services/device';
 import { checkField, RATE_FIELDS } from '@/services/forms';
 import { explain, questionSchema } from '@/services/questions';
+import { isTypable } from '@/services/typing';
 import { LANGUAGES } from '@/services/words';
 import { ANSWER_KINDS } from '@/types/outcome';
 import {
@@ -82,6 +83,10 @@ const historyEntrySchema = z.object({
   steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
 });
 
+const draftSchema = z
+  .object({ text: z.string(), cursor: z.int().check(z.gte(0)), carried: z.optional(z.string()) })
+  .check(z.refine(isTypable));
+
 const isRecord = (data: unknown): data is UnrecognisedPart =>
   typeof data === 'object' && data !== null && !Array.isArray(data);
 
@@ -128,6 +133,7 @@ const PARSERS: { readonly [Key in SavedKey]: Parser<SavedData[Key]> } = {
   taxPresets: goodEntries(taxPresetSchema, DEFAULT_LISTS.taxPresets),
   percentPresets: goodEntries(percentPresetSchema, DEFAULT_LISTS.percentPresets),
   history: goodEntries(historyEntrySchema, [], keepsItsAnswer),
+  draft: (data) => draftSchema.safeParse(data).data ?? null,
 };
 
 export const SAVED_KEYS = Object.keys(PARSERS) as SavedKey[];

@@ -1,5 +1,6 @@
 /** Everything that is kept on the device, by storage key. */
 import type { Question } from '@/services/questions';
+import type { Draft } from '@/services/typing';
 import type { Explained } from '@/types/outcome';
 import type { KeyLabel, PercentPreset, Settings, TaxPreset } from '@/types/settings';
 
@@ -21,12 +22,14 @@ export interface SavedData {
   readonly taxPresets: readonly TaxPreset[];
   readonly percentPresets: readonly PercentPreset[];
   readonly history: readonly HistoryEntry[];
+  /** The unfinished sum as last saved, perhaps by another browser tab. */
+  readonly draft: Omit<Draft, 'otherSide'> | null;
 }
 
 export type SavedKey = keyof SavedData;
 
 /** What a fresh install starts with, and resetting the settings brings back. */
-export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history'> = {
+export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history' | 'draft'> = {
   keyLabels: [],
   taxPresets: ['10', '15', '20'].map((ratePercent, at) => ({
     id: at + 1,

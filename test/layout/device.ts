@@ -1,6 +1,6 @@
 /** The native side of layout: it answers measurements, sends layout events and scrolls. */
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions, ScrollView, View } from 'react-native';
+import { Dimensions, ScrollView, Text, View } from 'react-native';
 
 import { allIn, windowsOf } from './boxes';
 import { layOut } from './yoga';
@@ -48,6 +48,11 @@ for (const [name, side] of Object.entries({ offsetWidth: 'width', offsetHeight: 
 View.prototype.measureLayout = function (relativeTo, onMeasured) {
   const [{ x, y, width, height }, origin] = boxesFor(this, relativeTo);
   onMeasured(x - origin.x, y - origin.y, width, height);
+};
+
+View.prototype.measure = Text.prototype.measure = function (onMeasured) {
+  const [{ left, top, width, height, x, y }] = boxesFor(this);
+  onMeasured(left, top, width, height, x, y);
 };
 
 Object.assign(ScrollView.prototype, {

@@ -27,7 +27,16 @@ async function press(...targets) {
   await settle();
 }
 
+export const touchSumAt = (pageX, pageY) =>
+  act(async () =>
+    fireEvent(screen.getByTestId('sum-line'), 'responderRelease', {
+      nativeEvent: { pageX, pageY },
+      preventDefault() {},
+    })
+  );
+
 export const user = {
+  tapStartOfSum: () => touchSumAt(0, 0),
   tap: (name) => press(named(name)[0]),
   tapLast: (name) => press(named(name).at(-1)),
   tapId: (id) => press(withId(id)),

@@ -9,7 +9,7 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 
 /** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
 export const ALWAYS_IN_VIEW =
-  /^(sum-line|sum-words|result-line|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|tab-\w+)$/;
+  /^(sum-line|sum-words|result-line|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|tab-\w+)$/;
 
 /** Starts on the welcome page of a device with no voice, and pauses at each screen. */
 export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, language, pause) {
@@ -49,6 +49,18 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await show('message', '2(3)=');
   await show('two-mends', '2+3)=');
   await show('long-message', '0*?=5=');
+  await show('rewrite', '24/?=6=');
+  await show('replaced-sign', '3+*2=');
+  await type('?+5');
+  await pause('calculator-other-side');
+  await show('mending', '3-12.99');
+  await user.tapStartOfSum();
+  await pause('calculator-cursor');
+  await tap(words.calculator.cursorRight);
+  await tap(words.calculator.cursorRight);
+  await tapId('key-delete');
+  await tapId('key-equals');
+  await pause('calculator-gap');
   await show('typing', '52-27');
   await tap(words.calculator.read);
   await waitForId('snackbar');
@@ -70,6 +82,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
   await work('long-numbers', '123456789012345*987654');
   await work('solve', '3+?=5');
+  await work('same-size-pieces', '1|2=?|4');
   await work('solve-blocks', '2.5*(?-14)=60');
   await show('answer', '1250+39*3=');
   await tapId('answer-line');

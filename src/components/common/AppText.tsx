@@ -1,5 +1,5 @@
 /** The one text component: it applies the chosen font, size and colours. */
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
@@ -17,6 +17,7 @@ export interface AppTextProps extends TextProps {
   /** A lower line, for a label on a key. */
   readonly tight?: boolean;
   readonly colour?: ColourRole;
+  readonly ref?: Ref<Text>;
 }
 
 /** Large text stops growing once a word takes this much of a line: icons may need the rest. */
@@ -27,9 +28,6 @@ const GAP_WIDTHS: Readonly<Record<string, number>> = { [DIGIT_GAP]: 0.24, [NO_BR
 
 /** In a browser, a smaller span with the full line height would lift its line off the baseline. */
 const GAP_STYLE = Platform.select({ web: { lineHeight: 1 } });
-
-/** Text that can be pressed is otherwise a link to screen readers. Here it only places a cursor. */
-const NOT_A_LINK: TextProps = { role: 'none', accessible: false, suppressHighlighting: true };
 
 function withGaps(text: string, points: number, noBreakWidth: number): ReactNode {
   const parts = text.split(noBreakWidth > GAP_WIDTHS[NO_BREAK] ? /([\u202f\u00a0])/ : /(\u202f)/);
@@ -66,7 +64,6 @@ export function AppText({
       accessibilityLanguage={useTranslator().language}
       allowFontScaling={false}
       style={[theme.textStyleFor(shown, bold, colour, tight), style]}
-      {...(rest.onPress && NOT_A_LINK)}
       {...rest}
     >
       {text ? withGaps(text, shown, theme.fontSpec.noBreak) : children}

@@ -16,6 +16,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 
+import { CursorButtons } from './CursorButtons';
 import { Greeting } from './Greeting';
 import { displayLayouts } from './layouts';
 import { ResultLine } from './ResultLine';
@@ -32,12 +33,15 @@ function useShortenings(length: number): number {
 }
 
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
-  const { draft, answer, message } = useStoreSelector((state) => state.calculator);
+  const { draft, answer, message, note } = useStoreSelector((state) => state.calculator);
   const notice = useStoreSelector((state) => state.notice);
   const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : 'typing';
+  const cursorInside = !answer && draft.cursor < draft.text.length;
   const [layout, fit] = useFirstThatFits(
-    displayLayouts(message ? 'message' : answer ? 'answer' : typing, notice !== null),
+    displayLayouts(message ? 'message' : answer ? 'answer' : typing, notice !== null, cursorInside),
     typing,
+    cursorInside,
+    note,
     message ?? answer ?? draft.text === '',
     useShortenings(draft.text.length),
     notice,
@@ -50,11 +54,14 @@ export function Display({ actions }: { readonly actions: CalculatorActions }): R
       <Pane padding={SPACE.tight} style={[styles.pane, !layout.greeting && styles.topmost]}>
         <Card style={styles.card}>
           <TextScaleLimit most={layout.textScale}>
-            <ScrollArea cued fit={fit} contentStyle={styles.content}>
+            <ScrollArea cued fit={fit} contentStyle={[styles.inset, styles.content]}>
               <TypedSum actions={actions} layout={layout} />
               <View style={flexStyles.fill} />
               <ResultLine actions={actions} layout={layout} />
             </ScrollArea>
+            <View style={styles.inset}>
+              {layout.cursorButtons && <CursorButtons actions={actions} />}
+            </View>
           </TextScaleLimit>
         </Card>
       </Pane>
@@ -66,5 +73,6 @@ const styles = StyleSheet.create({
   pane: { flex: 1, minHeight: 60 },
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   topmost: { marginTop: SPACE.hair },
-  content: { paddingHorizontal: SPACE.base - 2, paddingVertical: SPACE.hair },
+  inset: { paddingHorizontal: SPACE.base - 2 },
+  content: { paddingVertical: SPACE.hair },
 });

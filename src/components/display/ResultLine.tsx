@@ -1,12 +1,14 @@
 /** Under the sum: its answer, or a message with its mends, or a way to paste. */
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
-import { flexStyles, InWords, useScrollIntoView } from '@/components/common';
+import { flexStyles, InlineMessage, InWords, useScrollIntoView } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
-import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { MendButton, RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { shownAnswer, shownSum } from '@/services/questions';
+import { otherSideOffer } from '@/services/typing';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
@@ -23,6 +25,8 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
   const { palette } = useAppTheme();
   const answer = useStoreSelector(({ calculator }) => calculator.answer);
   const message = useStoreSelector(({ calculator }) => calculator.message);
+  const note = useStoreSelector(({ calculator }) => calculator.note);
+  const offer = useStoreSelector(useShallow(({ calculator }) => otherSideOffer(calculator.draft)));
   const places = useStoreSelector(fixedPlaces);
   const answered = useScrollIntoView(answer && layout);
 
@@ -32,17 +36,24 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       <RefusalMessage
         testID="result-line"
         error={{ refusal: message.refusal, mends }}
+        reason={layout.reasons ? message.detail : undefined}
         dense={layout.denseMessage}
         onMend={actions.mend}
       />
     );
   }
+  const noted = note && layout.reasons && <InlineMessage dense message={note} />;
   if (!answer) {
     return (
-      <View style={styles.paste}>
-        <View testID="result-line" />
-        {layout.buttonWords && <PasteButton onPress={actions.pasteFromClipboard} />}
-      </View>
+      <>
+        <View testID="result-line" style={flexStyles.closeStack}>
+          {noted}
+          {offer && <MendButton shown={shownSum(offer)} onPress={() => actions.mend(offer)} />}
+        </View>
+        {layout.buttonWords && (
+          <PasteButton onPress={actions.pasteFromClipboard} style={styles.paste} />
+        )}
+      </>
     );
   }
   const shown = shownAnswer(answer, places);
@@ -52,6 +63,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       testID="result-line"
       style={[styles.answered, { borderColor: palette.hairline }]}
     >
+      {noted}
       <View style={styles.line}>
         <AnswerLine
           answer={answer}
@@ -71,7 +83,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
 });
 
 const styles = StyleSheet.create({
-  paste: { alignItems: 'flex-end' },
+  paste: { alignSelf: 'flex-end' },
   answered: { borderTopWidth: 1, paddingTop: SPACE.hair },
   line: { ...flexStyles.gaplessRow, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

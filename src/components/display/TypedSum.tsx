@@ -1,6 +1,6 @@
 /** The sum that is being typed, in figures and in words. */
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup, AppText, IconButton } from '@/components/common';
@@ -21,6 +21,7 @@ import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
 import { SumWords } from './SumWords';
+import { useCursorPlacing } from './useCursorPlacing';
 
 /** No sum longer than this fits one line, so it is not measured. */
 const LONGEST_LINE = 40;
@@ -37,7 +38,7 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
   const { draft, answer, message } = useStoreSelector((state) => state.calculator);
   const pasteBeside = !layout.buttonWords && !answer;
   const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * (pasteBeside ? 2 : 1);
-  const place = useCallback((offset: number) => actions.moveCursor(() => offset), [actions]);
+  const { targets, leadingAt, touchProps } = useCursorPlacing(actions);
   const sumLine = useRef<View>(null);
   useHardwareKeys(actions, sumLine);
 
@@ -63,8 +64,8 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
             actions.moveCursor((cursor) => cursor + (nativeEvent.actionName === 'left' ? -1 : 1))
           }
           style={styles.sum}
+          {...touchProps}
         >
-          <AppText onPress={() => place(Infinity)} style={StyleSheet.absoluteFill} />
           {shown ? (
             <WrappedNotation
               wrapAt={availableWidth}
@@ -72,7 +73,8 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
               points={points}
               mark={message?.refusal.textRange}
               cursor={answer ? undefined : draft.cursor}
-              onPlace={place}
+              cursorLeads={draft.cursor === leadingAt}
+              targets={targets}
             />
           ) : (
             <Caret points={points} />
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     marginLeft: -SPACE.tight,
     paddingLeft: SPACE.tight,
     borderRadius: RADII.key,
+    userSelect: 'none',
   },
   read: { marginRight: -SPACE.tight },
 });

@@ -12,6 +12,9 @@ const ROOMY = {
   notice: false,
   textScale: LARGEST_TEXT_SCALE as number,
   denseMessage: false,
+  /** A message's second sentence, or the note about a key. Either is spoken even if it is not shown. */
+  reasons: true,
+  cursorButtons: false,
 };
 
 export type DisplayLayout = Readonly<typeof ROOMY>;
@@ -50,23 +53,33 @@ const DISPLAY_LAYOUTS = {
     { greeting: false, buttonWords: true },
     { scrollerWords: false },
     { buttonWords: false },
-    { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title }
+    { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title },
+    { reasons: false }
   ),
   message: givingUp(
     { largestSum: FONT_SIZES.big, sumWords: false },
     { largestSum: FONT_SIZES.title, greeting: false },
     { denseMessage: true, textScale: 1.5 },
     { textScale: 1.25 },
-    { textScale: 1, largestSum: FONT_SIZES.lead }
+    { textScale: 1, largestSum: FONT_SIZES.lead },
+    { reasons: false }
   ),
 };
 
-/** A notice takes the greeting's place. If nothing fits under it, it waits until there is room. */
+/**
+ * A notice takes the greeting's place. If nothing fits under it, it waits until there is room.
+ * The cursor's buttons give way only to a message, which the next key puts away.
+ */
 export function displayLayouts(
   showing: keyof typeof DISPLAY_LAYOUTS,
-  notice: boolean
+  notice: boolean,
+  cursorButtons: boolean
 ): DisplayLayout[] {
-  const layouts = DISPLAY_LAYOUTS[showing];
-  if (!notice) return layouts;
-  return [...layouts.map((layout) => ({ ...layout, notice, greeting: false })), ...layouts];
+  const plain = DISPLAY_LAYOUTS[showing];
+  const layouts = cursorButtons ? plain.map((layout) => ({ ...layout, cursorButtons })) : plain;
+  const whole = layouts.filter(({ reasons }) => reasons);
+  return [
+    ...(notice ? whole.map((layout) => ({ ...layout, notice, greeting: false })) : []),
+    ...(cursorButtons && showing === 'message' ? [...whole, ...plain] : layouts),
+  ];
 }

@@ -1,10 +1,12 @@
 /** A run of characters in a sum. While the sum is being edited it can be tapped and hold the cursor. */
-import type { ReactElement } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, useScrollIntoView } from '@/components/common';
+import { AppText, flexStyles, useScrollIntoView } from '@/components/common';
 import { DIGIT_GAP, grouped, useTranslator } from '@/i18n';
 import { type ColourRole, useAppTheme } from '@/theme';
+
+import type { CursorTargets } from './cursorTargets';
 
 export interface NotationStyle {
   readonly points: number;
@@ -14,8 +16,14 @@ export interface NotationStyle {
   readonly found?: boolean;
   /** The cursor's offset in the sum, if it falls in what is drawn here. */
   readonly cursor?: number;
-  readonly onPlace?: (offset: number) => void;
+  /** Given while the sum can be edited. */
+  readonly targets?: CursorTargets;
+  /** The room on a line, for a term that needs more than that. */
+  readonly breakAt?: number;
 }
+
+/** Up to three characters that stay on one line, with any gap that goes before them. */
+const DIGIT_GROUP = new RegExp(`${DIGIT_GAP}?[^${DIGIT_GAP}]{1,3}`, 'g');
 
 export function Caret({ points }: { readonly points: number }): ReactElement {
   const colours = useAppTheme().boxColours('accent');
@@ -33,53 +41,61 @@ interface Props extends NotationStyle {
 }
 
 export function Figures({ text, start, padding = 0, ...style }: Props): ReactElement {
-  const { points, colour, light, cursor = -1, onPlace } = style;
+  const { points, colour, light, cursor, targets, breakAt = Infinity } = style;
   const { marks } = useTranslator();
   const theme = useAppTheme();
-  // One piece for each character, with any gap that goes before it.
-  const pieces = (grouped(text).match(new RegExp(`${DIGIT_GAP}?.`, 'g')) ?? []).map(
-    (piece) => marks[piece] ?? piece
-  );
+  const shown = grouped(text).replace(/\D/g, (character) => marks[character] ?? character);
+  const font = {
+    points,
+    colour,
+    bold: !light,
+    style: padding ? { paddingHorizontal: padding } : styles.run,
+  };
+  const caretAt = (offset: number): ReactNode => cursor === offset && <Caret points={points} />;
 
-  function run(from: number, to: number): ReactElement | null {
-    if (from === to) return null;
-    const shown = pieces.slice(from, to).join('');
-    function place({ nativeEvent }: GestureResponderEvent): void {
-      // A browser's click has offsetX where a phone's touch has locationX.
-      const x = nativeEvent.locationX ?? (nativeEvent as unknown as MouseEvent).offsetX;
-      const width = theme.estimateTextWidth(shown, points);
-      const share = Math.max(0, Math.min(1, (x - padding) / width));
-      onPlace?.(start + from + Math.round(share * (to - from)));
-    }
+  if (text === '') {
+    // An empty box stands where something has still to be typed.
+    const box = { width: points * 0.7, height: points, borderColor: theme.palette.edge };
     return (
-      <AppText
-        points={points}
-        colour={colour}
-        bold={!light}
-        onPress={onPlace && place}
-        style={padding ? { paddingHorizontal: padding } : styles.run}
-      >
-        {shown}
-      </AppText>
+      <>
+        {caretAt(start)}
+        <View ref={targets?.refFor({ start, end: start })} style={[styles.blank, box]} />
+      </>
     );
   }
+  if (!targets) return <AppText {...font}>{shown}</AppText>;
 
-  const split = cursor - start;
-  // An empty box stands where something has still to be typed.
-  const box = { width: points * 0.7, height: points, borderColor: theme.palette.edge };
-  const blank = text === '' && <View style={[styles.blank, box]} />;
-  if (split < 0 || split > text.length) return blank || <>{run(0, text.length)}</>;
+  // Phones do not say where a character lies in a text, so each is a text of its own.
+  const groups = shown.match(DIGIT_GROUP) ?? [];
+  const drawn = groups.map((group, index) => {
+    const from = start + groups.slice(0, index).join('').split(DIGIT_GAP).join('').length;
+    return (
+      <View key={index} style={flexStyles.gaplessRow}>
+        {index === 0 && caretAt(start)}
+        {group[0] === DIGIT_GAP && <AppText {...font}>{DIGIT_GAP}</AppText>}
+        {[...group.replace(DIGIT_GAP, '')].map((character, at) => (
+          <Fragment key={at}>
+            <AppText ref={targets.refFor({ start: from + at, end: from + at + 1 })} {...font}>
+              {character}
+            </AppText>
+            {caretAt(from + at + 1)}
+          </Fragment>
+        ))}
+      </View>
+    );
+  });
+  if (drawn.length === 1) return drawn[0];
+  const breaks = theme.estimateTextWidth(shown, points) > breakAt;
   return (
-    <>
-      {run(0, split)}
-      <Caret points={points} />
-      {blank || run(split, text.length)}
-    </>
+    <View style={[flexStyles.gaplessRow, breaks && [styles.broken, { width: breakAt }]]}>
+      {drawn}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   run: { maxWidth: '100%' },
+  broken: { flexWrap: 'wrap' },
   caret: { width: 3, marginLeft: 1, borderRadius: 2 },
   blank: { margin: 3, borderWidth: 1.5, borderRadius: 3 },
 });

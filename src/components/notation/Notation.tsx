@@ -6,7 +6,7 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
-import type { NotationStyle } from './Figures';
+import { Caret, type NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf } from './glyphs';
 import { rowWidth } from './measure';
 import { Term } from './Term';
@@ -41,25 +41,39 @@ interface Props extends NotationStyle {
   readonly mark?: TextRange;
   readonly markAs?: Marking;
   readonly centred?: boolean;
+  /** Where a line breaks at the cursor, it is drawn at the start of the second line. */
+  readonly cursorLeads?: boolean;
   /** Given this, it fills its parent and wraps, and a term that is wider breaks inside. */
   readonly wrapAt?: number;
 }
 
-function cursorHolder(glyphs: readonly Glyph[], cursor: number): Glyph | undefined {
+function cursorHolder(
+  glyphs: readonly Glyph[],
+  cursor: number,
+  leading?: boolean
+): Glyph | undefined {
   const typed = glyphs.filter(({ kind }) => kind !== 'added');
-  return (
-    typed.find(({ start, end }) => start < cursor && cursor <= end) ??
-    typed.find(({ start }) => start === cursor)
-  );
+  const before = typed.find(({ start, end }) => start < cursor && cursor <= end);
+  const after = typed.find(({ start, text }) => start === cursor && text !== '^');
+  return leading ? (after ?? before) : (before ?? after);
 }
 
 export function Notation(props: Props): ReactElement {
-  const { glyphs, mark, markAs = 'working', centred, wrapAt, cursor, ...style } = props;
+  const {
+    glyphs,
+    mark,
+    markAs = 'working',
+    centred,
+    wrapAt,
+    cursor,
+    cursorLeads,
+    ...style
+  } = props;
   const theme = useAppTheme();
   const wraps = wrapAt !== undefined;
   const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
     wraps && rowWidth(part, style.points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
-  const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor);
+  const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor, cursorLeads);
   const parts = splitAround(glyphs, mark);
   const [before, marked, after] = parts.map((part) =>
     termsOf(part).map((term, at) => {
@@ -69,7 +83,11 @@ export function Notation(props: Props): ReactElement {
           key={at}
           glyphs={term}
           holder={holder}
-          overlong={isOverlong(term, part === parts[1])}
+          breakAt={
+            wraps && isOverlong(term, part === parts[1])
+              ? wrapAt - MARK_WIDTH - SPACE.tight
+              : undefined
+          }
           cursor={holder < 0 ? undefined : cursor}
           {...style}
         />
@@ -78,6 +96,7 @@ export function Notation(props: Props): ReactElement {
   );
   return (
     <View style={[styles.line, wraps && styles.wrapped, centred && styles.centred]}>
+      {cursor === 0 && !holding && <Caret points={style.points} />}
       {before}
       {marked.length > 0 && (
         <Marked as={markAs} overlong={isOverlong(parts[1], true)}>

@@ -1,21 +1,59 @@
 /** One unbreakable run of a sum, with stacked fractions, raised exponents and the boxed "?". */
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { GAP } from '@/services/numbers';
 import { RADII, useAppTheme } from '@/theme';
+import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import { type Glyph, isStacked } from './glyphs';
-import { fractionPoints, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
+import { cursorRange, type Glyph, isStacked } from './glyphs';
+import { fractionPoints, GAP_WIDTH, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
 
 interface GlyphProps extends NotationStyle {
   readonly glyph: Glyph;
 }
 
+const UNEDITABLE = { cursor: undefined, targets: undefined };
+
+interface UnitProps extends NotationStyle, TextRange, PropsWithChildren {
+  readonly box: StyleProp<ViewStyle>;
+}
+
+/** Something that the cursor stands beside, never inside. */
+function Unit({ start, end, box, children, points, cursor, targets }: UnitProps): ReactElement {
+  return (
+    <>
+      {cursor === start && <Caret points={points} />}
+      <View ref={targets?.refFor({ start, end })} style={box}>
+        {children}
+      </View>
+      {cursor === end && <Caret points={points} />}
+    </>
+  );
+}
+
+interface PartProps extends NotationStyle {
+  readonly text: string;
+  readonly start: number;
+}
+
+/** Figures, or the boxed "?" that stands for them. */
+function Part(part: PartProps): ReactElement {
+  const { palette } = useAppTheme();
+  if (part.text !== '?' || part.found) return <Figures {...part} />;
+  const box = { minWidth: part.points * UNKNOWN_WIDTH, borderColor: palette.accent };
+  return (
+    <Unit {...part} end={part.start + 1} box={[styles.unknown, box]}>
+      <Figures {...part} {...UNEDITABLE} colour="accent" light={false} />
+    </Unit>
+  );
+}
+
 function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps): ReactElement {
   const { palette } = useAppTheme();
   const fraction = numeral?.fraction;
-  if (!fraction) return <Figures text={text} start={start} {...style} />;
+  if (!fraction) return <Part text={text} start={start} {...style} />;
   const { whole, numerator, denominator } = fraction;
   const small = { ...style, points: fractionPoints(style.points) };
   const percentStart = start + numeral.figures.length;
@@ -25,14 +63,17 @@ function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps):
   const cursor = style.cursor === percentStart ? undefined : style.cursor;
   return (
     <>
-      {whole !== '' && <Figures text={whole} start={start} {...style} />}
-      <View style={styles.stack}>
+      {whole !== '' && <Part text={whole} start={start} {...style} />}
+      <View
+        ref={style.targets?.refFor({ start: topStart, end: percentStart, group: true })}
+        style={[styles.stack, text.includes('?') && styles.spaced]}
+      >
         <View style={styles.term}>
-          <Figures text={numerator} start={topStart} {...small} />
+          <Part text={numerator} start={topStart} {...small} />
         </View>
         <View style={[styles.bar, { backgroundColor: palette[style.colour ?? 'ink'] }]} />
         <View style={styles.term}>
-          <Figures text={denominator} start={bottomStart} {...small} />
+          <Part text={denominator} start={bottomStart} {...small} />
         </View>
       </View>
       {numeral.percent && <Figures text="%" start={percentStart} {...style} cursor={cursor} />}
@@ -41,33 +82,30 @@ function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps):
 }
 
 function DrawnGlyph({ glyph, ...style }: GlyphProps): ReactElement {
-  const { palette } = useAppTheme();
+  const { boxColours } = useAppTheme();
   const { text, kind, start, end } = glyph;
-  const { points, cursor, onPlace } = style;
+  const { points } = style;
   const run = { ...style, text, start };
   if (text === '^') return <Figures text="" start={end} {...style} />;
-  if (kind === 'added')
-    return <Figures {...run} onPlace={undefined} padding={text === '~' ? 3 : 0} />;
+  if (text === GAP) {
+    const size = { width: points * GAP_WIDTH, marginHorizontal: points * OPERATOR_GAP };
+    return <Unit {...run} end={end} box={[styles.gap, size, boxColours('accentSoft', 'accent')]} />;
+  }
+  if (kind === 'added') {
+    return (
+      <Unit {...style} {...cursorRange(glyph)} box={styles.term}>
+        <Figures {...run} {...UNEDITABLE} padding={text === '~' ? 3 : 0} />
+      </Unit>
+    );
+  }
   if (kind === 'operator') return <Figures {...run} padding={points * OPERATOR_GAP} />;
-  if ((text !== '?' || style.found) && text.length === end - start)
+  if (text.length === end - start || !style.targets)
     return <NumberGlyph glyph={glyph} {...style} />;
-
-  // The cursor stands beside a "?" or a rounded number, never inside.
-  const beside = onPlace && ((offset: number): void => onPlace(offset === start ? start : end));
-  const inner = { ...style, cursor: undefined, onPlace: beside };
-  const box = { minWidth: points * UNKNOWN_WIDTH, borderColor: palette.accent };
+  // A rounded number's digits are not those of the sum.
   return (
-    <>
-      {cursor === start && <Caret points={points} />}
-      {text === '?' ? (
-        <View style={[styles.unknown, box]}>
-          <Figures text="?" start={start} {...inner} colour="accent" light={false} />
-        </View>
-      ) : (
-        <NumberGlyph glyph={glyph} {...inner} />
-      )}
-      {cursor === end && <Caret points={points} />}
-    </>
+    <Unit {...run} end={end} box={styles.term}>
+      <NumberGlyph glyph={glyph} {...style} {...UNEDITABLE} />
+    </Unit>
   );
 }
 
@@ -75,13 +113,11 @@ interface Props extends NotationStyle {
   readonly glyphs: readonly Glyph[];
   /** The index of the glyph that holds the cursor, or −1. */
   readonly holder: number;
-  /** It is longer than a line, so it takes whole lines and breaks where it must. */
-  readonly overlong: boolean;
 }
 
-function TermOf({ glyphs, holder, overlong, ...style }: Props): ReactElement {
+function TermOf({ glyphs, holder, ...style }: Props): ReactElement {
   return (
-    <View style={[styles.term, overlong && styles.overlong]}>
+    <View style={[styles.term, style.breakAt !== undefined && styles.overlong]}>
       {glyphs.map((glyph, at) => {
         const points = levelPoints(style.points, glyph.level);
         const cursor = at === holder ? style.cursor : undefined;
@@ -94,7 +130,11 @@ function TermOf({ glyphs, holder, overlong, ...style }: Props): ReactElement {
         const paddingBottom =
           style.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
         return (
-          <View key={at} style={[styles.term, { paddingBottom }]}>
+          <View
+            key={at}
+            ref={style.targets?.refFor({ ...cursorRange(glyph), group: true })}
+            style={[styles.term, { paddingBottom }]}
+          >
             {drawn}
           </View>
         );
@@ -119,6 +159,8 @@ const styles = StyleSheet.create({
   term: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   overlong: { width: '100%', flexWrap: 'wrap' },
   stack: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: 3 },
+  spaced: { gap: 2 },
+  gap: { aspectRatio: 1, borderWidth: 2, borderRadius: RADII.pill },
   bar: { alignSelf: 'stretch', height: 2, borderRadius: 1 },
   unknown: {
     alignItems: 'center',

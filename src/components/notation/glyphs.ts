@@ -2,6 +2,7 @@
 import {
   asDecimal,
   asWorking,
+  GAP,
   isOperator,
   type Numeral,
   parseNumeral,
@@ -53,6 +54,12 @@ function markApproximate(glyphs: Glyph[], { level, ...number }: Glyph): void {
 
 export const isStacked = ({ numeral }: Glyph): boolean => Boolean(numeral?.fraction);
 
+/** Where the cursor goes on a glyph's left and right. What holds no typed character has one place. */
+export function cursorRange({ text, kind, start, end }: Glyph): TextRange {
+  if (text === '^' || (kind === 'added' && text === ')')) return { start: end, end };
+  return { start, end: kind === 'added' ? start : end };
+}
+
 /** Whether a sum has a fraction or an exponent, which running text cannot hold. */
 export const needsNotation = (sum: string): boolean =>
   tokenise(sum).some(({ numeral, text }, at) => numeral?.fraction || (text === '^' && at > 0));
@@ -78,7 +85,8 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       open.push({ until });
       level++;
       // An exponent that is still to be typed shows as an empty box.
-      if (until === at + 1) glyphs.push({ start, end, text: '^', kind: 'tight', level });
+      if (until === at + 1 || tokens[at + 1].text === '^')
+        glyphs.push({ start, end, text: '^', kind: 'tight', level });
     } else if (token.kind === 'number') {
       const shown = parseNumeral(shownAs?.(token) ?? token.text);
       if (shown.fraction && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
@@ -90,7 +98,9 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       const before = tokens[at - 1]?.text;
       if (token.kind === 'sign' && isOperator(before) && before !== '^')
         addBrackets(at, termEnd(tokens, at));
-      const spaced = token.kind === 'mark' && (isOperator(token.text) || token.text === '=');
+      const spaced =
+        token.kind === 'mark' &&
+        (isOperator(token.text) || token.text === '=' || token.text === GAP);
       glyphs.push({ start, end, text: token.text, kind: spaced ? 'operator' : 'tight', level });
     }
     while (open.length > 0 && open[open.length - 1].until <= at + 1) {

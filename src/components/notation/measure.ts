@@ -1,5 +1,6 @@
 /** The sizes of glyphs, so that a layout can be chosen before anything is drawn. */
 import { grouped } from '@/i18n';
+import { GAP } from '@/services/numbers';
 import { type AppTheme, FONT_SIZES } from '@/theme';
 
 import type { Glyph } from './glyphs';
@@ -7,6 +8,8 @@ import type { Glyph } from './glyphs';
 /** The space on each side of an operator, in ems. */
 export const OPERATOR_GAP = 0.24;
 export const UNKNOWN_WIDTH = 1.3;
+/** The ring that waits for a sign, in ems. */
+export const GAP_WIDTH = 0.7;
 
 const smaller = (points: number, by: number): number =>
   Math.max(Math.min(points, FONT_SIZES.small), Math.round(points * by));
@@ -16,16 +19,19 @@ export const levelPoints = (points: number, level: number): number =>
 
 export const fractionPoints = (points: number): number => smaller(points, 0.74);
 
+const partWidth = (text: string, points: number, theme: AppTheme): number =>
+  text === '?' ? points * (UNKNOWN_WIDTH + 0.2) : theme.estimateTextWidth(grouped(text), points);
+
 function glyphWidth({ text, kind, numeral, level }: Glyph, full: number, theme: AppTheme): number {
   const points = levelPoints(full, level);
-  if (text === '?') return points * (UNKNOWN_WIDTH + 0.2);
+  if (text === GAP) return points * (GAP_WIDTH + 2 * OPERATOR_GAP);
   if (kind === 'operator') return theme.estimateTextWidth(text, points) + 2 * OPERATOR_GAP * points;
   const fraction = numeral?.fraction;
-  if (!fraction) return theme.estimateTextWidth(grouped(text), points);
+  if (!fraction) return partWidth(text, points, theme);
   const stacked = [fraction.numerator, fraction.denominator].map((part) =>
-    theme.estimateTextWidth(grouped(part), fractionPoints(points))
+    partWidth(part, fractionPoints(points), theme)
   );
-  return theme.estimateTextWidth(grouped(fraction.whole), points) + Math.max(...stacked) + 8;
+  return partWidth(fraction.whole, points, theme) + Math.max(...stacked) + 8;
 }
 
 export const rowWidth = (glyphs: readonly Glyph[], points: number, theme: AppTheme): number =>

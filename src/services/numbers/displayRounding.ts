@@ -44,7 +44,8 @@ export function asAnswer(plain: string, inFractions: boolean, places: number | n
 
 /** Every number of a middle step. What is short enough to read stays as it was typed. */
 export const asWorking = (text: string, inFractions: boolean): string =>
-  text.replace(/~?[\d.|]+/g, (plain) => {
+  text.replace(/~?[\d.|?]+/g, (plain) => {
+    if (plain.includes('?')) return plain;
     const numeral = parseNumeral(plain);
     const size = figuresValue(numeral);
     const stays = numeral.fraction

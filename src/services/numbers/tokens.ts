@@ -12,8 +12,15 @@ export interface Token extends TextRange {
   readonly endsValue: boolean;
 }
 
+/** Stands where a sign was deleted, so that the values on either side of it stay apart. */
+export const GAP = '_';
+
 const isFigure = (character: string): boolean =>
   (character >= '0' && character <= '9') || character === '.' || character === '|';
+
+/** A "?" is part of a number only where a fraction bar joins it on, as in `?|4`. */
+const continuesNumber = (before: string, next: string): boolean =>
+  before === '?' ? next === '|' : isFigure(next) || (next === '?' && before === '|');
 
 export const isOperator = (text: string | undefined): boolean =>
   text === '+' || text === '-' || text === '*' || text === '/' || text === '^';
@@ -24,9 +31,13 @@ export function tokenise(text: string): Token[] {
   for (let start = 0; start < text.length; start = previous.end) {
     let end = start + 1;
     let kind: Token['kind'] = 'mark';
-    if (isFigure(text[start]) || text[start] === '~') {
+    if (
+      isFigure(text[start]) ||
+      text[start] === '~' ||
+      (text[start] === '?' && text[end] === '|')
+    ) {
       kind = 'number';
-      while (end < text.length && isFigure(text[end])) end++;
+      while (end < text.length && continuesNumber(text[end - 1], text[end])) end++;
       if (end < text.length && text[end] === '%') end++;
     } else if (text[start] === '-' && !previous?.endsValue) {
       kind = 'sign';
@@ -40,6 +51,9 @@ export function tokenise(text: string): Token[] {
   }
   return tokens;
 }
+
+/** The "?" itself, or a fraction that has it for a part. */
+export const holdsUnknown = ({ text }: Token): boolean => text.includes('?');
 
 /** A number as it stands after an operator: a negative one goes in brackets. */
 export const asTerm = (plain: string): string =>

@@ -50,7 +50,7 @@ export function pansFor(sides: Sides, total: WrittenNumber, change?: Change): Si
   const onTop: Load[][] = label ? [[{ kind: 'change', text: label }]] : [];
   const pan = (text: string): Load[][] => [...onTop, [{ kind: 'block', text }]];
   const blocks = { hidden: pan(sides.hidden), total: pan(sides.total) };
-  if (change?.beside?.kind !== 'unknown') return blocks;
+  if (change?.beside?.kind !== 'unknown' || change.beside.inFraction) return blocks;
 
   const counted = isCount(total) && counterPans(Number(total.value.numerator), change);
   if (counted || change.operator !== 'subtract') return counted || blocks;

@@ -1,5 +1,8 @@
 /** Finds the first thing that stops a sum being read, marks it, and offers the obvious mend. */
 import {
+  asDecimal,
+  GAP,
+  holdsUnknown,
   isOperator,
   isPlainNumber,
   LIMITS,
@@ -24,7 +27,7 @@ const strange = (text: string): Phrase => phrase('sum.strange', { sign: { text }
 function numberFault({ plain, figures, fraction }: Numeral): KeyOrPhrase {
   if (!fraction) return faultInFigures(figures) ?? strange(plain);
   if (figures.includes('.')) return 'sum.fractionParts';
-  const finished = /^\d+(\|\d+)+$/.test(figures);
+  const finished = /^[\d?]+(\|[\d?]+)+$/.test(figures);
   return faultInFigures(figures) ?? (finished ? 'sum.zeroDivisor' : 'sum.fractionUnfinished');
 }
 
@@ -33,13 +36,12 @@ const spliced = (question: SumQuestion, start: number, end: number, put: string)
   text: question.text.slice(0, start) + put + question.text.slice(end),
 });
 
-/** A bar beside a decimal, a "?" or a bracket can only mean "divide". */
+/** A bar beside a decimal or a bracket can only mean "divide". */
 function asDivision(question: SumQuestion, { text, start, end }: Token): SumQuestion[] {
   const [numerator, denominator, third] = text.split('|');
   const complete =
-    (numerator || /[?)]/.test(question.text.charAt(start - 1))) &&
-    (denominator || /[?(]/.test(question.text.charAt(end)));
-  if (denominator === undefined || third !== undefined || !complete || /^\d+\|\d+$|%/.test(text))
+    (numerator || question.text[start - 1] === ')') && (denominator || question.text[end] === '(');
+  if (denominator === undefined || third !== undefined || !complete || /^[\d?]+\|\d+$|%/.test(text))
     return [];
   const bindsElsewhere = /[/^]/.test(question.text.charAt(start - 1));
   if (numerator && denominator)
@@ -51,8 +53,22 @@ function checkToken(question: SumQuestion, token: Token): void {
   if (!token.numeral) {
     if (!'+-*/^()?=%'.includes(token.text)) refuse(strange(token.text), token);
   } else if (!isPlainNumber(token.text)) {
-    refuse(numberFault(token.numeral), token, asDivision(question, token));
+    // A fraction with a "?" for a part is sound if it would be with a number there.
+    if (!holdsUnknown(token) || !isPlainNumber(token.text.replace(/\?/g, '1')))
+      refuse(numberFault(token.numeral), token, asDivision(question, token));
+    if (token.numeral.approximate) refuse(strange(token.text), token);
+    if (token.numeral.percent) refuse('sum.tooTrickyPercent', token);
   }
+}
+
+/** Asks for the sign that is missing from the gap at this index of the tokens. */
+export function gapFault(tokens: readonly Token[], at: number, carried?: string): Phrase {
+  const [before, next, afterNext] = [tokens[at - 1], tokens[at + 1], tokens[at + 2]];
+  if (!before?.endsValue || !next?.startsValue) return strange(GAP);
+  const shown = ({ text }: Token): string => (text === carried ? asDecimal(text) : text);
+  const signed = next.kind === 'sign' && afterNext?.startsValue;
+  const right = shown(next) + (signed ? shown(afterNext) : '');
+  return phrase('sum.missingSign', { left: shown(before), right });
 }
 
 /**
@@ -110,6 +126,8 @@ function checkBrackets(question: SumQuestion, tokens: readonly Token[]): void {
 }
 
 export function checkSum(question: SumQuestion, tokens: readonly Token[]): void {
+  const gap = tokens.findIndex(({ text }) => text === GAP);
+  if (gap >= 0) refuse(gapFault(tokens, gap, question.carried), tokens[gap]);
   let previous: Token | undefined;
   for (const token of tokens) {
     checkToken(question, token);

@@ -1,3 +1,3 @@
 export * from './answerExtras';
-export { faultInFigures } from './checkSum';
+export { faultInFigures, gapFault } from './checkSum';
 export * from './explainSum';

@@ -1,5 +1,5 @@
 /** Turns checked tokens into a tree that follows the precedence of the operators. */
-import { type Token, withValue, type WrittenNumber } from '@/services/numbers';
+import { holdsUnknown, type Token, withValue, type WrittenNumber } from '@/services/numbers';
 import type { BasicOperator } from '@/types/outcome';
 
 import { checkSize } from './quantity';
@@ -28,8 +28,13 @@ export interface UnaryNode extends TokenRange {
   readonly inner: SumNode;
 }
 
-export type SumNode =
-  NumberNode | BinaryNode | UnaryNode | (TokenRange & { readonly kind: 'unknown' });
+interface UnknownNode extends TokenRange {
+  readonly kind: 'unknown';
+  /** The node is a whole fraction, such as `?|4`. */
+  readonly inFraction: boolean;
+}
+
+export type SumNode = NumberNode | BinaryNode | UnaryNode | UnknownNode;
 
 export const PRECEDENCE = {
   brackets: 0,
@@ -99,12 +104,13 @@ class SumParser {
   private single(): SumNode {
     const from = this.at;
     const token = this.tokens[this.at++];
+    if (holdsUnknown(token))
+      return { kind: 'unknown', from, to: this.at, inFraction: token.kind === 'number' };
     if (token.numeral) {
       const number = withValue(token.numeral);
       checkSize(number.value, token);
       return { kind: 'number', from, to: this.at, number };
     }
-    if (token.text === '?') return { kind: 'unknown', from, to: this.at };
     const inner = this.terms();
     return { kind: 'brackets', from, to: ++this.at, inner };
   }

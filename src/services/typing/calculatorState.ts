@@ -2,36 +2,49 @@
 import {
   asTerm,
   catchRefusal,
+  GAP,
+  isCount,
   isOperator,
   isPlainNumber,
   LIMITS,
   parseNumber,
+  parseNumeral,
   refused,
   roundForDisplay,
+  tokenise,
   unsigned,
 } from '@/services/numbers';
-import { explainSum } from '@/services/sums';
+import { explainSum, gapFault } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
 import type { Explained, Refused } from '@/types/outcome';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import {
   deleted,
   type Draft,
   draftOf,
+  endsInValue,
   inserted,
+  isAfterPartingGap,
+  isTypable,
+  replacedBy,
   withCharacter,
   withCursor,
   withOperator,
+  withoutSpareGaps,
 } from './draft';
 import type { TypedText } from './textInput';
 
 const UNDO_DEPTH = 500;
+const GAP_AT_END = new RegExp(`${GAP}$`);
 
 export interface CalculatorState {
   readonly draft: Draft;
   readonly answer: Explained | null;
   readonly message: Refused | null;
+  /** Says what a key did instead of its usual job. It lasts for the next number and its answer. */
+  readonly note?: Phrase;
   /** What was last typed on a keyboard or pasted. It lapses as soon as `draft` is replaced. */
   readonly typed?: TypedText;
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
@@ -48,19 +61,24 @@ export const BLANK_CALCULATOR: CalculatorState = {
 export const questionOf = ({ text, carried }: Draft): SumQuestion =>
   carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
 
+const remembered = ({ past, draft, answer }: CalculatorState): CalculatorState['past'] =>
+  [...past, { draft, answered: !!answer }].slice(-UNDO_DEPTH);
+
 /** Applies an edit, or keeps everything and says why not. */
 export function applyEdit(state: CalculatorState, edit: () => Draft): CalculatorState {
   const draft = catchRefusal(edit);
   if ('refusal' in draft) return { ...state, message: draft };
   if (draft.text === state.draft.text && !state.answer) return { ...state, draft, message: null };
-  const before = { draft: state.draft, answered: !!state.answer };
-  const past = [...state.past, before].slice(-UNDO_DEPTH);
-  return { draft, answer: null, message: null, past };
+  return { draft, answer: null, message: null, past: remembered(state) };
 }
 
+/** Works the sum out. If a gap stops that, the cursor goes there, ready for the sign. */
 function withAnswer(state: CalculatorState): CalculatorState {
-  const outcome = explainSum(questionOf(state.draft));
-  return outcome.ok ? { ...state, answer: outcome, message: null } : { ...state, message: outcome };
+  const draft = withoutSpareGaps(state.draft);
+  const outcome = explainSum(questionOf(draft));
+  if (outcome.ok) return { ...state, draft, answer: outcome, message: null };
+  const gap = draft.text.indexOf(GAP);
+  return { ...state, draft: gap < 0 ? draft : withCursor(draft, gap + 1), message: outcome };
 }
 
 function continueFromAnswer({ result, inFractions }: Explained): Draft {
@@ -70,23 +88,91 @@ function continueFromAnswer({ result, inFractions }: Explained): Draft {
   return draftOf(asTerm(result), typable ? undefined : size.plain);
 }
 
+/** What is typed on next: the sum so far or, after an answer, a new one. */
+export function openDraft({ draft, answer }: CalculatorState): Draft {
+  if (!answer) return draft;
+  const otherSide = answer.kind === 'arithmetic' ? continueFromAnswer(answer) : undefined;
+  return { ...BLANK_CALCULATOR.draft, otherSide };
+}
+
+/** `? + 5 = 12`, where `? + 5` was typed straight after `8 + 4 =`. */
+export function otherSideOffer({ text, carried, otherSide }: Draft): SumQuestion | null {
+  const side = text.replace(/=$/, '');
+  if (!otherSide || carried || !side.includes('?') || side.includes('=') || !endsInValue(side))
+    return null;
+  const equation = draftOf(`${side}=${otherSide.text}`, otherSide.carried);
+  return isTypable(equation) && !side.includes(GAP) ? questionOf(equation) : null;
+}
+
 /**
- * "=" either works the sum out or types the middle of an equation. It types after a finished side
+ * "=" either works the sum out or types the middle of an equation. It types, at the cursor, in a sum
  * that holds a "?" (`3+?`), and after a lone number, which may be the start of `5=3+?`.
  * Pressed again after that number, it takes the sign back and works the number out: 2/4 gives ½.
  */
 function applyEquals(state: CalculatorState): CalculatorState {
   if (state.answer) return { ...state, message: null };
-  const { text, carried } = state.draft;
+  const { draft } = state;
+  const { text, cursor, carried } = draft;
+  const needsSign = text.includes('?') && !text.includes('=');
+  if (
+    needsSign &&
+    cursor < text.length &&
+    endsInValue(text.slice(0, cursor).replace(GAP_AT_END, ''))
+  )
+    return applyEdit(state, () => inserted(draft, '='));
+
   const lone = isPlainNumber(text);
-  if (!text.includes('=') && (lone || /\?(.*[\d.)%])?$/.test(text))) {
-    const next = applyEdit(state, () => inserted(draftOf(text, carried), '='));
-    const hint = refused(lone ? 'typing.otherSideOrEquals' : 'sum.otherSide');
+  if (lone || (needsSign && endsInValue(text))) {
+    const next = applyEdit(state, () => inserted(withCursor(draft, Infinity), '='));
+    const offer = otherSideOffer(next.draft);
+    const hint = refused(lone ? 'typing.otherSideOrEquals' : 'sum.otherSide', offer ? [offer] : []);
     return { ...next, message: next.message ?? hint };
   }
   const number = text.slice(0, -1);
   const loneTwice = text.endsWith('=') && isPlainNumber(number);
-  return withAnswer(loneTwice ? { ...state, draft: draftOf(number, carried) } : state);
+  const next = withAnswer(loneTwice ? { ...state, draft: draftOf(number, carried) } : state);
+  if (next.answer || next.draft.text !== text) return { ...next, past: remembered(state) };
+  const offer = text.endsWith('=') && next.message.mends.length === 0 && otherSideOffer(draft);
+  return offer ? { ...next, message: { ...next.message, mends: [offer] } } : next;
+}
+
+/** Delete steps over a gap between two numbers. Joining them takes a tap on the offer. */
+function stepOverGap(state: CalculatorState): CalculatorState {
+  const { draft } = state;
+  const tokens = tokenise(draft.text);
+  const textRange = { start: draft.cursor - 1, end: draft.cursor };
+  const at = tokens.findIndex(({ start }) => start === textRange.start);
+  const joined = catchRefusal(() => deleted(draft));
+  const mends = 'refusal' in joined ? [] : [questionOf(joined)];
+  const refusal = { ...gapFault(tokens, at, draft.carried), textRange };
+  return { ...state, draft: withCursor(draft, textRange.start), message: refused(refusal, mends) };
+}
+
+function applyDelete(state: CalculatorState): CalculatorState {
+  const { draft, answer } = state;
+  if (answer) return applyEdit(state, () => withCursor(draft, Infinity));
+  return isAfterPartingGap(draft) ? stepOverGap(state) : applyEdit(state, () => deleted(draft));
+}
+
+const withNote = (state: CalculatorState, note?: Phrase): CalculatorState =>
+  state.message || !note ? state : { ...state, note };
+
+function applyOperatorKey(state: CalculatorState, sign: string, simple: boolean): CalculatorState {
+  const start = state.answer ? continueFromAnswer(state.answer) : state.draft;
+  const [old] = replacedBy(start, sign, simple).replace(sign, '');
+  const next = applyEdit(state, () => withOperator(start, sign, simple));
+  return old ? withNote(next, phrase('typing.signReplaced', { old, sign })) : next;
+}
+
+function applyCharacter(state: CalculatorState, character: string): CalculatorState {
+  const { answer } = state;
+  const carriesOn = answer && (character === '%' || character === '|');
+  const start = carriesOn ? continueFromAnswer(answer) : openDraft(state);
+  // Only a whole number can be a fraction's top. After ½, another bar would make a mixed number.
+  if (carriesOn && character === '|' && (start.carried || !isCount(parseNumeral(start.text))))
+    return withNote(applyOperatorKey(state, '/', false), phrase('typing.barDivides'));
+  const next = applyEdit(state, () => withCharacter(start, character));
+  return answer ? next : withNote(next, state.note);
 }
 
 function applyUndo(state: CalculatorState): CalculatorState {
@@ -101,7 +187,6 @@ export function applyKey(
   key: KeyName,
   simpleKeypad: boolean
 ): CalculatorState {
-  const { draft, answer } = state;
   switch (key) {
     case 'equals':
       return applyEquals(state);
@@ -110,24 +195,21 @@ export function applyKey(
     case 'clear':
       return applyEdit(state, () => BLANK_CALCULATOR.draft);
     case 'delete':
-      return applyEdit(state, () => (answer ? withCursor(draft, Infinity) : deleted(draft)));
+      return applyDelete(state);
   }
   const character = isDigit(key) ? key : KEY_SIGNS[key];
-  const carriesOn = isOperator(character) || key === 'percent' || key === 'fraction';
-  const afterAnswer = answer && (carriesOn ? continueFromAnswer(answer) : BLANK_CALCULATOR.draft);
-  const start = afterAnswer ?? draft;
-  return applyEdit(state, () =>
-    isOperator(character)
-      ? withOperator(start, character, simpleKeypad)
-      : withCharacter(start, character)
-  );
+  return isOperator(character)
+    ? applyOperatorKey(state, character, simpleKeypad)
+    : applyCharacter(state, character);
 }
 
-export const applyCursorMove = (state: CalculatorState, cursor: number): CalculatorState => ({
-  ...state,
-  draft: withCursor(state.draft, cursor),
-  answer: null,
-});
+/** A message stays while the cursor moves, as it marks the place to mend. */
+export function applyCursorMove(state: CalculatorState, cursor: number): CalculatorState {
+  const moved = withCursor(state.draft, cursor);
+  const draft = withoutSpareGaps(moved, moved.cursor);
+  const onlyMoves = !state.answer && draft.text === moved.text;
+  return onlyMoves ? { ...state, draft } : applyEdit(state, () => draft);
+}
 
 export const applyMend = (state: CalculatorState, mend: SumQuestion): CalculatorState =>
   applyEdit(state, () => draftOf(mend.text, mend.carried));

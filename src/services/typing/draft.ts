@@ -1,7 +1,15 @@
 /** The sum while it is being typed, and the edits that it allows. */
-import { LIMITS, previousAnswerToken, refuse, type Token, tokenise } from '@/services/numbers';
+import {
+  catchRefusal,
+  GAP,
+  LIMITS,
+  previousAnswerToken,
+  refuse,
+  type Token,
+  tokenise,
+} from '@/services/numbers';
 import { faultInFigures } from '@/services/sums';
-import { isDigit } from '@/types/keys';
+import { isDigit, KEY_FOR_SIGN } from '@/types/keys';
 import { phrase } from '@/types/phrase';
 
 export interface Draft {
@@ -9,6 +17,8 @@ export interface Draft {
   readonly cursor: number;
   /** An earlier answer that is shown rounded, and so is edited only as a whole. */
   readonly carried?: string;
+  /** The answer that was showing when this sum was started. `8 + 4 = ? + 5` is typed that way. */
+  readonly otherSide?: Draft;
 }
 
 export const draftOf = (text: string, carried?: string): Draft => ({
@@ -41,11 +51,54 @@ function checkLimits(next: Draft, textRange: Token | undefined): void {
   }
 }
 
-/** Puts text at the cursor, in place of the `over` characters before it. */
+/** Whether the keys could have made this. It is for a draft that comes from storage. */
+export function isTypable(draft: Draft): boolean {
+  const { text, cursor, carried = '' } = draft;
+  if (cursor > text.length || (carried && !previousAnswerIn(draft))) return false;
+  const known = [...text.replace(carried, '')].every(
+    (character) => isDigit(character) || character === GAP || character in KEY_FOR_SIGN
+  );
+  return known && !catchRefusal(() => checkLimits(draft, undefined));
+}
+
+/** The last character of a value, and the first. */
+const VALUE_END = /[\d.|%?)]$/;
+const VALUE_START = /^[-\d.|~?(]/;
+
+export const endsInValue = (text: string): boolean => VALUE_END.test(text);
+
+/** Whether the end of one text and the start of another would be read as one number. */
+const wouldJoin = (front: string, back: string): boolean =>
+  tokenise(front.slice(-1) + back.slice(0, 1)).some(({ text }) => text.length === 2);
+
+/** Drops each gap that no longer has a value on both sides, but for one at the offset `spared`. */
+export function withoutSpareGaps(draft: Draft, spared: number = -1): Draft {
+  if (!draft.text.includes(GAP)) return draft;
+  let text = '';
+  let { cursor } = draft;
+  [...draft.text].forEach((character, at) => {
+    const stays =
+      character !== GAP ||
+      ((at === spared || endsInValue(text)) && VALUE_START.test(draft.text.charAt(at + 1)));
+    if (stays) text += character;
+    else if (at < draft.cursor) cursor--;
+  });
+  return { ...draft, text, cursor };
+}
+
+/** Puts text at the cursor, in place of the `over` characters before it. A sign fills a gap there. */
 export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   const { text, cursor } = draft;
-  const front = text.slice(0, cursor - over) + put;
-  const next = { ...draft, text: front + text.slice(cursor), cursor: front.length };
+  const fillsBefore = text[cursor - over - 1] === GAP && /^[-+*/^=.|]/.test(put);
+  const front = text.slice(0, cursor - over - Number(fillsBefore)) + put;
+  const fillsAfter =
+    text[cursor] === GAP && /[-+*/^=]$/.test(put) && endsInValue(front.slice(0, -1));
+  const back = text.slice(cursor + Number(fillsAfter));
+  // A gap just ahead of the cursor stays, so that a number can be typed again in front of it.
+  const next = withoutSpareGaps(
+    { ...draft, text: front + back, cursor: front.length },
+    front.length
+  );
   if (draft.carried && !previousAnswerIn(next))
     refuse('typing.carriedWhole', previousAnswerIn(draft));
   const atCursor = tokenise(text).find(({ start, end }) => start < cursor && cursor <= end);
@@ -53,12 +106,24 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   return next;
 }
 
+/** Deletes what is before the cursor. A sign between two values leaves a gap. */
 export function deleted(draft: Draft): Draft {
-  if (draft.cursor === 0) return draft;
+  const { text, cursor } = draft;
+  if (cursor === 0) return draft;
   const earlier = previousAnswerIn(draft);
-  if (earlier?.end !== draft.cursor) return inserted(draft, '', 1);
-  return inserted({ ...draft, carried: undefined }, '', earlier.text.length);
+  if (earlier?.end === cursor)
+    return inserted({ ...draft, carried: undefined }, '', earlier.text.length);
+  const gone = text[cursor - 1];
+  // A minus that follows a value takes away, and so is already the sign between the two.
+  const subtracts = text[cursor] === '-' && endsInValue(gone);
+  const inNumber = isDigit(gone) || gone === '.' || text.slice(0, cursor + 1).endsWith('|?|');
+  const leavesGap = !inNumber && gone !== GAP && !subtracts;
+  return inserted(draft, leavesGap ? GAP : '', 1);
 }
+
+/** Whether the cursor stands just after a gap that keeps two numbers from being one. */
+export const isAfterPartingGap = ({ text, cursor }: Draft): boolean =>
+  text[cursor - 1] === GAP && wouldJoin(text.slice(0, cursor - 1), text.slice(cursor));
 
 export function withCursor(draft: Draft, wanted: number): Draft {
   const cursor = Math.max(0, Math.min(draft.text.length, wanted));
@@ -67,19 +132,21 @@ export function withCursor(draft: Draft, wanted: number): Draft {
   return { ...draft, cursor: cursor < draft.cursor ? earlier.start : earlier.end };
 }
 
-/** A second operator replaces the first, except for a minus that can be a sign. */
-export function withOperator(draft: Draft, operator: string, simple: boolean): Draft {
-  const front = draft.text.slice(0, draft.cursor);
-  const kept = front.replace(/[-+*/^]+$/, '');
-  const pending = front.length - kept.length;
-  const followsValue = tokenise(kept).pop()?.endsValue;
-
-  const isSign = operator === '-' && followsValue && pending > 0 && !simple;
-  return inserted(draft, operator, isSign ? pending - 1 : pending);
+/** The operators before the cursor that a new one replaces: all, unless it is a negative sign. */
+export function replacedBy({ text, cursor }: Draft, operator: string, simple: boolean): string {
+  const kept = text.slice(0, cursor).replace(/[-+*/^]+$/, '');
+  const pending = text.slice(kept.length, cursor);
+  return operator === '-' && endsInValue(kept) && !simple ? pending.slice(1) : pending;
 }
 
+export const withOperator = (draft: Draft, operator: string, simple: boolean): Draft =>
+  inserted(draft, operator, replacedBy(draft, operator, simple).length);
+
 export function withCharacter(draft: Draft, character: string): Draft {
-  const front = draft.text.slice(0, draft.cursor);
+  const afterGap = draft.text[draft.cursor - 1] === GAP;
+  // These belong to the number before a gap.
+  const reachesBack = afterGap && '.|%'.includes(character);
+  const front = draft.text.slice(0, draft.cursor - Number(reachesBack));
   if (character === '.' && !/[\d.]$/.test(front)) return inserted(draft, '0.');
   if (character === '|' && !/[\d?)]$/.test(front)) refuse('typing.topFirst');
   if (character === '%' && !/[\d.?]$/.test(front))

@@ -1,3 +1,3 @@
-export type { Draft } from './draft';
+export { type Draft, isTypable } from './draft';
 export * from './calculatorState';
 export * from './textInput';

@@ -1,5 +1,5 @@
 /** A whole sum in words, finished or not. */
-import { type Token, tokenise } from '@/services/numbers';
+import { GAP, holdsUnknown, type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
@@ -7,6 +7,7 @@ import { LANGUAGES, sizeInWords } from './spelling';
 
 export type LinkName =
   | Exclude<SignKey, 'point' | 'fraction'>
+  | 'gap'
   | 'negative'
   | 'negativeOf'
   | 'squared'
@@ -42,6 +43,8 @@ export function sumInWords(
     if (at > 1 && namedPower(tokens, at - 1)) return;
     if (token.kind === 'sign' && tokens[at + 2]?.text === '^') {
       spoken.push({ words: linkWords('negativeOf'), link: true });
+    } else if (token.text === GAP) {
+      spoken.push({ words: linkWords('gap'), link: true });
     } else if (token.text === '?') {
       const words = linkWords('unknown');
       spoken.push({ words: opening && at === 0 ? opening.unknown(words) : words, link: false });
@@ -50,7 +53,8 @@ export function sumInWords(
     } else if (token.numeral) {
       const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
       const lead = token.numeral.approximate && !afterEquals ? `${about} ` : '';
-      const words = lead + sign + sizeInWords(token.numeral, language);
+      const unknown = holdsUnknown(token) ? linkWords('unknown') : undefined;
+      const words = lead + sign + sizeInWords(token.numeral, language, unknown);
       const opens = opening && at === 0 && tokens.length > 1;
       spoken.push({ words: opens ? opening.number(words) : words, link: false });
       sign = '';
@@ -61,7 +65,11 @@ export function sumInWords(
     } else {
       const next = tokens[at + (tokens[at + 1]?.kind === 'sign' ? 2 : 1)];
       const roughly = token.text === '=' && next?.numeral?.approximate && 'aboutEquals';
-      const name = token.kind === 'sign' ? 'negative' : (KEY_FOR_SIGN[token.text] as LinkName);
+      // Alone, as in a message about the key, a minus has nothing to make negative.
+      const name =
+        token.kind === 'sign' && tokens.length > 1
+          ? 'negative'
+          : (KEY_FOR_SIGN[token.text] as LinkName);
       spoken.push({ words: linkWords(roughly || name), link: true });
     }
   });

@@ -35,19 +35,30 @@ function decimalWords(figures: string, table: LanguageTable): string {
   return decimals === undefined ? front : spaced(front, table.point, digitByDigit(decimals, table));
 }
 
-function fractionWords(parts: FractionParts, language: Language): string {
+function fractionWords(parts: FractionParts, language: Language, unknown?: string): string {
   const table = LANGUAGES[language];
   const [whole, numerator, denominator] = [parts.whole, parts.numerator, parts.denominator].map(
-    (figures) => figures && decimalWords(figures, table)
+    (figures) => (figures === '?' && unknown) || (figures && decimalWords(figures, table))
   );
-  const pieces = piecesName(parts.denominator, language, Number(parts.numerator) !== 1);
+  const pieces = unknown
+    ? null
+    : piecesName(parts.denominator, language, Number(parts.numerator) !== 1);
   return table.fraction({ whole, numerator, denominator, pieces }).trim();
 }
 
-/** Without its sign or "about". It is for print, so long German words keep their soft hyphens. */
-export function sizeInWords({ figures, fraction, percent }: Numeral, language: Language): string {
+/**
+ * Without its sign or "about". It is for print, so long German words keep their soft hyphens.
+ * `unknown` is the word for a "?" that is part of a fraction.
+ */
+export function sizeInWords(
+  { figures, fraction, percent }: Numeral,
+  language: Language,
+  unknown?: string
+): string {
   const table = LANGUAGES[language];
-  const words = fraction ? fractionWords(fraction, language) : decimalWords(figures, table);
+  const words = fraction
+    ? fractionWords(fraction, language, unknown)
+    : decimalWords(figures, table);
   return percent ? table.percent(words) : words;
 }
 

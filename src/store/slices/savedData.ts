@@ -14,7 +14,8 @@ export interface SavedDataSlice extends SavedData {
   readonly unrecognised: Unrecognised;
   /** Reads one key, or all of them. */
   load(key?: string | null): Promise<void>;
-  updateAndSave(change: Partial<SavedData>): void;
+  /** `quietly`: a failure brings no notice. */
+  updateAndSave(change: Partial<SavedData>, quietly?: boolean): void;
   /** Leaves these parts out of the key's next write. */
   dropUnrecognised(key: SavedKey, goes: (part: UnrecognisedPart) => boolean): void;
   /** Saves even over data that could not be read or shown. Only for what the user confirmed. */
@@ -32,6 +33,7 @@ export const createSavedDataSlice =
     return {
       ...DEFAULT_LISTS,
       history: [],
+      draft: null,
       // Asking the device for its language is slow, and is not needed where one is saved.
       settings: settingsFrom({ language: 'en' }),
       loaded: false,
@@ -44,12 +46,12 @@ export const createSavedDataSlice =
         if (!get().loaded && !found.settings) set({ settings: settingsFrom({ onboarded: true }) });
         set({ ...found, unrecognised: { ...get().unrecognised, ...unrecognised }, loaded: true });
       },
-      updateAndSave(change) {
+      updateAndSave(change, quietly) {
         set(change);
         for (const key of Object.keys(change) as SavedKey[]) {
           void writer
             .write(key, withUnrecognised(key, change[key], get().unrecognised))
-            .then((kept) => kept || get().notify('notice.notKept'));
+            .then((kept) => kept || quietly || get().notify('notice.notKept'));
         }
       },
       dropUnrecognised: (key, goes) =>

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { exactly } from '../../support/reference';
-import { check, joined, numbers, operators, sum, written } from '../../support/sums';
+import { check, joined, numbers, operators, sum, upTo, written } from '../../support/sums';
 
 const TRICKY = 'This one is too tricky to solve here.';
 
@@ -14,6 +14,12 @@ test.each([
   ['-?=6', ['?=-6'], '-(-6)=6'],
   ['?+10%=110', ['?*1.1=110', '?=110/1.1', '?=100'], '100+10%=110'],
   ['2*3*(?-1)=18', ['6*(?-1)=18', '?-1=18/6', '?-1=3', '?=3+1', '?=4'], '2*3*(4-1)=18'],
+  ['1|2=?|4', ['2|4=?|4', '2=?'], '1|2=2|4'],
+  ['?|6=2|4', ['?|6=1|2', '?|6=3|6', '?=3'], '3|6=2|4'],
+  ['1|1|2=?|4', ['3|2=?|4', '6|4=?|4', '6=?'], '1|1|2=6|4'],
+  ['?|4+1|4=3|4', ['?|4=3|4-1|4', '?|4=1|2', '?|4=2|4', '?=2'], '2|4+1|4=3|4'],
+  ['1|3=?|4', ['1|3=?/4', '1|3*4=?', '1|1|3=?'], '1|3=(1|1|3/4)'],
+  ['2|?|4=11|4', ['2+?|4=11|4', '?|4=11|4-2', '?|4=3|4', '?=3'], '2|3|4=11|4'],
 ])('%s is solved by inverse steps', (text, steps, checkLine) => {
   const outcome = sum(text);
   expect(outcome.steps.map((step) => step.after)).toEqual(steps);
@@ -33,6 +39,12 @@ test.each([
   ['?+10%=15%', 'Percent & Tax'],
   ['24/?=6', TRICKY, '6*?=24'],
   ['?+5=8+4', TRICKY, '?+5=12'],
+  ['3|4=6|?', TRICKY, '3|4*?=6'],
+  ['?|?=1', TRICKY],
+  ['0|?=1', TRICKY],
+  ['1+6|?=3', TRICKY],
+  ['?|4%=1', 'Percent & Tax'],
+  ['?|0=1', "You can't share into 0 groups"],
   ['24/?=0', TRICKY],
   ['0/?=6', TRICKY],
   ['?+1=2^0.5', TRICKY],
@@ -40,6 +52,15 @@ test.each([
   const outcome = sum(text);
   expect(written(outcome.refusal)).toContain(message);
   expect(outcome.mends.map((mend) => mend.text)).toEqual(mends);
+});
+
+test.each([
+  ['?=3+4', 'That side makes 7, so this asks the same.'],
+  ['24/?=6', 'Multiplying undoes dividing, so this asks the same.'],
+  ['24/?=2*3', 'One side makes 6, and multiplying undoes dividing, so this asks the same.'],
+])('the rewrite of %s comes with its reason', (text, reason) => {
+  const { refusal, detail } = sum(text);
+  expect([refusal, detail].map(written)).toEqual([TRICKY, reason]);
 });
 
 test('small whole numbers are counters on the balance, and others are blocks', () => {
@@ -59,10 +80,23 @@ test('small whole numbers are counters on the balance, and others are blocks', (
 });
 
 const signed = joined(fc.constantFrom('', '', '-'), numbers);
+const inFraction = fc.oneof(
+  joined(fc.constantFrom('?', '?', '?', '0|?', '2|?', '?|1'), '|', upTo(12, 1)),
+  joined(upTo(12), '|?')
+);
+
+/** Writes a fraction that holds the "?" as a sum, so that any number can go in its place. */
+const filledIn = (equation, result) =>
+  equation
+    .replace(/(?:([\d?]+)\|)?([\d?]+)\|([\d?]+)/g, (all, whole = '0', top, bottom) =>
+      all.includes('?') ? `(${whole}+${top}/${bottom})` : all
+    )
+    .replace('?', `(${result})`);
+
 const { hidden } = fc.letrec((tie) => ({
   hidden: fc.oneof(
     { maxDepth: 4 },
-    fc.constant('?'),
+    fc.oneof(fc.constant('?'), fc.constant('?'), inFraction),
     joined(tie('hidden'), operators, signed),
     joined(signed, operators, tie('hidden')),
     joined(fc.constantFrom('(', '-('), tie('hidden'), ')')
@@ -77,7 +111,7 @@ test('a solution satisfies its equation, every step of it, and the equation befo
       const outcome = first.mends?.[0] ? sum(first.mends[0].text) : first;
       fc.pre(outcome.ok);
       for (const equation of [text, outcome.check, ...outcome.steps.map((step) => step.after)]) {
-        const [left, right] = equation.replace('?', `(${outcome.result})`).split('=');
+        const [left, right] = filledIn(equation, outcome.result).split('=');
         expect(exactly(left)).toBe(exactly(right));
       }
       expect(JSON.parse(JSON.stringify(outcome))).toEqual(outcome);

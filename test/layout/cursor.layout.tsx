@@ -1,0 +1,60 @@
+/** Taps on the sum where Yoga and the bundled fonts put its characters. */
+import { screen } from '@testing-library/react-native';
+
+import { allIn, textIn } from './boxes';
+import { layOutWindows, settleLayout } from './device';
+import { faultsIn } from './faults';
+import { touchSumAt } from './user';
+import { open } from '../support/app';
+
+const sumLine = () => allIn(layOutWindows()[0]).find(({ props }) => props.testID === 'sum-line');
+const isCursor = ({ props }) => props.testID === 'cursor';
+const boxOf = (character) => allIn(sumLine()).find((box) => box.text && textIn(box) === character);
+
+/** What is drawn, with a ! for the cursor. */
+const drawn = () =>
+  allIn(sumLine())
+    .map((box) => (isCursor(box) ? '!' : box.text ? textIn(box).trim() : ''))
+    .join('');
+
+async function openWith(text, font = 'lexend') {
+  await open({ font }, { draft: { text, cursor: 0 } });
+  await settleLayout();
+}
+
+async function tapAcross(character, share) {
+  const { x, y, width, height } = boxOf(character);
+  await touchSumAt(x + width * share, y + height / 2);
+}
+
+test.each(['lexend', 'dyslexic'])(
+  'in %s, the cursor goes to the side of a character that is tapped',
+  async (font) => {
+    await openWith('1234.5+6|78*9^0', font);
+    for (const character of '124.5+67890') {
+      await tapAcross(character, 0.4);
+      expect(drawn()).toContain(`!${character}`);
+      await tapAcross(character, 0.6);
+      expect(drawn()).toContain(`${character}!`);
+    }
+  }
+);
+
+test('the space before and after each wrapped line belongs to that line', async () => {
+  await openWith('111111111112-333333333333+4|5');
+  expect(boxOf('−').y).toBeGreaterThan(boxOf('2').y + 10);
+  await tapAcross('2', 4);
+  expect(drawn()).toContain('2!−');
+  await tapAcross('−', -0.2);
+  expect(drawn()).toContain('2!−');
+  expect(allIn(sumLine()).find(isCursor).y).toBeGreaterThanOrEqual(boxOf('−').y);
+  await tapAcross('4', 4);
+  expect(drawn()).toMatch(/45!$/);
+  expect(screen.queryByTestId('cursor-buttons')).toBeNull();
+});
+
+test('numbers that are longer than a line stay inside it', async () => {
+  await open({ font: 'dyslexic' }, { draft: { text: `1+((${'8'.repeat(29)}|7))`, cursor: 9 } });
+  await settleLayout();
+  expect(faultsIn(layOutWindows()[0])).toEqual([]);
+});
