@@ -69,6 +69,16 @@ test('a tap after a sum that has wrapped puts the cursor at its end', async ({ p
   await expect(sum).toHaveText(/\+27$/);
 });
 
+test('a keyboard is read as a paste is, and asks where it could mean two things', async ({
+  page,
+}) => {
+  await openApp(page, STAY);
+  await page.keyboard.type('1 1/2 times 4\n');
+  await expect(page.getByTestId('answer-line')).toContainText('=6');
+  await page.keyboard.type('2,500*4=');
+  await expect(page.getByTestId('result-line')).toContainText('thousands or decimals');
+});
+
 test('a sum is pasted, and its answer copied', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp(page, STAY);

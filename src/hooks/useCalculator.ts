@@ -3,16 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 
+import { useTranslator } from '@/i18n';
 import { screenFor } from '@/routes';
 import { afterPaint, playHaptic } from '@/services/device';
 import { answerSentence, shownSum } from '@/services/questions';
 import {
+  afterTyping,
   applyCursorMove,
-  applyKey,
   applyMend,
   applyPaste,
+  applyPress,
+  applyTyped,
   type CalculatorState,
+  keyTypedBetween,
   questionOf,
+  type TimeQuestion,
+  withdrawText,
 } from '@/services/typing';
 import { fixedPlaces, useStoreApi } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
@@ -24,7 +30,9 @@ import { useSpeech } from './useSpeech';
 export interface CalculatorActions {
   press(key: KeyName): void;
   moveCursor(to: (cursor: number) => number): void;
-  mend(question: SumQuestion): void;
+  /** One character from a keyboard. */
+  type(character: string): void;
+  mend(question: SumQuestion | TimeQuestion): void;
   paste(text: string): void;
   pasteFromClipboard(): void;
   openWorkings(): void;
@@ -36,9 +44,10 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
   const store = useStoreApi();
   const navigation = useNavigation();
   const speech = useSpeech();
+  const translator = useTranslator();
 
   return useMemo(() => {
-    const { updateCalculator, notify } = store.getState();
+    const { updateCalculator, fillTimeForm, openTab, notify } = store.getState();
 
     function change(edit: (calculator: CalculatorState) => CalculatorState): CalculatorState {
       updateCalculator(edit);
@@ -53,14 +62,12 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       navigation.navigate(screenFor(answer?.kind), { question: questionOf(draft) });
     }
 
-    function press(key: KeyName): void {
+    /** Makes a key's change, says what it did, and follows up an answer. */
+    function respond(key: KeyName, edit: (calculator: CalculatorState) => CalculatorState): void {
       const state = store.getState();
-      const { vibration, simpleKeypad, afterEquals } = state.settings;
-      if (vibration) playHaptic();
-      const { draft, answer, message, note } = change((calculator) =>
-        applyKey(calculator, key, simpleKeypad)
-      );
-      if (key !== 'equals' || !answer) {
+      const { afterEquals } = state.settings;
+      const { draft, answer, message, note } = change(edit);
+      if (key !== 'equals' || !answer || message) {
         if (note && note !== state.calculator.note) speech.announceAndSpeak([note]);
         else if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
         return;
@@ -74,9 +81,37 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
         openWorkings();
     }
 
+    function press(key: KeyName): void {
+      const { vibration, simpleKeypad } = store.getState().settings;
+      if (vibration) playHaptic();
+      respond(key, (calculator) => applyPress(calculator, key, simpleKeypad));
+    }
+
+    function type(character: string): void {
+      const { calculator: before, settings } = store.getState();
+      const next = applyTyped(before, character, settings.decimalSeparator, translator.uses24Hours);
+      const key = character === '=' ? 'equals' : keyTypedBetween(before, next);
+      if (key) respond(key, () => next);
+      else change(() => next);
+    }
+
+    function mend(question: SumQuestion | TimeQuestion): void {
+      if (question.mode === 'sum') {
+        change((calculator) => applyMend(calculator, question));
+        speech.announceAndSpeak([question.text]);
+        return;
+      }
+      updateCalculator(withdrawText);
+      fillTimeForm(question, translator);
+      openTab('time');
+      speech.announceAndSpeak([phrase(`ask.${question.mode}.title`)]);
+    }
+
     function paste(text: string): void {
       const { decimalSeparator } = store.getState().settings;
-      change((calculator) => applyPaste(calculator, text, decimalSeparator));
+      change((calculator) =>
+        applyPaste(calculator, text, decimalSeparator, translator.uses24Hours)
+      );
     }
 
     function readAloud(): void {
@@ -89,17 +124,17 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
 
     return {
       press,
+      type,
+      mend,
       paste,
       openWorkings,
       readAloud,
       moveCursor: (to) =>
-        updateCalculator((calculator) => applyCursorMove(calculator, to(calculator.draft.cursor))),
-      mend(question) {
-        change((calculator) => applyMend(calculator, question));
-        speech.announceAndSpeak([question.text]);
-      },
+        updateCalculator((calculator) =>
+          afterTyping(calculator, (typed) => applyCursorMove(typed, to(typed.draft.cursor)))
+        ),
       pasteFromClipboard: () =>
         void getStringAsync().then(paste, () => notify('notice.noClipboard')),
     };
-  }, [store, navigation, speech, workingsBeside]);
+  }, [store, navigation, speech, translator, workingsBeside]);
 }

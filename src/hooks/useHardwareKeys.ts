@@ -5,17 +5,11 @@ import type { View } from 'react-native';
 
 import { listenToKeyboard, moveFocusTo } from '@/services/device';
 import { useStoreApi } from '@/store';
-import { isDigit, KEY_FOR_SIGN, type KeyName } from '@/types/keys';
+import type { KeyName } from '@/types/keys';
 
 import type { CalculatorActions } from './useCalculator';
 
-const TYPED_KEYS: Readonly<Record<string, KeyName | undefined>> = {
-  ...KEY_FOR_SIGN,
-  ',': 'point',
-  x: 'multiply',
-  X: 'multiply',
-  ':': 'divide',
-  f: 'fraction',
+const NAMED_KEYS: Readonly<Record<string, KeyName | undefined>> = {
   Enter: 'equals',
   Backspace: 'delete',
   Escape: 'clear',
@@ -37,11 +31,14 @@ export function useHardwareKeys(actions: CalculatorActions, sumLine: RefObject<V
     const inView = (): boolean => navigation.isFocused() && store.getState().tab === 'calculator';
     return listenToKeyboard({
       onKey(typed, onControl) {
-        const key = isDigit(typed) ? typed : TYPED_KEYS[typed];
+        const key = NAMED_KEYS[typed];
         const move = CURSOR_MOVES[typed];
-        if (!inView() || !(key || move) || (onControl && (typed === 'Enter' || move))) return false;
+        const isCharacter = [...typed].length === 1;
+        const worksControl = onControl && (typed === 'Enter' || typed === ' ' || move);
+        if (!inView() || !(key || move || isCharacter) || worksControl) return false;
         // Focus leaves the last button that was clicked, or Enter would press it again.
         if (sumLine.current) moveFocusTo(sumLine.current);
+        if (isCharacter) actions.type(typed);
         if (key) actions.press(key);
         if (move) actions.moveCursor(move);
         return true;

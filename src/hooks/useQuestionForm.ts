@@ -9,6 +9,7 @@ import { type FieldError, type FieldSpec, type FormInputs, lengthError } from '@
 import {
   definitionOf,
   explainRounded,
+  fieldId,
   type FormMode,
   type FormQuestion,
   inputsAfterSubmit,
@@ -59,11 +60,13 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const { addHistoryEntry, setFieldInput } = store.getState();
   const [last, setLast] = useState<Attempt>({});
 
-  const idOf = (name: string): string => fields[name].sharedId ?? `${mode}.${name}`;
   const inputs: FormInputs = useStoreSelector(
     useShallow(({ fieldInputs }) =>
       Object.fromEntries(
-        Object.keys(fields).map((name) => [name, fieldInputs[idOf(name)] ?? fields[name].blank])
+        Object.keys(fields).map((name) => [
+          name,
+          fieldInputs[fieldId(mode, name)] ?? fields[name].blank,
+        ])
       )
     )
   );
@@ -75,7 +78,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   function submit(changes: FormInputs = {}): void {
     const sent = inputsAfterSubmit(mode, { ...inputs, ...changes }, translator);
     for (const [name, input] of Object.entries(sent)) {
-      if (input !== inputs[name]) setFieldInput(idOf(name), input);
+      if (input !== inputs[name]) setFieldInput(fieldId(mode, name), input);
     }
     const submission = submitForm(mode, sent, translator, { places });
     setLast({ ...submission, mode, inputs: sent });
@@ -110,7 +113,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       inputs,
       error: attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, inputs[name]),
       onChange(input) {
-        setFieldInput(idOf(name), input);
+        setFieldInput(fieldId(mode, name), input);
         setLast({});
         const tooLong = lengthError<unknown>(spec, input);
         if (tooLong) speech.announceAndSpeak([tooLong.refusal]);

@@ -33,8 +33,10 @@ export interface Translator extends TranslatorSettings {
   toWords(value: PhraseValue): string;
   /** With numbers in words and a pause after each part, for speech and screen readers. */
   toSpeechText(...parts: readonly PhraseValue[]): string;
-  /** As it would be typed, for a field or the clipboard. */
+  /** As it would be typed, for a field. */
   toInputText(value: PhraseValue): string;
+  /** The same with the true fraction slash, which cannot be taken for a division. */
+  toClipboardText(number: string): string;
   sumWords(text: string): Spoken[];
   keyWord(key: NamedKey): string;
 }
@@ -89,6 +91,12 @@ export function createTranslator(settings: TranslatorSettings): Translator {
     return value.list.map(again).join({ ',': ', ', '+': plus, then }[value.joiner]);
   }
 
+  const toInputText = (value: PhraseValue): string =>
+    render(value, false)
+      .replace(new RegExp(`${DIGIT_GAP}|≈${NO_BREAK}`, 'g'), '')
+      .replace(/\s/g, ' ')
+      .replace('−', '-');
+
   return {
     ...settings,
     marks,
@@ -101,11 +109,8 @@ export function createTranslator(settings: TranslatorSettings): Translator {
       parts
         .map((part) => unhyphenated(render(part, true)))
         .reduce((said, next) => said + (/[.?!:]$/.test(said) ? ' ' : '. ') + next),
-    toInputText: (value) =>
-      render(value, false)
-        .replace(new RegExp(`${DIGIT_GAP}|≈${NO_BREAK}`, 'g'), '')
-        .replace(/\s/g, ' ')
-        .replace('−', '-'),
+    toInputText,
+    toClipboardText: (number) => toInputText(number).replace('/', '⁄'),
     keyWord: (key) => wordOnKey(language, keyLabels, key),
   };
 }

@@ -1,15 +1,17 @@
 /** The Time tab: when it ends, when to leave, how long it is, and how long altogether. */
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Body, Chip, Heading, RadioGroup, SegmentedControl, TabPage } from '@/components/common';
 import { Form } from '@/components/forms/Form';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import { type FormMode, modesOf } from '@/services/questions';
+import { modesOf } from '@/services/questions';
+import { useStoreSelector } from '@/store';
 
 export function TimeScreen(): ReactElement {
   const { t } = useTranslator();
-  const [mode, setMode] = useState<FormMode<'time'>>('difference');
+  const mode = useStoreSelector((state) => state.timeMode);
+  const setMode = useStoreSelector((state) => state.setTimeMode);
   const form = useQuestionForm(mode);
   const group = mode === 'countBack' ? 'elapsed' : mode;
   return (

@@ -26,12 +26,12 @@ interface Props {
 
 /** Copies a number without its gaps, so that other apps can read it. */
 export function CopyButton({ number }: { readonly number: string }): ReactElement {
-  const { t, toInputText } = useTranslator();
+  const { t, toClipboardText } = useTranslator();
   const { announce, notify } = useStoreApi().getState();
   const [copied, setCopied] = useState(false);
 
   async function copy(): Promise<void> {
-    const done = await setStringAsync(toInputText(number));
+    const done = await setStringAsync(toClipboardText(number));
     setCopied(done);
     if (done) announce(t('calculator.copied'));
     else notify('notice.noClipboard');

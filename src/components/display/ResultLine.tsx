@@ -8,7 +8,7 @@ import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton, RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { shownAnswer, shownSum } from '@/services/questions';
-import { otherSideOffer } from '@/services/typing';
+import { otherSideOffer, shownMend } from '@/services/typing';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
@@ -31,7 +31,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
   const answered = useScrollIntoView(answer && layout);
 
   if (message) {
-    const mends = message.mends.map((input) => ({ input, shown: shownSum(input) }));
+    const mends = message.mends.map((input) => ({ input, shown: shownMend(input) }));
     return (
       <RefusalMessage
         testID="result-line"

@@ -11,7 +11,9 @@ export const listenToKeyboard: typeof Phone.listenToKeyboard = ({ onKey, onPaste
   const elsewhere = 'input, [aria-modal]';
   function onKeyDown(event: KeyboardEvent): void {
     if (isWithin(event.target, elsewhere)) return;
-    const modified = event.ctrlKey || event.metaKey || event.altKey;
+    // AltGr and Option type signs such as ², € and ÷. Windows reports AltGr as Ctrl with Alt.
+    const typesSign = event.altKey && /^[^a-z\d ]$/i.test(event.key);
+    const modified = event.metaKey || ((event.ctrlKey || event.altKey) && !typesSign);
     // On a German keyboard ^ is a dead key.
     const key = event.key === 'Dead' && event.code === 'Backquote' ? '^' : event.key;
     const onControl = isWithin(event.target, 'button, [role=tab], [role=radio]');

@@ -103,7 +103,11 @@ function parseAmount(
     shown: marked(plain),
     input: amountText(marked(plain), format),
   });
-  const parsed = parseTypedNumber(input.replace(ABOUT, ''), format.decimalSeparator);
+  const parsed = parseTypedNumber(
+    input.replace(ABOUT, ''),
+    format.decimalSeparator,
+    SUITABLE_ANSWERS[use].includes('money')
+  );
   if (!parsed.ok) return { ...parsed, mends: parsed.mends.map(offer) };
   if (use !== 'percent' || input.includes('%') || fractionParts(parsed.value)?.whole !== '')
     return { ok: true, value: marked(parsed.value) };

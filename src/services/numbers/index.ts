@@ -9,3 +9,4 @@ export * from './refusal';
 export * from './displayRounding';
 export * from './tokens';
 export * from './stepRecorder';
+export * from './typedAmount';

@@ -48,6 +48,10 @@ export type Question = SumQuestion | FormQuestion;
 export const definitionOf = (mode: FormMode): QuestionDefinition<FormQuestion> =>
   QUESTIONS.find((definition) => definition.mode === mode)!;
 
+/** What a field's input is kept under. */
+export const fieldId = (mode: FormMode, name: string): string =>
+  definitionOf(mode).fields[name].sharedId ?? `${mode}.${name}`;
+
 export const modesOf = <OfTopic extends Topic>(topic: OfTopic): FormMode<OfTopic>[] =>
   QUESTIONS.map(({ mode }) => mode).filter(
     (mode): mode is FormMode<OfTopic> => definitionOf(mode).topic === topic

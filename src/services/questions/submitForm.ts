@@ -67,7 +67,7 @@ export function inputsOf(
   asked: FormInputs | undefined,
   format: InputFormat
 ): FormInputs {
-  const changed = fieldsOf(mend.mode).filter(([name]) => mend[name] !== asked?.[name]);
+  const changed = fieldsOf(mend.mode).filter(([name]) => !asked || mend[name] !== asked[name]);
   return Object.fromEntries(
     changed.map(([name, field]) => [name, field.toInput(mend[name], format)])
   );

@@ -34,6 +34,7 @@ import {
   withOperator,
   withoutSpareGaps,
 } from './draft';
+import type { TimeQuestion } from './reader/timeSums';
 import type { TypedText } from './textInput';
 
 const UNDO_DEPTH = 500;
@@ -42,7 +43,7 @@ const GAP_AT_END = new RegExp(`${GAP}$`);
 export interface CalculatorState {
   readonly draft: Draft;
   readonly answer: Explained | null;
-  readonly message: Refused | null;
+  readonly message: Refused<SumQuestion | TimeQuestion> | null;
   /** Says what a key did instead of its usual job. It lasts for the next number and its answer. */
   readonly note?: Phrase;
   /** What was last typed on a keyboard or pasted. It lapses as soon as `draft` is replaced. */
@@ -81,7 +82,7 @@ function withAnswer(state: CalculatorState): CalculatorState {
   return { ...state, draft: gap < 0 ? draft : withCursor(draft, gap + 1), message: outcome };
 }
 
-function continueFromAnswer({ result, inFractions }: Explained): Draft {
+export function continueFromAnswer({ result, inFractions }: Explained): Draft {
   const size = unsigned(parseNumber(result));
   const shown = inFractions ? size : roundForDisplay(size);
   const typable = !shown.approximate && size.plain.length <= LIMITS.typedDigits;

@@ -2,6 +2,7 @@
 import {
   catchRefusal,
   GAP,
+  hasTooManyDigits,
   LIMITS,
   previousAnswerToken,
   refuse,
@@ -30,7 +31,8 @@ export const draftOf = (text: string, carried?: string): Draft => ({
 const previousAnswerIn = ({ text, carried }: Draft): Token | undefined =>
   carried ? previousAnswerToken(tokenise(text), carried) : undefined;
 
-function checkLimits(next: Draft, textRange: Token | undefined): void {
+/** A number in `accepted` may be long: it was pasted whole, as a copied answer is. */
+function checkLimits(next: Draft, textRange: Token | undefined, accepted: string): void {
   if (next.text.length - (next.carried?.length ?? 0) > LIMITS.sumLength) {
     refuse(phrase('sum.tooLong', { most: LIMITS.sumLength }));
   }
@@ -45,7 +47,7 @@ function checkLimits(next: Draft, textRange: Token | undefined): void {
     if (token.kind !== 'number' || token === earlier) continue;
     const fault = faultInFigures(token.text);
     if (fault) refuse(fault, textRange);
-    if (token.text.replace(/\D/g, '').length > LIMITS.typedDigits) {
+    if (hasTooManyDigits(token.text) && !accepted.includes(token.text.replace('%', ''))) {
       refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }), textRange);
     }
   }
@@ -58,7 +60,7 @@ export function isTypable(draft: Draft): boolean {
   const known = [...text.replace(carried, '')].every(
     (character) => isDigit(character) || character === GAP || character in KEY_FOR_SIGN
   );
-  return known && !catchRefusal(() => checkLimits(draft, undefined));
+  return known && !catchRefusal(() => checkLimits(draft, undefined, text));
 }
 
 /** The last character of a value, and the first. */
@@ -102,7 +104,7 @@ export function inserted(draft: Draft, put: string, over: number = 0): Draft {
   if (draft.carried && !previousAnswerIn(next))
     refuse('typing.carriedWhole', previousAnswerIn(draft));
   const atCursor = tokenise(text).find(({ start, end }) => start < cursor && cursor <= end);
-  checkLimits(next, atCursor);
+  checkLimits(next, atCursor, `${text} ${put}`);
   return next;
 }
 

@@ -1,3 +1,4 @@
 export { type Draft, isTypable } from './draft';
 export * from './calculatorState';
 export * from './textInput';
+export { shownMend, type TimeQuestion } from './reader/timeSums';

@@ -1,19 +1,31 @@
 /** What is being typed. It lives here so that it survives going to another screen and back. */
 import type { StateCreator } from 'zustand';
 
-import { BLANK_CALCULATOR, type CalculatorState } from '@/services/typing';
+import type { InputFormat } from '@/services/forms';
+import { fieldId, type FormMode, inputsOf } from '@/services/questions';
+import { BLANK_CALCULATOR, type CalculatorState, type TimeQuestion } from '@/services/typing';
 
 export interface InputSlice {
   readonly calculator: CalculatorState;
   /** By the field's id. */
   readonly fieldInputs: Readonly<Record<string, unknown>>;
+  readonly timeMode: FormMode<'time'>;
+  setTimeMode(mode: FormMode<'time'>): void;
+  fillTimeForm(question: TimeQuestion, format: InputFormat): void;
   updateCalculator(change: (calculator: CalculatorState) => CalculatorState): void;
   setFieldInput(id: string, input: unknown): void;
 }
 
-export const createInputSlice: StateCreator<InputSlice> = (set) => ({
+export const createInputSlice: StateCreator<InputSlice> = (set, get) => ({
   calculator: BLANK_CALCULATOR,
   fieldInputs: {},
+  timeMode: 'difference',
+  setTimeMode: (timeMode) => set({ timeMode }),
+  fillTimeForm(question, format) {
+    for (const [name, input] of Object.entries(inputsOf(question, undefined, format)))
+      get().setFieldInput(fieldId(question.mode, name), input);
+    set({ timeMode: question.mode });
+  },
   setFieldInput: (id, input) =>
     set(({ fieldInputs }) => ({ fieldInputs: { ...fieldInputs, [id]: input } })),
   updateCalculator: (change) => set(({ calculator }) => ({ calculator: change(calculator) })),

@@ -20,6 +20,10 @@ describe.each(['point', 'comma'])('with the %s setting', (separator) => {
     [',5', '0.5'],
     ['5.', '5'],
     ['007', '7'],
+    ['1e5', '100000'],
+    ['3 / 4', '3|4'],
+    ['1-1/2', '1|1|2'],
+    ['1 109/132', '1|109|132'],
     ['0.011', '0.011'],
     ['0,011', '0.011'],
     ['1234,567', '1234.567'],
@@ -36,11 +40,30 @@ describe.each(['point', 'comma'])('with the %s setting', (separator) => {
   });
 
   test.each([
+    ['5€50', '5.50'],
+    ['5 Euro 05', '5.05'],
+    ['50p', '0.50'],
+    ['5 ct', '0.05'],
+    ['149.9p', '1.499'],
+    ['£1.50p', '1.50'],
+  ])('the price %j is %s', (typed, plain) => {
+    expect(parseTypedNumber(typed, separator, true)).toEqual({ ok: true, value: plain });
+  });
+
+  test.each([
+    ['4, 12', ['4.12', '4', '12']],
+    ['1.50p', ['1.50', '0.015']],
+  ])('the price %j is a question', (typed, mends) => {
+    expect(parseTypedNumber(typed, separator, true)).toMatchObject({ ok: false, mends });
+  });
+
+  test.each([
     ['', 'empty'],
     ['.', 'unreadable'],
     ['$', 'unreadable'],
     ['abc', 'unreadable'],
-    ['1e5', 'unreadable'],
+    ['2c', 'hasUnit'],
+    ['12.\n5', 'unreadable'],
     ['500g', 'hasUnit'],
     ['$1,299', 'ambiguous'],
     ['5²', 'unreadable'],

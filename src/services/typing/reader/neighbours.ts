@@ -1,0 +1,135 @@
+/** Tokens whose meaning depends on what stands beside them. */
+import { isPlainNumber } from '@/services/numbers';
+import { phrase } from '@/types/phrase';
+
+import {
+  ambiguityOf,
+  endsValue,
+  isBareWhole,
+  plainOf,
+  plainTokens,
+  startsValue,
+  type TextToken,
+  type TextTokens,
+  valueEnd,
+} from './textTokens';
+
+const has = (tokens: TextTokens, sign: string): boolean =>
+  tokens.some(({ plain }) => plain.includes(sign));
+
+const isTyped = (token: TextToken | undefined, sign: string): boolean =>
+  token?.plain === sign && token.typed !== '';
+
+/** A spreadsheet's `=2+3`, a textbook's `(+3)`, and the ends of `2 + 3 = ?` and `What is 2 + 3?`. */
+export function withoutFraming(all: TextTokens): TextTokens {
+  const tokens = all.filter((token, at) =>
+    isTyped(token, '=')
+      ? at > 0
+      : !(isTyped(token, '+') && all[at - 1]?.plain === '(' && all[at + 1]?.kind === 'number')
+  );
+  if (!isTyped(tokens.at(-1), '?')) return tokens;
+  if (tokens.at(-1)?.typed === '?' && endsValue(tokens.at(-2))) return tokens.slice(0, -1);
+  const sum = tokens.slice(0, -2);
+  const asks = isTyped(tokens.at(-2), '=') && !has(sum, '?') && sum.length > 1;
+  return asks ? sum : tokens;
+}
+
+/** A last "=" stays only where the key would type it: after a side with a "?", or a lone number. */
+export function withoutLastEquals(tokens: TextTokens): TextTokens {
+  if (!isTyped(tokens.at(-1), '=')) return tokens;
+  const sum = tokens.slice(0, -1);
+  const lone = isPlainNumber(plainOf(sum)) && !sum.some(({ ambiguity }) => ambiguity);
+  return lone || (has(sum, '?') && !has(sum, '=')) ? tokens : sum;
+}
+
+/** An x between two values multiplies. Otherwise it is the missing number, as other letters may be. */
+export function withLetters(tokens: TextTokens, beforeEquals: boolean): TextTokens {
+  const isEquation = has(tokens.slice(0, -1), '=');
+  const hasUnknown = has(tokens, '?');
+  const result: TextToken[] = [];
+
+  function read(token: TextToken, next?: TextToken, afterNext?: TextToken): TextToken[] {
+    const as = (plain: string): TextToken[] => plainTokens(plain, token.typed, token.space);
+    const followsValue = endsValue(result.at(-1));
+    if (token.typed.toLowerCase() !== 'x') {
+      const isUnknown = !startsValue(next) && (isEquation || !followsValue);
+      return isUnknown ? as(followsValue ? '*?' : '?') : [{ ...token, kind: 'strange' }];
+    }
+    if (!followsValue) return as(startsValue(next) ? '*' : '?');
+    if (hasUnknown || startsValue(next) || next?.kind === 'letter') return as('*');
+    if (!next || next.kind === 'punctuation') return as(isEquation || beforeEquals ? '*?' : '*');
+    if (next.plain !== '-' || isEquation) return as('*?');
+    // `2 x -3` is spaced as a product. `2x - 3` is not.
+    if (token.space && next.space && !afterNext?.space) return as('*');
+    const ambiguity = ambiguityOf('letter', 'typing.timesOrUnknown', [token], ['*', '*?']);
+    return [{ ...as('*')[0], ambiguity }];
+  }
+
+  tokens.forEach((token, at) =>
+    result.push(
+      ...(token.kind === 'letter' ? read(token, tokens[at + 1], tokens[at + 2]) : [token])
+    )
+  );
+  return result;
+}
+
+/** A part "of" something multiplies. After a whole number it may also be "out of". */
+export const withOf = (tokens: TextTokens): TextTokens =>
+  tokens.map((token, at) => {
+    if (token.plain !== 'of') return token;
+    if (!isBareWhole(tokens[at - 1]) || tokens[at - 2]?.plain === '|')
+      return { ...token, plain: '*' };
+    const ambiguity = ambiguityOf('of', 'number.twoWays', tokens.slice(at - 1, at + 2), ['*', '/']);
+    return { ...token, plain: '*', ambiguity };
+  });
+
+/** `50p` is 0.50. In `50p + 20`, the 20 may be pence too. */
+export function withCents(tokens: TextTokens): TextTokens {
+  const hasBareAmount = tokens.some(
+    ({ kind, amount, plain }, at) =>
+      kind === 'number' &&
+      !amount?.hasCurrency &&
+      !plain.endsWith('%') &&
+      !/^[*/^]$/.test(tokens[at - 1]?.plain) &&
+      !/^[*%]$/.test(tokens[at + 1]?.plain)
+  );
+  return tokens.map((token) => {
+    const inCents = token.amount?.inCents;
+    if (!hasBareAmount || !inCents || token.ambiguity || inCents === token.plain) return token;
+    const readings = [token.plain, inCents];
+    return { ...token, ambiguity: ambiguityOf('cents', 'number.twoWays', [token], readings) };
+  });
+}
+
+/** Plain form has no root sign, so a root is read as a power. */
+const ROOT_POWERS: ReadonlyMap<string, string> = new Map([
+  ['√', '^0.5'],
+  ['∛', '^(1/3)'],
+]);
+
+export function withRoots(tokens: TextTokens, finished: boolean): TextTokens {
+  const result = [...tokens];
+  for (let at = result.length - 1; at >= 0; at--) {
+    const root = result[at];
+    const power = ROOT_POWERS.get(root.plain);
+    if (!power) continue;
+    const end = valueEnd(result, at + 1);
+    if (end === null) {
+      const unclosed = result[at + 1]?.plain === '(';
+      const fault = phrase(unclosed ? 'sum.unclosed' : 'sum.numberAfter', {
+        sign: { text: root.typed },
+      });
+      result[at] = { ...root, plain: '', fault: finished ? fault : undefined };
+      continue;
+    }
+    const crowded =
+      endsValue(result[at - 1]) ||
+      ROOT_POWERS.has(result[at - 1]?.plain) ||
+      result[end]?.plain === '^';
+    const [open, close] = crowded ? '()' : ['', ''];
+    result.splice(end, 0, ...plainTokens(power + close, root.typed));
+    result[at + 1] = { ...result[at + 1], space: crowded ? '' : root.space };
+    result.splice(at, 1, ...plainTokens(open, root.typed, root.space));
+  }
+  return result;
+}
