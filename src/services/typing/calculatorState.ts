@@ -132,7 +132,7 @@ function applyEquals(state: CalculatorState): CalculatorState {
   const number = text.slice(0, -1);
   const loneTwice = text.endsWith('=') && isPlainNumber(number);
   const next = withAnswer(loneTwice ? { ...state, draft: draftOf(number, carried) } : state);
-  if (next.answer || next.draft.text !== text) return { ...next, past: remembered(state) };
+  if (!next.message || next.draft.text !== text) return { ...next, past: remembered(state) };
   const offer = text.endsWith('=') && next.message.mends.length === 0 && otherSideOffer(draft);
   return offer ? { ...next, message: { ...next.message, mends: [offer] } } : next;
 }
