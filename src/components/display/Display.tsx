@@ -35,8 +35,9 @@ function useShortenings(length: number): number {
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
   const { draft, answer, message, note } = useStoreSelector((state) => state.calculator);
   const notice = useStoreSelector((state) => state.notice);
-  const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : 'typing';
   const cursorInside = !answer && draft.cursor < draft.text.length;
+  const upright = cursorInside ? 'mending' : 'typing';
+  const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : upright;
   const [layout, fit] = useFirstThatFits(
     displayLayouts(message ? 'message' : answer ? 'answer' : typing, notice !== null, cursorInside),
     typing,
@@ -71,7 +72,7 @@ export function Display({ actions }: { readonly actions: CalculatorActions }): R
 
 const styles = StyleSheet.create({
   pane: { flex: 1, minHeight: 60 },
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  card: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
   topmost: { marginTop: SPACE.hair },
   inset: { paddingHorizontal: SPACE.base - 2 },
   content: { paddingVertical: SPACE.hair },

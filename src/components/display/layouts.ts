@@ -35,6 +35,15 @@ const DISPLAY_LAYOUTS = {
     { largestSum: FONT_SIZES.lead },
     { greeting: false }
   ),
+  // The greeting goes before the figures shrink, as they are being aimed at.
+  mending: givingUp(
+    { buttonWords: false },
+    { largestSum: FONT_SIZES.big, textScale: 1.5 },
+    { sumWords: false },
+    { greeting: false },
+    { textScale: 1 },
+    { largestSum: FONT_SIZES.lead }
+  ),
   // The card is high and narrow, so Paste stays under the sum.
   typingSideways: givingUp(
     { largestSum: FONT_SIZES.big, textScale: 1.5 },
