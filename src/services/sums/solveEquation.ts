@@ -15,7 +15,6 @@ import {
 } from '@/services/numbers';
 import type { Explained, TextRange } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
-import type { SumQuestion } from '@/types/question';
 
 import { EquationSolver } from './inverseOperations';
 import { SumReducer } from './reduceSum';
