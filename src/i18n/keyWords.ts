@@ -15,10 +15,15 @@ export const wordOnKey = (language: Language, chosen: readonly KeyLabel[], key: 
   chosen.find((word) => word.key === key && word.language === language)?.label ??
   suggestedWords(language, key)[0];
 
-/** "Divide" on a key is "divided by" in a sum. */
+const EXPONENTS: Readonly<Partial<Record<LinkName, number>>> = { squared: 2, cubed: 3 };
+
+/** "Divide" on a key is "divided by" in a sum. A word chosen for powers also replaces "squared". */
 export function wordInSum(language: Language, chosen: readonly KeyLabel[], name: LinkName): string {
+  const exponent = EXPONENTS[name];
+  if (exponent && wordOnKey(language, chosen, 'power') !== suggestedWords(language, 'power')[0])
+    return `${wordInSum(language, chosen, 'power')} ${LANGUAGES[language].digits[exponent]}`;
   const forms = template(language, `inSum.${name}`).split('/');
-  if (!isWorded(name) || !LANGUAGES[language].saysKeyWords) return forms[0];
+  if (!isWorded(name)) return forms[0];
   const word = wordOnKey(language, chosen, name);
   return forms[suggestedWords(language, name).indexOf(word)] ?? word;
 }

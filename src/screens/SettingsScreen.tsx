@@ -38,12 +38,13 @@ import { useTranslator } from '@/i18n';
 import { answerLine, explain } from '@/services/questions';
 import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
 import { RADII, SPACE, useAppTheme } from '@/theme';
-import { phrase } from '@/types/phrase';
 
 import { version } from '../../package.json';
 
 /** One answer that ends and one that does not, which between them show every format. */
 const PREVIEW_SUMS = ['2469/2', '2/3'];
+/** A real sum, so that it is said with the words chosen for the keys. */
+const VOICE_TEST_SUM = '7+4=11';
 
 function NumberPreview(): ReactElement {
   const places = useStoreSelector(fixedPlaces);
@@ -103,7 +104,7 @@ export function SettingsScreen(): ReactElement {
             kind="outlined"
             iconOnly={false}
             label={t('settings.testVoice')}
-            speechText={[phrase('settings.testWords')]}
+            speechText={[VOICE_TEST_SUM]}
           />
           <Caption>{t('settings.testHint')}</Caption>
         </Section>

@@ -61,6 +61,8 @@ export interface AnswerSummary {
   readonly asked: PhraseValue;
   readonly found: PhraseValue;
   readonly headlines: readonly PhraseValue[];
+  /** `found` as the headline writes it, where a note takes the place of its "≈". */
+  readonly headlineNumber?: string;
   readonly notes?: readonly Phrase[];
   /** Amounts that add up to the last one. */
   readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];

@@ -6,14 +6,15 @@ export type Fill = 'first' | 'second' | 'gone' | 'empty';
 
 export interface Hop {
   readonly sign?: '+' | '-';
-  readonly size: PhraseValue;
+  /** Absent for a stretch of the line that is not jumped. */
+  readonly size?: PhraseValue;
   /** Its part of the line's length, from 0 to 1. */
   readonly share: number;
 }
 
 export interface PieAmount {
   readonly text: string;
-  readonly wholes: string;
+  readonly wholes: number;
   readonly filled: number;
   readonly pieces: number;
 }
@@ -41,8 +42,8 @@ export interface Column {
 
 interface Drawings {
   frames: { counters: readonly Fill[] };
-  /** Stops run from left to right, with a hop, or none, between each two. */
-  jumps: { stops: readonly PhraseValue[]; hops: readonly (Hop | null)[]; backwards: boolean };
+  /** Stops run from left to right, with a hop between each two. */
+  jumps: { stops: readonly PhraseValue[]; hops: readonly Hop[]; backwards: boolean };
   between: { low: string; high: string; value: string; share: number; parts: number };
   columns: { sign: '+' | '-'; columns: readonly Column[] };
   dots: { rows: number; inRow: number; firstRows: number };

@@ -24,7 +24,7 @@ test.each(Object.entries({ mi, de }))('%s has the keys and placeholders of Engli
 
 test.each(Object.entries({ en, mi, de }))(
   'the lists in %s are complete, and its key words fit',
-  (language, file) => {
+  (_, file) => {
     const count = (list) => list.split('/').length;
     const lists = ({ history, place, settings }) =>
       [
@@ -40,7 +40,7 @@ test.each(Object.entries({ en, mi, de }))(
       expect(
         file.keyWord[key].split('/').filter((word) => word.length > LONGEST_TEXT.keyWord)
       ).toEqual([]);
-      expect(count(file.inSum[key])).toBe(language === 'mi' ? 1 : count(file.keyWord[key]));
+      expect(count(file.inSum[key])).toBe(count(file.keyWord[key]));
     }
   }
 );

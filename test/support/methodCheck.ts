@@ -1,15 +1,9 @@
 /** Checks every line and picture of a step's methods against the reference evaluator. */
 import { methodsFor, offersMethod, roughEstimateFor } from '@/services/methods';
 
-import { exactly, roughly } from './reference';
+import { exactly, holds, roughly } from './reference';
 
-/** Equal, or as close as the rounding of the numbers marked ~ allows. */
-function agree(a, b) {
-  const places = [...`${a} ${b}`.matchAll(/~\d+\.?(\d*)/g)].map((match) => match[1].length);
-  if (places.length === 0) return exactly(a) === exactly(b);
-  const slack = places.reduce((sum, count) => sum + 0.5001 * 10 ** -count, 0);
-  return Math.abs(roughly(`(${a})*1-(${b})*1`)) <= slack;
-}
+const agree = (a, b) => holds(`${a}=${b}`);
 
 const fromDigits = (places, digits) =>
   digits.map((digit, at) => `${digit || 0}*10^${places[at]}`).join('+');
@@ -24,9 +18,9 @@ const DRAWN = {
     String(counters.filter((fill) => fill !== 'gone').length),
   ],
   jumps: ({ stops, hops }) => [
-    hops.every((hop, at) => !hop || agree(`${stops[at]}+${hop.size}`, stops[at + 1])),
+    hops.every((hop, at) => !hop.size || agree(`${stops[at]}+${hop.size}`, stops[at + 1])),
     stops[0],
-    hops.at(-1) ? stops.at(-1) : stops.at(-2),
+    hops.at(-1).size ? stops.at(-1) : stops.at(-2),
   ],
   between: ({ low, high, value, share }) => [
     near(roughly(`(${value}-${low})/(${high}-${low})`), share),
@@ -84,7 +78,7 @@ function faultsInMethod(step, { lines, picture, result }) {
   }
   const answer = step.after.slice(step.resultStart, step.resultEnd);
   const end = lines.at(-1).values.sum?.split('=')[1];
-  if (!end || !agree(end, answer)) faults.push(`ends at ${end}, not ${answer}`);
+  if (!end || !agree(answer, end)) faults.push(`ends at ${end}, not ${answer}`);
   if (result !== end) faults.push(`gives ${result} as its result, but ends at ${end}`);
 
   const size = (text) => exactly(text).replace('-', '');

@@ -1,6 +1,9 @@
 /** A second evaluator that shares no code with the engine. Values are [top, bottom] BigInts. */
 
-const gcd = (a, b) => (b === 0n ? a : gcd(b, a % b));
+function gcd(a, b) {
+  while (b !== 0n) [a, b] = [b, a % b];
+  return a;
+}
 
 function lowest(top, bottom) {
   if (bottom === 0n) throw new RangeError('undefined');
@@ -23,18 +26,27 @@ function literal(text) {
   return parts.length === 3 ? add(parts[0], fraction) : fraction;
 }
 
-function root(whole, degree) {
-  if (degree === 1n) return whole;
-  const guess = BigInt(
-    Math.sign(Number(whole)) * Math.round(Math.abs(Number(whole)) ** (1 / Number(degree)))
-  );
-  if (guess ** degree !== whole) throw new RangeError('no exact root');
-  return guess;
+/** The whole part of a root, by Newton's method from just above it. */
+function wholeRoot(whole, degree) {
+  if (whole === 0n) return 0n;
+  let root = 1n << (BigInt(whole.toString(2).length) / degree + 1n);
+  for (let next; (next = ((degree - 1n) * root + whole / root ** (degree - 1n)) / degree) < root;)
+    root = next;
+  return root;
 }
 
-function power([a, b], [count, degree]) {
-  if (a === 0n && count === 0n) throw new RangeError('undefined');
-  const [top, bottom] = [root(a, degree), root(b, degree)];
+/** Exact where it can be, and otherwise to 200 places, which is more than the engine uses. */
+function root([a, b], degree) {
+  if (degree === 1n) return [a, b];
+  if (a < 0n && degree % 2n === 0n) throw new RangeError('no root');
+  if (a < 0n) return negate(root([-a, b], degree));
+  const scale = b * 10n ** 200n;
+  return lowest(wholeRoot((a * scale ** degree) / b, degree), scale);
+}
+
+function power(base, [count, degree]) {
+  if (base[0] === 0n && count === 0n) throw new RangeError('undefined');
+  const [top, bottom] = root(base, degree);
   return count < 0n
     ? lowest(bottom ** -count, top ** -count)
     : lowest(top ** count, bottom ** count);
@@ -87,4 +99,36 @@ export const exactly = (text) => evaluate(text).join('/');
 export function roughly(text) {
   const [top, bottom] = evaluate(text);
   return Number(top) / Number(bottom);
+}
+
+const order = ([a, b], [c, d]) => Math.sign(Number(a * d - c * b));
+
+/** The text with each number that is marked ~ put at each end of what rounds to it, halfway up. */
+function extremes(text) {
+  const [marked, whole, decimals = '', unit] = /~(\d+)(?:\.(\d+))?(%?)/.exec(text) ?? [];
+  if (!marked) return [text];
+  const half = 10n ** 120n;
+  const [middle, bottom] = [BigInt(whole + decimals), 10n ** BigInt(decimals.length)].map(
+    (part) => part * 2n * half
+  );
+  return [middle - half, middle + half - 1n].flatMap((top) =>
+    extremes(text.replace(marked, `${top}|${bottom}${unit}`))
+  );
+}
+
+function rangeOf(text) {
+  const values = extremes(text).map(evaluate).sort(order);
+  return [values[0], values.at(-1)];
+}
+
+/** Allows for the 200 places that roots are cut to. */
+const atMost = (a, b) => order(a, add(b, [1n, 10n ** 150n])) <= 0;
+
+/** Whether `a=b` or `a<b` is true: exactly, but a number marked ~ may be any that rounds to it. */
+export function holds(statement) {
+  const [left, right] = statement.split(/[=<]/);
+  // A reader rounds the digits that they see, so ~11.2150 cannot become ~11.21.
+  const roundsAgain = /^~[\d.]+%?=~[\d.]+%?$/.test(statement) && left.length > right.length;
+  const [a, b] = [rangeOf(roundsAgain ? left.slice(1) : left), rangeOf(right)];
+  return statement.includes('<') ? order(a[0], b[1]) < 0 : atMost(a[0], b[1]) && atMost(b[0], a[1]);
 }

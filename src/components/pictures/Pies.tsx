@@ -1,4 +1,4 @@
-/** Fractions as pies. Seven quarters is two pies, and past six pies the wholes are a numeral. */
+/** Fractions as pies. Every whole is drawn, so seven quarters is two pies. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,8 @@ import type { PictureOf, PieAmount } from '@/types/pictures';
 import { Canvas, Shape } from './Canvas';
 import { disc, each, type Point, stroke, towards, wedge } from './paths';
 
-const MOST_PIES = 6;
+/** More pies than this are drawn smaller. */
+const FEW_PIES = 4;
 
 interface PieProps extends Pick<PieAmount, 'filled' | 'pieces'> {
   readonly size: number;
@@ -39,18 +40,15 @@ interface RowProps extends PieAmount {
 }
 
 function PieRow({ wholes, filled, pieces, large }: RowProps): ReactElement {
-  const { toFigures } = useTranslator();
-  const partPies = filled > 0 || wholes === '0' ? 1 : 0;
-  const pies = Number(wholes) + partPies;
-  const counted = pies > MOST_PIES;
-  const size = large && pies === 1 ? 96 : 48;
+  const partPies = filled > 0 || wholes === 0 ? 1 : 0;
+  const pies = wholes + partPies;
+  const usual = pies > FEW_PIES ? 32 : 48;
+  const size = large && pies === 1 ? 96 : usual;
   return (
     <>
-      {counted && <AppText bold>{`= ${toFigures(wholes)} ${toFigures('*')}`}</AppText>}
-      {each(counted ? 1 : Number(wholes), (at) => (
+      {each(wholes, (at) => (
         <Pie key={at} filled={pieces} pieces={pieces} size={size} />
       ))}
-      {counted && partPies > 0 && <AppText bold>+</AppText>}
       {partPies > 0 && <Pie filled={filled} pieces={pieces} size={size} />}
     </>
   );
@@ -63,7 +61,7 @@ export function Pies({ amounts, sign, bare }: PictureOf<'pies'>): ReactElement {
   return (
     <View style={[flexStyles.centredWrap, !sign && styles.apart]}>
       {amounts.map((amount, at) => (
-        <View key={at} style={[styles.amount, amount.wholes !== '0' && styles.ownLine]}>
+        <View key={at} style={[styles.amount, amount.wholes > 0 && styles.ownLine]}>
           {at > 0 && sign && (
             <AppText points={points} bold>
               {toFigures(sign)}

@@ -24,7 +24,7 @@ import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
-function Headlines({ headlines, found }: AnswerSummary): ReactElement {
+function Headlines({ headlines, found }: Pick<AnswerSummary, 'headlines' | 'found'>): ReactElement {
   const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
   const size = headlines.length > 1 ? 'title' : 'headline';
@@ -78,7 +78,8 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { updateCalculator, openTab } = useStoreApi().getState();
-  const { found, value } = summary;
+  const { value } = summary;
+  const found = summary.headlineNumber ?? summary.found;
 
   function sendToCalculator(result: string): void {
     updateCalculator((calculator) => insertAnswer(calculator, { ...answer, result }));
@@ -91,7 +92,7 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
       <View>
         <Sentence value={summary.asked} />
         <View style={styles.top}>
-          <Headlines {...summary} />
+          <Headlines headlines={summary.headlines} found={found} />
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
         {(typeof found !== 'object' || 'minutes' in found) && <InWords value={found} />}

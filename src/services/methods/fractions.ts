@@ -55,7 +55,13 @@ function ofAnAmount(share: WrittenNumber, of: WrittenNumber): Method | undefined
   const { count, size } = piecesOf(share);
   const amount = of.value;
   const part = dividedBy(amount, whole(size));
-  if (isZero(amount) || count === 0n || count > size || placesOf(part) > placesOf(amount))
+  if (
+    isZero(amount) ||
+    count === 0n ||
+    count > size ||
+    size === 1n ||
+    placesOf(part) > placesOf(amount)
+  )
     return undefined;
   const sum = fact(amount, 'divide', whole(size));
   const taking = fact(whole(count), 'multiply', part);
@@ -140,7 +146,7 @@ function wholesThenParts(
 
 /** Sharing a fraction among a whole number cuts each of its pieces smaller. */
 function byCutting(a: WrittenNumber, b: WrittenNumber): Method | undefined {
-  if (!isCount(b)) return undefined;
+  if (!isCount(b) || b.value.numerator === 1n) return undefined;
   const { count, size } = piecesOf(a);
   const cut = inPieces(count * b.value.numerator, size * b.value.numerator);
   const cutting = methodLine('method.cutEachPiece', { b, sum: equation(a.plain, cut.plain) });

@@ -13,7 +13,6 @@ import {
   type Rational,
   stopsUpTo,
   unitOf,
-  withLandmark,
 } from '@/services/numbers';
 
 import { setAside } from './frames';
@@ -54,7 +53,7 @@ function bySingleJump(a: Rational, operator: AdditiveOperator, b: Rational): Met
   const borrows = operator === 'subtract' && compare(digit, b) < 0;
   const kept = minus(a, borrows ? plus(digit, unitOf(place + 1)) : digit);
   if (isZero(kept)) return undefined;
-  const marked = isSame(kept, end) ? picture : withLandmark(picture, 'left', exactText(kept));
+  const marked = isSame(kept, end) ? picture : jumpsThrough([a, end], exactText, kept);
   return createMethod(name, marked, setAside(a, kept, operator, b));
 }
 

@@ -18,7 +18,7 @@ export function amountPicture(value: Rational): Picture | undefined {
 }
 
 export function dotsOf(rows: number, inRow: number, firstRows: number = rows): Picture {
-  const says = methodLine('picture.dots', { rows, size: inRow, times: '*' });
+  const says = methodLine('picture.dots', { rows, size: inRow, times: '*', count: rows });
   return { kind: 'dots', rows, inRow, firstRows, says, captions: [says] };
 }
 

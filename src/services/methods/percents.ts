@@ -1,6 +1,7 @@
 /** A percentage built from easy parts, on the 100-square. */
 import {
   absRational,
+  asTerm,
   dividedBy,
   exactText,
   floorTo,
@@ -92,6 +93,10 @@ function partsPicture(rate: Rational, first: Rational, amount: Rational): Pictur
 }
 
 export function percentOfMethods(percent: WrittenNumber, of: WrittenNumber): Method[] {
+  if (isZero(percent.value)) {
+    const line = equationLine('method.noneOfIt', `0%*${asTerm(of.plain)}`, '0');
+    return [createMethod('methodName.zero', squareOf('0%'), [line])];
+  }
   const negative = times(percent.value, of.value).numerator < 0n;
   const rate = times(absRational(percent.value), HUNDRED);
   const amount = absRational(of.value);

@@ -14,6 +14,7 @@ import {
   minus,
   OPERATE,
   parseRational,
+  placesSafeToRound,
   plus,
   type Rational,
   rational,
@@ -44,7 +45,9 @@ export function roundMethods(number: WrittenNumber, places: number): Method[] {
   const floor = floorTo(value, -places);
   const ceiling = plus(floor, unitOf(-places));
   const [low, high] = [floor, ceiling].map((end) => decimalText(end, places));
-  const shown = roundForDisplay(number).approximate ? asDecimal(plain, places + 2) : plain;
+  const shown = roundForDisplay(number).approximate
+    ? asDecimal(plain, placesSafeToRound(value, places + 2))
+    : plain;
   const halfway = isSame(minus(value, floor), minus(ceiling, value));
   const sum = equation(shown, `~${decimalText(value, places)}`);
   const between = methodLine('picture.between', { low, high, value: shown });

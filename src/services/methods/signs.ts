@@ -10,7 +10,6 @@ import {
   OPERATE,
   type Rational,
   unsigned,
-  withLandmark,
   type WrittenNumber,
   ZERO,
 } from '@/services/numbers';
@@ -70,9 +69,8 @@ function alongLine(start: Rational, operator: AdditiveOperator, size: Rational):
       factLine('method.pastZero', ZERO, operator, absRational(end)),
     ]);
   }
-  const jump = jumpsThrough([start, end]);
-  const touchesZero = isZero(start) || isZero(end);
-  return createMethod('methodName.line', touchesZero ? jump : withLandmark(jump, 'right', '0'), [
+  const landmark = isZero(start) || isZero(end) ? undefined : ZERO;
+  return createMethod('methodName.line', jumpsThrough([start, end], exactText, landmark), [
     opening,
     factLine(`method.distance.${operator}`, fromZero, INVERSE[operator], size),
     factLine(isZero(end) ? 'method.so' : 'method.belowZero', start, operator, size),

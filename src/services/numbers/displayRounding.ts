@@ -9,22 +9,41 @@ import {
   placesOf,
   writeNumeral,
 } from './plainForm';
-import { compare, leadingPlace, type Rational, rounded } from './rational';
+import { PLACES_SHOWN_WHOLE, placesForDigits, writtenPlaces } from './precision';
+import { compare, type Rational, rounded } from './rational';
 
-const PLACES_SHOWN_WHOLE = 12;
 const ROUNDED_DIGITS = 4;
+/** An inexact value that was carried from sum to sum may be out in this many last digits. */
+const DOUBTFUL_DIGITS = 4;
+
+/**
+ * At least these places, and more while rounding up would land on a halfway or round number.
+ * Shown as 11.2150, 11.21495… would seem to round to 11.22.
+ */
+export function placesSafeToRound(size: Rational, least: number): number {
+  const misleads =
+    /\.\d*(50*|00)$/.test(decimalText(size, least)) && compare(rounded(size, least), size) > 0;
+  return misleads ? placesSafeToRound(size, least + 1) : least;
+}
 
 /** All of a short exact decimal. Otherwise four, or enough to reach four significant digits. */
 export function shownPlaces(size: Rational, approximate: boolean): number {
   const places = placesOf(size);
-  const cut = Math.max(ROUNDED_DIGITS, ROUNDED_DIGITS - 1 - leadingPlace(size));
-  if (approximate) return Math.min(places, cut);
-  return places <= PLACES_SHOWN_WHOLE ? places : cut;
+  if (!approximate && places <= PLACES_SHOWN_WHOLE) return places;
+  const least = Math.max(ROUNDED_DIGITS, placesForDigits(size, ROUNDED_DIGITS));
+  return Math.min(places, placesSafeToRound(size, least));
+}
+
+function withoutDoubtfulDigits(numeral: Numeral): Rational {
+  const size = figuresValue(numeral);
+  if (!numeral.approximate) return size;
+  const short = Math.max(PLACES_SHOWN_WHOLE, placesForDigits(size, PLACES_SHOWN_WHOLE));
+  return rounded(size, Math.max(short, writtenPlaces(numeral.figures) - DOUBTFUL_DIGITS));
 }
 
 /** A number as a decimal: to fixed places, or by the automatic rule where `places` is null. */
 export function roundForDisplay(numeral: Numeral, places: number | null = null): Numeral {
-  const size = figuresValue(numeral);
+  const size = withoutDoubtfulDigits(numeral);
   const kept = places ?? shownPlaces(size, numeral.approximate);
   const shown = rounded(size, kept);
   const negative = numeral.negative && shown.numerator !== 0n;
@@ -42,7 +61,7 @@ export function asAnswer(plain: string, inFractions: boolean, places: number | n
   return writeNumeral({ ...numeral, figures: fractionText(figuresValue(numeral)) }).plain;
 }
 
-/** Every number of a middle step. What is short enough to read stays as it was typed. */
+/** Every number of a middle step. What is short enough to read stays as it was written. */
 export const asWorking = (text: string, inFractions: boolean): string =>
   text.replace(/~?[\d.|?]+/g, (plain) => {
     if (plain.includes('?')) return plain;
@@ -50,6 +69,6 @@ export const asWorking = (text: string, inFractions: boolean): string =>
     const size = figuresValue(numeral);
     const stays = numeral.fraction
       ? inFractions || (size.denominator <= LIMITS.pieDenominator && placesOf(size) === Infinity)
-      : placesOf(size) <= PLACES_SHOWN_WHOLE;
-    return stays && !numeral.approximate ? plain : roundForDisplay(numeral).plain;
+      : writtenPlaces(numeral.figures) <= PLACES_SHOWN_WHOLE;
+    return stays ? plain : roundForDisplay(numeral).plain;
   });

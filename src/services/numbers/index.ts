@@ -3,6 +3,7 @@ export * from './money';
 export * from './pictureBuilders';
 export * from './placeValue';
 export * from './plainForm';
+export * from './precision';
 export * from './rational';
 export * from './parseTypedNumber';
 export * from './refusal';

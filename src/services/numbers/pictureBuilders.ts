@@ -20,11 +20,15 @@ export const inTurn = (list: readonly PhraseValue[]): PhraseValue => ({ list, jo
 export const repeated = <Item>(item: Item, count: number | bigint): Item[] =>
   new Array<Item>(Number(count)).fill(item);
 
-export const fitsPie = ({ negative, percent, fraction }: WrittenNumber): boolean =>
+/** Every whole is drawn, and more than these cannot be taken in. */
+const MOST_PIES = rational(12n);
+
+export const fitsPie = ({ negative, percent, fraction, value }: WrittenNumber): boolean =>
   !negative &&
   !percent &&
   fraction !== null &&
-  Number(fraction.denominator) <= LIMITS.pieDenominator;
+  Number(fraction.denominator) <= LIMITS.pieDenominator &&
+  compare(value, MOST_PIES) <= 0;
 
 export const fitsSquare = ({ negative, percent, value }: WrittenNumber): boolean =>
   percent && !negative && compare(value, ONE) <= 0;
@@ -33,7 +37,7 @@ export const fitsSquare = ({ negative, percent, value }: WrittenNumber): boolean
 function pieAmount({ plain, fraction, value }: WrittenNumber): PieAmount {
   const pieces = BigInt(fraction?.denominator ?? 1);
   const count = (value.numerator * pieces) / value.denominator;
-  const wholes = String(count / pieces);
+  const wholes = Number(count / pieces);
   return { text: plain, wholes, filled: Number(count % pieces), pieces: Number(pieces) };
 }
 
@@ -59,36 +63,27 @@ export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'fram
   return { kind: 'frames', counters, says: phrase(key, { all: counters.length, gone }) };
 }
 
-/** A number line through the stops, given in the order they are visited. */
+/** A number line through stops, in the order they are visited. A landmark lies beyond either end. */
 export function jumpsThrough(
   route: readonly Rational[],
-  textOf: (value: Rational) => string = exactText
+  textOf: (value: Rational) => string = exactText,
+  landmark?: Rational
 ): PictureOf<'jumps'> {
   const backwards = compare(route[0], route[route.length - 1]) > 0;
-  const stops = backwards ? [...route].reverse() : route;
+  const stops = [...route, ...(landmark ? [landmark] : [])].sort(compare);
   const length = minus(stops[stops.length - 1], stops[0]);
   return {
     kind: 'jumps',
     backwards,
     stops: stops.map(textOf),
-    hops: gapsIn(stops).map((gap) => ({
-      sign: backwards ? '-' : '+',
-      size: textOf(gap),
-      share: shareOf(gap, length),
-    })),
+    hops: gapsIn(stops).map((gap, at) => {
+      const share = shareOf(gap, length);
+      const jumped = stops[at] !== landmark && stops[at + 1] !== landmark;
+      return jumped ? { sign: backwards ? '-' : '+', size: textOf(gap), share } : { share };
+    }),
     says: phrase('picture.jumps', { stops: inTurn(route.map(textOf)) }),
   };
 }
-
-/** Marks one more number on the line, with no jump to it. */
-export const withLandmark = (
-  line: PictureOf<'jumps'>,
-  side: 'left' | 'right',
-  stop: string
-): PictureOf<'jumps'> =>
-  side === 'left'
-    ? { ...line, stops: [stop, ...line.stops], hops: [null, ...line.hops] }
-    : { ...line, stops: [...line.stops, stop], hops: [...line.hops, null] };
 
 export const gapsIn = (stops: readonly Rational[]): Rational[] =>
   stops.slice(1).map((stop, at) => absRational(minus(stop, stops[at])));
@@ -115,7 +110,12 @@ export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion
 }
 
 /** An amount as a bar that is cut into equal parts, with some of them taken. */
-export function cutBar(amount: string, parts: bigint, taken: bigint = parts): PictureOf<'bars'> {
+export function cutBar(
+  amount: string,
+  parts: bigint,
+  taken: bigint = parts
+): PictureOf<'bars'> | undefined {
+  if (parts > MOST_CUTS) return undefined;
   const whole = parseRational(amount);
   const size = exactText(rational(whole.numerator, whole.denominator * parts));
   const rest = equalPortions(parts - taken, parts, 'empty');

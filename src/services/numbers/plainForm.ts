@@ -2,6 +2,7 @@
  * Plain form: the language-neutral text of a number. `-1.5`, `1|3`, `2|3|4` (two and three
  * quarters), `15%`, and `-~1.41` for a value that is not exact.
  */
+import { errorInFigures, placesToWrite } from './precision';
 import {
   absBigInt,
   absRational,
@@ -20,10 +21,12 @@ export interface Quantity {
   readonly value: Rational;
   readonly approximate: boolean;
   readonly percent: boolean;
+  /** The most that `value` can be out by: 0 unless it is approximate. */
+  readonly error: number;
 }
 
 /** How a number is written. It may be half typed, as `1|` is, and so have no value yet. */
-export interface Numeral extends Omit<Quantity, 'value'> {
+export interface Numeral extends Omit<Quantity, 'value' | 'error'> {
   readonly plain: string;
   readonly negative: boolean;
   /** The digits, with their point or fraction bars. */
@@ -94,10 +97,19 @@ function signedValue(numeral: Numeral): Rational {
   return numeral.negative ? opposite(size) : size;
 }
 
-export function withValue(numeral: Numeral, value: Rational = signedValue(numeral)): WrittenNumber {
+function writtenError(numeral: Numeral): number {
+  if (!numeral.approximate) return 0;
+  return errorInFigures(numeral.figures, figuresValue(numeral)) / (numeral.percent ? 100 : 1);
+}
+
+export function withValue(
+  numeral: Numeral,
+  value: Rational = signedValue(numeral),
+  error: number = writtenError(numeral)
+): WrittenNumber {
   // Copied by name, as a spread here makes every sum a fifth slower.
   const { plain, negative, approximate, percent, figures, fraction } = numeral;
-  return { plain, negative, approximate, percent, figures, fraction, value };
+  return { plain, negative, approximate, percent, figures, fraction, value, error };
 }
 
 export const parseNumber = (plain: string): WrittenNumber => withValue(parseNumeral(plain));
@@ -109,7 +121,11 @@ export const isCount = ({ plain }: Numeral): boolean => /^\d+$/.test(plain);
 
 /** The same figures with the other sign. Zero has none. */
 export const negated = (number: WrittenNumber): WrittenNumber =>
-  withValue(writeNumeral({ ...number, negative: number.value.numerator > 0n }));
+  withValue(
+    writeNumeral({ ...number, negative: number.value.numerator > 0n }),
+    opposite(number.value),
+    number.error
+  );
 
 export const unsigned = (number: WrittenNumber): WrittenNumber =>
   number.negative ? negated(number) : number;
@@ -149,11 +165,13 @@ export function exactText(value: Rational): string {
   return places === Infinity ? fractionText(value) : decimalText(value, places);
 }
 
-/** Exact. An approximate value is never written as a fraction. */
+/** Exact, or for an approximate value a decimal that stops where its known digits do. */
 export function writeNumber(quantity: Quantity, inFractions: boolean): WrittenNumber {
-  const { value, approximate, percent } = quantity;
+  const { value, approximate, percent, error } = quantity;
   const size = absRational(percent ? times(value, HUNDRED) : value);
-  const figures = inFractions && !approximate ? fractionText(size) : exactText(size);
+  const figures = approximate
+    ? decimalText(size, placesToWrite(size, percent ? error * 100 : error))
+    : (inFractions ? fractionText : exactText)(size);
   const negative = value.numerator < 0n;
-  return withValue(writeNumeral({ negative, approximate, percent, figures }), value);
+  return withValue(writeNumeral({ negative, approximate, percent, figures }), value, error);
 }

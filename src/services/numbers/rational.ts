@@ -121,6 +121,12 @@ export function toPlace(value: Rational, place: number): Rational {
 export const toSignificant = (value: Rational, digits: number): Rational =>
   toPlace(value, leadingPlace(value) - digits + 1);
 
-/** How much of `whole` the part is, for sizing a drawing. It never feeds back into a value. */
+const FLOAT_BITS = 400;
+
+/** The size as a float, for errors and drawings. It never feeds back into a value. */
+export const roughSize = ({ numerator, denominator }: Rational): number =>
+  Number((absBigInt(numerator) << BigInt(FLOAT_BITS)) / denominator) / 2 ** FLOAT_BITS;
+
+/** How much of `whole` the part is, for sizing a drawing. */
 export const shareOf = (part: Rational, whole: Rational): number =>
-  whole.numerator === 0n ? 0 : Number(roundedUnits(dividedBy(part, whole), 6)) / 1e6;
+  whole.numerator === 0n ? 0 : roughSize(dividedBy(part, whole));

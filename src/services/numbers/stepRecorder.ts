@@ -36,8 +36,14 @@ export class StepRecorder {
     return result;
   }
 
-  calculate(rule: KeyOrPhrase, a: string, operator: BasicOperator, b: string): string {
-    const result = this.textOf(OPERATE[operator](parseRational(a), parseRational(b)));
+  calculate(
+    rule: KeyOrPhrase,
+    a: string,
+    operator: BasicOperator,
+    b: string,
+    textOf: (value: Rational) => string = this.textOf
+  ): string {
+    const result = textOf(OPERATE[operator](parseRational(a), parseRational(b)));
     return this.record(rule, a + KEY_SIGNS[operator] + b, result, {
       operation: operator === 'multiply' && a.endsWith('%') ? 'percentOf' : operator,
       operands: [a, b],

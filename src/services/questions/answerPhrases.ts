@@ -4,6 +4,7 @@ import {
   asDecimal,
   asWorking,
   fractionParts,
+  isPlainNumber,
   parseNumeral,
   previousAnswerToken,
   tokenise,
@@ -65,7 +66,9 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
 /** Links a last step that ends in a fraction to the decimal that is given as the answer. */
 export function closingDecimal(step: Step, { steps, inFractions }: Explained): Phrase | null {
   if (inFractions || step.line || step.index < steps.length - 1) return null;
-  const result = step.after.slice(step.resultStart, step.resultEnd);
+  // In −(1 ÷ 3), the minus sign stands outside the step's own result.
+  const { after, resultStart, resultEnd } = step;
+  const result = isPlainNumber(after) ? after : after.slice(resultStart, resultEnd);
   return parseNumeral(asWorking(result, false)).fraction
     ? phrase('workings.asDecimal', { number: asDecimal(result) })
     : null;

@@ -12,6 +12,7 @@ import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { checkSum } from './checkSum';
+import { withEnoughDigits } from './quantity';
 import { SumReducer } from './reduceSum';
 import { solve } from './solveEquation';
 import { type NumberNode, parseSum } from './syntaxTree';
@@ -35,10 +36,12 @@ export function workOut(question: SumQuestion): Explained {
   checkSum(question, tokens);
 
   const inFractions = hasTypedFraction(question, tokens);
-  const sum = new SumReducer(text, tokens, inFractions);
-  if (text.includes('?') || text.includes('=')) return solve(sum);
-  const result = sum.finish(sum.reduce(parseSum(tokens)) as NumberNode);
-  return { ok: true, kind: 'arithmetic', result, steps: sum.steps, inFractions };
+  return withEnoughDigits((digits) => {
+    const sum = new SumReducer(text, tokens, inFractions, digits);
+    if (text.includes('?') || text.includes('=')) return solve(sum);
+    const result = sum.finish(sum.reduce(parseSum(tokens)) as NumberNode);
+    return { ok: true, kind: 'arithmetic', result, steps: sum.steps, inFractions };
+  });
 }
 
 export const explainSum = (question: SumQuestion): Explained | Refused =>

@@ -63,6 +63,10 @@ export class EquationSolver {
     return writeNumber(quantity, this.rewriter.inFractions);
   }
 
+  private calculate(a: Quantity, operator: BasicOperator, b: Quantity): WrittenNumber {
+    return this.written(applyOperator(operator, a, b, this.textRange, this.rewriter.digits));
+  }
+
   private leftThenRight<Side>({ hidden, total }: Sides<Side>): [Side, Side] {
     return this.hiddenFirst ? [hidden, total] : [total, hidden];
   }
@@ -126,8 +130,8 @@ export class EquationSolver {
 
   /** `? + 10%` first becomes `? × 1.1`. */
   private undoShare({ operator, number }: Change, hidden: SumNode, highlight: TextRange): void {
-    const whole = { value: ONE, approximate: false, percent: true };
-    const share = this.written(applyOperator(operator, whole, number, this.textRange));
+    const whole = { value: ONE, approximate: false, percent: true, error: 0 };
+    const share = this.calculate(whole, operator, number);
     const factor = this.written({ ...share, percent: false });
     const text = this.rewriter.textOf(hidden);
     const multiplying = `*${asTerm(factor.plain)}`;
@@ -157,7 +161,7 @@ export class EquationSolver {
     const hidden = this.rewriter.textOf(rest);
     const sum = a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
     const sumRange = this.rewrite({ hidden, total: sum }, 'total', part, why);
-    this.total = this.written(applyOperator(operator, a, b, this.textRange));
+    this.total = this.calculate(a, operator, b);
     this.rewrite({ hidden, total: this.total.plain }, 'total', sumRange, {
       rule: phrase(`rule.only.${operator}`),
       operation: operator,

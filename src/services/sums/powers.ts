@@ -2,14 +2,13 @@
 import {
   absBigInt,
   absRational,
-  isWhole,
   ONE,
   opposite,
   type Quantity,
   type Rational,
   rational,
   refuse,
-  tenTo,
+  roughSize,
 } from '@/services/numbers';
 import type { TextRange } from '@/types/outcome';
 
@@ -18,8 +17,6 @@ import { bitsIn, seriesPower } from './series';
 
 /** A result estimated past this is sure to have over 100 digits, so it is never built. */
 const MOST_EXACT_BITS = 700n;
-/** Past this, the rounding in an inexact base would reach the digits that are shown. */
-const LARGEST_INEXACT_EXPONENT = tenTo(15);
 
 function wholeRoot(whole: bigint, degree: bigint): bigint | null {
   if (whole === 1n || degree === 1n) return whole;
@@ -46,23 +43,35 @@ function exactPower(base: Rational, exponent: Rational): Rational | null {
     : rational(numerator ** count, denominator ** count);
 }
 
-export function raiseToPower(base: Quantity, exponent: Quantity, textRange: TextRange): Quantity {
-  const approximate = base.approximate || exponent.approximate;
+/** The share of a power by which the errors in its base and exponent can change it. */
+function relativeError(base: Quantity, exponent: Quantity): number {
+  const size = roughSize(base.value);
+  const log = Math.abs(Math.log(size)) + Number.EPSILON;
+  const logError = base.error / (size - base.error);
+  return Math.expm1(roughSize(exponent.value) * logError + exponent.error * (log + logError));
+}
+
+export function raiseToPower(
+  base: Quantity,
+  exponent: Quantity,
+  textRange: TextRange,
+  digits: number
+): Quantity {
   const { numerator, denominator } = exponent.value;
   if (base.value.numerator === 0n) {
     if (numerator <= 0n) refuse(numerator === 0n ? 'sum.zeroToZero' : 'sum.zeroDivisor', textRange);
-    return base;
+    const error = base.error ** roughSize(exponent.value);
+    return limitPrecision({ ...base, error }, textRange, digits);
   }
   const negative = base.value.numerator < 0n;
-  if (negative && (denominator % 2n === 0n || (exponent.approximate && !isWhole(exponent.value)))) {
+  if (negative && (denominator % 2n === 0n || exponent.approximate)) {
     refuse('sum.negativeRoot', textRange);
   }
-  if (base.approximate && absBigInt(numerator) > LARGEST_INEXACT_EXPONENT * denominator) {
-    refuse('sum.tooBig', textRange);
-  }
   const exact = exactPower(absRational(base.value), exponent.value);
-  const size = exact ?? seriesPower(absRational(base.value), exponent.value);
+  const size = exact ?? seriesPower(absRational(base.value), exponent.value, digits);
   if (typeof size === 'string') refuse(size, textRange);
   const value = negative && numerator % 2n !== 0n ? opposite(size) : size;
-  return limitPrecision(value, approximate || exact === null, false, textRange);
+  const approximate = base.approximate || exponent.approximate || exact === null;
+  const error = approximate ? roughSize(size) * (relativeError(base, exponent) + 10 ** -digits) : 0;
+  return limitPrecision({ value, approximate, percent: false, error }, textRange, digits);
 }

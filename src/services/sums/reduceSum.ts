@@ -122,14 +122,15 @@ export class SumReducer extends SumRewriter {
     const textRange = this.textRangeOf(resolved);
     const result =
       operator === 'power'
-        ? raiseToPower(left.number, right.number, textRange)
-        : applyOperator(operator, left.number, right.number, textRange);
+        ? raiseToPower(left.number, right.number, textRange, this.digits)
+        : applyOperator(operator, left.number, right.number, textRange, this.digits);
     const operands = [left.number, right.number];
     return this.replace(resolved, result, {
       rule: phrase(order ?? this.operationRule(operator, operands)),
       operation: operator,
       operands,
-      pictogram: this.pieFor(operands),
+      // The ½ in 2^½ is not half of anything.
+      pictogram: operator === 'power' ? 'none' : this.pieFor(operands),
     });
   }
 
@@ -145,7 +146,7 @@ export class SumReducer extends SumRewriter {
 
   /** Works out a percentage of an amount, in place of `part`. */
   private asShare([percent, whole]: Operands, part: SumNode, order: KeyTaking | null): NumberNode {
-    const result = applyOperator('multiply', percent, whole, this.textRangeOf(part));
+    const result = applyOperator('multiply', percent, whole, this.textRangeOf(part), this.digits);
     const share = writeNumber(result, this.inFractions).plain;
     const values = { percent: percent.plain, whole: whole.plain, share };
     return this.replace(part, result, {

@@ -1,10 +1,10 @@
 /** x to the power y as exp(y · ln x), in binary fixed point, for powers that are not exact. */
 import { absBigInt, type Rational } from '@/services/numbers';
 
-/** About 43 digits: 30 to keep, and the rest as guards. */
-const PRECISION = 144n;
-/** Enough for the precision plus the largest exponent. */
-const LN2_BITS = 512n;
+/** These take up what the series lose by cutting each term short. */
+const GUARD_BITS = 16n;
+/** Enough for the highest precision plus the largest exponent. */
+const LN2_BITS = 896n;
 /** A little over ln(10^100). */
 const LARGEST_LOG = 231n;
 
@@ -37,13 +37,13 @@ function ln({ numerator, denominator }: Rational, bits: bigint): bigint {
   return doublings * ln2(bits) + rest;
 }
 
-function exp(log: bigint): Rational {
+function exp(log: bigint, bits: bigint): Rational {
   const size = absBigInt(log);
-  const doublings = size / ln2(PRECISION);
-  const rest = size % ln2(PRECISION);
-  const one = 1n << PRECISION;
+  const doublings = size / ln2(bits);
+  const rest = size % ln2(bits);
+  const one = 1n << bits;
   let total = 0n;
-  for (let term = one, n = 1n; term > 0n; term = ((term * rest) >> PRECISION) / n, n += 1n) {
+  for (let term = one, n = 1n; term > 0n; term = ((term * rest) >> bits) / n, n += 1n) {
     total += term;
   }
   const scaled = total << doublings;
@@ -52,14 +52,16 @@ function exp(log: bigint): Rational {
     : { numerator: scaled, denominator: one };
 }
 
-/** For a positive base. The result is not in lowest terms: round it before using it. */
+/** For a positive base, right to `digits` digits. It is not in lowest terms: round it before use. */
 export function seriesPower(
   base: Rational,
-  exponent: Rational
+  exponent: Rational,
+  digits: number
 ): Rational | 'sum.tooBig' | 'sum.tooSmall' {
+  const bits = BigInt(Math.ceil(digits * Math.log2(10))) + GUARD_BITS;
   // A large exponent magnifies any error in the logarithm, so that gets more bits.
   const extra = bitsIn(absBigInt(exponent.numerator) / exponent.denominator);
-  const log = (ln(base, PRECISION + extra) * exponent.numerator) / (exponent.denominator << extra);
-  if (absBigInt(log) > LARGEST_LOG << PRECISION) return log > 0n ? 'sum.tooBig' : 'sum.tooSmall';
-  return exp(log);
+  const log = (ln(base, bits + extra) * exponent.numerator) / (exponent.denominator << extra);
+  if (absBigInt(log) > LARGEST_LOG << bits) return log > 0n ? 'sum.tooBig' : 'sum.tooSmall';
+  return exp(log, bits);
 }

@@ -2,6 +2,7 @@
 import { type Quantity, type Token, writeNumber, type WrittenNumber } from '@/services/numbers';
 import type { Step, TextRange } from '@/types/outcome';
 
+import { MOST_DIGITS } from './quantity';
 import type { NumberNode, TokenRange } from './syntaxTree';
 
 type Described = 'rule' | 'ruleGivesResult' | 'operation' | 'pictogram' | 'balance';
@@ -15,7 +16,9 @@ export class SumRewriter {
   constructor(
     public text: string,
     readonly tokens: readonly Token[],
-    readonly inFractions: boolean
+    readonly inFractions: boolean,
+    /** How many digits an inexact value is worked to. */
+    readonly digits: number = MOST_DIGITS
   ) {
     this.pieces = tokens.map((token) => token.text);
   }

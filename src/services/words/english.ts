@@ -42,7 +42,6 @@ function whole(digits: string): string {
 export const english: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: true,
-  saysKeyWords: true,
   voice: { subtags: ['en', 'eng'], found: 'always' },
   digits: SMALL,
   longest: 15,
@@ -60,7 +59,15 @@ export const english: LanguageTable = {
   },
   fraction({ whole: wholes, numerator, denominator, pieces }) {
     const count = wholes && numerator === 'one' && pieces === 'half' ? 'a' : numerator;
-    return spaced(wholes && `${wholes} and`, count, pieces ?? `over ${denominator}`);
+    // "One hundred and two over…" would be heard as a numerator of 102.
+    const runsOn = !pieces && /(hundred|thousand|illion)$/.test(wholes);
+    return spaced(
+      wholes,
+      runsOn && 'wholes',
+      wholes && 'and',
+      count,
+      pieces ?? `over ${denominator}`
+    );
   },
   counting: belowThousand,
   clock(hour, minute) {

@@ -45,7 +45,6 @@ function whole(digits: string): string {
 export const german: LanguageTable = {
   decimalSeparator: 'comma',
   saysAmPm: false,
-  saysKeyWords: true,
   voice: { subtags: ['de', 'deu', 'ger'], found: 'often' },
   digits: SMALL,
   longest: 15,
@@ -63,8 +62,9 @@ export const german: LanguageTable = {
   fraction({ whole: wholes, numerator, denominator, pieces }) {
     const count = ending(numerator, 'ein');
     if (wholes && pieces === 'halb') return joined(ending(wholes, 'ein'), `${count}halb`);
+    // Without "Ganze", 3 and 20/21 would be heard as 23/21.
     return spaced(
-      wholes && `${wholes} und`,
+      wholes && `${wholes === SMALL[1] ? 'ein Ganzes' : `${wholes} Ganze`} und`,
       pieces ? `${count} ${pieces}` : `${numerator} durch ${denominator}`
     );
   },

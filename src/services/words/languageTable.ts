@@ -6,8 +6,6 @@ export interface LanguageTable {
   readonly decimalSeparator: Separator;
   /** Its speakers say "am" and "pm", even where their clocks show 24 hours. */
   readonly saysAmPm: boolean;
-  /** A spoken sum takes the words chosen for the keys, rather than one fixed sentence frame. */
-  readonly saysKeyWords: boolean;
   /** The codes that devices list its voices under, and how often a device has one. */
   readonly voice: { readonly subtags: string[]; readonly found: 'always' | 'often' | 'seldom' };
   readonly digits: readonly string[];

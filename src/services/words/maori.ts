@@ -35,7 +35,6 @@ const opening = (words: string): string =>
 export const maori: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: false,
-  saysKeyWords: false,
   voice: { subtags: ['mi', 'mri', 'mao'], found: 'seldom' },
   digits: DIGIT_WORDS,
   longest: 12,
@@ -56,5 +55,5 @@ export const maori: LanguageTable = {
     minute === 0
       ? `${asCount(belowThousand(hour))} karaka`
       : `${belowThousand(hour)} me te ${belowThousand(minute)} meneti`,
-  opening: { number: opening, unknown: (words) => `he ${words}` },
+  opening: { number: opening, unknown: (words) => `${words === 'hia' ? 'e' : 'he'} ${words}` },
 };

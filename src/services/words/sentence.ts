@@ -3,7 +3,7 @@ import { GAP, holdsUnknown, type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
-import { LANGUAGES, sizeInWords } from './spelling';
+import { LANGUAGES, piecesIn, sizeInWords } from './spelling';
 
 export type LinkName =
   | Exclude<SignKey, 'point' | 'fraction'>
@@ -28,13 +28,29 @@ const namedPower = (tokens: readonly Token[], at: number): LinkName | undefined 
     ? NAMED_POWERS[tokens[at + 1]?.text]
     : undefined;
 
+/** The eye sees where a fraction ends. The ear needs brackets before a power, and around an "over". */
+function withFractionBrackets(tokens: Token[], language: Language): Token[] {
+  function needsBrackets({ numeral }: Token, at: number): boolean {
+    if (!numeral?.fraction) return false;
+    if (tokens[at + 1]?.text === '^') return true;
+    const follows = tokens[at - (tokens[at - 1]?.kind === 'sign' ? 2 : 1)]?.text;
+    const { fraction } = numeral;
+    const saidWithOver = Number(fraction.denominator) > 1 && !piecesIn(fraction, language);
+    return (follows === '/' || follows === '^') && saidWithOver;
+  }
+  if (!tokens.some(needsBrackets)) return tokens;
+  return tokenise(
+    tokens.map((token, at) => (needsBrackets(token, at) ? `(${token.text})` : token.text)).join('')
+  );
+}
+
 export function sumInWords(
   text: string,
   language: Language,
   linkWords: (name: LinkName) => string
 ): Spoken[] {
   const { about, opening } = LANGUAGES[language];
-  const tokens = tokenise(text);
+  const tokens = withFractionBrackets(tokenise(text), language);
   const spoken: Spoken[] = [];
   // A sign is said together with the number that it belongs to.
   let sign = '';

@@ -29,6 +29,15 @@ export function piecesName(denominator: string, language: Language, many: boolea
   return named ? LANGUAGES[language].pieces(size, many) : null;
 }
 
+/** Null where a fraction is said with "over", as 102/3 is: "one hundred and two thirds" is 100⅔. */
+export function piecesIn(
+  { numerator, denominator }: FractionParts,
+  language: Language
+): string | null {
+  const count = Number(numerator);
+  return count > 100 ? null : piecesName(denominator, language, count !== 1);
+}
+
 function decimalWords(figures: string, table: LanguageTable): string {
   const [whole, decimals] = figures.split('.');
   const front = wholeWords(whole || '0', table);
@@ -40,9 +49,7 @@ function fractionWords(parts: FractionParts, language: Language, unknown?: strin
   const [whole, numerator, denominator] = [parts.whole, parts.numerator, parts.denominator].map(
     (figures) => (figures === '?' && unknown) || (figures && decimalWords(figures, table))
   );
-  const pieces = unknown
-    ? null
-    : piecesName(parts.denominator, language, Number(parts.numerator) !== 1);
+  const pieces = unknown ? null : piecesIn(parts, language);
   return table.fraction({ whole, numerator, denominator, pieces }).trim();
 }
 

@@ -58,6 +58,14 @@ test('percentages with fractions in them, such as 33⅓%, have true methods', ()
   );
 });
 
+test('sentences fit 0, 1 and negative numbers', () => {
+  expect(written(best('1^2').picture.says)).toBe('1 row of 1 is 1 × 1');
+  expect(best('0%*80').lines.map(written)).toEqual(['Zero percent is none of it. 0% × 80 = 0']);
+  expect(written(sum('5-?=8').steps[0].rule)).toBe(
+    'To find the part taken away, subtract 8 from 5'
+  );
+});
+
 test('a percentage that is only simplified is offered no method', () => {
   expect(offersMethod(sum('6|4%').steps[0])).toBe(false);
 });

@@ -27,6 +27,12 @@ test.each([
   ['2^0.5', '~1.4142'],
   ['2^0.5*2^0.5', '~2'],
   ['2^0.5*2^0.5-2', '~0'],
+  ['10^26+2^0.5-10^26', '~1.4142'],
+  ['10^99+2^0.5-10^99', '~1.4142'],
+  ['-(2^0.5)*10^40', '-~14142135623730950488016887242096980785696.7188'],
+  ['(10^40+1)^0.5-10^20', '~0.000000000000000000005'],
+  ['6/11', '~0.54545'],
+  ['100%-12|1|2%', '87|1|2%'],
   ['10^100', `1${'0'.repeat(100)}`],
   ['100-10%', '90'],
   ['900/10%', '9000'],
@@ -49,7 +55,7 @@ test.each([
 test.each([
   ['2^0.5', '~1.41421356237309504880168872421'],
   ['1.005^360', '~6.02257521226321618405404680892'],
-  ['0.3^-7.77', '~11554.944153711155586097328575'],
+  ['0.3^-7.77', '~11554.9441537111555860973285750'],
   ['(1+10^-40)^(10^40)', '~2.71828182845904523536028747135'],
 ])('%s keeps 30 true digits', (text, result) => {
   expect(sum(text).result).toBe(result);
@@ -73,6 +79,15 @@ test.each([
   ['1|2+1|3', ['Add the fractions']],
 ])('%s gives its real reasons', (text, rules) => {
   expect(sum(text).steps.map((step) => written(ruleOf(step, false)))).toEqual(rules);
+});
+
+test('an inexact answer can be carried on, until its digits would run out', () => {
+  const root = sum('2^0.5').result;
+  const carried = Array.from({ length: 60 }).reduce((last) => sum(`${last}+1`).result, root);
+  expect(shownAnswer(sum(`(${carried}-60)^2/4`), 0)).toBe('~1');
+  expect(shownAnswer(sum(`${root}^2`), null)).toBe('~2');
+  expect(sum(`${root}*10^40`).refusal.key).toBe('sum.tooInexact');
+  expect(shownAnswer(sum('~2+0.25'), null)).toBe('~2.25');
 });
 
 test('a negative result keeps its brackets as a base and after an operator', () => {

@@ -3,7 +3,7 @@ import { durationField, priceField } from '@/services/forms';
 import {
   equalPortions,
   exactText,
-  markedMoney,
+  moneyPlaces,
   moneyText,
   parseRational,
   roundMoney,
@@ -53,24 +53,25 @@ export const pay = defineQuestion({
       hours = recorder.calculate('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
       if (whole !== '0') hours = recorder.calculate('ask.pay.addHours', whole, 'add', hours);
     }
-    const exact = recorder.calculate('ask.pay.timesRate', hours, 'multiply', rate);
-    const toPay = roundMoney(recorder, exact, places);
+    const exact = recorder.calculate('ask.pay.timesRate', hours, 'multiply', rate, moneyText);
+    const toPay = roundMoney(recorder, exact, moneyPlaces(places));
 
     const values = {
       length: { minutes: durationMin },
       rate,
-      pay: markedMoney(toPay, parseRational(exact), places),
+      pay: toPay.shown,
     };
     return {
       result: exactText(parseRational(exact)),
       steps: recorder.steps,
       summary: {
         asked: phrase('ask.pay.asked', values),
-        found: values.pay,
+        found: toPay.marked,
         headlines: [phrase('ask.pay.answer', values)],
-        notes: [phrase('ask.pay.note')],
+        headlineNumber: toPay.shown,
+        notes: [...toPay.notes, phrase('ask.pay.note')],
         pictures: [hoursBar(durationMin, rate)],
-        value: { kind: 'money', number: values.pay },
+        value: { kind: 'money', number: toPay.toReuse },
       },
     };
   },

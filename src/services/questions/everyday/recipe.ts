@@ -36,13 +36,14 @@ export const recipe = defineQuestion({
     const result = recorder.calculate('ask.recipe.forAll', forOne, 'multiply', String(eating));
 
     const found = asAnswer(result, inFractions, null);
+    const asked = asWorking(amount, true);
     const most = serves > eating ? serves : eating;
     const bars = [serves, eating].map((people, at) => ({
-      label: phrase('ask.recipe.bar', { people: String(people), needed: [amount, found][at] }),
+      label: phrase('ask.recipe.bar', { people: String(people), needed: [asked, found][at] }),
       portions: equalPortions(people, most, 'first'),
     }));
     const each = asWorking(forOne, inFractions);
-    const values = { amount, serves: String(serves), eating: String(eating), found, each };
+    const values = { amount: asked, serves: String(serves), eating: String(eating), found, each };
     const says = phrase('picture.bars', { bars: listOf(bars.map((bar) => bar.label)) });
     return {
       result,

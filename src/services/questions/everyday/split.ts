@@ -9,9 +9,11 @@ import {
   moneyText,
   parseRational,
   roundedUnits,
+  shareOf,
+  shownMoney,
 } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
-import type { Fill } from '@/types/pictures';
+import type { Fill, Portion } from '@/types/pictures';
 
 import { defineQuestion } from '../defineQuestion';
 
@@ -23,6 +25,12 @@ interface Payers {
 
 const paying = ({ count, share }: Payers): Phrase =>
   phrase('ask.split.somePay', { people: String(count), share, count: Number(count) });
+
+/** A cent more or less than the equal share is drawn that much longer or shorter. */
+function portionsOf({ count, share, fill }: Payers, people: bigint, equalShare: string): Portion[] {
+  const scale = share === equalShare ? 1 : shareOf(parseRational(share), parseRational(equalShare));
+  return equalPortions(count, people, fill).map((equal) => ({ fill, share: equal.share * scale }));
+}
 
 export const split = defineQuestion({
   mode: 'split',
@@ -39,7 +47,11 @@ export const split = defineQuestion({
     const spareCents = roundedUnits(bill, CENT_PLACES) % count;
     const payers: Payers[] = [{ count: count - spareCents, share, fill: 'first' }];
     if (spareCents > 0n) {
-      recorder.record('ask.split.roundDown', exact, share);
+      const line = phrase('ask.split.roundedDown', {
+        exact: shownMoney(parseRational(exact)),
+        result: share,
+      });
+      recorder.record('ask.split.roundDown', exact, share, { line });
       const covered = recorder.calculate('ask.split.covered', share, 'multiply', people);
       recorder.calculate('ask.split.left', total, 'subtract', covered);
       const larger = recorder.calculate('ask.split.extraCent', share, 'add', '0.01');
@@ -48,7 +60,7 @@ export const split = defineQuestion({
 
     const even = payers.length === 1;
     const values = { total, people, share };
-    const portions = payers.flatMap((group) => equalPortions(group.count, count, group.fill));
+    const portions = payers.flatMap((group) => portionsOf(group, count, exact));
     const bars = [{ label: phrase('ask.split.bill', values), portions }];
     const legend = payers.map(({ count, share, fill }) => ({ fill, title: `${count}*${share}` }));
     const says = phrase('picture.cutBar', { whole: total, parts: people });

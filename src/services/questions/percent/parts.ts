@@ -1,6 +1,6 @@
 /** Parts, wholes and changes: the percent questions that are not about money. */
 import { numberField, percentField, RATE_FIELDS } from '@/services/forms';
-import { asDecimal, compare, squareOf, StepRecorder } from '@/services/numbers';
+import { asDecimal, asWorking, compare, squareOf, StepRecorder } from '@/services/numbers';
 import { type KeyTaking, phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 
@@ -28,7 +28,10 @@ function partAnswer(
   places: number | null
 ): Solution {
   const result = exact[found];
-  const values = { ...exact, [found]: asDecimal(result, places) };
+  const [percent, part, whole] = [exact.percent, exact.part, exact.whole].map((number) =>
+    asWorking(number, true)
+  );
+  const values = { percent, part, whole, [found]: asDecimal(result, places) };
   return {
     result,
     steps,
@@ -108,13 +111,14 @@ export const percentChange = defineQuestion({
     const gap = recorder.calculate('percent.findChange', high.text, 'subtract', low.text);
     const size = recordAsPercent(recorder, 'percent.changeByStart', gap, from.text);
     const result = way === 'down' ? `-${size}` : size;
-    const values = { percent: asDecimal(size, places), part: asDecimal(gap), whole: from.text };
+    const whole = asWorking(from.text, true);
+    const values = { percent: asDecimal(size, places), part: asDecimal(gap), whole };
     const headline = phrase(`percent.went.${way}`, values);
     return {
       result,
       steps: recorder.steps,
       summary: {
-        asked: phrase('ask.change.asked', { whole: from.text, to: to.text }),
+        asked: phrase('ask.change.asked', { whole, to: asWorking(to.text, true) }),
         found: headline,
         headlines: [headline],
         pictures: partPictures(size, values),

@@ -2,24 +2,31 @@
 import { percentField, priceField, RATE_FIELDS } from '@/services/forms';
 import {
   absRational,
+  asDecimal,
+  asWorking,
   CENT_PLACES,
   compare,
   decimalText,
   exactText,
   HUNDRED,
-  markedMoney,
   minus,
+  moneyPlaces,
   moneyRecorder,
   moneyText,
   parseRational,
+  PLACES_SHOWN_WHOLE,
+  placesOf,
   plus,
   type Rational,
+  rounded,
+  type RoundedMoney,
   roundMoney,
+  shownMoney,
   squareOf,
   type StepRecorder,
 } from '@/services/numbers';
 import type { AnswerSummary } from '@/types/outcome';
-import { type KeyTaking, phrase } from '@/types/phrase';
+import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 import type { Fill, LegendRow, Picture, Portion } from '@/types/pictures';
 
 import {
@@ -32,8 +39,9 @@ import { recordShare } from './share';
 
 type Mode = 'percentOff' | 'percentOn' | 'addTax' | 'removeTax';
 
-/** As shown: the amount that was given, the answer, and the gap between them. */
-type Shown = Readonly<Record<'percent' | 'amount' | 'answer' | 'gap', string>>;
+/** The amount that was given, the answer, and the gap between them. */
+type Amounts<Value = string> = Readonly<Record<'amount' | 'answer' | 'gap', Value>>;
+type Shown = Amounts & { readonly percent: string };
 
 const PRICE_FIELD = priceField('field.price', { sharedId: 'price' });
 const TAX_FIELDS = {
@@ -62,26 +70,35 @@ function legendRow(fill: Fill, key: KeyTaking, percent: string, part: string): L
 
 function pricePictures(mode: Mode, rate: Rational, values: Shown): Picture[] {
   const { percent, amount, answer, gap } = values;
-  const square = squareOf(percent);
+  const square = squareOf(`${exactText(rate)}%`, percent);
   if (!square) return [];
   const gapPortion: Portion = { ...square.portions[0], fill: 'second' };
   const gapRow = legendRow('second', `ask.${mode}.gap`, percent, gap);
   if (mode === 'percentOff') {
-    const kept = `${exactText(minus(HUNDRED, rate))}%`;
+    const [plain, striped] = [minus(HUNDRED, rate), rate].map((part) =>
+      asWorking(exactText(part), true)
+    );
     const portions: Portion[] = [{ share: 1 - gapPortion.share, fill: 'first' }, gapPortion];
-    const legend = [legendRow('first', 'ask.percentOff.kept', kept, answer), gapRow];
-    return [{ ...square, portions, legend }];
+    const legend = [legendRow('first', 'ask.percentOff.kept', `${plain}%`, answer), gapRow];
+    return [
+      { ...square, portions, legend, says: phrase('picture.squareInTwo', { plain, striped }) },
+    ];
   }
   const captions = [phrase('percent.squareIs', { whole: mode === 'removeTax' ? answer : amount })];
   return [{ ...square, portions: [gapPortion], legend: [gapRow], captions }];
 }
 
-function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 'receipt'> {
+function breakdown(
+  mode: Mode,
+  values: Shown,
+  notes: readonly Phrase[]
+): Pick<AnswerSummary, 'notes' | 'receipt'> {
   if (mode === 'percentOff' || mode === 'percentOn') {
-    return { notes: [phrase(`ask.${mode}.note`, values)] };
+    return { notes: [phrase(`ask.${mode}.note`, values), ...notes] };
   }
   const { amount, answer, gap } = values;
   return {
+    notes,
     receipt: [
       { label: phrase('percent.beforeTax'), amount: mode === 'addTax' ? amount : answer },
       { label: phrase('percent.taxAt', values), amount: gap },
@@ -90,42 +107,74 @@ function breakdown(mode: Mode, values: Shown): Pick<AnswerSummary, 'notes' | 're
   };
 }
 
+const written = (
+  { amount, answer, gap }: Amounts<Rational>,
+  textOf: (value: Rational) => string
+): Amounts => ({ amount: textOf(amount), answer: textOf(answer), gap: textOf(gap) });
+
+/**
+ * The sentences give the gap between what is really paid and the price, so that they add up. The
+ * picture says what each percentage is, so its amounts are each rounded from their exact value.
+ */
+function recordGap(
+  recorder: StepRecorder,
+  mode: Mode,
+  exact: Amounts<Rational>,
+  answer: RoundedMoney,
+  places: number
+): Record<'inSentences' | 'inPicture', Amounts> {
+  function recordSubtraction(amount: string, found: string): void {
+    const [high, low] =
+      mode === 'percentOff' || mode === 'removeTax' ? [amount, found] : [found, amount];
+    recorder.calculate(`ask.${mode}.findGap`, high, 'subtract', low);
+  }
+
+  const nearest = written(exact, (value) => asDecimal(exactText(value), places));
+  // A price such as 33⅓ is itself rounded, and two rounded numbers do not give a true gap.
+  if (placesOf(exact.amount) > places) {
+    if (mode === 'removeTax') recordSubtraction(moneyText(exact.amount), moneyText(exact.answer));
+    return { inSentences: nearest, inPicture: nearest };
+  }
+  const paidGap = absRational(minus(parseRational(answer.unmarked), exact.amount));
+  if (mode === 'removeTax' || compare(paidGap, exact.gap) !== 0)
+    recordSubtraction(nearest.amount, answer.unmarked);
+  // Half off 9.99 leaves 5.00 to pay and saves 4.99, but 4.995 must not be called "about 4.99".
+  const halfway = compare(paidGap, rounded(exact.gap, places)) !== 0;
+  const gap = halfway || places === CENT_PLACES ? decimalText(paidGap, places) : nearest.gap;
+  return {
+    inSentences: { amount: nearest.amount, answer: answer.shown, gap },
+    inPicture: halfway ? written(exact, shownMoney) : nearest,
+  };
+}
+
 function changePrice(
   fields: CheckedValues<typeof TAX_FIELDS>,
   { mode, places: fixed }: ModeOptions<Mode>
 ): Solution {
-  const places = fixed ?? CENT_PLACES;
-  const [given, rate] = [fields.amount.value, fields.rate.value];
+  const [amount, rate] = [fields.amount.value, fields.rate.value];
+  // Fuel at 1.799 keeps its third place, or a discount could make it dearer.
+  const ownPlaces = placesOf(amount) <= PLACES_SHOWN_WHOLE ? placesOf(amount) : 0;
+  const places = Math.max(moneyPlaces(fixed), ownPlaces);
 
   const recorder = moneyRecorder();
-  const exact = recordExact(recorder, mode, moneyText(given), rate);
-  const exactGap = absRational(minus(parseRational(exact), given));
-  const answer = roundMoney(recorder, exact, fixed);
-  const amount = decimalText(given, places);
-  const [low, high] =
-    mode === 'percentOff' || mode === 'removeTax' ? [answer, amount] : [amount, answer];
-  const gap = minus(parseRational(high), parseRational(low));
-  // With fewer places than cents, that subtraction would be of two rounded numbers.
-  if (places >= CENT_PLACES && (mode === 'removeTax' || compare(gap, exactGap) !== 0)) {
-    recorder.calculate(`ask.${mode}.findGap`, high, 'subtract', low);
-  }
+  const result = parseRational(recordExact(recorder, mode, moneyText(amount), rate));
+  const exact = { amount, answer: result, gap: absRational(minus(result, amount)) };
+  const answer = roundMoney(recorder, moneyText(result), places);
+  const { inSentences, inPicture } = recordGap(recorder, mode, exact, answer, places);
 
-  const values: Shown = {
-    percent: `${fields.rate.text}%`,
-    amount: markedMoney(amount, given, fixed),
-    answer: markedMoney(answer, parseRational(exact), fixed),
-    gap: markedMoney(decimalText(gap, places), exactGap, fixed),
-  };
+  const percent = `${asWorking(fields.rate.text, true)}%`;
+  const values = { ...inSentences, percent };
   return {
-    result: exactText(parseRational(exact)),
+    result: exactText(result),
     steps: recorder.steps,
     summary: {
-      asked: phrase(`ask.${mode}.asked`, { ...values, amount: moneyText(given) }),
-      found: values.answer,
+      asked: phrase(`ask.${mode}.asked`, { percent, amount: shownMoney(amount) }),
+      found: answer.marked,
       headlines: [phrase(`ask.${mode}.answer`, values)],
-      ...breakdown(mode, values),
-      pictures: pricePictures(mode, rate, values),
-      value: { kind: 'money', number: values.answer },
+      headlineNumber: values.answer,
+      ...breakdown(mode, values, answer.notes),
+      pictures: pricePictures(mode, rate, { ...inPicture, percent }),
+      value: { kind: 'money', number: answer.toReuse },
     },
   };
 }

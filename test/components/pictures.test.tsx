@@ -1,0 +1,291 @@
+import { render, screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
+
+import { Balance } from '@/components/pictures/Balance';
+import { Illustration } from '@/components/pictures/Illustration';
+import { AvailableWidthContext } from '@/hooks/useLayout';
+import { I18nContext } from '@/i18n';
+import { methodsFor } from '@/services/methods';
+import { explain } from '@/services/questions';
+import { stepPictures } from '@/services/sums';
+import { AppThemeContext, buildTheme } from '@/theme';
+
+import {
+  boxesIn,
+  canvasesIn,
+  curvesIn,
+  discsIn,
+  filledWith,
+  labelsIn,
+  linesIn,
+  pathsIn,
+  wedgesIn,
+  withoutSpaces,
+} from '../support/drawnShapes';
+import { anyQuestion } from '../support/questions';
+import { holds, roughly } from '../support/reference';
+import { shownAsAnswer, shownInStep } from '../support/statements';
+import { joined, operators, sum, translatorFor, upTo } from '../support/sums';
+
+const translator = translatorFor('en');
+const themeAt = (textSize) =>
+  buildTheme({ font: 'lexend', textSize, shadeColor: 'none', shadeStrength: 0 }, 1);
+const { palette } = themeAt('normal');
+
+function draw(element, width = 296, textSize = 'normal') {
+  render(
+    <AppThemeContext value={themeAt(textSize)}>
+      <I18nContext value={translator}>
+        <AvailableWidthContext value={width}>{element}</AvailableWidthContext>
+      </I18nContext>
+    </AppThemeContext>
+  );
+  return screen.UNSAFE_root;
+}
+
+const total = (numbers) => numbers.reduce((a, b) => a + b, 0);
+const shaded = (paths) => filledWith(paths, palette.firstAmount, palette.secondAmount);
+const sizeOf = (value) => value.minutes ?? roughly(value);
+
+function checkJumps({ stops, hops, backwards }, paths, root) {
+  const dots = discsIn(paths);
+  const axis = dots[0].y === dots[1].y ? 'x' : 'y';
+  const inOrder = (items) => (axis === 'y' && backwards ? [...items].reverse() : items);
+  const sizes = inOrder(
+    hops.map(({ size }, at) => sizeOf(size ?? `${stops[at + 1]}-${stops[at]}`))
+  );
+  const corners = paths[0].d
+    .split('L')
+    .slice(1, -1)
+    .map((point) => Number(point.split(' ')[axis === 'x' ? 0 : 1]));
+  const drawn = sizes.map((size, at) => {
+    const [from, to] = [dots[at][axis], dots[at + 1][axis]];
+    return {
+      size,
+      length: to - from,
+      broken: corners.some((corner) => from < corner && corner < to),
+    };
+  });
+  const whole = drawn.filter(({ broken }) => !broken);
+  const scale = whole[0].length / whole[0].size;
+  for (const { size, length, broken } of drawn) {
+    expect(length).toBeGreaterThan(
+      broken ? Math.max(...whole.map((hop) => hop.length)) - 0.01 : 13.9
+    );
+    if (broken) expect(length).toBeLessThan(size * scale);
+    else expect(length).toBeCloseTo(size * scale);
+  }
+
+  const arcs = curvesIn(paths).map((ends) =>
+    ends.map((end) => dots.findIndex((dot) => Math.abs(dot[axis] - end[axis]) < 0.01))
+  );
+  const way = (at) => (axis === 'x' && backwards ? [at + 1, at] : [at, at + 1]);
+  expect(arcs).toEqual(inOrder(hops).flatMap(({ size }, at) => (size ? [way(at)] : [])));
+
+  const labels = labelsIn(root).slice(0, stops.length);
+  expect(labels.map(({ text }) => text)).toEqual(
+    inOrder(stops).map((stop) => withoutSpaces(translator.toFigures(stop)))
+  );
+  linesIn([paths[1]])
+    .slice(0, stops.length)
+    .forEach(([x, y, endX, endY], at) => {
+      expect({ x, y }[axis]).toBeCloseTo(dots[at][axis]);
+      expect(Math.abs({ x: endX, y: endY }[axis] - labels[at][axis])).toBeLessThan(1);
+    });
+  labels.slice(1).forEach((label, at) => {
+    expect(label[axis] - labels[at][axis]).toBeGreaterThan(
+      (label.size[axis] + labels[at].size[axis]) / 2
+    );
+  });
+}
+
+/** The labels of each row, from left to right. */
+function rowsIn(root) {
+  const labels = labelsIn(root).sort((a, b) => a.x - b.x);
+  const heights = [...new Set(labels.map(({ y }) => y))].sort((a, b) => a - b);
+  return heights.map((height) =>
+    labels.filter(({ y }) => y === height).map(({ text }) => text.replace('−', '-'))
+  );
+}
+
+const lastRowsIn = (root, count) =>
+  rowsIn(root)
+    .slice(-count)
+    .map((row) => row.join(''));
+
+/** Each compares the shapes with the numbers in the picture's words. */
+const CHECKS = {
+  jumps: checkJumps,
+  between({ low, value, high }, paths) {
+    const [[start, , end]] = linesIn(paths);
+    const share = roughly(`(${value}-${low})/(${high}-${low})`);
+    expect(discsIn(paths)[0].x).toBeCloseTo(start + share * (end - start));
+  },
+  frames({ says: { values } }, paths) {
+    expect([discsIn(paths).length, linesIn(paths).length]).toEqual([values.all, values.gone]);
+  },
+  dots({ says: { values } }, paths) {
+    expect(discsIn(paths)).toHaveLength(values.rows * values.size);
+    expect(new Set(discsIn(paths).map(({ y }) => y)).size).toBe(values.rows);
+  },
+  groups({ says: { values } }, _, root) {
+    const counts = canvasesIn(root).map((canvas) => discsIn(pathsIn(canvas)).length);
+    expect(counts).toEqual([
+      ...Array(values.groups).fill(values.each),
+      ...(values.left ? [values.left] : []),
+    ]);
+  },
+  blocks({ says }, paths) {
+    const squares = boxesIn(shaded(paths));
+    const ones = boxesIn(filledWith(paths, palette.secondAmount)).length;
+    const rods = squares.filter(({ width, height }) => height > width).length;
+    const cubes = filledWith(paths, palette.accent).length;
+    const flats = squares.length - ones - rods - cubes;
+    expect(1000 * cubes + 100 * flats + 10 * rods + ones).toBe(Number(says.values.number));
+  },
+  pies({ amounts }, _, root) {
+    const pies = canvasesIn(root).map(pathsIn);
+    for (const { text } of amounts) {
+      const own = pies.splice(0, Math.max(1, Math.ceil(roughly(text))));
+      const pieces = Number(text.split('|').at(-1));
+      expect(total(wedgesIn(own.flat()).map(({ sweep }) => sweep)) / 360).toBeCloseTo(
+        roughly(text),
+        5
+      );
+      own.forEach((pie) => expect(linesIn(pie)).toHaveLength(pieces > 1 ? pieces : 0));
+    }
+    expect(pies).toEqual([]);
+  },
+  square({ says: { values } }, paths, root) {
+    const [canvas] = canvasesIn(root);
+    const cell = (canvas.props.width - 2) / 10;
+    const { firstAmount, secondAmount } = palette;
+    const fills = {
+      shaded: [firstAmount, secondAmount],
+      plain: [firstAmount],
+      striped: [secondAmount],
+    };
+    for (const [name, count] of Object.entries(values)) {
+      const boxes = boxesIn(filledWith(pathsIn(canvas), ...fills[name]));
+      expect(total(boxes.map(({ width, height }) => width * height)) / cell ** 2).toBeCloseTo(
+        roughly(count),
+        3
+      );
+    }
+  },
+  bars({ bars, legend, says }, _, root) {
+    const widths = canvasesIn(root)
+      .slice(0, bars.length)
+      .map((bar) => boxesIn(pathsIn(bar)).map(({ width }) => width));
+    const [first, second] = widths.map(total);
+    if (bars.length === 2) {
+      // The amount is the last value in a bar's label, and may be rounded.
+      const [a, b] = bars.map(({ label }) => translator.runs(label).at(-1).value);
+      const [x, y] = [first, second].map((length) => `~${length.toFixed(2)}`);
+      expect([a, y, b, x, holds(`${a}*${y}=${b}*${x}`)]).toContain(true);
+      return;
+    }
+    const { whole, parts, length } = says.values;
+    if (whole) {
+      const paid = legend.filter(({ title }) => typeof title === 'string' && roughly(whole) > 0);
+      if (parts <= 24) expect(widths[0]).toHaveLength(Number(parts));
+      for (const { title, fill } of paid) {
+        const own = boxesIn(filledWith(pathsIn(canvasesIn(root)[0]), palette[`${fill}Amount`]));
+        expect(total(own.map(({ width }) => width)) / first).toBeCloseTo(
+          roughly(`${title}/${whole}`),
+          5
+        );
+      }
+    } else if (length.minutes >= 60 && length.minutes <= 24 * 60) {
+      expect(first / widths[0][0]).toBeCloseTo(length.minutes / 60);
+    }
+  },
+  clock({ hand, from, says, captions }, paths) {
+    const turns = Number(captions.at(-1).values?.turns ?? 0);
+    const [wedge = { from, sweep: 0 }] = wedgesIn(paths);
+    expect((turns + wedge.sweep / 360) * (hand === 'hour' ? 720 : 60)).toBeCloseTo(
+      says.values.length.minutes
+    );
+    expect(wedge.from).toBeCloseTo(from);
+  },
+  columns(_, __, root) {
+    const [top, bottom, result] = lastRowsIn(root, 3);
+    expect([top, bottom, result, holds(`${top}${bottom}=${result}`)]).toContain(true);
+  },
+  shift({ says: { values } }, _, root) {
+    expect(lastRowsIn(root, 2)).toEqual([values.from, values.to]);
+  },
+  grid(_, paths, root) {
+    const [[, ...across], ...rows] = rowsIn(root);
+    const facts = rows.flatMap(([down, ...cells]) =>
+      cells.map((cell, at) => `${down}*${across[at]}=${cell}`)
+    );
+    expect(facts.filter((fact) => !holds(fact))).toEqual([]);
+    expect(boxesIn(paths)).toHaveLength(facts.length);
+  },
+};
+
+const smallSums = joined(upTo(24), operators, upTo(10)).map((text) => ({ mode: 'sum', text }));
+const PICTURES = fc
+  .sample(fc.oneof(anyQuestion, anyQuestion, smallSums), { seed: 2027, numRuns: 500 })
+  .flatMap((question) => {
+    const answer = explain(question);
+    if (!answer.ok) return [];
+    const shown = [
+      shownAsAnswer(question, answer, null),
+      ...answer.steps.map((step) => shownInStep(step, answer)),
+    ];
+    return shown.flatMap(({ pictures }) => pictures);
+  });
+
+test('every kind of picture is generated and has a check', () => {
+  expect(new Set(PICTURES.map(({ kind }) => kind))).toEqual(new Set(Object.keys(CHECKS)));
+});
+
+test.each(Object.keys(CHECKS))('%s pictures draw their numbers', (kind) => {
+  PICTURES.filter((picture) => picture.kind === kind)
+    .slice(0, kind === 'jumps' ? 90 : 30)
+    .forEach((picture, at) => {
+      const root = draw(
+        <Illustration picture={picture} />,
+        [296, 250, 600][at % 3],
+        at % 2 ? 'largest' : 'normal'
+      );
+      expect(
+        pathsIn(root)
+          .map(({ d }) => d)
+          .join()
+      ).not.toMatch(/NaN|Infinity/);
+      CHECKS[kind](picture, pathsIn(root), root);
+    });
+});
+
+const firstMethod = (text) => methodsFor(sum(text).steps[0])[0];
+
+test.each([
+  ['80-8', 2 / 10],
+  ['100-1', 9 / 10],
+  ['41+8', 1 / 9],
+])('the middle number of %s is in its true place', (text, share) => {
+  const [start, middle, end] = discsIn(
+    pathsIn(draw(<Illustration picture={firstMethod(text).picture} />))
+  );
+  expect((middle.x - start.x) / (end.x - start.x)).toBeCloseTo(share, 5);
+});
+
+test('the pies for 7½ + ¼ are all drawn, with no signs but the sum’s own', () => {
+  const root = draw(<Illustration picture={firstMethod('7|1|2+1|4').lines[0].picture} />);
+  expect(canvasesIn(root)).toHaveLength(9);
+  expect(withoutSpaces(root).replace(/\d/g, '')).toBe('+');
+});
+
+test('an exponent is not drawn as a pie', () => {
+  expect(sum('2^1|2').steps.flatMap(stepPictures)).toEqual([]);
+});
+
+test('the balance draws a counter for each one on both sides', () => {
+  const root = draw(<Balance pans={sum('3+?=11').steps[0].balance.pans} />);
+  // The last canvas is the balance itself.
+  const paths = canvasesIn(root).slice(0, -1).flatMap(pathsIn);
+  expect([discsIn(paths).length, linesIn(paths).length]).toEqual([3 + 11, 3 + 3]);
+});

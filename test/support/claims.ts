@@ -1,0 +1,83 @@
+/** What each sentence that puts an equality into words states, for the reference evaluator. */
+
+const DAY = 24 * 60;
+
+function minutesIn({ time, minutes, list, values }) {
+  if (time) return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return list ? list.map(minutesIn).reduce((a, b) => a + b) : (minutes ?? values.number);
+}
+
+const onClock = (from, length, to) =>
+  `${(minutesIn(from) + minutesIn(length)) % DAY}=${minutesIn(to) % DAY}`;
+const after = ({ from, length, result }) => onClock(from, length, result);
+const before = ({ from, length, result }) => onClock(result, length, from);
+const share = ({ percent, whole, part }) => `(${percent})*(${whole})=${part}`;
+const lotsOf = ({ lots, size, total }) => `${lots}*${size}=${total}`;
+
+/** The value of the sum, the "?" or the step that a sentence stands beside. */
+function subject({ question, answer, step }) {
+  if (answer.kind === 'unknown') return '?';
+  return question.text ?? step.after;
+}
+
+const sameValue = ({ number }, context) => `${subject(context)}=${number}`;
+
+export const CLAIMS = {
+  'rule.share': (values) => share({ ...values, part: values.share }),
+  'rule.shareAsTimes': (values) => `${values.share}=${values.factor}`,
+  'workings.nowWeHave': ({ sum }, { question, answer }) =>
+    answer.kind === 'arithmetic' && `${question.text}=${sum}`,
+  'workings.missingIs': sameValue,
+  'workings.asDecimal': sameValue,
+  'workings.asFraction': sameValue,
+  'workings.remainder': ({ whole, left }, { question, answer }) =>
+    `${question.text}=${whole}+${left}/${answer.steps.at(-1).operands[1]}`,
+  'picture.balance': ({ left, right }) => `${left}=${right}`,
+  'picture.between': ({ low, value, high }) => [`${low}<${value}`, `${value}<${high}`],
+  'picture.dots': ({ rows, size }, { picture }) => [
+    `${rows}=${picture.rows}`,
+    `${size}=${picture.inRow}`,
+  ],
+  'percent.found.part': share,
+  'percent.found.percent': share,
+  'percent.found.whole': share,
+  'ask.findWhole.asked': share,
+  'percent.partIs': (values, { picture, question }) =>
+    share({ ...values, whole: picture.captions?.[0].values.whole ?? question.amount }),
+  'percent.scaleUp': ({ percent, lots, easy }) => `${percent}=${lots}*${easy}`,
+  'percent.went.up': ({ percent }, { question }) => `${question.from}+${percent}=${question.to}`,
+  'percent.went.down': ({ percent }, { question }) =>
+    `${percent}=1-${question.to}/${question.from}`,
+  'ask.split.roundedDown': ({ exact, result }) => [
+    `${result}<${exact}`,
+    `${exact.replace('~', '')}<${result}+0.01`,
+  ],
+  'ask.enough.change': ({ price, gap, paid }) => `${price}+${gap}=${paid}`,
+  'ask.enough.short': ({ price, gap, paid }) => `${paid}+${gap}=${price}`,
+  'ask.recipe.each': ({ each, serves, amount, eating, found }) => [
+    `${each}*${serves}=${amount}`,
+    `${each}*${eating}=${found}`,
+  ],
+  'ask.cheaper.firstCosts': ({ unit, cost }, { question }) =>
+    `${question.firstPrice}/${question.firstSize}*${unit}=${cost}`,
+  'ask.cheaper.secondCosts': ({ unit, cost }, { question }) =>
+    `${question.secondPrice}/${question.secondSize}*${unit}=${cost}`,
+  'method.rows': lotsOf,
+  'method.giveEach': lotsOf,
+  'method.giveMore': lotsOf,
+  'method.split': ({ number, first, second }) => `${number}=${first}+${second}`,
+  'method.almost': ({ near, round }) => [`${near}<${round}`, `${round}*0.9<${near}`],
+  'method.sizeCheck': ({ rough, result }) => `${rough}=${result}`,
+  'method.lotsOfPercent': ({ percent, lots, easy }) => `${percent}=${lots}*${easy}`,
+  'method.halfPercent': ({ easy, double }) => `${easy}=${double}/2`,
+  'method.outOfHundred': ({ percent, rate }) => `${percent}=${rate}/100`,
+  'time.makes': ({ parts, result }) => `${minutesIn(parts)}=${minutesIn(result)}`,
+  'time.decimalHours': ({ hours }, { answer }) => `${answer.result}/60=${hours}`,
+  'time.elapsed.line': after,
+  'time.elapsed.lastLine': after,
+  'time.countBack.line': before,
+  'time.countBack.lastLine': before,
+  'time.difference.line': ({ from, result, to }) => onClock(from, result, to),
+  'time.difference.breakLine': ({ span, rest, result }) =>
+    `${span.minutes}-${rest.minutes}=${result.minutes}`,
+};

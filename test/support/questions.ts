@@ -1,0 +1,85 @@
+/** Generates every kind of question that `explain` takes. A new form is covered by its fields. */
+import * as fc from 'fast-check';
+
+import { checkField } from '@/services/forms';
+import { QUESTIONS } from '@/services/questions';
+
+import { decimals, fractions, joined, numbers, operators, sums, upTo } from './sums';
+
+const maybe = (text) => fc.constantFrom('', '', text);
+const signed = joined(maybe('-'), fc.oneof(numbers, numbers, upTo(2), joined(fractions, '%')));
+const exponents = fc.constantFrom(
+  '0',
+  '1',
+  '2',
+  '3',
+  '-2',
+  '0.5',
+  '1|2',
+  '(1/3)',
+  '2|3',
+  '1.5',
+  '-0.5',
+  '50%',
+  '60'
+);
+const powers = joined('(', signed, ')^', exponents);
+const hugeOrTiny = joined('10^', maybe('-'), upTo(45));
+const hidden = fc.oneof(
+  joined(maybe('-'), '?', operators, signed),
+  joined(signed, operators, '?'),
+  joined('?|', upTo(12, 1)),
+  joined(signed, operators, '(?', operators, fc.oneof(signed, powers), ')')
+);
+
+export const sumQuestions = fc
+  .oneof(
+    sums,
+    joined(signed, operators, signed),
+    joined(maybe('-'), '(', signed, operators, signed, ')'),
+    powers,
+    joined(powers, operators, fc.oneof(signed, powers)),
+    joined(hugeOrTiny, operators, powers, operators, hugeOrTiny),
+    fc.tuple(hugeOrTiny, powers).map(([big, power]) => `${big}+${power}-${big}`),
+    joined(hidden, '=', signed),
+    joined(signed, '=', hidden)
+  )
+  .map((text) => ({ mode: 'sum', text }));
+
+const padded = (most) => upTo(most).map((digits) => digits.padStart(2, '0'));
+const prices = joined(upTo(200), '.', padded(99));
+const minutes = fc.oneof(fc.nat(70), fc.nat(900), fc.nat(20_000));
+
+/** What a question can hold for each kind of field. */
+const SAVED_VALUES = {
+  number: fc.oneof(
+    upTo(12),
+    upTo(100),
+    upTo(1000),
+    prices,
+    joined(prices, upTo(9)),
+    decimals,
+    fractions
+  ),
+  time: joined(padded(23), ':', padded(59)),
+  switch: fc.boolean(),
+  duration: fc.oneof(
+    minutes,
+    fc.nat(4000).map((hundredths) => (hundredths * 6) / 10),
+    fc.array(minutes, { maxLength: 5 })
+  ),
+};
+
+function accepts(field, saved) {
+  return field.schema.safeParse(saved).success && checkField(field, saved).ok;
+}
+
+export function questionsFor({ mode, fields }) {
+  const values = Object.entries(fields).map(([name, field]) => [
+    name,
+    SAVED_VALUES[field.kind].filter((saved) => accepts(field, saved)),
+  ]);
+  return fc.record({ mode: fc.constant(mode), ...Object.fromEntries(values) });
+}
+
+export const anyQuestion = fc.oneof(sumQuestions, fc.oneof(...QUESTIONS.map(questionsFor)));
