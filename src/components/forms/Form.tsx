@@ -10,6 +10,7 @@ import { type Translator, useTranslator } from '@/i18n';
 import type { QuestionField } from '@/services/questions';
 import { useAppTheme } from '@/theme';
 
+import { ChoiceField } from './ChoiceField';
 import { ClarificationDialog } from './ClarificationDialog';
 import { DurationField } from './DurationField';
 import { NumberField } from './NumberField';
@@ -36,6 +37,7 @@ const FIELD_PARTS: {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
   time: { Input: TimeField, ems: timeEms },
   switch: { Input: SwitchField },
+  choice: { Input: ChoiceField },
   duration: { Input: DurationField, hasRows: true },
 };
 

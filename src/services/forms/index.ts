@@ -1,3 +1,4 @@
+export * from './choiceField';
 export * from './durationFields';
 export * from './fieldSpec';
 export * from './numberFields';

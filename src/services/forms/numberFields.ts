@@ -1,4 +1,4 @@
-/** Fields that hold one number, which is never negative. */
+/** Fields that hold one number. Only a signed one may be negative or have its own %. */
 import * as z from 'zod/mini';
 
 import {
@@ -11,10 +11,12 @@ import {
   isPlainNumber,
   LIMITS,
   moneyText,
+  normaliseTyping,
   parseNumber,
   parseNumeral,
   parseRational,
   parseTypedNumber,
+  placesForDigits,
   placesOf,
   type Rational,
   rational,
@@ -22,6 +24,8 @@ import {
   refused,
   times,
   writeNumeral,
+  type WrittenNumber,
+  writtenPlaces,
 } from '@/services/numbers';
 import type { AnswerValue } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
@@ -36,16 +40,18 @@ import {
 
 export interface Amount {
   readonly value: Rational;
-  /** As it was typed, in plain form: 2.50 and 2/4 stay as they are. */
+  /** As it was typed, in plain form: 2.50 and 2/4 stay as they are. A signed one keeps its marks. */
   readonly text: string;
 }
 
+/** `signed` is any number at all: it may be negative, a fraction or a percentage. */
 export type NumberUse =
-  'number' | 'price' | 'cash' | 'count' | 'size' | 'measure' | 'percent' | 'tax';
+  'number' | 'signed' | 'price' | 'cash' | 'count' | 'size' | 'measure' | 'percent' | 'tax';
 
 /** The kinds of earlier answer that make sense in each. */
 const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][]>> = {
   number: ['number', 'money', 'measure'],
+  signed: ['number', 'money', 'measure', 'percent'],
   price: ['number', 'money'],
   cash: ['number', 'money'],
   count: ['number'],
@@ -54,6 +60,8 @@ const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][
   percent: ['percent'],
   tax: ['percent'],
 };
+
+const SIGNED_DIGITS = 8;
 
 const ABOUT = /^\s*[≈~]/;
 
@@ -79,12 +87,14 @@ export interface NumberFieldSpec extends FieldSpec<string, string, Amount> {
   suggest(answer: AnswerValue, format: InputFormat): Suggestion<string> | null;
 }
 
-function checkAmount(text: string, { zero, most, places }: NumberOptions): Amount {
+function checkAmount(text: string, { use, zero, most, places }: NumberOptions): Amount {
   if (text === '') refuse('number.empty');
   if (text.length > LIMITS.sumLength)
     refuse(phrase('number.tooLong', { most: LIMITS.typedDigits }));
-  if (!isPlainNumber(text) || parseNumeral(text).percent) refuse('number.unreadable');
+  if (!isPlainNumber(text)) refuse('number.unreadable');
   const value = parseRational(text);
+  if (use === 'signed') return { value, text };
+  if (parseNumeral(text).percent) refuse('number.unreadable');
   if (value.numerator < 0n) refuse('number.negative');
   if (zero && value.numerator === 0n) refuse(zero);
   if (most && compare(value, rational(BigInt(most[0]))) > 0)
@@ -98,7 +108,9 @@ function parseAmount(
   use: NumberUse,
   format: InputFormat
 ): FieldResult<string, string> {
-  const marked = (plain: string): string => (ABOUT.test(input) ? asApproximate(plain) : plain);
+  const unit = use === 'signed' && normaliseTyping(input).includes('%') ? '%' : '';
+  const marked = (plain: string): string =>
+    (ABOUT.test(input) ? asApproximate(plain) : plain) + unit;
   const offer = (plain: string): Suggestion<string> => ({
     shown: marked(plain),
     input: amountText(marked(plain), format),
@@ -106,7 +118,7 @@ function parseAmount(
   const parsed = parseTypedNumber(
     input.replace(ABOUT, ''),
     format.decimalSeparator,
-    SUITABLE_ANSWERS[use].includes('money')
+    use !== 'signed' && SUITABLE_ANSWERS[use].includes('money')
   );
   if (!parsed.ok) return { ...parsed, mends: parsed.mends.map(offer) };
   if (use !== 'percent' || input.includes('%') || fractionParts(parsed.value)?.whole !== '')
@@ -117,6 +129,13 @@ function parseAmount(
   return refused('percent.fractionOfWhat', mends);
 }
 
+/** For a value that cannot go in exactly. One that is to be rounded or compared needs more digits. */
+function placesKept(use: NumberUse, { value, figures, approximate }: WrittenNumber): number | null {
+  if (use !== 'signed') return use === 'cash' ? CENT_PLACES : null;
+  const wanted = Math.max(CENT_PLACES, placesForDigits(value, SIGNED_DIGITS));
+  return approximate ? Math.min(wanted, writtenPlaces(figures)) : wanted;
+}
+
 /** The first way to write the answer that the field reads back as it is. Exact ways come first. */
 function suggestAmount(
   field: NumberFieldSpec,
@@ -125,12 +144,13 @@ function suggestAmount(
 ): Suggestion<string> | null {
   const { use, unit } = field;
   if (number === undefined || !SUITABLE_ANSWERS[use].includes(kind)) return null;
-  const { plain, value, approximate } = parseNumber(number.replace('%', ''));
+  const written = parseNumber(use === 'signed' ? number : number.replace('%', ''));
+  const { plain, value, approximate } = written;
   const exact = [
     use === 'cash' || use === 'price' ? moneyText(value) : plain,
     `${value.numerator}|${value.denominator}`,
   ];
-  const rounded = use === 'count' ? [] : [asDecimal(plain, use === 'cash' ? CENT_PLACES : null)];
+  const rounded = use === 'count' ? [] : [asDecimal(plain, placesKept(use, written))];
   for (const way of approximate ? rounded : [...exact, ...rounded]) {
     const text = amountText(way, format);
     // A fraction of one percent needs its sign, or the field would ask what it is a fraction of.
@@ -162,6 +182,9 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
   };
   return field;
 }
+
+export const signedField = (label: KeyTaking): NumberFieldSpec =>
+  numberField(label, { use: 'signed' });
 
 /** A price or a wage, which may hold parts of a cent. */
 export const priceField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>

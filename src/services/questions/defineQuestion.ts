@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import {
   asApproximate,
   checkField,
+  type ChoiceFieldSpec,
   type DurationFieldSpec,
   type NumberFieldSpec,
   type SwitchFieldSpec,
@@ -13,7 +14,8 @@ import { parseNumeral } from '@/services/numbers';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 
-export type QuestionField = NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec;
+export type QuestionField =
+  NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec | ChoiceFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
 
 type FieldSpecs = Readonly<Record<string, QuestionField>>;
