@@ -26,3 +26,5 @@ export function useWindowLayout(): WindowLayout {
   if (height < LEAST_TALL && width > LEAST_TALL) return { shape: 'side', width, height };
   return { shape: width >= LEAST_WIDE ? 'wide' : 'tall', width, height };
 }
+
+export const useIsWide = (): boolean => useWindowLayout().shape === 'wide';

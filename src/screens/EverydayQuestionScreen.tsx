@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, Body, PushedPage } from '@/components/common';
 import { Form } from '@/components/forms/Form';
+import { useIsWide } from '@/hooks/useLayout';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';
@@ -12,7 +13,7 @@ export function EverydayQuestionScreen({ route }: ScreenProps<'EverydayQuestion'
   const { mode } = route.params;
   const form = useQuestionForm(mode);
   return (
-    <PushedPage title={t(`ask.${mode}.title`)}>
+    <PushedPage broad={useIsWide()} title={t(`ask.${mode}.title`)}>
       <Body>
         <Form form={form}>
           <AppText colour="quiet">{t(`ask.${mode}.example`)}</AppText>

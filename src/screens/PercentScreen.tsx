@@ -15,6 +15,7 @@ import {
 import { Dialog } from '@/components/common/Dialog';
 import { Form } from '@/components/forms/Form';
 import { QuestionCards } from '@/components/forms/QuestionCards';
+import { useIsWide } from '@/hooks/useLayout';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import { type FormMode, modesOf } from '@/services/questions';
@@ -35,7 +36,7 @@ export function PercentScreen(): ReactElement {
   }
 
   return (
-    <TabPage title={t('percent.title')}>
+    <TabPage broad={useIsWide()} title={t('percent.title')}>
       <Body>
         <SegmentedControl
           label={t('form.kind')}

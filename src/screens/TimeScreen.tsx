@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Body, Chip, Heading, RadioGroup, SegmentedControl, TabPage } from '@/components/common';
 import { Form } from '@/components/forms/Form';
+import { useIsWide } from '@/hooks/useLayout';
 import { useQuestionForm } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import { modesOf } from '@/services/questions';
@@ -15,7 +16,7 @@ export function TimeScreen(): ReactElement {
   const form = useQuestionForm(mode);
   const group = mode === 'countBack' ? 'elapsed' : mode;
   return (
-    <TabPage title={t('tab.time')}>
+    <TabPage broad={useIsWide()} title={t('tab.time')}>
       <Body>
         <SegmentedControl
           label={t('form.kind')}

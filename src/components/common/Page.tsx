@@ -36,36 +36,15 @@ export function Column({ broad, children }: ColumnProps): ReactElement {
   );
 }
 
-const LEFT_SHARE = 0.45;
-
-/** Two columns inside a broad page. */
-export function SideBySide({
-  children,
-  right,
-}: Record<'children' | 'right', ReactNode>): ReactElement {
-  const width = useAvailableWidth() + 2 * SPACE.base;
-  return (
-    <View style={styles.sides}>
-      {[LEFT_SHARE, 1 - LEFT_SHARE].map((flex, side) => (
-        <View key={side} style={{ flex }}>
-          <AvailableWidthContext value={Math.floor(width * flex) - 2 * SPACE.base}>
-            {side === 0 ? children : right}
-          </AvailableWidthContext>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 interface PageProps extends ColumnProps {
   readonly title: string;
   /** Stands at the end of a tab's title row. */
   readonly action?: ReactNode;
 }
 
-export function TabPage({ title, action, children }: PageProps): ReactElement {
+export function TabPage({ title, action, broad, children }: PageProps): ReactElement {
   return (
-    <Column>
+    <Column broad={broad}>
       <NoticeSnackbar />
       <View style={[flexStyles.spread, styles.header, styles.tabHeader]}>
         <Heading level={1}>{title}</Heading>
@@ -125,7 +104,6 @@ export const pageStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', alignSelf: 'center' },
-  sides: { flex: 1, flexDirection: 'row' },
   header: { ...flexStyles.gaplessRow, minHeight: 56, paddingHorizontal: SPACE.hair },
   tabHeader: {
     flexWrap: 'wrap',

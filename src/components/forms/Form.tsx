@@ -1,10 +1,17 @@
-/** The one form, above its answer and steps. Each question describes its fields as data. */
+/** The one form, with its answer and steps. Each question describes its fields as data. */
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, flexStyles, useScrollIntoView } from '@/components/common';
-import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
-import { StepCard } from '@/components/workings/StepCard';
+import {
+  BesideOrBelow,
+  Button,
+  Card,
+  EmptyState,
+  flexStyles,
+  useScrollIntoView,
+} from '@/components/common';
+import { useIsWide } from '@/hooks/useLayout';
 import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
 import { type Translator, useTranslator } from '@/i18n';
 import type { QuestionField } from '@/services/questions';
@@ -13,6 +20,7 @@ import { useAppTheme } from '@/theme';
 import { ChoiceField } from './ChoiceField';
 import { ClarificationDialog } from './ClarificationDialog';
 import { DurationField } from './DurationField';
+import { FormAnswer } from './FormAnswer';
 import { NumberField } from './NumberField';
 import { Shortcuts } from './Shortcuts';
 import { SwitchField } from './SwitchField';
@@ -103,13 +111,15 @@ interface Props extends PropsWithChildren {
 }
 
 export function Form({ form, children }: Props): ReactElement {
+  const { t } = useTranslator();
   const { fields, clarification, answer } = form;
   // The first message comes into view with its field. So it does again at each try.
   const first = fields.find(({ error }) => error);
   const firstRef = useScrollIntoView(first?.error);
-  const answerRef = useScrollIntoView(answer);
+  const wide = useIsWide();
+  const waiting = wide && <EmptyState icon={ListOrdered} text={t('form.willShow')} />;
   return (
-    <>
+    <BesideOrBelow beside={wide} right={answer ? <FormAnswer answer={answer} /> : waiting}>
       <Card>
         {children}
         {groupIntoRows(fields).map((row) => (
@@ -119,20 +129,12 @@ export function Form({ form, children }: Props): ReactElement {
             errorRef={first && row.includes(first) ? firstRef : null}
           />
         ))}
-        <Button kind="filled" label={useTranslator().t('form.workItOut')} onPress={form.submit} />
+        <Button kind="filled" label={t('form.workItOut')} onPress={form.submit} />
         {clarification && (
           <ClarificationDialog clarification={clarification} onChoose={form.clarify} />
         )}
       </Card>
-      {answer?.summary && (
-        <View ref={answerRef}>
-          <AnswerSummaryCard answer={answer} summary={answer.summary} />
-        </View>
-      )}
-      {answer?.steps.map((step) => (
-        <StepCard key={step.index} step={step} answer={answer} readable />
-      ))}
-    </>
+    </BesideOrBelow>
   );
 }
 

@@ -1,5 +1,4 @@
 /** Previous, Read and Next. The first two give up their words when all three would not fit. */
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -19,11 +18,11 @@ interface Props {
   readonly current: number;
   readonly last: number;
   readonly onMove: (to: number) => void;
+  readonly onDone: () => void;
 }
 
-export function StepBar({ speechText, current, last, onMove }: Props): ReactElement {
+export function StepBar({ speechText, current, last, onMove, onDone }: Props): ReactElement {
   const { t } = useTranslator();
-  const navigation = useNavigation();
   const hasNext = current < last;
   const [side, { rowProps, childRef }] = useFirstOnOneLine(SIDE_BUTTONS);
   return (
@@ -45,7 +44,7 @@ export function StepBar({ speechText, current, last, onMove }: Props): ReactElem
         icon={hasNext ? ArrowRight : Check}
         iconAfter
         label={t(hasNext ? 'workings.next' : 'common.done')}
-        onPress={hasNext ? () => onMove(current + 1) : navigation.goBack}
+        onPress={hasNext ? () => onMove(current + 1) : onDone}
         style={side.iconOnly ? flexStyles.fill : flexStyles.grow}
       />
     </View>
