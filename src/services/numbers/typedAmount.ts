@@ -99,13 +99,14 @@ export function readFigures(figures: string): Reading[] {
   ];
 }
 
-/** Null for `1 000/4`, which divides a thousand. `1 200/400` could be either. */
+/** Null for `1 000/4`, which divides a thousand. `1 200/400` and a round `1 250/333` could be either. */
 function readFraction([typed, front, numerator, denominator]: string[]): Reading[] | null {
   const whole = front && wholeDigits(front);
   if (whole === null) return null;
   const mixed = { plain: [whole, numerator, denominator].filter(Boolean).join('|') };
   const grouped = front && !typed.includes('⁄') && wholeDigits(`${front} ${numerator}`);
-  if (!grouped || isSimpleFraction(numerator, denominator)) return [mixed];
+  const isRound = /[05]$/.test(numerator);
+  if (!grouped || (!isRound && isSimpleFraction(numerator, denominator))) return [mixed];
   const proper = numerator[0] !== '0' && Number(numerator) < Number(denominator);
   return proper ? [mixed, { plain: `${grouped}|${denominator}` }] : null;
 }

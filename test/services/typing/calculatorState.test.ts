@@ -86,7 +86,7 @@ test.each([
   expect(applyPaste(BLANK_CALCULATOR, text, 'point').draft.text).toBe(plain);
 });
 
-test.each(['two plus 2', '12\n345', '12\t345', '12 34', '2²3', '½ 3', '', '1+'.repeat(5000)])(
+test.each(['lots plus 2', '12\n345', '12\t345', '12 34', '2²3', '½ 3', '', '1+'.repeat(5000)])(
   'an unreadable paste (%#) gets a message and keeps the sum',
   (text) => {
     const calculator = applyPaste(typed('7+'), text, 'point');

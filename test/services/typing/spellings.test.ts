@@ -26,7 +26,7 @@ const numberWith = ([point, gap]) =>
   fc.tuple(upTo(99, 1), upTo(999, 100), upTo(99, 10)).chain(([a, b, c]) =>
     oneOf([
       [a, a],
-      [a, `$${a}`],
+      [a, `€${a}`],
       [`${a}.${c}`, `${a}${point}${c}`],
       [`${a}.${c}`, `${a}€${c}`],
       [`${a}${b}`, `${a} ${b}`],

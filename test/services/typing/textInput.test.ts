@@ -60,6 +60,26 @@ describe.each([
     ['20 % von 80', '16'],
     ['¾ of 20', '15'],
     ['half of 20', '10'],
+    ['12 / half of 6', '4'],
+    ['6 ÷ 1/2 of 4', '3'],
+    ['100 / 20% of 50 + 1', '11'],
+    ['8 ÷ half of half of 16', '2'],
+    ['20% off 50', '40'],
+    ['20 % Rabatt auf 50 €', '40'],
+    ['$5 off $20', '15'],
+    ['1/3 off 60', '40'],
+    ['10 + 20% off 50', '50'],
+    ['20% off 50 + 10% off 30', '67'],
+    ['50 abzüglich 20%', '40'],
+    ['five plus three', '8'],
+    ['Twenty-one + forty two', '63'],
+    ['siebenundsechzig mal zwei', '134'],
+    ['rua tekau mā tahi tāpiri whā', '25'],
+    ['a third of nine', '3'],
+    ['drei Viertel von 20', '15'],
+    ['two and a half', '2|1|2'],
+    ['20-5-10', '5'],
+    ['100/10/2', '5'],
     ['5 plus 3', '8'],
     ['12 divided by 4', '3'],
     ['Wie viel ist 12 geteilt durch 4?', '3'],
@@ -86,6 +106,24 @@ describe.each([
     ['8 : 2/3^2', 'typing.powerOfWhat', '8/(2/3^2)', '8/2|3^2'],
     ['9^1/2', 'typing.fractionOrDivide', '9^1|2', '9^1/2'],
     ['3 von 4', 'number.twoWays', '3*4', '3/4'],
+    ['drei von vier', 'number.twoWays', '3*4', '3/4'],
+    ['1 250/333', 'number.twoWays', '1|250|333', '1250|333'],
+    ['10 - 2 and 1/2', 'number.oneOrTwo', '10-2|1|2', '10-2+1|2'],
+    ['20% off 50 + 30', 'number.twoWays', '(50-20%)+30', '(50+30)-20%'],
+    ['20% off 2,500', 'number.ambiguous', '2500-20%', '2.500-20%'],
+    ['20% off', 'sum.numberAfter'],
+    ['3 off 4', 'sum.strange'],
+    ['10% off 20% off 50', 'sum.strange'],
+    ['two hundred and five', 'sum.strange'],
+    ['0.333...', 'sum.strange'],
+    ['1_000 + 5', 'sum.strange'],
+    ['12/03/2024', 'typing.looksLikeDate', '12/3/2024'],
+    ['12/25/24', 'typing.looksLikeDate', '12/25/24'],
+    ['12/03', 'typing.looksLikeDate', '12/3'],
+    ['2024-03-12', 'typing.looksLikeDate', '2024-3-12'],
+    ['3.4.2024 + 7', 'typing.looksLikeDate'],
+    ['£5 + $3', 'typing.mixedMoney', '5+3'],
+    ['22:00 - 6:00', 'typing.looksLikeTime', between('22:00', '06:00'), between('06:00', '22:00')],
     ['50p + 20', 'number.twoWays', '0.50+20', '50+20'],
     [
       '9:45 - 8:30',
@@ -138,6 +176,8 @@ test.each([
   '1 1/2 + 1e-3',
   'What is sqrt(16) plus 5 €',
   '2x-3',
+  'twenty-five percent off eighty',
+  'ein Drittel von neun',
 ])('no message shows on the way to %s', (text) => {
   const messages = [...text].map((_, at) => typeText(text.slice(0, at + 1)).message);
   expect(messages.filter(Boolean)).toEqual([]);
@@ -159,6 +199,15 @@ test.each([
   ['2+1=⌫05', '2+105'],
 ])('typing %s shows %s', (text, sum) => {
   expect(typeText(text).draft.text).toBe(sum);
+});
+
+test('the numbers of a list are not added to its lines', () => {
+  expect(outcomeOf(pasteText('1. 3+4\n2. 5+6'))).toEqual(['typing.numberedList']);
+});
+
+test('a missing top beside a fraction makes a fraction', () => {
+  expect(pasteText('1/2 = x/4').draft.text).toBe('1|2=?|4');
+  expect(typeText('?/4=1/2').draft.text).toBe('?|4=1|2');
 });
 
 test('typing inside a number goes on with that number', () => {

@@ -21,6 +21,11 @@ const LABELS = [
 /** `(2) 3 + 4` may be question 2, or may have lost its ×. */
 const BRACKETED_LABEL = /^\s?(\(\d{1,2}\))\s(?=\d)/;
 
+/** Several lines with labels, which must not be added up with what follows them. */
+export const isNumberedList = (text: string): boolean =>
+  text.split('\n').filter((line) => /^ ?(?:\d\d?\.|\(?(?:\d\d?|[a-z])\)) \S/i.test(line)).length >
+  1;
+
 /** For text that starts a sum, and so may start with the number or letter of a question. */
 export function tokeniseLine(text: string): TextTokens {
   const [label = ''] = LABELS.flatMap((pattern) => pattern.exec(text) ?? []);

@@ -5,7 +5,6 @@ import { phrase } from '@/types/phrase';
 import {
   ambiguityOf,
   endsValue,
-  isBareWhole,
   plainOf,
   plainTokens,
   startsValue,
@@ -72,16 +71,6 @@ export function withLetters(tokens: TextTokens, beforeEquals: boolean): TextToke
   );
   return result;
 }
-
-/** A part "of" something multiplies. After a whole number it may also be "out of". */
-export const withOf = (tokens: TextTokens): TextTokens =>
-  tokens.map((token, at) => {
-    if (token.plain !== 'of') return token;
-    if (!isBareWhole(tokens[at - 1]) || tokens[at - 2]?.plain === '|')
-      return { ...token, plain: '*' };
-    const ambiguity = ambiguityOf('of', 'number.twoWays', tokens.slice(at - 1, at + 2), ['*', '/']);
-    return { ...token, plain: '*', ambiguity };
-  });
 
 /** `50p` is 0.50. In `50p + 20`, the 20 may be pence too. */
 export function withCents(tokens: TextTokens): TextTokens {

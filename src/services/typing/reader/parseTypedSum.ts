@@ -9,18 +9,13 @@ import {
   refused,
 } from '@/services/numbers';
 import type { Refused } from '@/types/outcome';
-import { phrase } from '@/types/phrase';
+import { phrase, type Phrase } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
 
-import { tokeniseLine, withGaps, withPunctuation, wordsAreNames } from './lists';
-import {
-  withCents,
-  withLetters,
-  withOf,
-  withoutFraming,
-  withoutLastEquals,
-  withRoots,
-} from './neighbours';
+import { dateIn } from './dates';
+import { withAnd, withOf, withOff } from './linkingWords';
+import { isNumberedList, tokeniseLine, withGaps, withPunctuation, wordsAreNames } from './lists';
+import { withCents, withLetters, withoutFraming, withoutLastEquals, withRoots } from './neighbours';
 import { withFractions } from './slashes';
 import {
   ambiguityOf,
@@ -36,6 +31,8 @@ import { timeIn, type TimeQuestion, timeQuestionsIn } from './timeSums';
 const LONGEST_TEXT = 5 * LIMITS.sumLength;
 const LONGEST_QUOTE = 24;
 const MOST_OFFERS = 4;
+/** `9:00` is not offered as a division by 0. */
+const ON_THE_HOUR = /:00\b/;
 
 export interface SumContext {
   readonly separator: Separator;
@@ -122,8 +119,10 @@ function parseArithmetic(text: string, context: SumContext): ParsedSum {
   const all = tokensIn(finished ? text : withoutHalfTypedEnd(text), context);
   const rules = [
     withFractions,
+    withAnd,
     withOf,
     withCents,
+    (tokens: TextTokens): TextTokens => withOff(tokens, finished),
     (tokens: TextTokens): TextTokens => withRoots(tokens, finished),
     withGaps,
     withoutLastEquals,
@@ -150,20 +149,26 @@ function parseArithmetic(text: string, context: SumContext): ParsedSum {
   return { plain, problem: asked?.ambiguity && refused(asked.ambiguity.question, offers()) };
 }
 
+/** Why text that can be worked out may not be meant as that sum. */
+function doubtAbout(text: string): Phrase | undefined {
+  const [date, time] = [dateIn(text), timeIn(text)];
+  if (date) return phrase('typing.looksLikeDate', { typed: quoted(date) });
+  if (time) return phrase('typing.looksLikeTime', { typed: quoted(time) });
+  return new Set(text.match(/[$€£¥₹]/g)).size > 1 ? phrase('typing.mixedMoney') : undefined;
+}
+
 export function parseTypedSum(typed: string, context: SumContext): ParsedSum {
   if (typed.length > LONGEST_TEXT) return TOO_LONG;
   // The spaces keep a pasted number apart from one beside the cursor.
   const text = normaliseTyping(context.pasted ? ` ${typed} ` : typed);
+  if (isNumberedList(text)) return { plain: '', problem: refused('typing.numberedList') };
   const parsed = parseArithmetic(text, context);
-  const time = timeIn(text);
-  if (!time) return parsed;
+  const doubt = doubtAbout(text);
+  if (!doubt) return parsed;
   if (context.stage === 'typing') return { plain: parsed.plain };
   const mends = [
-    ...timeQuestionsIn(text, context.separator, context.uses24Hours),
-    ...(parsed.problem?.mends ?? [parsed.plain]),
+    ...(timeIn(text) ? timeQuestionsIn(text, context.separator, context.uses24Hours) : []),
+    ...(ON_THE_HOUR.test(text) ? [] : (parsed.problem?.mends ?? [parsed.plain])),
   ];
-  return {
-    ...parsed,
-    problem: refused(phrase('typing.looksLikeTime', { typed: quoted(time) }), mends),
-  };
+  return { ...parsed, problem: refused(doubt, mends) };
 }

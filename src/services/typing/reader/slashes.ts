@@ -1,11 +1,22 @@
 /** Decides whether each `3/4`, typed with no spaces, is a fraction or a division. */
 import { isSimpleFraction, LIMITS } from '@/services/numbers';
 
-import { ambiguityOf, isBareWhole, type TextToken, type TextTokens, valueEnd } from './textTokens';
+import {
+  ambiguityOf,
+  AND,
+  isBareWhole,
+  plainOf,
+  type TextToken,
+  type TextTokens,
+  valueEnd,
+} from './textTokens';
 
 /** Inches go down to sixty-fourths: `1-5/64`. */
 const FINEST_MEASURE = 64;
 const LARGEST_USUAL_NUMERATOR = 99;
+
+/** `1/2 = ?/4` asks how many quarters. */
+const FRACTION_EQUATION = /^(\d+\|\d+=\?\/\d+|\?\/\d+=\d+\|\d+)$/;
 
 const isSlash = (token?: TextToken): boolean => token?.typed === '/';
 
@@ -95,9 +106,16 @@ export function withFractions(tokens: TextTokens): TextTokens {
       if (result[at - 2].length === 1) merge(at - 2, { plain: readings[1], ambiguity });
     } else if (next?.plain === '%') {
       if (isSimpleFraction(top.plain, bottom.plain)) askAtSlash();
-    } else if (inFractions || operator?.plain === '/' || next?.plain === 'of') {
+    } else if (
+      inFractions ||
+      operator?.plain === '/' ||
+      /^off?$/.test(next?.plain) ||
+      (AND.test(previous?.typed) && isSimpleFraction(top.plain, bottom.plain))
+    ) {
       merge(at, {});
     }
   }
+  if (FRACTION_EQUATION.test(plainOf(result.flat())))
+    return result.flat().map((token) => (isSlash(token) ? { ...token, plain: '|' } : token));
   return result.flat();
 }

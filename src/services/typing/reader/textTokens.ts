@@ -14,7 +14,8 @@ import { MEANINGS } from './spellings';
 
 export interface Ambiguity {
   /** All of one kind are read the same way in one offer. */
-  readonly kind: 'number' | 'label' | 'letter' | 'slash' | 'dash' | 'of' | 'cents' | 'gap';
+  readonly kind:
+    'number' | 'label' | 'letter' | 'slash' | 'dash' | 'and' | 'of' | 'off' | 'cents' | 'gap';
   readonly question: Phrase;
   readonly readings: readonly string[];
 }
@@ -51,6 +52,8 @@ export const startsValue = (token?: TextToken): boolean =>
 
 /** Typed with digits alone. */
 export const isBareWhole = (token?: TextToken): boolean => /^\d+$/.test(token?.typed ?? '');
+
+export const AND = /^[au]nd$/i;
 
 export const plainOf = (tokens: TextTokens): string => tokens.map(({ plain }) => plain).join('');
 
@@ -89,7 +92,8 @@ const LONE_CURRENCY = new RegExp(CURRENCY, 'iy');
 const WORD = new RegExp(`x(?=sqrt|cbrt)|${LETTER}+`, 'iy');
 /** A German keyboard sends its dead ^ key, and then the raised digit too. */
 const RAISED = /\^?(⁻?[⁰¹²³⁴-⁹]+)(?!√)/y;
-const BLANK = /_+|…+|\.{3,}|\[ ?\]/y;
+/** Not straight after a digit, as in `0.333…` and `1_000`. */
+const BLANK = /(?<!\d)(?:_+|…+|\.{3,})|\[ ?\]/y;
 const ANY_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^]/y;
 
 /** What was typed at this offset, and its tokens. */
@@ -112,7 +116,7 @@ function tokensAt(text: string, at: number, space: string): [typed: string, toke
   const [spelling = ''] = matchAt(SPELLING, text, at) ?? [];
   const meaning = MEANINGS.get(spelling.toLowerCase());
   if (meaning === '') return [text[at + spelling.length] === ':' ? `${spelling}:` : spelling, []];
-  if (meaning === 'of') return one('sign', spelling, meaning);
+  if (meaning === 'of' || meaning === 'off') return one('sign', spelling, meaning);
   if (meaning) return [spelling, plainTokens(meaning, spelling, space)];
 
   const [currency] = matchAt(LONE_CURRENCY, text, at) ?? [];
@@ -137,7 +141,11 @@ export function tokeniseText(text: string): TextToken[] {
   return all;
 }
 
-const KNOWN_WORDS = [...MEANINGS.keys(), ...MONEY_WORDS];
+/** "Two" shows as soon as it is typed, though it may become "two thirds". */
+const KNOWN_WORDS = [...MEANINGS.keys(), ...MONEY_WORDS].flatMap((spelling) => {
+  const words = spelling.split(/[ -]/);
+  return /^\d/.test(MEANINGS.get(words[0]) ?? '') ? words : spelling;
+});
 const LONGEST_WORD = Math.max(...KNOWN_WORDS.map(({ length }) => length));
 
 /** Leaves off what the next key may finish: the `ti` of "times", `1e-`, `1'` or the slash of `1 1/`. */

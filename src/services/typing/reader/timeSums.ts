@@ -2,6 +2,7 @@
 import { type FormMode, type FormQuestion, shownSum } from '@/services/questions';
 import {
   givenTimeText,
+  HALF_DAY,
   likelyTime,
   minutesOf,
   parseDuration,
@@ -76,8 +77,10 @@ export function timeQuestionsIn(
   const subtracts = /-|minus/i.test(parts[1]);
   if (!adds && second) {
     // A dash takes the earlier time away in `9:45 - 8:30`, but means "to" in `22:00 - 6:00`.
-    if (subtracts && first > second) questions.push(...spanOf(terms[1], terms[0], uses24Hours));
-    questions.push(...spanOf(terms[0], terms[1], uses24Hours));
+    const back = subtracts && first > second ? spanOf(terms[1], terms[0], uses24Hours) : [];
+    const onward = spanOf(terms[0], terms[1], uses24Hours);
+    const overnight = minutesOf(first) - minutesOf(second) >= HALF_DAY;
+    questions.push(...(overnight ? [...onward, ...back] : [...back, ...onward]));
   } else if (durationMin !== undefined && adds) {
     questions.push({ mode: 'elapsed', start: first, durationMin });
   } else if (durationMin !== undefined && subtracts) {
