@@ -11,7 +11,38 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="manifest.json" />
     <link rel="apple-touch-icon" href="icon-192.png" />
+    <meta name="theme-color" content="#F7F5EF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#11151F" media="(prefers-color-scheme: dark)" />
+    <script>
+      // A saved choice applies before the app has loaded, so the page never flashes.
+      try {
+        const { appearance = 'device' } = JSON.parse(localStorage.getItem('settings'));
+        document.documentElement.dataset.appearance = appearance;
+      } catch {
+        // Nothing is saved, so the page follows the device.
+      }
+    </script>
     <style>
+      :root {
+        color-scheme: only light;
+        --page: #f7f5ef;
+        --ring: #1b2437;
+        --outer-ring: #ffe08a;
+      }
+      :root[data-appearance='dark'] {
+        color-scheme: dark;
+        --page: #11151f;
+        --ring: #f1f3f8;
+        --outer-ring: #b07d0a;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root:not([data-appearance='light']) {
+          color-scheme: dark;
+          --page: #11151f;
+          --ring: #f1f3f8;
+          --outer-ring: #b07d0a;
+        }
+      }
       html,
       body,
       #root {
@@ -19,19 +50,19 @@
       }
       body {
         overflow: hidden;
-        background: #f7f5ef;
+        background: var(--page);
       }
       #root {
         display: flex;
       }
       /* Two rings, so that focus shows on dark buttons and on pale ones. */
       :focus-visible {
-        outline: 3px solid #1b2437;
+        outline: 3px solid var(--ring);
         outline-offset: -2px;
       }
       button:focus-visible,
       [role='radio']:focus-visible {
-        box-shadow: 0 0 0 4px #ffe08a;
+        box-shadow: 0 0 0 4px var(--outer-ring);
         z-index: 1;
       }
       /* A field thickens its own box. */

@@ -6,6 +6,8 @@ import { join, resolve } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { COLOUR_SCHEMES } from '@/theme/palette';
+
 import { scripts } from '../package.json';
 
 const ANDROID = 'android/app/src/main';
@@ -87,11 +89,25 @@ test('Android keeps the app running when the font, the language or the window ch
   );
 });
 
-test("Android's navigation bar is light, even in dark mode", () => {
-  expect(read(ANDROID, 'res/values/strings.xml')).toMatch(/user_interface_style"[^>]*>light</);
-  const [theme] = read(ANDROID, 'res/values/styles.xml').match(/name="AppTheme".*?<\/style>/);
-  expect(theme).toMatch(/enforceNavigationBarContrast"[^>]*>false</);
-  expect(theme).toMatch(/windowLightNavigationBar"[^>]*>true</);
+test('both phones follow the device into dark mode, and so does the splash', () => {
+  expect(read(ANDROID, 'res/values/strings.xml')).toMatch(/user_interface_style"[^>]*>automatic</);
+  expect(read(IOS, 'Info.plist')).toContain('<key>UIUserInterfaceStyle</key><string>Automatic<');
+  const { light, dark } = COLOUR_SCHEMES;
+  for (const [folder, { palette }] of Object.entries({ values: light, 'values-night': dark }))
+    expect(read(ANDROID, 'res', folder, 'colors.xml')).toContain(
+      `"splashscreen_background">${palette.page}<`
+    );
+  const { colors } = JSON.parse(
+    read(IOS, 'Images.xcassets/SplashScreenBackground.colorset/Contents.json')
+  );
+  const hex = ({ red, green, blue }) =>
+    `#${[red, green, blue].map((part) => Math.round(part * 255).toString(16)).join('')}`.toUpperCase();
+  expect(
+    colors.map(({ appearances, color }) => [appearances?.[0].value, hex(color.components)])
+  ).toEqual([
+    [undefined, light.palette.page],
+    ['dark', dark.palette.page],
+  ]);
 });
 
 test('neither phone mirrors the layout for a right-to-left language', () => {

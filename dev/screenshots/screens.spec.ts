@@ -5,6 +5,7 @@ import { browserTour } from '../../e2e/support/tour';
 
 const SETS = {
   phone: [390, 844, { language: 'en' }],
+  dark: [390, 844, { language: 'en', appearance: 'dark' }],
   'small-german-dyslexic': [360, 568, { language: 'de', font: 'dyslexic' }],
   'smallest-maori-largest': [320, 548, { language: 'mi', textSize: 'largest' }],
   sideways: [844, 390, { language: 'en', clock: 'h12' }],

@@ -49,7 +49,7 @@ export const CHECKS = {
     await expect(page.getByTestId('key-add')).toHaveText('and');
     await expect.poll(() => page.evaluate('spoken')).toEqual(['local: and']);
   },
-  async '6: the dyslexia font and blue shading apply at once'(page, user) {
+  async '6: the dyslexia font and blue shading apply at once'(page, user, colorScheme) {
     for (const name of ['Settings', 'Dyslexia', 'Blue']) await user.press(name);
     const loaded = () =>
       [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family);
@@ -59,7 +59,7 @@ export const CHECKS = {
       await expect.poll(() => layoutFaults(page, 'OpenDyslexic')).toEqual([]);
       await expect(page.getByRole('tablist').locator('..')).toHaveCSS(
         'background-color',
-        'rgb(241, 247, 254)'
+        { light: 'rgb(241, 247, 254)', dark: 'rgb(25, 41, 65)' }[colorScheme]
       );
     }
   },

@@ -14,6 +14,7 @@ export async function browserTour(page, settings, pause, address) {
     tapStartOfSum: () => withId('sum-line').click({ position: { x: 4, y: 16 } }),
     type: (sum) => page.keyboard.type(sum),
     fill: (at, text) => page.locator('input:visible').nth(at).fill(text),
+    sees: (id) => withId(id).isVisible(),
     waitForId: (id) => withId(id).waitFor(),
   };
   await page.emulateMedia({ reducedMotion: 'reduce' });

@@ -1,10 +1,15 @@
 /** Turns the settings and the device's own choices into the theme and the translator. */
 import { isLoaded, loadAsync } from 'expo-font';
 import { startTransition, useEffect, useMemo, useState } from 'react';
-import { AppState, useWindowDimensions } from 'react-native';
+import { AppState, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { createTranslator, type Translator } from '@/i18n';
-import { afterPaint, declareLanguage, deviceUses24Hours } from '@/services/device';
+import {
+  afterPaint,
+  declareAppearance,
+  declareLanguage,
+  deviceUses24Hours,
+} from '@/services/device';
 import { useStoreSelector } from '@/store';
 import { type AppTheme, buildTheme, FONTS } from '@/theme';
 
@@ -16,6 +21,9 @@ export function useThemeFromSettings(): AppTheme | null {
   const [textSize] = useSetting('textSize');
   const [shadeColor] = useSetting('shadeColor');
   const [shadeStrength] = useSetting('shadeStrength');
+  const [appearance] = useSetting('appearance');
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'device' ? deviceScheme : appearance;
   const { fontScale } = useWindowDimensions();
   const [font, setFont] = useState(() =>
     Object.keys(FONTS[wanted].files).every(isLoaded) ? wanted : null
@@ -28,10 +36,17 @@ export function useThemeFromSettings(): AppTheme | null {
     return () => void (current = false);
   }, [wanted]);
 
-  return useMemo(
-    () => font && buildTheme({ font, textSize, shadeColor, shadeStrength }, fontScale),
-    [font, textSize, shadeColor, shadeStrength, fontScale]
+  const theme = useMemo(
+    () => font && buildTheme({ font, textSize, shadeColor, shadeStrength }, fontScale, scheme),
+    [font, textSize, shadeColor, shadeStrength, fontScale, scheme]
   );
+
+  const page = theme?.palette.page;
+  useEffect(() => {
+    if (page) declareAppearance(appearance, page);
+  }, [appearance, page]);
+
+  return theme;
 }
 
 export function useTranslatorFromSettings(): Translator {

@@ -26,6 +26,7 @@ import { RootStack } from './RootStack';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
 function AppShell(): ReactElement {
+  const { palette, isDark } = useAppTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   useEffect(() => {
@@ -35,9 +36,9 @@ function AppShell(): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[flexStyles.fill, { backgroundColor: useAppTheme().palette.page }]}
+      style={[flexStyles.fill, { backgroundColor: palette.page }]}
     >
-      <StatusBar style="dark" />
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <View role="main" style={[flexStyles.fill, clear]}>
         <AvailableWidthContext value={useWindowLayout().width}>
           <I18nContext value={useTranslatorFromSettings()}>

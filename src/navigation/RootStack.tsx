@@ -1,5 +1,5 @@
 /** The stack: the welcome page until it is done, then the tabs with screens pushed over them. */
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -25,14 +25,15 @@ const EverydayQuestion = lazyScreen('EverydayQuestionScreen');
 const noHeader = (): null => null;
 
 export function RootStack(): ReactElement {
-  const { palette } = useAppTheme();
+  const { palette, isDark } = useAppTheme();
+  const base = isDark ? DarkTheme : DefaultTheme;
   const [onboarded] = useSetting('onboarded');
   const animation = usePrefersReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer
       linking={backButtonLinking}
       documentTitle={{ enabled: false }}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
     >
       <Navigator
         screenOptions={{ headerShown: false, header: noHeader, animation }}

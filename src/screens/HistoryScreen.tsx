@@ -1,6 +1,8 @@
-/** Past questions, newest first under their dates. */
+/** Past questions, newest first under their dates. On a tablet, one's workings are beside them. */
+import { useNavigation } from '@react-navigation/native';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -9,13 +11,17 @@ import {
   EmptyState,
   Heading,
   pageStyles,
+  SideBySide,
   TabPage,
   UndoSnackbar,
 } from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { ChosenWorkings } from '@/components/history/ChosenWorkings';
 import { HistoryRow } from '@/components/history/HistoryRow';
+import { useIsWide } from '@/hooks/useLayout';
 import { useUndo } from '@/hooks/useUndo';
 import { dayName, useTranslator } from '@/i18n';
+import { screenFor } from '@/routes';
 import { useStoreApi, useStoreSelector } from '@/store';
 import type { HistoryEntry } from '@/store/savedData';
 import { SPACE } from '@/theme';
@@ -34,6 +40,22 @@ export function HistoryScreen(): ReactElement {
   const today = useStoreSelector(() => new Date().setHours(0, 0, 0, 0));
   const undo = useUndo(restoreHistoryEntry);
   const { offer } = undo;
+
+  const navigation = useNavigation();
+  const split = useIsWide() && history.length > 0;
+  const [tapped, setTapped] = useState<HistoryEntry>();
+  // A new entry can take the id of a deleted one.
+  const chosen = history.find(
+    ({ id, createdAt }) => id === tapped?.id && createdAt === tapped.createdAt
+  );
+
+  const open = useCallback(
+    (entry: HistoryEntry) =>
+      split
+        ? setTapped(entry)
+        : navigation.navigate(screenFor(entry.kind), { question: entry.tokens }),
+    [split, navigation]
+  );
 
   const remove = useCallback(
     (entry: HistoryEntry) => {
@@ -58,14 +80,28 @@ export function HistoryScreen(): ReactElement {
             <Heading>{dayName(new Date(item.createdAt), new Date(today), translator)}</Heading>
           </View>
         )}
-        <HistoryRow entry={item} first={first} last={last} onDelete={remove} />
+        <HistoryRow
+          entry={item}
+          first={first}
+          last={last}
+          chosen={split && item === chosen}
+          onOpen={open}
+          onDelete={remove}
+        />
       </>
     );
   }
 
+  const beside = chosen ? (
+    <ChosenWorkings key={chosen.id} entry={chosen} onDone={() => setTapped(undefined)} />
+  ) : (
+    split && <EmptyState icon={ListOrdered} text={t('history.choose')} />
+  );
+
   return (
     <GestureHandlerRootView>
       <TabPage
+        broad={split}
         title={t('tab.history')}
         action={
           (history.length > 0 || hasUnshown) && (
@@ -73,21 +109,23 @@ export function HistoryScreen(): ReactElement {
           )
         }
       >
-        <FlatList
-          testID="history-list"
-          data={history}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={renderRow}
-          initialNumToRender={8}
-          windowSize={5}
-          contentContainerStyle={[pageStyles.body, styles.list]}
-          ListEmptyComponent={
-            <EmptyState icon={History} text={t('history.empty')}>
-              <Button label={t('history.start')} onPress={() => openTab('calculator')} />
-            </EmptyState>
-          }
-        />
-        <UndoSnackbar undo={undo} />
+        <SideBySide only={split ? undefined : 'left'} right={beside}>
+          <FlatList
+            testID="history-list"
+            data={history}
+            keyExtractor={({ id }) => String(id)}
+            renderItem={renderRow}
+            initialNumToRender={8}
+            windowSize={5}
+            contentContainerStyle={[pageStyles.body, styles.list]}
+            ListEmptyComponent={
+              <EmptyState icon={History} text={t('history.empty')}>
+                <Button label={t('history.start')} onPress={() => openTab('calculator')} />
+              </EmptyState>
+            }
+          />
+          <UndoSnackbar undo={undo} />
+        </SideBySide>
       </TabPage>
     </GestureHandlerRootView>
   );

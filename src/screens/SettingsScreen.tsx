@@ -21,6 +21,8 @@ import {
 } from '@/components/common';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Sentence } from '@/components/notation/Sentence';
+import { AppearanceChoice } from '@/components/settings/AppearanceChoice';
+import { CollapsiblePresets } from '@/components/settings/CollapsiblePresets';
 import {
   ChipSetting,
   GreetingSetting,
@@ -30,7 +32,6 @@ import {
 } from '@/components/settings/controls';
 import { KeyLabelEditor } from '@/components/settings/KeyLabelEditor';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
-import { Presets } from '@/components/settings/Presets';
 import { LayoutChoice, TintChoice } from '@/components/settings/PreviewChoices';
 import { useSetting } from '@/hooks/useSetting';
 import { useUndo } from '@/hooks/useUndo';
@@ -82,6 +83,7 @@ export function SettingsScreen(): ReactElement {
         <Section icon={Palette} title="settings.section.look">
           <ChipSetting name="font" />
           <ChipSetting name="textSize" />
+          <AppearanceChoice />
           <TintChoice />
           {tint !== 'none' && <RangeSetting name="shadeStrength" />}
         </Section>
@@ -119,12 +121,8 @@ export function SettingsScreen(): ReactElement {
           </Collapsible>
         </Section>
         <Section icon={Percent} title="percent.title">
-          <Collapsible label={t('settings.taxPresets.title')} startsOpen>
-            <Presets list="taxPresets" onDeleted={undo.offer} />
-          </Collapsible>
-          <Collapsible label={t('settings.percentPresets.title')}>
-            <Presets list="percentPresets" onDeleted={undo.offer} />
-          </Collapsible>
+          <CollapsiblePresets list="taxPresets" startsOpen onDeleted={undo.offer} />
+          <CollapsiblePresets list="percentPresets" onDeleted={undo.offer} />
         </Section>
         <ConfirmButton about="settings.reset" icon={RotateCcw} onConfirm={reset} />
         <Section icon={Info} title="settings.section.about">

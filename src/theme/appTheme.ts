@@ -5,7 +5,13 @@ import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-nati
 import type { Settings } from '@/types/settings';
 
 import { emsIn, FONTS, type FontSpec } from './fonts';
-import { COLOUR_SCHEMES, type ColourRole, type ColourScheme, tinted } from './palette';
+import {
+  COLOUR_SCHEMES,
+  type ColourRole,
+  type ColourScheme,
+  type SchemeName,
+  tinted,
+} from './palette';
 import { FONT_SIZES, type FontSizeName, LARGEST_TEXT_SCALE } from './tokens';
 
 const TEXT_SCALES: Readonly<Record<Settings['textSize'], number>> = {
@@ -80,9 +86,13 @@ function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): 
   return theme;
 }
 
-export const buildTheme = (choices: ThemeSettings, systemScale: number): AppTheme =>
+export const buildTheme = (
+  choices: ThemeSettings,
+  systemScale: number,
+  scheme: SchemeName = 'light'
+): AppTheme =>
   scaledTheme(
-    tinted(COLOUR_SCHEMES.light, choices.shadeColor, choices.shadeStrength),
+    tinted(COLOUR_SCHEMES[scheme], choices.shadeColor, choices.shadeStrength),
     FONTS[choices.font],
     Math.min(LARGEST_TEXT_SCALE, Math.max(1, systemScale) * TEXT_SCALES[choices.textSize])
   );

@@ -1,4 +1,4 @@
 export { emsIn, FONTS } from './fonts';
 export { type AppTheme, AppThemeContext, buildTheme, useAppTheme } from './appTheme';
-export type { ColourRole } from './palette';
+export { COLOUR_SCHEMES, type ColourRole, type SchemeName } from './palette';
 export * from './tokens';

@@ -3,7 +3,10 @@ import type { Settings } from '@/types/settings';
 
 type Tint = Settings['shadeColor'];
 
+export type SchemeName = Exclude<Settings['appearance'], 'device'>;
+
 const LIGHT = {
+  isDark: false,
   palette: {
     page: '#F7F5EF',
     card: '#FFFFFF',
@@ -53,19 +56,71 @@ const LIGHT = {
     peach: '#FCDDC4',
     grey: '#DFE1E5',
   },
+  cardWhiteness: 0.5,
 };
 
 export type ColourRole = keyof typeof LIGHT.palette;
 
 export interface ColourScheme {
+  readonly isDark: boolean;
   readonly palette: Readonly<Record<ColourRole, string>>;
   readonly tints: Readonly<Record<Tint, string>>;
+  /** The share of white in a card's tint, which keeps cards lighter than the page. */
+  readonly cardWhiteness: number;
 }
 
-export const COLOUR_SCHEMES = { light: LIGHT } satisfies Record<string, ColourScheme>;
+const DARK: ColourScheme = {
+  isDark: true,
+  palette: {
+    page: '#11151F',
+    card: '#1D2433',
+    scrim: '#000000C7',
+    ink: '#F1F3F8',
+    quiet: '#CBD2E0',
+    hairline: '#414A5E',
 
-/** Cards take less of the tint than the page, so that they still stand out from it. */
-const CARD_SHARE = 0.5;
+    accent: '#B4C6FF',
+    onAccent: '#11151F',
+    accentSoft: '#26335A',
+    edge: '#8A94A8',
+    chipEdge: '#6F8FE8',
+    switchKnob: '#11151F',
+    selectionRing: '#FFD166',
+
+    inverse: '#DDE3F0',
+    onInverse: '#11151F',
+    inverseAccent: '#1B389B',
+
+    messageBox: '#3D3318',
+    messageIcon: '#FFD166',
+    checkedIcon: '#7FE0B5',
+
+    stepHighlight: '#4A3200',
+    stepHighlightEdge: '#FFD166',
+    resultHighlight: '#0A3E2E',
+    resultHighlightEdge: '#7FE0B5',
+
+    firstAmount: '#5B7BDB',
+    secondAmount: '#6C4B05',
+    secondAmountEdge: '#FFD166',
+    annotation: '#FFD166',
+  },
+  tints: {
+    none: '#11151F',
+    yellow: '#252106',
+    blue: '#081E40',
+    green: '#082515',
+    pink: '#331025',
+    peach: '#341A09',
+    grey: '#1E1F21',
+  },
+  cardWhiteness: 0.06,
+};
+
+export const COLOUR_SCHEMES: Readonly<Record<SchemeName, ColourScheme>> = {
+  light: LIGHT,
+  dark: DARK,
+};
 
 function mixed(from: string, to: string, share: number): string {
   const channels = [1, 3, 5].map((at) => {
@@ -79,8 +134,8 @@ function mixed(from: string, to: string, share: number): string {
 
 export function tinted(scheme: ColourScheme, tint: Tint, strength: number): ColourScheme {
   if (tint === 'none') return scheme;
-  const { palette, tints } = scheme;
+  const { palette, tints, cardWhiteness } = scheme;
   const page = mixed(palette.page, tints[tint], strength / 100);
-  const card = mixed(palette.card, tints[tint], (CARD_SHARE * strength) / 100);
-  return { palette: { ...palette, page, card }, tints };
+  const card = mixed(palette.card, mixed(tints[tint], '#FFFFFF', cardWhiteness), strength / 100);
+  return { ...scheme, palette: { ...palette, page, card } };
 }

@@ -4,6 +4,7 @@ export const CHOICES = {
   language: ['en', 'mi', 'de'],
   font: ['lexend', 'system', 'dyslexic'],
   textSize: ['normal', 'large', 'largest'],
+  appearance: ['device', 'light', 'dark'],
   shadeColor: ['none', 'yellow', 'blue', 'green', 'pink', 'peach', 'grey'],
   layout: ['magnitude', 'traditional'],
   digitKeys: ['ramp', 'level', 'wide'],

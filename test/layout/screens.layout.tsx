@@ -16,23 +16,23 @@ import { tour, TOUR_SETTINGS } from '../support/tour';
 
 const PIXEL_SCALES = Platform.select({ ios: [2, 3], android: [2.625, 2.75] });
 
-/** The window between the system's bars, the language, the font and the text scale. */
+/** The window between the system's bars, the language, the font, the text scale and the look. */
 const PHONES = Platform.select({
   ios: [
-    [320, 548, 'en', 'lexend', 1],
-    [320, 548, 'de', 'dyslexic', 2],
-    [360, 568, 'mi', 'dyslexic', 1.5],
-    [390, 763, 'de', 'lexend', 2],
-    [750, 369, 'mi', 'dyslexic', 2],
-    [768, 980, 'en', 'lexend', 1.5],
+    [320, 548, 'en', 'lexend', 1, 'light'],
+    [320, 548, 'de', 'dyslexic', 2, 'dark'],
+    [360, 568, 'mi', 'dyslexic', 1.5, 'light'],
+    [390, 763, 'de', 'lexend', 2, 'dark'],
+    [750, 369, 'mi', 'dyslexic', 2, 'light'],
+    [820, 1136, 'en', 'lexend', 1.5, 'dark'],
   ],
   android: [
-    [320, 548, 'mi', 'dyslexic', 2],
-    [360, 568, 'en', 'lexend', 1],
-    [360, 568, 'de', 'dyslexic', 1.5],
-    [390, 763, 'en', 'dyslexic', 1],
-    [640, 336, 'de', 'lexend', 1.5],
-    [1024, 724, 'mi', 'lexend', 2],
+    [320, 548, 'mi', 'dyslexic', 2, 'light'],
+    [360, 568, 'en', 'lexend', 1, 'dark'],
+    [360, 568, 'de', 'dyslexic', 1.5, 'light'],
+    [390, 763, 'en', 'dyslexic', 1, 'dark'],
+    [640, 336, 'de', 'lexend', 1.5, 'light'],
+    [1024, 724, 'mi', 'lexend', 2, 'dark'],
   ],
 });
 
@@ -54,9 +54,9 @@ function noteComponents({ type, props, children }) {
 }
 
 test.each(PHONES)(
-  '%d × %d, %s, %s, text × %d',
-  async (width, height, language, font, fontScale) => {
-    const settings = { ...TOUR_SETTINGS, language, font };
+  '%d × %d, %s, %s, text × %d, %s',
+  async (width, height, language, font, fontScale, appearance) => {
+    const settings = { ...TOUR_SETTINGS, language, font, appearance };
     const window = { width, height, fontScale, scale: PIXEL_SCALES[0] };
     const speechEngine = Object.assign(new SpeechRecorder(), { failing: ['en', 'de'] });
     await launch(new MemoryStorage({ settings }), speechEngine, window);

@@ -47,5 +47,6 @@ export const user = {
   async fill(at, text) {
     fireEvent.changeText(controls(({ type }) => type === 'TextInput')[at], text);
   },
+  sees: (id) => Boolean(withId(id)),
   waitForId: () => act(() => jest.advanceTimersByTimeAsync(2000)),
 };

@@ -140,6 +140,11 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('tab-history');
   await tapId('history-delete');
   await pause('history');
+  await tapId('history-open');
+  await waitForId('step-next');
+  await pause('history-workings');
+  // On a tablet they are beside the list.
+  if (await user.sees('go-back')) await tapId('go-back');
   await tap(words.history.clear.button);
   await pause('history-confirm');
   await tap(words.common.cancel);

@@ -16,19 +16,14 @@ const PAIRS = [
   [
     7,
     ['ink', 'quiet', 'accent'],
-    [
-      'page',
-      'card',
-      'accentSoft',
-      'messageBox',
-      'stepHighlight',
-      'resultHighlight',
-      'secondAmount',
-    ],
+    ['page', 'card', 'accentSoft', 'messageBox', 'stepHighlight', 'resultHighlight'],
   ],
+  // A clock's numerals and minute hand lie on its wedge.
+  [7, ['ink'], ['secondAmount']],
+  [3, ['accent'], ['secondAmount']],
   [7, ['onAccent'], ['accent']],
   [7, ['onInverse', 'inverseAccent'], ['inverse']],
-  [3, ['edge', 'inverse'], ['page', 'card']],
+  [3, ['edge', 'inverse'], ['page', 'card', 'accentSoft']],
   [3, ['switchKnob'], ['accent', 'edge']],
   [3, ['selectionRing', 'checkedIcon'], ['card']],
   [3, ['messageIcon'], ['messageBox']],
@@ -55,6 +50,13 @@ describe.each(Object.entries(COLOUR_SCHEMES))('the %s scheme', (_, scheme) => {
       }
     }
   );
+
+  test.each(Object.keys(scheme.tints))('cards stay lighter than a %s page', (tint) => {
+    for (let strength = 0; strength <= 100; strength++) {
+      const { card, page } = tinted(scheme, tint, strength).palette;
+      expect(luminance(card) / luminance(page)).toBeGreaterThan(1.06);
+    }
+  });
 
   test('only decoration goes without a contrast check', () => {
     const checked = PAIRS.flat(2);

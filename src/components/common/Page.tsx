@@ -1,19 +1,13 @@
 /** The frame of a screen: a centred column with a title, and a body that scrolls. */
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useRef,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
-import { useSpeech } from '@/hooks/useSpeech';
+import { useOpeningFocus } from '@/hooks/useOpeningFocus';
 import { useTranslator } from '@/i18n';
-import { listenToKeyboard, moveFocusTo } from '@/services/device';
+import { listenToKeyboard } from '@/services/device';
 import { SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
 import { Heading } from './AppText';
@@ -58,12 +52,9 @@ export function TabPage({ title, action, broad, children }: PageProps): ReactEle
 /** A screen on top of the tabs. It takes focus, gives it back, and stops any speech on leaving. */
 export function PushedPage({ title, broad, children }: Omit<PageProps, 'action'>): ReactElement {
   const { t } = useTranslator();
-  const { stopSpeech } = useSpeech();
   const navigation = useNavigation();
-  const heading = useRef<View>(null);
+  const heading = useOpeningFocus();
 
-  useEffect(() => (heading.current ? moveFocusTo(heading.current) : undefined), []);
-  useEffect(() => stopSpeech, [stopSpeech]);
   useEffect(() => {
     function onKey(key: string): boolean {
       const leaves = key === 'Escape' && navigation.isFocused();

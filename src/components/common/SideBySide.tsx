@@ -18,14 +18,15 @@ interface SideBySideProps extends Sides {
 /** Each side fills the page's height and scrolls by itself. */
 export function SideBySide({ children, right, only }: SideBySideProps): ReactElement {
   const width = useAvailableWidth() + 2 * SPACE.base;
+  const contents = { left: children, right };
   return (
     <View style={styles.page}>
-      {SIDES.map((side) => {
+      {SIDES.filter((side) => contents[side]).map((side) => {
         const flex = side === only ? 1 : SHARES[side];
         return (
           <View key={side} style={only && side !== only ? styles.hidden : { flex }}>
             <AvailableWidthContext value={Math.floor(width * flex) - 2 * SPACE.base}>
-              {side === 'left' ? children : right}
+              {contents[side]}
             </AvailableWidthContext>
           </View>
         );

@@ -1,4 +1,5 @@
 /** Chips under a row of fields that fill one of them: preset rates, and a cook's fractions. */
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,8 @@ function Rates({ spec, input, onChange }: Props): ReactElement {
   const { t } = translator;
   const list = spec.use === 'tax' ? 'taxPresets' : 'percentPresets';
   const presets = usePresets(list);
-  const { openTab } = useStoreApi().getState();
+  const navigation = useNavigation();
+  const { openPresets } = useStoreApi().getState();
   const parsed = spec.parse(input, translator);
   const [tapped, setTapped] = useState<number>();
   // Two presets may have the same rate.
@@ -34,8 +36,13 @@ function Rates({ spec, input, onChange }: Props): ReactElement {
     onChange(spec.toInput(rate, translator));
   }
 
+  function goToList(): void {
+    openPresets(list);
+    navigation.dispatch(StackActions.popTo('Tabs'));
+  }
+
   if (presets.length === 0) {
-    return <Button kind="bare" label={t('form.noRates')} onPress={() => openTab('settings')} />;
+    return <Button kind="bare" label={t('form.noRates')} onPress={goToList} />;
   }
   return (
     <RadioGroup label={t(`settings.${list}.title`)} style={[flexStyles.wrap, styles.close]}>

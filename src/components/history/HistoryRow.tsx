@@ -1,5 +1,4 @@
 /** One past question. A tap reopens it; a swipe or the bin deletes it. */
-import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,7 +14,6 @@ import { CircleIcon, flexStyles, LabelledPressable } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { screenFor } from '@/routes';
 import { summariseEntry } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import type { HistoryEntry } from '@/store/savedData';
@@ -38,6 +36,9 @@ interface Props {
   /** Whether it starts or ends its day's card. */
   readonly first: boolean;
   readonly last: boolean;
+  /** Its workings are beside the list. */
+  readonly chosen: boolean;
+  readonly onOpen: (entry: HistoryEntry) => void;
   readonly onDelete: (entry: HistoryEntry) => void;
 }
 
@@ -45,19 +46,25 @@ export const HistoryRow = memo(function HistoryRow({
   entry,
   first,
   last,
+  chosen,
+  onOpen,
   onDelete,
 }: Props): ReactElement {
   const { palette, boxColours } = useAppTheme();
-  const navigation = useNavigation();
   const { toSpeechText } = useTranslator();
   const { asked, found } = summariseEntry(entry, useStoreSelector(fixedPlaces));
+  const colours = boxColours(chosen ? 'accentSoft' : 'card', 'hairline');
   return (
     <View testID="history-row" style={[styles.clip, first && styles.first, last && styles.last]}>
       <SwipeToDelete testID={`swipe-${entry.id}`} onSwiped={() => onDelete(entry)}>
-        <View style={[styles.row, !last && styles.ruled, boxColours('card', 'hairline')]}>
+        <View style={[styles.row, !last && styles.ruled, colours]}>
+          {chosen && <View style={[styles.mark, boxColours('accent')]} />}
           <LabelledPressable
+            testID="history-open"
+            aria-current={chosen}
+            accessibilityState={{ selected: chosen }}
             label={toSpeechText(asked, found)}
-            onPress={() => navigation.navigate(screenFor(entry.kind), { question: entry.tokens })}
+            onPress={() => onOpen(entry)}
             style={styles.opener}
           >
             <CircleIcon icon={KIND_ICONS[entry.kind]} />
@@ -92,5 +99,6 @@ const styles = StyleSheet.create({
   },
   row: { ...flexStyles.gaplessRow, padding: SPACE.hair },
   ruled: { borderBottomWidth: 1 },
+  mark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 6 },
   opener: { ...flexStyles.row, flex: 1, gap: SPACE.snug, padding: SPACE.tight },
 });

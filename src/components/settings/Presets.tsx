@@ -2,7 +2,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, flexStyles, IconButton, TextField } from '@/components/common';
@@ -75,10 +75,11 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
 
 interface Props {
   readonly list: PresetList;
+  readonly addRef: Ref<View>;
   readonly onDeleted: Undo<DeletedPreset>['offer'];
 }
 
-export function Presets({ list, onDeleted }: Props): ReactElement {
+export function Presets({ list, addRef, onDeleted }: Props): ReactElement {
   const translator = useTranslator();
   const presets = usePresets(list);
   const { savePreset, deletePreset } = useStoreApi().getState();
@@ -110,6 +111,7 @@ export function Presets({ list, onDeleted }: Props): ReactElement {
         );
       })}
       <Button
+        ref={addRef}
         icon={Plus}
         label={translator.t(`settings.${list}.add`)}
         onPress={() => setEditing({ name: '', rate: '' })}

@@ -18,7 +18,7 @@ import { useTranslator } from '@/i18n';
 import { RADII, SPACE, useAppTheme } from '@/theme';
 import { CHOICES } from '@/types/settings';
 
-function PreviewChoice({ chosen, style, children, ...rest }: ChipProps): ReactElement {
+export function PreviewChoice({ chosen, style, children, ...rest }: ChipProps): ReactElement {
   const { palette, boxColours } = useAppTheme();
   const colours = boxColours('card', chosen ? 'accent' : 'edge');
   return (

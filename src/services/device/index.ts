@@ -1,6 +1,7 @@
 export * from './focusControl';
 export * from './hardwareKeys';
 export * from './webLinking';
+export { declareAppearance } from './appearance';
 export { afterPaint } from './frames';
 export { deviceLanguage, deviceUses24Hours } from './locale';
 export { type Edges, measureOnPage } from './measureOnPage';
