@@ -12,9 +12,9 @@ import {
   PushedPage,
   ReadButton,
 } from '@/components/common';
+import { Crossover, PlaceChart } from '@/components/meaning/PlaceChart';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import { Crossover, PlaceChart } from '@/components/workings/PlaceChart';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { meaningOf } from '@/services/methods';

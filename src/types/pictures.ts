@@ -40,11 +40,30 @@ export interface Column {
   readonly result: string;
 }
 
+/** A number line from `low` to `high`, cut into equal parts. */
+export interface LineScale {
+  readonly low: string;
+  readonly high: string;
+  readonly parts: number;
+  /** The number in the middle, where that matters. */
+  readonly halfway?: string;
+  /** The end that the number is rounded to. */
+  readonly nearer?: 'low' | 'high';
+}
+
+export interface LineMark {
+  readonly value: string;
+  /** How far along the line it is, from 0 to 1. */
+  readonly share: number;
+}
+
 interface Drawings {
   frames: { counters: readonly Fill[] };
   /** Stops run from left to right, with a hop between each two. */
   jumps: { stops: readonly PhraseValue[]; hops: readonly Hop[]; backwards: boolean };
-  between: { low: string; high: string; value: string; share: number; parts: number };
+  between: LineScale & LineMark;
+  /** The smaller number comes first. */
+  pair: LineScale & { marks: readonly LineMark[] };
   columns: { sign: '+' | '-'; columns: readonly Column[] };
   dots: { rows: number; inRow: number; firstRows: number };
   grid: {

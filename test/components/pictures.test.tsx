@@ -99,6 +99,25 @@ function checkJumps({ stops, hops, backwards }, paths, root) {
   });
 }
 
+function checkLine({ low, high, halfway, nearer, marks, parts }, paths) {
+  const [[start, , end], ...ticks] = linesIn([paths[0]]);
+  const dots = discsIn(paths);
+  expect([dots.length, ticks.length]).toEqual([marks.length, parts + 1]);
+  marks.forEach(({ value }, at) => {
+    const share = roughly(`(${value}*1-${low}*1)/(${high}-${low})`);
+    expect(Math.abs(share - 0.5)).toBeLessThanOrEqual(0.5);
+    expect(dots[at].x).toBeCloseTo(start + share * (end - start));
+  });
+  if (halfway) expect(holds(`${low}/2+${high}/2=${halfway}`)).toBe(true);
+  if (!nearer) return;
+  const [[from, , to]] = linesIn(
+    paths.filter(({ stroke }) => stroke === palette.resultHighlightEdge)
+  );
+  expect(from).toBeCloseTo(dots[0].x);
+  expect(to).toBe(nearer === 'low' ? start : end);
+  expect(Math.abs(to - from)).toBeLessThan((end - start) / 2 + 0.001);
+}
+
 /** The labels of each row, from left to right. */
 function rowsIn(root) {
   const labels = labelsIn(root).sort((a, b) => a.x - b.x);
@@ -116,11 +135,8 @@ const lastRowsIn = (root, count) =>
 /** Each compares the shapes with the numbers in the picture's words. */
 const CHECKS = {
   jumps: checkJumps,
-  between({ low, value, high }, paths) {
-    const [[start, , end]] = linesIn(paths);
-    const share = roughly(`(${value}-${low})/(${high}-${low})`);
-    expect(discsIn(paths)[0].x).toBeCloseTo(start + share * (end - start));
-  },
+  between: (picture, paths) => checkLine({ ...picture, marks: [picture] }, paths),
+  pair: checkLine,
   frames({ says: { values } }, paths) {
     expect([discsIn(paths).length, linesIn(paths).length]).toEqual([values.all, values.gone]);
   },
@@ -178,6 +194,14 @@ const CHECKS = {
       .slice(0, bars.length)
       .map((bar) => boxesIn(pathsIn(bar)).map(({ width }) => width));
     const [first, second] = widths.map(total);
+    if (bars.length === 2 && typeof bars[0].label === 'string') {
+      expect(first).toBeCloseTo(second);
+      bars.forEach(({ label }, at) => {
+        const filled = boxesIn(shaded(pathsIn(canvasesIn(root)[at])));
+        expect(total(filled.map(({ width }) => width)) / first).toBeCloseTo(roughly(label), 5);
+      });
+      return;
+    }
     if (bars.length === 2) {
       // The amount is the last value in a bar's label, and may be rounded.
       const [a, b] = bars.map(({ label }) => translator.runs(label).at(-1).value);
@@ -258,6 +282,37 @@ test.each(Object.keys(CHECKS))('%s pictures draw their numbers', (kind) => {
       ).not.toMatch(/NaN|Infinity/);
       CHECKS[kind](picture, pathsIn(root), root);
     });
+});
+
+test.each([
+  ['0.35', '0.4', 'bars'],
+  ['2|3', '3|4', 'bars'],
+  ['33|1|3%', '1|3', 'bars'],
+  ['7|90', '1', 'bars'],
+  ['-3', '-8', 'pair'],
+  ['-1|2', '40%', 'pair'],
+  ['150%', '120%', 'pair'],
+  ['1000000001', '1000000002', 'pair'],
+  ['0.0000009', '0.000001', 'pair'],
+  ['1|3', '0.3333', 'pair'],
+])('%s and %s are drawn as %s, in which a difference can be seen', (first, second, kind) => {
+  const [picture] = explain({ mode: 'compare', first, second }).summary.pictures;
+  const root = draw(<Illustration picture={picture} />);
+  expect(picture.kind).toBe(kind);
+  CHECKS[kind](picture, pathsIn(root), root);
+  const [left, right] = discsIn(pathsIn(root));
+  if (kind === 'pair') expect(right.x - left.x).toBeGreaterThan(13);
+});
+
+test.each([
+  ['1367', 2, '1400'],
+  ['-2.5', 0, '−3'],
+  ['2|3', -2, '0.67'],
+  ['12.4%', 0, '12%'],
+])('the line for rounding %s at place %d leads to %s', (value, place, end) => {
+  const [picture] = explain({ mode: 'round', value, place }).summary.pictures;
+  CHECKS.between(picture, pathsIn(draw(<Illustration picture={picture} />)));
+  expect(withoutSpaces(screen.getByTestId('mark-became'))).toBe(end);
 });
 
 const firstMethod = (text) => methodsFor(sum(text).steps[0])[0];

@@ -10,6 +10,7 @@ import { translatorFor } from '../support/sums';
 const INPUTS = {
   number: '4',
   time: { text: '9:45' },
+  choice: 1,
   switch: { on: true },
   duration: [{ hours: '1', minutes: '5' }],
 };

@@ -22,6 +22,10 @@ function subject({ question, answer, step }) {
 
 const sameValue = ({ number }, context) => `${subject(context)}=${number}`;
 
+const rewritten = ({ number, result }) => `${number}=${result}`;
+const moreThan = ({ less, result }) => `${less}<${result}`;
+const halfUnit = ({ place, value }) => `10^${place}/${value.endsWith('%') ? 200 : 2}`;
+
 export const CLAIMS = {
   'rule.share': (values) => share({ ...values, part: values.share }),
   'rule.shareAsTimes': (values) => `${values.share}=${values.factor}`,
@@ -62,6 +66,24 @@ export const CLAIMS = {
     `${question.firstPrice}/${question.firstSize}*${unit}=${cost}`,
   'ask.cheaper.secondCosts': ({ unit, cost }, { question }) =>
     `${question.secondPrice}/${question.secondSize}*${unit}=${cost}`,
+  'workings.rewritten': rewritten,
+  'ask.compare.sameAs': rewritten,
+  'ask.compare.more': moreThan,
+  'ask.compare.moreIn': moreThan,
+  'ask.compare.biggerThan': moreThan,
+  'ask.compare.onlyBelow': ({ number }) => `${number}<0`,
+  'ask.compare.bigger': ({ number }, { question }) =>
+    `${question.first}/2+${question.second}/2<${number}`,
+  'ask.round.nearer': ({ value, result, other }) => `(${value}-${result})^2<(${value}-${other})^2`,
+  'ask.round.landsOn': ({ result }, { question }) => `${question.value}=${result}`,
+  'ask.round.halfwayIs': ({ result }, { question, answer }) =>
+    `(${result}-${answer.result})^2=(${halfUnit(question)})^2`,
+  'ask.round.halfwayUp': ({ value, result }, { question }) =>
+    `${value}+${halfUnit(question)}=${result}`,
+  'ask.round.halfwayDown': ({ value, result }, { question }) => [
+    `${value}<0`,
+    `${value}-${halfUnit(question)}=${result}`,
+  ],
   'method.rows': lotsOf,
   'method.giveEach': lotsOf,
   'method.giveMore': lotsOf,

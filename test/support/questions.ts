@@ -50,6 +50,22 @@ const padded = (most) => upTo(most).map((digits) => digits.padStart(2, '0'));
 const prices = joined(upTo(200), '.', padded(99));
 const minutes = fc.oneof(fc.nat(70), fc.nat(900), fc.nat(20_000));
 
+const zeros = fc.nat(12).map((count) => '0'.repeat(count));
+
+/** What a signed field takes: every kind of number, from huge to tiny. */
+export const anyNumber = joined(
+  maybe('-'),
+  fc.oneof(
+    numbers,
+    fractions,
+    joined('0.', upTo(99)),
+    joined(upTo(999), '|', upTo(999, 1)),
+    joined(fractions, '%'),
+    joined(upTo(9, 1), zeros, upTo(99)),
+    joined(upTo(1), '.', zeros, upTo(999))
+  )
+);
+
 /** What a question can hold for each kind of field. */
 const SAVED_VALUES = {
   number: fc.oneof(
@@ -63,6 +79,7 @@ const SAVED_VALUES = {
   ),
   time: joined(padded(23), ':', padded(59)),
   switch: fc.boolean(),
+  choice: fc.integer({ min: -4, max: 4 }),
   duration: fc.oneof(
     minutes,
     fc.nat(4000).map((hundredths) => (hundredths * 6) / 10),
@@ -77,7 +94,9 @@ function accepts(field, saved) {
 export function questionsFor({ mode, fields }) {
   const values = Object.entries(fields).map(([name, field]) => [
     name,
-    SAVED_VALUES[field.kind].filter((saved) => accepts(field, saved)),
+    (field.use === 'signed' ? anyNumber : SAVED_VALUES[field.kind]).filter((saved) =>
+      accepts(field, saved)
+    ),
   ]);
   return fc.record({ mode: fc.constant(mode), ...Object.fromEntries(values) });
 }

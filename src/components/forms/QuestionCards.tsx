@@ -1,6 +1,7 @@
 /** A grid of questions in plain words, for someone who does not know which sum to do. */
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bus from 'lucide-react-native/icons/bus';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -8,6 +9,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Coins from 'lucide-react-native/icons/coins';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Percent from 'lucide-react-native/icons/percent';
@@ -25,7 +27,7 @@ import { useTranslator } from '@/i18n';
 import type { FormMode } from '@/services/questions';
 import { RADII, SPACE, useAppTheme } from '@/theme';
 
-const ICONS: Readonly<Record<FormMode, LucideIcon>> = {
+export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   elapsed: AlarmClock,
   countBack: Bus,
   difference: Hourglass,
@@ -43,6 +45,8 @@ const ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   pay: Coins,
   recipe: CookingPot,
   cheaper: ShoppingBasket,
+  compare: ArrowLeftRight,
+  round: EqualApproximately,
 };
 
 interface Props<Mode> {
@@ -69,7 +73,7 @@ export function QuestionCards<Mode extends FormMode>({
             onPress={() => onChoose(mode)}
             style={[styles.card, boxColours('card', 'hairline'), { flexBasis }]}
           >
-            <CircleIcon icon={ICONS[mode]} />
+            <CircleIcon icon={QUESTION_ICONS[mode]} />
             <View style={flexStyles.fill}>
               <AppText bold>{title}</AppText>
               <Caption>{example}</Caption>

@@ -186,6 +186,8 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
 export const signedField = (label: KeyTaking): NumberFieldSpec =>
   numberField(label, { use: 'signed' });
 
+export const NUMBER_FIELD = signedField('field.number');
+
 /** A price or a wage, which may hold parts of a cent. */
 export const priceField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>
   numberField(label, { use: 'price', ...options });

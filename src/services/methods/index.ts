@@ -1,3 +1,4 @@
+export * from './digitByDigit';
 export * from './meaning';
 export type { Method, MethodLine } from './method';
 export * from './methodsFor';

@@ -4,6 +4,8 @@ export const LIMITS = {
   sumLength: 400,
   bracketDepth: 20,
   typedDigits: 30,
+  /** The furthest place from the ones that a number is rounded to. */
+  place: 100,
   percentRate: 1000,
   taxRate: 100,
   people: 1000,

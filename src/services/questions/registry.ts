@@ -9,6 +9,8 @@ import { enough } from './everyday/enough';
 import { pay } from './everyday/pay';
 import { recipe } from './everyday/recipe';
 import { split } from './everyday/split';
+import { bigger } from './numbers/compare';
+import { round } from './numbers/round';
 import { findWhole, percentChange, percentOf, whatPercent } from './percent/parts';
 import { addTax, percentOff, percentOn, removeTax } from './percent/prices';
 import { addDurations, difference } from './time/durations';
@@ -32,6 +34,8 @@ export const QUESTIONS = [
   pay,
   recipe,
   cheaper,
+  bigger,
+  round,
 ] as const;
 
 type Registered = (typeof QUESTIONS)[number];

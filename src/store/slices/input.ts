@@ -2,7 +2,7 @@
 import type { StateCreator } from 'zustand';
 
 import type { InputFormat } from '@/services/forms';
-import { fieldId, type FormMode, inputsOf } from '@/services/questions';
+import { definitionOf, fieldId, type FormMode, inputsOf } from '@/services/questions';
 import { BLANK_CALCULATOR, type CalculatorState, type TimeQuestion } from '@/services/typing';
 
 export interface InputSlice {
@@ -12,6 +12,8 @@ export interface InputSlice {
   readonly timeMode: FormMode<'time'>;
   setTimeMode(mode: FormMode<'time'>): void;
   fillTimeForm(question: TimeQuestion, format: InputFormat): void;
+  /** Puts this in a form's first field, and empties the others. */
+  startForm(mode: FormMode, input: unknown): void;
   updateCalculator(change: (calculator: CalculatorState) => CalculatorState): void;
   setFieldInput(id: string, input: unknown): void;
 }
@@ -25,6 +27,11 @@ export const createInputSlice: StateCreator<InputSlice> = (set, get) => ({
     for (const [name, input] of Object.entries(inputsOf(question, undefined, format)))
       get().setFieldInput(fieldId(question.mode, name), input);
     set({ timeMode: question.mode });
+  },
+  startForm(mode, input) {
+    Object.entries(definitionOf(mode).fields).forEach(([name, { blank }], at) =>
+      get().setFieldInput(fieldId(mode, name), at === 0 ? input : blank)
+    );
   },
   setFieldInput: (id, input) =>
     set(({ fieldInputs }) => ({ fieldInputs: { ...fieldInputs, [id]: input } })),
