@@ -42,7 +42,8 @@ export function HistoryScreen(): ReactElement {
   const { offer } = undo;
 
   const navigation = useNavigation();
-  const split = useIsWide() && history.length > 0;
+  const wide = useIsWide();
+  const split = wide && history.length > 0;
   const [tapped, setTapped] = useState<HistoryEntry>();
   // A new entry can take the id of a deleted one.
   const chosen = history.find(
@@ -101,7 +102,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <GestureHandlerRootView>
       <TabPage
-        broad={split}
+        broad={wide}
         title={t('tab.history')}
         action={
           (history.length > 0 || hasUnshown) && (

@@ -103,7 +103,7 @@ const DARK: ColourScheme = {
     firstAmount: '#5B7BDB',
     secondAmount: '#6C4B05',
     secondAmountEdge: '#FFD166',
-    annotation: '#FFD166',
+    annotation: '#D99A14',
   },
   tints: {
     none: '#11151F',

@@ -22,7 +22,7 @@ interface Props {
   readonly onClose: () => void;
 }
 
-/** A low, dark bar. It stays until it is dealt with: nothing in the app is timed. */
+/** A low bar. It stays until it is dealt with: nothing in the app is timed. */
 function Snackbar({ text, action, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
