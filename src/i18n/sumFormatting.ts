@@ -1,5 +1,5 @@
 /** Plain form as running text, with the user's separator and signs. */
-import { inThrees, isOperator, type Numeral, tokenise } from '@/services/numbers';
+import { inThrees, isOperator, type Numeral, ROOT, tokenise } from '@/services/numbers';
 import { DECIMAL_MARKS, type Settings } from '@/types/settings';
 
 /** Stands between groups of three digits. The text component draws it as a narrow gap. */
@@ -18,6 +18,7 @@ export const marksFor = ({
   '/': signs === 'dot' ? ':' : '÷',
   '-': '−',
   '~': '≈',
+  [ROOT]: '√',
 });
 
 /** Groups the whole part in threes. */

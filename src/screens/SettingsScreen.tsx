@@ -89,12 +89,12 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section icon={Keyboard} title="settings.section.keys">
           <LayoutChoice />
+          <SwitchSetting name="simpleKeypad" />
           <KeyLabelEditor />
           <Collapsible label={t('settings.moreKeys')}>
             {layout === 'magnitude' && <ChipSetting name="digitKeys" />}
             <ChipSetting name="signs" />
             <ChipSetting name="afterEquals" />
-            <SwitchSetting name="simpleKeypad" />
             <SwitchSetting name="wordsOnKeys" />
             <SwitchSetting name="vibration" />
           </Collapsible>

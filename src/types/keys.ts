@@ -6,6 +6,7 @@ export const KEY_SIGNS = {
   multiply: '*',
   divide: '/',
   power: '^',
+  root: 'r',
   equals: '=',
   open: '(',
   close: ')',

@@ -17,6 +17,7 @@ export type BasicOperator = 'add' | 'subtract' | 'multiply' | 'divide';
 export type StepOperation =
   | BasicOperator // left, right
   | 'power' // base, exponent
+  | 'root' // the number under the square root
   | 'percentOf' // percentage with its %, whole
   | 'hundredths' // percentage with its %
   | 'negate' // the number whose opposite is taken

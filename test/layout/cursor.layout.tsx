@@ -58,3 +58,25 @@ test('numbers that are longer than a line stay inside it', async () => {
   await settleLayout();
   expect(faultsIn(layOutWindows()[0])).toEqual([]);
 });
+
+test.each(['lexend', 'dyslexic'])(
+  'in %s, bars lie over just what their roots hold',
+  async (font) => {
+    await openWith('r(r1+2|3)-r4^5', font);
+    const bars = allIn(sumLine()).filter(({ props }) => props.testID === 'root-bar');
+    const barsOver = ({ x, y, width, height }) =>
+      bars.filter(
+        (bar) =>
+          bar.x < x + width / 2 &&
+          x + width / 2 < bar.x + bar.width &&
+          y - height < bar.y &&
+          bar.y < y + height / 8
+      );
+    expect([...'1+2−45'].map((character) => barsOver(boxOf(character)).length)).toEqual([
+      2, 1, 1, 0, 1, 0,
+    ]);
+    await tapAcross('1', 0.4);
+    expect(drawn()).toContain('!1');
+    expect(faultsIn(layOutWindows()[0])).toEqual([]);
+  }
+);

@@ -145,7 +145,7 @@ test('tax presets are added, changed and deleted', async () => {
 
 test('the simple keypad, school signs and plain keys', async () => {
   await open({ simpleKeypad: true, signs: 'dot', wordsOnKeys: false, numbersInWords: false });
-  expect(screen.queryAllByTestId(/key-(open|close|power|fraction|percent)/)).toEqual([]);
+  expect(screen.queryAllByTestId(/key-(open|close|root|power|fraction|percent)/)).toEqual([]);
   await tapKeys('6*2/3');
   expect([
     shown('sum-line'),

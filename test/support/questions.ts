@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { checkField } from '@/services/forms';
 import { QUESTIONS } from '@/services/questions';
 
-import { decimals, fractions, joined, numbers, operators, sums, upTo } from './sums';
+import { decimals, fractions, joined, numbers, operators, roots, sums, upTo } from './sums';
 
 const maybe = (text) => fc.constantFrom('', '', text);
 const signed = joined(maybe('-'), fc.oneof(numbers, numbers, upTo(2), joined(fractions, '%')));
@@ -29,7 +29,7 @@ const hidden = fc.oneof(
   joined(maybe('-'), '?', operators, signed),
   joined(signed, operators, '?'),
   joined('?|', upTo(12, 1)),
-  joined(signed, operators, '(?', operators, fc.oneof(signed, powers), ')')
+  joined(signed, operators, '(?', operators, fc.oneof(signed, powers, roots), ')')
 );
 
 export const sumQuestions = fc
@@ -38,6 +38,8 @@ export const sumQuestions = fc
     joined(signed, operators, signed),
     joined(maybe('-'), '(', signed, operators, signed, ')'),
     powers,
+    roots,
+    joined(roots, operators, fc.oneof(signed, roots)),
     joined(powers, operators, fc.oneof(signed, powers)),
     joined(hugeOrTiny, operators, powers, operators, hugeOrTiny),
     fc.tuple(hugeOrTiny, powers).map(([big, power]) => `${big}+${power}-${big}`),

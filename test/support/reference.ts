@@ -58,6 +58,8 @@ export function evaluate(text) {
   const takes = (mark) => tokens[0] === mark && tokens.shift();
 
   function single() {
+    if (takes('r')) return { value: root(single().value, 2n) };
+    if (takes('-')) return { value: negate(single().value) };
     if (takes('(')) return [terms(), takes(')')][0];
     const value = literal(tokens.shift());
     return takes('%') ? { value: multiply(value, [1n, 100n]), percent: true } : { value };

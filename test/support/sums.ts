@@ -41,11 +41,21 @@ export const numbers = fc.oneof(
 );
 export const operators = fc.constantFrom('+', '-', '*', '/');
 
+/** Their roots are exact, so a sum that holds them can be checked to the last digit. */
+const squares = fc
+  .tuple(fc.nat(40), fc.constantFrom('', '', '%', '|9', '|100'))
+  .map(([side, ending]) => `${side * side}${ending}`);
+export const roots = joined(fc.constantFrom('r', 'r', 'r', 'rr', 'r-'), fc.oneof(squares, numbers));
+
 export const { sums } = fc.letrec((tie) => ({
   single: fc.oneof({ maxDepth: 3 }, numbers, numbers, joined('(', tie('sums'), ')')),
   term: joined(
     fc.constantFrom('', '', '', '-'),
-    tie('single'),
+    fc.oneof(
+      { arbitrary: tie('single'), weight: 12 },
+      joined('r', squares),
+      joined('r', tie('single'))
+    ),
     fc.constantFrom('', '', '', '', '', '^2', '^-1', '^0')
   ),
   sums: fc.oneof(

@@ -81,6 +81,13 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await show('scrolling-answer', '2^80=');
   await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
   await work('long-numbers', '123456789012345*987654');
+  await show('root-unfinished', '2+r');
+  await show('root-negative', 'r-4=');
+  await show('root-of-answer', '7+9=r');
+  await work('root', 'r49');
+  await work('root-between', 'r50', showAll);
+  await work('root-nested', 'r(r81+4^2)');
+  await work('root-wrapped', 'r(1250.75+380*11-1|4+99999)+2^r4');
   await work('solve', '3+?=5');
   await work('same-size-pieces', '1|2=?|4');
   await work('solve-blocks', '2.5*(?-14)=60');
@@ -157,6 +164,10 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tap(words.settings.keyWords.own);
   await pause('own-word');
   await tap(words.common.cancel);
+  await tap(words.settings.digitKeys.wide);
+  await tapId('tab-calculator');
+  await show('two-rows', 'r9');
+  await tapId('tab-settings');
   await tap(words.settings.layout.traditional);
   for (const fold of [
     words.settings.decimalMode.fixed,

@@ -6,10 +6,19 @@ import { AppText, flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { type AppTheme, type ColourRole, emsIn, FONT_SIZES, RADII, useAppTheme } from '@/theme';
+import {
+  type AppTheme,
+  type ColourRole,
+  emsIn,
+  FONT_SIZES,
+  RADII,
+  SPACE,
+  useAppTheme,
+} from '@/theme';
 import { isDigit, type KeyName } from '@/types/keys';
 
 import { KeySign } from './KeySign';
+import { PairedDots } from './PairedDots';
 
 const SMALLEST_WORD = 10;
 const SMALLEST_SIGN = 18;
@@ -21,6 +30,7 @@ const OPERATOR_KEYS: readonly KeyName[] = [
   'multiply',
   'divide',
   'power',
+  'root',
   'open',
   'close',
 ];
@@ -57,16 +67,20 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
   const theme = useAppTheme();
   const { keyWord } = useTranslator();
   const [worded] = useSetting('wordsOnKeys');
+  const [layout] = useSetting('layout');
   const [fill, edge, ink] = coloursOf(name);
   const cap = [keyFaceStyles.cap, { height, margin }, theme.boxColours(fill, edge)];
 
   if (isDigit(name)) {
     const tallest = Math.floor((height - 2) / theme.fontSpec.leading);
     return (
-      <View style={cap}>
+      <View style={[cap, keyFaceStyles.digit]}>
         <AppText bold points={Math.min(theme.scaleFont('headline'), tallest)}>
           {name}
         </AppText>
+        {layout === 'magnitude' && (
+          <PairedDots amount={Number(name)} pitch={Math.min(height, width) / 6} />
+        )}
       </View>
     );
   }
@@ -89,4 +103,5 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
 
 export const keyFaceStyles = StyleSheet.create({
   cap: { ...flexStyles.middle, borderWidth: 1, borderRadius: RADII.key },
+  digit: { flexDirection: 'row', gap: SPACE.hair },
 });

@@ -21,6 +21,7 @@ const STROKES: Readonly<Record<SignKey, string>> = {
   multiply: 'M5 5l14 14M19 5L5 19',
   divide: `M3 12h18${dot(12, 5)}${dot(12, 19)}`,
   power: 'M5 15l7-8 7 8',
+  root: 'M2 14l3-1.5 4 8L14 4h8',
   equals: 'M4 8h16M4 16h16',
   open: 'M15 3q-10 9 0 18',
   close: 'M9 3q10 9 0 18',

@@ -1,15 +1,13 @@
 /** 0 to 9 in one row. Each key carries its amount as paired dots, and may rise with it. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { AppText, LabelledPressable } from '@/components/common';
-import { Shape } from '@/components/pictures/Canvas';
-import { each } from '@/components/pictures/paths';
 import { MIN_TAP_SIZE, useAppTheme } from '@/theme';
 import { DIGITS, type KeyName } from '@/types/keys';
 
 import { keyFaceStyles } from './KeyFace';
+import { PairedDots } from './PairedDots';
 
 interface Props {
   readonly height: number;
@@ -28,9 +26,6 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
   return (
     <View style={[styles.ramp, { height }]}>
       {DIGITS.map((digit, amount) => {
-        const rows = Math.ceil(amount / 2);
-        const dot = (at: number): string =>
-          `M${((at % 2) + 0.5) * pitch} ${(rows - Math.floor(at / 2) - 0.5) * pitch}h0.01`;
         const capHeight = rising ? lowest + ((height - lowest) * amount) / 9 : height;
         return (
           <LabelledPressable
@@ -42,16 +37,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
             style={styles.key}
           >
             <View style={[keyFaceStyles.cap, styles.cap, colours, { height: capHeight }]}>
-              {amount > 0 && (
-                <Svg
-                  width="75%"
-                  height={rows * pitch}
-                  viewBox={`0 0 ${2 * pitch} ${rows * pitch}`}
-                  preserveAspectRatio="xMidYMax meet"
-                >
-                  <Shape d={each(amount, dot)} stroke="accent" weight={pitch * 0.72} />
-                </Svg>
-              )}
+              <PairedDots amount={amount} pitch={pitch} width="75%" />
               <AppText bold tight points={points}>
                 {digit}
               </AppText>

@@ -8,7 +8,7 @@ type Rows = readonly (readonly KeyName[])[];
 
 const MAGNITUDE: Rows = [
   ['point', 'fraction', 'open', 'close'],
-  ['percent', 'unknown', 'power', 'power'],
+  ['percent', 'unknown', 'root', 'power'],
   ['delete', 'delete', 'multiply', 'divide'],
   ['clear', 'undo', 'add', 'subtract'],
   ['equals'],
@@ -28,7 +28,7 @@ const WIDE_DIGITS: Rows = [
 const TRADITIONAL: Rows = [
   ['clear', 'clear', 'undo', 'delete', 'delete'],
   ['fraction', 'percent', 'unknown', 'open', 'close'],
-  ['7', '8', '9', 'power', 'power'],
+  ['7', '8', '9', 'root', 'power'],
   ['4', '5', '6', 'multiply', 'divide'],
   ['1', '2', '3', 'add', 'subtract'],
   ['0', '0', 'point', 'equals', 'equals'],

@@ -9,6 +9,7 @@ import type { TextRange } from '@/types/outcome';
 import { Caret, type NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf } from './glyphs';
 import { rowWidth } from './measure';
+import { RootBars } from './RootSign';
 import { Term } from './Term';
 
 /** The part being worked on is boxed; what it became is underlined. */
@@ -53,7 +54,8 @@ function cursorHolder(
   leading?: boolean
 ): Glyph | undefined {
   const typed = glyphs.filter(({ kind }) => kind !== 'added');
-  const before = typed.find(({ start, end }) => start < cursor && cursor <= end);
+  // After a root sign, the cursor belongs under the bar.
+  const before = typed.find(({ start, end, root }) => !root && start < cursor && cursor <= end);
   const after = typed.find(({ start, text }) => start === cursor && text !== '^');
   return leading ? (after ?? before) : (before ?? after);
 }
@@ -94,14 +96,24 @@ export function Notation(props: Props): ReactElement {
       );
     })
   );
+  const [firstMarked] = parts[1];
+  const overlong = isOverlong(parts[1], true);
+  const markedPart = firstMarked && (
+    <Marked as={markAs} overlong={overlong}>
+      {marked}
+    </Marked>
+  );
   return (
     <View style={[styles.line, wraps && styles.wrapped, centred && styles.centred]}>
       {cursor === 0 && !holding && <Caret points={style.points} />}
       {before}
-      {marked.length > 0 && (
-        <Marked as={markAs} overlong={isOverlong(parts[1], true)}>
-          {marked}
-        </Marked>
+      {firstMarked?.under && !overlong ? (
+        <View style={styles.line}>
+          {markedPart}
+          <RootBars glyph={firstMarked} {...style} />
+        </View>
+      ) : (
+        markedPart
       )}
       {after}
     </View>
@@ -139,6 +151,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,
-    paddingTop: 1,
+    paddingTop: 3,
   },
 });

@@ -7,8 +7,9 @@ import { RADII, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import { cursorRange, type Glyph, isStacked } from './glyphs';
-import { fractionPoints, GAP_WIDTH, levelPoints, OPERATOR_GAP, UNKNOWN_WIDTH } from './measure';
+import { cursorRange, type Glyph } from './glyphs';
+import { fractionPoints, GAP_WIDTH, heightUnderRoots, levelPoints, liftOf, OPERATOR_GAP, UNKNOWN_WIDTH, ROOT_WIDTH } from './measure';
+import { RootBars, RootSign } from './RootSign';
 
 interface GlyphProps extends NotationStyle {
   readonly glyph: Glyph;
@@ -115,28 +116,50 @@ interface Props extends NotationStyle {
   readonly holder: number;
 }
 
+/** At the size and height of its exponent. */
+function renderRaised(glyph: Glyph, style: NotationStyle, key?: number): ReactElement {
+  const { root, level, start, end } = glyph;
+  const points = levelPoints(style.points, level);
+  const drawn = root ? (
+    <Unit key={key} {...style} points={points} start={start} end={end} box={styles.term}>
+      <RootSign glyph={glyph} root={root} {...style} />
+    </Unit>
+  ) : (
+    <DrawnGlyph key={key} glyph={glyph} {...style} points={points} />
+  );
+  if (level === 0) return drawn;
+  return (
+    <View
+      key={key}
+      ref={style.targets?.refFor({ ...cursorRange(glyph), group: true })}
+      style={[styles.term, { paddingBottom: 2 * liftOf(glyph, style.points) }]}
+    >
+      {drawn}
+    </View>
+  );
+}
+
+function GlyphInRoot({ glyph, ...style }: GlyphProps): ReactElement {
+  const minHeight = heightUnderRoots([glyph], style.points, useAppTheme());
+  const signsWidth = (glyph.under?.length ?? 0) * ROOT_WIDTH * style.points;
+  const breakAt = style.breakAt && style.breakAt - signsWidth;
+  return (
+    <View style={[styles.term, { minHeight }, breakAt !== undefined && styles.atTop]}>
+      {renderRaised(glyph, { ...style, breakAt })}
+      <RootBars glyph={glyph} {...style} />
+    </View>
+  );
+}
+
 function TermOf({ glyphs, holder, ...style }: Props): ReactElement {
   return (
     <View style={[styles.term, style.breakAt !== undefined && styles.overlong]}>
       {glyphs.map((glyph, at) => {
-        const points = levelPoints(style.points, glyph.level);
-        const cursor = at === holder ? style.cursor : undefined;
-        const drawn = (
-          <DrawnGlyph key={at} glyph={glyph} {...style} points={points} cursor={cursor} />
-        );
-        if (glyph.level === 0) return drawn;
-        // A fraction goes wholly above the line, or it would read as a mixed number.
-        const besideBase = isStacked(glyph) && glyphs[at - 1]?.level !== glyph.level;
-        const paddingBottom =
-          style.points * (0.7 * Math.min(glyph.level, 4) + (besideBase ? 1.3 : 0));
-        return (
-          <View
-            key={at}
-            ref={style.targets?.refFor({ ...cursorRange(glyph), group: true })}
-            style={[styles.term, { paddingBottom }]}
-          >
-            {drawn}
-          </View>
+        const own = { ...style, cursor: at === holder ? style.cursor : undefined };
+        return glyph.under ? (
+          <GlyphInRoot key={at} glyph={glyph} {...own} />
+        ) : (
+          renderRaised(glyph, own, at)
         );
       })}
     </View>
@@ -152,13 +175,17 @@ export const Term = memo(
   (a, b) =>
     sameExcept('glyphs', a, b) &&
     a.glyphs.length === b.glyphs.length &&
-    a.glyphs.every((glyph, at) => sameExcept('numeral', glyph, b.glyphs[at]))
+    a.glyphs.every(
+      (glyph, at) =>
+        glyph.under === b.glyphs[at].under && sameExcept('numeral', glyph, b.glyphs[at])
+    )
 );
 
 const styles = StyleSheet.create({
   term: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   overlong: { width: '100%', flexWrap: 'wrap' },
   stack: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: 3 },
+  atTop: { alignSelf: 'flex-start' },
   spaced: { gap: 2 },
   gap: { aspectRatio: 1, borderWidth: 2, borderRadius: RADII.pill },
   bar: { alignSelf: 'stretch', height: 2, borderRadius: 1 },

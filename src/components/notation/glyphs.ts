@@ -4,9 +4,13 @@ import {
   asWorking,
   GAP,
   isOperator,
+  liesWithin,
   type Numeral,
+  operandEnd,
   parseNumeral,
   previousAnswerToken,
+  radicandsIn,
+  ROOT,
   type Token,
   tokenise,
 } from '@/services/numbers';
@@ -21,6 +25,18 @@ export interface Glyph extends TextRange {
   readonly numeral?: Numeral;
   /** How many exponents deep it stands. */
   readonly level: number;
+  /** A fraction that starts an exponent, which would read as a mixed number unless lifted clear. */
+  readonly besideBase?: boolean;
+  /** The roots whose bars pass over it, outermost first. */
+  readonly under?: readonly Root[];
+  /** For a root sign, its own root. */
+  readonly root?: Root;
+}
+
+/** The range is what its bar covers. */
+export interface Root extends TextRange {
+  /** One glyph of each height under the bar, with how many other bars lie between the two. */
+  readonly contents: Map<string, { readonly glyph: Glyph; readonly barsBetween: number }>;
 }
 
 /** How a number is rounded for display. */
@@ -28,17 +44,7 @@ type ShownAs = (token: Token) => string;
 
 /** The index after the signed number, bracket or power that starts at `from`. */
 function termEnd(tokens: readonly Token[], from: number): number {
-  let at = from;
-  while (tokens[at]?.kind === 'sign') at++;
-  if (tokens[at]?.text === '(') {
-    let depth = 0;
-    do {
-      depth += Number(tokens[at].text === '(') - Number(tokens[at].text === ')');
-      at++;
-    } while (depth > 0 && at < tokens.length && tokens[at].text !== '=');
-  } else if (tokens[at]?.kind === 'number' || tokens[at]?.text === '?') {
-    at++;
-  }
+  const at = operandEnd(tokens, from);
   return tokens[at]?.text === '^' ? termEnd(tokens, at + 1) : at;
 }
 
@@ -60,15 +66,35 @@ export function cursorRange({ text, kind, start, end }: Glyph): TextRange {
   return { start, end: kind === 'added' ? start : end };
 }
 
-/** Whether a sum has a fraction or an exponent, which running text cannot hold. */
+/** Whether a sum has a fraction, an exponent or a root, which running text cannot hold. */
 export const needsNotation = (sum: string): boolean =>
-  tokenise(sum).some(({ numeral, text }, at) => numeral?.fraction || (text === '^' && at > 0));
+  tokenise(sum).some(
+    ({ numeral, text }, at) =>
+      numeral?.fraction || (text === '^' && at > 0) || (text === ROOT && sum !== ROOT)
+  );
+
+/** Each glyph carries its own piece of a bar, so that a bar can wrap and pass through a mark. */
+function withRoots(glyphs: readonly Glyph[], tokens: readonly Token[]): Glyph[] {
+  const roots = radicandsIn(tokens).map((range): Root => ({ ...range, contents: new Map() }));
+  return glyphs.map((glyph) => {
+    const { text, level, besideBase, end } = glyph;
+    const under = roots.filter((root) => liesWithin(glyph, root));
+    const height = [level, besideBase, isStacked(glyph), text.includes('?'), under.length].join();
+    under.forEach(({ contents }, at) =>
+      contents.set(height, { glyph, barsBetween: under.length - 1 - at })
+    );
+    if (text === ROOT) return { ...glyph, under, root: roots.find(({ start }) => start === end) };
+    return under.length > 0 ? { ...glyph, under } : glyph;
+  });
+}
 
 export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
   const tokens = tokenise(text);
   const glyphs: Glyph[] = [];
   // Exponents and added brackets that are still open, innermost last.
   const open: { readonly until: number; readonly bracket?: Glyph }[] = [];
+  // A power that follows one of these tokens is a power of a whole root.
+  const endsOfRoots = new Set<number>();
   let level = 0;
 
   function addBrackets(from: number, until: number): void {
@@ -87,13 +113,21 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       // An exponent that is still to be typed shows as an empty box.
       if (until === at + 1 || tokens[at + 1].text === '^')
         glyphs.push({ start, end, text: '^', kind: 'tight', level });
+    } else if (token.text === ROOT) {
+      const until = operandEnd(tokens, at);
+      if (tokens[until]?.text === '^' && !endsOfRoots.has(until - 1)) addBrackets(at, until);
+      endsOfRoots.add(until - 1);
+      glyphs.push({ start, end, text: ROOT, kind: 'tight', level });
+      if (until === at + 1) glyphs.push({ start: end, end, text: '', kind: 'number', level });
     } else if (token.kind === 'number') {
       const shown = parseNumeral(shownAs?.(token) ?? token.text);
-      if (shown.fraction && tokens[at + 1]?.text === '^') addBrackets(at, at + 1);
+      if (shown.fraction && tokens[at + 1]?.text === '^' && !endsOfRoots.has(at))
+        addBrackets(at, at + 1);
       const own = shown.figures + (shown.percent ? '%' : '');
       const number: Glyph = { start, end, text: own, kind: 'number', numeral: shown, level };
       if (shown.approximate) markApproximate(glyphs, number);
-      glyphs.push(number);
+      const besideBase = level > 0 && isStacked(number) && glyphs.at(-1)?.level !== level;
+      glyphs.push({ ...number, besideBase });
     } else {
       const before = tokens[at - 1]?.text;
       if (token.kind === 'sign' && isOperator(before) && before !== '^')
@@ -109,7 +143,7 @@ export function glyphsOf(text: string, shownAs?: ShownAs): Glyph[] {
       else level--;
     }
   });
-  return glyphs;
+  return endsOfRoots.size > 0 ? withRoots(glyphs, tokens) : glyphs;
 }
 
 /** A typed sum. Only an earlier answer inside it is rounded. */
@@ -125,7 +159,7 @@ export const workingGlyphs = (text: string, inFractions: boolean): Glyph[] =>
 
 /** The glyphs before a span, inside it, and after it. */
 export function splitAround(glyphs: readonly Glyph[], span?: TextRange): Glyph[][] {
-  const inside = glyphs.map(({ start, end }) => span && start >= span.start && end <= span.end);
+  const inside = glyphs.map((glyph) => span && liesWithin(glyph, span));
   const first = inside.indexOf(true);
   if (first < 0) return [[...glyphs], [], []];
   const after = inside.lastIndexOf(true) + 1;

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/notation/glyphs';
-import { rowWidth, sizeThatFits } from '@/components/notation/measure';
+import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
+import { RootBars } from '@/components/notation/RootSign';
 import { Balance } from '@/components/pictures/Balance';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
@@ -32,7 +33,8 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
     const lines = glyphs.some(isStacked) ? 1.6 : 1;
     const levels = glyphs.map((glyph) => glyph.level && glyph.level + (isStacked(glyph) ? 3 : 0));
     const raised = Math.min(4, Math.max(...levels));
-    return points * (theme.fontSpec.leading * lines + raised * 0.45) + 8;
+    const height = points * (theme.fontSpec.leading * lines + raised * 0.45);
+    return Math.max(height, heightUnderRoots(glyphs, points, theme)) + 8;
   };
   const [top, bottom] = [above, below].map((line) => rowWidth(line[1], points, theme) + MARK_WIDTH);
   const [from, to] = [top, bottom].map((width) => (42 * width) / Math.max(top, bottom));
@@ -41,8 +43,9 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   const cell = (line: Thirds, column: number): ReactElement => {
     const sum = <Notation glyphs={line[column]} points={points} />;
     return (
-      <View style={[styles.cell, { minHeight: heightOf(line) }]}>
+      <View style={[styles.cell, column === 1 && styles.marked, { minHeight: heightOf(line) }]}>
         {column === 1 ? <Marked as={line === above ? 'working' : 'became'}>{sum}</Marked> : sum}
+        {column === 1 && <RootBars glyph={line[1][0]} points={points} />}
       </View>
     );
   };
@@ -115,6 +118,7 @@ export function BeforeAfter({ step, inFractions }: Props): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', justifyContent: 'center' },
   cell: { justifyContent: 'center', zIndex: 1 },
+  marked: { alignSelf: 'stretch', alignItems: 'center' },
   funnel: { alignSelf: 'stretch', height: FUNNEL, marginVertical: -2 },
   stacked: { alignItems: 'center', gap: SPACE.tight },
 });

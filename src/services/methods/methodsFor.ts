@@ -5,6 +5,7 @@ import type { Step } from '@/types/outcome';
 import type { Method } from './method';
 import { hundredthsMethods, percentOfMethods } from './percents';
 import { powerMethods } from './powers';
+import { rootMethods } from './roots';
 import { roundMethods } from './rounding';
 import { basicMethods, negateMethods, simplifyMethods } from './signs';
 
@@ -30,6 +31,8 @@ export function methodsFor(step: Step): Method[] {
   switch (step.operation) {
     case 'power':
       return powerMethods(a, b);
+    case 'root':
+      return rootMethods(a);
     case 'percentOf':
       return percentOfMethods(a, b);
     case 'hundredths':

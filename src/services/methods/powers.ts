@@ -35,7 +35,7 @@ const MOST_FACTORS = 12n;
 const writtenOut = ({ plain }: WrittenNumber, count: bigint): string =>
   repeated(asTerm(plain), count).join('*');
 
-function squarePicture(side: Rational): Picture | undefined {
+export function squarePicture(side: Rational): Picture | undefined {
   if (side.numerator <= 0n || placesOf(side) === Infinity) return undefined;
   if (isWholeUpTo(side, LARGEST_TABLE))
     return dotsOf(Number(side.numerator), Number(side.numerator));

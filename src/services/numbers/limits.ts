@@ -3,6 +3,8 @@
 export const LIMITS = {
   sumLength: 400,
   bracketDepth: 20,
+  /** Each root inside another makes the line taller. */
+  rootDepth: 5,
   typedDigits: 30,
   /** The furthest place from the ones that a number is rounded to. */
   place: 100,

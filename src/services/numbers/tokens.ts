@@ -1,4 +1,5 @@
 /** Cuts a sum in plain form into numbers and single signs. The sum may be unfinished. */
+import { KEY_SIGNS } from '@/types/keys';
 import type { TextRange } from '@/types/outcome';
 
 import { isPlainNumber, type Numeral, parseNumeral } from './plainForm';
@@ -14,6 +15,9 @@ export interface Token extends TextRange {
 
 /** Stands where a sign was deleted, so that the values on either side of it stay apart. */
 export const GAP = '_';
+
+/** The square root of the number or bracket after it. */
+export const ROOT = KEY_SIGNS.root;
 
 const isFigure = (character: string): boolean =>
   (character >= '0' && character <= '9') || character === '.' || character === '|';
@@ -43,7 +47,7 @@ export function tokenise(text: string): Token[] {
       kind = 'sign';
     }
     const own = text.slice(start, end);
-    const startsValue = kind !== 'mark' || own === '(' || own === '?';
+    const startsValue = kind !== 'mark' || own === '(' || own === '?' || own === ROOT;
     const endsValue = kind === 'number' || own === ')' || own === '?' || own === '%';
     const numeral = kind === 'number' ? parseNumeral(own) : null;
     previous = { text: own, kind, numeral, start, end, startsValue, endsValue };
@@ -51,6 +55,28 @@ export function tokenise(text: string): Token[] {
   }
   return tokens;
 }
+
+/** The index after the number or bracket at `from`, with any signs and roots in front of it. */
+export function operandEnd(tokens: readonly Token[], from: number): number {
+  let at = from;
+  while (tokens[at]?.kind === 'sign' || tokens[at]?.text === ROOT) at++;
+  if (tokens[at]?.text !== '(') return tokens[at]?.startsValue ? at + 1 : at;
+  let depth = 0;
+  do {
+    depth += Number(tokens[at].text === '(') - Number(tokens[at].text === ')');
+    at++;
+  } while (depth > 0 && at < tokens.length && tokens[at].text !== '=');
+  return at;
+}
+
+/** What each root's bar covers, from the left. It is empty while that has still to be typed. */
+export const radicandsIn = (tokens: readonly Token[]): TextRange[] =>
+  tokens.flatMap(({ text, end }, at) =>
+    text === ROOT ? { start: end, end: tokens[operandEnd(tokens, at) - 1].end } : []
+  );
+
+export const liesWithin = (part: TextRange, whole: TextRange): boolean =>
+  part.start >= whole.start && part.end <= whole.end;
 
 /** The "?" itself, or a fraction that has it for a part. */
 export const holdsUnknown = ({ text }: Token): boolean => text.includes('?');

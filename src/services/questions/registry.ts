@@ -64,7 +64,7 @@ export const modesOf = <OfTopic extends Topic>(topic: OfTopic): FormMode<OfTopic
 export const questionSchema: z.ZodMiniType<Question> = z.union([
   z.object({
     mode: z.literal('sum'),
-    text: z.string().check(z.regex(/^[-+*/^()?=%.|~\d]+$/)),
+    text: z.string().check(z.regex(/^[-+*/^r()?=%.|~\d]+$/)),
     carried: z.optional(z.string()),
   }),
   ...QUESTIONS.map(({ schema }) => schema),

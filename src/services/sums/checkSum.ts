@@ -8,8 +8,10 @@ import {
   LIMITS,
   type Numeral,
   refuse,
+  ROOT,
   type Token,
 } from '@/services/numbers';
+import { KEY_FOR_SIGN } from '@/types/keys';
 import { type KeyOrPhrase, type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
@@ -51,7 +53,7 @@ function asDivision(question: SumQuestion, { text, start, end }: Token): SumQues
 
 function checkToken(question: SumQuestion, token: Token): void {
   if (!token.numeral) {
-    if (!'+-*/^()?=%'.includes(token.text)) refuse(strange(token.text), token);
+    if (!KEY_FOR_SIGN[token.text]) refuse(strange(token.text), token);
   } else if (!isPlainNumber(token.text)) {
     // A fraction with a "?" for a part is sound if it would be with a number there.
     if (!holdsUnknown(token) || !isPlainNumber(token.text.replace(/\?/g, '1')))
@@ -66,7 +68,7 @@ export function gapFault(tokens: readonly Token[], at: number, carried?: string)
   const [before, next, afterNext] = [tokens[at - 1], tokens[at + 1], tokens[at + 2]];
   if (!before?.endsValue || !next?.startsValue) return strange(GAP);
   const shown = ({ text }: Token): string => (text === carried ? asDecimal(text) : text);
-  const signed = next.kind === 'sign' && afterNext?.startsValue;
+  const signed = (next.kind === 'sign' || next.text === ROOT) && afterNext?.startsValue;
   const right = shown(next) + (signed ? shown(afterNext) : '');
   return phrase('sum.missingSign', { left: shown(before), right });
 }
@@ -94,12 +96,21 @@ function checkPair(question: SumQuestion, left?: Token, right?: Token): void {
     if (left.text === '(' && right.text === ')') refuse('sum.emptyBrackets', textRange);
   }
   // A number is missing. Mark the sign that waits for it, or else the one that came too soon.
-  if (left && (!right || isOperator(left.text))) {
+  if (left && (!right || isOperator(left.text) || left.text === ROOT)) {
     const sign = left.text;
     refuse(sign === '=' ? 'sum.otherSide' : phrase('sum.numberAfter', { sign }), left);
   }
   if (right) refuse(phrase('sum.numberBefore', { sign: right.text }), right);
   refuse('sum.empty');
+}
+
+/** Many calculators take the number first and √ after it. */
+function checkRootOrder(question: SumQuestion, tokens: readonly Token[], root: Token): void {
+  const at = tokens.indexOf(root);
+  const before = tokens[at - 1];
+  if (!before?.endsValue || tokens[at + 1]?.startsValue) return;
+  const swapped = spliced(question, before.start, root.end, ROOT + before.text);
+  refuse('sum.rootGoesFirst', root, before.numeral ? [swapped] : []);
 }
 
 /** Brackets must balance on each side of an "=". */
@@ -131,6 +142,7 @@ export function checkSum(question: SumQuestion, tokens: readonly Token[]): void 
   let previous: Token | undefined;
   for (const token of tokens) {
     checkToken(question, token);
+    if (token.text === ROOT) checkRootOrder(question, tokens, token);
     checkPair(question, previous, token);
     previous = token;
   }

@@ -4,6 +4,7 @@ import {
   absRational,
   ONE,
   opposite,
+  parseNumber,
   type Quantity,
   type Rational,
   rational,
@@ -11,6 +12,7 @@ import {
   roughSize,
 } from '@/services/numbers';
 import type { TextRange } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 import { limitPrecision } from './quantity';
 import { bitsIn, seriesPower } from './series';
@@ -74,4 +76,12 @@ export function raiseToPower(
   const approximate = base.approximate || exponent.approximate || exact === null;
   const error = approximate ? roughSize(size) * (relativeError(base, exponent) + 10 ** -digits) : 0;
   return limitPrecision({ value, approximate, percent: false, error }, textRange, digits);
+}
+
+const HALF = parseNumber('0.5');
+
+export function squareRoot(radicand: Quantity, textRange: TextRange, digits: number): Quantity {
+  if (radicand.value.numerator < 0n)
+    refuse('sum.negativeSquareRoot', textRange, [], phrase('sum.squaresNotNegative'));
+  return raiseToPower(radicand, HALF, textRange, digits);
 }

@@ -10,9 +10,9 @@ import {
 import type { Pictogram } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
-import { raiseToPower } from './powers';
+import { raiseToPower, squareRoot } from './powers';
 import { applyOperator } from './quantity';
-import { type NodeContext, orderRule, ROOT_CONTEXT } from './rules';
+import { type NodeContext, orderRule, TOP_CONTEXT } from './rules';
 import { SumRewriter } from './sumRewriter';
 import {
   type BinaryNode,
@@ -22,6 +22,7 @@ import {
   type NumberNode,
   PRECEDENCE,
   type SumNode,
+  type UnaryNode,
 } from './syntaxTree';
 
 type Operands = readonly WrittenNumber[];
@@ -29,7 +30,7 @@ type Operands = readonly WrittenNumber[];
 const squareFor = (percent: WrittenNumber): Pictogram => (fitsSquare(percent) ? 'grid100' : 'none');
 
 export class SumReducer extends SumRewriter {
-  reduce(tree: SumNode, context: NodeContext = ROOT_CONTEXT): SumNode {
+  reduce(tree: SumNode, context: NodeContext = TOP_CONTEXT): SumNode {
     let node = tree;
     for (let precedence = 0; precedence <= PRECEDENCE.add && node.kind !== 'number'; precedence++)
       node = this.reduceAt(precedence, node, context);
@@ -80,6 +81,12 @@ export class SumReducer extends SumRewriter {
         const inner = this.reduceAt(precedence, node.inner, { parent: node, waiting, enclosed });
         return inner.kind === 'number' ? this.applySign(node, inner) : { ...node, inner };
       }
+      case 'root': {
+        const inner = this.reduceAt(precedence, node.inner, { parent: node, waiting, enclosed });
+        return precedence === PRECEDENCE.root && inner.kind === 'number'
+          ? this.takeRoot(node, inner, context)
+          : { ...node, inner };
+      }
       case 'binary': {
         const { operator } = node;
         const left = this.reduceAt(precedence, node.left, { parent: node, waiting, enclosed });
@@ -100,6 +107,16 @@ export class SumReducer extends SumRewriter {
     return this.replace({ from, to }, negated(number), {
       rule: phrase('rule.twoSigns'),
       operation: 'negate',
+      operands: [number],
+      pictogram: 'none',
+    });
+  }
+
+  private takeRoot(root: UnaryNode, radicand: NumberNode, context: NodeContext): NumberNode {
+    const { number } = this.asHundredths(radicand);
+    return this.replace(root, squareRoot(number, this.textRangeOf(root), this.digits), {
+      rule: phrase(orderRule('root', context) ?? 'rule.root'),
+      operation: 'root',
       operands: [number],
       pictogram: 'none',
     });

@@ -13,14 +13,18 @@ export interface NodeContext {
   readonly enclosed: boolean;
 }
 
-export const ROOT_CONTEXT: NodeContext = { parent: null, waiting: null, enclosed: false };
+export const TOP_CONTEXT: NodeContext = { parent: null, waiting: null, enclosed: false };
 
 /** Null where nothing else competes to go first. */
 export function orderRule(
-  operator: BinaryNode['operator'],
+  operator: BinaryNode['operator'] | 'root',
   { parent, waiting, enclosed }: NodeContext
 ): KeyTaking | null {
   if (parent === null) return enclosed ? 'rule.bracketsFirst' : null;
+  if (operator === 'root') {
+    if (parent.kind === 'binary') return 'rule.rootsFirst';
+    return parent.kind === 'root' ? 'rule.innerRootFirst' : 'rule.rootBeforeSign';
+  }
   if (operator === 'power') {
     if (parent.kind !== 'binary') return 'rule.powerBeforeSign';
     return parent.operator === 'power' ? 'rule.topPowerFirst' : 'rule.powersFirst';

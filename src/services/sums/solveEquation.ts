@@ -6,8 +6,10 @@ import {
   type FractionParts,
   holdsUnknown,
   isCount,
+  liesWithin,
   parseNumeral,
   parseRational,
+  radicandsIn,
   refuse,
   type Token,
   tokenise,
@@ -76,6 +78,8 @@ function findMarks(tokens: readonly Token[]): { unknown: Token; equals: Token } 
   if (secondUnknown || /\?.*\?/.test(unknown.text))
     refuse('sum.tooTricky', secondUnknown ?? unknown);
   if (!equals) refuse('sum.needsEquals', unknown);
+  if (radicandsIn(tokens).some((radicand) => liesWithin(unknown, radicand)))
+    refuse('sum.tooTricky', unknown);
   return { unknown, equals };
 }
 

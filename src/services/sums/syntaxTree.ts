@@ -1,5 +1,5 @@
 /** Turns checked tokens into a tree that follows the precedence of the operators. */
-import { holdsUnknown, type Token, withValue, type WrittenNumber } from '@/services/numbers';
+import { holdsUnknown, ROOT, type Token, withValue, type WrittenNumber } from '@/services/numbers';
 import type { BasicOperator } from '@/types/outcome';
 
 import { checkSize } from './quantity';
@@ -24,7 +24,7 @@ export interface BinaryNode extends TokenRange {
 }
 
 export interface UnaryNode extends TokenRange {
-  readonly kind: 'brackets' | 'signed';
+  readonly kind: 'brackets' | 'signed' | 'root';
   readonly inner: SumNode;
 }
 
@@ -39,6 +39,7 @@ export type SumNode = NumberNode | BinaryNode | UnaryNode | UnknownNode;
 export const PRECEDENCE = {
   brackets: 0,
   power: 1,
+  root: 1,
   multiply: 2,
   divide: 2,
   add: 3,
@@ -110,6 +111,11 @@ class SumParser {
       const number = withValue(token.numeral);
       checkSize(number.value, token);
       return { kind: 'number', from, to: this.at, number };
+    }
+    // A root takes one signed number or bracket, so a power after that is a power of the root.
+    if (token.text === ROOT || token.kind === 'sign') {
+      const inner = this.single();
+      return { kind: token.text === ROOT ? 'root' : 'signed', from, to: inner.to, inner };
     }
     const inner = this.terms();
     return { kind: 'brackets', from, to: ++this.at, inner };

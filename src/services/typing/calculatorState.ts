@@ -10,6 +10,7 @@ import {
   parseNumber,
   parseNumeral,
   refused,
+  ROOT,
   roundForDisplay,
   tokenise,
   unsigned,
@@ -48,6 +49,8 @@ export interface CalculatorState {
   readonly note?: Phrase;
   /** What was last typed on a keyboard or pasted. It lapses as soon as `draft` is replaced. */
   readonly typed?: TypedText;
+  /** The sum that √ made of an answer. It too lapses as soon as `draft` is replaced. */
+  readonly rootOfAnswer?: Draft;
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
   readonly past: readonly { readonly draft: Draft; readonly answered: boolean }[];
 }
@@ -89,9 +92,19 @@ export function continueFromAnswer({ result, inFractions }: Explained): Draft {
   return draftOf(asTerm(result), typable ? undefined : size.plain);
 }
 
+/** What a sign carries on from and a number replaces: an answer, or the root just put over one. */
+export function standingAnswer(state: CalculatorState): Draft | undefined {
+  if (state.answer) return continueFromAnswer(state.answer);
+  return state.draft === state.rootOfAnswer ? state.draft : undefined;
+}
+
 /** What is typed on next: the sum so far or, after an answer, a new one. */
-export function openDraft({ draft, answer }: CalculatorState): Draft {
-  if (!answer) return draft;
+export function openDraft({ draft, answer, rootOfAnswer }: CalculatorState): Draft {
+  // After the answer 5, the keys √ 1 6 mean √16 and never √516.
+  if (!answer)
+    return draft === rootOfAnswer
+      ? draftOf(draft.text.slice(0, draft.text.lastIndexOf(ROOT) + 1))
+      : draft;
   const otherSide = answer.kind === 'arithmetic' ? continueFromAnswer(answer) : undefined;
   return { ...BLANK_CALCULATOR.draft, otherSide };
 }
@@ -165,10 +178,16 @@ function applyOperatorKey(state: CalculatorState, sign: string, simple: boolean)
   return old ? withNote(next, phrase('typing.signReplaced', { old, sign })) : next;
 }
 
+function withRootOver(state: CalculatorState, answer: Draft): CalculatorState {
+  const next = applyEdit(state, () => withCursor(inserted(withCursor(answer, 0), ROOT), Infinity));
+  return withNote({ ...next, rootOfAnswer: next.draft }, phrase('typing.rootOfAnswer'));
+}
+
 function applyCharacter(state: CalculatorState, character: string): CalculatorState {
-  const { answer } = state;
+  const answer = standingAnswer(state);
+  if (answer && character === ROOT) return withRootOver(state, answer);
   const carriesOn = answer && (character === '%' || character === '|');
-  const start = carriesOn ? continueFromAnswer(answer) : openDraft(state);
+  const start = carriesOn ? answer : openDraft(state);
   // Only a whole number can be a fraction's top. After ½, another bar would make a mixed number.
   if (carriesOn && character === '|' && (start.carried || !isCount(parseNumeral(start.text))))
     return withNote(applyOperatorKey(state, '/', false), phrase('typing.barDivides'));
@@ -219,7 +238,7 @@ export const applyMend = (state: CalculatorState, mend: SumQuestion): Calculator
 export function insertAnswer(state: CalculatorState, answer: Explained): CalculatorState {
   const sent = continueFromAnswer(answer);
   const { text, carried } = state.draft;
-  const joins = !state.answer && /[-+*/^(=]$/.test(text) && !(carried && sent.carried);
+  const joins = !state.answer && /[-+*/^r(=]$/.test(text) && !(carried && sent.carried);
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
   if (joins && fits)
     return applyEdit(state, () => draftOf(text + sent.text, carried ?? sent.carried));

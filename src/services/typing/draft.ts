@@ -3,8 +3,10 @@ import {
   catchRefusal,
   GAP,
   hasTooManyDigits,
+  liesWithin,
   LIMITS,
   previousAnswerToken,
+  radicandsIn,
   refuse,
   type Token,
   tokenise,
@@ -38,6 +40,11 @@ function checkLimits(next: Draft, textRange: Token | undefined, accepted: string
   }
   const tokens = tokenise(next.text);
   const earlier = previousAnswerToken(tokens, next.carried);
+  const radicands = radicandsIn(tokens);
+  for (const inner of radicands) {
+    if (radicands.filter((outer) => liesWithin(inner, outer)).length > LIMITS.rootDepth)
+      refuse(phrase('sum.rootsTooDeep', { most: LIMITS.rootDepth }), textRange);
+  }
   let depth = 0;
   for (const token of tokens) {
     depth = Math.max(0, depth + Number(token.text === '(') - Number(token.text === ')'));
@@ -65,7 +72,7 @@ export function isTypable(draft: Draft): boolean {
 
 /** The last character of a value, and the first. */
 const VALUE_END = /[\d.|%?)]$/;
-const VALUE_START = /^[-\d.|~?(]/;
+const VALUE_START = /^[-\d.|~?(r]/;
 
 export const endsInValue = (text: string): boolean => VALUE_END.test(text);
 

@@ -10,9 +10,9 @@ import {
   applyEdit,
   applyKey,
   type CalculatorState,
-  continueFromAnswer,
   openDraft,
   questionOf,
+  standingAnswer,
 } from './calculatorState';
 import { type Draft, inserted } from './draft';
 import { type ParsedSum, parseTypedSum, type SumContext } from './reader/parseTypedSum';
@@ -89,7 +89,7 @@ function startTyping(state: CalculatorState, format: TextFormat): TextInput {
   const figures = /(?<![\d.|~])[\d.|]*$/.exec(start.text.slice(0, start.cursor))?.[0] ?? '';
   const taken = figures === start.carried || hasTooManyDigits(figures) ? '' : figures;
   const text = taken.replace('.', DECIMAL_MARKS[format.separator]);
-  const fromAnswer = state.answer ? continueFromAnswer(state.answer) : undefined;
+  const fromAnswer = standingAnswer(state);
   return { ...format, text, pasted: false, start, over: taken.length, fromAnswer };
 }
 

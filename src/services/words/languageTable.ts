@@ -24,8 +24,8 @@ export interface LanguageTable {
   counting(count: number): string;
   /** A time on a 12-hour dial. */
   clock(hour: number, minute: number): string;
-  /** How the words for a number or the "?" change when they open a sum. */
-  readonly opening?: Readonly<Record<'number' | 'unknown', (words: string) => string>>;
+  /** How the words for a number, the "?" or a root change when they open a sum. */
+  readonly opening?: Readonly<Record<'number' | 'unknown' | 'root', (words: string) => string>>;
   /** The parts of the word for a number below 100, if its ones are said before its tens. */
   onesFirst?(count: number): string[] | null;
 }

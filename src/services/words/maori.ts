@@ -55,5 +55,9 @@ export const maori: LanguageTable = {
     minute === 0
       ? `${asCount(belowThousand(hour))} karaka`
       : `${belowThousand(hour)} me te ${belowThousand(minute)} meneti`,
-  opening: { number: opening, unknown: (words) => `${words === 'hia' ? 'e' : 'he'} ${words}` },
+  opening: {
+    number: opening,
+    unknown: (words) => `${words === 'hia' ? 'e' : 'he'} ${words}`,
+    root: (words) => `te ${words}`,
+  },
 };

@@ -1,5 +1,5 @@
 /** A whole sum in words, finished or not. */
-import { GAP, holdsUnknown, type Token, tokenise } from '@/services/numbers';
+import { GAP, holdsUnknown, ROOT, type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
@@ -36,7 +36,7 @@ function withFractionBrackets(tokens: Token[], language: Language): Token[] {
     const follows = tokens[at - (tokens[at - 1]?.kind === 'sign' ? 2 : 1)]?.text;
     const { fraction } = numeral;
     const saidWithOver = Number(fraction.denominator) > 1 && !piecesIn(fraction, language);
-    return (follows === '/' || follows === '^') && saidWithOver;
+    return (follows === '/' || follows === '^' || follows === ROOT) && saidWithOver;
   }
   if (!tokens.some(needsBrackets)) return tokens;
   return tokenise(
@@ -57,10 +57,12 @@ export function sumInWords(
   tokens.forEach((token, at) => {
     const power = namedPower(tokens, at);
     if (at > 1 && namedPower(tokens, at - 1)) return;
-    if (token.kind === 'sign' && tokens[at + 2]?.text === '^') {
+    if (token.kind === 'sign' && (tokens[at + 2]?.text === '^' || tokens[at + 1]?.text === ROOT)) {
       spoken.push({ words: linkWords('negativeOf'), link: true });
     } else if (token.text === GAP) {
       spoken.push({ words: linkWords('gap'), link: true });
+    } else if (token.text === ROOT && opening && at === 0 && tokens.length > 1) {
+      spoken.push({ words: opening.root(linkWords('root')), link: true });
     } else if (token.text === '?') {
       const words = linkWords('unknown');
       spoken.push({ words: opening && at === 0 ? opening.unknown(words) : words, link: false });

@@ -9,6 +9,7 @@ import {
   joined,
   numbers,
   operators,
+  roots,
   sum,
   sums,
   translatorFor,
@@ -103,7 +104,7 @@ test('every line of every method is true, ends at the answer, and can be said in
   const wordings = ['en', 'mi', 'de'].map((language) => translatorFor(language));
   check(
     fc.property(
-      fc.oneof(sums, joined(signed, operators, signed), powers),
+      fc.oneof(sums, joined(signed, operators, signed), powers, roots),
       fc.constantFrom(...wordings),
       (text, { toSpeechText }) => {
         const { steps = [] } = sum(text);

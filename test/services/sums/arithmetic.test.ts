@@ -196,7 +196,7 @@ test('roots agree with floating point to its last digits', () => {
 
 test('any text at all gets an answer or a message', () => {
   check(
-    fc.property(fc.string({ unit: fc.constantFrom(...'0019.|%~+-*/^()?= a') }), (text) => {
+    fc.property(fc.string({ unit: fc.constantFrom(...'0019.|%~+-*/^r()?= a') }), (text) => {
       const outcome = sum(text);
       expect(outcome.ok ? outcome.result : written(outcome.refusal)).not.toMatch(
         /^$|NaN|undefined/

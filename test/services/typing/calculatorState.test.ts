@@ -103,7 +103,7 @@ test('no sequence of keys crashes, shows NaN, or hides a typed character', () =>
   const wordings = ['en', 'mi', 'de'].map((language) => translatorFor(language));
   check(
     fc.property(
-      fc.array(fc.constantFrom(...'0012379+-*/^()?.|%===DU<<>'), { maxLength: 40, size: 'max' }),
+      fc.array(fc.constantFrom(...'0012379+-*/^r()?.|%===DU<<>'), { maxLength: 40, size: 'max' }),
       (keys) => {
         let calculator = BLANK_CALCULATOR;
         for (const key of keys) {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { applyMend, isTypable, otherSideOffer } from '@/services/typing';
+import { applyMend, isTypable, otherSideOffer, standingAnswer } from '@/services/typing';
 
 import { press, typed } from '../../support/keypad';
 import { check, sums, written } from '../../support/sums';
@@ -120,7 +120,7 @@ function expectNumbersKept({ draft }, key, { draft: next, message }) {
 }
 
 test('no keys or cursor moves lose a digit or join two numbers, and undo takes each change back', () => {
-  const edits = fc.array(fc.constantFrom(...'0127+-*/^()?.|%==DDDDD<<<<<<>U'), {
+  const edits = fc.array(fc.constantFrom(...'0127+-*/^r()?.|%==DDDDD<<<<<<>U'), {
     maxLength: 40,
     size: 'max',
   });
@@ -131,7 +131,7 @@ test('no keys or cursor moves lose a digit or join two numbers, and undo takes e
         const after = press(before, key, simple);
         expect(isTypable(after.draft)).toBe(true);
         if (key !== 'U') {
-          if (!before.answer) expectNumbersKept(before, key, after);
+          if (!standingAnswer(before)) expectNumbersKept(before, key, after);
           if (String(seen(after)) !== String(seen(before)))
             expect(seen(press(after, 'U'))).toEqual(seen(before));
         }

@@ -1,5 +1,5 @@
 /** Tokens whose meaning depends on what stands beside them. */
-import { isPlainNumber } from '@/services/numbers';
+import { isPlainNumber, ROOT } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
 
 import {
@@ -90,18 +90,12 @@ export function withCents(tokens: TextTokens): TextTokens {
   });
 }
 
-/** Plain form has no root sign, so a root is read as a power. */
-const ROOT_POWERS: ReadonlyMap<string, string> = new Map([
-  ['√', '^0.5'],
-  ['∛', '^(1/3)'],
-]);
-
-export function withRoots(tokens: TextTokens, finished: boolean): TextTokens {
+/** Plain form has no sign for a cube root, so it is read as a power. */
+export function withCubeRoots(tokens: TextTokens, finished: boolean): TextTokens {
   const result = [...tokens];
   for (let at = result.length - 1; at >= 0; at--) {
     const root = result[at];
-    const power = ROOT_POWERS.get(root.plain);
-    if (!power) continue;
+    if (root.plain !== '∛') continue;
     const end = valueEnd(result, at + 1);
     if (end === null) {
       const unclosed = result[at + 1]?.plain === '(';
@@ -113,10 +107,10 @@ export function withRoots(tokens: TextTokens, finished: boolean): TextTokens {
     }
     const crowded =
       endsValue(result[at - 1]) ||
-      ROOT_POWERS.has(result[at - 1]?.plain) ||
+      [ROOT, '∛'].includes(result[at - 1]?.plain) ||
       result[end]?.plain === '^';
     const [open, close] = crowded ? '()' : ['', ''];
-    result.splice(end, 0, ...plainTokens(power + close, root.typed));
+    result.splice(end, 0, ...plainTokens(`^(1/3)${close}`, root.typed));
     result[at + 1] = { ...result[at + 1], space: crowded ? '' : root.space };
     result.splice(at, 1, ...plainTokens(open, root.typed, root.space));
   }

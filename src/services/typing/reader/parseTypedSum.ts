@@ -15,7 +15,13 @@ import type { Separator } from '@/types/settings';
 import { dateIn } from './dates';
 import { withAnd, withOf, withOff } from './linkingWords';
 import { isNumberedList, tokeniseLine, withGaps, withPunctuation, wordsAreNames } from './lists';
-import { withCents, withLetters, withoutFraming, withoutLastEquals, withRoots } from './neighbours';
+import {
+  withCents,
+  withCubeRoots,
+  withLetters,
+  withoutFraming,
+  withoutLastEquals,
+} from './neighbours';
 import { withFractions } from './slashes';
 import {
   ambiguityOf,
@@ -123,7 +129,7 @@ function parseArithmetic(text: string, context: SumContext): ParsedSum {
     withOf,
     withCents,
     (tokens: TextTokens): TextTokens => withOff(tokens, finished),
-    (tokens: TextTokens): TextTokens => withRoots(tokens, finished),
+    (tokens: TextTokens): TextTokens => withCubeRoots(tokens, finished),
     withGaps,
     withoutLastEquals,
     typedOnly,

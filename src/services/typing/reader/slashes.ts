@@ -1,5 +1,5 @@
 /** Decides whether each `3/4`, typed with no spaces, is a fraction or a division. */
-import { isSimpleFraction, LIMITS } from '@/services/numbers';
+import { isSimpleFraction, LIMITS, ROOT } from '@/services/numbers';
 
 import {
   ambiguityOf,
@@ -26,7 +26,7 @@ function mayBeFraction(tokens: TextTokens, at: number): boolean {
   if (!isSlash(slash) || !isBareWhole(top) || !isBareWhole(bottom)) return false;
   const previous = tokens[at - 1];
   const chained = (isSlash(previous) && !top.space) || (isSlash(next) && !next.space);
-  const bound = /[|√∛]$/.test(previous?.plain) || next?.plain === '|';
+  const bound = /[|∛]$/.test(previous?.plain) || next?.plain === '|';
   return !slash.space && !bottom.space && bottom.plain !== '0' && !chained && !bound;
 }
 
@@ -90,6 +90,9 @@ export function withFractions(tokens: TextTokens): TextTokens {
       result[end - 1] = [tokens[end - 1], bracket];
     } else if (result[at].length > 1) {
       continue;
+    } else if (previous?.plain === ROOT) {
+      // Text does not show how far the bar of `√9/16` goes.
+      askAtSlash();
     } else if (operator?.plain === '^') {
       // `4^2/8` divides. Nobody writes a power of 1, so `9^1/2` may well be a root.
       if (!operator.typed) merge(at, {});

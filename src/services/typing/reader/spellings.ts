@@ -3,7 +3,7 @@ import { spellNumber } from '@/services/words';
 import { CHOICES, type Language } from '@/types/settings';
 
 /**
- * Spellings are separated by commas. Beside plain form, `√` and `∛` are roots, `of` and `off` depend on
+ * Spellings are separated by commas. Beside plain form, `∛` is a cube root, `of` and `off` depend on
  * their neighbours, and words listed under '' only ask for the answer.
  */
 type Spellings = Readonly<Record<string, string>>;
@@ -20,7 +20,7 @@ const SIGNS: Spellings = {
   '=': '=,≈',
   '%': '%',
   '|': '|,f',
-  '√': '√,sqrt',
+  r: '√,sqrt',
   '∛': '∛,³√,cbrt',
 };
 
@@ -39,8 +39,8 @@ const WORDS: Readonly<Record<Language, Spellings>> = {
     '1|2': 'half,a half',
     '1|3': 'a third',
     '1|4': 'a quarter',
-    '√': 'square root of,the square root of',
-    '∛': 'cube root of,the cube root of',
+    r: 'root,root of,the root of,square root,square root of,the square root of',
+    '∛': 'cube root,cube root of,the cube root of',
     of: 'of',
     off: 'off,off of,discount on',
     '': "what is,what's,what’s,how much is,calculate,work out,solve,find,evaluate",
@@ -55,7 +55,7 @@ const WORDS: Readonly<Record<Language, Spellings>> = {
     '=': 'gleich,ist gleich,ist,sind,ergibt',
     '%': 'prozent',
     '1|2': 'hälfte,die hälfte',
-    '√': 'wurzel,wurzel aus,die wurzel aus',
+    r: 'wurzel,wurzel von,quadratwurzel aus,wurzel aus,die wurzel aus',
     of: 'von',
     off: 'rabatt auf',
     '': 'was ist,was sind,was ergibt,wie viel ist,wie viel sind,wieviel ist,wieviel sind,berechne,rechne,löse',
@@ -69,6 +69,7 @@ const WORDS: Readonly<Record<Language, Spellings>> = {
     '^2': 'pūrua',
     '^3': 'pūtoru',
     '%': 'ōrau',
+    r: 'pūtakerua,pūtakerua o te,te pūtakerua o te',
     of: 'o te',
   },
 };

@@ -5,6 +5,7 @@ import {
   matchAt,
   MONEY_WORDS,
   readAmount,
+  ROOT,
   tokenise,
   type TypedAmount,
 } from '@/services/numbers';
@@ -48,7 +49,7 @@ export const endsValue = (token?: TextToken): boolean =>
   token?.kind === 'number' || /^[)?%]$/.test(token?.plain ?? '');
 
 export const startsValue = (token?: TextToken): boolean =>
-  token?.kind === 'number' || /^[(?√∛]$/.test(token?.plain ?? '');
+  token?.kind === 'number' || /^[(?r∛]$/.test(token?.plain ?? '');
 
 /** Typed with digits alone. */
 export const isBareWhole = (token?: TextToken): boolean => /^\d+$/.test(token?.typed ?? '');
@@ -71,7 +72,7 @@ export function valueEnd(tokens: TextTokens, from: number): number | null {
   let depth = 0;
   for (let at = from; at < tokens.length; at++) {
     depth += Number(tokens[at].plain === '(') - Number(tokens[at].plain === ')');
-    if (depth > 0 || tokens[at].plain === '|') continue;
+    if (depth > 0 || tokens[at].plain === '|' || tokens[at].plain === ROOT) continue;
     if (depth < 0 || !endsValue(tokens[at])) return null;
     if (!/^[|%]$/.test(tokens[at + 1]?.plain)) return at + 1;
   }
