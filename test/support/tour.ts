@@ -95,6 +95,16 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('answer-line');
   await waitForId('place-chart');
   await pause('meaning');
+  await tap(words.meaning.digitByDigit);
+  await pause('meaning-digits');
+  await tap(words.meaning.ask.round);
+  await tap(words.place.wholes.split('/')[2]);
+  await ask('round');
+  await tapId('go-back');
+  await tap(words.meaning.ask.compare);
+  await ask('compare-bars', '2/3', '3/4');
+  await ask('compare-line', '-1250', '-1249');
+  await tapId('go-back');
   await tapId('go-back');
 
   await tap(words.everyday.title);

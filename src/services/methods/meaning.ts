@@ -4,6 +4,7 @@ import {
   asDecimal,
   exactText,
   floorTo,
+  isWhole,
   lastPlace,
   leadingPlace,
   LIMITS,
@@ -59,7 +60,8 @@ function digitsOf(size: Rational): PlacedDigit[] {
 function lineAround({ plain: shown, percent, fraction }: Numeral, value: Rational): Picture {
   const unit = percent ? '%' : '';
   const size = absRational(value);
-  const pieces = Number(fraction?.denominator);
+  // 4/2 lies among round numbers, as 2 does.
+  const pieces = isWhole(value) ? NaN : Number(fraction?.denominator);
   // 67 lies between tens and 1402 between hundreds, but a round 60 between 0 and 100.
   const near = Math.max(leadingPlace(size) - 1, Math.min(leadingPlace(size), 2));
   const place = pieces ? 0 : Math.max(near, lastPlace(size) + 1);
