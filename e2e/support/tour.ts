@@ -9,6 +9,7 @@ export async function browserTour(page, settings, pause, address) {
   const withId = (id) => page.getByTestId(id).locator('visible=true').first();
   const user = {
     tap: (name) => named(name).first().click(),
+    copy: (text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text),
     tapLast: (name) => named(name).last().click(),
     tapId: (id) => withId(id).click(),
     tapStartOfSum: () => withId('sum-line').click({ position: { x: 4, y: 16 } }),
@@ -17,6 +18,7 @@ export async function browserTour(page, settings, pause, address) {
     sees: (id) => withId(id).isVisible(),
     waitForId: (id) => withId(id).waitFor(),
   };
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
   await seed(page, { settings: { ...TOUR_SETTINGS, ...settings } }, address);

@@ -1,18 +1,11 @@
 /** Carries an unfinished sum over a restart. It is put back once, so no other tab can change it. */
 import type { StoreApi } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 import { afterPaint } from '@/services/device';
-import type { CalculatorState } from '@/services/typing';
+import { resumeSum, unfinishedSum } from '@/services/typing';
 
-import type { SavedData } from './savedData';
 import type { InputSlice } from './slices/input';
 import type { SavedDataSlice } from './slices/savedData';
-
-function unfinishedSum({ draft, answer }: CalculatorState): SavedData['draft'] {
-  const { text, cursor, carried } = draft;
-  return answer || text === '' ? null : { text, cursor, carried };
-}
 
 export function keepDraft(
   store: Pick<StoreApi<SavedDataSlice & InputSlice>, 'getState' | 'subscribe'>
@@ -24,7 +17,7 @@ export function keepDraft(
     saveIsDue = false;
     const { calculator, draft: saved, updateAndSave } = store.getState();
     const draft = unfinishedSum(calculator);
-    if (shallow(draft, saved && { carried: undefined, ...saved })) return;
+    if (JSON.stringify(draft) === JSON.stringify(saved)) return;
     // Failing storage is reported once, not at every key.
     updateAndSave({ draft }, hasSaved);
     hasSaved = true;
@@ -32,7 +25,7 @@ export function keepDraft(
 
   store.subscribe(({ loaded, draft, calculator, updateCalculator }, before) => {
     if (!before.loaded) {
-      if (loaded && draft) updateCalculator((blank) => ({ ...blank, draft }));
+      if (loaded && draft) updateCalculator((blank) => resumeSum(blank, draft));
       return;
     }
     // Another tab that finishes its sum empties the key, which may have held this tab's.

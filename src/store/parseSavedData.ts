@@ -84,8 +84,20 @@ const historyEntrySchema = z.object({
 });
 
 const draftSchema = z
-  .object({ text: z.string(), cursor: z.int().check(z.gte(0)), carried: z.optional(z.string()) })
-  .check(z.refine(isTypable));
+  .object({
+    text: z.string(),
+    cursor: z.int().check(z.gte(0)),
+    carried: z.optional(z.string()),
+    typed: z.optional(
+      z.object({
+        text: z.string(),
+        over: z.int().check(z.gte(0)),
+        separator: z.enum(CHOICES.decimalSeparator),
+        uses24Hours: z.boolean(),
+      })
+    ),
+  })
+  .check(z.refine((draft) => isTypable(draft) && (draft.typed?.over ?? 0) <= draft.cursor));
 
 const isRecord = (data: unknown): data is UnrecognisedPart =>
   typeof data === 'object' && data !== null && !Array.isArray(data);

@@ -1,6 +1,6 @@
 /** Everything that is kept on the device, by storage key. */
 import type { Question } from '@/services/questions';
-import type { Draft } from '@/services/typing';
+import type { UnfinishedSum } from '@/services/typing';
 import type { Explained } from '@/types/outcome';
 import type { KeyLabel, PercentPreset, Settings, TaxPreset } from '@/types/settings';
 
@@ -23,7 +23,7 @@ export interface SavedData {
   readonly percentPresets: readonly PercentPreset[];
   readonly history: readonly HistoryEntry[];
   /** The unfinished sum as last saved, perhaps by another browser tab. */
-  readonly draft: Omit<Draft, 'otherSide'> | null;
+  readonly draft: UnfinishedSum | null;
 }
 
 export type SavedKey = keyof SavedData;

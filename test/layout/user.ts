@@ -1,5 +1,6 @@
 /** Takes the tour in Jest. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 
 import { settle } from '../support/app';
 import { keyIdsFor } from '../support/keys';
@@ -38,6 +39,7 @@ export const touchSumAt = (pageX, pageY) =>
 export const user = {
   tapStartOfSum: () => touchSumAt(0, 0),
   tap: (name) => press(named(name)[0]),
+  copy: (text) => jest.spyOn(Clipboard, 'getStringAsync').mockResolvedValue(text),
   tapLast: (name) => press(named(name).at(-1)),
   tapId: (id) => press(withId(id)),
   type(sum) {

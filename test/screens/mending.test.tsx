@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { unfinishedSum } from '@/services/typing';
+
 import { launch, open, restart, settle, shown, tap, tapId, tapKeys } from '../support/app';
+import { typeText } from '../support/keyboard';
 import { MemoryStorage } from '../support/memoryStorage';
 
 const STAY = { afterEquals: 'stay' };
@@ -67,6 +70,15 @@ test('an unfinished sum survives a restart, with its cursor, gap and exact last 
   await tapId('key-clear');
   await restart(app);
   expect(shown('sum-line')).toBe('');
+});
+
+test('a question about what was typed is asked again after a restart', async () => {
+  await open(STAY, { draft: unfinishedSum(typeText('2+3=*2,500+1')) });
+  await tapKeys('=');
+  expect(screen.getByTestId('result-line')).toHaveTextContent(/thousands or decimals/);
+  await tap(/^Use five.* two point five/);
+  await tapKeys('=');
+  expect(shown('answer-line')).toContain('=13.5');
 });
 
 test('keys are painted before the sum is saved, in one write', async () => {

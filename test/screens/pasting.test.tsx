@@ -41,3 +41,15 @@ test('pasted times open their Time question, filled in', async () => {
   const history = JSON.parse(await storage.getItem('history'));
   expect(history.map(({ result }) => result)).toEqual(['255', '75']);
 });
+
+test.each([
+  ['9:00 - 5:00', /^Use nine/, '480'],
+  ['1:15 - 11:30', /^Use eleven/, '105'],
+  ['3:45 am + 1 h', /^Use one hour after/, '04:45'],
+])('%s keeps its halves of the day on a 12-hour clock', async (text, offer, result) => {
+  const { storage } = await open({ clock: 'h12' });
+  await paste(text);
+  await tap(offer);
+  await tap('Work it out');
+  expect(storage.saved('history')).toMatchObject([{ result }]);
+});

@@ -11,6 +11,8 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 export const ALWAYS_IN_VIEW =
   /^(sum-line|sum-words|result-line|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|tab-\w+)$/;
 
+const DOUBTFUL_PASTES = { 'time-offers': '9:45 - 8:30', 'four-offers': '1-1/2 * €2,500' };
+
 /** Starts on the welcome page of a device with no voice, and pauses at each screen. */
 export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, language, pause) {
   const words = MESSAGES[language];
@@ -50,6 +52,16 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await show('two-mends', '2+3)=');
   await show('long-message', '0*?=5=');
   await show('rewrite', '24/?=6=');
+  for (const [name, text] of Object.entries(DOUBTFUL_PASTES)) {
+    await tapId('key-clear');
+    await user.copy(text);
+    await tap(words.calculator.paste);
+    await pause(`calculator-${name}`);
+    if (!(await user.sees('see-question'))) continue;
+    await tap(words.typing.seeChoices);
+    await pause(name);
+    await tap(words.common.cancel);
+  }
   await show('replaced-sign', '3+*2=');
   await type('?+5');
   await pause('calculator-other-side');

@@ -14,6 +14,7 @@ import { SPACE, useAppTheme } from '@/theme';
 
 import { AnswerActions } from './AnswerActions';
 import type { DisplayLayout } from './layouts';
+import { MessageInDialog } from './MessageInDialog';
 import { PasteButton } from './PasteButton';
 
 interface Props {
@@ -31,6 +32,8 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
   const answered = useScrollIntoView(answer && layout);
 
   if (message) {
+    if (!layout.offers && message.mends.length > 0 && !message.refusal.textRange)
+      return <MessageInDialog message={message} onMend={actions.mend} />;
     const mends = message.mends.map((input) => ({ input, shown: shownMend(input) }));
     return (
       <RefusalMessage

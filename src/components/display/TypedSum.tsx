@@ -88,11 +88,9 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
           style={styles.read}
         />
       </View>
-      {shown ? (
-        inWords && layout.sumWords && <SumWords text={shown} />
-      ) : (
-        <AppText colour="quiet">{t('calculator.prompt')}</AppText>
-      )}
+      {shown
+        ? inWords && layout.sumWords && <SumWords text={shown} />
+        : !message && <AppText colour="quiet">{t('calculator.prompt')}</AppText>}
     </>
   );
 }

@@ -14,6 +14,8 @@ const ROOMY = {
   denseMessage: false,
   /** A message's second sentence, or the note about a key. Either is spoken even if it is not shown. */
   reasons: true,
+  /** Otherwise a dialog holds them, unless the message marks a place in the sum. */
+  offers: true,
   cursorButtons: false,
 };
 
@@ -71,7 +73,8 @@ const DISPLAY_LAYOUTS = {
     { denseMessage: true, textScale: 1.5 },
     { textScale: 1.25 },
     { textScale: 1, largestSum: FONT_SIZES.lead },
-    { reasons: false }
+    { reasons: false },
+    { offers: false }
   ),
 };
 

@@ -12,7 +12,7 @@ import {
 } from '@/services/forms';
 import { parseNumeral } from '@/services/numbers';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
-import { phrase, type Phrase } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 
 export type QuestionField =
   NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec | ChoiceFieldSpec;
@@ -66,8 +66,19 @@ export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
 
 /** What comes from a rounded number says so, and is passed on as not exact. */
 function fromRounded({ found, value, notes = [], ...rest }: AnswerSummary): AnswerSummary {
+  function marked(shown: PhraseValue): PhraseValue {
+    if (typeof shown === 'string')
+      return [found, rest.headlineNumber, value?.number].includes(shown)
+        ? asApproximate(shown)
+        : shown;
+    if (typeof shown === 'number' || !('key' in shown)) return shown;
+    const values = Object.entries(shown.values ?? {}).map(([name, part]) => [name, marked(part)]);
+    return { ...shown, values: Object.fromEntries(values) };
+  }
   return {
     ...rest,
+    headlines: rest.headlines.map(marked),
+    headlineNumber: rest.headlineNumber && asApproximate(rest.headlineNumber),
     found: typeof found === 'string' ? asApproximate(found) : found,
     notes: [phrase('form.fromRounded'), ...notes],
     value: value?.number ? { ...value, number: asApproximate(value.number) } : value,

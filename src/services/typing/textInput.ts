@@ -189,3 +189,27 @@ export function applyPaste(
         )
   );
 }
+
+/** A sum as it is kept over a restart. Typing that is still in doubt is kept as text, not as a guess. */
+export interface UnfinishedSum extends Omit<Draft, 'otherSide'> {
+  readonly typed?: Pick<TextInput, 'text' | 'over'> & TextFormat;
+}
+
+export function unfinishedSum(state: CalculatorState): UnfinishedSum | null {
+  const kept = ({ text, cursor, carried }: Draft): UnfinishedSum => ({ text, cursor, carried });
+  const input = textIn(state);
+  if (input && !input.pasted) {
+    const { text, over, separator, uses24Hours } = input;
+    const { problem, start } = read(input, 'finished');
+    if (problem) return { ...kept(start), typed: { text, over, separator, uses24Hours } };
+  }
+  return state.answer || state.draft.text === '' ? null : kept(state.draft);
+}
+
+export function resumeSum(
+  blank: CalculatorState,
+  { typed, ...draft }: UnfinishedSum
+): CalculatorState {
+  const state = { ...blank, draft };
+  return typed ? withText(state, { ...typed, pasted: false, start: draft }, 'finished') : state;
+}

@@ -129,6 +129,14 @@ describe('the last answer', () => {
     expect([summary.found, summary.value.number]).toEqual(['~0.7071', '~0.7071']);
     expect(written(summary.notes[0])).toContain('not exact');
   });
+
+  test.each([
+    ['of', { percent: '50', whole: '≈ 1.4142' }, /≈\s0\.7071$/],
+    ['percentOff', { rate: '50', amount: '≈ 1.42' }, /≈\s0\.71$/],
+    ['change', { from: '≈ 1.5', to: '0.75' }, /≈\s50%$/],
+  ])('is marked in the headline of %s', (mode, inputs, headline) => {
+    expect(written(send(mode, inputs).answer.summary.headlines[0])).toMatch(headline);
+  });
 });
 
 test.each(QUESTIONS)('every box of $mode refuses over-long text', ({ fields }) => {
