@@ -22,7 +22,9 @@ test('deleted rates and quick percents come back in turn, to their places', asyn
 
   await tap('Delete 15%');
   await tap('Reset all settings');
-  expect(screen.getByText(/language, font, text size, shading, key layout/)).toBeVisible();
+  expect(
+    screen.getByText(/language, font, text size, appearance, shading, key layout/)
+  ).toBeVisible();
   await tap('Yes, reset');
   expect(undoButton()).toBeNull();
 });
