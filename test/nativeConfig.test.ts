@@ -110,6 +110,11 @@ test('both phones follow the device into dark mode, and so does the splash', () 
   ]);
 });
 
+test("Android's navigation bar shows the page's own colour", () => {
+  const [theme] = read(ANDROID, 'res/values/styles.xml').match(/name="AppTheme".*?<\/style>/);
+  expect(theme).toMatch(/android:enforceNavigationBarContrast"[^>]*>false</);
+});
+
 test('neither phone mirrors the layout for a right-to-left language', () => {
   expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
   expect(read(IOS, 'Info.plist')).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');

@@ -1,4 +1,5 @@
 /** The whole app over a given storage and speech engine. Nothing is drawn until saved data is read. */
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -27,6 +28,7 @@ import { RootStack } from './RootStack';
 /** Keeps every screen clear of the system bars and the keyboard. */
 function AppShell(): ReactElement {
   const { palette, isDark } = useAppTheme();
+  const barIcons = isDark ? 'light' : 'dark';
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   useEffect(() => {
@@ -38,7 +40,8 @@ function AppShell(): ReactElement {
       behavior="padding"
       style={[flexStyles.fill, { backgroundColor: palette.page }]}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       <View role="main" style={[flexStyles.fill, clear]}>
         <AvailableWidthContext value={useWindowLayout().width}>
           <I18nContext value={useTranslatorFromSettings()}>

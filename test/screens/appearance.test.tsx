@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
 import { COLOUR_SCHEMES } from '@/theme';
@@ -7,12 +8,21 @@ import fixture from '../fixtures/saved-1.0.json';
 import { launch, open, resize, restart, tap, tapId } from '../support/app';
 import { MemoryStorage } from '../support/memoryStorage';
 
-const LIGHT = { ink: COLOUR_SCHEMES.light.palette.ink, statusBar: 'dark-content' };
-const DARK = { ink: COLOUR_SCHEMES.dark.palette.ink, statusBar: 'light-content' };
+const LIGHT = {
+  ink: COLOUR_SCHEMES.light.palette.ink,
+  statusBar: 'dark-content',
+  navigationBar: 'dark',
+};
+const DARK = {
+  ink: COLOUR_SCHEMES.dark.palette.ink,
+  statusBar: 'light-content',
+  navigationBar: 'light',
+};
 
 const look = () => ({
   ink: StyleSheet.flatten(screen.getAllByRole('heading')[0].props.style).color,
   statusBar: screen.UNSAFE_getByType(StatusBar).props.barStyle,
+  navigationBar: screen.UNSAFE_getByType(NavigationBar).props.style,
 });
 
 const told = jest.spyOn(Appearance, 'setColorScheme');
