@@ -1,16 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { launch, open, tapId, tapKeys } from '../support/app';
+import { open, restart, tapId, tapKeys } from '../support/app';
 
 test.each(['magnitude', 'traditional'])(
   'a root typed on the %s keys is in History after a restart',
   async (layout) => {
-    const { storage } = await open({ layout, afterEquals: 'stay' });
+    const app = await open({ layout, afterEquals: 'stay' });
     await tapKeys('r16+9=');
     await tapId('tab-history');
     await screen.findByTestId('history-row');
-    await screen.unmount();
-    await launch(storage);
+    await restart(app);
     await tapId('tab-history');
     const row = await screen.findByRole('button', {
       name: 'the square root of sixteen, plus nine. thirteen',

@@ -72,6 +72,7 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
   const cap = [keyFaceStyles.cap, { height, margin }, theme.boxColours(fill, edge)];
 
   if (isDigit(name)) {
+    const pitch = Math.min(height, width) / 6.5;
     const tallest = Math.floor((height - 2) / theme.fontSpec.leading);
     return (
       <View style={[cap, keyFaceStyles.digit]}>
@@ -79,7 +80,15 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
           {name}
         </AppText>
         {layout === 'magnitude' && (
-          <PairedDots amount={Number(name)} pitch={Math.min(height, width) / 6} />
+          <View
+            style={[
+              keyFaceStyles.dots,
+              { width: 2 * pitch + 2, height: 5 * pitch + 2 },
+              theme.boxColours('accentSoft'),
+            ]}
+          >
+            <PairedDots amount={Number(name)} pitch={pitch} />
+          </View>
         )}
       </View>
     );
@@ -103,5 +112,7 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
 
 export const keyFaceStyles = StyleSheet.create({
   cap: { ...flexStyles.middle, borderWidth: 1, borderRadius: RADII.key },
+  // Without a panel of its own, the dot beside 1 would look like a point.
+  dots: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 1, borderRadius: 4 },
   digit: { flexDirection: 'row', gap: SPACE.hair },
 });

@@ -7,7 +7,7 @@ import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
 import { Caret, type NotationStyle } from './Figures';
-import { type Glyph, splitAround, termsOf } from './glyphs';
+import { type Glyph, splitAround, termsOf, withoutLongBars } from './glyphs';
 import { rowWidth } from './measure';
 import { RootBars } from './RootSign';
 import { Term } from './Term';
@@ -19,6 +19,9 @@ const HIGHLIGHTS = { working: 'stepHighlight', became: 'resultHighlight' } as co
 
 /** What a mark adds to the width of what it holds. */
 export const MARK_WIDTH = 2 * (SPACE.tight + 2);
+
+/** How far a sum shrinks to keep a root on one line. */
+const ROOT_SHRINK = 0.75;
 
 interface MarkedProps extends PropsWithChildren {
   readonly as: Marking;
@@ -125,10 +128,16 @@ export function WrappedNotation(sum: Props): ReactElement {
   const theme = useAppTheme();
   const availableWidth = useAvailableWidth();
   const { wrapAt = availableWidth } = sum;
-  const widest = Math.max(...termsOf(sum.glyphs).map((term) => rowWidth(term, sum.points, theme)));
   const room = wrapAt - SPACE.hair - (sum.mark ? MARK_WIDTH : 0);
+  const glyphs = withoutLongBars(
+    sum.glyphs,
+    (term) => rowWidth(term, Math.max(FONT_SIZES.small, sum.points * ROOT_SHRINK), theme) > room
+  );
+  const widest = Math.max(...termsOf(glyphs).map((term) => rowWidth(term, sum.points, theme)));
   const fitting = Math.max(FONT_SIZES.small, Math.floor((sum.points * room) / widest));
-  return <Notation {...sum} points={Math.min(sum.points, fitting)} wrapAt={wrapAt} />;
+  return (
+    <Notation {...sum} glyphs={glyphs} points={Math.min(sum.points, fitting)} wrapAt={wrapAt} />
+  );
 }
 
 /** In a picture or a sentence: on one line if that fits, or else wrapped. */

@@ -73,7 +73,7 @@ export const needsNotation = (sum: string): boolean =>
       numeral?.fraction || (text === '^' && at > 0) || (text === ROOT && sum !== ROOT)
   );
 
-/** Each glyph carries its own piece of a bar, so that a bar can wrap and pass through a mark. */
+/** Each glyph carries its own piece of a bar, so that a bar can pass through a mark. */
 function withRoots(glyphs: readonly Glyph[], tokens: readonly Token[]): Glyph[] {
   const roots = radicandsIn(tokens).map((range): Root => ({ ...range, contents: new Map() }));
   return glyphs.map((glyph) => {
@@ -166,11 +166,32 @@ export function splitAround(glyphs: readonly Glyph[], span?: TextRange): Glyph[]
   return [glyphs.slice(0, first), glyphs.slice(first, after), glyphs.slice(after)];
 }
 
+/** A bar on a second line would look like a fraction's, so a root that must wrap has only its brackets. */
+export function withoutLongBars(
+  glyphs: readonly Glyph[],
+  isTooWide: (term: readonly Glyph[]) => boolean
+): readonly Glyph[] {
+  const long = termsOf(glyphs).flatMap((term) => {
+    const root = term.find(({ kind, under }) => kind === 'operator' && under?.length)?.under?.[0];
+    return root && isTooWide(term) ? root : [];
+  });
+  if (long.length === 0) return glyphs;
+  const bare = glyphs.map((glyph) => ({
+    ...glyph,
+    under: glyph.under?.filter((root) => !long.includes(root)),
+  }));
+  return withoutLongBars(bare, isTooWide);
+}
+
 /** Runs that stay on one line: an operator with the term after it. */
 export function termsOf(glyphs: readonly Glyph[]): Glyph[][] {
   const terms: Glyph[][] = [];
   for (const glyph of glyphs) {
-    if (terms.length === 0 || (glyph.kind === 'operator' && glyph.level === 0)) terms.push([]);
+    if (
+      terms.length === 0 ||
+      (glyph.kind === 'operator' && glyph.level === 0 && !glyph.under?.length)
+    )
+      terms.push([]);
     terms[terms.length - 1].push(glyph);
   }
   return terms;

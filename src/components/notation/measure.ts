@@ -13,6 +13,7 @@ export const GAP_WIDTH = 0.7;
 export const ROOT_WIDTH = 0.7;
 /** From one root's bar up to the next, in ems. */
 const BAR_SPACING = 0.2;
+const BAR_MARGIN = 2;
 /** What its dashed box adds above a "?", in points. */
 const UNKNOWN_HEADROOM = 8;
 
@@ -58,7 +59,9 @@ export const heightUnderRoots = (
   2 *
   Math.max(
     0,
-    ...glyphs.map(({ under }) => (under?.[0] ? rootReach(under[0], points, theme).above : 0))
+    ...glyphs.map(({ under }) =>
+      under?.[0] ? rootReach(under[0], points, theme).above + BAR_MARGIN : 0
+    )
   );
 
 const partWidth = (text: string, points: number, theme: AppTheme): number =>
