@@ -8,7 +8,16 @@ import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
 import { cursorRange, type Glyph } from './glyphs';
-import { fractionPoints, GAP_WIDTH, heightUnderRoots, levelPoints, liftOf, OPERATOR_GAP, UNKNOWN_WIDTH, ROOT_WIDTH } from './measure';
+import {
+  fractionPoints,
+  GAP_WIDTH,
+  heightUnderRoots,
+  levelPoints,
+  liftOf,
+  OPERATOR_GAP,
+  ROOT_WIDTH,
+  UNKNOWN_WIDTH,
+} from './measure';
 import { RootBars, RootSign } from './RootSign';
 
 interface GlyphProps extends NotationStyle {
