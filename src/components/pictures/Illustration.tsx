@@ -13,16 +13,16 @@ import { Blocks } from './Blocks';
 import { SpanClock } from './ClockDial';
 import { DotArray, EqualGroups, TenFramePicture } from './Counters';
 import { JumpLine } from './JumpLine';
-import { NumberLine, RoundingLine } from './NumberLine';
 import { Bars, HundredSquare, Legend } from './PartWhole';
 import { Pies } from './Pies';
+import { MarkedLine, RoundingLine } from './RoundingLine';
 import { ColumnMethod, GridMethod, leastWidth, PlaceValueShift } from './WrittenMethods';
 
 const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kind>> } = {
   frames: TenFramePicture,
   jumps: JumpLine,
   between: RoundingLine,
-  pair: NumberLine,
+  pair: MarkedLine,
   columns: ColumnMethod,
   dots: DotArray,
   grid: GridMethod,

@@ -26,7 +26,7 @@ describe('Which is bigger?', () => {
   test.each([
     ['0.35', '<', '0.4', '0.4 is 0.40. In the tenths, 4 is more than 3. 0.4 is bigger than 0.35.'],
     ['2|3', '<', '3|4', '2/3 is 8/12. 3/4 is 9/12. 9 is more than 8. 3/4 is bigger than 2/3.'],
-    ['-3', '>', '-8', 'Compare 3 with 8. In the ones, 8 is more than 3. −3 is bigger than −8.'],
+    ['-3', '>', '-8', 'Compare 3 with 8. 8 is more than 3. −3 is bigger than −8.'],
     ['-9', '<', '0', 'Only −9 is below zero. 0 is bigger than −9.'],
     ['1000', '>', '999', 'Only 1 000 reaches the thousands. 1 000 is bigger than 999.'],
     ['9|4', '<', '3.1', '9/4 is 2 1/4. 3 is more than 2. 3.1 is bigger than 9/4.'],

@@ -58,6 +58,9 @@ function compareDigits(recorder: StepRecorder, numbers: Pair): void {
   if (place === -Infinity)
     return recordSentence(recorder, rule, phrase('ask.compare.noDifference'));
   const [smaller, larger] = smallestFirst(numbers);
+  const figures = numbers.map((number) => number.figures);
+  if (figures.every(({ length }) => length === 1))
+    return recordSentence(recorder, 'ask.compare.rule.counting', moreOf(figures));
   if (place > 0 && compare(smaller.value, unitOf(place)) < 0) {
     const line = phrase('ask.compare.reaches', { result: larger.plain, place: { place } });
     return recordSentence(recorder, 'ask.compare.rule.biggestPlace', line);

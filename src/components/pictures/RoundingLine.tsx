@@ -55,7 +55,7 @@ interface Props extends LineScale {
   readonly marks: readonly LineMark[];
 }
 
-export function NumberLine({ marks, ...scale }: Props): ReactElement {
+export function MarkedLine({ marks, ...scale }: Props): ReactElement {
   const theme = useAppTheme();
   const { parts, nearer } = scale;
   const width = Math.min(useAvailableWidth(), 460);
@@ -115,7 +115,7 @@ export function NumberLine({ marks, ...scale }: Props): ReactElement {
 }
 
 export function RoundingLine({ value, share, ...scale }: PictureOf<'between'>): ReactElement {
-  return <NumberLine {...scale} marks={[{ value, share }]} />;
+  return <MarkedLine {...scale} marks={[{ value, share }]} />;
 }
 
 const styles = StyleSheet.create({
