@@ -19,7 +19,7 @@ test('the first message in a long list comes into view, each time', async ({ pag
   const user = touch(page);
   await openApp(page);
   await user.press('Time');
-  await user.press('Add durations');
+  await user.press(/^Add durations/);
   for (let row = 2; row < 9; row++) await user.press('Add another');
   for (const row of [2, 1]) {
     await user.fill(`Duration ${row}: Hours`, '7.30');

@@ -14,8 +14,14 @@ export async function browserTour(page, settings, pause, address) {
     tapId: (id) => withId(id).click(),
     tapStartOfSum: () => withId('sum-line').click({ position: { x: 4, y: 16 } }),
     type: (sum) => page.keyboard.type(sum),
-    fill: (at, text) => page.locator('input:visible').nth(at).fill(text),
     sees: (id) => withId(id).isVisible(),
+    async fill(at, text) {
+      const field = page.locator('input:visible').nth(at);
+      await field.fill(text);
+      await field.blur();
+      await withId('box-in-use').waitFor({ state: 'hidden' });
+    },
+    focus: (at) => page.locator('input[inputmode=none]:visible').nth(at).click(),
     waitForId: (id) => withId(id).waitFor(),
   };
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);

@@ -1,6 +1,5 @@
 /** The state of a form: what is typed, what is wrong with it, and its answer. */
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { shallow, useShallow } from 'zustand/shallow';
 
 import { useTranslator } from '@/i18n';
@@ -23,13 +22,14 @@ import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
+import { useFieldFocus } from './useKeypadDock';
 import { useSpeech } from './useSpeech';
 
 export interface FormField<Spec extends FieldSpec = FieldSpec & Pick<QuestionField, 'kind'>> {
   readonly name: string;
   readonly spec: Spec;
   readonly input: Spec['blank'];
-  /** All of the form's inputs, for a field that is read in the light of others. */
+  /** Its own input, and those that its spec depends on. */
   readonly inputs: FormInputs;
   readonly error?: FieldError<Spec['blank']>;
   /** Any change takes the answer and the messages away. */
@@ -37,8 +37,13 @@ export interface FormField<Spec extends FieldSpec = FieldSpec & Pick<QuestionFie
   onSubmit(): void;
 }
 
+/** A field without what is typed in it, so that a key redraws neither the form nor its screen. */
+export interface FieldOfForm extends Omit<FormField, 'input' | 'inputs'> {
+  readonly mode: FormMode;
+}
+
 export interface QuestionForm extends Pick<Submission, 'clarification'> {
-  readonly fields: readonly FormField[];
+  readonly fields: readonly FieldOfForm[];
   readonly answer: Explained | null;
   submit(): void;
   /** Answers the clarification with one of its mends, or with none. */
@@ -51,6 +56,27 @@ interface Attempt extends Submission {
   readonly inputs?: FormInputs;
 }
 
+const NO_ATTEMPT: Attempt = {};
+
+function inputsIn(typed: FormInputs, mode: FormMode, names?: readonly string[]): FormInputs {
+  const { fields } = definitionOf(mode);
+  return Object.fromEntries(
+    (names ?? Object.keys(fields)).map((name) => [
+      name,
+      typed[fieldId(mode, name)] ?? fields[name].blank,
+    ])
+  );
+}
+
+export function useFormField({ mode, ...field }: FieldOfForm): FormField {
+  const { dependsOn = [] } = field.spec;
+  const names = dependsOn === 'all' ? undefined : [field.name, ...dependsOn];
+  const inputs = useStoreSelector(
+    useShallow(({ fieldInputs }) => inputsIn(fieldInputs, mode, names))
+  );
+  return { ...field, inputs, input: inputs[field.name] };
+}
+
 export function useQuestionForm(mode: FormMode): QuestionForm {
   const { fields } = definitionOf(mode);
   const speech = useSpeech();
@@ -58,24 +84,27 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const places = useStoreSelector(fixedPlaces);
   const store = useStoreApi();
   const { addHistoryEntry, setFieldInput } = store.getState();
-  const [last, setLast] = useState<Attempt>({});
+  const [last, setLast] = useState(NO_ATTEMPT);
+  const { leaveField, moveToFirstMessage } = useFieldFocus().getState();
 
-  const inputs: FormInputs = useStoreSelector(
+  const overlong = useStoreSelector(
     useShallow(({ fieldInputs }) =>
       Object.fromEntries(
-        Object.keys(fields).map((name) => [
-          name,
-          fieldInputs[fieldId(mode, name)] ?? fields[name].blank,
-        ])
+        Object.entries(inputsIn(fieldInputs, mode)).filter(([name, input]) =>
+          lengthError<unknown>(fields[name], input)
+        )
       )
     )
   );
-  const attempt = last.mode === mode && shallow(last.inputs, inputs) ? last : {};
+  const attempt = useStoreSelector(({ fieldInputs }) =>
+    last.mode === mode && shallow(last.inputs, inputsIn(fieldInputs, mode)) ? last : NO_ATTEMPT
+  );
 
   const answered = attempt.answer && attempt.question;
   const outcome = useMemo(() => answered && explainRounded(places, answered), [answered, places]);
 
   function submit(changes: FormInputs = {}): void {
+    const inputs = inputsIn(store.getState().fieldInputs, mode);
     const sent = inputsAfterSubmit(mode, { ...inputs, ...changes }, translator);
     for (const [name, input] of Object.entries(sent)) {
       if (input !== inputs[name]) setFieldInput(fieldId(mode, name), input);
@@ -84,6 +113,8 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     setLast({ ...submission, mode, inputs: sent });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
+    if (question) leaveField();
+    else afterPaint(moveToFirstMessage);
     if (clarification) return speech.speakIfEnabled([clarification.refusal]);
     const sentences = answer?.summary
       ? summarySentences(answer.summary)
@@ -93,7 +124,6 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
         ]);
     speech.announceAndSpeak(sentences);
     if (!question || !answer) return;
-    Keyboard.dismiss();
     afterPaint(() => {
       const newest = store.getState().history.at(0);
       const repeated = answered && JSON.stringify(newest?.tokens) === JSON.stringify(question);
@@ -105,16 +135,17 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     answer: outcome?.ok ? outcome : null,
     clarification: attempt.clarification,
     submit: () => submit(),
-    clarify: (mend) => (mend ? submit(inputsOf(mend, attempt.question, translator)) : setLast({})),
+    clarify: (mend) =>
+      mend ? submit(inputsOf(mend, attempt.question, translator)) : setLast(NO_ATTEMPT),
     fields: Object.entries(fields).map(([name, spec]) => ({
       name,
       spec,
-      input: inputs[name],
-      inputs,
-      error: attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, inputs[name]),
+      mode,
+      error:
+        attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, overlong[name] ?? spec.blank),
       onChange(input) {
         setFieldInput(fieldId(mode, name), input);
-        setLast({});
+        if (last !== NO_ATTEMPT) setLast(NO_ATTEMPT);
         const tooLong = lengthError<unknown>(spec, input);
         if (tooLong) speech.announceAndSpeak([tooLong.refusal]);
       },

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { KeypadDock } from '@/components/keypad/KeypadDock';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useSetting } from '@/hooks/useSetting';
 import type { Routes } from '@/routes';
@@ -37,7 +38,11 @@ export function RootStack(): ReactElement {
     >
       <Navigator
         screenOptions={{ headerShown: false, header: noHeader, animation }}
-        screenLayout={({ children }) => <ForwardGuard>{children}</ForwardGuard>}
+        screenLayout={({ children }) => (
+          <ForwardGuard>
+            <KeypadDock>{children}</KeypadDock>
+          </ForwardGuard>
+        )}
       >
         {onboarded ? (
           <>

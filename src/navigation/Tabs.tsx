@@ -10,12 +10,15 @@ import {
   useState,
 } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { flexStyles } from '@/components/common';
+import { KeypadDock } from '@/components/keypad/KeypadDock';
 import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
 import { type TabName, TABS } from '@/routes';
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
 import { useStoreApi, useStoreSelector } from '@/store';
+import { createFieldFocus, dockedKeypad } from '@/store/fieldFocus';
 
 import { lazyScreen, loadLazyScreens } from './lazyScreen';
 import { RAIL_WIDTH, TabBar } from './TabBar';
@@ -42,6 +45,15 @@ export function Tabs(): ReactElement {
   const [opened, setOpened] = useState<readonly TabName[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
 
+  // Each tab has its own dock, so that the keypad takes no room from the hidden ones.
+  const [focuses] = useState(() =>
+    Object.fromEntries(TABS.map((tab) => [tab, createFieldFocus()]))
+  );
+  const docked = Boolean(useStore(focuses[current], dockedKeypad));
+  useEffect(() => focuses[current].getState().leaveField, [focuses, current]);
+  const widthOf = (tab: TabName): number =>
+    shape === 'side' && !(docked && tab === current) ? width - RAIL_WIDTH : width;
+
   // The other tabs are built one by one in the background, so that opening one only shows it.
   useEffect(() => {
     const next = TABS.find((tab) => !opened.includes(tab));
@@ -67,21 +79,23 @@ export function Tabs(): ReactElement {
 
   return (
     <View style={[flexStyles.fill, shape === 'side' && styles.sideways]}>
-      <AvailableWidthContext value={shape === 'side' ? width - RAIL_WIDTH : width}>
-        <View style={flexStyles.fill}>
-          {opened.map((tab) => (
-            <View
-              key={tab}
-              aria-hidden={tab !== current}
-              collapsable={false}
-              style={[StyleSheet.absoluteFill, tab !== current && styles.away]}
-            >
-              <TabScreen tab={tab} />
-            </View>
-          ))}
-        </View>
-      </AvailableWidthContext>
-      <TabBar />
+      <View style={flexStyles.fill}>
+        {opened.map((tab) => (
+          <View
+            key={tab}
+            aria-hidden={tab !== current}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, tab !== current && styles.away]}
+          >
+            <AvailableWidthContext value={widthOf(tab)}>
+              <KeypadDock focus={focuses[tab]}>
+                <TabScreen tab={tab} />
+              </KeypadDock>
+            </AvailableWidthContext>
+          </View>
+        ))}
+      </View>
+      {!docked && <TabBar />}
     </View>
   );
 }

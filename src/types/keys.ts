@@ -29,3 +29,16 @@ export const isDigit = (text: string | undefined): text is DigitKey =>
 export const KEY_FOR_SIGN = Object.fromEntries(
   Object.entries(KEY_SIGNS).map(([key, sign]) => [sign, key])
 ) as Readonly<Record<string, SignKey | undefined>>;
+
+/** The signs that each kind of box needs beside the digits. */
+export const FIELD_SIGNS = {
+  whole: [],
+  decimal: ['point'],
+  fraction: ['point', 'fraction'],
+  signed: ['minus', 'point', 'fraction', 'percent'],
+  time: ['colon'],
+} as const;
+
+export type KeypadKind = keyof typeof FIELD_SIGNS;
+export type FieldSign = (typeof FIELD_SIGNS)[KeypadKind][number];
+export type FieldKey = DigitKey | FieldSign | 'delete';

@@ -8,7 +8,7 @@ test('a focused field stays in view when the keyboard takes the lower half', asy
   const label = 'Duration 2: Minutes';
   await open();
   await tapId('tab-time');
-  await tap('Add durations');
+  await tap(/^Add durations/);
   await settleLayout();
   fireEvent(screen.getByLabelText(label), 'focus');
   resize(390, 420);

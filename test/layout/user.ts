@@ -50,5 +50,8 @@ export const user = {
     fireEvent.changeText(controls(({ type }) => type === 'TextInput')[at], text);
   },
   sees: (id) => Boolean(withId(id)),
+  async focus(at) {
+    fireEvent(controls(({ type }) => type === 'TextInput')[at], 'focus');
+  },
   waitForId: () => act(() => jest.advanceTimersByTimeAsync(2000)),
 };

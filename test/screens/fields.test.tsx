@@ -85,7 +85,7 @@ test('an answer deleted from History is saved when it is worked out again', asyn
 test('over-long text is refused as it arrives, and an emptied box offers the last answer', async () => {
   await openTime();
   await ask({ From: '9:00', To: '10:00' });
-  await tap('Elapsed');
+  await tap(/^Elapsed/);
   await fill({ 'It takes: Hours': '1'.repeat(5000) });
   expect(shown('field-durationMin')).toContain('toolong');
   expect(screen.getByLabelText('It takes: Hours').props.value).toHaveLength(5000);

@@ -68,8 +68,7 @@ describe('Time', () => {
   test('bad input gets a message at its field and stays there', async () => {
     const { storage } = await open();
     await tapId('tab-time');
-    await tap('Elapsed');
-    await tap('Find when to leave');
+    await tap(/When do I leave/);
     await ask({ 'Be there at': '25:70', 'It takes: Hours': '1000' });
     expect(within(screen.getByTestId('field-end')).getByText(/not on the clock/)).toBeVisible();
     expect(shown('field-durationMin')).toContain('999h');
@@ -84,7 +83,7 @@ describe('Time', () => {
   test('a list of durations adds up, leaving out empty rows', async () => {
     await open();
     await tapId('tab-time');
-    await tap('Add durations');
+    await tap(/^Add durations/);
     await tap('Add another');
     await ask({
       'Duration 1: Minutes': '50',

@@ -1,4 +1,5 @@
 /** Every screen and dialog, in any language. The browser audit and the layout test both take it. */
+import { keyIdsFor } from './keys';
 import de from '../../src/i18n/de.json';
 import en from '../../src/i18n/en.json';
 import mi from '../../src/i18n/mi.json';
@@ -9,7 +10,7 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 
 /** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
 export const ALWAYS_IN_VIEW =
-  /^(sum-line|sum-words|result-line|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|tab-\w+)$/;
+  /^(sum-line|sum-words|result-line|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|pad-\w+|box-in-use|message-in-use|tab-\w+)$/;
 
 const DOUBTFUL_PASTES = { 'time-offers': '9:45 - 8:30', 'four-offers': '1-1/2 * €2,500' };
 
@@ -35,6 +36,16 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
     await more();
     await pause(name);
     await tapId('go-back');
+  };
+  /** Types in one box on the docked keypad, and sends the form so that it gets a message. */
+  const dock = async (name, at, keys, send = words.form.workItOut) => {
+    await user.focus(at);
+    for (const id of keyIdsFor(keys)) await tapId(id.replace('key-', 'pad-'));
+    await pause(`keypad-${name}`);
+    await tap(send);
+    await waitForId('message-in-use');
+    await pause(`keypad-${name}-message`);
+    await tapId('pad-hide');
   };
   const showAll = () => tap(words.workings.showAll);
 
@@ -128,6 +139,9 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
     recipe: ['4', '6', '3/4'],
     cheaper: ['750', '4.20', '1200', '6.50'],
   };
+  await tap(words.ask.cheaper.title);
+  await dock('pushed', 3, '6.50');
+  await tapId('go-back');
   for (const [mode, texts] of Object.entries(everydayInputs)) {
     await tap(words.ask[mode].title);
     await ask(mode, ...texts);
@@ -136,6 +150,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('go-back');
 
   await tapId('tab-time');
+  await dock('time', 0, '2570');
   await fill('9:00', '05:00');
   await pause('time-form');
   await ask('midnight');
@@ -201,12 +216,15 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await pause('settings-numbers');
   await tap(words.settings.taxPresets.add);
   await pause('preset');
+  await dock('dialog', 0, '150', words.common.save);
   await tap(words.common.cancel);
   await tap(words.common.delete.replace('{{name}}', '15'));
   await pause('preset-deleted');
   await tap(words.settings.reset.button);
   await pause('reset');
   await tap(words.common.cancel);
+  await tapId('tab-time');
+  await dock('traditional', 2, '.30');
   await tapId('tab-calculator');
   await pause('traditional');
   await show('traditional-message', '2(3)=');

@@ -1,12 +1,16 @@
 /** The one dialog. It is shown for as long as it is drawn. */
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { AvailableWidthContext, useWindowLayout } from '@/hooks/useLayout';
+import { KeypadDock } from '@/components/keypad/KeypadDock';
+import { useScaleThatFitsKeypad } from '@/hooks/useKeypadDock';
+import { AvailableWidthContext, useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useTranslator } from '@/i18n';
+import { createFieldFocus, dockedKeypad } from '@/store/fieldFocus';
 import { RADII, SPACE, useAppTheme } from '@/theme';
 
 import { Heading } from './AppText';
@@ -14,6 +18,7 @@ import { Button, type ButtonProps } from './Button';
 import { flexStyles } from './flexStyles';
 import { LiveRegion } from './LiveRegion';
 import { ScrollArea } from './ScrollArea';
+import { TextScaleLimit } from './TextScaleLimit';
 
 const WIDEST = 420;
 
@@ -31,7 +36,7 @@ interface Props extends PropsWithChildren {
   readonly onClose: () => void;
 }
 
-export function Dialog({
+function Sheet({
   title,
   broad,
   besideTitle,
@@ -43,56 +48,77 @@ export function Dialog({
 }: Props): ReactElement {
   const { t } = useTranslator();
   const { palette } = useAppTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const width = Math.min((broad ? 2 : 1) * WIDEST, useWindowLayout().width - 2 * SPACE.snug);
-  const place = { width, marginTop: top + SPACE.snug, marginBottom: bottom + SPACE.snug };
+  const scale = useScaleThatFitsKeypad();
+  const width = Math.min((broad ? 2 : 1) * WIDEST, useAvailableWidth() - 2 * SPACE.snug);
+  const place = { width, marginVertical: scale < 1 ? SPACE.hair : SPACE.snug };
   const titlePinned = Boolean(pinned || besideTitle);
   const heading = <Heading>{title}</Heading>;
+  return (
+    <View
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, place, { backgroundColor: palette.card }]}
+    >
+      <AvailableWidthContext value={width - 2 * SPACE.base}>
+        {titlePinned && (
+          <View style={styles.pinned}>
+            <View style={flexStyles.row}>
+              <View style={flexStyles.fill}>{heading}</View>
+              {besideTitle && <View style={flexStyles.fill}>{besideTitle}</View>}
+            </View>
+            {pinned}
+          </View>
+        )}
+        <ScrollArea cued focusable contentStyle={styles.content}>
+          {!titlePinned && <LiveRegion words={title}>{heading}</LiveRegion>}
+          {children}
+        </ScrollArea>
+      </AvailableWidthContext>
+      <View style={[flexStyles.wrap, styles.answers]}>
+        <TextScaleLimit most={scale}>
+          <Button label={t('common.cancel')} onPress={onClose} style={styles.answer} {...decline} />
+          {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
+        </TextScaleLimit>
+      </View>
+    </View>
+  );
+}
+
+export function Dialog(props: Props): ReactElement {
+  const { palette } = useAppTheme();
+  const [focus] = useState(createFieldFocus);
+  const docked = Boolean(useStore(focus, dockedKeypad));
+  const { shape, width } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  // The keypad keeps clear of the edge that it stands at.
+  const clear = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: docked && shape === 'side' ? 0 : insets.right,
+    paddingBottom: docked && shape !== 'side' ? 0 : insets.bottom,
+  };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={props.title}
       animationType={usePrefersReducedMotion() ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={docked ? focus.getState().leaveField : props.onClose}
     >
       {/* An Android dialog is a window of its own. Inside the scroll, a root would lose its drags. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[flexStyles.fill, flexStyles.middle, { backgroundColor: palette.scrim }]}
+          style={[flexStyles.fill, { backgroundColor: palette.scrim }]}
         >
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, place, { backgroundColor: palette.card }]}
-          >
-            <AvailableWidthContext value={width - 2 * SPACE.base}>
-              {titlePinned && (
-                <View style={styles.pinned}>
-                  <View style={flexStyles.row}>
-                    <View style={flexStyles.fill}>{heading}</View>
-                    {besideTitle && <View style={flexStyles.fill}>{besideTitle}</View>}
-                  </View>
-                  {pinned}
-                </View>
-              )}
-              <ScrollArea cued focusable contentStyle={styles.content}>
-                {!titlePinned && <LiveRegion words={title}>{heading}</LiveRegion>}
-                {children}
-              </ScrollArea>
-            </AvailableWidthContext>
-            <View style={[flexStyles.wrap, styles.answers]}>
-              <Button
-                label={t('common.cancel')}
-                onPress={onClose}
-                style={styles.answer}
-                {...decline}
-              />
-              {confirm && <Button kind="filled" style={styles.answer} {...confirm} />}
-            </View>
-          </View>
+          <AvailableWidthContext value={width}>
+            <KeypadDock focus={focus} insets={insets}>
+              <View style={[flexStyles.fill, flexStyles.middle, clear]}>
+                <Sheet {...props} />
+              </View>
+            </KeypadDock>
+          </AvailableWidthContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScaleThatFitsKeypad } from '@/hooks/useKeypadDock';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useOpeningFocus } from '@/hooks/useOpeningFocus';
 import { useTranslator } from '@/i18n';
@@ -15,6 +16,7 @@ import { flexStyles } from './flexStyles';
 import { LabelledPressable } from './LabelledPressable';
 import { ScrollArea } from './ScrollArea';
 import { NoticeSnackbar } from './Snackbar';
+import { TextScaleLimit } from './TextScaleLimit';
 
 interface ColumnProps extends PropsWithChildren {
   /** Uses the whole width, for a screen that splits itself in two. */
@@ -36,12 +38,24 @@ interface PageProps extends ColumnProps {
   readonly action?: ReactNode;
 }
 
+/** It gives its room to the field in use when the keypad leaves little. */
+function PageTitle({ title }: Pick<PageProps, 'title'>): ReactElement {
+  const scale = useScaleThatFitsKeypad();
+  return (
+    <TextScaleLimit most={scale}>
+      <Heading level={1} size={scale < 1 ? 'body' : 'title'}>
+        {title}
+      </Heading>
+    </TextScaleLimit>
+  );
+}
+
 export function TabPage({ title, action, broad, children }: PageProps): ReactElement {
   return (
     <Column broad={broad}>
       <NoticeSnackbar />
       <View style={[flexStyles.spread, styles.header, styles.tabHeader]}>
-        <Heading level={1}>{title}</Heading>
+        <PageTitle title={title} />
         {action}
       </View>
       {children}
@@ -77,7 +91,7 @@ export function PushedPage({ title, broad, children }: Omit<PageProps, 'action'>
           <ChevronLeft size={28} color={useAppTheme().palette.ink} />
         </LabelledPressable>
         <View ref={heading} accessible tabIndex={-1} style={flexStyles.shrink}>
-          <Heading level={1}>{title}</Heading>
+          <PageTitle title={title} />
         </View>
       </View>
       {children}

@@ -21,13 +21,24 @@ import { useAppTheme } from '@/theme';
 
 const CUE_HEIGHT = 16;
 
-const ScrollIntoViewContext = createContext((_target: RefObject<View | null>): void => undefined);
+type ViewRef = RefObject<View | null>;
 
-/** A ref for a view that is scrolled into sight whenever `reason` changes to something truthy. */
-export function useScrollIntoView(reason: unknown): RefObject<View | null> {
+/** Shows each view in turn, so the last one wins. Returns a way to stop keeping them in sight. */
+const ScrollIntoViewContext = createContext<(views: readonly ViewRef[]) => (() => void) | void>(
+  () => undefined
+);
+
+/**
+ * A ref for a view that is scrolled into sight whenever `reason` changes to something truthy, with
+ * as much of `around` as fits.
+ */
+export function useScrollIntoView(reason: unknown, around?: ViewRef): ViewRef {
   const target = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
-  useEffect(() => (reason ? scrollIntoView(target) : undefined), [reason, scrollIntoView]);
+  useEffect(
+    () => (reason ? scrollIntoView(around ? [around, target] : [target]) : undefined),
+    [reason, around, scrollIntoView]
+  );
   return target;
 }
 
@@ -57,20 +68,28 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
   useImperativeHandle(fit?.frameRef, () => frameRef.current!, []);
   useImperativeHandle(fit?.contentRef, () => contentRef.current!, []);
   const sizes = useRef({ frame: 0, content: 0, offset: 0 });
-  const lastTarget = useRef<RefObject<View | null>>(null);
+  const lastTarget = useRef<readonly ViewRef[]>(null);
   const [moreAbove, setMoreAbove] = useState(false);
   const [moreBelow, setMoreBelow] = useState(false);
 
   const scrollIntoView = useCallback(
-    (target: RefObject<View | null>) => {
-      lastTarget.current = target;
-      if (!contentRef.current) return;
-      target.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const { frame, offset } = sizes.current;
-        // As little as it takes. Of a view too tall to fit, the top is shown.
-        const y = Math.min(top - CUE_HEIGHT, Math.max(offset, top + height + CUE_HEIGHT - frame));
-        if (frame > 0) scroller.current?.scrollTo({ y: Math.max(0, y), animated });
-      });
+    (views: readonly ViewRef[]) => {
+      function show([view, ...rest]: readonly ViewRef[], from?: number): void {
+        if (!contentRef.current) return;
+        view.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+          const { frame, offset } = sizes.current;
+          // As little as it takes. Of a view too tall to fit, the top is shown.
+          const least = Math.max(from ?? offset, top + height + CUE_HEIGHT - frame);
+          const y = Math.max(0, Math.min(top - CUE_HEIGHT, least));
+          if (rest.length > 0) show(rest, y);
+          else if (frame > 0) scroller.current?.scrollTo({ y, animated });
+        });
+      }
+      lastTarget.current = views;
+      show(views);
+      return () => {
+        if (lastTarget.current === views) lastTarget.current = null;
+      };
     },
     [animated, contentRef]
   );

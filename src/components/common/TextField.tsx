@@ -1,6 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { BoxGroupContext } from '@/hooks/useKeypadDock';
+import { type TextFieldOptions, useTextField } from '@/hooks/useTextField';
 import { useTranslator } from '@/i18n';
 import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
@@ -9,57 +11,50 @@ import { flexStyles } from './flexStyles';
 import { NumberWords } from './InWords';
 import { useScrollIntoView } from './ScrollArea';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps
+  extends TextFieldOptions, Omit<TextInputProps, keyof TextFieldOptions> {
   readonly label: string;
-  /** Numbers are set large and bold, and typed on a decimal keypad. */
-  readonly figures?: boolean;
   /** A unit or a button, inside the box after the text. */
   readonly after?: ReactNode;
   readonly helper?: string;
-  /** For a browser's Enter key. On a phone, Done only puts the keyboard away. */
-  readonly onEnter?: () => void;
 }
 
-export function TextField({
-  label,
-  figures,
-  after,
-  helper,
-  onEnter,
-  ...input
-}: TextFieldProps): ReactElement {
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, after, helper, value, onChangeText, keypad, onEnter, submitKey, ...input } = props;
   const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
-  const { t, language } = useTranslator();
-  const [focused, setFocused] = useState(false);
+  const { language } = useTranslator();
+  const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
+  const labelled = useRef<View>(null);
+  const { view = labelled, messageId } = useContext(BoxGroupContext);
+  const box = useScrollIntoView(inUse && `${messageId} ${value}`, view);
   const textStyle = {
-    ...(figures ? fontSpec.bold : fontSpec.regular),
-    fontSize: scaleFont(figures ? 'lead' : 'body'),
+    ...(keypad ? fontSpec.bold : fontSpec.regular),
+    fontSize: scaleFont(keypad ? 'lead' : 'body'),
     color: palette.ink,
   };
-  const colours = boxColours('card', focused ? 'accent' : 'edge');
+  const colours = boxColours('card', inUse ? 'accent' : 'edge');
   return (
-    <View ref={useScrollIntoView(focused)} style={flexStyles.closeStack}>
+    <View ref={labelled} style={flexStyles.closeStack}>
       <AppText size="small" bold aria-hidden>
         {label}
       </AppText>
-      <View style={[styles.box, focused && styles.focused, colours]}>
+      <View
+        ref={box}
+        collapsable={false}
+        testID={inUse ? 'box-in-use' : undefined}
+        style={[styles.box, inUse && styles.focused, colours]}
+      >
         <TextInput
-          // iOS makes a number pad's Done button only once.
-          key={language}
           aria-label={label}
           accessibilityLanguage={language}
           allowFontScaling={false}
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          inputMode={figures ? 'decimal' : undefined}
           returnKeyType="done"
-          inputAccessoryViewButtonLabel={t('common.done')}
-          onSubmitEditing={Platform.select({ web: onEnter })}
           placeholderTextColor={palette.quiet}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
           style={[styles.input, textStyle]}
+          {...inputProps}
           {...input}
         />
         {typeof after === 'string' ? (

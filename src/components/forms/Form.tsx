@@ -12,7 +12,13 @@ import {
   useScrollIntoView,
 } from '@/components/common';
 import { useIsWide } from '@/hooks/useLayout';
-import type { FormField, QuestionForm } from '@/hooks/useQuestionForm';
+import { FieldOrderContext } from '@/hooks/useKeypadDock';
+import {
+  type FieldOfForm,
+  type FormField,
+  type QuestionForm,
+  useFormField,
+} from '@/hooks/useQuestionForm';
 import { type Translator, useTranslator } from '@/i18n';
 import type { QuestionField } from '@/services/questions';
 import { useAppTheme } from '@/theme';
@@ -49,12 +55,12 @@ const FIELD_PARTS: {
   duration: { Input: DurationField, hasRows: true },
 };
 
-const partsOf = ({ spec }: FormField): FieldParts<FormField> =>
+const partsOf = ({ spec }: FieldOfForm): FieldParts<FormField> =>
   FIELD_PARTS[spec.kind] as FieldParts<FormField>;
 
 /** Two neighbours share a row if both can. */
-function groupIntoRows(fields: readonly FormField[]): FormField[][] {
-  const rows: FormField[][] = [];
+function groupIntoRows(fields: readonly FieldOfForm[]): FieldOfForm[][] {
+  const rows: FieldOfForm[][] = [];
   for (const field of fields) {
     const last = rows.at(-1);
     if (last?.length === 1 && partsOf(last[0]).ems && partsOf(field).ems) last.push(field);
@@ -64,11 +70,22 @@ function groupIntoRows(fields: readonly FormField[]): FormField[][] {
 }
 
 interface RowProps extends Pick<QuestionForm, 'fields'> {
+  /** The place of its first field in the form. */
+  readonly order: number;
   /** Goes on the view that holds the first message and the box that it is about. */
   readonly errorRef?: Ref<View>;
 }
 
-function FieldRow({ fields, errorRef }: RowProps): ReactElement {
+interface PartProps extends Pick<RowProps, 'errorRef'> {
+  readonly field: FieldOfForm;
+  readonly Part: FieldParts<FormField>['Input'];
+}
+
+function FieldPart({ field, Part, errorRef }: PartProps): ReactElement {
+  return <Part {...useFormField(field)} errorRef={errorRef} />;
+}
+
+function FieldRow({ fields, order, errorRef }: RowProps): ReactElement {
   const translator = useTranslator();
   const { scaleFont } = useAppTheme();
   // Both get the wider one's basis, so they stay equal. A label's letter is about 0.42 of these ems.
@@ -83,7 +100,7 @@ function FieldRow({ fields, errorRef }: RowProps): ReactElement {
   return (
     <>
       <View style={[flexStyles.wrap, styles.row]}>
-        {fields.map((field) => {
+        {fields.map((field, at) => {
           const { Input, hasRows } = partsOf(field);
           const ref = field === firstWrong ? errorRef : null;
           return (
@@ -93,14 +110,16 @@ function FieldRow({ fields, errorRef }: RowProps): ReactElement {
               testID={`field-${field.name}`}
               style={cell}
             >
-              <Input {...field} errorRef={ref} />
+              <FieldOrderContext value={order + at}>
+                <FieldPart field={field} Part={Input} errorRef={ref} />
+              </FieldOrderContext>
             </View>
           );
         })}
       </View>
       {fields.map((field) => {
         const { Below } = partsOf(field);
-        return Below && <Below key={field.name} {...field} />;
+        return Below && <FieldPart key={field.name} field={field} Part={Below} />;
       })}
     </>
   );
@@ -126,6 +145,7 @@ export function Form({ form, children }: Props): ReactElement {
           <FieldRow
             key={row[0].spec.label}
             fields={row}
+            order={fields.indexOf(row[0])}
             errorRef={first && row.includes(first) ? firstRef : null}
           />
         ))}

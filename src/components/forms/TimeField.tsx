@@ -1,10 +1,11 @@
-/** A time of day: typed in any usual way, or set on wheels or a clock. */
+/** A time of day: typed in any usual way, or set on wheels, on a clock or to now. */
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import { IconButton, SegmentedControl, TextField } from '@/components/common';
-import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { Chip, flexStyles, IconButton, SegmentedControl, TextField } from '@/components/common';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
+import { useFieldFocus } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { TimeFieldSpec, TimeInput } from '@/services/forms';
@@ -16,15 +17,18 @@ import {
   halfPhrase,
   inHalf,
   minutesOf,
+  timeOfDay,
   timeText,
 } from '@/services/time';
 
 import { LastAnswerChip } from './LastAnswerChip';
+import { WithMessage } from './WithMessage';
 
 export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
   const { spec, input, inputs, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const { t, toFigures, uses24Hours } = translator;
+  const { leaveField } = useFieldFocus().getState();
   const [picking, setPicking] = useState(false);
   const parsed = spec.parse(input, translator, inputs);
   const minutes = parsed.ok ? minutesOf(parsed.value) % DAY : undefined;
@@ -36,44 +40,57 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
       parsed.ok && time === minutes ? spec.toInput(parsed.value, translator) : inputAt(time)
     );
 
+  function openPicker(): void {
+    leaveField();
+    setPicking(true);
+  }
+
   return (
     <>
-      <TextField
-        figures
-        label={label}
-        value={input.text}
-        helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
-        onChangeText={(text) => onChange({ text, tappedHalf: input.tappedHalf })}
-        onEnter={onSubmit}
-        after={
-          <IconButton
-            icon={Clock}
-            label={t('time.pick', { name: { text: label } })}
-            onPress={() => setPicking(true)}
-          />
-        }
-      />
-      {/* A number keypad has no letters for am and pm. */}
-      {!uses24Hours && minutes !== undefined && (
-        <SegmentedControl
+      <WithMessage error={error} onMend={onChange}>
+        <TextField
+          keypad="time"
           label={label}
-          choices={['am', 'pm']}
-          chosen={halfOf(minutes)}
-          nameOf={(half) => toFigures(halfPhrase(inHalf(minutes, half)))}
-          onChoose={(half) => onChange({ ...inputAt(inHalf(minutes, half)), tappedHalf: half })}
-        />
-      )}
-      {input.text.trim() === '' && (
-        <LastAnswerChip
-          suggest={(last) =>
-            last.kind === 'time'
-              ? { shown: { time: timeText(last.minutes) }, input: inputAt(last.minutes) }
-              : null
+          value={input.text}
+          helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
+          onChangeText={(text) => onChange({ text, tappedHalf: input.tappedHalf })}
+          onEnter={onSubmit}
+          after={
+            <IconButton
+              icon={Clock}
+              label={t('time.pick', { name: { text: label } })}
+              onPress={openPicker}
+            />
           }
-          onChange={onChange}
         />
-      )}
-      {error && <RefusalMessage error={error} onMend={onChange} />}
+        {/* The keypad has no letters for am and pm. */}
+        {!uses24Hours && minutes !== undefined && (
+          <SegmentedControl
+            label={label}
+            choices={['am', 'pm']}
+            chosen={halfOf(minutes)}
+            nameOf={(half) => toFigures(halfPhrase(inHalf(minutes, half)))}
+            onChoose={(half) => onChange({ ...inputAt(inHalf(minutes, half)), tappedHalf: half })}
+          />
+        )}
+      </WithMessage>
+      <View style={flexStyles.wrap}>
+        <Chip
+          label={t('time.now')}
+          aria-label={`${t('time.now')}: ${label}`}
+          onPress={() => onChange(inputAt(timeOfDay(new Date())))}
+        />
+        {input.text.trim() === '' && (
+          <LastAnswerChip
+            suggest={(last) =>
+              last.kind === 'time'
+                ? { shown: { time: timeText(last.minutes) }, input: inputAt(last.minutes) }
+                : null
+            }
+            onChange={onChange}
+          />
+        )}
+      </View>
       {picking && (
         <TimePickerDialog
           title={label}

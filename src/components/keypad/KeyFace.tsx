@@ -1,5 +1,5 @@
 /** The face of a key: its sign or digit, and its word if that fits. */
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, flexStyles } from '@/components/common';
@@ -54,15 +54,20 @@ function fitWord(word: string, width: number, height: number, theme: AppTheme): 
   return fit.points >= SMALLEST_WORD ? fit : null;
 }
 
+export type KeyIcon = ComponentType<{ readonly size: number; readonly color: string }>;
+
 interface Props {
   readonly name: KeyName;
+  /** In place of the named key's word and sign. */
+  readonly ownWord?: string;
+  readonly icon?: KeyIcon;
   /** Its part of the row's width, margins included. */
   readonly share: number;
   readonly margin: number;
   readonly height: number;
 }
 
-export function KeyFace({ name, share, margin, height }: Props): ReactElement {
+export function KeyFace({ name, ownWord, icon: Icon, share, margin, height }: Props): ReactElement {
   const width = useAvailableWidth() * share - 2 * margin;
   const theme = useAppTheme();
   const { keyWord } = useTranslator();
@@ -93,14 +98,19 @@ export function KeyFace({ name, share, margin, height }: Props): ReactElement {
       </View>
     );
   }
-  const word = keyWord(name);
+  const word = ownWord ?? keyWord(name);
   const inside = height - 4;
   const { tightLeading } = theme.fontSpec;
   const fit = worded && fitWord(word, width - 4, (inside - SMALLEST_SIGN) / tightLeading, theme);
   const wordHeight = fit ? fit.lines * Math.round(fit.points * tightLeading) : 0;
+  const size = Math.min(LARGEST_SIGN, inside - wordHeight);
   return (
     <View style={cap}>
-      <KeySign name={name} size={Math.min(LARGEST_SIGN, inside - wordHeight)} colour={ink} />
+      {Icon ? (
+        <Icon size={size} color={theme.palette[ink]} />
+      ) : (
+        <KeySign name={name} size={size} colour={ink} />
+      )}
       {fit && (
         <AppText points={fit.points} colour={ink} tight style={flexStyles.centred}>
           {word}

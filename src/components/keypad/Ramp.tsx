@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, LabelledPressable } from '@/components/common';
 import { MIN_TAP_SIZE, useAppTheme } from '@/theme';
-import { DIGITS, type KeyName } from '@/types/keys';
+import { DIGITS, type DigitKey } from '@/types/keys';
 
 import { keyFaceStyles } from './KeyFace';
 import { PairedDots } from './PairedDots';
@@ -12,10 +12,11 @@ import { PairedDots } from './PairedDots';
 interface Props {
   readonly height: number;
   readonly rising: boolean;
-  readonly onKey: (key: KeyName) => void;
+  readonly idPrefix?: string;
+  readonly onKey: (key: DigitKey) => void;
 }
 
-export function Ramp({ height, rising, onKey }: Props): ReactElement {
+export function Ramp({ height, rising, idPrefix = 'key', onKey }: Props): ReactElement {
   const { boxColours, fontSpec, scaleFont } = useAppTheme();
   const points = Math.min(scaleFont('title'), Math.floor(height * 0.3));
   const lineHeight = Math.round(points * fontSpec.tightLeading);
@@ -32,7 +33,7 @@ export function Ramp({ height, rising, onKey }: Props): ReactElement {
             key={digit}
             repeatable
             label={digit}
-            testID={`key-${digit}`}
+            testID={`${idPrefix}-${digit}`}
             onPress={() => onKey(digit)}
             style={styles.key}
           >

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppText, Button, flexStyles, IconButton, TextField } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
 import { presetName } from '@/components/forms/Shortcuts';
-import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { WithMessage } from '@/components/forms/WithMessage';
 import { usePresets } from '@/hooks/useSetting';
 import { useSpeech } from '@/hooks/useSpeech';
 import type { Undo } from '@/hooks/useUndo';
@@ -52,15 +52,17 @@ function PresetEditor({ list, preset, onSave, onClose }: EditorProps): ReactElem
       onClose={onClose}
       confirm={{ label: t('common.save'), onPress: save }}
     >
-      <TextField
-        figures
-        label={t(RATE_FIELDS[list].label)}
-        value={rate}
-        after="%"
-        onChangeText={changeRate}
-        onEnter={save}
-      />
-      {error && <RefusalMessage error={error} onMend={changeRate} />}
+      <WithMessage error={error} onMend={changeRate}>
+        <TextField
+          keypad={RATE_FIELDS[list].keypad}
+          submitKey="save"
+          label={t(RATE_FIELDS[list].label)}
+          value={rate}
+          after="%"
+          onChangeText={changeRate}
+          onEnter={save}
+        />
+      </WithMessage>
       {list === 'taxPresets' && (
         <LimitedField
           label={t('settings.presetName')}

@@ -18,7 +18,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { playHaptic } from '@/services/device';
-import { DAY, dayPartPhrase, dialText, HOUR, timeText, wrapped } from '@/services/time';
+import { DAY, dayPartPhrase, dialText, HOUR, timeOfDay, timeText, wrapped } from '@/services/time';
 import { LANGUAGES } from '@/services/words';
 import { FONT_SIZES, SPACE } from '@/theme';
 
@@ -75,10 +75,7 @@ export function TimePickerDialog({ title, start, onSet, onClose }: Props): React
   const moveBy = (change: number): void =>
     pickedTime.setState((minutes) => wrapped(minutes + change, DAY));
 
-  function setToNow(): void {
-    const now = new Date();
-    pickedTime.setState(now.getHours() * HOUR + now.getMinutes());
-  }
+  const setToNow = (): void => pickedTime.setState(timeOfDay(new Date()));
 
   function finish(): void {
     onSet(pickedTime.getState());

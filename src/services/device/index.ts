@@ -1,3 +1,4 @@
+export * from './docking';
 export * from './focusControl';
 export * from './hardwareKeys';
 export * from './webLinking';

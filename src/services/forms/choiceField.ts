@@ -29,6 +29,7 @@ export const choiceField = <Value extends Choice>(
   ...options,
   kind: 'choice',
   label,
+  dependsOn: 'all',
   blank: null,
   textsOf: () => [],
   parse: (input, format, form = {}) =>

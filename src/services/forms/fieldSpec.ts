@@ -33,6 +33,8 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   readonly label: KeyTaking;
   /** Fields with the same id keep what was typed from one question to the next. */
   readonly sharedId?: string;
+  /** The other fields that it is read in the light of, and so is redrawn with. */
+  readonly dependsOn?: readonly string[] | 'all';
   readonly blank: Input;
   readonly schema: ZodMiniType<Saved>;
   /** What is typed in each of its rows. */

@@ -27,6 +27,7 @@ import {
   type WrittenNumber,
   writtenPlaces,
 } from '@/services/numbers';
+import type { KeypadKind } from '@/types/keys';
 import type { AnswerValue } from '@/types/outcome';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
@@ -61,6 +62,18 @@ const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][
   tax: ['percent'],
 };
 
+const KEYPADS: Readonly<Record<NumberUse, KeypadKind>> = {
+  number: 'fraction',
+  signed: 'signed',
+  price: 'decimal',
+  cash: 'decimal',
+  count: 'whole',
+  size: 'decimal',
+  measure: 'fraction',
+  percent: 'fraction',
+  tax: 'decimal',
+};
+
 const SIGNED_DIGITS = 8;
 
 const ABOUT = /^\s*[≈~]/;
@@ -84,6 +97,7 @@ export interface NumberFieldSpec extends FieldSpec<string, string, Amount> {
   readonly kind: 'number';
   readonly use: NumberUse;
   readonly unit: '' | '%';
+  readonly keypad: KeypadKind;
   suggest(answer: AnswerValue, format: InputFormat): Suggestion<string> | null;
 }
 
@@ -172,6 +186,7 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
     sharedId,
     use,
     unit,
+    keypad: KEYPADS[use],
     blank: '',
     schema: z.string(),
     textsOf: (input) => [input],

@@ -104,12 +104,14 @@ function parseNextDay(input: SwitchInput, span?: Span): FieldResult<boolean, Swi
 
 const END_FIELD: TimeFieldSpec = {
   ...timeField('field.to'),
+  dependsOn: ['start'],
   parse: (input, format, form) => parseTime(input, format, timeIn(form, 'start')),
 };
 
 const NEXT_DAY_FIELD: SwitchFieldSpec = {
   kind: 'switch',
   label: 'field.nextDay',
+  dependsOn: ['start', 'end'],
   blank: { on: false },
   schema: z.boolean(),
   textsOf: () => [],

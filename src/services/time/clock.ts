@@ -24,6 +24,8 @@ export const givenTimeText = (minutes: number): string =>
 export const minutesOf = (time: string): number =>
   Number(time.slice(0, 2)) * HOUR + Number(time.slice(3));
 
+export const timeOfDay = (date: Date): number => date.getHours() * HOUR + date.getMinutes();
+
 /** The hour as a 12-hour clock shows it. */
 export const dialHour = (hour: number): number => hour % 12 || 12;
 

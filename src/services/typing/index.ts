@@ -1,4 +1,5 @@
 export { type Draft, isTypable } from './draft';
 export * from './calculatorState';
+export * from './fieldKeys';
 export * from './textInput';
 export { shownMend, type TimeQuestion } from './reader/timeSums';

@@ -1,0 +1,36 @@
+/** A field's boxes with their message. Beside the keypad, both give way until they fit. */
+import { type PropsWithChildren, type ReactElement, useId, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { flexStyles, TextScaleLimit } from '@/components/common';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { BoxGroupContext, useFieldFocus, useScaleThatFitsKeypad } from '@/hooks/useKeypadDock';
+import type { FieldError } from '@/services/forms';
+import { fieldInUse } from '@/store/fieldFocus';
+
+interface Props<Input> extends PropsWithChildren {
+  readonly error?: FieldError<Input>;
+  readonly onMend: (input: Input) => void;
+}
+
+export function WithMessage<Input>({ error, onMend, children }: Props<Input>): ReactElement {
+  const view = useRef<View>(null);
+  const id = useId();
+  const messageId = error && id;
+  const group = useMemo(() => ({ view, messageId }), [messageId]);
+  const inUse = useStore(useFieldFocus(), (state) => fieldInUse(state)?.messageId === id);
+  const scale = useScaleThatFitsKeypad();
+  return (
+    <View ref={view} collapsable={false} style={flexStyles.stack}>
+      <TextScaleLimit most={error ? scale : Infinity}>
+        <BoxGroupContext value={group}>{children}</BoxGroupContext>
+        {error && (
+          <View id={id} testID={inUse ? 'message-in-use' : undefined}>
+            <RefusalMessage error={error} onMend={onMend} dense={scale < 1} />
+          </View>
+        )}
+      </TextScaleLimit>
+    </View>
+  );
+}

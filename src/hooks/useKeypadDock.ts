@@ -1,0 +1,29 @@
+/** What a keypad dock and a form tell the fields inside them. */
+import { createContext, type RefObject, useContext } from 'react';
+import type { View } from 'react-native';
+
+import type { FieldFocusStore } from '@/store/fieldFocus';
+
+export const FieldFocusContext = createContext<FieldFocusStore>(null as never);
+
+export const useFieldFocus = (): FieldFocusStore => useContext(FieldFocusContext);
+
+/** The place in its form of the field that these boxes belong to. */
+export const FieldOrderContext = createContext(0);
+
+interface BoxGroup {
+  readonly view?: RefObject<View | null>;
+  readonly messageId?: string;
+}
+
+/** Boxes that share one message, and come into view with it. */
+export const BoxGroupContext = createContext<BoxGroup>({});
+
+/** The window's height that the keypad leaves. No limit while it is hidden. */
+export const HeightLeftContext = createContext(Infinity);
+
+/** A title, a field and a long message with its mends need this height at the normal text size. */
+const HEIGHT_NEEDED = 440;
+
+/** The largest text scale at which those fit beside the keypad. Below 1, even normal text is tight. */
+export const useScaleThatFitsKeypad = (): number => useContext(HeightLeftContext) / HEIGHT_NEEDED;

@@ -1,0 +1,93 @@
+/** The text fields of one screen or dialog, and which of them is in use. */
+import { createStore, type StoreApi } from 'zustand';
+
+import { afterPaint, afterPress } from '@/services/device';
+import type { FieldKey, KeypadKind } from '@/types/keys';
+
+export interface FocusableField {
+  readonly id: string;
+  /** Fields with the same order follow each other as they were added. */
+  readonly order: number;
+  /** None for a field that uses the system's keyboard. */
+  readonly keypad?: KeypadKind;
+  readonly submitKey: 'workItOut' | 'save';
+  /** Of the message that is shown about it. */
+  readonly messageId?: string;
+  focus(): void;
+  blur(): void;
+  press(key: FieldKey): void;
+  submit(): void;
+}
+
+interface FieldFocus {
+  readonly fields: readonly FocusableField[];
+  readonly idInUse: string | null;
+  setField(field: FocusableField): void;
+  removeField(id: string): void;
+  fieldFocused(id: string): void;
+  fieldBlurred(id: string | null): void;
+  /** In a browser, a screen reader takes focus to the key that it presses. The field stays in use. */
+  keypadFocused(): void;
+  keypadBlurred(): void;
+  moveTo(field: FocusableField): void;
+  /** Only while a field is in use: a message opens no keypad by itself. */
+  moveToFirstMessage(): void;
+  leaveField(): void;
+}
+
+export type FieldFocusStore = StoreApi<FieldFocus>;
+
+export const fieldInUse = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
+  fields.find(({ id }) => id === idInUse);
+
+export const nextField = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
+  fields.at(fields.findIndex(({ id }) => id === idInUse) + 1);
+
+export const dockedKeypad = (state: FieldFocus): KeypadKind | undefined =>
+  fieldInUse(state)?.keypad;
+
+export function createFieldFocus(): FieldFocusStore {
+  // `idInUse` follows this once no finger is down, and skips the gap between one field and the next.
+  let focusedId: string | null = null;
+
+  return createStore<FieldFocus>((set, get) => {
+    const follow = (): void => set({ idInUse: focusedId });
+    return {
+      fields: [],
+      idInUse: null,
+      setField(field) {
+        const byId = new Map([...get().fields, field].map((each) => [each.id, each]));
+        set({ fields: [...byId.values()].sort((a, b) => a.order - b.order) });
+      },
+      removeField: (id) => set({ fields: get().fields.filter((field) => field.id !== id) }),
+      fieldFocused(id) {
+        focusedId = id;
+        afterPress(follow);
+      },
+      fieldBlurred(id) {
+        if (focusedId !== id) return;
+        focusedId = null;
+        afterPress(() => afterPaint(follow));
+      },
+      keypadFocused() {
+        focusedId = get().idInUse;
+      },
+      keypadBlurred: () => get().fieldBlurred(get().idInUse),
+      moveTo(field) {
+        focusedId = field.id;
+        field.focus();
+        follow();
+      },
+      moveToFirstMessage() {
+        const current = fieldInUse(get());
+        const first = get().fields.find(({ messageId }) => messageId);
+        if (current && first && first.messageId !== current.messageId) get().moveTo(first);
+      },
+      leaveField() {
+        focusedId = null;
+        fieldInUse(get())?.blur();
+        follow();
+      },
+    };
+  });
+}

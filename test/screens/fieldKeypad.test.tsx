@@ -1,0 +1,158 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { BackHandler, Modal, Platform } from 'react-native';
+
+import { QUESTIONS } from '@/services/questions';
+
+import { open, settle, shown, tap, tapId } from '../support/app';
+import { exampleFor, wayTo } from '../support/forms';
+
+jest.mock('expo-haptics', () => {
+  const vibrate = jest.fn(async () => {});
+  return { ...jest.requireActual('expo-haptics'), impactAsync: vibrate, performAndroidHapticsAsync: vibrate };
+});
+
+const KEYS = { '.': 'point', '/': 'fraction', ' ': 'fraction', ':': 'colon', '-': 'minus', '%': 'percent', '⌫': 'delete' };
+
+const box = (label) => screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
+const labelInUse = () => screen.getByTestId('box-in-use').findByType('TextInput').props['aria-label'];
+const keysShown = () => screen.queryAllByTestId(/^pad-/).map(({ props }) => props.testID.slice(4)).join(' ');
+const select = (label, start, end = start) =>
+  fireEvent(box(label), 'selectionChange', { nativeEvent: { selection: { start, end } } });
+
+/** All before the first is drawn, as the quickest fingers would. */
+async function type(text) {
+  const keys = [...text].map((key) => screen.getByTestId(`pad-${KEYS[key] ?? key}`));
+  await act(async () => keys.forEach((key) => fireEvent.press(key)));
+}
+
+async function openAt(tab, label, settings = {}) {
+  const app = await open(settings);
+  await tapId(`tab-${tab}`);
+  fireEvent(box(label), 'focus');
+  return app;
+}
+
+describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
+  test.each(QUESTIONS)('$mode is filled in by touch', async (definition) => {
+    const { question, entries } = exampleFor(definition);
+    const { storage } = await open({ layout });
+    const press = (name) => act(async () => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
+    for (const name of wayTo(definition)) await press(name);
+    for (const [at, { control, box: label, text }] of entries.entries()) {
+      if (control) {
+        await press(control);
+        continue;
+      }
+      if (at === 0) fireEvent(box(label), 'focus');
+      else await press('next');
+      expect(box(label).props.inputMode).toBe('none');
+      await type(text);
+    }
+    while (screen.queryByTestId('pad-next')) await press('next');
+    await tapId('pad-submit');
+    expect(storage.saved('history')).toMatchObject([{ tokens: question }]);
+    expect(keysShown()).toBe('');
+  });
+});
+
+test('the keypad replaces the tabs, with only the keys that the box needs', async () => {
+  await openAt('time', 'From');
+  expect(keysShown()).toBe('0 1 2 3 4 5 6 7 8 9 colon delete hide next');
+  expect(screen.queryByTestId('tab-time')).toBeNull();
+  await tap('next');
+  expect(keysShown()).toMatch(/9 colon delete hide submit$/);
+  await tap('Take off a break');
+  await tap('next');
+  expect(keysShown()).toMatch(/9 point delete hide next$/);
+  await tap('next');
+  expect(keysShown()).toMatch(/9 delete hide submit$/);
+  await tap('Remove Break');
+  expect(screen.getByTestId('tab-time')).toBeVisible();
+});
+
+test('a key acts at the caret, and at the end of what a chip put there', async () => {
+  await openAt('percent', 'Percent', { layout: 'traditional', decimalSeparator: 'comma' });
+  expect(keysShown()).toBe('7 8 9 4 5 6 1 2 3 0 point delete fraction hide next');
+  await type('145');
+  fireEvent(box('Percent'), 'pressIn');
+  select('Percent', 1, 2);
+  await type('29⌫.');
+  expect(box('Percent').props).toMatchObject({ value: '12,5', selection: { start: 3, end: 3 } });
+  await tap('50%');
+  await type('0');
+  expect(box('Percent').props.value).toBe('500');
+});
+
+if (Platform.OS === 'android') {
+  test('a late report of an earlier caret swaps no digits', async () => {
+    await openAt('percent', 'Percent');
+    await type('12');
+    select('Percent', 1);
+    await type('3');
+    expect(box('Percent').props.value).toBe('123');
+  });
+
+  test('Back hides the keypad and stays on the tab', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await openAt('time', 'From');
+    await act(async () => expect(listen.mock.lastCall[1](undefined)).toBe(true));
+    expect(screen.getByTestId('tab-time')).toBeSelected();
+  });
+}
+
+test('keys speak and vibrate', async () => {
+  const { speechEngine } = await openAt('time', 'From', { readAloud: true });
+  jest.mocked(Haptics.impactAsync).mockClear();
+  for (const key of ['9', 'colon', 'delete', 'hide']) await tapId(`pad-${key}`);
+  expect(speechEngine.calls.map(({ text }) => text)).toEqual(['nine', 'colon', 'delete', 'hide']);
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(4);
+});
+
+test('the keypad moves to the first box with a message', async () => {
+  await openAt('percent', 'Of this number');
+  await type('80');
+  await tap('work it out');
+  expect(labelInUse()).toBe('Percent');
+  expect(screen.getByTestId('message-in-use')).toBeVisible();
+});
+
+test('in a rate dialog, Back hides the keypad first, and the last key saves', async () => {
+  const { storage } = await open();
+  await tapId('tab-settings');
+  await tap(/^Quick percents/);
+  await tap(/^Add a.* percent/);
+  fireEvent(box('Percent'), 'focus');
+  await type('33 1/3');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(keysShown()).toBe('');
+  fireEvent(box('Percent'), 'focus');
+  await tap('save');
+  expect(storage.saved('percentPresets')).toContainEqual(expect.objectContaining({ value: '33|1|3' }));
+});
+
+test('among 50 rows, a key redraws only its own', async () => {
+  await open();
+  await tapId('tab-time');
+  await tap(/^Add durations/);
+  const addRow = screen.getByLabelText('Add another');
+  for (let row = 2; row < 50; row++) fireEvent.press(addRow);
+  fireEvent(box('Duration 30: Minutes'), 'focus');
+  const drawn = () => screen.UNSAFE_root.findAll(({ type }) => type === 'TextInput' || type === 'Text').map(({ props }) => props);
+  const before = new Set(drawn());
+  await type('5');
+  const redrawn = drawn().filter((props) => !before.has(props));
+  expect(redrawn.map((props) => props['aria-label'] ?? props.children)).toEqual([
+    'Duration 30', 'Hours', 'Duration 30: Hours', 'Minutes', 'Duration 30: Minutes', 'five minutes',
+  ]);
+});
+
+test('the Time tab names each mode with its question, and has Now on the form', async () => {
+  await open();
+  await tapId('tab-time');
+  expect(shown(screen.getByRole('radio', { checked: true }))).toBe('DifferenceHowlongisit?');
+  await tap('Elapsed: When does it end?');
+  jest.setSystemTime(new Date(2027, 0, 7, 14, 5));
+  await tap(/^Now: /);
+  expect(screen.getByDisplayValue('14:05')).toBeVisible();
+});

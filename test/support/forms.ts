@@ -1,0 +1,48 @@
+/** How a person reaches each registered form and fills it in. A new form is covered by its fields. */
+import * as fc from 'fast-check';
+
+import { createTranslator } from '@/i18n';
+import { inputsOf, submitForm } from '@/services/questions';
+
+import { questionsFor } from './questions';
+
+const translator = createTranslator({ language: 'en', keyLabels: [], decimalSeparator: 'point', signs: 'cross', uses24Hours: true });
+const t = (key): string => translator.toFigures({ key } as never);
+const startingWith = (key) => new RegExp(`^${t(key).replace(/[?.()]/g, '\\$&')}`);
+
+/** The controls to press, from the calculator. */
+export const wayTo = ({ mode, topic }) =>
+  ({
+    time: () => [t('tab.time'), startingWith(`time.${mode}.name`)],
+    percent: () => [t('tab.percent'), /Choose another question/, startingWith(`ask.${mode}.title`)],
+    tax: () => [t('tab.percent'), t('percent.topic.tax'), t(`ask.${mode}.way`)],
+  })[topic]?.() ?? [t('everyday.title'), startingWith(`ask.${mode}.title`)];
+
+/** For each kind of field, the controls to press and the text to type in each box. */
+const ENTRIES = {
+  number: ({ label }, text) => [{ box: t(label), text }],
+  time: ({ label }, { text }) => [{ box: t(label), text }],
+  switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
+  choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
+  duration: ({ label, addLabel, blank, mostRows }, rows) =>
+    rows.flatMap((row, at) => [
+      ...(at < blank.length ? [] : [{ control: t(addLabel) }]),
+      ...['hours', 'minutes'].map((unit) => ({
+        box: `${t(label)}${mostRows > 1 ? ` ${at + 1}` : ''}: ${t(`time.${unit}`)}`,
+        text: row[unit],
+      })),
+    ]),
+};
+
+/** Of some questions that have an answer, the one that takes the most different keys to type. */
+export function exampleFor(definition) {
+  const examples = fc.sample(questionsFor(definition), { seed: 13, numRuns: 30 }).flatMap((sample: any) => {
+    const inputs = inputsOf(sample, undefined, translator);
+    const { question, answer } = submitForm(sample.mode, inputs, translator, { places: null });
+    // Typed by hand, decimal hours are asked about.
+    if (!answer || JSON.stringify(inputs).includes('knownDecimal')) return [];
+    const entries = Object.entries<any>(definition.fields).flatMap(([name, field]) => ENTRIES[field.kind](field, inputs[name]));
+    return { question, entries, keys: new Set(entries.flatMap(({ text = '' }) => [...text.replace(/\d/g, '')])).size };
+  });
+  return examples.sort((a, b) => b.keys - a.keys)[0];
+}
