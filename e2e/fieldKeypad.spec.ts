@@ -45,7 +45,9 @@ test('keys act at the caret, count quick taps and leave focus in the box', async
   await expect(field).toHaveValue('934');
 });
 
-test('the keypad waits for a press to end, and a double tap on a box types nothing', async ({ page }) => {
+test('the keypad waits for a press to end, and a double tap on a box types nothing', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 548 });
   await openApp(page, { settings: { layout: 'traditional' } });
   await touch(page).press('Time');
@@ -68,7 +70,7 @@ test('Escape hides the keypad before it closes a dialog or a screen', async ({ p
   await openApp(page);
   for (const way of [
     ['Everyday', /^Split a bill/],
-    ['Settings', /^Add a tax rate/],
+    ['Back', 'Settings', /^Add a tax rate/],
   ]) {
     for (const name of way) await user.press(name);
     const field = box(page, /^(People|Tax rate)$/);

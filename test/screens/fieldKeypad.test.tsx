@@ -4,19 +4,36 @@ import { BackHandler, Modal, Platform } from 'react-native';
 
 import { QUESTIONS } from '@/services/questions';
 
-import { open, settle, shown, tap, tapId } from '../support/app';
+import { open, shown, tap, tapId } from '../support/app';
 import { exampleFor, wayTo } from '../support/forms';
 
 jest.mock('expo-haptics', () => {
   const vibrate = jest.fn(async () => {});
-  return { ...jest.requireActual('expo-haptics'), impactAsync: vibrate, performAndroidHapticsAsync: vibrate };
+  return {
+    ...jest.requireActual('expo-haptics'),
+    impactAsync: vibrate,
+    performAndroidHapticsAsync: vibrate,
+  };
 });
 
-const KEYS = { '.': 'point', '/': 'fraction', ' ': 'fraction', ':': 'colon', '-': 'minus', '%': 'percent', '⌫': 'delete' };
+const KEYS = {
+  '.': 'point',
+  '/': 'fraction',
+  ' ': 'fraction',
+  ':': 'colon',
+  '-': 'minus',
+  '%': 'percent',
+  '⌫': 'delete',
+};
 
 const box = (label) => screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
-const labelInUse = () => screen.getByTestId('box-in-use').findByType('TextInput').props['aria-label'];
-const keysShown = () => screen.queryAllByTestId(/^pad-/).map(({ props }) => props.testID.slice(4)).join(' ');
+const labelInUse = () =>
+  screen.getByTestId('box-in-use').findByType('TextInput').props['aria-label'];
+const keysShown = () =>
+  screen
+    .queryAllByTestId(/^pad-/)
+    .map(({ props }) => props.testID.slice(4))
+    .join(' ');
 const select = (label, start, end = start) =>
   fireEvent(box(label), 'selectionChange', { nativeEvent: { selection: { start, end } } });
 
@@ -128,7 +145,9 @@ test('in a rate dialog, Back hides the keypad first, and the last key saves', as
   expect(keysShown()).toBe('');
   fireEvent(box('Percent'), 'focus');
   await tap('save');
-  expect(storage.saved('percentPresets')).toContainEqual(expect.objectContaining({ value: '33|1|3' }));
+  expect(storage.saved('percentPresets')).toContainEqual(
+    expect.objectContaining({ value: '33|1|3' })
+  );
 });
 
 test('among 50 rows, a key redraws only its own', async () => {
@@ -138,12 +157,21 @@ test('among 50 rows, a key redraws only its own', async () => {
   const addRow = screen.getByLabelText('Add another');
   for (let row = 2; row < 50; row++) fireEvent.press(addRow);
   fireEvent(box('Duration 30: Minutes'), 'focus');
-  const drawn = () => screen.UNSAFE_root.findAll(({ type }) => type === 'TextInput' || type === 'Text').map(({ props }) => props);
+  const drawn = () =>
+    screen.UNSAFE_root.findAll(({ type }) => type === 'TextInput' || type === 'Text').map(
+      ({ props }) => props
+    );
   const before = new Set(drawn());
   await type('5');
   const redrawn = drawn().filter((props) => !before.has(props));
   expect(redrawn.map((props) => props['aria-label'] ?? props.children)).toEqual([
-    'Duration 30', 'Hours', 'Duration 30: Hours', 'Minutes', 'Duration 30: Minutes', 'five minutes',
+    'Duration 30',
+    'Hours',
+    'Duration 30: Hours',
+    'Minutes',
+    'Duration 30: Minutes',
+    'five minutes',
+    'You can add up to 50 durations.',
   ]);
 });
 

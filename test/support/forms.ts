@@ -6,7 +6,13 @@ import { inputsOf, submitForm } from '@/services/questions';
 
 import { questionsFor } from './questions';
 
-const translator = createTranslator({ language: 'en', keyLabels: [], decimalSeparator: 'point', signs: 'cross', uses24Hours: true });
+const translator = createTranslator({
+  language: 'en',
+  keyLabels: [],
+  decimalSeparator: 'point',
+  signs: 'cross',
+  uses24Hours: true,
+});
 const t = (key): string => translator.toFigures({ key } as never);
 const startingWith = (key) => new RegExp(`^${t(key).replace(/[?.()]/g, '\\$&')}`);
 
@@ -36,13 +42,27 @@ const ENTRIES = {
 
 /** Of some questions that have an answer, the one that takes the most different keys to type. */
 export function exampleFor(definition) {
-  const examples = fc.sample(questionsFor(definition), { seed: 13, numRuns: 30 }).flatMap((sample: any) => {
-    const inputs = inputsOf(sample, undefined, translator);
-    const { question, answer } = submitForm(sample.mode, inputs, translator, { places: null });
-    // Typed by hand, decimal hours are asked about.
-    if (!answer || JSON.stringify(inputs).includes('knownDecimal')) return [];
-    const entries = Object.entries<any>(definition.fields).flatMap(([name, field]) => ENTRIES[field.kind](field, inputs[name]));
-    return { question, entries, keys: new Set(entries.flatMap(({ text = '' }) => [...text.replace(/\d/g, '')])).size };
-  });
+  const examples = fc
+    .sample(questionsFor(definition), { seed: 13, numRuns: 30 })
+    .flatMap((sample: any) => {
+      const inputs = inputsOf(sample, undefined, translator);
+      const { question, answer } = submitForm(sample.mode, inputs, translator, { places: null });
+      // Typed by hand, decimal hours are asked about.
+      if (!answer || JSON.stringify(inputs).includes('knownDecimal')) return [];
+      // Nobody types a price as a fraction, so its keypad has no key for that.
+      const fields = Object.entries<any>(definition.fields);
+      if (
+        fields.some(
+          ([name, { keypad }]) => /decimal|whole/.test(keypad) && sample[name].includes('|')
+        )
+      )
+        return [];
+      const entries = fields.flatMap(([name, field]) => ENTRIES[field.kind](field, inputs[name]));
+      return {
+        question,
+        entries,
+        keys: new Set(entries.flatMap(({ text = '' }) => [...text.replace(/\d/g, '')])).size,
+      };
+    });
   return examples.sort((a, b) => b.keys - a.keys)[0];
 }

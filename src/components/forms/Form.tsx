@@ -11,8 +11,8 @@ import {
   flexStyles,
   useScrollIntoView,
 } from '@/components/common';
-import { useIsWide } from '@/hooks/useLayout';
 import { FieldOrderContext } from '@/hooks/useKeypadDock';
+import { useIsWide } from '@/hooks/useLayout';
 import {
   type FieldOfForm,
   type FormField,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, LabelledPressable } from '@/components/common';
 import { MIN_TAP_SIZE, useAppTheme } from '@/theme';
-import { DIGITS, type DigitKey } from '@/types/keys';
+import { type DigitKey, DIGITS } from '@/types/keys';
 
 import { keyFaceStyles } from './KeyFace';
 import { PairedDots } from './PairedDots';
