@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useTranslator } from '@/i18n';
 import { screenFor } from '@/routes';
 import { afterPaint, playHaptic } from '@/services/device';
-import { answerSentence, shownSum } from '@/services/questions';
+import { answerInForm, answerSentence, shownSum } from '@/services/questions';
 import {
   afterTyping,
   applyCursorMove,
@@ -20,9 +20,10 @@ import {
   type TimeQuestion,
   withdrawText,
 } from '@/services/typing';
-import { fixedPlaces, useStoreApi } from '@/store';
+import { formChoice, useStoreApi } from '@/store';
 import { isDigit, type KeyName } from '@/types/keys';
-import { phrase } from '@/types/phrase';
+import type { Explained } from '@/types/outcome';
+import { phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
 import { useSpeech } from './useSpeech';
@@ -57,6 +58,11 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       return calculator;
     }
 
+    function spokenAnswer(question: SumQuestion, answer: Explained): PhraseValue[] {
+      const shown = answerInForm(answer, formChoice(store.getState(), question));
+      return [answerSentence(question, answer, shown)];
+    }
+
     function openWorkings(): void {
       const { draft, answer } = store.getState().calculator;
       navigation.navigate(screenFor(answer?.kind), { question: questionOf(draft) });
@@ -75,7 +81,7 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       const question = questionOf(draft);
       if (!state.calculator.answer) afterPaint(() => state.addHistoryEntry(question, answer));
       if (afterEquals !== 'stepsFirst') {
-        speech.announceAndSpeak([answerSentence(question, answer, fixedPlaces(state))]);
+        speech.announceAndSpeak(spokenAnswer(question, answer));
       }
       if (afterEquals === 'stepsFirst' || (afterEquals === 'workings' && !workingsBeside))
         openWorkings();
@@ -115,10 +121,9 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
     }
 
     function readAloud(): void {
-      const state = store.getState();
-      const { draft, answer } = state.calculator;
+      const { draft, answer } = store.getState().calculator;
       const question = questionOf(draft);
-      if (answer) speech.speakNow([answerSentence(question, answer, fixedPlaces(state))]);
+      if (answer) speech.speakNow(spokenAnswer(question, answer));
       else speech.speakNow([shownSum(question) || phrase('calculator.prompt')]);
     }
 

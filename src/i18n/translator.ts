@@ -13,6 +13,7 @@ import {
 } from '@/types/phrase';
 import type { KeyLabel, Language, Settings } from '@/types/settings';
 
+import { withAbout } from './about';
 import { wordInSum, wordOnKey } from './keyWords';
 import { type Run, runsOf, template } from './messages';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
@@ -36,7 +37,7 @@ export interface Translator extends TranslatorSettings {
   /** As it would be typed, for a field. */
   toInputText(value: PhraseValue): string;
   /** The same with the true fraction slash, which cannot be taken for a division. */
-  toClipboardText(number: string): string;
+  toClipboardText(answer: PhraseValue): string;
   sumWords(text: string): Spoken[];
   keyWord(key: NamedKey): string;
 }
@@ -65,12 +66,14 @@ export function createTranslator(settings: TranslatorSettings): Translator {
       .map(({ words, link }, at) => (at === 0 ? '' : link ? ', ' : ' ') + words)
       .join('');
 
+  const runs = (value: Phrase): Run[] => withAbout(runsOf(language, value), language);
+
   function render(value: PhraseValue, inWords: boolean): string {
     const again = (inner: PhraseValue): string => render(inner, inWords);
     if (typeof value === 'string') return inWords ? spellSum(value) : writeSum(value, marks);
     if (typeof value === 'number') return again(String(value));
     if ('key' in value) {
-      return runsOf(language, value)
+      return (inWords ? runsOf(language, value) : runs(value))
         .map((run) => (typeof run === 'string' ? run : again(run.value)))
         .join('');
     }
@@ -102,7 +105,7 @@ export function createTranslator(settings: TranslatorSettings): Translator {
     marks,
     sumWords,
     t: (key, ...values) => render(phrase(key, ...values), false),
-    runs: (phrase) => runsOf(language, phrase),
+    runs,
     toFigures: (value) => render(value, false),
     toWords: (value) => render(value, true),
     toSpeechText: (...parts) =>
@@ -110,7 +113,7 @@ export function createTranslator(settings: TranslatorSettings): Translator {
         .map((part) => unhyphenated(render(part, true)))
         .reduce((said, next) => said + (/[.?!:]$/.test(said) ? ' ' : '. ') + next),
     toInputText,
-    toClipboardText: (number) => toInputText(number).replace('/', '⁄'),
+    toClipboardText: (answer) => toInputText(answer).replace('/', '⁄'),
     keyWord: (key) => wordOnKey(language, keyLabels, key),
   };
 }

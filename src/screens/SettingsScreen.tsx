@@ -36,7 +36,7 @@ import { LayoutChoice, TintChoice } from '@/components/settings/PreviewChoices';
 import { useSetting } from '@/hooks/useSetting';
 import { useUndo } from '@/hooks/useUndo';
 import { useTranslator } from '@/i18n';
-import { answerLine, explain } from '@/services/questions';
+import { explain, shownAnswer } from '@/services/questions';
 import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
 import { RADII, SPACE, useAppTheme } from '@/theme';
 
@@ -54,7 +54,8 @@ function NumberPreview(): ReactElement {
       {PREVIEW_SUMS.map((text) => {
         const outcome = explain({ mode: 'sum', text });
         if (!outcome.ok) return null;
-        return <Sentence key={text} value={text + answerLine(outcome, places)} size="lead" bold />;
+        const line = `${text}=${shownAnswer(outcome, places)}`;
+        return <Sentence key={text} value={line} size="lead" bold />;
       })}
     </View>
   );

@@ -2,9 +2,11 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import type { FormChoice, Question } from '@/services/questions';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { keepDraft } from './keepDraft';
+import { type AnswerFormSlice, chosenForm, createAnswerFormSlice } from './slices/answerForm';
 import { createHistorySlice, type HistorySlice } from './slices/history';
 import { createInputSlice, type InputSlice } from './slices/input';
 import { createPreferencesSlice, type PreferencesSlice } from './slices/preferences';
@@ -17,6 +19,7 @@ export type SumlightState = SavedDataSlice &
   ShellSlice &
   PreferencesSlice &
   HistorySlice &
+  AnswerFormSlice &
   InputSlice;
 export type SumlightStore = StoreApi<SumlightState>;
 
@@ -26,6 +29,7 @@ export function createSumlightStore(storage: KeyValueStorage): SumlightStore {
     ...createShellSlice(...tools),
     ...createPreferencesSlice(...tools),
     ...createHistorySlice(...tools),
+    ...createAnswerFormSlice(...tools),
     ...createInputSlice(...tools),
   }));
   keepDraft(store);
@@ -43,3 +47,12 @@ export const useStoreSelector = <Picked>(pick: (state: SumlightState) => Picked)
 /** The user's fixed decimal places, or null for automatic. */
 export const fixedPlaces = ({ settings }: SumlightState): number | null =>
   settings.decimalMode === 'fixed' ? settings.decimalPlaces : null;
+
+export const formChoice = (state: SumlightState, question: Question): FormChoice => ({
+  places: fixedPlaces(state),
+  chosen: chosenForm(state, question),
+  divisionForm: state.settings.divisionForm,
+});
+
+export const hasNeverSaved = ({ history, settings }: SumlightState): boolean =>
+  history.length === 0 && !settings.hadHistory;

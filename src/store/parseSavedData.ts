@@ -6,10 +6,11 @@ import { checkField, RATE_FIELDS } from '@/services/forms';
 import { explain, questionSchema } from '@/services/questions';
 import { isTypable } from '@/services/typing';
 import { LANGUAGES } from '@/services/words';
-import { ANSWER_KINDS } from '@/types/outcome';
+import { ANSWER_FORMS, ANSWER_KINDS } from '@/types/outcome';
 import {
   CHOICES,
   type Choices,
+  DIVISION_FORMS,
   LONGEST_TEXT,
   RANGES,
   type Settings,
@@ -48,6 +49,8 @@ const settingsSchema = z.object({
   numbersInWords: flag(true),
   vibration: flag(true),
   toldNoVoice: z.catch(z.array(z.enum(CHOICES.language)), []),
+  divisionForm: z.catch(z.enum(DIVISION_FORMS), 'decimal'),
+  hadHistory: flag(false),
   onboarded: flag(false),
 });
 
@@ -80,6 +83,7 @@ const historyEntrySchema = z.object({
   // Lazy, so that a start with no history does not load every question.
   tokens: z.lazy(() => questionSchema),
   result: z.catch(z.string(), ''),
+  form: z.catch(z.optional(z.enum(ANSWER_FORMS)), undefined),
   steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
 });
 

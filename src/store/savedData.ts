@@ -1,7 +1,7 @@
 /** Everything that is kept on the device, by storage key. */
 import type { Question } from '@/services/questions';
 import type { UnfinishedSum } from '@/services/typing';
-import type { Explained } from '@/types/outcome';
+import type { AnswerForm, Explained } from '@/types/outcome';
 import type { KeyLabel, PercentPreset, Settings, TaxPreset } from '@/types/settings';
 
 export interface HistoryEntry {
@@ -12,6 +12,8 @@ export interface HistoryEntry {
   readonly inputText: string;
   readonly tokens: Question;
   readonly result: string;
+  /** The form that was chosen for a sum's answer. */
+  readonly form?: AnswerForm;
   /** A record only: an entry is worked out again from `tokens` when it is opened. */
   readonly steps: readonly unknown[];
 }

@@ -80,6 +80,11 @@ export const ANSWER_KINDS = [
   'everyday',
 ] as const;
 
+/** The ways to write a sum's answer, in the order of their chips. */
+export const ANSWER_FORMS = ['decimal', 'fraction', 'leftOver', 'percent', 'moreDigits'] as const;
+
+export type AnswerForm = (typeof ANSWER_FORMS)[number];
+
 export interface Explained {
   readonly ok: true;
   readonly kind: (typeof ANSWER_KINDS)[number];
@@ -88,6 +93,8 @@ export interface Explained {
   readonly steps: readonly Step[];
   /** Fractions were typed, so values are shown as fractions. */
   readonly inFractions?: boolean;
+  /** A typed number had two places, as a price has, so an answer of 3.7 is shown as 3.70. */
+  readonly twoPlaces?: boolean;
   /** An equation with its solution put back in. */
   readonly check?: string;
   /** For a time of day: how many midnights were passed, negative when counting back. */

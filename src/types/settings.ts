@@ -21,6 +21,10 @@ export type Separator = Choices['decimalSeparator'];
 
 export const DECIMAL_MARKS: Readonly<Record<Separator, string>> = { point: '.', comma: ',' };
 
+export const DIVISION_FORMS = ['decimal', 'fraction', 'leftOver'] as const;
+
+export type DivisionForm = (typeof DIVISION_FORMS)[number];
+
 export interface Settings extends Choices {
   readonly id: number;
   readonly greeting: string;
@@ -36,6 +40,10 @@ export interface Settings extends Choices {
   readonly vibration: boolean;
   /** The languages whose missing voice the user has been told about. */
   readonly toldNoVoice: readonly Language[];
+  /** The form last chosen for a division of whole numbers. */
+  readonly divisionForm: DivisionForm;
+  /** Entries were deleted, so an empty history is no sign of a new user. */
+  readonly hadHistory: boolean;
   readonly onboarded: boolean;
 }
 

@@ -25,7 +25,7 @@ test('check 2: 2 + 3 × 4 is 14 in two steps, saved once', async () => {
   expect(screen.getByText('Multiply before adding')).toBeVisible();
   await tap('Next');
   await tap('Done');
-  expect(shown('result-line')).toMatch(/^=14.*fourteen$/);
+  expect(shown('result-line')).toMatch(/^=14fourteen/);
   await tapKeys('=');
   expect(screen.getByText('Workings')).toBeVisible();
   expect(storage.saved('history')).toMatchObject([

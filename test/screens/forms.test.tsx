@@ -31,6 +31,7 @@ describe('Time', () => {
     await tapId('tab-history');
     await tap(/^nine forty-five in the morning to noon/);
     expect(screen.getByText('Count to the next hour')).toBeVisible();
+    await tap('Decimal hours');
     await tap('Use 2.25 in the calculator');
     expect(shown('sum-line')).toBe('2.25');
   });

@@ -3,14 +3,15 @@ import { template } from '@/i18n/messages';
 import { meaningOf, methodsFor, roughEstimateFor } from '@/services/methods';
 import { asWorking } from '@/services/numbers';
 import {
+  answerInForm,
   answerSentence,
   changeIn,
-  closingDecimal,
   ruleOf,
   shownAnswer,
+  stepInForm,
   summarySentences,
 } from '@/services/questions';
-import { otherFormOf, stepPictures, thumbnailFor } from '@/services/sums';
+import { stepPictures, thumbnailFor } from '@/services/sums';
 
 import { CLAIMS } from './claims';
 import { faultsIn } from './methodCheck';
@@ -32,6 +33,9 @@ const wordsAround = ({ says, captions = [], legend = [], bars = [] }) =>
     ...[...legend, ...bars].map(({ title, detail, label }) => [title, detail, label])
   );
 
+const inEveryForm = (answer, places) =>
+  answerInForm(answer, { places }).forms.map((chosen) => answerInForm(answer, { places, chosen }));
+
 /** The answer's card and what its number means. Only these depend on the fixed places. */
 export function shownAsAnswer(question, answer, places) {
   const { summary, check, inFractions } = answer;
@@ -40,8 +44,7 @@ export function shownAsAnswer(question, answer, places) {
   const sentences = summary
     ? [summary.asked, found, ...summarySentences(summary)]
     : [
-        answerSentence(question, answer, places),
-        otherFormOf(answer, found),
+        ...inEveryForm(answer, places).map((shown) => answerSentence(question, answer, shown)),
         check && asWorking(check, inFractions),
       ];
   return {
@@ -52,13 +55,16 @@ export function shownAsAnswer(question, answer, places) {
 
 export function shownInStep(step, answer) {
   const { inFractions = false } = answer;
+  const forms = answer.summary ? ['decimal'] : answerInForm(answer, { places: null }).forms;
   const methods = methodsFor(step);
   const lines = methods.flatMap((method) => method.lines);
   return {
     sentences: present(
       ruleOf(step, inFractions),
       changeIn(step, inFractions),
-      closingDecimal(step, answer),
+      forms.flatMap((form) =>
+        changeIn(stepInForm(step, answer, form), inFractions || form === 'fraction')
+      ),
       roughEstimateFor(step),
       lines
     ),
@@ -126,8 +132,10 @@ export function faultsInAnswer(question, answer, places) {
   const { summary, result, inFractions } = answer;
   const [before, added, total] = summary?.receipt?.map(({ amount }) => amount) ?? [];
   const found = summary ? summary.found : shownAnswer(answer, places);
+  const last = { index: Infinity, after: result, resultStart: 0, resultEnd: result.length };
+  const ending = asWorking(stepInForm(last, answer, 'decimal', places).after, inFractions);
   const claims = present(
-    typeof found === 'string' && `${asWorking(result, inFractions)}=${found}`,
+    typeof found === 'string' && summary?.value?.kind !== 'money' && `${ending}=${found}`,
     typeof found === 'string' && summary && `${result}=${found}`,
     total && `${before}+${added}=${total}`
   );

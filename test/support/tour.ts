@@ -10,7 +10,7 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 
 /** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
 export const ALWAYS_IN_VIEW =
-  /^(sum-line|sum-words|result-line|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|pad-\w+|box-in-use|message-in-use|tab-\w+)$/;
+  /^(sum-line|sum-words|result-line|examples|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|pad-\w+|box-in-use|message-in-use|tab-\w+)$/;
 
 const DOUBTFUL_PASTES = { 'time-offers': '9:45 - 8:30', 'four-offers': '1-1/2 * €2,500' };
 
@@ -99,6 +99,11 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('grid', '347*26');
   await work('moving-digits', '3.5*100');
   await work('sharing', '17/5', showAll);
+  await work('more-digits', '28000/12', () => tap(words.answer.form.moreDigits));
+  await pause('calculator-more-digits-chosen');
+  await work('left-over', '28000/12', () => tap(words.answer.form.leftOver));
+  await pause('calculator-left-over-chosen');
+  await work('as-percent', '3/4', () => tap(words.answer.form.percent));
   await work('fractions', '1|2+1|3', showAll);
   await work('mixed-numbers', '7|3|4-3|1|2', showAll);
   await show('scrolling-answer', '2^80=');
@@ -115,7 +120,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('same-size-pieces', '1|2=?|4');
   await work('solve-blocks', '2.5*(?-14)=60');
   await show('answer', '1250+39*3=');
-  await tapId('answer-line');
+  await tapId('open-meaning');
   await waitForId('place-chart');
   await pause('meaning');
   await tap(words.meaning.digitByDigit);
@@ -130,6 +135,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('go-back');
   await tapId('go-back');
 
+  await tapId('key-clear');
   await tap(words.everyday.title);
   await pause('everyday');
   const everydayInputs = {
@@ -164,6 +170,8 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await pause('clock');
   await tap(words.common.done);
   await ask('time', '9:45', '12:00');
+  await tap(words.answer.form.decimalHours);
+  await pause('decimal-hours');
   await tap(words.time.elapsed.name);
   await ask('elapsed', '21:50', '30', '25');
   await tap(words.time.addDurations.name);

@@ -1,4 +1,4 @@
-/** Copy and Steps, which stay together on one row. */
+/** Copy, What it means and Steps, which stay together on one row. */
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,32 +6,38 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, flexStyles, IconButton, TextScaleLimit } from '@/components/common';
+import { MeaningButton } from '@/components/answer/MeaningButton';
+import { AppText, Button, flexStyles, IconButton } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
+import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';
-import { LARGEST_TEXT_SCALE } from '@/theme';
+import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
+/** What the three take when they have no words. */
+export const ICONS_WIDTH = 3 * (MIN_TAP_SIZE + SPACE.hair);
+
+/** The largest size of each button's words; 0 leaves its icon alone. */
+const ICONS = { meaning: 0, steps: 0 };
 const LAYOUTS = [
-  { textScale: LARGEST_TEXT_SCALE, worded: true },
-  { textScale: 1, worded: true },
-  { textScale: 1, worded: false },
+  ...[Infinity, FONT_SIZES.body, FONT_SIZES.small].map((size) => ({ meaning: size, steps: size })),
+  { meaning: FONT_SIZES.small, steps: 0 },
+  ICONS,
 ];
 
 interface Props {
-  readonly number: string;
-  readonly iconOnly: boolean;
+  readonly shown: AnsweredSum;
+  readonly iconOnly?: boolean;
   readonly onSteps: () => void;
 }
 
-/** Copies a number without its gaps, so that other apps can read it. */
-export function CopyButton({ number }: { readonly number: string }): ReactElement {
-  const { t, toClipboardText } = useTranslator();
+function CopyButton({ text }: { readonly text: string }): ReactElement {
+  const { t } = useTranslator();
   const { announce, notify } = useStoreApi().getState();
   const [copied, setCopied] = useState(false);
 
   async function copy(): Promise<void> {
-    const done = await setStringAsync(toClipboardText(number));
+    const done = await setStringAsync(text);
     setCopied(done);
     if (done) announce(t('calculator.copied'));
     else notify('notice.noClipboard');
@@ -41,24 +47,42 @@ export function CopyButton({ number }: { readonly number: string }): ReactElemen
   return <IconButton icon={copied ? Check : Copy} label={label} onPress={copy} />;
 }
 
-export function AnswerActions({ number, iconOnly, onSteps }: Props): ReactElement {
-  const { t } = useTranslator();
-  const [{ textScale, worded }, { rowProps, childRef }] = useFirstOnOneLine(LAYOUTS);
+export function AnswerActions({ shown, iconOnly, onSteps }: Props): ReactElement {
+  const { t, toClipboardText } = useTranslator();
+  const { scaleFont } = useAppTheme();
+  const [{ meaning, steps }, { rowProps, childRef }] = useFirstOnOneLine(
+    iconOnly ? [ICONS] : LAYOUTS,
+    iconOnly
+  );
+  const text = toClipboardText(shown.value);
+
+  const words = (label: string, largest: number): ReactElement | false =>
+    largest > 0 && (
+      <AppText bold colour="accent" points={Math.min(scaleFont('body'), largest)}>
+        {label}
+      </AppText>
+    );
+
   return (
-    <View style={[flexStyles.oneLine, flexStyles.inWrap, styles.row]} {...rowProps}>
-      <CopyButton key={number} number={number} />
-      <TextScaleLimit most={textScale}>
-        <Button
-          ref={childRef}
-          icon={ChevronRight}
-          iconAfter
-          iconOnly={iconOnly || !worded}
-          label={t('calculator.steps')}
-          onPress={onSteps}
-        />
-      </TextScaleLimit>
+    <View style={[iconOnly ? flexStyles.columns : flexStyles.oneLine, styles.row]} {...rowProps}>
+      <MeaningButton number={shown.exact} iconOnly={!meaning} style={flexStyles.grow}>
+        {words(t('answer.meaning'), meaning)}
+      </MeaningButton>
+      <Button
+        ref={childRef}
+        icon={ChevronRight}
+        iconAfter
+        iconOnly={!steps}
+        label={t('calculator.steps')}
+        onPress={onSteps}
+        style={flexStyles.grow}
+      >
+        {words(t('calculator.steps'), steps)}
+      </Button>
+      <CopyButton key={text} text={text} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'flex-end' } });
+// Copy stands under the button that reads the sum.
+const styles = StyleSheet.create({ row: { columnGap: 6, marginRight: -SPACE.tight } });

@@ -13,7 +13,9 @@ import {
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import { useFirstThatFits } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';
-import { useStoreSelector } from '@/store';
+import { useCalculatorAnswer } from '@/hooks/useShownAnswer';
+import { loneNumber } from '@/services/typing';
+import { hasNeverSaved, useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 
 import { CursorButtons } from './CursorButtons';
@@ -33,17 +35,25 @@ function useShortenings(length: number): number {
 }
 
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
-  const { draft, answer, message, note } = useStoreSelector((state) => state.calculator);
+  const calculator = useStoreSelector((state) => state.calculator);
+  const { draft, answer, message, note } = calculator;
+  const shown = useCalculatorAnswer();
+  const offersExamples = useStoreSelector(
+    (state) => state.calculator.draft.text === '' && hasNeverSaved(state)
+  );
   const notice = useStoreSelector((state) => state.notice);
   const cursorInside = !answer && draft.cursor < draft.text.length;
   const upright = cursorInside ? 'mending' : 'typing';
   const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : upright;
+  const unanswered = offersExamples ? 'examples' : typing;
+  const answered = shown && (shown.forms.length > 1 ? 'answerWithForms' : 'answer');
   const [layout, fit] = useFirstThatFits(
-    displayLayouts(message ? 'message' : answer ? 'answer' : typing, notice !== null, cursorInside),
-    typing,
+    displayLayouts(message ? 'message' : (answered ?? unanswered), notice !== null, cursorInside),
+    unanswered,
+    loneNumber(calculator) === null,
     cursorInside,
     note,
-    message ?? answer ?? draft.text === '',
+    message ?? shown ?? draft.text === '',
     useShortenings(draft.text.length),
     notice,
     useStoreSelector((state) => state.settings)
@@ -58,7 +68,7 @@ export function Display({ actions }: { readonly actions: CalculatorActions }): R
             <ScrollArea cued fit={fit} contentStyle={[styles.inset, styles.content]}>
               <TypedSum actions={actions} layout={layout} />
               <View style={flexStyles.fill} />
-              <ResultLine actions={actions} layout={layout} />
+              <ResultLine actions={actions} layout={layout} shown={shown} />
             </ScrollArea>
             <View style={styles.inset}>
               {layout.cursorButtons && <CursorButtons actions={actions} />}

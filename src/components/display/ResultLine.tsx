@@ -1,18 +1,22 @@
-/** Under the sum: its answer, or a message with its mends, or a way to paste. */
+/** Under the sum: its answer, or a message with its mends, or ways to start. */
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
+import { SumFormChips } from '@/components/answer/FormChips';
+import { MeaningButton } from '@/components/answer/MeaningButton';
 import { flexStyles, InlineMessage, InWords, useScrollIntoView } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton, RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';
-import { shownAnswer, shownSum } from '@/services/questions';
-import { otherSideOffer, shownMend } from '@/services/typing';
-import { fixedPlaces, useStoreSelector } from '@/store';
+import type { AnsweredSum } from '@/hooks/useShownAnswer';
+import { shownSum } from '@/services/questions';
+import { loneNumber, otherSideOffer, shownMend } from '@/services/typing';
+import { useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
-import { AnswerActions } from './AnswerActions';
+import { AnswerActions, ICONS_WIDTH } from './AnswerActions';
+import { Examples } from './Examples';
 import type { DisplayLayout } from './layouts';
 import { MessageInDialog } from './MessageInDialog';
 import { PasteButton } from './PasteButton';
@@ -20,16 +24,20 @@ import { PasteButton } from './PasteButton';
 interface Props {
   readonly actions: CalculatorActions;
   readonly layout: DisplayLayout;
+  readonly shown: AnsweredSum | null;
 }
 
-export const ResultLine = memo(function ResultLine({ actions, layout }: Props): ReactElement {
+export const ResultLine = memo(function ResultLine({
+  actions,
+  layout,
+  shown,
+}: Props): ReactElement {
   const { palette } = useAppTheme();
-  const answer = useStoreSelector(({ calculator }) => calculator.answer);
   const message = useStoreSelector(({ calculator }) => calculator.message);
   const note = useStoreSelector(({ calculator }) => calculator.note);
   const offer = useStoreSelector(useShallow(({ calculator }) => otherSideOffer(calculator.draft)));
-  const places = useStoreSelector(fixedPlaces);
-  const answered = useScrollIntoView(answer && layout);
+  const number = useStoreSelector(({ calculator }) => loneNumber(calculator));
+  const answered = useScrollIntoView(shown && layout);
 
   if (message) {
     if (!layout.offers && message.mends.length > 0 && !message.refusal.textRange)
@@ -46,7 +54,7 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
     );
   }
   const noted = note && layout.reasons && <InlineMessage dense message={note} />;
-  if (!answer) {
+  if (!shown) {
     return (
       <>
         <View testID="result-line" style={flexStyles.closeStack}>
@@ -54,12 +62,15 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
           {offer && <MendButton shown={shownSum(offer)} onPress={() => actions.mend(offer)} />}
         </View>
         {layout.buttonWords && (
-          <PasteButton onPress={actions.pasteFromClipboard} style={styles.paste} />
+          <View style={[flexStyles.wrap, styles.buttons]}>
+            {number && <MeaningButton number={number} />}
+            <PasteButton onPress={actions.pasteFromClipboard} style={styles.paste} />
+          </View>
         )}
+        {layout.examples > 0 && <Examples actions={actions} layout={layout} />}
       </>
     );
   }
-  const shown = shownAnswer(answer, places);
   return (
     <View
       ref={answered}
@@ -69,24 +80,30 @@ export const ResultLine = memo(function ResultLine({ actions, layout }: Props): 
       {noted}
       <View style={styles.line}>
         <AnswerLine
-          answer={answer}
-
+          shown={shown}
           largest={layout.largestAnswer}
+          beside={layout.buttonWords ? 0 : ICONS_WIDTH}
           dense={!layout.scrollerWords}
         />
-        <AnswerActions
-          number={shown}
-          iconOnly={!layout.buttonWords}
-          onSteps={actions.openWorkings}
-        />
+        {!layout.buttonWords && (
+          <AnswerActions shown={shown} iconOnly onSteps={actions.openWorkings} />
+        )}
       </View>
-      {layout.answerWords && <InWords value={shown} />}
+      {layout.answerWords && <InWords value={shown.value} />}
+      {layout.buttonWords && (
+        <View style={styles.controls}>
+          {layout.formChips && <SumFormChips shown={shown} />}
+          <AnswerActions shown={shown} onSteps={actions.openWorkings} />
+        </View>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  paste: { alignSelf: 'flex-end' },
+  buttons: { rowGap: 0 },
+  paste: { marginLeft: 'auto' },
+  controls: { gap: 6, paddingVertical: 2 },
   answered: { borderTopWidth: 1, paddingTop: SPACE.hair },
   line: { ...flexStyles.gaplessRow, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

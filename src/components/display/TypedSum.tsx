@@ -3,6 +3,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MeaningButton } from '@/components/answer/MeaningButton';
 import { AccessibleGroup, AppText, IconButton } from '@/components/common';
 import { Caret } from '@/components/notation/Figures';
 import { typedGlyphs } from '@/components/notation/glyphs';
@@ -14,7 +15,7 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { shownSum } from '@/services/questions';
-import { questionOf } from '@/services/typing';
+import { loneNumber, questionOf } from '@/services/typing';
 import { useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
@@ -35,9 +36,11 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
   const theme = useAppTheme();
   const { t, toSpeechText } = useTranslator();
   const [inWords] = useSetting('numbersInWords');
-  const { draft, answer, message } = useStoreSelector((state) => state.calculator);
-  const pasteBeside = !layout.buttonWords && !answer;
-  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * (pasteBeside ? 2 : 1);
+  const calculator = useStoreSelector((state) => state.calculator);
+  const { draft, answer, message } = calculator;
+  const number = loneNumber(calculator);
+  const buttonBeside = !layout.buttonWords && !answer;
+  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * (buttonBeside ? 2 : 1);
   const { targets, leadingAt, touchProps } = useCursorPlacing(actions);
   const sumLine = useRef<View>(null);
   useHardwareKeys(actions, sumLine);
@@ -80,7 +83,8 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
             <Caret points={points} />
           )}
         </AccessibleGroup>
-        {pasteBeside && <PasteButton iconOnly onPress={actions.pasteFromClipboard} />}
+        {buttonBeside && number && <MeaningButton kind="bare" iconOnly number={number} />}
+        {buttonBeside && !number && <PasteButton iconOnly onPress={actions.pasteFromClipboard} />}
         <IconButton
           icon={Volume2}
           label={t('calculator.read')}
@@ -90,7 +94,7 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
       </View>
       {shown
         ? inWords && layout.sumWords && <SumWords text={shown} />
-        : !message && <AppText colour="quiet">{t('calculator.prompt')}</AppText>}
+        : !message && layout.prompt && <AppText colour="quiet">{t('calculator.prompt')}</AppText>}
     </>
   );
 }

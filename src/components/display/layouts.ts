@@ -17,18 +17,57 @@ const ROOMY = {
   /** Otherwise a dialog holds them, unless the message marks a place in the sum. */
   offers: true,
   cursorButtons: false,
+  /** Where they do not fit, they are in Workings. */
+  formChips: false,
+  /** How many are offered. */
+  examples: 0,
+  /** The words that say how to start. */
+  prompt: true,
 };
 
 export type DisplayLayout = Readonly<typeof ROOMY>;
 
+type Change = Partial<DisplayLayout>;
+
 /** Each layout is the one before it with one more thing given up. */
-const givingUp = (...changes: readonly Partial<DisplayLayout>[]): DisplayLayout[] =>
+const startingWith = (first: Change, ...changes: readonly Change[]): DisplayLayout[] =>
   changes.reduce<DisplayLayout[]>(
     (layouts, change, at) => [...layouts, { ...layouts[at], ...change }],
-    [ROOMY]
+    [{ ...ROOMY, ...first }]
   );
 
+const givingUp = (...changes: readonly Change[]): DisplayLayout[] => startingWith({}, ...changes);
+
+const SMALLER_ANSWER: Change = {
+  largestSum: FONT_SIZES.title,
+  largestAnswer: FONT_SIZES.big,
+  sumWords: false,
+};
+
+const ANSWER_WITHOUT_CHIPS = startingWith(
+  SMALLER_ANSWER,
+  { textScale: 1.5 },
+  { answerWords: false },
+  { textScale: 1 },
+  { buttonWords: false },
+  { greeting: false, buttonWords: true },
+  { scrollerWords: false },
+  { buttonWords: false },
+  { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title },
+  { reasons: false }
+);
+
 const DISPLAY_LAYOUTS = {
+  examples: startingWith(
+    { examples: 3, buttonWords: false },
+    { largestSum: FONT_SIZES.big, textScale: 1.5 },
+    { textScale: 1 },
+    { prompt: false },
+    { examples: 2 },
+    { examples: 1 },
+    { examples: 3, greeting: false },
+    { examples: 1 }
+  ),
   typing: givingUp(
     { largestSum: FONT_SIZES.big, buttonWords: false },
     { textScale: 1.5 },
@@ -54,19 +93,18 @@ const DISPLAY_LAYOUTS = {
     { largestSum: FONT_SIZES.lead },
     { greeting: false }
   ),
-  answer: givingUp(
-    { largestSum: FONT_SIZES.big, largestAnswer: FONT_SIZES.big },
-    { sumWords: false },
-    { buttonWords: false, textScale: 1.5 },
-    { answerWords: false, buttonWords: true },
-    { textScale: 1, largestSum: FONT_SIZES.title },
-    { buttonWords: false },
-    { greeting: false, buttonWords: true },
-    { scrollerWords: false },
-    { buttonWords: false },
-    { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title },
-    { reasons: false }
-  ),
+  answer: [ROOMY, ...ANSWER_WITHOUT_CHIPS],
+  // The chips outlast the words, or choosing a longer form would take them away.
+  answerWithForms: [
+    ...startingWith(
+      { formChips: true },
+      SMALLER_ANSWER,
+      { answerWords: false, textScale: 1.5 },
+      { greeting: false },
+      { largestAnswer: FONT_SIZES.title }
+    ),
+    ...ANSWER_WITHOUT_CHIPS,
+  ],
   message: givingUp(
     { largestSum: FONT_SIZES.big, sumWords: false },
     { largestSum: FONT_SIZES.title, greeting: false },

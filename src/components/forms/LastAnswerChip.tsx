@@ -17,7 +17,7 @@ interface Props<Input> {
 export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): ReactElement | null {
   const { t } = useTranslator();
   const newest = useStoreSelector(({ history }) => history.at(0));
-  const answer = useMemo(() => newest && summariseEntry(newest, null).value, [newest]);
+  const answer = useMemo(() => newest && summariseEntry(newest).value, [newest]);
   const suggestion = answer && suggest(answer);
   if (!suggestion) return null;
   const label = t('form.useLast', { value: suggestion.shown });

@@ -13,9 +13,9 @@ import { StyleSheet, View } from 'react-native';
 import { CircleIcon, flexStyles, LabelledPressable } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { useFormChoice } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
 import { summariseEntry } from '@/services/questions';
-import { fixedPlaces, useStoreSelector } from '@/store';
 import type { HistoryEntry } from '@/store/savedData';
 import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
@@ -52,8 +52,8 @@ export const HistoryRow = memo(function HistoryRow({
 }: Props): ReactElement {
   const { palette, boxColours } = useAppTheme();
   const { toSpeechText } = useTranslator();
-  const { asked, found } = summariseEntry(entry, useStoreSelector(fixedPlaces));
   const colours = boxColours(chosen ? 'accentSoft' : 'card', 'hairline');
+  const { asked, found } = summariseEntry(entry, useFormChoice(entry.tokens));
   return (
     <View testID="history-row" style={[styles.clip, first && styles.first, last && styles.last]}>
       <SwipeToDelete testID={`swipe-${entry.id}`} onSwiped={() => onDelete(entry)}>

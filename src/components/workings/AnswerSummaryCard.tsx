@@ -1,9 +1,11 @@
 /** The answer to a time, percent, tax or everyday question: a sentence first, then pictures. */
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DURATION_FORMS, type DurationForm, FormChips } from '@/components/answer/FormChips';
+import { MeaningButton } from '@/components/answer/MeaningButton';
 import {
   AccessibleGroup,
   AppText,
@@ -16,19 +18,25 @@ import {
 } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
+import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { shownInSum, summarySentences } from '@/services/questions';
+import { inDecimalHours, shownInSum, summarySentences } from '@/services/questions';
 import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
 import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
-function Headlines({ headlines, found }: Pick<AnswerSummary, 'headlines' | 'found'>): ReactElement {
+interface HeadlinesProps extends Pick<AnswerSummary, 'headlines'> {
+  /** The exact number that they give, if any. */
+  readonly number?: string;
+}
+
+function Headlines({ headlines, number }: HeadlinesProps): ReactElement {
   const { toSpeechText } = useTranslator();
   const navigation = useNavigation();
   const size = headlines.length > 1 ? 'title' : 'headline';
-  const isNumber = typeof found === 'string';
+  const isNumber = number !== undefined;
   const lines = headlines.map((line, at) => (
     <Sentence key={at} value={line} size={size} bold colour="accent" silent={isNumber} />
   ));
@@ -36,7 +44,7 @@ function Headlines({ headlines, found }: Pick<AnswerSummary, 'headlines' | 'foun
   return (
     <LabelledPressable
       label={toSpeechText(...headlines, phrase('meaning.open'))}
-      onPress={() => navigation.navigate('Meaning', { number: found })}
+      onPress={() => navigation.navigate('Meaning', { number })}
       style={styles.headlines}
     >
       {lines}
@@ -74,12 +82,25 @@ interface Props {
   readonly summary: AnswerSummary;
 }
 
-export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
+export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { updateCalculator, openTab } = useStoreApi().getState();
+  const speech = useSpeech();
+  const [form, setForm] = useState<DurationForm>('hoursAndMinutes');
+  const decimal = inDecimalHours(usual);
+  const inForm = (wanted: DurationForm): AnswerSummary =>
+    (wanted === 'decimalHours' && decimal) || usual;
+  const summary = inForm(form);
   const { value } = summary;
+  // 2 h 15 min is not one number until it is shown as 2.25 hours.
+  const number = decimal && summary === usual ? undefined : value?.number;
   const found = summary.headlineNumber ?? summary.found;
+
+  function chooseForm(chosen: DurationForm): void {
+    setForm(chosen);
+    speech.announceAndSpeak(inForm(chosen).headlines);
+  }
 
   function sendToCalculator(result: string): void {
     updateCalculator((calculator) => insertAnswer(calculator, { ...answer, result }));
@@ -92,23 +113,28 @@ export function AnswerSummaryCard({ answer, summary }: Props): ReactElement {
       <View>
         <Sentence value={summary.asked} />
         <View style={styles.top}>
-          <Headlines headlines={summary.headlines} found={found} />
+          <Headlines
+            headlines={summary.headlines}
+            number={typeof found === 'string' ? number : undefined}
+          />
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
-        {(typeof found !== 'object' || 'minutes' in found) && <InWords value={found} />}
+        {(typeof found !== 'object' || value?.kind === 'duration') && <InWords value={found} />}
         {summary.notes?.map((note) => (
           <Sentence key={note.key} value={note} />
         ))}
       </View>
+      {decimal && <FormChips forms={DURATION_FORMS} chosen={form} onChoose={chooseForm} />}
       {summary.receipt && <Receipt rows={summary.receipt} />}
       {summary.pictures.map((picture) => (
         <Illustration key={picture.kind} picture={picture} />
       ))}
-      {value && value.kind !== 'time' && (
+      {number && <MeaningButton number={number} />}
+      {number && (
         <Button
           icon={Calculator}
-          label={t('form.toCalculator', { number: shownInSum(value.number, answer) })}
-          onPress={() => sendToCalculator(value.number)}
+          label={t('form.toCalculator', { number: shownInSum(number, answer) })}
+          onPress={() => sendToCalculator(number)}
         />
       )}
     </Card>

@@ -1,9 +1,11 @@
 /** A step's sum before and after, with the part that is worked on and what it becomes. */
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { flexStyles } from '@/components/common';
 import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/notation/glyphs';
 import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
@@ -14,7 +16,9 @@ import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
 const SIZES = [FONT_SIZES.headline, FONT_SIZES.title, FONT_SIZES.lead];
+const ROW_SIZES = [FONT_SIZES.title, FONT_SIZES.lead, 18];
 const FUNNEL = 20;
+const ARROW = 20;
 
 /** Before the mark, inside it and after it. */
 type Thirds = readonly (readonly Glyph[])[];
@@ -80,9 +84,11 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
 interface Props {
   readonly step: Step;
   readonly inFractions: boolean;
+  /** Puts the two side by side, if they fit. */
+  readonly oneRow: boolean;
 }
 
-export function BeforeAfter({ step, inFractions }: Props): ReactElement {
+export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement {
   const theme = useAppTheme();
   const availableWidth = useAvailableWidth() - MARK_WIDTH;
   const part = { start: step.highlightStart, end: step.highlightEnd };
@@ -92,12 +98,25 @@ export function BeforeAfter({ step, inFractions }: Props): ReactElement {
   const above = splitAround(before, part);
   const below = splitAround(after, result);
 
+  const { balance } = step;
+  const besideArrow = availableWidth - MARK_WIDTH - ARROW - 2 * SPACE.hair;
+  const inRow =
+    oneRow && !balance && sizeThatFits([...before, ...after], ROW_SIZES, besideArrow, theme);
+  if (inRow) {
+    return (
+      <View style={[flexStyles.gaplessRow, styles.oneRow]}>
+        <Notation glyphs={before} points={inRow} mark={part} />
+        <ArrowRight size={ARROW} color={theme.palette.annotation} />
+        <Notation glyphs={after} points={inRow} mark={result} markAs="became" />
+      </View>
+    );
+  }
+
   const widest = above.flatMap((glyphs, at) =>
     rowWidth(glyphs, FONT_SIZES.big, theme) > rowWidth(below[at], FONT_SIZES.big, theme)
       ? glyphs
       : below[at]
   );
-  const { balance } = step;
   const fitting = sizeThatFits(balance ? before : widest, SIZES, availableWidth, theme);
   if (fitting && !balance) return <Funnelled above={above} below={below} points={fitting} />;
 
@@ -117,6 +136,7 @@ export function BeforeAfter({ step, inFractions }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', justifyContent: 'center' },
+  oneRow: { justifyContent: 'center', gap: SPACE.hair },
   cell: { justifyContent: 'center', zIndex: 1 },
   marked: { alignSelf: 'stretch', alignItems: 'center' },
   funnel: { alignSelf: 'stretch', height: FUNNEL, marginVertical: -2 },

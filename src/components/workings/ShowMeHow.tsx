@@ -65,14 +65,6 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
   const [chosen, setChosen] = useState(0);
   return (
     <View testID="method" style={styles.panel}>
-      {roughEstimate && (
-        <View style={flexStyles.row}>
-          <Ruler size={20} color={palette.quiet} />
-          <View style={flexStyles.fill}>
-            <Sentence value={roughEstimate} size="small" colour="quiet" />
-          </View>
-        </View>
-      )}
       {methods.length > 1 && (
         <RadioGroup label={t('workings.whichWay')}>
           {methods.map(({ name }, at) => (
@@ -81,6 +73,14 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
         </RadioGroup>
       )}
       {methods[chosen] && <Lines key={chosen} {...methods[chosen]} />}
+      {roughEstimate && (
+        <View style={flexStyles.row}>
+          <Ruler size={20} color={palette.quiet} />
+          <View style={flexStyles.fill}>
+            <Sentence value={roughEstimate} size="small" colour="quiet" />
+          </View>
+        </View>
+      )}
     </View>
   );
 }

@@ -15,10 +15,11 @@ import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
-import { changeIn, closingDecimal, ruleOf } from '@/services/questions';
+import { changeIn, ruleOf, stepInForm } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
+import { fixedPlaces, useStoreSelector } from '@/store';
 import { RADII, SPACE, useAppTheme } from '@/theme';
-import type { Explained, Step } from '@/types/outcome';
+import type { AnswerForm, Explained, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 
 import { BeforeAfter } from './BeforeAfter';
@@ -26,13 +27,25 @@ import { ShowMeHow } from './ShowMeHow';
 
 const numbered = ({ index }: Step): Phrase => phrase('workings.step', { number: index + 1 });
 
-export function stepSpeechText(step: Step, { inFractions = false }: Explained): PhraseValue[] {
-  return [numbered(step), ruleOf(step, inFractions), ...changeIn(step, inFractions)];
+const showsFractions = ({ inFractions = false }: Explained, form: AnswerForm): boolean =>
+  inFractions || form === 'fraction';
+
+export function stepSpeechText(
+  step: Step,
+  answer: Explained,
+  places: number | null,
+  form: AnswerForm = 'decimal'
+): PhraseValue[] {
+  const inFractions = showsFractions(answer, form);
+  const change = changeIn(stepInForm(step, answer, form, places), inFractions);
+  return [numbered(step), ruleOf(step, inFractions), ...change];
 }
 
 interface Props {
   readonly step: Step;
   readonly answer: Explained;
+  /** The form that the answer is shown in. */
+  readonly form?: AnswerForm;
   readonly current?: boolean;
   /** Gives the card its own read button, for screens that have no bar of buttons. */
   readonly readable?: boolean;
@@ -41,17 +54,27 @@ interface Props {
 export const StepCard = memo(function StepCard({
   step,
   answer,
+  form = 'decimal',
   current,
   readable,
 }: Props): ReactElement {
   const { palette, scaleFont } = useAppTheme();
   const { t, toFigures, toSpeechText } = useTranslator();
-  const { inFractions = false } = answer;
-  const decimal = closingDecimal(step, answer);
-  const speechText = stepSpeechText(step, answer);
+  const inFractions = showsFractions(answer, form);
+  const places = useStoreSelector(fixedPlaces);
+  const shown = stepInForm(step, answer, form, places);
+  const alone = answer.steps.length === 1;
+  const speechText = stepSpeechText(step, answer, places, form);
   const pictures = stepPictures(step).map((picture, at) => (
     <Illustration key={at} picture={picture} />
   ));
+  const method = alone ? (
+    <ShowMeHow step={step} />
+  ) : (
+    <Collapsible label={t('workings.showMeHow')} icon={Lightbulb} whileCollapsed={pictures}>
+      <ShowMeHow step={step} />
+    </Collapsible>
+  );
   return (
     <Card testID="step-card" outlined={current} aria-current={current ? 'step' : undefined}>
       <AccessibleGroup label={toSpeechText(...speechText)} style={flexStyles.stack}>
@@ -65,12 +88,11 @@ export const StepCard = memo(function StepCard({
             <Sentence value={ruleOf(step, inFractions)} bold silent />
           </View>
         </View>
-        {step.line ? (
-          <Sentence value={step.line} size="lead" marksResult silent />
+        {shown.line ? (
+          <Sentence value={shown.line} size="lead" marksResult silent />
         ) : (
-          <BeforeAfter step={step} inFractions={inFractions} />
+          <BeforeAfter step={shown} inFractions={inFractions} oneRow={alone} />
         )}
-        {decimal && <Sentence value={decimal} colour="quiet" silent />}
       </AccessibleGroup>
       {readable && (
         <ReadButton
@@ -79,18 +101,7 @@ export const StepCard = memo(function StepCard({
           style={styles.read}
         />
       )}
-      {offersMethod(step) ? (
-        <Collapsible
-          label={t('workings.showMeHow')}
-          icon={Lightbulb}
-          startsOpen={answer.steps.length === 1}
-          whileCollapsed={pictures}
-        >
-          <ShowMeHow step={step} />
-        </Collapsible>
-      ) : (
-        pictures
-      )}
+      {offersMethod(step) ? method : pictures}
     </Card>
   );
 });

@@ -5,16 +5,17 @@ import { FlatList, type ScrollView } from 'react-native';
 import { pageStyles } from '@/components/common';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
-import type { Explained, Step } from '@/types/outcome';
+import type { AnswerForm, Explained, Step } from '@/types/outcome';
 
 import { StepCard } from './StepCard';
 
 interface Props {
   readonly answer: Explained;
   readonly steps?: readonly Step[];
+  readonly form?: AnswerForm;
   /** One past the last step means the footer. Without it, each card has its own read button. */
   readonly current?: number;
-  readonly header?: ReactElement;
+  readonly header?: ReactElement | null;
   readonly footer?: ReactElement | null;
 }
 
@@ -24,6 +25,7 @@ const LONG_SUM = 60;
 export function StepList({
   answer,
   steps = answer.steps,
+  form,
   current,
   header,
   footer,
@@ -51,6 +53,7 @@ export function StepList({
         <StepCard
           step={item}
           answer={answer}
+          form={form}
           current={item.index === current}
           readable={current === undefined}
         />

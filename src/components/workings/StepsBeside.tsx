@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Column, EmptyState, flexStyles } from '@/components/common';
+import { useCalculatorAnswer } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
-import { useStoreSelector } from '@/store';
 import { MIN_TAP_SIZE } from '@/theme';
 
 import { StepList } from './StepList';
@@ -13,12 +13,12 @@ import { CheckCard } from './SumCard';
 
 export function StepsBeside(): ReactElement {
   const { t } = useTranslator();
-  const answer = useStoreSelector(({ calculator }) => calculator.answer);
+  const { answer, form } = useCalculatorAnswer() ?? {};
   return (
     <View style={[flexStyles.fill, { paddingTop: MIN_TAP_SIZE }]}>
       <Column>
         {answer?.steps.length ? (
-          <StepList answer={answer} footer={<CheckCard {...answer} />} />
+          <StepList answer={answer} form={form} footer={<CheckCard {...answer} />} />
         ) : (
           <EmptyState
             icon={ListOrdered}

@@ -1,21 +1,24 @@
 /** A sum with its answer in figures, in words and at a glance. */
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SumFormChips } from '@/components/answer/FormChips';
+import { MeaningButton } from '@/components/answer/MeaningButton';
 import { AccessibleGroup, Card, flexStyles, InWords } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { typedGlyphs } from '@/components/notation/glyphs';
-import { WrappedNotation } from '@/components/notation/Notation';
+import { rowWidth } from '@/components/notation/measure';
+import { NotationLabel } from '@/components/notation/Notation';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
-import { AvailableWidthContext } from '@/hooks/useLayout';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
 import { asWorking } from '@/services/numbers';
-import { answerSentence, shownAnswer, shownSum } from '@/services/questions';
-import { otherFormOf, thumbnailFor } from '@/services/sums';
-import { fixedPlaces, useStoreSelector } from '@/store';
-import { useAppTheme } from '@/theme';
+import { answerSentence, shownSum } from '@/services/questions';
+import { thumbnailFor } from '@/services/sums';
+import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
@@ -24,39 +27,48 @@ const THUMBNAIL_WIDTH = 108;
 
 export function AskedSum({ question }: { readonly question: SumQuestion }): ReactElement {
   return (
-    <AccessibleGroup label={useTranslator().toSpeechText(shownSum(question))}>
-      <WrappedNotation glyphs={typedGlyphs(question)} points={useAppTheme().scaleFont('lead')} />
+    <AccessibleGroup label={useTranslator().toSpeechText(shownSum(question))} style={styles.asked}>
+      <NotationLabel
+        glyphs={typedGlyphs(question)}
+        points={useAppTheme().scaleFont('lead')}
+        wrapAt={useAvailableWidth()}
+      />
     </AccessibleGroup>
   );
 }
 
-interface Props {
-  readonly question: SumQuestion;
-  readonly answer: Explained;
-}
-
-export function SumCard({ question, answer }: Props): ReactElement {
-  const { scaleFont } = useAppTheme();
-  const places = useStoreSelector(fixedPlaces);
-  const shown = shownAnswer(answer, places);
+export function SumCard({ shown }: { readonly shown: AnsweredSum }): ReactElement {
+  const theme = useAppTheme();
+  const { question, answer, value } = shown;
   const solved = answer.kind === 'unknown';
-  const thumbnail = solved ? undefined : thumbnailFor(shown);
-  const otherForm = otherFormOf(answer, shown);
+  const thumbnail = !solved && typeof value === 'string' && thumbnailFor(value);
+  // Only "= 25" reads on from its sum. "? = 2" and "3, with 2 left over" start a line.
+  const readsOn = !solved && typeof value === 'string';
+  const beside = readsOn ? rowWidth(typedGlyphs(question), theme.scaleFont('lead'), theme) : 0;
   return (
-    <Card testID="answer-card" style={flexStyles.wrap}>
-      <View style={[flexStyles.inWrap, { flexBasis: scaleFont('body') * 8 }]}>
+    <Card testID="answer-card" style={styles.card}>
+      <View style={readsOn ? [flexStyles.wrap, styles.close] : styles.stacked}>
         <AskedSum question={question} />
-        <AnswerLine answer={answer} />
-        <InWords value={solved ? answerSentence(question, answer, places) : shown} />
-        {otherForm && <Sentence value={otherForm} colour="quiet" />}
+        <AnswerLine shown={shown} largest={FONT_SIZES.big} beside={beside} />
       </View>
-      {thumbnail && (
-        <View style={{ width: THUMBNAIL_WIDTH }}>
-          <AvailableWidthContext value={THUMBNAIL_WIDTH}>
-            <Illustration picture={thumbnail} />
-          </AvailableWidthContext>
+      <SumFormChips shown={shown} />
+      <View style={flexStyles.wrap}>
+        <View style={[flexStyles.inWrap, { flexBasis: theme.scaleFont('body') * 11 }]}>
+          <View style={[flexStyles.wrap, styles.words]}>
+            <View style={flexStyles.inWrap}>
+              <InWords value={solved ? answerSentence(question, answer, shown) : value} />
+            </View>
+            <MeaningButton number={shown.exact} />
+          </View>
         </View>
-      )}
+        {thumbnail && (
+          <View style={{ width: THUMBNAIL_WIDTH }}>
+            <AvailableWidthContext value={THUMBNAIL_WIDTH}>
+              <Illustration picture={thumbnail} />
+            </AvailableWidthContext>
+          </View>
+        )}
+      </View>
     </Card>
   );
 }
@@ -73,3 +85,11 @@ export function CheckCard({ check, inFractions = false }: Explained): ReactEleme
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: 6, gap: SPACE.hair },
+  asked: { maxWidth: '100%', paddingVertical: SPACE.hair },
+  close: { rowGap: 0 },
+  stacked: { paddingTop: SPACE.hair },
+  words: { rowGap: SPACE.hair },
+});

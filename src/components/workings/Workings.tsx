@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, Body, Card, flexStyles, InlineMessage, SideBySide } from '@/components/common';
 import { useSetting } from '@/hooks/useSetting';
+import { useShownAnswer } from '@/hooks/useShownAnswer';
 import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import {
@@ -36,16 +37,17 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
   const { t } = useTranslator();
   const speech = useSpeech();
   const places = useStoreSelector(fixedPlaces);
+  const shown = useShownAnswer(question, answer);
   const [afterEquals] = useSetting('afterEquals');
   const [current, setCurrent] = useState(0);
   const { steps, summary } = answer;
-  const sum = question.mode === 'sum' ? question : undefined;
+  const sum = shown?.question;
   const answerLast = afterEquals === 'stepsFirst' && steps.length > 0 && sum;
   const end = answerLast ? steps.length : steps.length - 1;
 
   function speechTextAt(at: number): SpeechText {
-    if (steps[at]) return stepSpeechText(steps[at], answer);
-    if (sum) return [answerSentence(sum, answer, places)];
+    if (steps[at]) return stepSpeechText(steps[at], answer, places, shown?.form);
+    if (shown) return [answerSentence(shown.question, answer, shown)];
     return summary ? summarySentences(summary) : [];
   }
 
@@ -59,9 +61,9 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
       summary ? (
         <AnswerSummaryCard answer={answer} summary={summary} />
       ) : (
-        sum && <SumCard question={sum} answer={answer} />
+        shown && <SumCard shown={shown} />
       ),
-    [answer, summary, sum]
+    [answer, summary, shown]
   );
   const footer = (
     <View style={flexStyles.stack}>
@@ -81,6 +83,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
     <StepList
       answer={answer}
       steps={answerLast ? steps.slice(0, current + 1) : steps}
+      form={shown?.form}
       current={current}
       header={split ? undefined : opening}
       footer={answerLast && current < end ? null : footer}

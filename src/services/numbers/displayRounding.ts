@@ -12,7 +12,19 @@ import {
 import { PLACES_SHOWN_WHOLE, placesForDigits, writtenPlaces } from './precision';
 import { compare, type Rational, rounded } from './rational';
 
-const ROUNDED_DIGITS = 4;
+/** How much of a long decimal is shown: whichever of the two gives more. */
+interface Precision {
+  readonly digits: number;
+  readonly places: number;
+}
+
+const USUAL: Precision = { digits: 4, places: 2 };
+const MORE_DIGITS: Precision = { digits: 10, places: 6 };
+const BEFORE_ROUNDING: Precision = { digits: 4, places: 4 };
+
+const placesFor = (size: Rational, { digits, places }: Precision): number =>
+  Math.max(places, placesForDigits(size, digits));
+
 /** An inexact value that was carried from sum to sum may be out in this many last digits. */
 const DOUBTFUL_DIGITS = 4;
 
@@ -26,12 +38,15 @@ export function placesSafeToRound(size: Rational, least: number): number {
   return misleads ? placesSafeToRound(size, least + 1) : least;
 }
 
-/** All of a short exact decimal. Otherwise four, or enough to reach four significant digits. */
-export function shownPlaces(size: Rational, approximate: boolean): number {
+/** All of a short exact decimal. Otherwise four significant digits, and at least two places. */
+export function shownPlaces(
+  size: Rational,
+  approximate: boolean,
+  precision: Precision = USUAL
+): number {
   const places = placesOf(size);
   if (!approximate && places <= PLACES_SHOWN_WHOLE) return places;
-  const least = Math.max(ROUNDED_DIGITS, placesForDigits(size, ROUNDED_DIGITS));
-  return Math.min(places, placesSafeToRound(size, least));
+  return Math.min(places, placesFor(size, precision));
 }
 
 function withoutDoubtfulDigits(numeral: Numeral): Rational {
@@ -53,6 +68,26 @@ export function roundForDisplay(numeral: Numeral, places: number | null = null):
 
 export const asDecimal = (plain: string, places: number | null = null): string =>
   roundForDisplay(parseNumeral(plain), places).plain;
+
+export function withMoreDigits(plain: string): string {
+  const numeral = parseNumeral(plain);
+  const size = withoutDoubtfulDigits(numeral);
+  return roundForDisplay(numeral, shownPlaces(size, numeral.approximate, MORE_DIGITS)).plain;
+}
+
+/** A long number, with enough places to see which way it rounds to cents or fixed places. */
+export function beforeRounding(plain: string): string {
+  const numeral = parseNumeral(plain);
+  const size = withoutDoubtfulDigits(numeral);
+  return roundForDisplay(numeral, placesSafeToRound(size, placesFor(size, BEFORE_ROUNDING))).plain;
+}
+
+/** 3.7 as 3.70, where a typed number had two places. Any other number stays as it is. */
+export function withSecondPlace(plain: string, twoPlaces: boolean | undefined): string {
+  if (!twoPlaces) return plain;
+  const { approximate, percent, figures } = parseNumeral(plain);
+  return !approximate && !percent && writtenPlaces(figures) === 1 ? `${plain}0` : plain;
+}
 
 /** A final answer. Fixed places win over fractions, and an inexact value is never a fraction. */
 export function asAnswer(plain: string, inFractions: boolean, places: number | null): string {

@@ -1,7 +1,7 @@
 /** How money is written and rounded. */
 import { phrase, type Phrase } from '@/types/phrase';
 
-import { asDecimal } from './displayRounding';
+import { asDecimal, beforeRounding } from './displayRounding';
 import { decimalText, exactText, parseRational, placesOf } from './plainForm';
 import { PLACES_SHOWN_WHOLE } from './precision';
 import type { Rational } from './rational';
@@ -15,13 +15,13 @@ export const moneyText = (value: Rational): string =>
 
 /** As `moneyText`, but an amount that is too long to show whole is rounded and marked. */
 export const shownMoney = (value: Rational): string =>
-  placesOf(value) <= PLACES_SHOWN_WHOLE ? moneyText(value) : asDecimal(exactText(value));
+  placesOf(value) <= PLACES_SHOWN_WHOLE ? moneyText(value) : beforeRounding(exactText(value));
+
+const LONG_AMOUNT = new RegExp(`\\d+(\\|\\d+)+|~?\\d+\\.\\d{${PLACES_SHOWN_WHOLE + 1},}`, 'g');
 
 /** Nobody pays 33⅓, so these steps show a value that does not end as a rounded decimal. */
 export const moneyRecorder = (): StepRecorder =>
-  new StepRecorder(moneyText, (sum) =>
-    sum.replace(/\d+(\|\d+)+/g, (fraction) => asDecimal(fraction))
-  );
+  new StepRecorder(moneyText, (sum) => sum.replace(LONG_AMOUNT, beforeRounding));
 
 /** The user's fixed places can add to the cents, but never take them away. */
 export const moneyPlaces = (fixed: number | null): number => Math.max(CENT_PLACES, fixed ?? 0);

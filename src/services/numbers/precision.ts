@@ -8,7 +8,10 @@ const WRITTEN_DIGITS = 30;
 /** A large value gets at least these, so that it can be carried into another sum. */
 const WRITTEN_PLACES = 20;
 
-export const writtenPlaces = (figures: string): number => figures.split('.')[1]?.length ?? 0;
+export function writtenPlaces(figures: string): number {
+  const point = figures.indexOf('.');
+  return point < 0 ? 0 : figures.length - point - 1;
+}
 
 /** How many places are known, given an error. The last of them may be a few units out. */
 export const knownPlaces = (error: number): number => Math.round(-Math.log10(error));

@@ -1,17 +1,18 @@
 /** Questions, answers and steps as they are shown and spoken. */
 import {
-  asAnswer,
   asDecimal,
   asWorking,
   fractionParts,
-  isPlainNumber,
-  parseNumeral,
+  isWhole,
+  parseRational,
   previousAnswerToken,
   tokenise,
 } from '@/services/numbers';
 import type { AnswerSummary, Explained, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
+
+import type { ShownAnswer } from './answerForms';
 
 /** The sum as it was typed, with an earlier answer in it rounded as it was shown. */
 export function shownSum({ text, carried }: SumQuestion): string {
@@ -20,24 +21,22 @@ export function shownSum({ text, carried }: SumQuestion): string {
   return text.slice(0, earlier.start) + asDecimal(earlier.text) + text.slice(earlier.end);
 }
 
-export const shownAnswer = (
-  { result, inFractions = false }: Explained,
-  places: number | null
-): string => asAnswer(result, inFractions, places);
-
 /** "= 14" or "? = 2", in plain form. */
-export const answerLine = (answer: Explained, places: number | null): string =>
-  `${answer.kind === 'unknown' ? '?' : ''}=${shownAnswer(answer, places)}`;
+export const answerLine = ({ kind }: Pick<Explained, 'kind'>, number: string): string =>
+  `${kind === 'unknown' ? '?' : ''}=${number}`;
 
 /** A sum with its answer, as one sentence. */
-export const answerSentence = (
+export function answerSentence(
   question: SumQuestion,
   answer: Explained,
-  places: number | null
-): PhraseValue =>
-  answer.kind === 'unknown'
-    ? phrase('workings.missingIs', { number: shownAnswer(answer, places) })
-    : shownSum(question) + answerLine(answer, places);
+  { value }: ShownAnswer
+): PhraseValue {
+  if (answer.kind === 'unknown') return phrase('workings.missingIs', { number: value });
+  const sum = shownSum(question);
+  return typeof value === 'string'
+    ? sum + answerLine(answer, value)
+    : phrase('answer.shared', { sum, result: value });
+}
 
 export function ruleOf({ rule }: Step, inFractions: boolean): Phrase {
   const values = Object.entries(rule.values ?? {}).map(([name, value]) => [
@@ -63,15 +62,12 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
   return result === step.after ? [change] : [change, now];
 }
 
-/** Links a last step that ends in a fraction to the decimal that is given as the answer. */
-export function closingDecimal(step: Step, { steps, inFractions }: Explained): Phrase | null {
-  if (inFractions || step.line || step.index < steps.length - 1) return null;
-  // In −(1 ÷ 3), the minus sign stands outside the step's own result.
-  const { after, resultStart, resultEnd } = step;
-  const result = isPlainNumber(after) ? after : after.slice(resultStart, resultEnd);
-  return parseNumeral(asWorking(result, false)).fraction
-    ? phrase('workings.asDecimal', { number: asDecimal(result) })
-    : null;
+/** A duration's summary with 2.25 h in place of 2 h 15 min. Null for whole hours and other answers. */
+export function inDecimalHours(summary: AnswerSummary): AnswerSummary | null {
+  const { value } = summary;
+  if (value?.kind !== 'duration' || isWhole(parseRational(value.number))) return null;
+  const found = phrase('time.long.hours', { number: asDecimal(value.number), count: 2 });
+  return { ...summary, found, headlines: [found] };
 }
 
 /** An exact number as the calculator would show it. */

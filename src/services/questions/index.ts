@@ -1,3 +1,4 @@
+export * from './answerForms';
 export * from './answerPhrases';
 export type { QuestionField } from './defineQuestion';
 export * from './explain';

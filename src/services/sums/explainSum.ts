@@ -6,6 +6,7 @@ import {
   refuse,
   type Token,
   tokenise,
+  writtenPlaces,
 } from '@/services/numbers';
 import type { Explained, Refused } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
@@ -27,6 +28,9 @@ export function hasTypedFraction(sum: SumQuestion, tokens: Token[] = tokenise(su
   return tokens.some((token) => token !== earlier && token.numeral?.fraction);
 }
 
+export const hasTwoPlaces = (tokens: readonly Token[]): boolean =>
+  tokens.some(({ numeral }) => numeral && !numeral.percent && writtenPlaces(numeral.figures) === 2);
+
 /** For a sum that the engine made itself, and so knows to be sound. */
 export function workOut(question: SumQuestion): Explained {
   const { text } = question;
@@ -36,11 +40,12 @@ export function workOut(question: SumQuestion): Explained {
   checkSum(question, tokens);
 
   const inFractions = hasTypedFraction(question, tokens);
+  const twoPlaces = hasTwoPlaces(tokens);
   return withEnoughDigits((digits) => {
     const sum = new SumReducer(text, tokens, inFractions, digits);
-    if (text.includes('?') || text.includes('=')) return solve(sum);
+    if (text.includes('?') || text.includes('=')) return { ...solve(sum), twoPlaces };
     const result = sum.finish(sum.reduce(parseSum(tokens)) as NumberNode);
-    return { ok: true, kind: 'arithmetic', result, steps: sum.steps, inFractions };
+    return { ok: true, kind: 'arithmetic', result, steps: sum.steps, inFractions, twoPlaces };
   });
 }
 

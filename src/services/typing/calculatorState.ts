@@ -14,10 +14,11 @@ import {
   roundForDisplay,
   tokenise,
   unsigned,
+  withSecondPlace,
 } from '@/services/numbers';
 import { explainSum, gapFault } from '@/services/sums';
 import { isDigit, KEY_SIGNS, type KeyName } from '@/types/keys';
-import type { Explained, Refused } from '@/types/outcome';
+import type { AnswerForm, Explained, Refused } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
@@ -44,6 +45,8 @@ const GAP_AT_END = new RegExp(`${GAP}$`);
 export interface CalculatorState {
   readonly draft: Draft;
   readonly answer: Explained | null;
+  /** The form that was chosen for this answer. */
+  readonly form?: AnswerForm;
   readonly message: Refused<SumQuestion | TimeQuestion> | null;
   /** Says what a key did instead of its usual job. It lasts for the next number and its answer. */
   readonly note?: Phrase;
@@ -52,7 +55,11 @@ export interface CalculatorState {
   /** The sum that √ made of an answer. It too lapses as soon as `draft` is replaced. */
   readonly rootOfAnswer?: Draft;
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
-  readonly past: readonly { readonly draft: Draft; readonly answered: boolean }[];
+  readonly past: readonly {
+    readonly draft: Draft;
+    readonly answered: boolean;
+    readonly form?: AnswerForm;
+  }[];
 }
 
 export const BLANK_CALCULATOR: CalculatorState = {
@@ -65,8 +72,8 @@ export const BLANK_CALCULATOR: CalculatorState = {
 export const questionOf = ({ text, carried }: Draft): SumQuestion =>
   carried ? { mode: 'sum', text, carried } : { mode: 'sum', text };
 
-const remembered = ({ past, draft, answer }: CalculatorState): CalculatorState['past'] =>
-  [...past, { draft, answered: !!answer }].slice(-UNDO_DEPTH);
+const remembered = ({ past, draft, answer, form }: CalculatorState): CalculatorState['past'] =>
+  [...past, { draft, answered: !!answer, form }].slice(-UNDO_DEPTH);
 
 /** Applies an edit, or keeps everything and says why not. */
 export function applyEdit(state: CalculatorState, edit: () => Draft): CalculatorState {
@@ -85,11 +92,12 @@ function withAnswer(state: CalculatorState): CalculatorState {
   return { ...state, draft: gap < 0 ? draft : withCursor(draft, gap + 1), message: outcome };
 }
 
-export function continueFromAnswer({ result, inFractions }: Explained): Draft {
-  const size = unsigned(parseNumber(result));
+export function continueFromAnswer({ result, inFractions, twoPlaces }: Explained): Draft {
+  const exact = withSecondPlace(result, twoPlaces);
+  const size = unsigned(parseNumber(exact));
   const shown = inFractions ? size : roundForDisplay(size);
   const typable = !shown.approximate && size.plain.length <= LIMITS.typedDigits;
-  return draftOf(asTerm(result), typable ? undefined : size.plain);
+  return draftOf(asTerm(exact), typable ? undefined : size.plain);
 }
 
 /** What a sign carries on from and a number replaces: an answer, or the root just put over one. */
@@ -198,7 +206,12 @@ function applyCharacter(state: CalculatorState, character: string): CalculatorSt
 function applyUndo(state: CalculatorState): CalculatorState {
   const last = state.past[state.past.length - 1];
   if (!last) return { ...state, message: null };
-  const restored = { ...BLANK_CALCULATOR, draft: last.draft, past: state.past.slice(0, -1) };
+  const restored = {
+    ...BLANK_CALCULATOR,
+    draft: last.draft,
+    form: last.form,
+    past: state.past.slice(0, -1),
+  };
   return last.answered ? withAnswer(restored) : restored;
 }
 

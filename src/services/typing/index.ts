@@ -1,5 +1,6 @@
 export { type Draft, isTypable } from './draft';
 export * from './calculatorState';
 export * from './fieldKeys';
+export * from './loneNumber';
 export * from './textInput';
 export { shownMend, type TimeQuestion } from './reader/timeSums';

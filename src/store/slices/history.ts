@@ -72,15 +72,26 @@ export const createHistorySlice: SliceCreator<HistorySlice> = (_set, get) => {
     get().updateAndSave({ history: entries.filter((entry) => kept.has(entry)) });
   }
 
+  function noteDeletion(): void {
+    const { settings, updateAndSave } = get();
+    if (!settings.hadHistory) updateAndSave({ settings: { ...settings, hadHistory: true } }, true);
+  }
+
   return {
     addHistoryEntry(question, answer) {
       const { history, unrecognised } = get();
       const id = unusedId(history, unrecognised.history);
       keepNewest([createHistoryEntry(id, question, answer), ...history]);
     },
-    deleteHistoryEntry: (id) => keepNewest(get().history.filter((entry) => entry.id !== id)),
+    deleteHistoryEntry(id) {
+      noteDeletion();
+      keepNewest(get().history.filter((entry) => entry.id !== id));
+    },
     restoreHistoryEntry: (entry) =>
       keepNewest([...get().history, entry].sort((a, b) => b.id - a.id)),
-    deleteAllHistory: () => get().overwrite({ history: [] }),
+    deleteAllHistory() {
+      noteDeletion();
+      get().overwrite({ history: [] });
+    },
   };
 };

@@ -73,6 +73,8 @@ export const createPreferencesSlice: SliceCreator<PreferencesSlice> = (_set, get
     get().updateAndSave({
       [list]: [preset, ...get()[list]].sort((a, b) => a.sortOrder - b.sortOrder),
     }),
-  resetSettings: () =>
-    get().overwrite({ ...DEFAULT_LISTS, settings: settingsFrom({ onboarded: true }) }),
+  resetSettings() {
+    const { hadHistory } = get().settings;
+    get().overwrite({ ...DEFAULT_LISTS, settings: settingsFrom({ onboarded: true, hadHistory }) });
+  },
 });

@@ -94,7 +94,7 @@ test('any decimal hours on a payslip give exactly hours times rate', () => {
 describe('the last answer', () => {
   test.each([
     ['recipe', 'amount', 'number', '1|3', '1/3'],
-    ['recipe', 'amount', 'number', '~1.41421356', '≈ 1.4142'],
+    ['recipe', 'amount', 'number', '~1.41421356', '≈ 1.414'],
     ['recipe', 'amount', 'money', '182.13', undefined],
     ['recipe', 'serves', 'money', '4.00', undefined],
     ['recipe', 'serves', 'number', '2.5', undefined],

@@ -23,7 +23,7 @@ function asking(text) {
 
 test.each([
   ['of 15 80', '12', '15% of 80 is 12'],
-  ['whatPercent 1 3', '33|1|3%', '1 is ≈ 33.3333% of 3'],
+  ['whatPercent 1 3', '33|1|3%', '1 is about 33.33% of 3'],
   ['findWhole 20 14', '70', 'The whole is 70'],
   ['change 40 50', '25%', 'It went up by 25%'],
   ['change 50 40', '-20%', 'It went down by 20%'],
@@ -32,7 +32,7 @@ test.each([
     '55.993',
     'You pay 55.99; You save 24.00.; This is rounded to the nearest cent.',
   ],
-  ['percentOff 1.799 0.1', '1.797201', 'You pay ≈ 1.797; You save ≈ 0.002.'],
+  ['percentOff 1.799 0.1', '1.797201', 'You pay about 1.797; You save about 0.002.'],
   ['percentOn 42 12.5', '47.25', 'The new total is 47.25; That is 5.25 more.'],
   ['addTax 129 7.5', '138.675', 'Before tax; 129.00; Tax at 7.5%; 9.68; With tax; 138.68'],
   ['removeTax 40 5', '38|2|21', 'Before tax; 38.10; Tax at 5%; 1.90; With tax; 40.00'],

@@ -21,13 +21,10 @@ const before = (end, durationMin) => explain({ mode: 'countBack', end, durationM
 const total = (durationsMin) => explain({ mode: 'addDurations', durationsMin });
 
 test.each([
-  ['2 h 15 min; As a decimal: 2.25 hours', between('09:45', '12:00')],
-  ['0 min; As a decimal: 0 hours', between('09:45', '09:45')],
-  ['2 min; As a decimal: ≈ 0.03333 hours', between('23:59', '00:01', { nextDay: true })],
-  [
-    '7 h 45 min; As a decimal: 7.75 hours',
-    between('22:00', '06:15', { nextDay: true, breakMin: 30 }),
-  ],
+  ['2 h 15 min', between('09:45', '12:00')],
+  ['0 min', between('09:45', '09:45')],
+  ['2 min', between('23:59', '00:01', { nextDay: true })],
+  ['7 h 45 min', between('22:00', '06:15', { nextDay: true, breakMin: 30 })],
   ['It ends at 17:42; 5:42 in the evening', after('15:30', 132)],
   ['It ends at 12:00; noon', after('11:00', 60)],
   ['It ends at 00:00; the next day; midnight', after('23:00', 60)],
@@ -35,8 +32,8 @@ test.each([
   ['Leave at 08:25; 8:25 in the morning', before('09:10', 45)],
   ['Leave at 23:40; the day before; 11:40 at night', before('00:10', 30)],
   ['Leave at 23:15; 11:15 at night', before('24:00', 45)],
-  ['32 h; As a decimal: 32 hours', between('09:00', '17:00', { nextDay: true })],
-  ['6 h 8 min; As a decimal: ≈ 6.1333 hours', total([285, 83])],
+  ['32 h', between('09:00', '17:00', { nextDay: true })],
+  ['6 h 8 min', total([285, 83])],
 ])('%s', (sentences, { summary }) => {
   expect(summarySentences(summary).map(written).join('; ')).toBe(sentences);
 });

@@ -1,6 +1,6 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a duration. */
 import { breakField, durationListField, SPAN_FIELDS } from '@/services/forms';
-import { asDecimal, exactText, rational, StepRecorder } from '@/services/numbers';
+import { exactText, rational, StepRecorder } from '@/services/numbers';
 import {
   DAY,
   END_OF_NIGHT,
@@ -51,7 +51,6 @@ function durationAnswer(
   pictures: Picture[]
 ): Solution {
   const hours = exactText(rational(BigInt(minutes), BigInt(HOUR)));
-  const shown = asDecimal(hours);
   return {
     result: String(minutes),
     steps: recorder.steps,
@@ -59,7 +58,6 @@ function durationAnswer(
       asked,
       found: lasting(minutes),
       headlines: [lasting(minutes)],
-      notes: [phrase('time.decimalHours', { hours: shown, count: shown === '1' ? 1 : 2 })],
       pictures,
       value: { kind: 'duration', minutes, number: hours },
     },
