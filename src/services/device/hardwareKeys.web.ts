@@ -10,7 +10,8 @@ export const listenToKeyboard: typeof Phone.listenToKeyboard = ({ onKey, onPaste
   const options = { signal: listening.signal, capture: true };
   const elsewhere = 'input, [aria-modal]';
   function onKeyDown(event: KeyboardEvent): void {
-    if (isWithin(event.target, elsewhere)) return;
+    // The Escape that closes a screen must not go on to clear the sum under it.
+    if (event.defaultPrevented || isWithin(event.target, elsewhere)) return;
     // AltGr and Option type signs such as ², € and ÷. Windows reports AltGr as Ctrl with Alt.
     const typesSign = event.altKey && /^[^a-z\d ]$/i.test(event.key);
     const modified = event.metaKey || ((event.ctrlKey || event.altKey) && !typesSign);
