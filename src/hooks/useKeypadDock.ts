@@ -12,7 +12,7 @@ export const useFieldFocus = (): FieldFocusStore => useContext(FieldFocusContext
 export const FieldOrderContext = createContext(0);
 
 interface BoxGroup {
-  readonly view?: RefObject<View | null>;
+  readonly views?: readonly RefObject<View | null>[];
   readonly messageId?: string;
 }
 

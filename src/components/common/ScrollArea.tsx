@@ -30,13 +30,13 @@ const ScrollIntoViewContext = createContext<(views: readonly ViewRef[]) => (() =
 
 /**
  * A ref for a view that is scrolled into sight whenever `reason` changes to something truthy, with
- * as much of `around` as fits.
+ * as much of `around` as fits, the last of those first.
  */
-export function useScrollIntoView(reason: unknown, around?: ViewRef): ViewRef {
+export function useScrollIntoView(reason: unknown, around?: readonly ViewRef[]): ViewRef {
   const target = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   useEffect(
-    () => (reason ? scrollIntoView(around ? [around, target] : [target]) : undefined),
+    () => (reason ? scrollIntoView([...(around ?? []), target]) : undefined),
     [reason, around, scrollIntoView]
   );
   return target;

@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useRef,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { BoxGroupContext } from '@/hooks/useKeypadDock';
@@ -25,8 +32,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { language } = useTranslator();
   const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
   const labelled = useRef<View>(null);
-  const { view = labelled, messageId } = useContext(BoxGroupContext);
-  const box = useScrollIntoView(inUse && `${messageId} ${value}`, view);
+  const alone = useMemo(() => [labelled], []);
+  const { views = alone } = useContext(BoxGroupContext);
+  // Deferred, so that of all the messages that appear together, this field's is scrolled to last.
+  const around = useDeferredValue(views);
+  const box = useScrollIntoView(inUse && `typed ${value}`, around);
   const textStyle = {
     ...(keypad ? fontSpec.bold : fontSpec.regular),
     fontSize: scaleFont(keypad ? 'lead' : 'body'),

@@ -17,8 +17,11 @@ interface Props<Input> extends PropsWithChildren {
 export function WithMessage<Input>({ error, onMend, children }: Props<Input>): ReactElement {
   const view = useRef<View>(null);
   const id = useId();
-  const messageId = error && id;
-  const group = useMemo(() => ({ view, messageId }), [messageId]);
+  const message = useRef<View>(null);
+  const group = useMemo(
+    () => (error ? { views: [view, message], messageId: id } : { views: [view] }),
+    [error, id]
+  );
   const inUse = useStore(useFieldFocus(), (state) => fieldInUse(state)?.messageId === id);
   const scale = useScaleThatFitsKeypad();
   return (
@@ -26,7 +29,7 @@ export function WithMessage<Input>({ error, onMend, children }: Props<Input>): R
       <TextScaleLimit most={error ? scale : Infinity}>
         <BoxGroupContext value={group}>{children}</BoxGroupContext>
         {error && (
-          <View id={id} testID={inUse ? 'message-in-use' : undefined}>
+          <View ref={message} id={id} testID={inUse ? 'message-in-use' : undefined}>
             <RefusalMessage error={error} onMend={onMend} dense={scale < 1} />
           </View>
         )}
