@@ -11,8 +11,7 @@ const MOST_ROUNDS = 20;
 const scrolledTo = new WeakMap();
 const lastEvents = new WeakMap();
 
-const renderedWindows = (withOffScreen) =>
-  windowsOf(screen.UNSAFE_root, Dimensions.get('window'), withOffScreen);
+const renderedWindows = (wanted) => windowsOf(screen.UNSAFE_root, Dimensions.get('window'), wanted);
 
 export const layOutWindows = (
   scale = Dimensions.get('window').scale,
@@ -25,7 +24,7 @@ let measured = [];
 function boxesFor(...instances) {
   let windows = renderedWindows();
   if (!windows.flatMap(allIn).some(({ instance }) => instance === instances[0]))
-    windows = renderedWindows(true);
+    windows = renderedWindows(instances[0]);
   const boxes = windows.flatMap(allIn);
   if (
     boxes.length !== measured.length ||

@@ -47,8 +47,8 @@ function lineHeightOf(style) {
 
 const linesOf = (box, width) => breakLines(box.text, box.type === 'Text' ? width : Infinity);
 
-function build(box, config, scale) {
-  const node = (box.node = Yoga.Node.create(config));
+function createNode(box, config, scale) {
+  const node = Yoga.Node.create(config);
   for (const name in box.style)
     if (box.style[name] !== undefined) (setters[name] ??= setterFor(name))(node, box.style[name]);
   const wholePixels = (points) => Math.ceil(points * scale) / scale;
@@ -61,22 +61,58 @@ function build(box, config, scale) {
       };
     });
   }
-  box.children.forEach((child, at) => node.insertChild(build(child, config, scale), at));
   return node;
+}
+
+/** For each pixel scale, the nodes of its last layout, by their view. */
+const trees = {};
+
+/** As on a phone, a view keeps its node until it changes, and Yoga redoes only what it must. */
+function updateTree(window, scale) {
+  const tree = (trees[[scale, window.depth]] ??= {
+    config: Yoga.Config.create(),
+    nodes: new Map(),
+  });
+  tree.config.setErrata(Yoga.ERRATA_ALL);
+  tree.config.setPointScaleFactor(scale);
+  const before = tree.nodes;
+  tree.nodes = new Map();
+  const contents = ({ style, text }) => JSON.stringify([style, text?.runs]);
+
+  function nodeFor(box) {
+    const old = before.get(box.view);
+    const same = old && ((old.style === box.style && !box.text) || contents(old) === contents(box));
+    if (same) before.delete(box.view);
+    const node = (box.node = same ? old.node : createNode(box, tree.config, scale));
+    const had = same ? old.children.map((child) => child.node) : [];
+    const has = box.children.map(nodeFor);
+    if (had.length !== has.length || has.some((child, at) => child !== had[at])) {
+      for (const child of [...had, ...has]) child.getParent()?.removeChild(child);
+      has.forEach((child, at) => node.insertChild(child, at));
+    }
+    tree.nodes.set(box.view, box);
+    return node;
+  }
+
+  const root = nodeFor(window);
+  before.forEach(({ node }) => node.free());
+  return root;
 }
 
 /** Gives each line its place: `x` and `baseline`, and the rectangle that its ink covers. */
 function placeLines(box) {
-  const { node, style } = box;
-  const [left, right, top] = ['left', 'right', 'top'].map((side) =>
-    node.getComputedPadding(constant('EDGE', side))
-  );
+  const { style } = box;
+  const [left, right, top] = [
+    ['Left', 'Horizontal'],
+    ['Right', 'Horizontal'],
+    ['Top', 'Vertical'],
+  ].map(([side, axis]) => style[`padding${side}`] ?? style[`padding${axis}`] ?? style.padding ?? 0);
   const width = box.width - left - right;
   const height = lineHeightOf(style);
   const shift = style.transform?.find((step) => 'translateY' in step)?.translateY ?? 0;
   const firstTop = box.y + shift + (box.type === 'Text' ? top : (box.height - height) / 2);
   const share = { center: 0.5, right: 1 }[style.textAlign] ?? 0;
-  box.lines = linesOf(box, width).flatMap((line, at) => {
+  return linesOf(box, width).flatMap((line, at) => {
     const inked = line.glyphs.filter(({ outline }) => outline);
     if (inked.length === 0) return [];
     const x = box.x + left + (width - line.width) * share;
@@ -101,19 +137,18 @@ function place(box, parent, scrolledTo) {
       y: within(wanted.y, content.height - height),
     };
   }
-  if (box.text) placeLines(box);
+  let lines;
+  if (box.text)
+    Object.defineProperty(box, 'lines', {
+      get: () => (lines ??= placeLines(box)),
+      configurable: true,
+    });
   for (const child of box.children) place(child, box, scrolledTo);
 }
 
 /** Adds to each box its size, its place in its parent (left, top) and in the window (x, y). */
 export function layOut(window, scale, scrolledTo) {
-  const config = Yoga.Config.create();
-  config.setErrata(Yoga.ERRATA_ALL);
-  config.setPointScaleFactor(scale);
-  const root = build(window, config, scale);
-  root.calculateLayout(undefined, undefined, Yoga.DIRECTION_LTR);
+  updateTree(window, scale).calculateLayout(undefined, undefined, Yoga.DIRECTION_LTR);
   place(window, undefined, scrolledTo);
-  root.freeRecursive();
-  config.free();
   return window;
 }
