@@ -7,10 +7,33 @@ import { explain } from '@/services/questions';
 import { spellNumber } from '@/services/words';
 
 import { readFolder } from './lines';
-import { faultsIn } from '../../test/support/methodCheck';
+import { faultsInMoves, isFromLines } from '../../test/support/moveCheck';
 
-const LEAST_METHOD_SHARE = 0.95;
-const steps = { all: 0, withMethod: 0 };
+const LEAST_METHOD_SHARE = 0.99;
+/** The number of moves in each step's first method; 0 where it has none. */
+const moveCounts: number[] = [];
+let fromLines = 0;
+
+function checkStep(step) {
+  const methods = methodsFor(step);
+  moveCounts.push(methods[0]?.moves.length ?? 0);
+  if (methods.some(isFromLines)) fromLines++;
+  return faultsInMoves(step, methods);
+}
+
+/** Whether enough steps have a method. */
+function reportMoves() {
+  const counts = moveCounts.filter((count) => count > 0).sort((a, b) => a - b);
+  const share = counts.length / moveCounts.length;
+  console.log(
+    `Steps with a method: ${counts.length} of ${moveCounts.length} (${(share * 100).toFixed(1)}%)`
+  );
+  console.log(
+    `Moves in a first method: median ${counts[counts.length >> 1]}, largest ${counts.at(-1)}`
+  );
+  console.log(`Steps whose methods are still lines: ${fromLines}`);
+  return share >= LEAST_METHOD_SHARE;
+}
 
 function asExact(result: string, isSum: boolean) {
   if (result.includes(':')) return result;
@@ -29,11 +52,7 @@ function checkQuestion({ question, exact, needsMend, mayRefuse, daysLater }) {
   const isSum = question.mode === 'sum';
   if (asExact(outcome.result, isSum) !== exact) return `gave ${outcome.result}, not ${exact}`;
   if (daysLater !== undefined && outcome.daysLater !== daysLater) return 'ends on the wrong day';
-  if (isSum) {
-    steps.all += outcome.steps.length;
-    steps.withMethod += outcome.steps.filter((step) => methodsFor(step).length > 0).length;
-  }
-  return outcome.steps.flatMap(faultsIn)[0] ?? null;
+  return outcome.steps.flatMap(checkStep)[0] ?? null;
 }
 
 function checkWords({ lang, number, words }) {
@@ -58,13 +77,7 @@ function checkFolder(folder: string) {
     passed += lines.length - faults.length;
     failed += faults.length;
   }
-  if (steps.all > 0) {
-    const share = steps.withMethod / steps.all;
-    console.log(
-      `Steps with a method: ${steps.withMethod} of ${steps.all} (${(share * 100).toFixed(1)}%)`
-    );
-    if (share < LEAST_METHOD_SHARE) failed++;
-  }
+  if (moveCounts.length > 0 && !reportMoves()) failed++;
   console.log(`${passed} passed, ${failed} failed`);
   return failed;
 }

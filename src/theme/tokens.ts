@@ -24,4 +24,5 @@ export const WIDEST_PAGE = 640;
 export const MOTION = {
   pressScale: 0.95,
   snap: { damping: 22, stiffness: 260, mass: 0.7, overshootClamping: true },
+  arrive: { damping: 20, stiffness: 150, mass: 0.9, overshootClamping: true },
 } as const;

@@ -5,7 +5,7 @@ import { Balance } from '@/components/pictures/Balance';
 import { Illustration } from '@/components/pictures/Illustration';
 import { AvailableWidthContext } from '@/hooks/useLayout';
 import { I18nContext } from '@/i18n';
-import { methodsFor } from '@/services/methods';
+import { methodsFor } from '@/services/methods/lines/methodsFor';
 import { explain } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { AppThemeContext, buildTheme } from '@/theme';

@@ -9,8 +9,8 @@ const right = ({ x, width }) => x + width;
 const bottom = ({ y, height }) => y + height;
 const outAcross = (a, b, slack = SLACK) => a.x < b.x - slack || right(a) > right(b) + slack;
 const outDown = (a, b, slack = SLACK) => a.y < b.y - slack || bottom(a) > bottom(b) + slack;
-const isOutside = (a, b) => outAcross(a, b) || outDown(a, b);
-const overlap = (a, b) =>
+export const isOutside = (a, b) => outAcross(a, b) || outDown(a, b);
+export const overlap = (a, b) =>
   Math.min(right(a), right(b)) - Math.max(a.x, b.x) > SLACK &&
   Math.min(bottom(a), bottom(b)) - Math.max(a.y, b.y) > SLACK;
 

@@ -20,6 +20,7 @@ function shape({ type, props, children }) {
     fill: brush(props.fill),
     stroke: brush(props.stroke),
     'stroke-width': props.strokeWidth,
+    'stroke-dasharray': props.strokeDasharray?.join(' '),
     'stroke-linecap': 'round',
     'stroke-linejoin': 'round',
   });

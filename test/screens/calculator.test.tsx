@@ -137,13 +137,11 @@ test('only the first cards of a long sum are drawn', async () => {
 test('Show me how starts open for one step, comes in order, and can be read aloud', async () => {
   const { speechEngine } = await open();
   await tapKeys('52-27=');
-  expect(screen.getByLabelText(/stopping at twenty-seven, then thirty, then fifty,/)).toBeVisible();
-  await tap('Read this way aloud');
-  expect(speechEngine.queue[0]).toMatch(/^Start at twenty-seven.*equals twenty-five$/);
-  await tap('Columns');
-  expect(shown('method')).not.toContain('12−7=5');
+  expect(shown('move-picture')).toBe('2752');
   await tap('And then?');
-  expect(shown('method')).toContain('12−7=5');
+  expect(shown('move-picture')).toBe('273052+3');
+  await tap('Read this way aloud');
+  expect(JSON.stringify(speechEngine.queue)).toContain('Jump on three to reach thirty.');
   await tapId('go-back');
   expect(speechEngine.queue).toEqual([]);
 });
@@ -161,6 +159,7 @@ test('with several steps, methods wait until they are opened', async () => {
 test('a sentence with a stacked fraction keeps all its words', async () => {
   await open();
   await tapKeys('1|2+1|3=');
+  await tap('And then?');
   expect(shown('method')).toContain('Makesixths:12=36');
 });
 

@@ -93,6 +93,15 @@ export const CLAIMS = {
   'method.lotsOfPercent': ({ percent, lots, easy }) => `${percent}=${lots}*${easy}`,
   'method.halfPercent': ({ easy, double }) => `${easy}=${double}/2`,
   'method.outOfHundred': ({ percent, rate }) => `${percent}=${rate}/100`,
+  // Moves: adding
+  'moves.adding.split': ({ number, first, second }) => `${number}=${first}+${second}`,
+
+  // Moves: multiplying
+
+  // Moves: dividing
+
+  // Moves: fractions
+
   'time.makes': ({ parts, result }) => `${minutesIn(parts)}=${minutesIn(result)}`,
   'time.elapsed.line': after,
   'time.elapsed.lastLine': after,

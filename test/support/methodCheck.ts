@@ -1,5 +1,6 @@
 /** Checks every line and picture of a step's methods against the reference evaluator. */
-import { methodsFor, offersMethod, roughEstimateFor } from '@/services/methods';
+import { roughEstimateFor } from '@/services/methods';
+import { methodsFor, offersMethod } from '@/services/methods/lines/methodsFor';
 
 import { exactly, holds, roughly } from './reference';
 

@@ -1,6 +1,7 @@
 /** Gathers all that is shown or said about an answer, and checks it with the reference evaluator. */
 import { template } from '@/i18n/messages';
 import { meaningOf, methodsFor, roughEstimateFor } from '@/services/methods';
+import { methodsFor as lineMethodsFor } from '@/services/methods/lines/methodsFor';
 import { asWorking } from '@/services/numbers';
 import {
   answerInForm,
@@ -14,15 +15,9 @@ import {
 import { stepPictures, thumbnailFor } from '@/services/sums';
 
 import { CLAIMS } from './claims';
-import { faultsIn } from './methodCheck';
+import { faultsInMoves } from './moveCheck';
 import { holds } from './reference';
-import { translatorFor } from './sums';
-
-const TRANSLATORS = [
-  translatorFor('en', { uses24Hours: false }),
-  translatorFor('mi'),
-  translatorFor('de', { decimalSeparator: 'comma', signs: 'dot' }),
-];
+import { TRANSLATORS } from './sums';
 
 const present = (...items) => items.flat().filter(Boolean);
 
@@ -56,7 +51,8 @@ export function shownAsAnswer(question, answer, places) {
 export function shownInStep(step, answer) {
   const { inFractions = false } = answer;
   const forms = answer.summary ? ['decimal'] : answerInForm(answer, { places: null }).forms;
-  const methods = methodsFor(step);
+  const moves = methodsFor(step).flatMap((method) => method.moves);
+  const methods = lineMethodsFor(step);
   const lines = methods.flatMap((method) => method.lines);
   return {
     sentences: present(
@@ -66,7 +62,7 @@ export function shownInStep(step, answer) {
         changeIn(stepInForm(step, answer, form), inFractions || form === 'fraction')
       ),
       roughEstimateFor(step),
-      lines
+      moves.map(({ sentence }) => sentence)
     ),
     pictures: present(
       stepPictures(step),
@@ -148,5 +144,5 @@ export function faultsInAnswer(question, answer, places) {
 export const faultsInSteps = (question, answer) =>
   answer.steps.flatMap((step) => [
     ...faultsAmong(shownInStep(step, answer), { question, answer, step }),
-    ...faultsIn(step),
+    ...faultsInMoves(step),
   ]);

@@ -18,6 +18,12 @@ export const translatorFor = (language, more = {}) =>
     ...more,
   });
 
+export const TRANSLATORS = [
+  translatorFor('en', { uses24Hours: false }),
+  translatorFor('mi'),
+  translatorFor('de', { decimalSeparator: 'comma', signs: 'dot' }),
+];
+
 /** As English text, with ordinary spaces. */
 export const written = (value) => translatorFor('en').toFigures(value).replace(/\s/g, ' ');
 
@@ -27,6 +33,14 @@ export const joined = (...parts) =>
     .tuple(...parts.map((part) => (typeof part === 'string' ? fc.constant(part) : part)))
     .map((texts) => texts.join(''));
 
+export const signed = (number) => joined(fc.constantFrom('', '-'), number);
+
+export const wholes = fc.oneof(
+  upTo(12),
+  upTo(100),
+  upTo(9999),
+  joined(upTo(99, 1), fc.constantFrom('0', '00'))
+);
 export const decimals = joined(upTo(300), '.', fc.constantFrom('', '0'), upTo(99));
 export const fractions = fc.oneof(
   joined(upTo(15), '|', upTo(15, 1)),

@@ -84,6 +84,12 @@ function glyphWidth({ text, kind, numeral, level }: Glyph, full: number, theme: 
 export const rowWidth = (glyphs: readonly Glyph[], points: number, theme: AppTheme): number =>
   glyphs.reduce((total, glyph) => total + glyphWidth(glyph, points, theme), 0);
 
+export const rowHeight = (glyphs: readonly Glyph[], points: number, theme: AppTheme): number =>
+  Math.max(
+    heightUnderRoots(glyphs, points, theme),
+    ...glyphs.map((glyph) => 2 * (halfHeight(glyph, points, theme) + liftOf(glyph, points)))
+  );
+
 /** The first of the sizes at which the glyphs fit a width on one line. */
 export const sizeThatFits = (
   glyphs: readonly Glyph[],

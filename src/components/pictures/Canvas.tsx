@@ -67,10 +67,17 @@ interface ShapeProps {
   readonly fill?: ColourRole;
   readonly stroke?: ColourRole;
   readonly weight?: number;
+  readonly dashed?: boolean;
 }
 
 /** Many marks of one kind are drawn as one path, which is far cheaper than one element each. */
-export function Shape({ d, fill, stroke = 'ink', weight = 1.5 }: ShapeProps): ReactElement | null {
+export function Shape({
+  d,
+  fill,
+  stroke = 'ink',
+  weight = 1.5,
+  dashed,
+}: ShapeProps): ReactElement | null {
   const { palette } = useAppTheme();
   const path = typeof d === 'string' ? d : d.join('');
   if (path === '') return null;
@@ -80,6 +87,7 @@ export function Shape({ d, fill, stroke = 'ink', weight = 1.5 }: ShapeProps): Re
       fill={fill ? palette[fill] : 'none'}
       stroke={palette[stroke]}
       strokeWidth={weight}
+      strokeDasharray={dashed ? [5, 5] : undefined}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

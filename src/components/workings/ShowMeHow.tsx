@@ -1,43 +1,37 @@
 /** The methods for one step. They are worked out only when this is opened. */
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Chip, flexStyles, RadioGroup, ReadButton } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
-import { Illustration } from '@/components/pictures/Illustration';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
-import { type Method, methodsFor, roughEstimateFor } from '@/services/methods';
+import { type Method, methodsFor, type Move, roughEstimateFor } from '@/services/methods';
 import { SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
+import type { PhraseValue } from '@/types/phrase';
 
-/** This many lines can be taken in at once. The rest come one at a time. */
-const FIRST_LINES = 3;
+import { MoveView } from './MoveView';
 
-function Lines({ picture, lines }: Method): ReactElement {
+const spoken = ({ sentence, fact }: Move): PhraseValue[] => (fact ? [sentence, fact] : [sentence]);
+
+function Moves({ moves }: Method): ReactElement {
   const { t } = useTranslator();
   const speech = useSpeech();
-  const [count, setCount] = useState(FIRST_LINES);
-  const shown = lines.slice(0, count);
+  const [count, setCount] = useState(1);
 
   function reveal(upTo: number): void {
     setCount(upTo);
-    speech.announceAndSpeak(lines.slice(count, upTo));
+    speech.announceAndSpeak(spoken(moves[upTo - 1]));
   }
 
   return (
     <>
-      {picture && <Illustration picture={picture} />}
-      {shown.map((line, at) => (
-        <Fragment key={at}>
-          <Sentence value={line} />
-          {line.picture && <Illustration picture={line.picture} />}
-        </Fragment>
-      ))}
+      <MoveView move={moves[count - 1]} />
       <View style={[flexStyles.wrap, styles.buttons]}>
-        {count < lines.length && (
+        {count < moves.length && (
           <>
             <Button
               icon={ArrowDown}
@@ -47,11 +41,15 @@ function Lines({ picture, lines }: Method): ReactElement {
             <Button
               kind="bare"
               label={t('workings.showAll')}
-              onPress={() => reveal(lines.length)}
+              onPress={() => reveal(moves.length)}
             />
           </>
         )}
-        <ReadButton label={t('workings.readMethod')} speechText={shown} style={styles.read} />
+        <ReadButton
+          label={t('workings.readMethod')}
+          speechText={spoken(moves[count - 1])}
+          style={styles.read}
+        />
       </View>
     </>
   );
@@ -72,7 +70,7 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
           ))}
         </RadioGroup>
       )}
-      {methods[chosen] && <Lines key={chosen} {...methods[chosen]} />}
+      {methods[chosen] && <Moves key={chosen} {...methods[chosen]} />}
       {roughEstimate && (
         <View style={flexStyles.row}>
           <Ruler size={20} color={palette.quiet} />

@@ -1,6 +1,6 @@
 export * from './digitByDigit';
 export * from './meaning';
-export type { Method, MethodLine } from './method';
-export * from './methodsFor';
+export type { Method, Move, Turn } from '@/types/moves';
+export * from './chooseMethods';
 export * from './numberForms';
-export { roughEstimateFor } from './rounding';
+export { roughEstimateFor } from './dividing';

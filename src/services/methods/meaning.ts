@@ -23,7 +23,7 @@ import {
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { isZero } from './method';
+import { isZero } from './builders';
 import { amountPicture } from './methodPictures';
 
 export interface PlacedDigit {

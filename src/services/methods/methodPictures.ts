@@ -2,7 +2,7 @@
 import { digitAt, exactText, framesOf, type Rational, times } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
-import { type Equation, isWholeUpTo, isZero, methodLine } from './method';
+import { type Equation, isWholeUpTo, isZero, methodLine } from './lines/method';
 
 export const MOST_ON_FRAMES = 20;
 export const LARGEST_TABLE = 12;

@@ -42,6 +42,7 @@ function whole(digits: string): string {
 export const english: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: true,
+  writtenLayout: 'stacked',
   voice: { subtags: ['en', 'eng'], found: 'always' },
   digits: SMALL,
   longest: 15,

@@ -45,6 +45,7 @@ function whole(digits: string): string {
 export const german: LanguageTable = {
   decimalSeparator: 'comma',
   saysAmPm: false,
+  writtenLayout: 'oneLine',
   voice: { subtags: ['de', 'deu', 'ger'], found: 'often' },
   digits: SMALL,
   longest: 15,

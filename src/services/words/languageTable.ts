@@ -6,6 +6,8 @@ export interface LanguageTable {
   readonly decimalSeparator: Separator;
   /** Its speakers say "am" and "pm", even where their clocks show 24 hours. */
   readonly saysAmPm: boolean;
+  /** Its schools write a long × or ÷ with its numbers stacked, or on one line: `864 : 24 = 36`. */
+  readonly writtenLayout: 'stacked' | 'oneLine';
   /** The codes that devices list its voices under, and how often a device has one. */
   readonly voice: { readonly subtags: string[]; readonly found: 'always' | 'often' | 'seldom' };
   readonly digits: readonly string[];

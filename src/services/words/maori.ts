@@ -35,6 +35,7 @@ const opening = (words: string): string =>
 export const maori: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: false,
+  writtenLayout: 'stacked',
   voice: { subtags: ['mi', 'mri', 'mao'], found: 'seldom' },
   digits: DIGIT_WORDS,
   longest: 12,

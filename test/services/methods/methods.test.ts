@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { meaningOf, methodsFor, offersMethod, roughEstimateFor } from '@/services/methods';
+import { meaningOf, roughEstimateFor } from '@/services/methods';
+import { methodsFor, offersMethod } from '@/services/methods/lines/methodsFor';
 
 import { faultsIn } from '../../support/methodCheck';
 import {

@@ -1,12 +1,10 @@
 /** What a method is, and the small tools that every method is written with. */
 import {
   asTerm,
-  compare,
   exactText,
   OPERATE,
   plus,
   type Rational,
-  rational,
   type WrittenNumber,
   ZERO,
 } from '@/services/numbers';
@@ -22,7 +20,9 @@ import {
 } from '@/types/phrase';
 import type { Picture } from '@/types/pictures';
 
-export type AdditiveOperator = 'add' | 'subtract';
+import { withoutEmpty } from '../builders/amounts';
+
+export * from '../builders/amounts';
 
 /** `30+20=50` and its right side, in plain form. */
 export type Equation = Readonly<Record<'plain' | 'result', string>>;
@@ -90,22 +90,6 @@ export const equationLine = (key: KeyTaking<'sum'>, left: string, result: string
 
 export const totalFact = (parts: readonly Rational[]): Equation =>
   equation(parts.map(exactText).join('+'), exactText(parts.reduce(plus, ZERO)));
-
-export const whole = (count: number | bigint): Rational => rational(BigInt(count));
-
-export const isZero = (value: Rational): boolean => value.numerator === 0n;
-
-export const isSame = (a: Rational, b: Rational): boolean => compare(a, b) === 0;
-
-export const isWholeUpTo = (value: Rational, most: number): boolean =>
-  value.denominator === 1n && value.numerator <= most;
-
-export const smallerFirst = (a: Rational, b: Rational): [Rational, Rational] =>
-  compare(a, b) < 0 ? [a, b] : [b, a];
-
-/** Drops whatever does not apply to these numbers. */
-export const withoutEmpty = <Item>(...items: readonly (Item | false | undefined)[]): Item[] =>
-  items.filter((item): item is Item => Boolean(item));
 
 export const withLines = (opening: Lines, method: Method, closing: Lines = []): Method =>
   createMethod(method.name, method.picture, [...opening, ...method.lines, ...closing]);

@@ -33,7 +33,7 @@ import {
   withLines,
   withoutEmpty,
 } from './method';
-import { MOST_ON_FRAMES } from './methodPictures';
+import { MOST_ON_FRAMES } from '../methodPictures';
 import { multiplyMethods } from './multiplying';
 import { piecesOf, tidyLines } from './pieces';
 

@@ -26,7 +26,7 @@ import {
   withLines,
   withoutEmpty,
 } from './method';
-import { amountPicture } from './methodPictures';
+import { amountPicture } from '../methodPictures';
 import { shifted, shiftFact } from './scaling';
 
 /** More jumps than this are harder to hold in mind than columns are. */

@@ -38,7 +38,7 @@ import {
   type Method,
   methodLine,
 } from './method';
-import { LARGEST_TABLE } from './methodPictures';
+import { LARGEST_TABLE } from '../methodPictures';
 
 export function roundMethods(number: WrittenNumber, places: number): Method[] {
   const { value, plain } = number;

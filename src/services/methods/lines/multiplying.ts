@@ -28,7 +28,7 @@ import {
   withLines,
   withoutEmpty,
 } from './method';
-import { amountPicture, dotsOf, gridOf, groupsOf, LARGEST_TABLE } from './methodPictures';
+import { amountPicture, dotsOf, gridOf, groupsOf, LARGEST_TABLE } from '../methodPictures';
 import { byMovingDigits, shifted, shiftFact } from './scaling';
 
 const MOST_CELL_LINES = 6;

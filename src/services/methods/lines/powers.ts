@@ -28,7 +28,7 @@ import {
   type MethodLine,
   methodLine,
 } from './method';
-import { amountPicture, dotsOf, gridOf, LARGEST_TABLE } from './methodPictures';
+import { amountPicture, dotsOf, gridOf, LARGEST_TABLE } from '../methodPictures';
 
 const MOST_FACTORS = 12n;
 

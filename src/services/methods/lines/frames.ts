@@ -11,7 +11,7 @@ import {
   methodLine,
   whole,
 } from './method';
-import { MOST_ON_FRAMES } from './methodPictures';
+import { MOST_ON_FRAMES } from '../methodPictures';
 
 const FIVE = whole(5);
 const TEN = whole(10);

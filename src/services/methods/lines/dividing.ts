@@ -27,7 +27,7 @@ import {
   withLines,
   withoutEmpty,
 } from './method';
-import { amountPicture, groupsOf, LARGEST_TABLE } from './methodPictures';
+import { amountPicture, groupsOf, LARGEST_TABLE } from '../methodPictures';
 import { lotsOf } from './multiplying';
 import { byMovingDigits, shifted } from './scaling';
 

@@ -1,0 +1,58 @@
+/** Picks what a teacher would show for a step's very numbers. */
+import { OPERATE, parseNumber, parseNumeral } from '@/services/numbers';
+import type { Method } from '@/types/moves';
+import type { Step } from '@/types/outcome';
+
+import { roundMethods } from './adding';
+import { buildMethod, type MethodPlan } from './builders';
+import {
+  balanceMethods,
+  hundredthsMethods,
+  percentOfMethods,
+  simplifyMethods,
+  timeMethods,
+} from './fractions';
+import { orFromLines } from './lines/adapter';
+import { powerMethods, rootMethods } from './multiplying';
+import { basicMethods } from './signRules';
+
+/** Nobody works longer numbers than this by hand. */
+const LONGEST_OPERAND = 14;
+
+const isWorkedByHand = ({ operands }: Step): boolean =>
+  operands.every((plain) => plain.length <= LONGEST_OPERAND && !parseNumeral(plain).approximate);
+
+function arithmeticMethods(step: Step): MethodPlan[] {
+  if (step.operation === null || !isWorkedByHand(step)) return [];
+  const [a, b] = step.operands.map(parseNumber);
+  switch (step.operation) {
+    case 'power':
+      return powerMethods(a, b);
+    case 'root':
+      return rootMethods(a);
+    case 'percentOf':
+      return percentOfMethods(a, b);
+    case 'hundredths':
+      return hundredthsMethods(a);
+    case 'simplify':
+      return simplifyMethods(a);
+    case 'negate':
+      return [];
+    case 'round':
+      return roundMethods(a, Number(b.value.numerator));
+    default:
+      return basicMethods(a, step.operation, b);
+  }
+}
+
+const plansFor = (step: Step): MethodPlan[] =>
+  orFromLines(step, [...balanceMethods(step), ...timeMethods(step), ...arithmeticMethods(step)]);
+
+/** Whether to offer "Show me how". It builds no moves, and the four operations always have some. */
+export function offersMethod(step: Step): boolean {
+  const isBasic = step.operation !== null && step.operation in OPERATE;
+  return (isBasic && isWorkedByHand(step)) || plansFor(step).length > 0;
+}
+
+/** "Show me how", the best first. */
+export const methodsFor = (step: Step): Method[] => plansFor(step).map(buildMethod);

@@ -1,0 +1,2 @@
+/** The pictures for adding, subtracting and rounding, as a union by `kind`. */
+export type AddingPicture = never;

@@ -1,0 +1,2 @@
+/** The pictures for dividing, as a union by `kind`. */
+export type DividingPicture = never;

@@ -1,0 +1,2 @@
+/** The pictures for fractions, percentages, the balance and time, as a union by `kind`. */
+export type FractionsPicture = never;
