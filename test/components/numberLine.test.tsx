@@ -42,13 +42,13 @@ test('a screen reader hears "what" in place of the hidden jump', () => {
   expect(screen.getByRole('img', { name: /The jumps: three, then what\.$/ })).toBeVisible();
 });
 
-test('the new arc and its label each arrive once, and nothing moves under reduced motion', () => {
+test('a new arc, label and stop each arrive once, and nothing moves under reduced motion', () => {
   const spring = jest.spyOn(Animated, 'spring');
   render(framed(moves[1], true));
   expect(spring).not.toHaveBeenCalled();
   render(framed(moves[1]));
   screen.rerender(framed({ picture: { ...moves[1].picture } }));
-  expect(spring).toHaveBeenCalledTimes(2);
+  expect(spring).toHaveBeenCalledTimes(3);
   screen.rerender(framed(moves[2]));
-  expect(spring).toHaveBeenCalledTimes(4);
+  expect(spring).toHaveBeenCalledTimes(6);
 });

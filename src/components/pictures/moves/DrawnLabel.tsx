@@ -59,8 +59,9 @@ export function DrawnLabel(label: PlacedLabel & { readonly points: number }): Re
   ];
   const plainColour = label.colour ?? (label.guide ? 'quiet' : 'ink');
   const font = { points, colour: isMarked(state) ? MARKED_TEXT[state] : plainColour };
+  const padded = [styles.padded, state === 'hidden' && { minWidth: size.width }];
   const content = (
-    <View testID={`label-${state}`} style={[styles.text, inColumns ? { width } : styles.padded]}>
+    <View testID={`label-${state}`} style={[styles.text, inColumns ? { width } : padded]}>
       {isMarked(state) && (
         <View
           style={[
