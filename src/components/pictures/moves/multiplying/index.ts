@@ -1,5 +1,6 @@
 import type { MultiplyingPicture } from '@/types/moves';
 
 import type { Drawers } from '../drawing';
+import { drawDigitChart } from './digitChart';
 
-export const MULTIPLYING_DRAWERS: Drawers<MultiplyingPicture> = {};
+export const MULTIPLYING_DRAWERS: Drawers<MultiplyingPicture> = { digitChart: drawDigitChart };
