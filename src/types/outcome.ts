@@ -24,6 +24,21 @@ export type StepOperation =
   | 'simplify' // fraction
   | 'round'; // value, decimal places
 
+/** In minutes after the first day's midnight. Either its size or its landing is to be found. */
+export interface ClockJump {
+  readonly kind: 'jump';
+  readonly from: number;
+  readonly to: number;
+  readonly finds: 'size' | 'landing';
+}
+
+/** What a step of a Time question works out, in minutes. */
+export type TimeWork =
+  | ClockJump
+  | { readonly kind: 'total'; readonly parts: readonly number[]; readonly inMinutes: boolean }
+  | { readonly kind: 'break'; readonly span: number; readonly rest: number }
+  | { readonly kind: 'exchange'; readonly minutes: number };
+
 export interface Step {
   /** Counts from 0. */
   readonly index: number;
@@ -44,6 +59,9 @@ export interface Step {
   readonly operands: readonly string[];
   /** For a step that is not a sum: its sentence, whose `result` value is the outcome. */
   readonly line?: Phrase;
+  readonly time?: TimeWork;
+  /** For a division that has been through `stepInForm`: how its result is shown. */
+  readonly form?: AnswerForm;
   /** The rule says the whole change, as "10% of 80 is 8" does. */
   readonly ruleGivesResult?: boolean;
   /** For a step that rearranges an equation: its left and right side beforehand. */

@@ -78,8 +78,8 @@ const placesIn = (frame) =>
     height,
   ]);
 
-const pathsIn = (frame) =>
-  layersIn(frame).flatMap(({ drawing }) => drawing.findAllByType('RNSVGPath'));
+const pathsUnder = (node) => (node.type === 'RNSVGPath' ? node : node.children.flatMap(pathsUnder));
+const pathsIn = (frame) => layersIn(frame).flatMap(({ drawing }) => pathsUnder(drawing));
 
 const paintOf = (frame) =>
   JSON.stringify([

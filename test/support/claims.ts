@@ -99,6 +99,20 @@ export const CLAIMS = {
   // Moves: multiplying
 
   // Moves: dividing
+  'moves.sizeCheck': ({ rough, result }) => `${rough}=${result}`,
+  'moves.dividing.withLeftOver': ({ sum, wholes, left }) => {
+    const [, b] = sum.split('/');
+    return [`${sum}=${wholes}+${left}/${b}`, `${left}<${b}`];
+  },
+  'moves.dividing.written.fit': ({ b, digit, amount }) => [
+    `${digit}*${b}<${amount}+1`,
+    `${amount}<(${digit}+1)*${b}`,
+  ],
+  'moves.dividing.written.fitAndLeft': ({ b, digit, amount, left }) => [
+    `${digit}*${b}+${left}=${amount}`,
+    `${left}<${b}`,
+  ],
+  'moves.dividing.written.noFit': ({ b, amount }) => `${amount}<${b}`,
 
   // Moves: fractions
 

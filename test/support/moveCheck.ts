@@ -89,12 +89,14 @@ function* methodFaults(step, { result, moves }) {
   const [size, ...more] = numbersInSum(result);
   const labels = labelsOn(first.picture).filter(({ guide }) => !guide);
   const setOut = [first.sentence, first.picture.says, first.fact ?? ''].flatMap(numbersIn);
-  const isInSum = [step.before, ...step.operands].some((text) => text.includes(size));
+  const durations = step.time ? numbersIn({ values: { ...step.line.values, result: '' } }) : [];
+  const isInSum = [step.before, ...step.operands, ...durations].some((text) => text.includes(size));
   if (more.length === 0 && !isInSum && [...setOut, ...numbersOn(labels)].includes(size))
     yield 'shows the answer in its first move';
 }
 
-function mostMoves({ operands }, { result }) {
+function mostMoves({ operands, time }, { result }) {
+  if (time?.parts) return Math.max(6, time.parts.length + 1);
   if (!operands.every((operand) => /^\d{1,4}$/.test(operand))) return Infinity;
   return operands.every((operand) => operand <= 100) && /^-?\d+$/.test(result) ? 6 : 16;
 }

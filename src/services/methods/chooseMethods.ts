@@ -5,16 +5,12 @@ import type { Step } from '@/types/outcome';
 
 import { roundMethods } from './adding';
 import { buildMethod, type MethodPlan } from './builders';
-import {
-  balanceMethods,
-  hundredthsMethods,
-  percentOfMethods,
-  simplifyMethods,
-  timeMethods,
-} from './fractions';
+import { endingOf } from './dividing';
+import { balanceMethods, hundredthsMethods, percentOfMethods, simplifyMethods } from './fractions';
 import { orFromLines } from './lines/adapter';
 import { powerMethods, rootMethods } from './multiplying';
 import { basicMethods } from './signRules';
+import { timeMethods } from './time';
 
 /** Nobody works longer numbers than this by hand. */
 const LONGEST_OPERAND = 14;
@@ -41,7 +37,7 @@ function arithmeticMethods(step: Step): MethodPlan[] {
     case 'round':
       return roundMethods(a, Number(b.value.numerator));
     default:
-      return basicMethods(a, step.operation, b);
+      return basicMethods(a, step.operation, b, endingOf(step));
   }
 }
 

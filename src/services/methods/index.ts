@@ -3,4 +3,4 @@ export * from './meaning';
 export type { Method, Move, Turn } from '@/types/moves';
 export * from './chooseMethods';
 export * from './numberForms';
-export { roughEstimateFor } from './dividing';
+export * from './sizeCheck';

@@ -13,7 +13,7 @@ import {
   say,
   wrapMethod,
 } from './builders';
-import { divideMethods } from './dividing';
+import { divideMethods, type Ending } from './dividing';
 import { fractionMethods } from './fractions';
 import { multiplyMethods } from './multiplying';
 
@@ -27,11 +27,16 @@ const DECIMAL_METHODS = {
 const sumText = (a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): string =>
   a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
 
-function sizeMethods(a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): MethodPlan[] {
+function sizeMethods(
+  a: WrittenNumber,
+  operator: BasicOperator,
+  b: WrittenNumber,
+  ending?: Ending
+): MethodPlan[] {
   const [first, second] = [unsigned(a), unsigned(b)];
   const asParts = fractionMethods(first, operator, second);
   if (a.fraction || b.fraction) return asParts;
-  return [...asParts, ...DECIMAL_METHODS[operator](first.value, second.value)];
+  return [...asParts, ...DECIMAL_METHODS[operator](first.value, second.value, ending)];
 }
 
 function additiveMethods(
@@ -52,10 +57,11 @@ function additiveMethods(
 export function basicMethods(
   a: WrittenNumber,
   operator: BasicOperator,
-  b: WrittenNumber
+  b: WrittenNumber,
+  ending?: Ending
 ): MethodPlan[] {
   if (operator === 'add' || operator === 'subtract') return additiveMethods(a, operator, b);
-  const methods = sizeMethods(a, operator, b);
+  const methods = sizeMethods(a, operator, b, ending);
   if ((!a.negative && !b.negative) || isZero(a.value) || isZero(b.value)) return methods;
   const asked = sumText(a, operator, b);
   const differ = a.negative !== b.negative;

@@ -146,16 +146,19 @@ function stepResult(
 
 /** The last step ends in the answer's own form, so that the two never look like different numbers. */
 export function stepInForm(
-  step: Step,
+  given: Step,
   answer: Explained,
   form: AnswerForm,
   places: number | null = null
 ): Step {
+  const inFractions = answer.inFractions || form === 'fraction';
+  const step: Step =
+    given.operation === 'divide' ? { ...given, form: inFractions ? 'fraction' : 'decimal' } : given;
   if (step.line || step.index < answer.steps.length - 1) return step;
   const leftOver = form === 'leftOver' && withLeftOver(answer);
   if (leftOver) {
     const sum = step.operands.join('/');
-    return { ...step, line: phrase('answer.shared', { sum, result: leftOver }) };
+    return { ...step, form, line: phrase('answer.shared', { sum, result: leftOver }) };
   }
   const { after, resultStart, resultEnd } = step;
   const worked = after.slice(resultStart, resultEnd);

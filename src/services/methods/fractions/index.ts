@@ -21,5 +21,3 @@ export const percentOfMethods: (
 export const hundredthsMethods: (percent: WrittenNumber) => MethodPlan[] = () => [];
 
 export const balanceMethods: (step: Step) => MethodPlan[] = () => [];
-
-export const timeMethods: (step: Step) => MethodPlan[] = () => [];

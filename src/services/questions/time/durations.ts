@@ -40,7 +40,9 @@ function recordTotal(
   const durations = all.filter((duration) => duration > 0);
   const total = totalMinutes(durations);
   const line = phrase('time.makes', { parts: added(durations.map(shown)), result: shown(total) });
-  if (durations.length > 1) recorder.record(rule, durations.join('+'), String(total), { line });
+  const time = { kind: 'total', parts: durations, inMinutes: shown === inMinutes } as const;
+  if (durations.length > 1)
+    recorder.record(rule, durations.join('+'), String(total), { line, time });
   return total;
 }
 
@@ -124,6 +126,7 @@ export const difference = defineQuestion({
       const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
       recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
         line: phrase('time.difference.breakLine', values),
+        time: { kind: 'break', span, rest },
       });
       asked = phrase('time.difference.askedWithBreak', { asked, rest: lasting(rest) });
     }
@@ -144,7 +147,10 @@ export const addDurations = defineQuestion({
     const minutes = recordTotal(recorder, 'time.addDurations.minutes', minuteParts, inMinutes);
     if (minutes >= HOUR) {
       const line = phrase('time.makes', { parts: inMinutes(minutes), result: { minutes } });
-      recorder.record('time.addDurations.exchange', String(minutes), String(minutes), { line });
+      recorder.record('time.addDurations.exchange', String(minutes), String(minutes), {
+        line,
+        time: { kind: 'exchange', minutes },
+      });
     }
     const total = recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
 

@@ -80,11 +80,13 @@ export function recordJumps(
   lineFor: (jump: TimeJump) => Phrase
 ): StepRecorder {
   const recorder = new StepRecorder();
+  const finds = mode === 'difference' ? 'size' : 'landing';
   for (const jump of jumps) {
     recorder.record(`time.${mode}.${jump.name}`, timeText(jump.from), timeText(jump.to), {
       pictogram: 'clock',
       operands: [String(jump.minutes)],
       line: lineFor(jump),
+      time: { kind: 'jump', from: jump.from, to: jump.to, finds },
     });
   }
   return recorder;
