@@ -28,7 +28,7 @@ function questionsFor(name) {
 }
 
 function stripsFor(step) {
-  const methods = methodsFor(step);
+  const methods = methodsFor(step, translator.language);
   const asked = step.line ?? step.before.slice(step.highlightStart, step.highlightEnd);
   report(methods.length > 0 ? faultsInMoves(step, methods) : [`${step.before}: no method`]);
   return methods.slice(0, request.all ? undefined : 1).map((method) => ({

@@ -97,6 +97,8 @@ export const CLAIMS = {
   'moves.adding.split': ({ number, first, second }) => `${number}=${first}+${second}`,
 
   // Moves: multiplying
+  'moves.multiplying.easier.multiply': ({ from, factor, to }) => `${to}=${factor}*${from}`,
+  'moves.multiplying.easier.divide': ({ from, factor, to }) => `${to}=${from}/${factor}`,
 
   // Moves: dividing
   'moves.sizeCheck': ({ rough, result }) => `${rough}=${result}`,

@@ -56,9 +56,9 @@ function Moves({ moves }: Method): ReactElement {
 }
 
 export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
-  const { t } = useTranslator();
+  const { t, language } = useTranslator();
   const { palette } = useAppTheme();
-  const methods = useMemo(() => methodsFor(step), [step]);
+  const methods = useMemo(() => methodsFor(step, language), [step, language]);
   const roughEstimate = useMemo(() => roughEstimateFor(step), [step]);
   const [chosen, setChosen] = useState(0);
   return (

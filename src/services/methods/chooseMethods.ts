@@ -1,7 +1,9 @@
 /** Picks what a teacher would show for a step's very numbers. */
 import { OPERATE, parseNumber, parseNumeral } from '@/services/numbers';
+import { LANGUAGES } from '@/services/words';
 import type { Method } from '@/types/moves';
 import type { Step } from '@/types/outcome';
+import type { Language } from '@/types/settings';
 
 import { roundMethods } from './adding';
 import { buildMethod, type MethodPlan } from './builders';
@@ -51,4 +53,7 @@ export function offersMethod(step: Step): boolean {
 }
 
 /** "Show me how", the best first. */
-export const methodsFor = (step: Step): Method[] => plansFor(step).map(buildMethod);
+export const methodsFor = (step: Step, language: Language = 'en'): Method[] =>
+  plansFor(step).map((plan) =>
+    buildMethod(LANGUAGES[language].writtenLayout === 'oneLine' ? (plan.oneLine ?? plan) : plan)
+  );

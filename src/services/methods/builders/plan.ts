@@ -11,6 +11,8 @@ export interface MethodPlan<Picture = AnyPicture> {
   readonly moves: readonly MovePlan[];
   /** Gives the same items for every moment, so that nothing shifts from move to move. */
   readonly draw: (now: Moment) => Described<Picture>;
+  /** Takes its place where schools write the sum on one line, and work it in another order. */
+  readonly oneLine?: MethodPlan;
 }
 
 type OptionalMoves = readonly (MovePlan | false | undefined)[];
@@ -29,9 +31,12 @@ export function planMethod<Picture extends AnyPicture>(
 /** More moves around a method. Its drawing waits through them, so each needs a `note`. */
 export const wrapMethod = (
   before: OptionalMoves,
-  { name, moves, draw }: MethodPlan,
+  { name, moves, draw, oneLine }: MethodPlan,
   after: OptionalMoves = []
-): MethodPlan => planMethod(name, [...before, ...moves, ...after], draw);
+): MethodPlan => ({
+  ...planMethod(name, [...before, ...moves, ...after], draw),
+  oneLine: oneLine && wrapMethod(before, oneLine, after),
+});
 
 function pictureAt({ moves, draw }: MethodPlan, current: MovePlan, asking: boolean): MovePicture {
   const now = momentOf(moves, current, asking);

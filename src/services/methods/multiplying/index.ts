@@ -1,17 +1,11 @@
-/** Chooses how to multiply two decimals that are not negative, and how to find powers and roots. */
-import type { Rational, WrittenNumber } from '@/services/numbers';
+/** The methods for multiplying, powers and roots. */
+import type { WrittenNumber } from '@/services/numbers';
 
-import { type MethodPlan, withoutEmpty } from '../builders';
-import { byMovingDigits } from './moveDigits';
+import type { MethodPlan } from '../builders';
+import { squareRoot } from './roots';
 
-export { byMovingDigits };
+export { byMovingDigits } from './moveDigits';
+export { powerMethods } from './powers';
+export { multiplyMethods } from './products';
 
-export const multiplyMethods = (a: Rational, b: Rational): MethodPlan[] =>
-  withoutEmpty(byMovingDigits(a, 'multiply', b) ?? byMovingDigits(b, 'multiply', a));
-
-export const powerMethods: (
-  base: WrittenNumber,
-  exponent: WrittenNumber
-) => MethodPlan[] = () => [];
-
-export const rootMethods: (number: WrittenNumber) => MethodPlan[] = () => [];
+export const rootMethods = (number: WrittenNumber): MethodPlan[] => [squareRoot(number)];

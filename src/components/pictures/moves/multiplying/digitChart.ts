@@ -1,10 +1,10 @@
 /** A place-value chart of two rows, with an arrow from each digit to its new place. */
 import type { DigitChartPicture } from '@/types/moves';
 
-import { box, disc, each, stroke } from '../../paths';
-import { type Drawing, type PlacedLabel, type PlacedShape, type Room, unmarked } from '../drawing';
+import { box, each, stroke } from '../../paths';
+import type { Drawing, PlacedLabel, Room } from '../drawing';
 import { LABEL_PADDING } from '../labelText';
-import { largestOf, straightArrow } from './parts';
+import { decimalMark, largestOf, straightArrow } from './parts';
 
 const DIGIT_SCALE = 1.35;
 const CELL_PADDING = 4;
@@ -26,13 +26,9 @@ export function drawDigitChart(picture: DigitChartPicture, room: Room): Drawing 
 
   const cells = tops.flatMap((top) => each(heads.length, (at) => box(x(at), top, column, cell)));
   const guides = each(heads.length + 1, (at) => stroke([x(at), tops[0]], [x(at), tops[1]]));
-  const decimalPoints = rows.flatMap(({ point }, row): PlacedShape[] => {
-    const [across, down] = [x(wholeColumns), tops[row] + 0.7 * cell];
-    const isComma = room.translator.decimalSeparator === 'comma';
-    const tail = isComma ? stroke([across + 3, down], [across - 3, down + 9]) : '';
-    const d = [disc([across, down], 3), tail];
-    return point ? [{ d, state: unmarked(point.state), fill: 'ink', weight: 2.5 }] : [];
-  });
+  const decimalPoints = rows.flatMap(({ point }, row) =>
+    point ? decimalMark(point, [x(wholeColumns), tops[row] + 0.7 * cell], { ...room, points }) : []
+  );
   const digits = rows.flatMap(({ start, digits: own }, row) =>
     own.map((label, at): PlacedLabel => ({
       ...label,
