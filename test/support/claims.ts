@@ -95,6 +95,20 @@ export const CLAIMS = {
   'method.outOfHundred': ({ percent, rate }) => `${percent}=${rate}/100`,
   // Moves: adding
   'moves.adding.split': ({ number, first, second }) => `${number}=${first}+${second}`,
+  'moves.adding.frames.needs': ({ number, gap }) => `${number}+${gap}=10`,
+  'moves.adding.doubles.isDouble': ({ all, half }) => `${all}=2*${half}`,
+  'moves.adding.inUnits.add': ({ first, second, result }) =>
+    `${first.values.number}+${second.values.number}=${result.values.number}`,
+  'moves.adding.inUnits.subtract': ({ first, second, result }) =>
+    `${first.values.number}-${second.values.number}=${result.values.number}`,
+  'moves.adding.roundFirst.almost': ({ near, round }) => [
+    `${near}<${round}`,
+    `${round}*0.89<${near}`,
+  ],
+  'moves.adding.rounding.between': ({ low, value, high }) => [
+    `${low}<${value}`,
+    `${value}<${high}`,
+  ],
 
   // Moves: multiplying
   'moves.multiplying.easier.multiply': ({ from, factor, to }) => `${to}=${factor}*${from}`,

@@ -20,13 +20,32 @@ function longestThatFits(lengths: readonly number[], room: number): number {
   return limits.find((limit, at) => limit < sorted[at]) ?? Infinity;
 }
 
+/** The shortest that a cut hop gets, as a share of their mean length. */
+const SHORTEST_CUT = 0.6;
+
+/** Cuts the hops above a length to that length on average. A longer hop still looks longer. */
+function cutTo(lengths: readonly number[], mean: number): number[] {
+  const least = Math.max(SHORTEST_CUT * mean, ...lengths.filter((length) => length <= mean));
+  const weightOf = (length: number): number => Math.log(length / least);
+  const weights = lengths.filter((length) => length > mean).map(weightOf);
+  const spare = (mean - least) * weights.length;
+  return lengths.map((length) =>
+    length > mean ? least + (spare * weightOf(length)) / total(weights) : length
+  );
+}
+
 /** To scale. If that would hide the smallest hop, the scale grows and the longest hops get a break. */
-export function scaleLine(shares: readonly number[], start: number, end: number): ScaledLine {
+export function scaleLine(
+  shares: readonly number[],
+  start: number,
+  end: number,
+  leastHop: number = LEAST_HOP
+): ScaledLine {
   const room = end - start;
-  const scale = Math.max(room, LEAST_HOP / Math.min(...shares));
+  const scale = Math.max(room, leastHop / Math.min(...shares));
   const toScale = shares.map((share) => share * scale);
   const longest = scale > room ? longestThatFits(toScale, room) : Infinity;
-  const lengths = toScale.map((length) => Math.min(length, longest));
+  const lengths = cutTo(toScale, longest);
   const stops = [start, ...lengths.map((_, at) => start + total(lengths.slice(0, at + 1)))];
   const middles = lengths.map((length, at) => stops[at] + length / 2);
   return { stops, middles, breaks: middles.filter((_, at) => toScale[at] > longest) };

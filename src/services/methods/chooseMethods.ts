@@ -5,7 +5,7 @@ import type { Method } from '@/types/moves';
 import type { Step } from '@/types/outcome';
 import type { Language } from '@/types/settings';
 
-import { roundMethods } from './adding';
+import { negateMethods, roundMethods } from './adding';
 import { buildMethod, type MethodPlan } from './builders';
 import { endingOf } from './dividing';
 import { balanceMethods, hundredthsMethods, percentOfMethods, simplifyMethods } from './fractions';
@@ -35,7 +35,7 @@ function arithmeticMethods(step: Step): MethodPlan[] {
     case 'simplify':
       return simplifyMethods(a);
     case 'negate':
-      return [];
+      return negateMethods(a);
     case 'round':
       return roundMethods(a, Number(b.value.numerator));
     default:

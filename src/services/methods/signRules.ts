@@ -1,12 +1,26 @@
 /** The four operations with signs: a method for the sizes, wrapped in the rule for the sign. */
-import { asTerm, INVERSE, OPERATE, unsigned, type WrittenNumber } from '@/services/numbers';
+import {
+  asTerm,
+  compare,
+  figuresValue,
+  INVERSE,
+  OPERATE,
+  type Rational,
+  unsigned,
+  withSecondPlace,
+  writeNumber,
+  type WrittenNumber,
+  writtenPlaces,
+} from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
+import type { Phrase } from '@/types/phrase';
 
-import { addMethods, subtractMethods } from './adding';
+import { addMethods, belowZeroOnLine, MOST_ON_FRAMES, subtractMethods } from './adding';
 import {
   type AdditiveOperator,
   equation,
+  isWholeUpTo,
   isZero,
   type MethodPlan,
   type MovePlan,
@@ -17,19 +31,39 @@ import { divideMethods, type Ending } from './dividing';
 import { fractionMethods } from './fractions';
 import { multiplyMethods } from './multiplying';
 
-const DECIMAL_METHODS = {
-  add: addMethods,
-  subtract: subtractMethods,
-  multiply: multiplyMethods,
-  divide: divideMethods,
-} as const;
+/** Up to this size, a sum that goes below zero is best seen on the line. */
+const MOST_ON_LINE = 100;
+
+const ADDITIVE_METHODS = { add: addMethods, subtract: subtractMethods } as const;
+const DECIMAL_METHODS = { multiply: multiplyMethods, divide: divideMethods } as const;
 
 const sumText = (a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): string =>
   a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
 
+/** Writes a value as these numbers are written: as a fraction, or with the two places of a price. */
+function writtenLike(
+  numbers: readonly WrittenNumber[],
+  percent: boolean = false
+): (value: Rational) => string {
+  const inFractions = numbers.some(({ fraction }) => fraction);
+  const twoPlaces = numbers.some(({ figures }) => writtenPlaces(figures) === 2);
+  return (value) => {
+    const { plain } = writeNumber({ value, percent, approximate: false, error: 0 }, inFractions);
+    return withSecondPlace(plain, twoPlaces);
+  };
+}
+
+/** The last move of a method that found only the answer's figures. */
+const answerMove = (sentence: Phrase, asked: string, answer: string): MovePlan => ({
+  sentence,
+  question: say('moves.signs.askSigned'),
+  fact: equation(asked, answer),
+  note: (found) => `${asked}=${found}`,
+});
+
 function sizeMethods(
   a: WrittenNumber,
-  operator: BasicOperator,
+  operator: keyof typeof DECIMAL_METHODS,
   b: WrittenNumber,
   ending?: Ending
 ): MethodPlan[] {
@@ -37,6 +71,58 @@ function sizeMethods(
   const asParts = fractionMethods(first, operator, second);
   if (a.fraction || b.fraction) return asParts;
   return [...asParts, ...DECIMAL_METHODS[operator](first.value, second.value, ending)];
+}
+
+/** Nothing is negative. Two percentages add as percentages, so their methods never end at a decimal. */
+function aboveZeroMethods(
+  a: WrittenNumber,
+  operator: AdditiveOperator,
+  b: WrittenNumber
+): MethodPlan[] {
+  const asParts = fractionMethods(a, operator, b);
+  const inPercent = a.percent && b.percent;
+  if (a.fraction || b.fraction || (inPercent && asParts.length > 0)) return asParts;
+  const [first, second] = [a, b].map((number) => (inPercent ? figuresValue(number) : number.value));
+  const methods = ADDITIVE_METHODS[operator](first, second, writtenLike([a, b]));
+  if (!inPercent) return [...asParts, ...methods];
+  const asked = sumText(a, operator, b);
+  const leaveOut = { sentence: say('moves.signs.withoutPercent'), note: asked };
+  return methods.map((method) => {
+    const putBack = answerMove(say('moves.signs.withPercent'), asked, `${method.result}%`);
+    return wrapMethod([leaveOut], method, [putBack]);
+  });
+}
+
+/** `b` is not negative. The line shows why, and the sign rule helps with a hard gap or total. */
+function belowZeroMethods(
+  a: WrittenNumber,
+  operator: AdditiveOperator,
+  b: WrittenNumber
+): MethodPlan[] {
+  const textOf = writtenLike([a, b], a.percent && b.percent);
+  const line = belowZeroOnLine({ a: a.value, operator, b: b.value, textOf });
+  const end = OPERATE[operator](a.value, b.value);
+  const [small, big] = [unsigned(a), b].sort((first, second) => compare(first.value, second.value));
+  const areUpTo = (most: number): boolean =>
+    [small, big].every(({ value }) => isWholeUpTo(value, most));
+  // For small numbers the sign rule only invites turning 3 − 8 into 8 − 3.
+  if (areUpTo(MOST_ON_FRAMES) || isZero(small.value) || isZero(end)) return [line];
+
+  const sizes = a.negative && operator === 'subtract' ? 'add' : 'subtract';
+  const asked = sumText(a, operator, b);
+  const reason = say(a.negative ? `moves.signs.fromBelow.${operator}` : 'moves.signs.takesMore');
+  const isBelow = end.numerator < 0n;
+  const byRule = aboveZeroMethods(big, sizes, small)
+    .slice(0, 1)
+    .map((method): MethodPlan => {
+      const ends = say(`moves.signs.${isBelow ? 'endsBelow' : 'endsAbove'}`, {
+        size: method.result,
+      });
+      const last = answerMove(ends, asked, (isBelow ? '-' : '') + method.result);
+      const plan = wrapMethod([{ sentence: reason, note: asked }], method, [last]);
+      return { ...plan, name: 'moves.adding.name.signRule' };
+    });
+  return areUpTo(MOST_ON_LINE) ? [line, ...byRule] : [...byRule, line];
 }
 
 function additiveMethods(
@@ -51,7 +137,7 @@ function additiveMethods(
     return additiveMethods(...turned).map((method) => wrapMethod([turn], method));
   }
   const belowZero = a.negative || OPERATE[operator](a.value, b.value).numerator < 0n;
-  return belowZero ? [] : sizeMethods(a, operator, b);
+  return (belowZero ? belowZeroMethods : aboveZeroMethods)(a, operator, b);
 }
 
 export function basicMethods(
@@ -67,12 +153,8 @@ export function basicMethods(
   const differ = a.negative !== b.negative;
   const leaveOut: MovePlan = { sentence: say('moves.signs.sizesFirst'), note: asked };
   return methods.map((method) => {
-    const putBack: MovePlan = {
-      sentence: say(differ ? 'moves.signs.oneNegative' : 'moves.signs.twoNegatives'),
-      question: say('moves.signs.askSigned'),
-      fact: equation(asked, (differ ? '-' : '') + method.result),
-      note: (found) => `${asked}=${found}`,
-    };
+    const rule = say(differ ? 'moves.signs.oneNegative' : 'moves.signs.twoNegatives');
+    const putBack = answerMove(rule, asked, (differ ? '-' : '') + method.result);
     return wrapMethod([leaveOut], method, [putBack]);
   });
 }

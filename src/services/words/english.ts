@@ -43,6 +43,7 @@ export const english: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: true,
   writtenLayout: 'stacked',
+  carriedDigits: 'above',
   voice: { subtags: ['en', 'eng'], found: 'always' },
   digits: SMALL,
   longest: 15,

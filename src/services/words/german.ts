@@ -46,6 +46,7 @@ export const german: LanguageTable = {
   decimalSeparator: 'comma',
   saysAmPm: false,
   writtenLayout: 'oneLine',
+  carriedDigits: 'below',
   voice: { subtags: ['de', 'deu', 'ger'], found: 'often' },
   digits: SMALL,
   longest: 15,

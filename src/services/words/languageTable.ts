@@ -8,6 +8,8 @@ export interface LanguageTable {
   readonly saysAmPm: boolean;
   /** Its schools write a long × or ÷ with its numbers stacked, or on one line: `864 : 24 = 36`. */
   readonly writtenLayout: 'stacked' | 'oneLine';
+  /** Its schools write a carried digit above or below the numbers that are added. */
+  readonly carriedDigits: 'above' | 'below';
   /** The codes that devices list its voices under, and how often a device has one. */
   readonly voice: { readonly subtags: string[]; readonly found: 'always' | 'often' | 'seldom' };
   readonly digits: readonly string[];

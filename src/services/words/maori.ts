@@ -36,6 +36,7 @@ export const maori: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: false,
   writtenLayout: 'stacked',
+  carriedDigits: 'above',
   voice: { subtags: ['mi', 'mri', 'mao'], found: 'seldom' },
   digits: DIGIT_WORDS,
   longest: 12,

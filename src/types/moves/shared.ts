@@ -6,6 +6,8 @@ export interface Jump extends PictureItem {
   readonly from: number;
   readonly to: number;
   readonly size: PictureLabel;
+  /** A short way back from the end of a long jump, drawn under that jump's arc. */
+  readonly inside?: boolean;
 }
 
 export interface NumberLinePicture {

@@ -1,17 +1,100 @@
 import { methodsFor } from '@/services/methods';
 
 import { stepsOf } from '../../support/families';
+import { faultsInMoves } from '../../support/moveCheck';
 import { written } from '../../support/sums';
 
 const best = (text) => methodsFor(stepsOf(text)[0])[0];
+const namesFor = (text) =>
+  methodsFor(stepsOf(text)[0]).map(({ name }) => name.replace('moves.adding.name.', ''));
+const sentencesOf = (text) => best(text).moves.map(({ sentence }) => written(sentence));
+const factsIn = ({ moves }) => moves.flatMap(({ fact }) => fact ?? []).join(' ');
 
 test.each([
+  ['6+3', '6+3=9'],
+  ['8+5', '8+2=10 5=2+3 10+3=13'],
+  ['4+13', '3+4=7 10+7=17'],
+  ['13-5', '13-3=10 5=3+2 10-2=8'],
+  ['6+6', '6+6=12'],
+  ['7+8', '8=7+1 7+7=14 14+1=15'],
+  ['199+46', '199+1=200 46+200=246 246-1=245'],
+  ['83-29', '29+1=30 83-30=53 53+1=54'],
+  ['20-4.99', '4.99+0.01=5 20-5=15 15+0.01=15.01'],
+  ['300+400', '3+4=7 300+400=700'],
   ['52-27', '27+3=30 30+20=50 50+2=52 3+20+2=25'],
   ['58-53', '58-53=5'],
+  ['59-29', '29=20+9 59-20=39 39-9=30'],
   ['47+36', '36=30+6 47+30=77 77+3=80 80+3=83'],
+  ['87+30', '87+30=117'],
+  ['20-13.45', '13.45+0.05=13.50 13.50+0.50=14 14+6=20 0.05+0.50+6=6.55'],
+  ['678+457', '8+7=15 7+5+1=13 6+4+1=11 678+457=1135'],
   ['52+-27', '52+(-27)=52-27 27+3=30 30+20=50 50+2=52 3+20+2=25'],
+  ['3-8', '3-3=0 8=3+5 0-5=-5'],
+  ['-3-5', '3+5=8 -3-5=-8'],
+  ['-8--3', '-8-(-3)=-8+3 8-3=5 -8+3=-5'],
+  ['178-403', '13-8=5 9-7=2 3-1=2 403-178=225 178-403=-225'],
+  ['-(-5)', '-(-5)=5'],
 ])('%s is worked as %s', (text, facts) => {
-  expect(best(text).moves.flatMap(({ fact }) => fact ?? [])).toEqual(facts.split(' '));
+  expect(factsIn(best(text))).toBe(facts);
+});
+
+test.each([
+  ['6+6', 'double frames jumps.add'],
+  ['7+8', 'nearDouble frames jumps.add'],
+  ['14-7', 'double frames jumps.subtract'],
+  ['52-27', 'countUp columns jumps.subtract'],
+  ['403-178', 'columns countUp'],
+  ['4003-1278', 'columns countUp'],
+  ['1000-367', 'countUp columns jumps.subtract'],
+  ['3-8', 'line'],
+  ['27-52', 'line signRule'],
+])('%s offers %s', (text, names) => {
+  expect(namesFor(text).join(' ')).toBe(names);
+});
+
+test.each(['6+3', '9-4', '199+1', '1000-1', '7+0', '0-5', '345-345'])(
+  '%s takes two moves',
+  (text) => {
+    expect(best(text).moves).toHaveLength(2);
+  }
+);
+
+test.each([
+  ['300+400', '3 hundreds and 4 hundreds are 7 hundreds.'],
+  ['0.1+0.2', '1 tenth and 2 tenths are 3 tenths.'],
+])('%s is counted in units', (text, sentence) => {
+  expect(sentencesOf(text)).toContain(sentence);
+});
+
+test('4003 − 1278 makes one exchange in each move', () => {
+  expect(sentencesOf('4003-1278').slice(2, 6)).toEqual([
+    'Swap 1 thousand for 10 hundreds.',
+    'Swap 1 hundred for 10 tens.',
+    'Swap 1 ten for 10 ones.',
+    'Take away 8 ones.',
+  ]);
+});
+
+test.each([
+  ['9.75', '11.2125=~11.21', 'round down'],
+  ['9.70', '11.155=~11.16', 'Exactly halfway'],
+  ['9.72', '11.178=~11.18', 'round up'],
+])('%s with 15%% tax rounds as %s', (amount, fact, reason) => {
+  const steps = stepsOf({ mode: 'addTax', amount, rate: '15' });
+  const [method] = methodsFor(steps.find(({ operation }) => operation === 'round'));
+  expect(factsIn(method)).toBe(fact);
+  expect(written(method.moves.at(-1).sentence)).toContain(reason);
+});
+
+test('every sum on ten-frames, and each awkward one, keeps the rules of moves', () => {
+  const sums = [
+    ...['0+0', '0-0', '-4+0', '130-30', '0.15-0.05', '1000-999', '9999+9999', '2.50+1.50'],
+    ...['1000000-0.00001', '99999999+1234', '0.00003+0.00004', '300000+900000', '1-1000'],
+    ...['1|3-3|4', '-1|2-2|1|4', '-1|3+0', '5%-12%', '150%+275%', '-2.5%-10%'],
+  ];
+  for (let all = 1; all <= 20; all++)
+    for (let part = 1; part <= all; part++) sums.push(`${all}-${part}`, `${part}+${all - part}`);
+  expect(sums.flatMap(stepsOf).flatMap((step) => faultsInMoves(step))).toEqual([]);
 });
 
 test('the first move holds nothing of the answer, even in its data', () => {

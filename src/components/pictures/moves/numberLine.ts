@@ -12,6 +12,8 @@ const STOP_DROP = 12;
 /** Between an arc and its label. */
 const ARC_GAP = 6;
 const LOWEST_ARC = 22;
+/** A jump under another needs this much room to be told from it. */
+const LEAST_INSIDE = 24;
 /** Half the length of the zigzag that marks a break. */
 const BREAK = 8;
 const BRACE = 14;
@@ -32,6 +34,8 @@ interface Arc {
   readonly reach: number;
   readonly height: number;
 }
+
+const hasInside = (jumps: readonly Jump[]): boolean => jumps.some(({ inside }) => inside);
 
 function axisShapes({ gaps }: NumberLinePicture, axis: Axis): PlacedShape[] {
   const { y, width, stops, middles, breaks, dot } = axis;
@@ -94,14 +98,25 @@ function heightNear({ middle, reach, height }: Arc, x: number, within: number): 
 
 function jumpLayers(jumps: readonly Jump[], rows: LabelRows, axis: Axis): Layer[] {
   const base = axis.y - ARC_LIFT;
-  const arcs = jumps.map(({ from, to }): Arc => {
+  const steepness = hasInside(jumps) ? 1 : 1 / 3;
+  const arcs = jumps.map(({ from, to, inside }): Arc => {
     const reach = (axis.stops[to] - axis.stops[from]) / 2;
-    const height = Math.min(axis.arcHeight, LOWEST_ARC + Math.abs(reach) / 3);
+    const tallest = inside ? Math.max(axis.arcHeight / 4, LOWEST_ARC / 2) : axis.arcHeight;
+    const height = Math.min(tallest, LOWEST_ARC + Math.abs(reach) * steepness);
     return { middle: axis.stops[from] + reach, reach, height };
   });
   const middles = arcs.map(({ middle }) => middle);
   return rows.place(middles, axis.width).map(({ x, row }, at) => {
     const [jump, arc, half] = [jumps[at], arcs[at], rows.widths[at] / 2];
+    if (jump.inside) {
+      const beside = axis.stops[jump.to] + Math.sign(arc.reach) * (half + ARC_GAP);
+      return {
+        shapes: arcShapes(jump, arc, axis),
+        labels: [
+          { ...jump.size, at: [beside, base - ARC_GAP - rows.rowHeight / 2], colour: 'accent' },
+        ],
+      };
+    }
     const beneath = arcs.map((other) => heightNear(other, x, rows.rows > 1 ? Infinity : half));
     const clear = base - Math.max(arc.height, ...beneath) - ARC_GAP;
     const bottom = clear - row * rows.rowHeight;
@@ -138,8 +153,23 @@ function totalLayer(
   };
 }
 
+/** A line that has to be broken gives its shortest jump enough room for the labels at its ends. */
+function placeStops(
+  { gaps, jumps }: NumberLinePicture,
+  labels: readonly number[],
+  width: number
+): ScaledLine {
+  const shares = gaps.map(({ share }) => share);
+  const [start, end] = [labels[0] / 2, width - labels[gaps.length] / 2];
+  const line = scaleLine(shares, start, end, hasInside(jumps) ? LEAST_INSIDE : undefined);
+  const roomy = Math.min(Math.max(...labels), (end - start) / (2 * gaps.length));
+  return line.breaks.length > 0 && roomy > LEAST_INSIDE
+    ? scaleLine(shares, start, end, roomy)
+    : line;
+}
+
 export function drawNumberLine(picture: NumberLinePicture, room: Room): Drawing {
-  const { stops, gaps, jumps, total } = picture;
+  const { stops, jumps, total } = picture;
   const [below, above, under] = [stops, jumps.map(({ size }) => size), total ? [total] : []].map(
     (labels) => labelRows(labels, room)
   );
@@ -148,10 +178,9 @@ export function drawNumberLine(picture: NumberLinePicture, room: Room): Drawing 
   const stopsHeight = STOP_DROP + below.rows * below.rowHeight;
   const underLine = stopsHeight + (total ? BRACE + under.rowHeight : 0);
   const spare = Math.floor(room.height - overArcs - underLine);
-  const arcHeight = Math.max(LOWEST_ARC, Math.min(spare, 3 * room.points));
+  const arcHeight = Math.max(LOWEST_ARC, Math.min(spare, (hasInside(jumps) ? 5 : 3) * room.points));
   const y = overArcs + arcHeight;
-  const shares = gaps.map(({ share }) => share);
-  const line = scaleLine(shares, below.widths[0] / 2, width - below.widths[gaps.length] / 2);
+  const line = placeStops(picture, below.widths, width);
   const axis: Axis = { ...line, y, width, arcHeight, dot: Math.min(5, room.points / 4.5) };
   const ends = jumps.flatMap(({ from, to }) => [line.stops[from], line.stops[to]]);
   const layers = [

@@ -1,5 +1,5 @@
 /** Subtracting as a shopkeeper does: count up from the smaller number, then add the jumps. */
-import { gapsIn, type Rational, stopsUpTo } from '@/services/numbers';
+import { compare, gapsIn, stopsUpTo } from '@/services/numbers';
 
 import {
   fact,
@@ -11,30 +11,39 @@ import {
   say,
   totalFact,
 } from '../builders';
+import type { Sum } from './sum';
+
+/** More jumps than this are easier to add with the biggest first. */
+const MOST_ADDED_IN_TURN = 3;
 
 /** `a` is more than `b`, which is more than zero. */
-export function countUp(a: Rational, b: Rational): MethodPlan {
+export function countUp({ a, b, textOf }: Sum): MethodPlan {
   const route = stopsUpTo(b, a);
   const sizes = gapsIn(route);
   const several = sizes.length > 1;
+  const inTurn = sizes.length <= MOST_ADDED_IN_TURN;
 
-  const start: MovePlan = { sentence: say('moves.adding.countUp.start', { a, b }) };
+  const start: MovePlan = {
+    sentence: say('moves.adding.countUp.start', { a: textOf(a), b: textOf(b) }),
+  };
   const jumps = sizes.map((size, at): MovePlan => ({
-    sentence: say('moves.adding.jumpTo.add', { size, to: route[at + 1] }),
+    sentence: say('moves.adding.jumpTo.add', { size: textOf(size), to: textOf(route[at + 1]) }),
     question: say('moves.adding.askJump'),
-    fact: several ? missingSecond(route[at], 'add', size) : fact(a, 'subtract', b),
+    fact: several ? missingSecond(route[at], 'add', size, textOf) : fact(a, 'subtract', b, textOf),
   }));
   const total: MovePlan = {
-    sentence: say('moves.adding.countUp.total'),
+    sentence: say(`moves.adding.countUp.${inTurn ? 'total' : 'biggestFirst'}`),
     question: say('moves.adding.countUp.askTotal'),
-    fact: totalFact(sizes),
+    fact: totalFact(inTurn ? sizes : [...sizes].sort(compare).reverse(), textOf),
   };
 
   return planMethod('moves.adding.name.countUp', [start, ...jumps, several && total], (now) =>
     numberLine({
       stops: [
-        ...[b, a].map((at) => ({ at, label: now.marked(now.label(at), start) })),
-        ...route.slice(1, -1).map((at, index) => ({ at, label: now.label(at, jumps[index]) })),
+        ...[b, a].map((at) => ({ at, label: now.marked(now.label(textOf(at)), start) })),
+        ...route
+          .slice(1, -1)
+          .map((at, index) => ({ at, label: now.label(textOf(at), jumps[index]) })),
       ],
       jumps: jumps.map((jump, at) => ({
         ...now.item(jump),

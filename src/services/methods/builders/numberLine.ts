@@ -30,6 +30,7 @@ interface LinePlan {
     readonly from: Rational;
     readonly to: Rational;
     readonly size: PictureLabel;
+    readonly inside?: boolean;
   })[];
   readonly total?: PictureLabel;
   /** The distance between ticks, where a power of ten would not do. */
