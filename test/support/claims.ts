@@ -132,6 +132,7 @@ export const CLAIMS = {
 
   // Moves: fractions
 
+  'moves.time.takes': ({ from, length, to }) => onClock(from, length, to),
   'time.makes': ({ parts, result }) => `${minutesIn(parts)}=${minutesIn(result)}`,
   'time.elapsed.line': after,
   'time.elapsed.lastLine': after,

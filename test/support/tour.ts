@@ -99,6 +99,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('grid', '347*26');
   await work('moving-digits', '3.5*100');
   await work('sharing', '17/5', showAll);
+  await work('long-division', '864/24');
   await work('more-digits', '28000/12', () => tap(words.answer.form.moreDigits));
   await pause('calculator-more-digits-chosen');
   await work('left-over', '28000/12', () => tap(words.answer.form.leftOver));

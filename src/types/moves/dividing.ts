@@ -25,6 +25,10 @@ export interface LotsBarPicture {
     readonly share: number;
     readonly size?: PictureLabel;
   })[];
+  /** Thin lines that cut the bar into this many tens, hundreds or tenths. */
+  readonly units?: PictureItem & { readonly count: number };
+  /** Over the right end. */
+  readonly left?: PictureLabel;
   /** Braces beneath, each from the left end. These take turns. */
   readonly spans: readonly { readonly share: number; readonly label: PictureLabel }[];
 }
@@ -40,6 +44,7 @@ export interface Chunk {
 export interface ChunksPicture {
   readonly kind: 'chunks';
   readonly amount: PictureLabel;
+  readonly divisor: PictureLabel;
   readonly chunks: readonly Chunk[];
   readonly total: PictureLabel;
 }

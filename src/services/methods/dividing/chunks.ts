@@ -57,6 +57,7 @@ export function byChunks(division: Division): MethodPlan | undefined {
     return {
       kind: 'chunks',
       amount: now.marked(now.label(a), start),
+      divisor: { ...now.label(b), sign: '/' },
       chunks: drawn,
       total: now.found(count, (found) => lotsOf(found, b)),
       says:

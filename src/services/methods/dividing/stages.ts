@@ -75,6 +75,8 @@ function workStage(
     );
 
   const fit = fitMove(division, stage);
+  if (short && digit === 0n && left > 0n && !isLast)
+    return inOne({ ...fit, sentence: say('moves.dividing.written.noFitCarry', { b, amount }) });
   const used = amount - left;
   const into = place === 0 ? 'tenths' : 'next';
   const next = { digit: digitAt(a, place - 1) };

@@ -29,6 +29,7 @@ import { lotsBar, lotsOf, withFactAsNote } from './labels';
 export const LARGEST_TABLE = 12;
 /** The facts that others are counted on from. */
 const KEY_FACTS = [10, 5, 2];
+const MOST_UNITS_DRAWN = 60;
 /** Thousandths to millions. */
 const NAMED_PLACES = { least: -3, most: 6 } as const;
 
@@ -75,6 +76,7 @@ export function byTimesFact(division: Division): MethodPlan | undefined {
   return planMethod('moves.dividing.name.times', [start, easy, fill, rest, end], (now) =>
     lotsBar({
       whole: [now.label(a)],
+      left: rest ? now.found(rest) : undefined,
       cells: withoutEmpty<LotsBarPicture['cells'][number]>(
         ...repeated(shareOf(b, a), count).map((share, at) => {
           const from = at === 0 ? start : (at < known && easy) || fill;
@@ -124,12 +126,20 @@ export function byPlaceName(division: Division): MethodPlan | undefined {
   });
   const end = answerMove(division, say('moves.dividing.place.write', { named: named(each) }));
 
+  const asNumber = (number: string): Phrase =>
+    say('moves.dividing.place.asNumber', { named: named(each), is: '=', number });
   const part = 1 / Number(b.numerator);
   return planMethod('moves.dividing.name.place', [start, rename, share, end], (now) =>
     lotsBar({
       whole: [now.marked(now.label(a, undefined, rename), start), now.found(rename, named)],
       cells: repeated({ ...now.item(share), share: part }, b.numerator),
-      spans: [{ share: part, label: now.marked(now.found(share, named), end) }],
+      units: isWholeUpTo(units, MOST_UNITS_DRAWN)
+        ? { ...now.item(rename), count: Number(units.numerator) }
+        : undefined,
+      spans: [now.found(share, named, end), now.found(end, asNumber)].map((label) => ({
+        share: part,
+        label,
+      })),
     })
   );
 }

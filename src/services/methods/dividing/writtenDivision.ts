@@ -86,8 +86,7 @@ function stageAt(now: Moment, working: Working, at: number): DivisionStage {
   const [before, stage] = [stages[at - 1] as WorkedStage | undefined, stages[at]];
   const { place, amount, digit, left, fit, take } = stage;
   const until = untilOf(working, at);
-  const leftBy = (done: WorkedStage): PictureLabel =>
-    done.take === done.fit ? onceAnswered(now, done.left, done.fit) : now.found(done.take);
+  const leftLabel = take === fit ? onceAnswered(now, left, fit) : now.found(take);
   const isEnough = division.form === 'rounded' && at === stages.length - 1;
   const onlyZeros = stages.slice(at).every((later) => later.amount === 0n);
   const from = (!before && opening) || fit;
@@ -95,11 +94,12 @@ function stageAt(now: Moment, working: Working, at: number): DivisionStage {
   return {
     column: places.indexOf(place),
     amount: now.label(amount, from),
-    band: now.item(from, until),
+    band: now.item(from, onlyZeros ? from : until),
     broughtDown: before && onceAnswered(now, amount % 10n, onlyZeros ? fit : before.goOn),
     taken: digit > 0n ? now.label(amount - left, fit) : undefined,
-    left: digit > 0n && !isEnough ? leftBy(stage) : undefined,
-    carried: short && before && before.left > 0n ? leftBy(before) : undefined,
+    left: digit > 0n && !isEnough ? leftLabel : undefined,
+    carried:
+      short && before && before.left > 0n ? onceAnswered(now, before.left, before.take) : undefined,
     facts: facts.map((move) => now.fact(move, until)),
   };
 }

@@ -13,21 +13,24 @@ import {
   totalFact,
   whole,
 } from '../builders';
-import { addedUp, inUnit, sizesAlong, timeline, wayOf } from './timeline';
+import { addedUp, inUnit, jumpSaid, sizesAlong, timeline, wayOf } from './timeline';
 import { onceAnswered, withFactAsNote } from '../dividing/labels';
 
 const clock = (minutes: number): PhraseValue => ({ time: timeText(minutes) });
 
-const startOf = ({ from, to, finds }: ClockJump): MovePlan => ({
-  sentence: say('moves.time.startAt', { time: clock(from) }),
-  note: finds === 'landing' ? { minutes: Math.abs(to - from) } : undefined,
+const startOf = ({ from, to, finds }: ClockJump, findsSize: boolean): MovePlan => ({
+  sentence:
+    finds === 'size'
+      ? say('moves.time.countFrom', { from: clock(from), to: clock(to) })
+      : say('moves.time.startAt', { time: clock(from) }),
+  note: findsSize ? undefined : { minutes: Math.abs(to - from) },
 });
 
 const spanSaid = ({ from, to }: ClockJump): MovePlan => ({
-  sentence: say('time.difference.line', {
+  sentence: say('moves.time.takes', {
     from: clock(from),
     to: clock(to),
-    result: { minutes: to - from },
+    length: { minutes: to - from },
   }),
 });
 
@@ -40,11 +43,11 @@ export function withinHour(work: ClockJump): MethodPlan {
   const findsSize = knowsEnd || lands % HOUR === 0;
   const length = { minutes: size };
 
-  const start = startOf({ ...work, finds: findsSize ? 'size' : 'landing' });
+  const start = startOf(work, findsSize);
   const said = {
     sentence: [past, lands].includes(HOUR)
       ? say(`moves.time.jumpWithSixty.${way}`, { length })
-      : say(`moves.time.jump.${way}`, { length }),
+      : jumpSaid(from, to),
     question: findsSize
       ? say(lands % HOUR === 0 ? 'moves.time.askToHour' : 'moves.time.askSize.minutes')
       : say('moves.time.askMinutesPast'),
@@ -61,8 +64,8 @@ export function withinHour(work: ClockJump): MethodPlan {
   const end = hasFact && (knowsEnd ? spanSaid(work) : reach);
 
   return planMethod('moves.time.name', [start, jump, end], (now) => {
-    const reached =
-      end || findsSize ? onceAnswered(now, clock(to), end || jump) : now.derived(clock(to), jump);
+    const landing = findsSize ? onceAnswered(now, clock(to), jump) : now.derived(clock(to), jump);
+    const reached = end ? now.marked(landing, end) : landing;
     const sized = findsSize ? now.found(jump, inUnit('minutes')) : now.label(length, jump);
     const others = [hour, hour + HOUR].filter((at) => at !== from && at !== to);
     return timeline({
@@ -111,7 +114,7 @@ export function byWholeHours(work: ClockJump): MethodPlan {
   const sizes = sizesAlong(route);
   const [findsSize, several] = [finds === 'size', sizes.length > 1];
 
-  const start = startOf(work);
+  const start = startOf(work, findsSize);
   const split = several &&
     !findsSize && { sentence: say('moves.time.split'), note: addedUp(sizes) };
   const jumps = sizes.map((_, at) => hourJump(route[at], route[at + 1], finds));

@@ -3,7 +3,7 @@ import { HOUR, hoursAndMinutes } from '@/services/time';
 import type { PhraseValue } from '@/types/phrase';
 
 import { fact, type MethodPlan, type MovePlan, planMethod, say, whole } from '../builders';
-import { addedUp, inUnit, sizesAlong, timeline, type Unit, wayOf } from './timeline';
+import { addedUp, inUnit, jumpSaid, sizesAlong, timeline, type Unit, wayOf } from './timeline';
 
 function routeFrom(start: number, changes: readonly number[]): number[] {
   const route = [start];
@@ -44,7 +44,7 @@ function jumpMove(from: number, to: number): MovePlan {
     const sentence = say('moves.time.jumpWithSixty.subtract', { length });
     return { sentence, question, fact: fact(whole(HOUR), way, whole(size)), note: oneHour() };
   }
-  const said = { sentence: say(`moves.time.jump.${way}`, { length }), question };
+  const said = { sentence: jumpSaid(from, to), question };
   if (before === 0 || size === 0) return { ...said, finds: String(after) };
   return { ...said, fact: fact(whole(before), way, whole(size)) };
 }

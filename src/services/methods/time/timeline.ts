@@ -32,6 +32,11 @@ export const inUnit =
 export const wayOf = (from: number, to: number): 'add' | 'subtract' =>
   to > from ? 'add' : 'subtract';
 
+export function jumpSaid(from: number, to: number): Phrase {
+  const jump = from % HOUR !== 0 && to % HOUR === 0 ? 'jumpToHour' : 'jump';
+  return say(`moves.time.${jump}.${wayOf(from, to)}`, { length: { minutes: Math.abs(to - from) } });
+}
+
 export const sizesAlong = (route: readonly number[]): number[] =>
   route.slice(1).map((stop, at) => Math.abs(stop - route[at]));
 
@@ -42,14 +47,15 @@ export const addedUp = (sizes: readonly number[]): PhraseValue => ({
 });
 
 export function timeline({ stops, jumps, total }: TimelinePlan): Described<NumberLinePicture> {
-  const places = stops.map(({ at }) => at);
-  const length = Math.max(...places) - Math.min(...places);
+  const places = stops.map(({ at }) => at).sort((a, b) => a - b);
+  const length = places[places.length - 1] - places[0];
   const ticks = places.every((at) => at % HOUR === 0) ? [HOUR] : TICKS;
+  const tick = ticks.find((size) => length / size <= MOST_TICKS) ?? DAY;
   const line = numberLine({
     stops: stops.map(({ at, label }) => ({ at: whole(at), label })),
     jumps: jumps.map((jump) => ({ ...jump, from: whole(jump.from), to: whole(jump.to) })),
     total,
-    tickEvery: whole(ticks.find((tick) => length / tick <= MOST_TICKS) ?? DAY),
+    tickEvery: whole(tick),
   });
   const shown = inTurn(shownIn(line.stops));
   const sizes = shownIn(jumps.map(({ size }) => size));
@@ -57,5 +63,10 @@ export function timeline({ stops, jumps, total }: TimelinePlan): Described<Numbe
     sizes.length === 0
       ? say('moves.time.says', { stops: shown })
       : say('moves.time.saysJumps', { stops: shown, jumps: inTurn(sizes) });
-  return { ...line, says };
+  // Hours are counted along the ticks, so none may be missing where a stop is still to come.
+  const gaps = line.gaps.map((gap, at) => ({
+    ...gap,
+    ticks: [...gap.ticks, ...[0, 1].filter((end) => places[at + end] % tick === 0)],
+  }));
+  return { ...line, gaps, says };
 }

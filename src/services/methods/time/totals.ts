@@ -48,9 +48,9 @@ export function byRunningTotal(durations: readonly number[], unit: Unit): Method
       return lotsBar({
         whole: [inAll],
         cells: moves.map((move, at) => ({
-          ...now.item(move),
+          ...now.marked(now.item(), move),
           share: parts[at] / total,
-          size: now.label(parts[at], move),
+          size: now.label(parts[at]),
         })),
         spans: soFar.map((label, at) => ({ share: totals[at] / total, label })),
       });
@@ -87,7 +87,7 @@ export function byExchanging(minutes: number): MethodPlan {
     fact: missingSecond(whole(used), 'add', whole(left)),
   };
   const end: MovePlan = {
-    sentence: say('time.makes', { parts: inMinutes(minutes), result: { minutes } }),
+    sentence: say('moves.time.result.add', { length: { minutes } }),
   };
 
   return planMethod('moves.time.name', [start, swap, rest, end], (now) =>

@@ -2,7 +2,7 @@
 import type { ChunksPicture, LotsBarPicture, PictureLabel } from '@/types/moves';
 
 import { total } from '../../lineScale';
-import { box, stroke } from '../../paths';
+import { box, each, stroke } from '../../paths';
 import {
   type Drawing,
   isMarked,
@@ -56,7 +56,8 @@ const brace = (length: number, y: number, rise: number): string =>
     [EDGE + length, y + rise / 3]
   );
 
-export function drawLotsBar({ whole, cells, spans }: LotsBarPicture, room: Room): Drawing {
+export function drawLotsBar(picture: LotsBarPicture, room: Room): Drawing {
+  const { whole, cells, spans, units, left } = picture;
   const text = largestOf([...whole, ...spans.map(({ label }) => label)], room);
   const width = Math.max(room.width, text.width);
   const bar = { width: width - 2 * EDGE, height: Math.round(2.6 * room.points) };
@@ -74,9 +75,20 @@ export function drawLotsBar({ whole, cells, spans }: LotsBarPicture, room: Room)
     const x = starts[at] + (share * bar.width) / 2;
     return [{ ...size, state: unmarked(size.state), points, at: [x, top + bar.height / 2] }];
   });
+  const unitLines = units
+    ? each(units.count, (at) => EDGE + (at * bar.width) / units.count).map((x) =>
+        stroke([x, top], [x, bottom])
+      )
+    : [];
   const named = spans.map(({ share, label }): PlacedLabel => {
-    const x = Math.max(room.sizeOf(label).width, 2 * EDGE + share * bar.width) / 2;
-    return { ...label, colour: 'accent', at: [x, bottom + BRACE + text.height / 2] };
+    const [middle, y] = [EDGE + (share * bar.width) / 2, bottom + BRACE + text.height / 2];
+    const isWide = room.sizeOf(label).width / 2 + GAP > middle;
+    return {
+      ...label,
+      colour: 'accent',
+      at: [isWide ? 0 : middle, y],
+      align: isWide ? 'left' : undefined,
+    };
   });
   return {
     width,
@@ -93,16 +105,19 @@ export function drawLotsBar({ whole, cells, spans }: LotsBarPicture, room: Room)
         stroke: 'accent',
       })),
       ...barShapes(cells, top, bar),
+      { d: unitLines, state: units && unmarked(units.state), stroke: 'edge', weight: 0.8 },
     ],
     labels: [
       ...whole.map((label): PlacedLabel => ({ ...label, at: [width / 2, text.height / 2] })),
       ...sizes,
       ...named,
+      ...(left ? [{ ...left, at: [width, text.height / 2], align: 'right' } as const] : []),
     ],
   };
 }
 
-export function drawChunks({ amount, chunks, total: inAll }: ChunksPicture, room: Room): Drawing {
+export function drawChunks(picture: ChunksPicture, room: Room): Drawing {
+  const { amount, divisor, chunks, total: inAll } = picture;
   const numbers = [amount, ...chunks.flatMap(({ taken, left }) => [taken, left])];
   const column = largestOf(numbers, room);
   const lots = largestOf([inAll, ...chunks.map((chunk) => chunk.lots)], room);
@@ -139,6 +154,7 @@ export function drawChunks({ amount, chunks, total: inAll }: ChunksPicture, room
       ...barShapes(cells, EDGE, { width: width - 2 * EDGE, height: CHUNK_BAR }),
     ],
     labels: [
+      { ...divisor, at: [right, rowAt(0)], align: 'left' },
       ...numbers.map((label, row): PlacedLabel => ({
         ...label,
         at: [right, rowAt(row)],

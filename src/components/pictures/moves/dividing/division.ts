@@ -68,9 +68,9 @@ function drawShort(picture: DivisionPicture, room: Room): Drawing {
   const carryWidth = textWidth('0', room.smallPoints, room);
   const before = dividend.map((_, at) => {
     const carried = stages.find(({ column }) => column === at)?.carried;
-    return carried ? digitsIn(carried) * carryWidth + CARRY_PADDING : 0;
+    return at === 0 ? 0 : (carried ? digitsIn(carried) : 1) * carryWidth + CARRY_PADDING;
   });
-  const spacing = { points, before, padding: dividend.length > 4 ? 2 : 8 };
+  const spacing = { points, before, padding: dividend.length > 4 ? 2 : 5 };
   const columns = columnsFrom(afterDivisor(picture, points, room), wholeColumns, room, spacing);
   const bracket = bracketMarks(picture, columns, room);
   const [top, bottom] = [-0.5, 0.5].map((half) => bracket.y + half * columns.rowHeight);

@@ -12,7 +12,10 @@ const GROUP_GAP = 3;
 /** Between the pile and the groups, and after each five in the pile. */
 const PILE_GAP = 12;
 const FIVES_GAP = 5;
+const SHELF_GAP = 6;
 const LEAST_PITCH = 9;
+/** Counters in a row of the pile, and rows of groups. The one with the largest counters is used. */
+const LAYOUTS = [10, 20].flatMap((inRow) => [1, 2].map((shelves) => [inRow, shelves]));
 
 const COUNTER = { fill: 'firstAmount', stroke: 'accent', weight: 1.2 } as const;
 
@@ -33,36 +36,46 @@ function tableFor({ groups, pile, rounds, left, cutting }: SharingPicture, room:
   const label = room.sizeOf(pile[0]);
   const around = 2 * GROUP_PADDING;
 
-  const [{ inRow, rows, gaps, pitch }] = [10, 20]
-    .map((most) => {
-      const inRow = Math.max(1, Math.min(most, count));
-      const rows = Math.max(1, Math.ceil(count / inRow));
-      const gaps = Math.ceil(inRow / 5) * FIVES_GAP;
-      const down = room.height - PILE_GAP - around - 2 * EDGE;
-      const fitting = Math.min(
-        2 * room.points,
-        (room.width - label.width - gaps - 2 * EDGE) / inRow,
-        ((room.width - 2 * EDGE) / groups - GROUP_GAP - around) / 2,
-        down / (rows + groupRows),
-        (down - label.height) / groupRows
-      );
-      return { inRow, rows, gaps, pitch: Math.max(LEAST_PITCH, Math.floor(fitting)) };
-    })
-    .sort((a, b) => b.pitch - a.pitch);
+  const [{ inRow, rows, gaps, across, shelves, pitch }] = LAYOUTS.map(([most, shelves]) => {
+    const inRow = Math.max(1, Math.min(most, count));
+    const rows = Math.max(1, Math.ceil(count / inRow));
+    const gaps = Math.ceil(inRow / 5) * FIVES_GAP;
+    const across = Math.ceil(groups / shelves);
+    const down = room.height - PILE_GAP - shelves * (around + SHELF_GAP) - EDGE;
+    const fitting = Math.min(
+      2 * room.points,
+      (room.width - label.width - gaps - 2 * EDGE) / inRow,
+      ((room.width - 2 * EDGE) / across - GROUP_GAP - around) / 2.2,
+      down / (rows + shelves * groupRows),
+      (down - label.height) / (shelves * groupRows)
+    );
+    return {
+      inRow,
+      rows,
+      gaps,
+      across,
+      shelves,
+      pitch: Math.max(LEAST_PITCH, Math.floor(fitting)),
+    };
+  })
+    .filter((layout) => layout.shelves === 1 || groups > 5)
+    .sort((a, b) => b.pitch - a.pitch || a.shelves - b.shelves || a.rows - b.rows);
 
   const group = { width: 2 * pitch + around, height: groupRows * pitch + around };
   const pileWidth = label.width + gaps + inRow * pitch;
   const pileHeight = Math.max(label.height, rows * pitch);
-  const width = Math.max(room.width, pileWidth, groups * (group.width + GROUP_GAP));
+  const width = Math.max(room.width, pileWidth, across * (group.width + GROUP_GAP));
   const pileLeft = (width - pileWidth) / 2 + label.width;
   const pileTop = EDGE + (pileHeight - rows * pitch) / 2;
-  const top = EDGE + pileHeight + PILE_GAP;
-  const stride = Math.min((width - 2 * EDGE) / groups, group.width + pitch);
+  const shelfAt = (shelf: number): number =>
+    EDGE + pileHeight + PILE_GAP + shelf * (group.height + SHELF_GAP);
+  const stride = Math.min((width - 2 * EDGE) / across, group.width + pitch);
   const leftOf = (at: number): number =>
-    width / 2 + (at - (groups - 1) / 2) * stride - group.width / 2;
+    width / 2 + ((at % across) - (across - 1) / 2) * stride - group.width / 2;
+  const topOf = (at: number): number => shelfAt(Math.floor(at / across));
   return {
     width,
-    height: top + group.height + EDGE,
+    height: shelfAt(shelves),
     radius: 0.4 * pitch,
     labelAt: [pileLeft - label.width / 2, EDGE + pileHeight / 2],
     inPile: (index) => [
@@ -73,9 +86,9 @@ function tableFor({ groups, pile, rounds, left, cutting }: SharingPicture, room:
     ],
     inGroup: (at, index) => [
       leftOf(at) + GROUP_PADDING + ((index % 2) + 0.5) * pitch,
-      top + GROUP_PADDING + (groupRows - Math.floor(index / 2) - 0.5) * pitch,
+      topOf(at) + GROUP_PADDING + (groupRows - Math.floor(index / 2) - 0.5) * pitch,
     ],
-    outline: (at) => roundedBox([leftOf(at), top], group),
+    outline: (at) => roundedBox([leftOf(at), topOf(at)], group),
   };
 }
 

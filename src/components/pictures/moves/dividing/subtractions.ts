@@ -105,7 +105,7 @@ export function subtractionMarks(
   return {
     bottom: y + tear + shown * pitch + columns.rowHeight / 2,
     shapes: [
-      band(inBand, [from, rowAt(amountRows[inUse.stage]) - pitch / 2], size),
+      band(inBand, [from, Math.max(1, rowAt(amountRows[inUse.stage]) - pitch / 2)], size),
       { d: rolled > 0 ? stroke(...zigzag) : '', stroke: 'edge', weight: 1 },
       ...marks.flatMap(({ shapes }) => shapes),
     ],
