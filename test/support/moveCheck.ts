@@ -89,8 +89,12 @@ function* methodFaults(step, { result, moves }) {
   const [size, ...more] = numbersInSum(result);
   const labels = labelsOn(first.picture).filter(({ guide }) => !guide);
   const setOut = [first.sentence, first.picture.says, first.fact ?? ''].flatMap(numbersIn);
+  // 22.5 ÷ 1.5 is set out as 225 ÷ 15, and that 15 is not its answer.
+  const scaled = /=([\d.]+\/\d+)$/.exec(moves[1]?.fact)?.[1] ?? '';
   const durations = step.time ? numbersIn({ values: { ...step.line.values, result: '' } }) : [];
-  const isInSum = [step.before, ...step.operands, ...durations].some((text) => text.includes(size));
+  const isInSum = [step.before, ...step.operands, ...durations, scaled].some((text) =>
+    text.includes(size)
+  );
   if (more.length === 0 && !isInSum && [...setOut, ...numbersOn(labels)].includes(size))
     yield 'shows the answer in its first move';
 }

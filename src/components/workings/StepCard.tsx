@@ -1,6 +1,6 @@
 /** One numbered step of any question: its rule, its change and its "Show me how". */
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -62,17 +62,17 @@ export const StepCard = memo(function StepCard({
   const { t, toFigures, toSpeechText } = useTranslator();
   const inFractions = showsFractions(answer, form);
   const places = useStoreSelector(fixedPlaces);
-  const shown = stepInForm(step, answer, form, places);
+  const shown = useMemo(() => stepInForm(step, answer, form, places), [step, answer, form, places]);
   const alone = answer.steps.length === 1;
   const speechText = stepSpeechText(step, answer, places, form);
   const pictures = stepPictures(step).map((picture, at) => (
     <Illustration key={at} picture={picture} />
   ));
   const method = alone ? (
-    <ShowMeHow step={step} />
+    <ShowMeHow key={form} step={shown} />
   ) : (
     <Collapsible label={t('workings.showMeHow')} icon={Lightbulb} whileCollapsed={pictures}>
-      <ShowMeHow step={step} />
+      <ShowMeHow key={form} step={shown} />
     </Collapsible>
   );
   return (

@@ -50,9 +50,12 @@ export function endingOf({ after, resultStart, resultEnd, form }: Step): Ending 
   return endingAt(asWorking(size.plain, form === 'fraction'));
 }
 
+export const sumOf = ({ a, b }: Pick<Division, 'a' | 'b'>): string =>
+  `${exactText(a)}/${exactText(b)}`;
+
 export function divisionOf(a: Rational, b: Rational, ending?: Ending): Division {
   const solved = fact(a, 'divide', b);
-  const asked = `${exactText(a)}/${exactText(b)}`;
+  const asked = sumOf({ a, b });
   return { ...(ending ?? endingAt(asDecimal(solved.result))), a, b, asked, solved };
 }
 

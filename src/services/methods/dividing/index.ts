@@ -13,7 +13,7 @@ import { equation, isWholeUpTo, type MethodPlan, say, withoutEmpty, wrapMethod }
 import { byMovingDigits } from '../multiplying';
 import { asFraction, withZeroOrOne } from './atOnce';
 import { byChunks } from './chunks';
-import { answerMove, type Division, divisionOf, type Ending, wholesAndLeft } from './ending';
+import { answerMove, type Division, divisionOf, type Ending, sumOf, wholesAndLeft } from './ending';
 import { bySharing, FEW_COUNTERS } from './sharing';
 import { byPlaceName, byTimesFact, LARGEST_TABLE } from './timesFact';
 import { byWrittenDivision } from './writtenDivision';
@@ -46,12 +46,13 @@ function placesToScale({ a, b, form }: Division): number {
 /** Scaling both numbers alike leaves the answer alone: 1.2 ÷ 0.3 and 120 ÷ 30 are both 12 ÷ 3. */
 function byScalingBoth(division: Division, places: number): MethodPlan[] {
   const [a, b] = [division.a, division.b].map((value) => times(value, unitOf(places)));
-  const fact = equation(division.asked, `${exactText(a)}/${exactText(b)}`);
+  const fact = equation(division.asked, sumOf({ a, b }));
   const sentence = say(places > 0 ? 'moves.dividing.multiplyBoth' : 'moves.dividing.divideBoth', {
     factor: unitOf(Math.abs(places)),
   });
+  const start = { sentence: say('moves.dividing.makeEasier'), note: division.asked };
   return withoutCounters({ ...division, a, b }).map((method) =>
-    wrapMethod([{ sentence, fact, note: fact.plain }], method)
+    wrapMethod([start, { sentence, fact, note: fact.plain }], method)
   );
 }
 

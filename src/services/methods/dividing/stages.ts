@@ -11,7 +11,7 @@ import {
 import type { Phrase } from '@/types/phrase';
 
 import { fact, missingFirst, type MovePlan, say, whole } from '../builders';
-import type { Division } from './ending';
+import { type Division, sumOf } from './ending';
 
 /** The work for one digit of the answer: `digit` lots fit into `amount`, with `left` over. */
 interface Stage {
@@ -117,8 +117,8 @@ export function workStages(division: Division, stages: Stage[], short: boolean):
         ? workStage(division, stage, at === count - 1, short, movesForDigit)
         : { ...stage, fit: zeros, take: zeros, goOn: zeros }
     );
-  // An answer below 1 takes a move to get started.
-  const opening = Number(stages[0].place < 0);
+  // An answer below 1 takes a move more to get started, and so does scaling both numbers.
+  const opening = Number(stages[0].place < 0) + Number(division.asked !== sumOf(division));
   const pace = PACES.find(
     ({ movesForDigit, most }) => opening + movesIn(atPace(movesForDigit)).length <= most
   );

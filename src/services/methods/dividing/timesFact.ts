@@ -23,7 +23,7 @@ import {
   whole,
   withoutEmpty,
 } from '../builders';
-import { answerMove, type Division, leftOverMove, wholesAndLeft } from './ending';
+import { answerMove, type Division, leftOverMove, sumOf, wholesAndLeft } from './ending';
 import { lotsBar, lotsOf, withFactAsNote } from './labels';
 
 export const LARGEST_TABLE = 12;
@@ -112,7 +112,7 @@ export function byPlaceName(division: Division): MethodPlan | undefined {
 
   const start: MovePlan = {
     sentence: say('moves.dividing.share.start', { a, b }),
-    note: `${exactText(a)}/${exactText(b)}`,
+    note: sumOf(division),
   };
   const rename: MovePlan = {
     sentence: say('moves.dividing.place.rename', { a, named: named(exactText(units)) }),

@@ -3,20 +3,13 @@ import {
   decimalText,
   digitAt,
   dividedBy,
-  exactText,
   floorTo,
   inTurn,
   placesIn,
   unitOf,
   writtenPlaces,
 } from '@/services/numbers';
-import type {
-  Described,
-  DivisionPicture,
-  DivisionStage,
-  ListedFact,
-  PictureLabel,
-} from '@/types/moves';
+import type { Described, DivisionPicture, DivisionStage, ListedFact } from '@/types/moves';
 
 import {
   equation,
@@ -30,7 +23,14 @@ import {
   shownIn,
   whole,
 } from '../builders';
-import { answerMove, type Division, fractionMoves, leftOverMove, wholesAndLeft } from './ending';
+import {
+  answerMove,
+  type Division,
+  fractionMoves,
+  leftOverMove,
+  sumOf,
+  wholesAndLeft,
+} from './ending';
 import { onceAnswered, withFactAsNote } from './labels';
 import { movesIn, stagesOf, type WorkedStage, workStages } from './stages';
 import { LARGEST_TABLE } from './timesFact';
@@ -142,7 +142,7 @@ function divisionAt(now: Moment, working: Working): Described<DivisionPicture> {
     });
   const inUse = Math.max(0, stages.filter(({ fit }) => now.reached(fit)).length - 1);
   const digits = shownIn(quotient);
-  const sum = `${exactText(a)}/${exactText(b)}`;
+  const sum = sumOf(division);
   return {
     kind: 'division',
     short,
