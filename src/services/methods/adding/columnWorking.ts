@@ -1,5 +1,5 @@
 /** A sum in columns while it is worked: its digits, its blocks, and the picture after each move. */
-import { listOf, placesIn, repeated, unitOf, writtenAt, writtenPlaces } from '@/services/numbers';
+import { listOf, placesIn, repeated, writtenAt, writtenPlaces } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type {
   ColumnSumPicture,
@@ -10,7 +10,7 @@ import type {
 } from '@/types/moves';
 import type { Phrase, PhraseValue } from '@/types/phrase';
 
-import { type Moment, type MovePlan, say, shownIn, withoutEmpty } from '../builders';
+import { columnHead, type Moment, type MovePlan, say, shownIn, withoutEmpty } from '../builders';
 import { resultOf, type Sum, sumText, unitsPhrase } from './sum';
 
 /** More columns than this leave no room for blocks. */
@@ -154,10 +154,9 @@ export class ColumnWorking {
       sign: KEY_SIGNS[sum.operator],
       columns: columns.map((column, at) => {
         const { place } = column;
-        const unit = unitOf(place);
         return {
           place,
-          head: now.guide(place < 0 ? unit : say('moves.adding.columns.head', { unit })),
+          head: now.guide(columnHead(place)),
           band: { state: column === worked ? 'new' : 'absent' },
           blocks: this.blocksAt(stage, at, isCurrent),
           small: column.small.map(label),

@@ -1,5 +1,5 @@
 /** Phrases whose values may be the engine's own numbers. */
-import { exactText, type Rational, type WrittenNumber } from '@/services/numbers';
+import { exactText, type Rational, unitOf, type WrittenNumber } from '@/services/numbers';
 import type { PictureLabel } from '@/types/moves';
 import {
   type MessageKey,
@@ -27,3 +27,7 @@ export function say<Key extends MessageKey>(key: Key, ...[given]: ValuesFor<Key,
 /** What these labels show now. A description made from it can give away no more than the eye sees. */
 export const shownIn = (labels: readonly (PictureLabel | undefined)[]): PhraseValue[] =>
   labels.flatMap((label) => label?.value ?? []);
+
+/** 100s, 10s, 1s and 0.1. Letters would not do, as an O reads as zero. */
+export const columnHead = (place: number): Sayable =>
+  place < 0 ? unitOf(place) : say('moves.columnHead', { unit: unitOf(place) });

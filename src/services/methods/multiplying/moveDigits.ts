@@ -1,8 +1,8 @@
 /** Multiplying and dividing by 10, 100 or 0.1: the point stays, and the digits move. */
 import {
   exactText,
-  INVERSE,
   inTurn,
+  INVERSE,
   isWhole,
   leadingPlace,
   OPERATE,
@@ -15,6 +15,7 @@ import { KEY_SIGNS } from '@/types/keys';
 import type { ChartRow, PictureItem, PictureLabel } from '@/types/moves';
 
 import {
+  columnHead,
   equation,
   fact,
   isSame,
@@ -23,14 +24,10 @@ import {
   type MovePlan,
   planMethod,
   say,
-  type Sayable,
   shownIn,
 } from '../builders';
 
 type Scaling = 'multiply' | 'divide';
-
-const headOf = (place: number): Sayable =>
-  place < 0 ? unitOf(place) : say('moves.multiplying.chart.head', { unit: unitOf(place) });
 
 /** Applies where `b` is a power of ten other than 1, and `a` is a decimal above zero. */
 export function byMovingDigits(
@@ -84,7 +81,7 @@ export function byMovingDigits(
     const numbers = inTurn(shownIn([now.label(a), now.found(land)]));
     return {
       kind: 'digitChart',
-      heads: places.map((place) => now.guide(headOf(place))),
+      heads: places.map((place) => now.guide(columnHead(place))),
       wholeColumns: places.indexOf(0) + 1,
       rows: [
         rowOf(a, (place) => now.marked(now.label(writtenAt(a, place)), start), now.item()),
