@@ -1,6 +1,6 @@
 /** What the engine gives back: an answer with its steps, or a refusal with its mends. */
 import type { MessageKey, Phrase, PhraseValue } from './phrase';
-import type { Pans, Picture } from './pictures';
+import type { Picture } from './pictures';
 import type { SumQuestion } from './question';
 
 /** Offsets into plain text; `end` is exclusive. */
@@ -39,6 +39,31 @@ export type TimeWork =
   | { readonly kind: 'break'; readonly span: number; readonly rest: number }
   | { readonly kind: 'exchange'; readonly minutes: number };
 
+/** The same thing is done to both sides of an equation. `total` is the side without the "?". */
+export interface BothSidesChange {
+  readonly kind: 'bothSides' | 'opposite';
+  readonly operator: BasicOperator;
+  readonly number: string;
+  readonly total: string;
+  /** The number that is undone stands with the "?" alone, and perhaps in front of it. */
+  readonly besideUnknown?: boolean;
+  readonly numberFirst?: boolean;
+}
+
+export type EquationChange =
+  | BothSidesChange
+  /** The "?" is in what was taken away from `start`. */
+  | { readonly kind: 'findTaken'; readonly start: string; readonly total: string }
+  /** The side with the "?" is written in another way, perhaps by way of a third. */
+  | { readonly kind: 'rewrite'; readonly via?: string };
+
+export interface Balance {
+  /** The left and right side beforehand. */
+  readonly sides: readonly [string, string];
+  readonly change: EquationChange;
+  readonly inFractions: boolean;
+}
+
 export interface Step {
   /** Counts from 0. */
   readonly index: number;
@@ -64,8 +89,10 @@ export interface Step {
   readonly form?: AnswerForm;
   /** The rule says the whole change, as "10% of 80 is 8" does. */
   readonly ruleGivesResult?: boolean;
-  /** For a step that rearranges an equation: its left and right side beforehand. */
-  readonly balance?: { readonly sides: readonly [string, string]; readonly pans: Pans };
+  /** For a step that rearranges an equation. */
+  readonly balance?: Balance;
+  /** For a step that writes an amount in other pieces. `from` may have "?" for its top. */
+  readonly equivalent?: { readonly from: string; readonly to: string };
 }
 
 /** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */

@@ -92,12 +92,3 @@ export type PictureOf<Kind extends keyof Drawings> = Readonly<Drawings[Kind]> & 
 };
 
 export type Picture = { [Kind in keyof Drawings]: PictureOf<Kind> }[keyof Drawings];
-
-/** One thing on a pan of the balance. */
-export type Load =
-  | { readonly kind: 'counter'; readonly fill: Fill }
-  | { readonly kind: 'unknown' }
-  | { readonly kind: 'block' | 'change'; readonly text: string; readonly gone?: boolean };
-
-/** The left and right pans, each holding rows of loads. */
-export type Pans = readonly (readonly (readonly Load[])[])[];

@@ -158,9 +158,8 @@ test('with several steps, methods wait until they are opened', async () => {
 
 test('a sentence with a stacked fraction keeps all its words', async () => {
   await open();
-  await tapKeys('1|2+1|3=');
-  await tap('And then?');
-  expect(shown('method')).toContain('Makesixths:12=36');
+  await tapKeys('3/1|2=');
+  expect(shown('move-sentence')).toBe('Howmanytimesdoes12fitinto3?');
 });
 
 test('tapping an answer shows what it means, with German order', async () => {

@@ -131,6 +131,8 @@ export const CLAIMS = {
   'moves.dividing.written.noFit': ({ b, amount }) => `${amount}<${b}`,
 
   // Moves: fractions
+  'moves.fractions.percent.halve': ({ percent, easy }) => `${percent}=${easy}/2`,
+  'moves.fractions.percent.multiply': ({ percent, by, easy }) => `${percent}=${by}*${easy}`,
 
   'moves.time.takes': ({ from, length, to }) => onClock(from, length, to),
   'time.makes': ({ parts, result }) => `${minutesIn(parts)}=${minutesIn(result)}`,

@@ -1,6 +1,6 @@
 /** The rules that every method keeps, checked against the reference evaluator. */
 import { methodsFor, offersMethod } from '@/services/methods';
-import { isPlainNumber } from '@/services/numbers';
+import { asWorking, isPlainNumber } from '@/services/numbers';
 
 import { labelsOn, missingFrom, numbersIn, numbersInSum, numbersOn } from './moveNumbers';
 import { exactly, holds } from './reference';
@@ -92,7 +92,8 @@ function* methodFaults(step, { result, moves }) {
   // 22.5 ÷ 1.5 is set out as 225 ÷ 15, and that 15 is not its answer.
   const scaled = /=([\d.]+\/\d+)$/.exec(moves[1]?.fact)?.[1] ?? '';
   const durations = step.time ? numbersIn({ values: { ...step.line.values, result: '' } }) : [];
-  const isInSum = [step.before, ...step.operands, ...durations, scaled].some((text) =>
+  const sums = [step.before, asWorking(step.before, false)];
+  const isInSum = [...sums, ...step.operands, ...durations, scaled].some((text) =>
     text.includes(size)
   );
   if (more.length === 0 && !isInSum && [...setOut, ...numbersOn(labels)].includes(size))

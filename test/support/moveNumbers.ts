@@ -42,6 +42,6 @@ const digitRowsOn = (picture) =>
 export function missingFrom(picture, text) {
   const shown = numbersOn(labelsOn(picture));
   return numbersInSum(text)
-    .filter((number) => !shown.includes(number))
+    .filter((number) => !number.includes('?') && !shown.includes(number))
     .filter((number) => !digitRowsOn(picture).some((row) => row.includes(number.replace('.', ''))));
 }

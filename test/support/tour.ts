@@ -120,6 +120,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await work('solve', '3+?=5');
   await work('same-size-pieces', '1|2=?|4');
   await work('solve-blocks', '2.5*(?-14)=60');
+  await work('percent-square', '15%*80');
   await show('answer', '1250+39*3=');
   await tapId('open-meaning');
   await waitForId('place-chart');

@@ -10,7 +10,6 @@ import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/
 import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
 import { RootBars } from '@/components/notation/RootSign';
-import { Balance } from '@/components/pictures/Balance';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
@@ -124,11 +123,7 @@ export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement 
   return (
     <View style={styles.stacked}>
       <WrappedNotation centred glyphs={before} points={points} mark={part} />
-      {balance ? (
-        <Balance pans={balance.pans} inFractions={inFractions} />
-      ) : (
-        <ArrowDown size={24} color={theme.palette.annotation} />
-      )}
+      <ArrowDown size={24} color={theme.palette.annotation} />
       <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
     </View>
   );

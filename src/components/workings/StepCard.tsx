@@ -12,6 +12,7 @@ import {
   ReadButton,
 } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
+import { Balance } from '@/components/pictures/Balance';
 import { Illustration } from '@/components/pictures/Illustration';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
@@ -65,9 +66,11 @@ export const StepCard = memo(function StepCard({
   const shown = useMemo(() => stepInForm(step, answer, form, places), [step, answer, form, places]);
   const alone = answer.steps.length === 1;
   const speechText = stepSpeechText(step, answer, places, form);
-  const pictures = stepPictures(step).map((picture, at) => (
-    <Illustration key={at} picture={picture} />
-  ));
+  const pictures = step.balance ? (
+    <Balance step={step} />
+  ) : (
+    stepPictures(step).map((picture, at) => <Illustration key={at} picture={picture} />)
+  );
   const method = alone ? (
     <ShowMeHow key={form} step={shown} />
   ) : (

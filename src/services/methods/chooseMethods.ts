@@ -8,7 +8,7 @@ import type { Language } from '@/types/settings';
 import { negateMethods, roundMethods } from './adding';
 import { buildMethod, type MethodPlan } from './builders';
 import { endingOf } from './dividing';
-import { balanceMethods, hundredthsMethods, percentOfMethods, simplifyMethods } from './fractions';
+import { balanceMethods, endingAsStepDoes, hundredthsMethods, simplifyMethods } from './fractions';
 import { orFromLines } from './lines/adapter';
 import { powerMethods, rootMethods } from './multiplying';
 import { basicMethods } from './signRules';
@@ -29,7 +29,7 @@ function arithmeticMethods(step: Step): MethodPlan[] {
     case 'root':
       return rootMethods(a);
     case 'percentOf':
-      return percentOfMethods(a, b);
+      return basicMethods(a, 'multiply', b).map((plan) => endingAsStepDoes(step, plan));
     case 'hundredths':
       return hundredthsMethods(a);
     case 'simplify':
@@ -39,7 +39,9 @@ function arithmeticMethods(step: Step): MethodPlan[] {
     case 'round':
       return roundMethods(a, Number(b.value.numerator));
     default:
-      return basicMethods(a, step.operation, b, endingOf(step));
+      return basicMethods(a, step.operation, b, endingOf(step)).map((plan) =>
+        endingAsStepDoes(step, plan)
+      );
   }
 }
 

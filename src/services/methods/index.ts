@@ -1,4 +1,5 @@
 export * from './digitByDigit';
+export { balancePicture } from './fractions';
 export * from './meaning';
 export type { Method, Move, Turn } from '@/types/moves';
 export * from './chooseMethods';

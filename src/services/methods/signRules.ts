@@ -69,7 +69,7 @@ function sizeMethods(
 ): MethodPlan[] {
   const [first, second] = [unsigned(a), unsigned(b)];
   const asParts = fractionMethods(first, operator, second);
-  if (a.fraction || b.fraction) return asParts;
+  if (a.fraction || b.fraction || a.percent) return asParts;
   return [...asParts, ...DECIMAL_METHODS[operator](first.value, second.value, ending)];
 }
 

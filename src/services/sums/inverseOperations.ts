@@ -11,9 +11,8 @@ import {
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, TextRange } from '@/types/outcome';
-import { phrase, type Phrase } from '@/types/phrase';
+import { phrase } from '@/types/phrase';
 
-import { type Change, pansFor, type Sides } from './balancePans';
 import { applyOperator } from './quantity';
 import type { Reason, SumRewriter } from './sumRewriter';
 import {
@@ -23,6 +22,18 @@ import {
   type SumNode,
   withoutBrackets,
 } from './syntaxTree';
+
+/** The side of an equation that hides the "?", and the total that it equals. */
+export type Sides = Readonly<Record<'hidden' | 'total', string>>;
+
+/** What is done to both sides. */
+interface Change {
+  readonly operator: BasicOperator;
+  readonly number: WrittenNumber;
+  /** Where this very number is undone: the part that it is joined to, and their order. */
+  readonly beside?: SumNode;
+  readonly numberFirst?: boolean;
+}
 
 type Calculation = readonly [WrittenNumber, BasicOperator, WrittenNumber];
 
@@ -67,19 +78,11 @@ export class EquationSolver {
     return this.written(applyOperator(operator, a, b, this.textRange, this.rewriter.digits));
   }
 
-  private leftThenRight<Side>({ hidden, total }: Sides<Side>): [Side, Side] {
-    return this.hiddenFirst ? [hidden, total] : [total, hidden];
-  }
-
-  private rearranging(rule: Phrase, change?: Change): Reason {
-    const pans = this.leftThenRight(pansFor(this.sides, this.total, change));
-    const balance = { sides: this.leftThenRight(this.sides), pans };
-    return { rule, operation: null, operands: [], pictogram: 'balance', balance };
-  }
-
   /** Writes both sides anew. `changed` says which one holds the step's result. */
   private rewrite(sides: Sides, changed: keyof Sides, part: TextRange, reason: Reason): TextRange {
-    const [left, right] = this.leftThenRight(sides);
+    const [left, right] = this.hiddenFirst
+      ? [sides.hidden, sides.total]
+      : [sides.total, sides.hidden];
     const isLeft = this.hiddenFirst === (changed === 'hidden');
     const result = rangeFrom(isLeft ? 0 : left.length + 1, sides[changed]);
     this.rewriter.record(`${left}=${right}`, part, result, reason);
@@ -96,7 +99,12 @@ export class EquationSolver {
   private undoSign(inner: SumNode): SumNode {
     const rest = withoutBrackets(inner);
     const { start, end } = this.find(inner);
-    const reason = this.rearranging(phrase('rule.bothSides.opposite'));
+    const reason = this.rewriter.rearranging(phrase('rule.bothSides.opposite'), {
+      kind: 'opposite',
+      operator: 'multiply',
+      number: '-1',
+      total: this.total.plain,
+    });
     this.total = this.written(negated(this.total));
     const sides = { hidden: this.rewriter.textOf(rest), total: this.total.plain };
     this.rewrite(sides, 'total', { start: start - 1, end }, reason);
@@ -117,7 +125,12 @@ export class EquationSolver {
       this.undoShare({ operator, number }, hidden, highlight);
     } else if (numberFirst && operator === 'subtract') {
       const rule = phrase('rule.findTaken', { start: number.plain, left: this.total.plain });
-      this.move(rest, [number, 'subtract', this.total], highlight, this.rearranging(rule));
+      const reason = this.rewriter.rearranging(rule, {
+        kind: 'findTaken',
+        start: number.plain,
+        total: this.total.plain,
+      });
+      this.move(rest, [number, 'subtract', this.total], highlight, reason);
     } else if (isAdditive(node) && number.negative) {
       // Adding 3 is plainer than subtracting −3.
       this.onBothSides({ operator, number: negated(number) }, rest, highlight);
@@ -134,12 +147,14 @@ export class EquationSolver {
     const share = this.calculate(whole, operator, number);
     const factor = this.written({ ...share, percent: false });
     const text = this.rewriter.textOf(hidden);
+    const term = isAdditive(hidden) ? `(${text})` : text;
+    const rule = phrase('rule.shareAsTimes', { share: share.plain, factor: factor.plain });
     const multiplying = `*${asTerm(factor.plain)}`;
     const { end } = this.rewrite(
-      { hidden: (isAdditive(hidden) ? `(${text})` : text) + multiplying, total: this.total.plain },
+      { hidden: term + multiplying, total: this.total.plain },
       'hidden',
       highlight,
-      this.rearranging(phrase('rule.shareAsTimes', { share: share.plain, factor: factor.plain }))
+      this.rewriter.rearranging(rule, { kind: 'rewrite', via: `${term}*${asTerm(share.plain)}` })
     );
     const next = { start: end - multiplying.length, end };
     const change = { operator: 'divide', number: factor, beside: hidden } as const;
@@ -147,13 +162,21 @@ export class EquationSolver {
   }
 
   private onBothSides(change: Change, rest: SumNode, part: TextRange): void {
-    const { operator, number } = change;
+    const { operator, number, beside, numberFirst } = change;
     if (operator === 'divide' && number.value.numerator === 0n) {
       const anyNumber = this.total.value.numerator === 0n;
       refuse(anyNumber ? 'sum.anyNumber' : 'sum.noNumber', this.textRange);
     }
     const rule = phrase(`rule.bothSides.${operator}`, { number: number.plain });
-    this.move(rest, [this.total, operator, number], part, this.rearranging(rule, change));
+    const reason = this.rewriter.rearranging(rule, {
+      kind: 'bothSides',
+      operator,
+      number: number.plain,
+      total: this.total.plain,
+      besideUnknown: beside?.kind === 'unknown' && !beside.inFraction,
+      numberFirst,
+    });
+    this.move(rest, [this.total, operator, number], part, reason);
   }
 
   /** Two steps: leave `rest` alone with a new sum opposite it, then work that sum out. */

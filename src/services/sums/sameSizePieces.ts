@@ -8,17 +8,11 @@ import {
 } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
 
-import type { Sides } from './balancePans';
-import type { SumRewriter } from './sumRewriter';
+import type { Sides } from './inverseOperations';
+import type { Reason, SumRewriter } from './sumRewriter';
 
-/** One step, which writes a side in another way. `pies` are the fractions to draw for it. */
-function rewriteSide(
-  sum: SumRewriter,
-  side: keyof Sides,
-  written: string,
-  rule: Phrase,
-  pies: WrittenNumber[] = []
-): void {
+/** One step, which writes a side in another way. */
+function rewriteSide(sum: SumRewriter, side: keyof Sides, written: string, reason: Reason): void {
   const [left, right] = sum.text.split('=');
   const isLeft = left.includes('?') === (side === 'hidden');
   const start = isLeft ? 0 : left.length + 1;
@@ -26,7 +20,7 @@ function rewriteSide(
     isLeft ? `${written}=${right}` : `${left}=${written}`,
     { start, end: isLeft ? left.length : sum.text.length },
     { start, end: start + written.length },
-    { rule, operation: null, operands: pies, pictogram: pies.length > 0 ? 'pie' : 'none' }
+    reason
   );
 }
 
@@ -36,7 +30,13 @@ function cutIntoPieces(sum: SumRewriter, total: WrittenNumber, wanted: bigint): 
   let last = total;
   function cut(size: bigint, rule: Phrase): void {
     const next = parseNumber(`${(value.numerator * size) / value.denominator}|${size}`);
-    rewriteSide(sum, 'total', next.plain, rule, fitsPie(next) ? [last, next].filter(fitsPie) : []);
+    rewriteSide(sum, 'total', next.plain, {
+      rule,
+      operation: null,
+      operands: fitsPie(next) ? [last, next].filter(fitsPie) : [],
+      pictogram: fitsPie(next) ? 'pie' : 'none',
+      equivalent: { from: last.plain, to: next.plain },
+    });
     last = next;
   }
   const size = fraction ? BigInt(fraction.denominator) : value.denominator;
@@ -63,7 +63,13 @@ export function solveBySameSizePieces(
     after,
     { start: 0, end: sum.text.length },
     { start: 0, end: after.length },
-    { rule: phrase('rule.pieces.sameTops'), operation: null, operands: [], pictogram: 'none' }
+    {
+      rule: phrase('rule.pieces.sameTops'),
+      operation: null,
+      operands: [],
+      pictogram: 'none',
+      equivalent: { from: `?|${size}`, to: `${count}|${size}` },
+    }
   );
   return count;
 }
@@ -75,7 +81,7 @@ export const unstacked = ({ whole, numerator, denominator }: FractionParts): str
 /** One step towards a form that can be undone: `2|?|4` is `2 + ?|4`, and `?|4` is `? ÷ 4`. */
 export function writeAsSum(sum: SumRewriter, fraction: FractionParts): void {
   const { whole, numerator, denominator } = fraction;
-  if (whole)
-    rewriteSide(sum, 'hidden', `${whole}+${numerator}|${denominator}`, phrase('rule.pieces.mixed'));
-  else rewriteSide(sum, 'hidden', unstacked(fraction), phrase('rule.pieces.bar'));
+  const written = whole ? `${whole}+${numerator}|${denominator}` : unstacked(fraction);
+  const rule = phrase(whole ? 'rule.pieces.mixed' : 'rule.pieces.bar');
+  rewriteSide(sum, 'hidden', written, sum.rearranging(rule, { kind: 'rewrite' }));
 }

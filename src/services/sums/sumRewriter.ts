@@ -1,11 +1,12 @@
 /** The sum as it stands. Every change to it is recorded as a step. */
 import { type Quantity, type Token, writeNumber, type WrittenNumber } from '@/services/numbers';
-import type { Step, TextRange } from '@/types/outcome';
+import type { EquationChange, Step, TextRange } from '@/types/outcome';
+import type { Phrase } from '@/types/phrase';
 
 import { MOST_DIGITS } from './quantity';
 import type { NumberNode, TokenRange } from './syntaxTree';
 
-type Described = 'rule' | 'ruleGivesResult' | 'operation' | 'pictogram' | 'balance';
+type Described = 'rule' | 'ruleGivesResult' | 'operation' | 'pictogram' | 'balance' | 'equivalent';
 export type Reason = Pick<Step, Described> & { readonly operands: readonly WrittenNumber[] };
 
 export class SumRewriter {
@@ -49,8 +50,16 @@ export class SumRewriter {
       operands: reason.operands.map(({ plain }) => plain),
       ruleGivesResult: reason.ruleGivesResult,
       balance: reason.balance,
+      equivalent: reason.equivalent,
     });
     this.text = after;
+  }
+
+  /** The reason for a step that rearranges the equation as it now stands. */
+  rearranging(rule: Phrase, change: EquationChange): Reason {
+    const [left, right] = this.text.split('=');
+    const balance = { sides: [left, right], change, inFractions: this.inFractions } as const;
+    return { rule, operation: null, operands: [], pictogram: 'balance', balance };
   }
 
   /** Puts a value in place of a part, as one step. */

@@ -132,12 +132,9 @@ function compareSizes(recorder: StepRecorder, numbers: Pair): void {
       const { whole, numerator } = fractions[at];
       const factor = pieces / bottoms[at];
       const rule = phrase('rule.pieces.smaller', { factor: String(factor) });
-      return rewrite(
-        recorder,
-        rule,
-        number,
-        `${whole && `${whole}|`}${BigInt(numerator) * factor}|${pieces}`
-      );
+      const to = `${whole && `${whole}|`}${BigInt(numerator) * factor}|${pieces}`;
+      const equivalent = factor > 1n ? { from: number.plain, to } : undefined;
+      return rewrite(recorder, rule, number, to, { equivalent });
     });
   }
   if (compare(numbers[0].value, numbers[1].value) !== 0) return compareDigits(recorder, numbers);

@@ -26,7 +26,7 @@ export function rewrite(
   rule: KeyOrPhrase,
   number: WrittenNumber,
   result: string,
-  method?: Pick<Step, 'operation' | 'operands'>
+  method?: Partial<Pick<Step, 'operation' | 'operands' | 'equivalent'>>
 ): WrittenNumber {
   if (result === number.plain) return number;
   const line = phrase('workings.rewritten', { number: number.plain, result });

@@ -56,7 +56,8 @@ function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: R
     return recorder.calculate(`ask.${mode}.apply`, amount, operator, share);
   }
   const whole = `${exactText(plus(HUNDRED, rate))}%`;
-  recorder.record('percent.priceAndTax', `100%+${exactText(rate)}%`, whole);
+  const operands = ['100%', `${exactText(rate)}%`];
+  recorder.record('percent.priceAndTax', operands.join('+'), whole, { operation: 'add', operands });
   const factor = recorder.record('rule.hundredths', whole, exactText(parseRational(whole)), {
     operation: 'hundredths',
     operands: [whole],

@@ -1,5 +1,18 @@
 import type { FractionsPicture } from '@/types/moves';
 
 import type { Drawers } from '../drawing';
+import { drawAmountBar } from './amountBar';
+import { drawBalance } from './balance';
+import { drawEquivalent } from './equivalent';
+import { drawLatestLines } from './latestLines';
+import { drawStrips } from './strips';
+import { drawUnitSquare } from './unitSquare';
 
-export const FRACTIONS_DRAWERS: Drawers<FractionsPicture> = {};
+export const FRACTIONS_DRAWERS: Drawers<FractionsPicture> = {
+  strips: drawStrips,
+  equivalent: drawEquivalent,
+  amountBar: drawAmountBar,
+  unitSquare: drawUnitSquare,
+  balance: drawBalance,
+  latestLines: drawLatestLines,
+};

@@ -1,0 +1,100 @@
+/** Multiplying fractions: so many lots of one, or tops and bottoms. */
+import {
+  highestCommonFactor,
+  isCount,
+  isWhole,
+  times,
+  type WrittenNumber,
+} from '@/services/numbers';
+
+import { fact, finding, type MethodPlan, type MovePlan, say, whole } from '../builders';
+import { inWriting } from './inWriting';
+import {
+  amountAfter,
+  askPieces,
+  asOneFraction,
+  movesOf,
+  oneFraction,
+  type Pieces,
+  piecesOf,
+  simplified,
+  stage,
+} from './pieces';
+import { fitsStrips, inGroups, onStrips } from './strips';
+
+/** Applies where one number is whole and the other is not. */
+export function asLots(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefined {
+  const [number, lot] = a.fraction ? [b, a] : [a, b];
+  if (!isCount(number) || isWhole(lot.value)) return undefined;
+  const lots = number.value.numerator;
+  const start = piecesOf(lot);
+  const ready = asOneFraction(start);
+  const { count, size, text } = amountAfter(start, ready);
+  const all = oneFraction(lots * count, size);
+  const sentence = say('moves.fractions.takeLots', { lots });
+  const stages = [
+    ...ready,
+    {
+      ...stage(`${number.plain}*${text}`, all, sentence, askPieces(size)),
+      shading: () => inGroups(lots, count),
+    },
+    ...simplified(all),
+  ];
+  const moves = [{ sentence: say('moves.fractions.oneLot') }, ...movesOf(stages)];
+  const plan = ['moves.fractions.name.lots', `${a.plain}*${b.plain}`, moves] as const;
+  const drawn = fitsStrips([start], size, [times(a.value, b.value)]);
+  return drawn ? onStrips(...plan, [{ start, stages }]) : inWriting(...plan);
+}
+
+const productText = (pair: readonly Pieces[]): string => pair.map(({ text }) => text).join('*');
+
+/** From two plain fractions to their product. Cancelling first keeps the numbers small. */
+export function multiplyAcross(first: Pieces, second: Pieces): MovePlan[] {
+  const moves: MovePlan[] = [];
+  let pair = [first, second];
+  for (const top of [0, 1]) {
+    const [{ count }, { size }] = [pair[top], pair[1 - top]];
+    const factor = highestCommonFactor(count, size);
+    if (factor === 1n) continue;
+    const before = productText(pair);
+    const cancelled = pair.map((own, at) =>
+      at === top ? oneFraction(count / factor, own.size) : oneFraction(own.count, size / factor)
+    );
+    const around = (found: string): string[] =>
+      cancelled.map((own, at) => (at === top ? `${found}|${own.size}` : own.text));
+    moves.push({
+      sentence: say('moves.fractions.cancel', { top: count, bottom: size, factor }),
+      question: say('moves.fractions.ask.cancel', { top: count, bottom: size }),
+      fact: finding(String(count / factor), (found) => `${before}=${around(found).join('*')}`),
+    });
+    pair = cancelled;
+  }
+  const [a, b] = pair;
+  const product = oneFraction(a.count * b.count, a.size * b.size);
+  const written = stage(productText(pair), product, say('moves.fractions.across.write'));
+  return [
+    ...moves,
+    ...(['count', 'size'] as const).map((part) => ({
+      sentence: say(`moves.fractions.across.${part}`),
+      question: say(`moves.fractions.across.${part}`),
+      fact: fact(whole(a[part]), 'multiply', whole(b[part])),
+    })),
+    ...movesOf([written, ...simplified(product)]),
+  ];
+}
+
+/** Each number as one fraction, and the moves that make it so. */
+export function asPlainFractions(...numbers: WrittenNumber[]): [Pieces[], MovePlan[]] {
+  const starts = numbers.map(piecesOf);
+  const stages = starts.map((start) => asOneFraction(start));
+  return [starts.map((start, at) => amountAfter(start, stages[at])), movesOf(stages.flat())];
+}
+
+export function byTopsAndBottoms(a: WrittenNumber, b: WrittenNumber): MethodPlan {
+  const [[first, second], ready] = asPlainFractions(a, b);
+  return inWriting('moves.fractions.name.across', `${a.plain}*${b.plain}`, [
+    { sentence: say('moves.fractions.across.start') },
+    ...ready,
+    ...multiplyAcross(first, second),
+  ]);
+}
