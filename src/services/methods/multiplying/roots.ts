@@ -93,8 +93,15 @@ function easierRoots(side: Rational, asFraction: boolean): MovePlan[] {
     question: say('moves.multiplying.root.ask', { area: times(easy, easy) }),
     ...notedFact(ROOT + exactText(times(easy, easy)), exactText(easy)),
   });
-  if (asFraction)
-    return [toward(whole(side.numerator), 'top'), toward(whole(side.denominator), 'bottom')];
+  if (asFraction) {
+    const top = toward(whole(side.numerator), 'top');
+    const bottom = toward(whole(side.denominator), 'bottom');
+    const note: MovePlan['note'] = (found) => ({
+      list: [top.fact?.plain ?? '', `${ROOT}${side.denominator ** 2n}=${found}`],
+      joiner: ',',
+    });
+    return [top, { ...bottom, note }];
+  }
   const easy = significand(side);
   const helps = tilesAlong(side) === undefined && tilesAlong(easy) && !isSame(easy, ONE);
   return helps ? [toward(easy, 'easier')] : [];
@@ -122,14 +129,17 @@ export function squareRoot(number: WrittenNumber): MethodPlan {
           note: `${number.plain}=${area}`,
         };
   const count = tiles ? { sentence: say('moves.multiplying.root.count') } : undefined;
+  const toward = bounds ? [...bounds.tries, bounds.between] : easierRoots(root.value, asFraction);
+  // An easier root stays in view while it is put to use.
+  const keepsNote = !bounds && !rewrite && toward.length > 0;
   const last: MovePlan = root.approximate
     ? closeIn(asked, result)
     : {
         sentence: say('moves.multiplying.root.fits', { product: `${result}*${result}=${area}` }),
         question: say('moves.multiplying.root.ask', { area }),
         ...notedFact(asked, result),
+        ...(keepsNote && { note: undefined }),
       };
-  const toward = bounds ? [...bounds.tries, bounds.between] : easierRoots(root.value, asFraction);
 
   const draw: MethodPlan['draw'] = (now) => {
     const side = now.derived(result, last);

@@ -11,6 +11,8 @@ const SHORT_SCALE = 1.35;
 const RULE_GAP = 4;
 /** Between the marks on two digits, for a decimal point. */
 const POINT_ROOM = 6;
+/** A label may be wider than a tight column. */
+const LEFT_MARGIN = 5;
 
 /** A row on a line, with its last digit so many places from the right. */
 interface Line extends ProductRow {
@@ -52,14 +54,14 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
   const aside =
     RULE_GAP + Math.max(...asides.map((label) => room.sizeOf(label, pointsOf(label)).width));
   const roomy = digit.width + POINT_ROOM;
-  const shared = Math.floor((room.width - aside - 1) / count);
+  const shared = Math.floor((room.width - aside - LEFT_MARGIN) / count);
   const column = room.tight
     ? Math.max(digit.width - LABEL_PADDING.across, Math.min(roomy, shared))
     : roomy;
   const pitch = digit.height - (room.tight ? LABEL_PADDING.down : 0);
   const gap = room.tight ? 1 : RULE_GAP;
   const rules = isLong ? [first, last] : [first];
-  const right = 1 + count * column;
+  const right = LEFT_MARGIN + count * column;
   const x = (place: number): number => right - (place + 0.5) * column;
   const y = (line: number): number =>
     digit.height / 2 + line * pitch + gap * rules.filter((rule) => rule <= line).length;
@@ -81,7 +83,7 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
         stroke: 'hairline',
         weight: 1,
       },
-      { d: rules.map((line) => stroke([1, above(line)], [right, above(line)])) },
+      { d: rules.map((line) => stroke([LEFT_MARGIN, above(line)], [right, above(line)])) },
       ...lines.flatMap(({ point, line, shift }) =>
         point ? decimalMark(point, [x(shift + point.places - 0.5), y(line) + points / 4], room) : []
       ),
