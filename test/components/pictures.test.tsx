@@ -183,10 +183,8 @@ const CHECKS = {
     };
     for (const [name, count] of Object.entries(values)) {
       const boxes = boxesIn(filledWith(pathsIn(canvas), ...fills[name]));
-      expect(total(boxes.map(({ width, height }) => width * height)) / cell ** 2).toBeCloseTo(
-        roughly(count),
-        3
-      );
+      const squares = total(boxes.map(({ width, height }) => width * height)) / cell ** 2;
+      expect(squares).toBeCloseTo(roughly(count), /~\d+\.(\d{1,3})/.exec(count)?.[1].length ?? 3);
     }
   },
   bars({ bars, legend, says }, _, root) {
@@ -204,7 +202,7 @@ const CHECKS = {
     }
     if (bars.length === 2) {
       // The amount is the last value in a bar's label, and may be rounded.
-      const [a, b] = bars.map(({ label }) => translator.runs(label).at(-1).value);
+      const [a, b] = bars.map(({ label }) => label.values[translator.runs(label).at(-1).name]);
       const [x, y] = [first, second].map((length) => `~${length.toFixed(2)}`);
       expect([a, y, b, x, holds(`${a}*${y}=${b}*${x}`)]).toContain(true);
       return;

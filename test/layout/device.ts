@@ -13,10 +13,8 @@ const lastEvents = new WeakMap();
 
 const renderedWindows = (wanted) => windowsOf(screen.UNSAFE_root, Dimensions.get('window'), wanted);
 
-export const layOutWindows = (
-  scale = Dimensions.get('window').scale,
-  windows = renderedWindows()
-) => windows.map((window) => layOut(window, scale, scrolledTo));
+export const layOutWindows = (windows = renderedWindows(), afresh = true) =>
+  windows.map((window) => layOut(window, Dimensions.get('window').scale, scrolledTo, afresh));
 
 let measured = [];
 
@@ -30,7 +28,7 @@ function boxesFor(...instances) {
     boxes.length !== measured.length ||
     boxes.some(({ props }, at) => props !== measured[at].props)
   ) {
-    layOutWindows(undefined, windows);
+    layOutWindows(windows, false);
     measured = boxes;
   }
   return instances.map((instance) => measured.find((box) => box.instance === instance));
@@ -89,7 +87,7 @@ function dueCalls(box) {
 /** Sends layout events until the app stops changing in answer to them. */
 export async function settleLayout() {
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const calls = layOutWindows().flatMap(allIn).flatMap(dueCalls);
+    const calls = layOutWindows(undefined, false).flatMap(allIn).flatMap(dueCalls);
     if (calls.length === 0) return;
     await act(async () => calls.forEach((call) => call()));
     await settle();

@@ -67,8 +67,11 @@ function createNode(box, config, scale) {
 /** For each pixel scale, the nodes of its last layout, by their view. */
 const trees = {};
 
-/** As on a phone, a view keeps its node until it changes, and Yoga redoes only what it must. */
-function updateTree(window, scale) {
+/**
+ * Unless it starts afresh, a view keeps its node until it changes. That is far quicker, but Yoga
+ * rounds a kept node again each time, which can move it by a pixel or two.
+ */
+function updateTree(window, scale, afresh) {
   const tree = (trees[[scale, window.depth]] ??= {
     config: Yoga.Config.create(),
     nodes: new Map(),
@@ -81,7 +84,8 @@ function updateTree(window, scale) {
 
   function nodeFor(box) {
     const old = before.get(box.view);
-    const same = old && ((old.style === box.style && !box.text) || contents(old) === contents(box));
+    const same =
+      !afresh && old && ((old.style === box.style && !box.text) || contents(old) === contents(box));
     if (same) before.delete(box.view);
     const node = (box.node = same ? old.node : createNode(box, tree.config, scale));
     const had = same ? old.children.map((child) => child.node) : [];
@@ -147,8 +151,8 @@ function place(box, parent, scrolledTo) {
 }
 
 /** Adds to each box its size, its place in its parent (left, top) and in the window (x, y). */
-export function layOut(window, scale, scrolledTo) {
-  updateTree(window, scale).calculateLayout(undefined, undefined, Yoga.DIRECTION_LTR);
+export function layOut(window, scale, scrolledTo, afresh = true) {
+  updateTree(window, scale, afresh).calculateLayout(undefined, undefined, Yoga.DIRECTION_LTR);
   place(window, undefined, scrolledTo);
   return window;
 }

@@ -65,7 +65,7 @@ export function AnswerActions({ shown, iconOnly, onSteps }: Props): ReactElement
 
   return (
     <View style={[iconOnly ? flexStyles.columns : flexStyles.oneLine, styles.row]} {...rowProps}>
-      <MeaningButton number={shown.exact} iconOnly={!meaning} style={flexStyles.grow}>
+      <MeaningButton number={shown.exact} iconOnly={!meaning} style={!iconOnly && flexStyles.grow}>
         {words(t('answer.meaning'), meaning)}
       </MeaningButton>
       <Button
@@ -75,7 +75,7 @@ export function AnswerActions({ shown, iconOnly, onSteps }: Props): ReactElement
         iconOnly={!steps}
         label={t('calculator.steps')}
         onPress={onSteps}
-        style={flexStyles.grow}
+        style={!iconOnly && flexStyles.grow}
       >
         {words(t('calculator.steps'), steps)}
       </Button>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { LabelledPressable, Pane } from '@/components/common';
 import { flexStyles } from '@/components/common/flexStyles';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { SPACE } from '@/theme';
@@ -24,7 +25,11 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
   const [layout] = useSetting('layout');
   const [digitKeys] = useSetting('digitKeys');
   const [simpleKeypad] = useSetting('simpleKeypad');
-  const { rows, rowHeight, rampHeight } = keypadLayout({ layout, digitKeys, simpleKeypad }, height);
+  const { rows, rowHeight, rampHeight } = keypadLayout(
+    { layout, digitKeys, simpleKeypad },
+    height,
+    useWindowLayout().height
+  );
   const margin = rowHeight > 52 ? 3 : 2;
 
   function spokenName(key: KeyName): string {

@@ -1,5 +1,5 @@
 /** Which keys go where. The operators stand in a column, one row for each rank. */
-import { MIN_TAP_SIZE } from '@/theme';
+import { MIN_TAP_SIZE, SPACE } from '@/theme';
 import type { KeyName } from '@/types/keys';
 import type { Settings } from '@/types/settings';
 
@@ -54,14 +54,20 @@ interface KeypadLayout {
   readonly rampHeight?: number;
 }
 
-function keyRows({ layout, digitKeys, simpleKeypad }: KeypadChoices): Rows {
+function keyRows({ layout, digitKeys, simpleKeypad }: KeypadChoices, mostRows: number): Rows {
   if (layout === 'traditional') return simpleKeypad ? SIMPLE_TRADITIONAL : TRADITIONAL;
   const rows = simpleKeypad ? SIMPLE_MAGNITUDE : MAGNITUDE;
-  return digitKeys === 'wide' ? [...WIDE_DIGITS, ...rows] : rows;
+  const all = digitKeys === 'wide' ? [...WIDE_DIGITS, ...rows] : rows;
+  // On a small phone on its side, "=" joins the row above it.
+  return all.length > mostRows ? [...all.slice(0, -2), all.slice(-2).flat()] : all;
 }
 
-export function keypadLayout(choices: KeypadChoices, height: number): KeypadLayout {
-  const rows = keyRows(choices);
+export function keypadLayout(
+  choices: KeypadChoices,
+  height: number,
+  windowHeight: number
+): KeypadLayout {
+  const rows = keyRows(choices, (windowHeight - SPACE.tight) / MIN_TAP_SIZE);
   const hasRamp = choices.layout === 'magnitude' && choices.digitKeys !== 'wide';
   const evenHeight = Math.floor(height / (rows.length + (hasRamp ? RAMP_ROWS : 0)));
   const rowHeight = Math.max(MIN_TAP_SIZE, Math.min(TALLEST_KEY, evenHeight));
