@@ -20,6 +20,7 @@ interface Caret {
   >;
   press(key: FieldKey): void;
   moveToEnd(): void;
+  selectAll(): void;
 }
 
 export function useCaret(value: string, onChangeText: (text: string) => void): Caret {
@@ -48,6 +49,9 @@ export function useCaret(value: string, onChangeText: (text: string) => void): C
     }),
     moveToEnd: useStableCallback(() =>
       place({ text: value, selection: { start: value.length, end: value.length } })
+    ),
+    selectAll: useStableCallback(() =>
+      place({ text: value, selection: { start: 0, end: value.length } })
     ),
     inputProps: {
       selection: placed?.text === value ? placed.selection : undefined,

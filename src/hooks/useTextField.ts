@@ -36,7 +36,7 @@ export function useTextField(options: TextFieldOptions): JoinedField {
   const fields = useFieldFocus();
   const { setField, removeField, fieldFocused, fieldBlurred, leaveField } = fields.getState();
   const inUse = useStore(fields, ({ idInUse }) => idInUse === id);
-  const { press, moveToEnd, inputProps: caretProps } = useCaret(value, onChangeText);
+  const { press, moveToEnd, selectAll, inputProps: caretProps } = useCaret(value, onChangeText);
   const submit = useStableCallback(() => (onEnter ?? leaveField)());
   // The second half of a double tap on a field may land on a key that has just appeared.
   const noteTap = useDoubleTapGuard(false);
@@ -47,8 +47,8 @@ export function useTextField(options: TextFieldOptions): JoinedField {
       moveToEnd();
     }
     const blur = (): void => ref.current?.blur();
-    setField({ id, order, keypad, submitKey, messageId, focus, blur, press, submit });
-  }, [id, order, keypad, submitKey, messageId, press, submit, moveToEnd, setField]);
+    setField({ id, order, keypad, submitKey, messageId, focus, selectAll, blur, press, submit });
+  }, [id, order, keypad, submitKey, messageId, press, submit, moveToEnd, selectAll, setField]);
   useLayoutEffect(() => () => removeField(id), [id, removeField]);
 
   const keypadProps: TextInputProps = {

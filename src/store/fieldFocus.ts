@@ -14,6 +14,7 @@ export interface FocusableField {
   /** Of the message that is shown about it. */
   readonly messageId?: string;
   focus(): void;
+  selectAll(): void;
   blur(): void;
   press(key: FieldKey): void;
   submit(): void;
@@ -30,6 +31,8 @@ interface FieldFocus {
   keypadFocused(): void;
   keypadBlurred(): void;
   moveTo(field: FocusableField): void;
+  /** Selects what is there, as Tab does, so that a new number does not join the old one. */
+  moveToNext(): void;
   /** Only while a field is in use: a message opens no keypad by itself. */
   moveToFirstMessage(): void;
   leaveField(): void;
@@ -77,6 +80,12 @@ export function createFieldFocus(): FieldFocusStore {
         focusedId = field.id;
         field.focus();
         follow();
+      },
+      moveToNext() {
+        const next = nextField(get());
+        if (!next) return;
+        get().moveTo(next);
+        next.selectAll();
       },
       moveToFirstMessage() {
         const current = fieldInUse(get());

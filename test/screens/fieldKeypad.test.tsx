@@ -184,3 +184,17 @@ test('the Time tab names each mode with its question, and has Now on the form', 
   await tap(/^Now: /);
   expect(screen.getByDisplayValue('14:05')).toBeVisible();
 });
+
+test('after "next", a new number replaces the old one, which stays if nothing is typed', async () => {
+  await openAt('time', 'From');
+  for (const [keys, held] of [
+    ['12', '12'],
+    ['', '12'],
+    ['13', '13'],
+  ]) {
+    fireEvent(box('From'), 'focus');
+    await tapId('pad-next');
+    await type(keys);
+    expect(box('To').props.value).toBe(held);
+  }
+});

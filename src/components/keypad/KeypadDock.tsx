@@ -35,11 +35,11 @@ const NARROWEST = 304;
 function FieldKeypad({ focus }: { readonly focus: FieldFocusStore }): ReactElement | null {
   const field = useStore(focus, fieldInUse);
   const next = useStore(focus, nextField);
-  const { moveTo, leaveField } = focus.getState();
+  const { moveToNext, leaveField } = focus.getState();
   if (!field?.keypad) return null;
   const { submitKey, submit } = field;
   const mainAction: KeypadAction = next
-    ? { word: 'keypad.next', icon: ArrowRight, testID: 'pad-next', onPress: () => moveTo(next) }
+    ? { word: 'keypad.next', icon: ArrowRight, testID: 'pad-next', onPress: moveToNext }
     : {
         word: `keypad.${submitKey}`,
         icon: SUBMIT_ICONS[submitKey],
