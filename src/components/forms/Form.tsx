@@ -1,7 +1,7 @@
 /** The one form, with its answer and steps. Each question describes its fields as data. */
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   BesideOrBelow,
@@ -58,12 +58,16 @@ const FIELD_PARTS: {
 const partsOf = ({ spec }: FieldOfForm): FieldParts<FormField> =>
   FIELD_PARTS[spec.kind] as FieldParts<FormField>;
 
+/** A signed box takes any answer whole, and in half a row its last digits would be hidden. */
+const canShareRow = (field: FieldOfForm): boolean =>
+  Boolean(partsOf(field).ems) && !('use' in field.spec && field.spec.use === 'signed');
+
 /** Two neighbours share a row if both can. */
 function groupIntoRows(fields: readonly FieldOfForm[]): FieldOfForm[][] {
   const rows: FieldOfForm[][] = [];
   for (const field of fields) {
     const last = rows.at(-1);
-    if (last?.length === 1 && partsOf(last[0]).ems && partsOf(field).ems) last.push(field);
+    if (last?.length === 1 && canShareRow(last[0]) && canShareRow(field)) last.push(field);
     else rows.push([field]);
   }
   return rows;
@@ -99,7 +103,7 @@ function FieldRow({ fields, order, errorRef }: RowProps): ReactElement {
   const cell = [flexStyles.stack, flexStyles.inWrap, { flexBasis } as const];
   return (
     <>
-      <View style={[flexStyles.wrap, styles.row]}>
+      <View style={flexStyles.grid}>
         {fields.map((field, at) => {
           const { Input, hasRows } = partsOf(field);
           const ref = field === firstWrong ? errorRef : null;
@@ -157,5 +161,3 @@ export function Form({ form, children }: Props): ReactElement {
     </BesideOrBelow>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

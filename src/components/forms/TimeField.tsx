@@ -1,7 +1,7 @@
 /** A time of day: typed in any usual way, or set on wheels, on a clock or to now. */
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, flexStyles, IconButton, SegmentedControl, TextField } from '@/components/common';
 import { TimePickerDialog } from '@/components/time/TimePickerDialog';
@@ -74,7 +74,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           />
         )}
       </WithMessage>
-      <View style={flexStyles.wrap}>
+      <View style={[flexStyles.wrap, styles.chips]}>
         <Chip
           label={t('time.now')}
           aria-label={`${t('time.now')}: ${label}`}
@@ -102,3 +102,6 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
     </>
   );
 }
+
+// Level with its neighbour's, however many lines of words each box has.
+const styles = StyleSheet.create({ chips: { marginTop: 'auto' } });
