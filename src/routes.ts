@@ -2,7 +2,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FormMode, Question } from '@/services/questions';
-import type { Explained } from '@/types/outcome';
+import type { ExactNumber, Explained } from '@/types/outcome';
 
 export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
 
@@ -13,8 +13,7 @@ export type Routes = {
   Tabs: undefined;
   Workings: { question: Question };
   Solve: { question: Question };
-  /** `number` is an answer as it was shown, in plain form. */
-  Meaning: { number: string };
+  Meaning: { number: ExactNumber | string };
   Everyday: undefined;
   EverydayQuestion: { mode: FormMode };
 };

@@ -3,17 +3,16 @@ import Ear from 'lucide-react-native/icons/ear';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { FormChips } from '@/components/answer/FormChips';
 import {
   AppText,
   Body,
   Card,
-  Chip,
   Collapsible,
   flexStyles,
   Heading,
   NumberWords,
   PushedPage,
-  RadioGroup,
   ReadButton,
 } from '@/components/common';
 import { DigitByDigit } from '@/components/meaning/DigitByDigit';
@@ -24,19 +23,21 @@ import { Illustration } from '@/components/pictures/Illustration';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';
-import { formsOf, meaningOf } from '@/services/methods';
+import { formsOf, meaningOf, type NumberForm } from '@/services/methods';
 import { onesFirstIn } from '@/services/words';
 
 export function NumberMeaningScreen({ route }: ScreenProps<'Meaning'>): ReactElement {
   const { t, toWords, language } = useTranslator();
   const speech = useSpeech();
   const forms = formsOf(route.params.number);
+  const names = forms.map(({ name }) => name);
   const [chosen, setChosen] = useState(forms.findIndex(({ given }) => given));
   const { shown: number, exact } = forms[chosen];
   const { negative, digits, amount, line } = meaningOf(number);
   const onesFirst = onesFirstIn(number, language);
 
-  function choose(at: number): void {
+  function choose(name: NumberForm['name']): void {
+    const at = names.indexOf(name);
     setChosen(at);
     speech.announceAndSpeak([forms[at].shown]);
   }
@@ -53,16 +54,7 @@ export function NumberMeaningScreen({ route }: ScreenProps<'Meaning'>): ReactEle
             </View>
             <ReadButton label={t('form.readAnswer')} speechText={[number]} />
           </View>
-          <RadioGroup label={t('meaning.forms')}>
-            {forms.map(({ name }, at) => (
-              <Chip
-                key={name}
-                label={t(`meaning.form.${name}`)}
-                chosen={at === chosen}
-                onPress={() => choose(at)}
-              />
-            ))}
-          </RadioGroup>
+          <FormChips forms={names} chosen={names[chosen]} onChoose={choose} />
           <Collapsible label={t('meaning.digitByDigit')} icon={Ear}>
             <DigitByDigit number={number} />
           </Collapsible>

@@ -50,6 +50,13 @@ export interface Step {
   readonly balance?: { readonly sides: readonly [string, string]; readonly pans: Pans };
 }
 
+/** An unrounded number in plain form, where a decimal that never ends is a fraction too. */
+export interface ExactNumber {
+  readonly plain: string;
+  /** The user saw it as it is written here: ⅓, and not ≈ 0.3333. */
+  readonly seenAsWritten: boolean;
+}
+
 /** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */
 export type AnswerValue =
   | { readonly kind: 'number' | 'money' | 'percent' | 'measure'; readonly number: string }

@@ -48,3 +48,25 @@ test('it is compared with another number, and History keeps the answer', async (
   await tapId('tab-history');
   expect(shown(screen.getAllByTestId('history-row')[0])).toBe('Whichisbigger:−3or−8?−3isbigger');
 });
+
+test.each([
+  ['1/3=', null, 'Decimal'],
+  ['1/3=', 'Percent', 'Percent'],
+  ['5/13=', 'Fraction', 'Fraction'],
+  ['17/5=', 'Left over', 'Fraction'],
+  ['5|13', null, 'Fraction'],
+])('%s, with the chip %s, opens as a %s', async (keys, chip, form) => {
+  await open({ afterEquals: 'stay' });
+  await tapKeys(keys);
+  if (chip) await tap(chip, 'radio');
+  await tapId('open-meaning');
+  expect(screen.getByRole('radio', { name: form })).toBeChecked();
+});
+
+test('from Workings too, it opens in the form that was shown', async () => {
+  await open();
+  await tapKeys('1/3=');
+  await tapId('open-meaning');
+  expect(screen.getByTestId('place-chart')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Decimal' })).toBeChecked();
+});

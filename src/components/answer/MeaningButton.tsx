@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/common';
 import { useTranslator } from '@/i18n';
+import type { Routes } from '@/routes';
 
-interface Props extends Omit<ButtonProps, 'label' | 'onPress'> {
-  /** Exact, in plain form. */
-  readonly number: string;
-}
+type Props = Omit<ButtonProps, 'label' | 'onPress'> & Routes['Meaning'];
 
 export function MeaningButton({ number, ...button }: Props): ReactElement {
   const navigation = useNavigation();

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, flexStyles } from '@/components/common';
+import { AppText, flexStyles } from '@/components/common';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
+
+import { EverydayButton } from './EverydayButton';
 
 const LAYOUTS = [
   ...[FONT_SIZES.big, FONT_SIZES.lead, FONT_SIZES.body].map((most) => ({ most, iconOnly: false })),
@@ -17,7 +17,6 @@ const LAYOUTS = [
 export const Greeting = memo(function Greeting(): ReactElement {
   const { t } = useTranslator();
   const { scaleFont } = useAppTheme();
-  const navigation = useNavigation();
   const greeting = useSetting('greeting')[0].trim() || t('calculator.hello');
   const [layout, { rowProps, childRef }] = useFirstOnOneLine(LAYOUTS, greeting);
   return (
@@ -31,14 +30,7 @@ export const Greeting = memo(function Greeting(): ReactElement {
       >
         {greeting}
       </AppText>
-      <Button
-        ref={childRef}
-        kind="bare"
-        icon={Lightbulb}
-        iconOnly={layout.iconOnly}
-        label={t('everyday.title')}
-        onPress={() => navigation.navigate('Everyday')}
-      />
+      <EverydayButton ref={childRef} iconOnly={layout.iconOnly} />
     </View>
   );
 });

@@ -63,7 +63,7 @@ export const ResultLine = memo(function ResultLine({
         </View>
         {layout.buttonWords && (
           <View style={[flexStyles.wrap, styles.buttons]}>
-            {number && <MeaningButton number={number} />}
+            {number && <MeaningButton number={{ plain: number, seenAsWritten: true }} />}
             <PasteButton onPress={actions.pasteFromClipboard} style={styles.paste} />
           </View>
         )}

@@ -19,6 +19,7 @@ import { loneNumber, questionOf } from '@/services/typing';
 import { useStoreSelector } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
+import { EverydayButton } from './EverydayButton';
 import type { DisplayLayout } from './layouts';
 import { PasteButton } from './PasteButton';
 import { SumWords } from './SumWords';
@@ -40,7 +41,10 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
   const { draft, answer, message } = calculator;
   const number = loneNumber(calculator);
   const buttonBeside = !layout.buttonWords && !answer;
-  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * (buttonBeside ? 2 : 1);
+  // Everyday outlasts the greeting's row, except where a sum needs all the room.
+  const everyday = !layout.greeting && (layout.formChips || draft.text === '');
+  const buttons = 1 + Number(buttonBeside) + Number(everyday);
+  const availableWidth = useAvailableWidth() - MIN_TAP_SIZE * buttons;
   const { targets, leadingAt, touchProps } = useCursorPlacing(actions);
   const sumLine = useRef<View>(null);
   useHardwareKeys(actions, sumLine);
@@ -83,7 +87,10 @@ export function TypedSum({ actions, layout }: Props): ReactElement {
             <Caret points={points} />
           )}
         </AccessibleGroup>
-        {buttonBeside && number && <MeaningButton kind="bare" iconOnly number={number} />}
+        {everyday && <EverydayButton iconOnly />}
+        {buttonBeside && number && (
+          <MeaningButton kind="bare" iconOnly number={{ plain: number, seenAsWritten: true }} />
+        )}
         {buttonBeside && !number && <PasteButton iconOnly onPress={actions.pasteFromClipboard} />}
         <IconButton
           icon={Volume2}

@@ -13,6 +13,7 @@ import {
   type WrittenNumber,
   writtenPlaces,
 } from '@/services/numbers';
+import type { ExactNumber } from '@/types/outcome';
 
 export interface NumberForm {
   readonly name: 'decimal' | 'fraction' | 'percent';
@@ -23,28 +24,33 @@ export interface NumberForm {
   readonly given: boolean;
 }
 
-/** A decimal that never ends comes as a fraction too. It stays one only if it is simple. */
-function formGiven(number: WrittenNumber): NumberForm['name'] {
-  const { percent, fraction, approximate, value } = number;
+/** With nothing to say how it was seen, a fraction that never ends stays one only if it is simple. */
+function likelySeen(plain: string): ExactNumber {
+  const number = parseNumber(plain);
+  return { plain, seenAsWritten: placesOf(number.value) < Infinity || fitsPie(unsigned(number)) };
+}
+
+function formGiven(number: WrittenNumber, seenAsWritten: boolean): NumberForm['name'] {
+  const { percent, fraction, approximate } = number;
   if (percent) return 'percent';
-  const isMeant = placesOf(value) < Infinity || fitsPie(unsigned(number));
-  return fraction && !approximate && isMeant ? 'fraction' : 'decimal';
+  return fraction && !approximate && seenAsWritten ? 'fraction' : 'decimal';
 }
 
 /** 2.50 and 2/4 stay as they were written. */
-function asGiven(number: WrittenNumber): NumberForm {
+function asGiven(number: WrittenNumber, seenAsWritten: boolean): NumberForm {
   const { plain, figures, fraction } = number;
-  const name = formGiven(number);
+  const name = formGiven(number, seenAsWritten);
   const places = writtenPlaces(figures);
   const kept = fraction || places > PLACES_SHOWN_WHOLE ? null : places;
   const shown = name === 'fraction' ? plain : asDecimal(plain, kept);
   return { name, shown, exact: kept === null ? plain : shown, given: true };
 }
 
-export function formsOf(plain: string): NumberForm[] {
+export function formsOf(source: ExactNumber | string): NumberForm[] {
+  const { plain, seenAsWritten } = typeof source === 'string' ? likelySeen(source) : source;
   const number = parseNumber(plain);
   const { value, approximate } = number;
-  const given = asGiven(number);
+  const given = asGiven(number, seenAsWritten);
   return (['decimal', 'fraction', 'percent'] as const).flatMap((name) => {
     if (name === given.name) return given;
     if (name === 'fraction') {

@@ -20,7 +20,13 @@ import {
   withSecondPlace,
   writeNumber,
 } from '@/services/numbers';
-import { ANSWER_FORMS, type AnswerForm, type Explained, type Step } from '@/types/outcome';
+import {
+  ANSWER_FORMS,
+  type AnswerForm,
+  type ExactNumber,
+  type Explained,
+  type Step,
+} from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 import { DIVISION_FORMS, type DivisionForm } from '@/types/settings';
 
@@ -43,8 +49,7 @@ export interface ShownAnswer {
   readonly forms: readonly AnswerForm[];
   /** A number in plain form, or "3, with 2 left over". */
   readonly value: string | Phrase;
-  /** The same number, unrounded. */
-  readonly exact: string;
+  readonly exact: ExactNumber;
 }
 
 /** The answer before any form is chosen. */
@@ -117,12 +122,17 @@ export function answerInForm(
   ];
   const form = wanted.find((each) => each && written[each]) ?? 'decimal';
   const value = written[form] ?? written.decimal;
-  const isExact = typeof value === 'string' && !parseNumeral(value).approximate;
+  // As one number, "3, with 2 left over" is most like 3⅖.
+  const number = form === 'leftOver' ? written.fraction : value;
+  const isExact = typeof number === 'string' && !parseNumeral(number).approximate;
   return {
     form,
     forms: ANSWER_FORMS.filter((each) => written[each]),
     value,
-    exact: isExact ? value : unrounded(answer, form === 'percent'),
+    exact: {
+      plain: isExact ? number : unrounded(answer, form === 'percent'),
+      seenAsWritten: isExact,
+    },
   };
 }
 

@@ -98,7 +98,9 @@ test('every offered form equals the exact value, and is the same in history', ()
           const claims = left
             ? [`${text}=${whole}+${left}/${groups}`, `${left}<${groups}`]
             : [`${text}=${value}`];
-          expect([...claims, `${text}=${exact}`].filter((claim) => !holds(claim))).toEqual([]);
+          expect([...claims, `${text}=${exact.plain}`].filter((claim) => !holds(claim))).toEqual(
+            []
+          );
           expect([form, summariseEntry(entry, choice).found]).toEqual([chosen, value]);
         }
       }
