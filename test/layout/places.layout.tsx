@@ -39,3 +39,34 @@ test("a form's answer is beside it on a wide screen, and below it on a narrow on
     expect(answer[start]).toBeGreaterThan(button[start] + button[length]);
   }
 });
+
+test('the two numbers to compare have a row each', async () => {
+  await open();
+  await user.tap('Everyday');
+  await user.tap('Which is bigger?');
+  const first = await boxWith('testID', 'field-first');
+  const second = await boxWith('testID', 'field-second');
+  expect(second.y).toBeGreaterThanOrEqual(first.y + first.height);
+});
+
+test.each([
+  [360, 640, 'ramp', '17/5='],
+  [320, 548, 'wide', ''],
+])(
+  'Everyday is in reach at %i × %i with %s digits after "%s"',
+  async (width, height, digitKeys, keys) => {
+    await open({ afterEquals: 'stay', digitKeys });
+    resize(width, height);
+    await user.type(keys);
+    const button = await boxWith('accessibilityLabel', 'Everyday');
+    expect(button.y + button.height).toBeLessThan((await boxWith('testID', 'key-0')).y);
+  }
+);
+
+test('both "Now" chips stay level while one time is typed', async () => {
+  await open({ clock: 'h24' });
+  await user.tapId('tab-time');
+  await user.fill(0, '945');
+  const from = await boxWith('accessibilityLabel', 'Now: From');
+  expect((await boxWith('accessibilityLabel', 'Now: To')).y).toBeCloseTo(from.y, 0);
+});

@@ -61,6 +61,7 @@ test.each([
   if (chip) await tap(chip, 'radio');
   await tapId('open-meaning');
   expect(screen.getByRole('radio', { name: form })).toBeChecked();
+  expect(screen.getByText('Where it lies')).toBeVisible();
 });
 
 test('from Workings too, it opens in the form that was shown', async () => {
