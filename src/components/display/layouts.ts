@@ -54,6 +54,7 @@ const ANSWER_WITHOUT_CHIPS = startingWith(
   { scrollerWords: false },
   { buttonWords: false },
   { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title },
+  { largestSum: FONT_SIZES.body },
   { reasons: false }
 );
 
