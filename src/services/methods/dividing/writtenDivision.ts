@@ -141,6 +141,8 @@ function divisionAt(now: Moment, working: Working): Described<DivisionPicture> {
       return stage === last && form === 'rounded' ? now.marked(digit, end) : digit;
     });
   const inUse = Math.max(0, stages.filter(({ fit }) => now.reached(fit)).length - 1);
+  // A list too long for its frame moves on a move early, so that no turn brings its answer into view.
+  const upcoming = stages.find(({ goOn }) => !now.answered(goOn)) ?? last;
   const digits = shownIn(quotient);
   const sum = sumOf(division);
   return {
@@ -159,7 +161,7 @@ function divisionAt(now: Moment, working: Working): Described<DivisionPicture> {
     roundingLine: form === 'rounded' ? now.item(last.fit) : undefined,
     stages: stages.map((_, at) => stageAt(now, working, at)),
     list: listAt(now, working, inUse),
-    inUse: { stage: inUse, fact: Math.max(0, Number(stages[inUse].digit) - 1) },
+    inUse: { stage: inUse, fact: Math.max(0, Number(upcoming.digit) - 1) },
     says:
       digits.length === 0
         ? say('moves.dividing.written.says', { sum, b })
