@@ -7,17 +7,15 @@ import { explain } from '@/services/questions';
 import { spellNumber } from '@/services/words';
 
 import { readFolder } from './lines';
-import { faultsInMoves, isFromLines } from '../../test/support/moveCheck';
+import { faultsInMoves } from '../../test/support/moveCheck';
 
 const LEAST_METHOD_SHARE = 0.99;
 /** The number of moves in each step's first method; 0 where it has none. */
 const moveCounts: number[] = [];
-let fromLines = 0;
 
 function checkStep(step) {
   const methods = methodsFor(step);
   moveCounts.push(methods[0]?.moves.length ?? 0);
-  if (methods.some(isFromLines)) fromLines++;
   return faultsInMoves(step, methods);
 }
 
@@ -31,7 +29,6 @@ function reportMoves() {
   console.log(
     `Moves in a first method: median ${counts[counts.length >> 1]}, largest ${counts.at(-1)}`
   );
-  console.log(`Steps whose methods are still lines: ${fromLines}`);
   return share >= LEAST_METHOD_SHARE;
 }
 

@@ -31,15 +31,6 @@ export interface LegendRow {
   readonly detail?: PhraseValue;
 }
 
-export interface Column {
-  readonly place: number;
-  /** What was carried into this column, or what its top digit became by exchanging. */
-  readonly above: string;
-  readonly top: string;
-  readonly bottom: string;
-  readonly result: string;
-}
-
 /** A number line from `low` to `high`, cut into equal parts. */
 export interface LineScale {
   readonly low: string;
@@ -64,16 +55,6 @@ interface Drawings {
   between: LineScale & LineMark;
   /** The smaller number comes first. */
   pair: LineScale & { marks: readonly LineMark[] };
-  columns: { sign: '+' | '-'; columns: readonly Column[] };
-  dots: { rows: number; inRow: number; firstRows: number };
-  grid: {
-    across: readonly string[];
-    down: readonly string[];
-    cells: readonly (readonly string[])[];
-  };
-  /** One digit, or none, for each place. */
-  shift: { places: readonly number[]; from: readonly string[]; to: readonly string[]; by: number };
-  groups: { groups: number; each: number; left: number };
   /** `bare` leaves out the fractions, where they already stand beside the picture. */
   pies: { amounts: readonly PieAmount[]; sign?: string; bare?: boolean };
   square: { portions: readonly Portion[] };

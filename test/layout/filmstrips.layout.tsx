@@ -11,7 +11,7 @@ import { methodsFor } from '@/services/methods';
 import { savePicture } from './picture';
 import { asTurns, faultsInStrip, framesIn, laidOut, lookOf } from './strips';
 import { FAMILIES, generated, stepsOf } from '../support/families';
-import { faultsInMoves, isFromLines } from '../support/moveCheck';
+import { faultsInMoves } from '../support/moveCheck';
 
 const SHEET_WIDTH = 2000;
 const ROWS_ON_SHEET = 5;
@@ -91,7 +91,7 @@ test('filmstrips are painted', async () => {
     const frames = framesIn(sheet);
     for (const { title, shown, method } of strips) {
       const faults = faultsInStrip(shown, frames.splice(0, shown.length), request.try && []);
-      if (!isFromLines(method)) report(faults.map((fault) => `${title}: ${fault}`));
+      report(faults.map((fault) => `${title}: ${fault}`));
     }
     const path = `${folder}/${number + 1}.png`;
     await savePicture(path, [sheet]);

@@ -16,7 +16,6 @@ import {
 import { allIn, textIn } from './boxes';
 import { asTurns, faultsInStrip, framesIn, laidOut, lookOf } from './strips';
 import { FAMILIES, stepsIn } from '../support/families';
-import { isFromLines } from '../support/moveCheck';
 
 const PHONE = lookOf({});
 const OTHER_LOOKS = [
@@ -50,16 +49,14 @@ function faultsInMethod({ moves }, look, mustFit) {
 
 test.each(Object.keys(FAMILIES))('the pictures for %s are drawn whole', (family) => {
   const faults = stepsIn(family, 12).flatMap((step, at) =>
-    methodsFor(step)
-      .filter((method) => !isFromLines(method))
-      .flatMap((method) =>
-        [PHONE, OTHER_LOOKS[at % OTHER_LOOKS.length]].flatMap((look) =>
-          [...faultsInMethod(method, look, look === PHONE && isHomework(step))].map(
-            (fault) =>
-              `${step.before} ${method.name} ${look.translator.language} ${look.width}: ${fault}`
-          )
+    methodsFor(step).flatMap((method) =>
+      [PHONE, OTHER_LOOKS[at % OTHER_LOOKS.length]].flatMap((look) =>
+        [...faultsInMethod(method, look, look === PHONE && isHomework(step))].map(
+          (fault) =>
+            `${step.before} ${method.name} ${look.translator.language} ${look.width}: ${fault}`
         )
       )
+    )
   );
   expect(faults.slice(0, 10)).toEqual([]);
 });

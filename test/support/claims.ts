@@ -12,7 +12,6 @@ const onClock = (from, length, to) =>
 const after = ({ from, length, result }) => onClock(from, length, result);
 const before = ({ from, length, result }) => onClock(result, length, from);
 const share = ({ percent, whole, part }) => `(${percent})*(${whole})=${part}`;
-const lotsOf = ({ lots, size, total }) => `${lots}*${size}=${total}`;
 
 /** The value of the sum, the "?" or the step that a sentence stands beside. */
 function subject({ question, answer, step }) {
@@ -38,10 +37,6 @@ export const CLAIMS = {
   },
   'picture.balance': ({ left, right }) => `${left}=${right}`,
   'picture.between': ({ low, value, high }) => [`${low}<${value}`, `${value}<${high}`],
-  'picture.dots': ({ rows, size }, { picture }) => [
-    `${rows}=${picture.rows}`,
-    `${size}=${picture.inRow}`,
-  ],
   'percent.found.part': share,
   'percent.found.percent': share,
   'percent.found.whole': share,
@@ -84,15 +79,6 @@ export const CLAIMS = {
     `${value}<0`,
     `${value}-${halfUnit(question)}=${result}`,
   ],
-  'method.rows': lotsOf,
-  'method.giveEach': lotsOf,
-  'method.giveMore': lotsOf,
-  'method.split': ({ number, first, second }) => `${number}=${first}+${second}`,
-  'method.almost': ({ near, round }) => [`${near}<${round}`, `${round}*0.9<${near}`],
-  'method.sizeCheck': ({ rough, result }) => `${rough}=${result}`,
-  'method.lotsOfPercent': ({ percent, lots, easy }) => `${percent}=${lots}*${easy}`,
-  'method.halfPercent': ({ easy, double }) => `${easy}=${double}/2`,
-  'method.outOfHundred': ({ percent, rate }) => `${percent}=${rate}/100`,
   // Moves: adding
   'moves.adding.split': ({ number, first, second }) => `${number}=${first}+${second}`,
   'moves.adding.frames.needs': ({ number, gap }) => `${number}+${gap}=10`,

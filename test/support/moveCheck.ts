@@ -9,9 +9,6 @@ import { TRANSLATORS } from './sums';
 const MOST_WORDS = 12;
 const SIGNS = { add: '+', subtract: '-', multiply: '*', divide: '/' };
 
-/** Temporary: what the adapter makes of a line-based method is not checked. */
-export const isFromLines = ({ name }) => name.startsWith('methodName.');
-
 const agree = (a, b) => a === b || holds(`${a}=${b}`);
 const isAmong = (numbers, number) => numbers.some((other) => exactly(other) === exactly(number));
 const drawn = (picture) => JSON.stringify({ ...picture, says: null });
@@ -107,14 +104,13 @@ function mostMoves({ operands, time }, { result }) {
 }
 
 export function faultsInMoves(step, methods = methodsFor(step)) {
-  const checked = methods.filter((method) => !isFromLines(method));
-  const faults = checked.flatMap((method) =>
+  const faults = methods.flatMap((method) =>
     [...methodFaults(step, method)].map((fault) => `${method.name}: ${fault}`)
   );
   const [best] = checked;
   if (best && best.moves.length > mostMoves(step, best))
     faults.push(`its first method has ${best.moves.length} moves`);
-  if (new Set(checked.map(({ name }) => name)).size < checked.length)
+  if (new Set(methods.map(({ name }) => name)).size < methods.length)
     faults.push('two methods have one name');
   if (offersMethod(step) !== methods.length > 0) faults.push('offers a method that it lacks');
   return faults.map((fault) => `${step.operation} ${step.operands.join(' ')}: ${fault}`);

@@ -1,7 +1,6 @@
 /** Gathers all that is shown or said about an answer, and checks it with the reference evaluator. */
 import { template } from '@/i18n/messages';
 import { meaningOf, methodsFor, roughEstimateFor } from '@/services/methods';
-import { methodsFor as lineMethodsFor } from '@/services/methods/lines/methodsFor';
 import { asWorking } from '@/services/numbers';
 import {
   answerInForm,
@@ -52,8 +51,6 @@ export function shownInStep(step, answer) {
   const { inFractions = false } = answer;
   const forms = answer.summary ? ['decimal'] : answerInForm(answer, { places: null }).forms;
   const moves = methodsFor(step).flatMap((method) => method.moves);
-  const methods = lineMethodsFor(step);
-  const lines = methods.flatMap((method) => method.lines);
   return {
     sentences: present(
       ruleOf(step, inFractions),
@@ -64,10 +61,7 @@ export function shownInStep(step, answer) {
       roughEstimateFor(step),
       moves.map(({ sentence }) => sentence)
     ),
-    pictures: present(
-      stepPictures(step),
-      [...methods, ...lines].map(({ picture }) => picture)
-    ),
+    pictures: stepPictures(step),
   };
 }
 

@@ -8,7 +8,7 @@ import { SPACE } from '@/theme';
 import type { Fill, PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
-import { box, disc, each, lattice, type Point, stroke, towards } from './paths';
+import { disc, each, lattice, type Point, stroke, towards } from './paths';
 
 interface PlacedCounter {
   readonly at: Point;
@@ -56,50 +56,6 @@ export function TenFramePicture({ counters }: PictureOf<'frames'>): ReactElement
           />
         </Canvas>
       ))}
-    </View>
-  );
-}
-
-export function DotArray({ rows, inRow, firstRows }: PictureOf<'dots'>): ReactElement {
-  const cell = Math.min(24, Math.floor(useAvailableWidth() / inRow));
-  const gap = firstRows < rows ? SPACE.tight : 0;
-  const spots = each(rows * inRow, (index): PlacedCounter => {
-    const [x, y] = cellCentre(index, inRow, cell, 0);
-    return index < firstRows * inRow
-      ? { at: [x, y], fill: 'first' }
-      : { at: [x, y + gap], fill: 'second' };
-  });
-  return (
-    <Canvas width={inRow * cell} height={rows * cell + gap}>
-      <CounterShapes spots={spots} radius={cell * 0.32} />
-    </Canvas>
-  );
-}
-
-const GROUP_CELL = 17;
-const GROUP_MARGIN = 5;
-
-function renderGroup(count: number, fill: Fill, key?: number): ReactElement {
-  const inRow = count > 10 ? 5 : 2;
-  const width = inRow * GROUP_CELL + 2 * GROUP_MARGIN;
-  const height = Math.max(1, Math.ceil(count / inRow)) * GROUP_CELL + 2 * GROUP_MARGIN;
-  return (
-    <Canvas key={key} width={width} height={height}>
-      {fill === 'first' && <Shape d={box(1, 1, width - 2, height - 2)} stroke="edge" />}
-      <CounterShapes
-        radius={5.5}
-        spots={each(count, (at) => ({ fill, at: cellCentre(at, inRow, GROUP_CELL, GROUP_MARGIN) }))}
-      />
-    </Canvas>
-  );
-}
-
-/** What is left over lies outside the boxes. */
-export function EqualGroups({ groups, each: size, left }: PictureOf<'groups'>): ReactElement {
-  return (
-    <View style={flexStyles.centredWrap}>
-      {each(groups, (group) => renderGroup(size, 'first', group))}
-      {left > 0 && renderGroup(left, 'second')}
     </View>
   );
 }

@@ -2,32 +2,25 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup, flexStyles, HorizontalScroller } from '@/components/common';
+import { AccessibleGroup, flexStyles } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
-import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import { SPACE, useAppTheme } from '@/theme';
+import { SPACE } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Blocks } from './Blocks';
 import { SpanClock } from './ClockDial';
-import { DotArray, EqualGroups, TenFramePicture } from './Counters';
+import { TenFramePicture } from './Counters';
 import { JumpLine } from './JumpLine';
 import { Bars, HundredSquare, Legend } from './PartWhole';
 import { Pies } from './Pies';
 import { MarkedLine, RoundingLine } from './RoundingLine';
-import { ColumnMethod, GridMethod, leastWidth, PlaceValueShift } from './WrittenMethods';
 
 const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kind>> } = {
   frames: TenFramePicture,
   jumps: JumpLine,
   between: RoundingLine,
   pair: MarkedLine,
-  columns: ColumnMethod,
-  dots: DotArray,
-  grid: GridMethod,
-  shift: PlaceValueShift,
-  groups: EqualGroups,
   pies: Pies,
   square: HundredSquare,
   bars: Bars,
@@ -37,14 +30,13 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
 
 export function Illustration({ picture }: { readonly picture: Picture }): ReactElement {
   const translator = useTranslator();
-  const tooWide = leastWidth(picture, useAppTheme(), translator) > useAvailableWidth();
   const Drawer = DRAWERS[picture.kind] as ComponentType<Picture>;
   const drawing = (
     <AccessibleGroup
       role="img"
       label={translator.toSpeechText(picture.says)}
       testID={`picture-${picture.kind}`}
-      style={!tooWide && !picture.legend && styles.alone}
+      style={!picture.legend && styles.alone}
     >
       <Drawer {...picture} />
     </AccessibleGroup>
@@ -52,7 +44,7 @@ export function Illustration({ picture }: { readonly picture: Picture }): ReactE
   return (
     <View style={flexStyles.closeStack}>
       <View style={[flexStyles.wrap, flexStyles.middle, styles.withLegend]}>
-        {tooWide ? <HorizontalScroller>{drawing}</HorizontalScroller> : drawing}
+        {drawing}
         {picture.legend && <Legend rows={picture.legend} />}
       </View>
       {picture.captions?.map((caption) => (

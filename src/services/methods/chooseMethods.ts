@@ -9,7 +9,6 @@ import { negateMethods, roundMethods } from './adding';
 import { buildMethod, type MethodPlan } from './builders';
 import { endingOf } from './dividing';
 import { balanceMethods, endingAsStepDoes, hundredthsMethods, simplifyMethods } from './fractions';
-import { orFromLines } from './lines/adapter';
 import { powerMethods, rootMethods } from './multiplying';
 import { basicMethods } from './signRules';
 import { timeMethods } from './time';
@@ -45,8 +44,11 @@ function arithmeticMethods(step: Step): MethodPlan[] {
   }
 }
 
-const plansFor = (step: Step): MethodPlan[] =>
-  orFromLines(step, [...balanceMethods(step), ...timeMethods(step), ...arithmeticMethods(step)]);
+const plansFor = (step: Step): MethodPlan[] => [
+  ...balanceMethods(step),
+  ...timeMethods(step),
+  ...arithmeticMethods(step),
+];
 
 /** Whether to offer "Show me how". It builds no moves, and the four operations always have some. */
 export function offersMethod(step: Step): boolean {
@@ -54,8 +56,10 @@ export function offersMethod(step: Step): boolean {
   return (isBasic && isWorkedByHand(step)) || plansFor(step).length > 0;
 }
 
-/** "Show me how", the best first. */
-export const methodsFor = (step: Step, language: Language = 'en'): Method[] =>
+/** "Show me how", the best first. It may be given straight to `map`, whose index is no language. */
+export const methodsFor = (step: Step, language?: Language): Method[] =>
   plansFor(step).map((plan) =>
-    buildMethod(LANGUAGES[language].writtenLayout === 'oneLine' ? (plan.oneLine ?? plan) : plan)
+    buildMethod(
+      language && LANGUAGES[language]?.writtenLayout === 'oneLine' ? (plan.oneLine ?? plan) : plan
+    )
   );

@@ -23,8 +23,8 @@ import {
 } from '@/services/numbers';
 import type { Picture } from '@/types/pictures';
 
+import { amountPicture } from './amountPicture';
 import { isZero } from './builders';
-import { amountPicture } from './methodPictures';
 
 export interface PlacedDigit {
   readonly place: number;

@@ -63,24 +63,23 @@ export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'fram
   return { kind: 'frames', counters, says: phrase(key, { all: counters.length, gone }) };
 }
 
-/** A number line through stops, in the order they are visited. A landmark lies beyond either end. */
+/** A number line through stops, in the order they are visited. */
 export function jumpsThrough(
   route: readonly Rational[],
-  textOf: (value: Rational) => string = exactText,
-  landmark?: Rational
+  textOf: (value: Rational) => string = exactText
 ): PictureOf<'jumps'> {
   const backwards = compare(route[0], route[route.length - 1]) > 0;
-  const stops = [...route, ...(landmark ? [landmark] : [])].sort(compare);
+  const stops = [...route].sort(compare);
   const length = minus(stops[stops.length - 1], stops[0]);
   return {
     kind: 'jumps',
     backwards,
     stops: stops.map(textOf),
-    hops: gapsIn(stops).map((gap, at) => {
-      const share = shareOf(gap, length);
-      const jumped = stops[at] !== landmark && stops[at + 1] !== landmark;
-      return jumped ? { sign: backwards ? '-' : '+', size: textOf(gap), share } : { share };
-    }),
+    hops: gapsIn(stops).map((gap) => ({
+      sign: backwards ? '-' : '+',
+      size: textOf(gap),
+      share: shareOf(gap, length),
+    })),
     says: phrase('picture.jumps', { stops: inTurn(route.map(textOf)) }),
   };
 }
@@ -107,22 +106,4 @@ const MOST_CUTS = 24;
 export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion[] {
   if (outOf <= MOST_CUTS) return repeated({ share: 1 / Number(outOf), fill }, count);
   return count === 0n ? [] : [{ share: shareOf(rational(count), rational(outOf)), fill }];
-}
-
-/** An amount as a bar that is cut into equal parts, with some of them taken. */
-export function cutBar(
-  amount: string,
-  parts: bigint,
-  taken: bigint = parts
-): PictureOf<'bars'> | undefined {
-  if (parts > MOST_CUTS) return undefined;
-  const whole = parseRational(amount);
-  const size = exactText(rational(whole.numerator, whole.denominator * parts));
-  const rest = equalPortions(parts - taken, parts, 'empty');
-  return {
-    kind: 'bars',
-    bars: [{ label: amount, portions: [...equalPortions(taken, parts, 'first'), ...rest] }],
-    legend: [{ fill: 'first', title: phrase('picture.eachPart', { size }) }],
-    says: phrase('picture.cutBar', { whole: exactText(whole), parts: String(parts) }),
-  };
 }

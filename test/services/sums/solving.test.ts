@@ -111,3 +111,9 @@ test('a solution satisfies its equation, every step of it, and the equation befo
     2000
   );
 });
+
+test('the rule for a part taken away fits a negative answer', () => {
+  expect(written(sum('5-?=8').steps[0].rule)).toBe(
+    'To find the part taken away, subtract 8 from 5'
+  );
+});
