@@ -89,7 +89,7 @@ test('filmstrips are painted', async () => {
       look
     );
     const frames = framesIn(sheet);
-    for (const { title, shown, method } of strips) {
+    for (const { title, shown } of strips) {
       const faults = faultsInStrip(shown, frames.splice(0, shown.length), request.try && []);
       report(faults.map((fault) => `${title}: ${fault}`));
     }

@@ -107,7 +107,7 @@ export function faultsInMoves(step, methods = methodsFor(step)) {
   const faults = methods.flatMap((method) =>
     [...methodFaults(step, method)].map((fault) => `${method.name}: ${fault}`)
   );
-  const [best] = checked;
+  const [best] = methods;
   if (best && best.moves.length > mostMoves(step, best))
     faults.push(`its first method has ${best.moves.length} moves`);
   if (new Set(methods.map(({ name }) => name)).size < methods.length)
