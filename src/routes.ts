@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FormMode, Question } from '@/services/questions';
 import type { ExactNumber, Explained } from '@/types/outcome';
+import type { SumQuestion } from '@/types/question';
 
 export const TABS = ['calculator', 'time', 'percent', 'history', 'settings'] as const;
 
@@ -13,6 +14,8 @@ export type Routes = {
   Tabs: undefined;
   Workings: { question: Question };
   Solve: { question: Question };
+  /** `question` is given for a sum, and `fromStep` by the button on that step's open method. */
+  LetMeTry: { answer: Explained; question?: SumQuestion; fromStep?: number };
   Meaning: { number: ExactNumber | string };
   Everyday: undefined;
   EverydayQuestion: { mode: FormMode };

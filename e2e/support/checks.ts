@@ -96,7 +96,7 @@ export const CHECKS = {
   async '11: history loses one entry, then all'(page, user) {
     for (const text of ['1+1=', '2+2=', '3+3=']) {
       await user.type(text);
-      await user.press('Done');
+      await user.press('Back');
     }
     await user.press('History');
     await user.deleteRow(page.getByTestId('history-row').nth(1));

@@ -72,19 +72,24 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
     function respond(key: KeyName, edit: (calculator: CalculatorState) => CalculatorState): void {
       const state = store.getState();
       const { afterEquals } = state.settings;
-      const { draft, answer, message, note } = change(edit);
+      const next = edit(state.calculator);
+      const { draft, answer, message, note } = next;
+      const isNewAnswer = key === 'equals' && !message && !state.calculator.answer;
+      if (afterEquals === 'letMeTry' && isNewAnswer && answer?.steps.length) {
+        state.withholdAnswer(next);
+        navigation.navigate('LetMeTry', { answer, question: questionOf(draft) });
+        return;
+      }
+      change(() => next);
       if (key !== 'equals' || !answer || message) {
         if (note && note !== state.calculator.note) speech.announceAndSpeak([note]);
         else if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
         return;
       }
       const question = questionOf(draft);
-      if (!state.calculator.answer) afterPaint(() => state.addHistoryEntry(question, answer));
-      if (afterEquals !== 'stepsFirst') {
-        speech.announceAndSpeak(spokenAnswer(question, answer));
-      }
-      if (afterEquals === 'stepsFirst' || (afterEquals === 'workings' && !workingsBeside))
-        openWorkings();
+      if (isNewAnswer) afterPaint(() => state.addHistoryEntry(question, answer));
+      speech.announceAndSpeak(spokenAnswer(question, answer));
+      if (afterEquals !== 'stay' && !workingsBeside) openWorkings();
     }
 
     function press(key: KeyName): void {

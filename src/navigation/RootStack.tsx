@@ -7,6 +7,7 @@ import { KeypadDock } from '@/components/keypad/KeypadDock';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { useSetting } from '@/hooks/useSetting';
 import type { Routes } from '@/routes';
+import { LetMeTryScreen } from '@/screens/LetMeTryScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WorkingsScreen } from '@/screens/WorkingsScreen';
 import { backButtonLinking } from '@/services/device';
@@ -49,6 +50,7 @@ export function RootStack(): ReactElement {
             <Screen name="Tabs" component={Tabs} />
             <Screen name="Workings" getComponent={() => WorkingsScreen} />
             <Screen name="Solve" getComponent={() => WorkingsScreen} />
+            <Screen name="LetMeTry" getComponent={() => LetMeTryScreen} />
             <Screen name="Meaning" component={Meaning} />
             <Screen name="Everyday" component={Everyday} />
             <Screen name="EverydayQuestion" component={EverydayQuestion} />

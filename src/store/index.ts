@@ -12,6 +12,7 @@ import { createInputSlice, type InputSlice } from './slices/input';
 import { createPreferencesSlice, type PreferencesSlice } from './slices/preferences';
 import { createSavedDataSlice, type SavedDataSlice } from './slices/savedData';
 import { createShellSlice, type ShellSlice } from './slices/shell';
+import { createWithheldAnswerSlice, type WithheldAnswerSlice } from './slices/withheldAnswer';
 
 export type { DeletedPreset, Preset, PresetDraft, PresetList } from './slices/preferences';
 
@@ -20,6 +21,7 @@ export type SumlightState = SavedDataSlice &
   PreferencesSlice &
   HistorySlice &
   AnswerFormSlice &
+  WithheldAnswerSlice &
   InputSlice;
 export type SumlightStore = StoreApi<SumlightState>;
 
@@ -30,6 +32,7 @@ export function createSumlightStore(storage: KeyValueStorage): SumlightStore {
     ...createPreferencesSlice(...tools),
     ...createHistorySlice(...tools),
     ...createAnswerFormSlice(...tools),
+    ...createWithheldAnswerSlice(...tools),
     ...createInputSlice(...tools),
   }));
   keepDraft(store);

@@ -50,6 +50,7 @@ const settingsSchema = z.object({
   vibration: flag(true),
   toldNoVoice: z.catch(z.array(z.enum(CHOICES.language)), []),
   divisionForm: z.catch(z.enum(DIVISION_FORMS), 'decimal'),
+  chosenMethods: z.catch(z.record(z.string(), z.string()), {}),
   hadHistory: flag(false),
   onboarded: flag(false),
 });
@@ -115,7 +116,14 @@ function keepsItsAnswer({ tokens, result }: HistoryEntry, saved: UnrecognisedPar
 
 type Parser<Value> = (data: unknown, setAside: (part: UnrecognisedPart) => void) => Value;
 
-const goodSettings: Parser<Settings> = (data, setAside) => {
+/** "Let me try" has taken the place of version 1.0's "steps first". */
+const upgraded = (saved: unknown): unknown =>
+  isRecord(saved) && saved.afterEquals === 'stepsFirst'
+    ? { ...saved, afterEquals: 'letMeTry' }
+    : saved;
+
+const goodSettings: Parser<Settings> = (stored, setAside) => {
+  const data = upgraded(stored);
   const settings = settingsFrom(data);
   for (const [name, saved] of Object.entries(isRecord(data) ? data : {})) {
     const used = settings[name as keyof Settings];

@@ -12,7 +12,7 @@ export const CHOICES = {
   decimalMode: ['auto', 'fixed'],
   decimalSeparator: ['point', 'comma'],
   clock: ['device', 'h12', 'h24'],
-  afterEquals: ['workings', 'stay', 'stepsFirst'],
+  afterEquals: ['workings', 'stay', 'letMeTry'],
 } as const;
 
 export type Choices = { readonly [Name in keyof typeof CHOICES]: (typeof CHOICES)[Name][number] };
@@ -24,6 +24,9 @@ export const DECIMAL_MARKS: Readonly<Record<Separator, string>> = { point: '.', 
 export const DIVISION_FORMS = ['decimal', 'fraction', 'leftOver'] as const;
 
 export type DivisionForm = (typeof DIVISION_FORMS)[number];
+
+/** The name of the method last chosen, by operation. */
+export type ChosenMethods = Readonly<Record<string, string | undefined>>;
 
 export interface Settings extends Choices {
   readonly id: number;
@@ -42,6 +45,7 @@ export interface Settings extends Choices {
   readonly toldNoVoice: readonly Language[];
   /** The form last chosen for a division of whole numbers. */
   readonly divisionForm: DivisionForm;
+  readonly chosenMethods: ChosenMethods;
   /** Entries were deleted, so an empty history is no sign of a new user. */
   readonly hadHistory: boolean;
   readonly onboarded: boolean;

@@ -119,31 +119,10 @@ test('a wide screen shows the steps beside the keys', async () => {
   expect(screen.getByTestId('key-5')).toBeVisible();
 });
 
-test('steps first keeps the answer until the end', async () => {
-  await open({ afterEquals: 'stepsFirst' });
-  await tapKeys('2+3*4=');
-  expect([changes().length, screen.queryByTestId('answer-card')]).toEqual([1, null]);
-  await tap('Next');
-  await tap('Next');
-  expect(shown('answer-card')).toContain('=14');
-});
-
 test('only the first cards of a long sum are drawn', async () => {
   await open();
   await tapKeys(`${'1+'.repeat(60)}1=`);
   expect(changes().length).toBeLessThan(10);
-});
-
-test('Show me how starts open for one step, comes in order, and can be read aloud', async () => {
-  const { speechEngine } = await open();
-  await tapKeys('52-27=');
-  expect(shown('move-picture')).toBe('2752');
-  await tap('And then?');
-  expect(shown('move-picture')).toBe('273052+3');
-  await tap('Read this way aloud');
-  expect(JSON.stringify(speechEngine.queue)).toContain('Jump on three to reach thirty.');
-  await tapId('go-back');
-  expect(speechEngine.queue).toEqual([]);
 });
 
 test('with several steps, methods wait until they are opened', async () => {

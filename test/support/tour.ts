@@ -10,7 +10,7 @@ export const TOUR_SETTINGS = { afterEquals: 'stay' };
 
 /** The test ids of what must be seen whole, without scrolling, wherever it is drawn. */
 export const ALWAYS_IN_VIEW =
-  /^(sum-line|sum-words|result-line|examples|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-next|key-\w+|pad-\w+|box-in-use|message-in-use|tab-\w+)$/;
+  /^(sum-line|sum-words|result-line|examples|cursor-buttons|picked-time|hand-clock|time-steppers|snackbar|step-footer|move-in-use|key-\w+|pad-\w+|box-in-use|message-in-use|tab-\w+)$/;
 
 const DOUBTFUL_PASTES = { 'time-offers': '9:45 - 8:30', 'four-offers': '1-1/2 * €2,500' };
 
@@ -47,7 +47,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
     await pause(`keypad-${name}-message`);
     await tapId('pad-hide');
   };
-  const showAll = () => tap(words.workings.showAll);
+  const nextMove = () => tapId('step-next');
 
   await waitForId('welcome-skip');
   await fill('Sam');
@@ -92,29 +92,34 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await show('notice-long-answer', '987654*98765=');
   await show('notice-again', '7');
   await tap(words.common.close);
-  await work('workings', '2+3*4');
-  await work('number-line', '52-27');
-  await work('columns', '4003-1278', showAll);
-  await work('rows', '7*6');
-  await work('grid', '347*26');
-  await work('moving-digits', '3.5*100');
-  await work('sharing', '17/5', showAll);
+  await work('workings', '2+3*4', () => tapLast(words.workings.showMeHow));
+  await work('number-line', '52-27', async () => {
+    await tap(words.letMeTry.title);
+    await pause('let-me-try');
+    for (const key of ['9', '8', 'check']) await tapId(`pad-${key}`);
+    await pause('let-me-try-hint');
+    await tap(words.letMeTry.showAnswer);
+    await pause('let-me-try-answer');
+    await tapId('pad-done');
+    await nextMove();
+  });
+  await work('columns', '4003-1278', nextMove);
+  await work('sharing', '17/5', nextMove);
   await work('long-division', '864/24');
   await work('more-digits', '28000/12', () => tap(words.answer.form.moreDigits));
   await pause('calculator-more-digits-chosen');
   await work('left-over', '28000/12', () => tap(words.answer.form.leftOver));
   await pause('calculator-left-over-chosen');
   await work('as-percent', '3/4', () => tap(words.answer.form.percent));
-  await work('fractions', '1|2+1|3', showAll);
-  await work('mixed-numbers', '7|3|4-3|1|2', showAll);
+  await work('fractions', '1|2+1|3', nextMove);
+  await work('mixed-numbers', '7|3|4-3|1|2', nextMove);
   await show('scrolling-answer', '2^80=');
   await work('long-sum', '(12.5+7)^2-380/(2-6)*11+15%');
   await work('long-numbers', '123456789012345*987654');
   await show('root-unfinished', '2+r');
   await show('root-negative', 'r-4=');
   await show('root-of-answer', '7+9=r');
-  await work('root', 'r49');
-  await work('root-between', 'r50', showAll);
+  await work('root-between', 'r50', nextMove);
   await work('root-nested', 'r(r81+4^2)');
   await work('root-wrapped', 'r(1250.75+380*11-1|4+99999)+2^r4');
   await work('solve', '3+?=5');
@@ -238,4 +243,8 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('tab-calculator');
   await pause('traditional');
   await show('traditional-message', '2(3)=');
+  await tapId('tab-settings');
+  await tap(words.settings.afterEquals.letMeTry);
+  await tapId('tab-calculator');
+  await show('let-me-try-step', '12+3*4=');
 }

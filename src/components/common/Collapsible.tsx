@@ -14,6 +14,9 @@ interface Props extends PropsWithChildren {
   readonly label: string;
   readonly icon?: LucideIcon;
   readonly startsOpen?: boolean;
+  /** For a parent that decides whether it is open. */
+  readonly open?: boolean;
+  readonly onToggle?: () => void;
   /** Shown above it until it is opened. */
   readonly whileCollapsed?: ReactNode;
 }
@@ -23,11 +26,14 @@ export function Collapsible({
   label,
   icon: Icon,
   startsOpen = false,
+  open: given,
+  onToggle,
   whileCollapsed,
   children,
 }: Props): ReactElement {
   const { palette } = useAppTheme();
-  const [open, setOpen] = useState(startsOpen);
+  const [opened, setOpened] = useState(startsOpen);
+  const open = given ?? opened;
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <>
@@ -35,7 +41,7 @@ export function Collapsible({
       <LabelledPressable
         label={label}
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={onToggle ?? (() => setOpened(!open))}
         style={[flexStyles.row, styles.head]}
       >
         {Icon && <Icon size={20} color={palette.accent} />}

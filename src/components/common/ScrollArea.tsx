@@ -24,9 +24,9 @@ const CUE_HEIGHT = 16;
 type ViewRef = RefObject<View | null>;
 
 /** Shows each view in turn, so the last one wins. Returns a way to stop keeping them in sight. */
-const ScrollIntoViewContext = createContext<(views: readonly ViewRef[]) => (() => void) | void>(
-  () => undefined
-);
+export const ScrollIntoViewContext = createContext<
+  (views: readonly ViewRef[]) => (() => void) | void
+>(() => undefined);
 
 /**
  * A ref for a view that is scrolled into sight whenever `reason` changes to something truthy, with

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useScrollIntoView } from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
-import { StepCard } from '@/components/workings/StepCard';
+import { StandaloneStepCard } from '@/components/workings/StepCard';
 import type { Explained } from '@/types/outcome';
 
 export function FormAnswer({ answer }: { readonly answer: Explained }): ReactElement {
@@ -17,7 +17,7 @@ export function FormAnswer({ answer }: { readonly answer: Explained }): ReactEle
         </View>
       )}
       {answer.steps.map((step) => (
-        <StepCard key={step.index} step={step} answer={answer} readable />
+        <StandaloneStepCard key={step.index} step={step} answer={answer} />
       ))}
     </>
   );

@@ -14,6 +14,8 @@ export interface NotationStyle {
   readonly light?: boolean;
   /** The "?" has been found, so it loses its dashed box. */
   readonly found?: boolean;
+  /** What the learner has put in the box of the "?", in plain form. */
+  readonly typed?: string;
   /** The cursor's offset in the sum, if it falls in what is drawn here. */
   readonly cursor?: number;
   /** Given while the sum can be edited. */

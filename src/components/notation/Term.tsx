@@ -7,7 +7,7 @@ import { RADII, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import { cursorRange, type Glyph } from './glyphs';
+import { cursorRange, type Glyph, glyphsOf } from './glyphs';
 import {
   fractionPoints,
   GAP_WIDTH,
@@ -55,7 +55,15 @@ function Part(part: PartProps): ReactElement {
   const box = { minWidth: part.points * UNKNOWN_WIDTH, borderColor: palette.accent };
   return (
     <Unit {...part} end={part.start + 1} box={[styles.unknown, box]}>
-      <Figures {...part} {...UNEDITABLE} colour="accent" light={false} />
+      {part.typed ? (
+        <View style={[styles.term, styles.typed]}>
+          {glyphsOf(part.typed).map((glyph, at) => (
+            <DrawnGlyph key={at} glyph={glyph} points={part.points} colour="accent" />
+          ))}
+        </View>
+      ) : (
+        <Figures {...part} {...UNEDITABLE} colour="accent" light={false} />
+      )}
     </Unit>
   );
 }
@@ -195,6 +203,7 @@ const styles = StyleSheet.create({
   overlong: { width: '100%', flexWrap: 'wrap' },
   stack: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: 3 },
   atTop: { alignSelf: 'flex-start' },
+  typed: { paddingHorizontal: 6 },
   spaced: { gap: 2 },
   gap: { aspectRatio: 1, borderWidth: 2, borderRadius: RADII.pill },
   bar: { alignSelf: 'stretch', height: 2, borderRadius: 1 },

@@ -1,76 +1,63 @@
-/** The methods for one step. They are worked out only when this is opened. */
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+/** A step's open method: one move, the other methods, and a turn for the learner. */
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useContext, useEffect } from 'react';
+import { View } from 'react-native';
 
-import { Button, Chip, flexStyles, RadioGroup, ReadButton } from '@/components/common';
+import { Button, flexStyles } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
+import { OpenMethodContext } from '@/hooks/useOpenMethod';
 import { useSpeech } from '@/hooks/useSpeech';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
-import { type Method, methodsFor, type Move, roughEstimateFor } from '@/services/methods';
-import { SPACE, useAppTheme } from '@/theme';
-import type { Step } from '@/types/outcome';
-import type { PhraseValue } from '@/types/phrase';
+import { type Method, roughEstimateFor } from '@/services/methods';
+import { hasTurns, stepTurn } from '@/services/methods/letMeTry';
+import { useAppTheme } from '@/theme';
+import type { Explained, Step } from '@/types/outcome';
+import type { SumQuestion } from '@/types/question';
 
-import { MoveView } from './MoveView';
+import { AllMoves } from './AllMoves';
+import { FittedMove } from './FittedMove';
+import { MethodChips } from './MethodChips';
+import { useFitsAboveMove } from './room';
+import { StepBar } from './StepBar';
 
-const spoken = ({ sentence, fact }: Move): PhraseValue[] => (fact ? [sentence, fact] : [sentence]);
-
-function Moves({ moves }: Method): ReactElement {
-  const { t } = useTranslator();
-  const speech = useSpeech();
-  const [count, setCount] = useState(1);
-
-  function reveal(upTo: number): void {
-    setCount(upTo);
-    speech.announceAndSpeak(spoken(moves[upTo - 1]));
-  }
-
-  return (
-    <>
-      <MoveView move={moves[count - 1]} />
-      <View style={[flexStyles.wrap, styles.buttons]}>
-        {count < moves.length && (
-          <>
-            <Button
-              icon={ArrowDown}
-              label={t('workings.thenWhat')}
-              onPress={() => reveal(count + 1)}
-            />
-            <Button
-              kind="bare"
-              label={t('workings.showAll')}
-              onPress={() => reveal(moves.length)}
-            />
-          </>
-        )}
-        <ReadButton
-          label={t('workings.readMethod')}
-          speechText={spoken(moves[count - 1])}
-          style={styles.read}
-        />
-      </View>
-    </>
-  );
+export interface StepOfAnswer {
+  readonly step: Step;
+  readonly answer: Explained;
+  /** Given if the answer is a sum's. */
+  readonly question?: SumQuestion;
 }
 
-export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
-  const { t, language } = useTranslator();
-  const { palette } = useAppTheme();
-  const methods = useMemo(() => methodsFor(step, language), [step, language]);
-  const roughEstimate = useMemo(() => roughEstimateFor(step), [step]);
-  const [chosen, setChosen] = useState(0);
+interface MethodProps extends StepOfAnswer {
+  readonly method: Method;
+}
+
+const TryButton = memo(function TryButton({
+  method,
+  step,
+  answer,
+  question,
+}: MethodProps): ReactElement | null {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  if (!hasTurns(method) && !stepTurn(step, answer)) return null;
   return (
-    <View testID="method" style={styles.panel}>
-      {methods.length > 1 && (
-        <RadioGroup label={t('workings.whichWay')}>
-          {methods.map(({ name }, at) => (
-            <Chip key={name} label={t(name)} chosen={at === chosen} onPress={() => setChosen(at)} />
-          ))}
-        </RadioGroup>
-      )}
-      {methods[chosen] && <Moves key={chosen} {...methods[chosen]} />}
+    <Button
+      kind="bare"
+      icon={Pencil}
+      label={t('letMeTry.title')}
+      onPress={() => navigation.navigate('LetMeTry', { answer, question, fromStep: step.index })}
+    />
+  );
+});
+
+const MethodNotes = memo(function MethodNotes({ method, step }: MethodProps): ReactElement {
+  const { palette } = useAppTheme();
+  const roughEstimate = roughEstimateFor(step);
+  return (
+    <>
       {roughEstimate && (
         <View style={flexStyles.row}>
           <Ruler size={20} color={palette.quiet} />
@@ -79,12 +66,40 @@ export function ShowMeHow({ step }: { readonly step: Step }): ReactElement {
           </View>
         </View>
       )}
+      <AllMoves method={method} />
+    </>
+  );
+});
+
+interface Props extends StepOfAnswer {
+  /** It carries Previous, Read and Next, on a screen that has no footer. */
+  readonly ownButtons?: boolean;
+}
+
+export function ShowMeHow({ ownButtons, ...about }: Props): ReactElement | null {
+  const open = useContext(OpenMethodContext);
+  const speech = useSpeech();
+  const chipsAbove = useFitsAboveMove('methodChips');
+  // An only step's method opens by itself, and must not talk over the answer.
+  const openedByTap = about.answer.steps.length > 1;
+  const introduce = useStableCallback(() => {
+    if (open && openedByTap) speech.announceAndSpeak(open.stepping.speechText);
+  });
+  useEffect(introduce, [introduce]);
+
+  if (!open) return null;
+  const { method, at, touched, stepping } = open;
+  // Under a form or a tall answer in words, scrolling to the move would take the answer away.
+  const leadsPage = !ownButtons && !about.answer.summary;
+  return (
+    <View testID="method" style={flexStyles.stack}>
+      {chipsAbove && <MethodChips {...open} />}
+      <FittedMove method={method} at={at} inUse={leadsPage || openedByTap || touched}>
+        {ownButtons && <StepBar {...stepping} />}
+      </FittedMove>
+      <TryButton method={method} {...about} />
+      {!chipsAbove && <MethodChips {...open} />}
+      <MethodNotes method={method} {...about} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: 10 },
-  buttons: { columnGap: SPACE.base },
-  read: { marginLeft: 'auto' },
-});

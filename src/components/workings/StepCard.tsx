@@ -1,116 +1,78 @@
 /** One numbered step of any question: its rule, its change and its "Show me how". */
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useReducer } from 'react';
 
-import {
-  AccessibleGroup,
-  AppText,
-  Card,
-  Collapsible,
-  flexStyles,
-  ReadButton,
-} from '@/components/common';
-import { Sentence } from '@/components/notation/Sentence';
+import { Card, Collapsible } from '@/components/common';
 import { Balance } from '@/components/pictures/Balance';
 import { Illustration } from '@/components/pictures/Illustration';
+import { OpenMethodContext, useOpenMethod } from '@/hooks/useOpenMethod';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
-import { changeIn, ruleOf, stepInForm } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
-import { fixedPlaces, useStoreSelector } from '@/store';
-import { RADII, SPACE, useAppTheme } from '@/theme';
-import type { AnswerForm, Explained, Step } from '@/types/outcome';
-import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
+import type { AnswerForm } from '@/types/outcome';
 
-import { BeforeAfter } from './BeforeAfter';
-import { ShowMeHow } from './ShowMeHow';
+import { ShowMeHow, type StepOfAnswer } from './ShowMeHow';
+import { StepChange } from './StepChange';
 
-const numbered = ({ index }: Step): Phrase => phrase('workings.step', { number: index + 1 });
-
-const showsFractions = ({ inFractions = false }: Explained, form: AnswerForm): boolean =>
-  inFractions || form === 'fraction';
-
-export function stepSpeechText(
-  step: Step,
-  answer: Explained,
-  places: number | null,
-  form: AnswerForm = 'decimal'
-): PhraseValue[] {
-  const inFractions = showsFractions(answer, form);
-  const change = changeIn(stepInForm(step, answer, form, places), inFractions);
-  return [numbered(step), ruleOf(step, inFractions), ...change];
-}
-
-interface Props {
-  readonly step: Step;
-  readonly answer: Explained;
+interface StepProps extends StepOfAnswer {
   /** The form that the answer is shown in. */
   readonly form?: AnswerForm;
+}
+
+interface Props extends StepProps {
   readonly current?: boolean;
-  /** Gives the card its own read button, for screens that have no bar of buttons. */
-  readonly readable?: boolean;
+  readonly ownButtons?: boolean;
+  /** Its method is the one in `OpenMethodContext`. */
+  readonly open: boolean;
+  readonly onToggle: (index: number) => void;
 }
 
 export const StepCard = memo(function StepCard({
-  step,
-  answer,
-  form = 'decimal',
+  form,
   current,
-  readable,
+  ownButtons,
+  open,
+  onToggle,
+  ...about
 }: Props): ReactElement {
-  const { palette, scaleFont } = useAppTheme();
-  const { t, toFigures, toSpeechText } = useTranslator();
-  const inFractions = showsFractions(answer, form);
-  const places = useStoreSelector(fixedPlaces);
-  const shown = useMemo(() => stepInForm(step, answer, form, places), [step, answer, form, places]);
-  const alone = answer.steps.length === 1;
-  const speechText = stepSpeechText(step, answer, places, form);
+  const { t } = useTranslator();
+  const { step, answer } = about;
   const pictures = step.balance ? (
     <Balance step={step} />
   ) : (
     stepPictures(step).map((picture, at) => <Illustration key={at} picture={picture} />)
   );
-  const method = alone ? (
-    <ShowMeHow key={form} step={shown} />
-  ) : (
-    <Collapsible label={t('workings.showMeHow')} icon={Lightbulb} whileCollapsed={pictures}>
-      <ShowMeHow key={form} step={shown} />
-    </Collapsible>
-  );
+  const moves = <ShowMeHow ownButtons={ownButtons} {...about} />;
+  const method =
+    answer.steps.length === 1 ? (
+      moves
+    ) : (
+      <Collapsible
+        label={t('workings.showMeHow')}
+        icon={Lightbulb}
+        whileCollapsed={pictures}
+        open={open}
+        onToggle={() => onToggle(step.index)}
+      >
+        {moves}
+      </Collapsible>
+    );
   return (
     <Card testID="step-card" outlined={current} aria-current={current ? 'step' : undefined}>
-      <AccessibleGroup label={toSpeechText(...speechText)} style={flexStyles.stack}>
-        <View style={[flexStyles.wrap, readable && styles.besideButton]}>
-          <View style={[styles.badge, { backgroundColor: palette.accent }]}>
-            <AppText size="small" bold colour="onAccent">
-              {toFigures(numbered(step))}
-            </AppText>
-          </View>
-          <View style={[flexStyles.inWrap, { flexBasis: scaleFont('body') * 9 }]}>
-            <Sentence value={ruleOf(step, inFractions)} bold silent />
-          </View>
-        </View>
-        {shown.line ? (
-          <Sentence value={shown.line} size="lead" marksResult silent />
-        ) : (
-          <BeforeAfter step={shown} inFractions={inFractions} oneRow={alone} />
-        )}
-      </AccessibleGroup>
-      {readable && (
-        <ReadButton
-          label={t('workings.readStep', { number: step.index + 1 })}
-          speechText={speechText}
-          style={styles.read}
-        />
-      )}
+      <StepChange step={step} answer={answer} form={form} readable={ownButtons} />
       {offersMethod(step) ? method : pictures}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
-  besideButton: { paddingRight: SPACE.wide + SPACE.hair },
-  badge: { paddingHorizontal: 10, paddingVertical: SPACE.hair, borderRadius: RADII.pill },
-  read: { position: 'absolute', top: SPACE.hair, right: SPACE.hair },
-});
+/** For a screen with no footer: it reads itself aloud, and steps through its own moves. */
+export function StandaloneStepCard(props: StepProps): ReactElement {
+  const [open, toggle] = useReducer((was: boolean) => !was, false);
+  const { step, answer, form } = props;
+  const method = useOpenMethod(open || answer.steps.length === 1 ? step : undefined, answer, form);
+  return (
+    <OpenMethodContext value={method}>
+      <StepCard ownButtons open={open} onToggle={toggle} {...props} />
+    </OpenMethodContext>
+  );
+}

@@ -1,20 +1,27 @@
-/** A virtualised list of step cards that keeps the current one in view. */
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
-import { FlatList, type ScrollView } from 'react-native';
+/** A virtualised list of step cards that keeps the current one, or its open move, in view. */
+import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { pageStyles } from '@/components/common';
+import { ScrollIntoViewContext } from '@/components/common/ScrollArea';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
 import type { AnswerForm, Explained, Step } from '@/types/outcome';
+import type { SumQuestion } from '@/types/question';
 
-import { StepCard } from './StepCard';
+import { VisibleHeightContext } from './room';
+import { StandaloneStepCard, StepCard } from './StepCard';
+import { useListScrolling } from './useListScrolling';
 
 interface Props {
   readonly answer: Explained;
-  readonly steps?: readonly Step[];
+  readonly question?: SumQuestion;
   readonly form?: AnswerForm;
-  /** One past the last step means the footer. Without it, each card has its own read button. */
   readonly current?: number;
+  /** Whether the current step's method is open. */
+  readonly open?: boolean;
+  /** Without it, each card opens its own method and has its own buttons. */
+  readonly onToggle?: (index: number) => void;
   readonly header?: ReactElement | null;
   readonly footer?: ReactElement | null;
 }
@@ -22,52 +29,73 @@ interface Props {
 /** One card of a sum this long fills a screen. */
 const LONG_SUM = 60;
 
-export function StepList({
-  answer,
-  steps = answer.steps,
-  form,
+export const StepList = memo(function StepList({
   current,
+  open = false,
+  onToggle,
   header,
   footer,
+  ...about
 }: Props): ReactElement {
+  const { steps } = about.answer;
   const list = useRef<FlatList<Step>>(null);
   const animated = !usePrefersReducedMotion();
-  const count = steps.length;
+  const { height, startRef, scrollIntoView, listProps } = useListScrolling(
+    list,
+    header ?? about.form
+  );
 
   const showCurrent = useCallback(() => {
-    if (!current) list.current?.scrollToOffset({ offset: 0, animated });
-    else if (current < count) list.current?.scrollToIndex({ index: current, animated });
-    else (list.current?.getNativeScrollRef() as ScrollView | null)?.scrollToEnd({ animated });
-  }, [current, count, animated]);
+    if (open) return;
+    if (current) list.current?.scrollToIndex({ index: current, animated });
+    else list.current?.scrollToOffset({ offset: 0, animated });
+  }, [current, open, animated]);
 
-  // A card that has only just been revealed must be laid out before it can be scrolled to.
+  // A method that has just folded away must be laid out before the next card can be scrolled to.
   useEffect(() => afterPaint(() => afterPaint(showCurrent)), [showCurrent]);
 
+  function renderStep({ item }: { readonly item: Step }): ReactElement {
+    if (!onToggle) return <StandaloneStepCard step={item} {...about} />;
+    const isCurrent = item.index === current;
+    return (
+      <StepCard
+        step={item}
+        current={isCurrent}
+        open={isCurrent && open}
+        onToggle={onToggle}
+        {...about}
+      />
+    );
+  }
+
   return (
-    <FlatList
-      ref={list}
-      data={steps}
-      extraData={current}
-      keyExtractor={({ index }) => String(index)}
-      renderItem={({ item }) => (
-        <StepCard
-          step={item}
-          answer={answer}
-          form={form}
-          current={item.index === current}
-          readable={current === undefined}
+    <ScrollIntoViewContext value={scrollIntoView}>
+      <VisibleHeightContext value={height}>
+        <FlatList
+          ref={list}
+          data={steps}
+          keyExtractor={({ index }) => String(index)}
+          renderItem={renderStep}
+          ListHeaderComponent={
+            <View ref={startRef} collapsable={false}>
+              {header}
+            </View>
+          }
+          ListHeaderComponentStyle={!header && styles.noGap}
+          ListFooterComponent={footer}
+          contentContainerStyle={pageStyles.body}
+          tabIndex={0}
+          initialNumToRender={steps[0]?.before.length > LONG_SUM ? 1 : 3}
+          maxToRenderPerBatch={3}
+          windowSize={7}
+          onScrollToIndexFailed={({ index, averageItemLength }) => {
+            list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+          }}
+          {...listProps}
         />
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      contentContainerStyle={pageStyles.body}
-      tabIndex={0}
-      initialNumToRender={steps[0]?.before.length > LONG_SUM ? 1 : 3}
-      maxToRenderPerBatch={3}
-      windowSize={7}
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      }}
-    />
+      </VisibleHeightContext>
+    </ScrollIntoViewContext>
   );
-}
+});
+
+const styles = StyleSheet.create({ noGap: { marginBottom: -pageStyles.body.gap } });

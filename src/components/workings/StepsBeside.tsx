@@ -13,12 +13,17 @@ import { CheckCard } from './SumCard';
 
 export function StepsBeside(): ReactElement {
   const { t } = useTranslator();
-  const { answer, form } = useCalculatorAnswer() ?? {};
+  const { answer, question, form } = useCalculatorAnswer() ?? {};
   return (
     <View style={[flexStyles.fill, { paddingTop: MIN_TAP_SIZE }]}>
       <Column>
         {answer?.steps.length ? (
-          <StepList answer={answer} form={form} footer={<CheckCard {...answer} />} />
+          <StepList
+            answer={answer}
+            question={question}
+            form={form}
+            footer={<CheckCard {...answer} />}
+          />
         ) : (
           <EmptyState
             icon={ListOrdered}

@@ -37,20 +37,19 @@ export function AskedSum({ question }: { readonly question: SumQuestion }): Reac
   );
 }
 
-export function SumCard({ shown }: { readonly shown: AnsweredSum }): ReactElement {
+interface Props {
+  readonly shown: AnsweredSum;
+  /** Leaves out the answer's details. */
+  readonly brief?: boolean;
+}
+
+export function AnswerDetails({ shown }: Pick<Props, 'shown'>): ReactElement {
   const theme = useAppTheme();
   const { question, answer, value } = shown;
   const solved = answer.kind === 'unknown';
   const thumbnail = !solved && typeof value === 'string' && thumbnailFor(value);
-  // Only "= 25" reads on from its sum. "? = 2" and "3, with 2 left over" start a line.
-  const readsOn = !solved && typeof value === 'string';
-  const beside = readsOn ? rowWidth(typedGlyphs(question), theme.scaleFont('lead'), theme) : 0;
   return (
-    <Card testID="answer-card" style={styles.card}>
-      <View style={readsOn ? [flexStyles.wrap, styles.close] : styles.stacked}>
-        <AskedSum question={question} />
-        <AnswerLine shown={shown} largest={FONT_SIZES.big} beside={beside} />
-      </View>
+    <>
       <SumFormChips shown={shown} />
       <View style={flexStyles.wrap}>
         <View style={[flexStyles.inWrap, { flexBasis: theme.scaleFont('body') * 11 }]}>
@@ -69,6 +68,24 @@ export function SumCard({ shown }: { readonly shown: AnsweredSum }): ReactElemen
           </View>
         )}
       </View>
+    </>
+  );
+}
+
+export function SumCard({ shown, brief }: Props): ReactElement {
+  const theme = useAppTheme();
+  const { question, answer, value } = shown;
+  const solved = answer.kind === 'unknown';
+  // Only "= 25" reads on from its sum. "? = 2" and "3, with 2 left over" start a line.
+  const readsOn = !solved && typeof value === 'string';
+  const beside = readsOn ? rowWidth(typedGlyphs(question), theme.scaleFont('lead'), theme) : 0;
+  return (
+    <Card testID="answer-card" style={styles.card}>
+      <View style={readsOn ? [flexStyles.wrap, styles.close] : styles.stacked}>
+        <AskedSum question={question} />
+        <AnswerLine shown={shown} largest={FONT_SIZES.big} beside={beside} />
+      </View>
+      {!brief && <AnswerDetails shown={shown} />}
     </Card>
   );
 }

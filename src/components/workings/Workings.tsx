@@ -1,26 +1,21 @@
 /** Any question's answer with its steps, one at a time. */
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Body, Card, flexStyles, InlineMessage, SideBySide } from '@/components/common';
-import { useSetting } from '@/hooks/useSetting';
+import { OpenMethodContext } from '@/hooks/useOpenMethod';
 import { useShownAnswer } from '@/hooks/useShownAnswer';
-import { type SpeechText, useSpeech } from '@/hooks/useSpeech';
+import { useWalkthrough } from '@/hooks/useWalkthrough';
 import { useTranslator } from '@/i18n';
-import {
-  answerSentence,
-  explainRounded,
-  type Question,
-  summarySentences,
-} from '@/services/questions';
+import { explainRounded, type Question } from '@/services/questions';
 import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
 
 import { AnswerSummaryCard } from './AnswerSummaryCard';
+import { useFitsAboveMove } from './room';
 import { StepBar } from './StepBar';
-import { stepSpeechText } from './StepCard';
 import { StepList } from './StepList';
-import { AskedSum, CheckCard, SumCard } from './SumCard';
+import { AnswerDetails, CheckCard, SumCard } from './SumCard';
 
 interface Props {
   readonly question: Question;
@@ -35,69 +30,51 @@ interface WalkProps extends Props {
 
 function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactElement {
   const { t } = useTranslator();
-  const speech = useSpeech();
-  const places = useStoreSelector(fixedPlaces);
   const shown = useShownAnswer(question, answer);
-  const [afterEquals] = useSetting('afterEquals');
-  const [current, setCurrent] = useState(0);
+  const { current, open, stepping, toggleMethod } = useWalkthrough(answer, shown);
   const { steps, summary } = answer;
-  const sum = shown?.question;
-  const answerLast = afterEquals === 'stepsFirst' && steps.length > 0 && sum;
-  const end = answerLast ? steps.length : steps.length - 1;
-
-  function speechTextAt(at: number): SpeechText {
-    if (steps[at]) return stepSpeechText(steps[at], answer, places, shown?.form);
-    if (shown) return [answerSentence(shown.question, answer, shown)];
-    return summary ? summarySentences(summary) : [];
-  }
-
-  function moveTo(at: number): void {
-    setCurrent(at);
-    speech.announceAndSpeak(speechTextAt(at));
-  }
+  const fits = useFitsAboveMove(shown && shown.forms.length > 1 ? 'answerForms' : 'answerDetails');
+  // On a short phone the answer's details go under an only step, so that answer and move are both seen.
+  const brief = !split && !fits && steps.length === 1 && open !== null;
 
   const answerCard = useMemo(
     () =>
       summary ? (
         <AnswerSummaryCard answer={answer} summary={summary} />
       ) : (
-        shown && <SumCard shown={shown} />
+        shown && <SumCard shown={shown} brief={brief} />
       ),
-    [answer, summary, shown]
+    [answer, summary, shown, brief]
   );
-  const footer = (
-    <View style={flexStyles.stack}>
-      {steps.length === 0 && <AppText colour="quiet">{t('workings.noSteps')}</AppText>}
-      {answerLast && answerCard}
-      <CheckCard {...answer} />
-    </View>
-  );
-  const opening = answerLast ? (
-    <Card>
-      <AskedSum question={sum} />
-    </Card>
-  ) : (
-    answerCard
+  const footer = useMemo(
+    () => (
+      <View style={flexStyles.stack}>
+        {answer.steps.length === 0 && <AppText colour="quiet">{t('workings.noSteps')}</AppText>}
+        {brief && shown && (
+          <Card>
+            <AnswerDetails shown={shown} />
+          </Card>
+        )}
+        <CheckCard {...answer} />
+      </View>
+    ),
+    [answer, brief, shown, t]
   );
   const list = (
-    <StepList
-      answer={answer}
-      steps={answerLast ? steps.slice(0, current + 1) : steps}
-      form={shown?.form}
-      current={current}
-      header={split ? undefined : opening}
-      footer={answerLast && current < end ? null : footer}
-    />
+    <OpenMethodContext value={open}>
+      <StepList
+        answer={answer}
+        question={shown?.question}
+        form={shown?.form}
+        current={current}
+        open={open !== null}
+        onToggle={toggleMethod}
+        header={split ? undefined : answerCard}
+        footer={footer}
+      />
+    </OpenMethodContext>
   );
-  const bar = (
-    <StepBar
-      speechText={speechTextAt(current)}
-      current={current}
-      last={end}
-      onMove={moveTo}
-      onDone={onDone}
-    />
-  );
+  const bar = <StepBar {...stepping} onDone={onDone} />;
   return (
     <SideBySide
       only={split ? undefined : 'right'}
@@ -108,7 +85,7 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
         </>
       }
     >
-      {split && <Body>{opening}</Body>}
+      {split && <Body>{answerCard}</Body>}
       {split && bar}
     </SideBySide>
   );

@@ -1,3 +1,5 @@
+export * from './chosenMethod';
+export * from './moveText';
 export * from './digitByDigit';
 export { balancePicture } from './fractions';
 export * from './meaning';

@@ -5,3 +5,4 @@ export * from './explain';
 export * from './registry';
 export * from './submitForm';
 export * from './summariseEntry';
+export * from './stepSpeech';

@@ -1,0 +1,76 @@
+/** A method's moves in one list, for a supporter to read or copy. */
+import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  AccessibleGroup,
+  Button,
+  Caption,
+  Collapsible,
+  flexStyles,
+  useScrollIntoView,
+} from '@/components/common';
+import { Sentence } from '@/components/notation/Sentence';
+import { DIGIT_GAP, NO_BREAK, type Translator, useTranslator } from '@/i18n';
+import { type Method, sentenceAndFact } from '@/services/methods';
+import { unhyphenated } from '@/services/words';
+import { useStoreApi } from '@/store';
+import { phrase } from '@/types/phrase';
+
+function asText({ name, moves }: Method, { t, toFigures }: Translator): string {
+  const lines = moves.map(
+    (move, at) => `${at + 1}) ${sentenceAndFact(move).map(toFigures).join(' ')}`
+  );
+  return unhyphenated([t(name), ...lines].join('\n'))
+    .replaceAll(DIGIT_GAP, '')
+    .replaceAll(NO_BREAK, ' ');
+}
+
+function MoveList({ method }: { readonly method: Method }): ReactElement {
+  const translator = useTranslator();
+  const { t, toFigures, toSpeechText } = translator;
+  const { announce, notify } = useStoreApi().getState();
+  const [copied, setCopied] = useState(false);
+
+  async function copy(): Promise<void> {
+    if (!(await setStringAsync(asText(method, translator)))) return notify('notice.noClipboard');
+    setCopied(true);
+    announce(t('workings.movesCopied'));
+  }
+
+  return (
+    <View ref={useScrollIntoView(true)} testID="all-moves" style={flexStyles.stack}>
+      {method.moves.map((move, at, { length }) => {
+        const place = phrase('workings.moveOf', { number: at + 1, total: length });
+        return (
+          <AccessibleGroup key={at} label={toSpeechText(place, ...sentenceAndFact(move))}>
+            <Caption>{toFigures(place)}</Caption>
+            <Sentence value={move.sentence} silent />
+            {move.fact && <Sentence value={move.fact} bold silent />}
+          </AccessibleGroup>
+        );
+      })}
+      <Button
+        icon={copied ? Check : Copy}
+        label={t(copied ? 'workings.movesCopied' : 'workings.copyMoves')}
+        onPress={copy}
+      />
+    </View>
+  );
+}
+
+export function AllMoves({ method }: { readonly method: Method }): ReactElement {
+  return (
+    <Collapsible
+      key={method.name}
+      label={useTranslator().t('workings.allMoves')}
+      icon={ListOrdered}
+    >
+      <MoveList method={method} />
+    </Collapsible>
+  );
+}

@@ -1,0 +1,67 @@
+/** A method's current move with its dots, sized for the room around it and kept in sight. */
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { flexStyles } from '@/components/common';
+import { useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
+import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import type { Method } from '@/types/moves';
+import type { Phrase } from '@/types/phrase';
+
+import { fitMoves } from './fitMoves';
+import { DOTS_HEIGHT, MoveDots } from './MoveDots';
+import { MoveView } from './MoveView';
+import { useMoveInView, useVisibleHeight } from './room';
+
+/** Children are buttons, which stay in sight with the move. */
+interface Props extends PropsWithChildren {
+  readonly method: Method;
+  readonly at: number;
+  /** Only a method that is in use scrolls the page. */
+  readonly inUse: boolean;
+  /** Keeps room for the method's questions, and for a hint. */
+  readonly trying?: boolean;
+  /** Given while the learner is being asked for this move's number. */
+  readonly typed?: string;
+  readonly hint?: Phrase;
+}
+
+export function FittedMove({
+  method,
+  at,
+  inUse,
+  trying,
+  typed,
+  hint,
+  children,
+}: Props): ReactElement {
+  const theme = useAppTheme();
+  const translator = useTranslator();
+  const width = useAvailableWidth();
+  const windowHeight = useWindowLayout().height;
+  const below = DOTS_HEIGHT + (trying || children ? MIN_TAP_SIZE : 0);
+  const height = useVisibleHeight() - below - SPACE.loose;
+  const { moves } = method;
+  const layout = useMemo(() => {
+    const turns = trying ? moves.flatMap(({ turn }) => turn ?? []) : [];
+    return fitMoves([...moves, ...turns], { width, height, windowHeight }, theme, translator);
+  }, [moves, trying, width, height, windowHeight, theme, translator]);
+
+  const move = (typed !== undefined && moves[at].turn) || moves[at];
+  const { wholeRef, factRef } = useMoveInView(
+    useMemo(() => inUse && [move, layout, hint], [inUse, move, layout, hint])
+  );
+  return (
+    <View
+      ref={wholeRef}
+      collapsable={false}
+      testID={inUse && !hint ? 'move-in-use' : undefined}
+      style={flexStyles.closeStack}
+    >
+      <MoveView move={move} typed={typed} hint={hint} factRef={factRef} {...layout} />
+      <MoveDots at={at} total={moves.length} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+/** "Let me try" has a page of its own, which covers whatever was showing the answer. */
+import type { ReactElement } from 'react';
+
+import { PushedPage } from '@/components/common';
+import { AskedCard } from '@/components/workings/letMeTry/AskedCard';
+import { TurnCard } from '@/components/workings/letMeTry/TurnCard';
+import { WithTurnKeypad } from '@/components/workings/letMeTry/WithTurnKeypad';
+import { useWindowLayout } from '@/hooks/useLayout';
+import { useLetMeTry } from '@/hooks/useLetMeTry';
+import { useTranslator } from '@/i18n';
+import { screenFor, type ScreenProps } from '@/routes';
+import { isFinished } from '@/services/methods/letMeTry';
+
+export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): ReactElement {
+  const { t } = useTranslator();
+  const { answer, question, fromStep } = route.params;
+  const trying = useLetMeTry(route.params);
+  const beside = useWindowLayout().shape === 'side';
+
+  function openSteps(): void {
+    if (question && fromStep === undefined)
+      navigation.replace(screenFor(answer.kind), { question });
+    else navigation.goBack();
+  }
+
+  return (
+    <PushedPage
+      broad={beside}
+      title={t(answer.kind === 'unknown' ? 'workings.solve' : 'workings.title')}
+    >
+      <WithTurnKeypad
+        trying={trying}
+        beside={beside}
+        onSteps={openSteps}
+        onDone={navigation.goBack}
+      >
+        <AskedCard answer={answer} shown={trying.shown} answered={isFinished(trying.attempt)} />
+        <TurnCard trying={trying} />
+      </WithTurnKeypad>
+    </PushedPage>
+  );
+}

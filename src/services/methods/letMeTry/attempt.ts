@@ -1,0 +1,130 @@
+/** "Let me try" as a value: each key gives the next one. It keeps no count of tries. */
+import { isPlainNumber, isWhole, parseNumber } from '@/services/numbers';
+import { type FieldKey, isDigit, KEY_SIGNS, type KeypadKind } from '@/types/keys';
+import type { Method, Move, Turn } from '@/types/moves';
+import type { Explained, Step } from '@/types/outcome';
+import { phrase, type Phrase } from '@/types/phrase';
+import type { ChosenMethods } from '@/types/settings';
+
+import { methodToOpen } from '../chosenMethod';
+import { hintAbout } from './slips';
+import { type AnyTurn, stepTurn } from './stepTurn';
+
+interface Source {
+  readonly answer: Explained;
+  readonly methodsOf: (step: Step) => readonly Method[];
+}
+
+interface Position extends Source {
+  readonly step: Step;
+  /** Empty, with no `method`, until the step's moves are opened. */
+  readonly methods: readonly Method[];
+  readonly method?: Method;
+  readonly at: number;
+}
+
+export interface Attempt extends Position {
+  readonly stage: 'asking' | 'right' | 'shown';
+  /** In plain form, and perhaps half typed. */
+  readonly typed: string;
+  readonly hint?: Phrase;
+}
+
+const HALF_TYPED = /^-?(\d*(\.\d*)?|(\d+\|){1,2}\d*)%?$/;
+const LONGEST_TYPED = 30;
+
+const turnAt = ({ turn }: Move): Turn | undefined =>
+  turn && isPlainNumber(turn.answer) ? turn : undefined;
+
+export const hasTurns = ({ moves }: Method): boolean => moves.some(turnAt);
+
+const turnOf = ({ answer, step, method, at }: Position): AnyTurn | undefined =>
+  method ? turnAt(method.moves[at]) : stepTurn(step, answer);
+
+/** What the learner is being asked, if anything. */
+export const openTurn = (attempt: Attempt): AnyTurn | undefined =>
+  attempt.stage === 'asking' ? turnOf(attempt) : undefined;
+
+const arriveAt = (position: Position): Attempt => ({
+  ...position,
+  stage: turnOf(position) ? 'asking' : 'shown',
+  typed: '',
+  hint: undefined,
+});
+
+const lastMove = ({ method }: Position): number => (method ? method.moves.length - 1 : 0);
+
+export const withoutMoves = (position: Source & Pick<Position, 'step'>): Attempt =>
+  arriveAt({ ...position, methods: [], method: undefined, at: 0 });
+
+export function withMoves(attempt: Attempt, chosen: ChosenMethods): Attempt {
+  const methods = attempt.methodsOf(attempt.step);
+  const method = methodToOpen(attempt.step, methods, chosen);
+  // The first move only sets the sum out, which a question straight after it does as well.
+  return arriveAt({ ...attempt, methods, method, at: method?.moves[1]?.turn ? 1 : 0 });
+}
+
+/** One of several steps is asked whole, unless its moves are wanted or it has no number to ask for. */
+export function attemptAt(
+  source: Source,
+  index: number,
+  chosen: ChosenMethods,
+  wantsMoves: boolean = source.answer.steps.length === 1
+): Attempt {
+  const whole = withoutMoves({ ...source, step: source.answer.steps[index] });
+  if (!wantsMoves && !whole.step.line) return whole;
+  const opened = withMoves(whole, chosen);
+  return opened.method && hasTurns(opened.method) ? opened : whole;
+}
+
+export const isFinished = (attempt: Attempt): boolean =>
+  attempt.stage !== 'asking' &&
+  attempt.at === lastMove(attempt) &&
+  attempt.step === attempt.answer.steps.at(-1);
+
+function edited(typed: string, key: FieldKey): string {
+  if (key === 'delete') return typed.slice(0, -1);
+  if (key === 'minus') return typed.startsWith('-') ? typed.slice(1) : `-${typed}`;
+  return key === 'colon' ? typed : typed + (isDigit(key) ? key : KEY_SIGNS[key]);
+}
+
+export function afterKey(attempt: Attempt, key: FieldKey): Attempt {
+  if (isFinished(attempt)) return attempt;
+  if (attempt.stage !== 'asking') return { ...attempt, hint: phrase('letMeTry.hint.goOn') };
+  const typed = edited(attempt.typed, key);
+  return HALF_TYPED.test(typed) && typed.length <= LONGEST_TYPED ? { ...attempt, typed } : attempt;
+}
+
+/** Checks the number that is being asked for, or else goes on to the next move or step. */
+export function afterEnter(attempt: Attempt, chosen: ChosenMethods): Attempt {
+  const turn = openTurn(attempt);
+  if (turn) {
+    const hint = hintAbout(attempt.typed, turn) ?? undefined;
+    return { ...attempt, hint, stage: hint ? 'asking' : 'right' };
+  }
+  if (isFinished(attempt)) return attempt;
+  return attempt.at < lastMove(attempt)
+    ? arriveAt({ ...attempt, at: attempt.at + 1 })
+    : attemptAt(attempt, attempt.step.index + 1, chosen);
+}
+
+export const afterShowMe = (attempt: Attempt, chosen: ChosenMethods): Attempt =>
+  attempt.stage === 'asking'
+    ? { ...attempt, stage: 'shown', hint: undefined }
+    : afterEnter(attempt, chosen);
+
+export function afterShowAnswer(attempt: Attempt): Attempt {
+  const { answer } = attempt;
+  const step = answer.steps[answer.steps.length - 1];
+  const last = step === attempt.step ? attempt : withoutMoves({ ...attempt, step });
+  return { ...last, at: lastMove(last), stage: 'shown', hint: undefined };
+}
+
+/** One keypad serves all of a method, so that no key moves between its turns. */
+export function keypadFor({ answer, step, method }: Attempt): KeypadKind {
+  const numbers = [stepTurn(step, answer), ...(method?.moves.map(turnAt) ?? [])].flatMap((turn) =>
+    turn ? parseNumber(turn.answer) : []
+  );
+  if (numbers.some(({ negative, percent }) => negative || percent)) return 'signed';
+  return numbers.every(({ value, fraction }) => isWhole(value) && !fraction) ? 'whole' : 'fraction';
+}

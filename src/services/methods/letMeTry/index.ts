@@ -1,0 +1,3 @@
+export * from './attempt';
+export * from './slips';
+export * from './stepTurn';

@@ -1,0 +1,43 @@
+/** On a small phone every move is whole in view, and neither its picture nor Next shifts. */
+import { allIn, textIn } from './boxes';
+import { layOutWindows, settleLayout } from './device';
+import { faultsIn } from './faults';
+import { savePicture } from './picture';
+import { user } from './user';
+import { open, resize } from '../support/app';
+
+async function look(name) {
+  await settleLayout();
+  const windows = layOutWindows();
+  if (process.env.SUMLIGHT_PICTURES)
+    await savePicture(`build/layout/workings/${name.replace(/\W/g, '_')}.png`, windows);
+  const boxWith = (id) => allIn(windows[0]).find(({ props }) => props.testID === id);
+  return { boxWith, faults: faultsIn(windows[0]).map((fault) => `${name}: ${fault}`) };
+}
+
+const placeOf = ({ x, y, width, height }) => [x, y, width, height].map(Math.round).join();
+
+test.each([640, 568])('at 360 × %d', async (height) => {
+  await open({ layout: height < 600 ? 'traditional' : 'magnitude' });
+  resize(360, height);
+  const found = [];
+  for (const sum of ['864/24', '1|2+1|3', '52-27']) {
+    if (user.sees('go-back')) await user.tapId('go-back');
+    await user.type(`${sum}=`);
+    const places = new Set();
+    for (let move = 1; ; move++) {
+      const { boxWith, faults } = await look(`${height} ${sum} ${move}`);
+      found.push(...faults);
+      expect(boxWith('move-in-use')).toBeDefined();
+      places.add(['move-picture', 'step-next'].map(boxWith).map(placeOf).join(' '));
+      if (textIn(boxWith('step-next')) === 'Done') break;
+      await user.tapId('step-next');
+    }
+    if (places.size > 1) found.push(`${sum} shifts: ${[...places].join('; ')}`);
+  }
+  await user.tap('Let me try');
+  found.push(...(await look(`${height} turn`)).faults);
+  for (const key of ['9', '8', 'check']) await user.tapId(`pad-${key}`);
+  found.push(...(await look(`${height} hint`)).faults);
+  expect(found).toEqual([]);
+});

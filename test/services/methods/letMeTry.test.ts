@@ -1,0 +1,92 @@
+import { methodsFor } from '@/services/methods';
+import {
+  afterEnter,
+  afterKey,
+  attemptAt,
+  hintAbout,
+  isFinished,
+  keypadFor,
+  openTurn,
+  slipIn,
+  stepTurn,
+} from '@/services/methods/letMeTry';
+import { asWorking } from '@/services/numbers';
+import { explain } from '@/services/questions';
+import { FIELD_SIGNS } from '@/types/keys';
+
+import { FAMILIES, generated } from '../../support/families';
+
+const answerTo = (asked) =>
+  explain(typeof asked === 'string' ? { mode: 'sum', text: asked } : asked);
+
+function lastTurn(text) {
+  const answer = answerTo(text);
+  return stepTurn(answer.steps.at(-1), answer);
+}
+
+test.each([
+  ['1/2', ['0.5', '.5', '0.50', '1|2', '2|4', '50%']],
+  ['10%+5%', ['15%', '15', '0.15']],
+  ['2/3', ['2|3', '0.67', '0.6667']],
+  ['r2', ['1.41', '1.414']],
+  ['1|1|2+1|4', ['1|3|4', '7|4', '1.75']],
+  ['100/13*13', ['100', '99.996']],
+  ['3-5', ['-2']],
+  ['1|2=?|4', ['2']],
+])('%s takes any equal form', (sum, forms) => {
+  expect(forms.map((typed) => slipIn(typed, lastTurn(sum)))).toEqual(forms.map(() => null));
+});
+
+test.each([
+  ['52-27', '52', 'swapped'],
+  ['52-27', '250', 'tenTimesBig'],
+  ['0.3*2', '0.06', 'tenTimesSmall'],
+  ['52-27', '26', 'oneOut'],
+  ['6+1', '6', 'oneOut'],
+  ['10%+5%', '16', 'oneOut'],
+  ['52-27', '79', 'otherOperation.add'],
+  ['6+3', '18', 'otherOperation.multiply'],
+  ['12/3', '9', 'otherOperation.subtract'],
+  ['47+38', '75', 'carry'],
+  ['478+256', '624', 'carry'],
+  ['478+256', '634', 'carry'],
+  ['4.7+3.8', '7.5', 'carry'],
+  ['27*3', '61', 'carry'],
+  ['52-27', '35', 'smallerFromLarger'],
+  ['403-178', '375', 'smallerFromLarger'],
+  ['3-5', '2', 'sign'],
+  ['52-27', '12', 'more'],
+  ['52-27', '40', 'less'],
+  ['2/3', '0.66', 'more'],
+  ['2/3', '0.7', 'less'],
+  ['1/8', '0.13', 'less'],
+])('%s answered with %s is the slip "%s"', (sum, typed, slip) => {
+  expect(hintAbout(typed, lastTurn(sum))).toEqual({
+    key: `letMeTry.hint.${slip}`,
+    values: { typed },
+  });
+});
+
+test.each(['', '-', '.', '1|', '1|0'])('"%s" is not checked as a number', (typed) => {
+  expect(hintAbout(typed, lastTurn('1/2')).key).toMatch(/empty|unfinished/);
+});
+
+const SIGN_KEYS = { '-': 'minus', '.': 'point', '|': 'fraction', '%': 'percent' };
+
+test.each(Object.keys(FAMILIES))('each turn in %s can be answered on its keypad', (family) => {
+  const answers = [...FAMILIES[family].examples, ...generated(family, 20)]
+    .filter((asked) => typeof asked === 'string' || asked.mode)
+    .map(answerTo);
+  for (const answer of answers.filter(({ steps }) => steps?.length)) {
+    let attempt = attemptAt({ answer, methodsOf: methodsFor }, 0, {}, true);
+    while (!isFinished(attempt)) {
+      const wanted = asWorking(openTurn(attempt)?.answer ?? '', true).replace('~', '');
+      if (wanted.length > 30) break;
+      const keys = [...wanted].map((sign) => SIGN_KEYS[sign] ?? sign);
+      const signs = FIELD_SIGNS[keypadFor(attempt)];
+      expect(keys.filter((key) => key.length > 1 && !signs.includes(key))).toEqual([]);
+      attempt = afterEnter(keys.reduce(afterKey, attempt), {});
+      expect([wanted, attempt.hint]).toEqual([wanted, undefined]);
+    }
+  }
+});
