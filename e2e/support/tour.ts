@@ -1,6 +1,10 @@
 /** Takes the tour in a browser. */
 import { seed } from './app';
+import { keyIdsFor } from '../../test/support/keys';
 import { tour, TOUR_SETTINGS } from '../../test/support/tour';
+
+const pressKeys = (ids) =>
+  ids.forEach((id) => document.querySelector(`[data-testid=${id}]`).click());
 
 export async function browserTour(page, settings, pause, address) {
   // A label locator is far quicker than a role locator, and the tour runs many times.
@@ -13,7 +17,7 @@ export async function browserTour(page, settings, pause, address) {
     tapLast: (name) => named(name).last().click(),
     tapId: (id) => withId(id).click(),
     tapStartOfSum: () => withId('sum-line').click({ position: { x: 4, y: 16 } }),
-    type: (sum) => page.keyboard.type(sum),
+    type: (sum) => page.evaluate(pressKeys, keyIdsFor(sum)),
     sees: (id) => withId(id).isVisible(),
     async fill(at, text) {
       const field = page.locator('input:visible').nth(at);
