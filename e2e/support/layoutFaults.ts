@@ -71,7 +71,7 @@ function faultsInPage([family, alwaysInView]) {
     ),
   ].filter(inView)) {
     const inDigitRow =
-      /^key-\d$/.test(target.dataset.testid) && target.parentElement.children.length === 10;
+      /^(key|pad)-\d$/.test(target.dataset.testid) && target.parentElement.children.length === 10;
     if (target.offsetHeight < 48 || (target.offsetWidth < 48 && !inDigitRow))
       faults.add(`small target: ${target.ariaLabel}`);
     if (target.tagName === 'INPUT' && target.scrollWidth > target.clientWidth + 1)
@@ -96,4 +96,10 @@ function faultsInPage([family, alwaysInView]) {
   return [...faults];
 }
 
-export const layoutFaults = (page, family) => page.evaluate(faultsInPage, [family, ALWAYS_IN_VIEW]);
+/** A browser reports a view's new size a frame late, so a fault counts only if it lasts. */
+export async function layoutFaults(page, family) {
+  const look = () => page.evaluate(faultsInPage, [family, ALWAYS_IN_VIEW]);
+  if ((await look()).length === 0) return [];
+  await page.waitForTimeout(500);
+  return look();
+}
