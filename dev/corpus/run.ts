@@ -13,10 +13,23 @@ const LEAST_METHOD_SHARE = 0.99;
 /** The number of moves in each step's first method; 0 where it has none. */
 const moveCounts: number[] = [];
 
+/** Many published sums share a step, and checking its moves is the slow part. */
+const checked = new Map<string, { moves: number; faults: string[] }>();
+
 function checkStep(step) {
-  const methods = methodsFor(step);
-  moveCounts.push(methods[0]?.moves.length ?? 0);
-  return faultsInMoves(step, methods);
+  const { operation, operands, after, resultStart, resultEnd } = step;
+  const key = JSON.stringify(
+    operation ? [operation, operands, after.slice(resultStart, resultEnd)] : step
+  );
+  if (!checked.has(key)) {
+    const methods = methodsFor(step);
+    checked.set(key, {
+      moves: methods[0]?.moves.length ?? 0,
+      faults: faultsInMoves(step, methods),
+    });
+  }
+  moveCounts.push(checked.get(key).moves);
+  return checked.get(key).faults;
 }
 
 /** Whether enough steps have a method. */
