@@ -27,15 +27,10 @@ test.each(Object.entries({ en, mi, de }))(
   (_, file) => {
     const count = (list) => list.split('/').length;
     const lists = ({ history, place, settings }) =>
-      [
-        history.weekdays,
-        history.months,
-        place.wholes,
-        place.parts,
-        place.letters,
-        settings.speechRate.names,
-      ].map(count);
-    expect(lists(file)).toEqual([7, 12, 12, 4, 10, 5]);
+      [history.weekdays, history.months, place.wholes, place.parts, settings.speechRate.names].map(
+        count
+      );
+    expect(lists(file)).toEqual([7, 12, 12, 4, 5]);
     for (const key of WORDED_KEYS) {
       expect(
         file.keyWord[key].split('/').filter((word) => word.length > LONGEST_TEXT.keyWord)

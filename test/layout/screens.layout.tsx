@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { allIn } from './boxes';
 import { layOutWindows, settleLayout } from './device';
@@ -42,6 +42,9 @@ async function savePictures(path, windows) {
   );
   if (page) await savePicture(`${path}.whole.png`, page.children);
 }
+
+// Jest never finishes a native animation.
+AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 
 const toured = new Set();
 

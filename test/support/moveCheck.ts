@@ -72,6 +72,14 @@ function* moveFaults(move, before) {
   if (turn) yield* turnFaults(move, before);
 }
 
+/** An answer may happen to equal one of these: 0.8 × 25 is set out with the 20 of 25. */
+function partsOfOperand(operand) {
+  const size = operand.replace(/[-%]/g, '');
+  const [whole] = /^\d*/.exec(size);
+  const places = [...whole].map((digit, at) => digit.padEnd(whole.length - at, '0'));
+  return [size, ...places, exactly(size).split('/')[1]];
+}
+
 function* methodFaults(step, { result, moves }) {
   for (const [at, move] of moves.entries())
     for (const fault of moveFaults(move, moves[at - 1]?.picture)) yield `move ${at + 1} ${fault}`;
@@ -93,7 +101,15 @@ function* methodFaults(step, { result, moves }) {
   const isInSum = [...sums, ...step.operands, ...durations, scaled].some((text) =>
     text.includes(size)
   );
-  if (more.length === 0 && !isInSum && [...setOut, ...numbersOn(labels)].includes(size))
+  const isGiven = () =>
+    step.operation &&
+    step.operands.flatMap(partsOfOperand).some((part) => holds(`${part}=${size}`));
+  if (
+    more.length === 0 &&
+    !isInSum &&
+    [...setOut, ...numbersOn(labels)].includes(size) &&
+    !isGiven()
+  )
     yield 'shows the answer in its first move';
 }
 

@@ -6,6 +6,7 @@ import { useTranslator } from '@/i18n';
 
 import { Button } from './Button';
 import { flexStyles } from './flexStyles';
+import { TextScaleLimit } from './TextScaleLimit';
 
 interface Props extends PropsWithChildren {
   /** Saves a row: the button is an icon beside the content. */
@@ -39,15 +40,17 @@ export function HorizontalScroller({ dense, children }: Props): ReactElement {
       >
         {children}
       </ScrollView>
-      <Button
-        kind="bare"
-        iconOnly={dense}
-        iconAfter
-        style={!dense && styles.below}
-        icon={ChevronsRight}
-        label={t('common.seeRest')}
-        onPress={showMore}
-      />
+      <TextScaleLimit most={1}>
+        <Button
+          kind="bare"
+          iconOnly={dense}
+          iconAfter
+          style={!dense && styles.below}
+          icon={ChevronsRight}
+          label={t('common.seeRest')}
+          onPress={showMore}
+        />
+      </TextScaleLimit>
     </View>
   );
 }

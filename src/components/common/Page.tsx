@@ -5,7 +5,7 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } 
 import { StyleSheet, View } from 'react-native';
 
 import { useScaleThatFitsKeypad } from '@/hooks/useKeypadDock';
-import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { AvailableWidthContext, useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
 import { useOpeningFocus } from '@/hooks/useOpeningFocus';
 import { useTranslator } from '@/i18n';
 import { listenToKeyboard } from '@/services/device';
@@ -17,6 +17,9 @@ import { LabelledPressable } from './LabelledPressable';
 import { ScrollArea } from './ScrollArea';
 import { NoticeSnackbar } from './Snackbar';
 import { TextScaleLimit } from './TextScaleLimit';
+
+/** In a low window a title grows less, so that it leaves room for the page. */
+const HEIGHT_PER_TITLE_SCALE = 400;
 
 interface ColumnProps extends PropsWithChildren {
   /** Uses the whole width, for a screen that splits itself in two. */
@@ -40,7 +43,10 @@ interface PageProps extends ColumnProps {
 
 /** It gives its room to the field in use when the keypad leaves little. */
 function PageTitle({ title }: Pick<PageProps, 'title'>): ReactElement {
-  const scale = useScaleThatFitsKeypad();
+  const scale = Math.min(
+    useScaleThatFitsKeypad(),
+    useWindowLayout().height / HEIGHT_PER_TITLE_SCALE
+  );
   return (
     <TextScaleLimit most={scale}>
       <Heading level={1} size={scale < 1 ? 'body' : 'title'}>

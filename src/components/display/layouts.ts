@@ -55,6 +55,7 @@ const ANSWER_WITHOUT_CHIPS = startingWith(
   { buttonWords: false },
   { largestSum: FONT_SIZES.lead, largestAnswer: FONT_SIZES.title },
   { largestSum: FONT_SIZES.body },
+  { largestSum: FONT_SIZES.small },
   { reasons: false }
 );
 
