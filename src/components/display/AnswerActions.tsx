@@ -1,17 +1,16 @@
 /** Copy, What it means and Steps, which stay together on one row. */
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningButton } from '@/components/answer/MeaningButton';
 import { AppText, Button, flexStyles, IconButton } from '@/components/common';
+import { useCopy } from '@/hooks/useCopy';
 import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
-import { useStoreApi } from '@/store';
 import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
 /** What the three take when they have no words. */
@@ -33,18 +32,9 @@ interface Props {
 
 function CopyButton({ text }: { readonly text: string }): ReactElement {
   const { t } = useTranslator();
-  const { announce, notify } = useStoreApi().getState();
-  const [copied, setCopied] = useState(false);
-
-  async function copy(): Promise<void> {
-    const done = await setStringAsync(text);
-    setCopied(done);
-    if (done) announce(t('calculator.copied'));
-    else notify('notice.noClipboard');
-  }
-
+  const { copied, copy } = useCopy(t('calculator.copied'));
   const label = t(copied ? 'calculator.copied' : 'calculator.copy');
-  return <IconButton icon={copied ? Check : Copy} label={label} onPress={copy} />;
+  return <IconButton icon={copied ? Check : Copy} label={label} onPress={() => copy(text)} />;
 }
 
 export function AnswerActions({ shown, iconOnly, onSteps }: Props): ReactElement {

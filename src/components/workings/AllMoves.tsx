@@ -1,9 +1,8 @@
 /** A method's moves in one list, for a supporter to read or copy. */
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -15,10 +14,10 @@ import {
   useScrollIntoView,
 } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
+import { useCopy } from '@/hooks/useCopy';
 import { DIGIT_GAP, NO_BREAK, type Translator, useTranslator } from '@/i18n';
 import { type Method, sentenceAndFact } from '@/services/methods';
 import { unhyphenated } from '@/services/words';
-import { useStoreApi } from '@/store';
 import { phrase } from '@/types/phrase';
 
 function asText({ name, moves }: Method, { t, toFigures }: Translator): string {
@@ -33,15 +32,7 @@ function asText({ name, moves }: Method, { t, toFigures }: Translator): string {
 function MoveList({ method }: { readonly method: Method }): ReactElement {
   const translator = useTranslator();
   const { t, toFigures, toSpeechText } = translator;
-  const { announce, notify } = useStoreApi().getState();
-  const [copied, setCopied] = useState(false);
-
-  async function copy(): Promise<void> {
-    if (!(await setStringAsync(asText(method, translator)))) return notify('notice.noClipboard');
-    setCopied(true);
-    announce(t('workings.movesCopied'));
-  }
-
+  const { copied, copy } = useCopy(t('workings.movesCopied'));
   return (
     <View ref={useScrollIntoView(true)} testID="all-moves" style={flexStyles.stack}>
       {method.moves.map((move, at, { length }) => {
@@ -57,7 +48,7 @@ function MoveList({ method }: { readonly method: Method }): ReactElement {
       <Button
         icon={copied ? Check : Copy}
         label={t(copied ? 'workings.movesCopied' : 'workings.copyMoves')}
-        onPress={copy}
+        onPress={() => copy(asText(method, translator))}
       />
     </View>
   );
