@@ -5,6 +5,7 @@ import { PushedPage } from '@/components/common';
 import { AskedCard } from '@/components/workings/letMeTry/AskedCard';
 import { TurnCard } from '@/components/workings/letMeTry/TurnCard';
 import { WithTurnKeypad } from '@/components/workings/letMeTry/WithTurnKeypad';
+import { useFitsAboveMove } from '@/components/workings/room';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useLetMeTry } from '@/hooks/useLetMeTry';
 import { useTranslator } from '@/i18n';
@@ -16,6 +17,10 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
   const { answer, question, fromStep } = route.params;
   const trying = useLetMeTry(route.params);
   const beside = useWindowLayout().shape === 'side';
+  const answered = isFinished(trying.attempt);
+  const cardFits = useFitsAboveMove('askedCard');
+  // On a short phone the move would push a card above it half out of sight.
+  const headedBySum = !cardFits && !answered && trying.shown !== null && answer.steps.length === 1;
 
   function openSteps(): void {
     if (question && fromStep === undefined)
@@ -34,8 +39,8 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
         onSteps={openSteps}
         onDone={navigation.goBack}
       >
-        <AskedCard answer={answer} shown={trying.shown} answered={isFinished(trying.attempt)} />
-        <TurnCard trying={trying} />
+        {!headedBySum && <AskedCard answer={answer} shown={trying.shown} answered={answered} />}
+        <TurnCard trying={trying} headedBySum={headedBySum} />
       </WithTurnKeypad>
     </PushedPage>
   );

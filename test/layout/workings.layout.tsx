@@ -41,3 +41,21 @@ test.each([640, 568])('at 360 × %d', async (height) => {
   found.push(...(await look(`${height} hint`)).faults);
   expect(found).toEqual([]);
 });
+
+test('at 360 × 640, a low picture leaves room for the answer, and giving up shows it', async () => {
+  await open();
+  resize(360, 640);
+  async function answerIsWhole(name) {
+    const { boxWith } = await look(name);
+    const back = boxWith('go-back');
+    return boxWith('answer-card').y >= back.y + back.height;
+  }
+  await user.type('1|2+1|3=');
+  expect(await answerIsWhole('low picture')).toBe(true);
+  await user.tapId('go-back');
+  await user.type('347*26=');
+  await user.tap('Let me try');
+  expect((await look('tall picture')).faults).toEqual([]);
+  await user.tap('Show the answer');
+  expect(await answerIsWhole('given up')).toBe(true);
+});

@@ -18,6 +18,7 @@ interface Props extends MoveWordsProps, Partial<MoveLayout> {
 
 export function MoveView({
   pictureHeight = PHONE_FRAME.height,
+  filledHeight,
   wordsHeight,
   ...words
 }: Props): ReactElement {
@@ -27,6 +28,7 @@ export function MoveView({
         picture={words.move.picture}
         width={useAvailableWidth()}
         height={pictureHeight}
+        minHeight={filledHeight}
       />
       <View style={[flexStyles.closeStack, { minHeight: wordsHeight }]}>
         <TextScaleLimit most={words.sizes?.textScale ?? LARGEST_TEXT_SCALE}>

@@ -24,7 +24,9 @@ export const WORD_SIZES: readonly WordSizes[] = [
 ];
 
 export interface MoveLayout {
+  /** The height that the picture may grow into, and how much of that it takes. */
   readonly pictureHeight: number;
+  readonly filledHeight: number;
   /** Room for the longest sentence with its fact. */
   readonly wordsHeight: number;
   readonly sizes: WordSizes;
@@ -88,6 +90,13 @@ export function fitMoves(
     return height - drawn.height - (drawn.width > width ? MIN_TAP_SIZE : 0);
   }
 
+  function pictureIn(pictureHeight: number): Pick<MoveLayout, 'pictureHeight' | 'filledHeight'> {
+    const frame = { width, height: pictureHeight };
+    const { drawnHeight } = fitPicture(moves[0].picture, frame, theme, translator);
+    const filledHeight = Math.min(pictureHeight, Math.ceil(drawnHeight) + SPACE.tight);
+    return { pictureHeight, filledHeight };
+  }
+
   const inProportion = (width * PHONE_FRAME.height) / PHONE_FRAME.width;
   const grown = Math.floor(Math.min(inProportion, windowHeight * PICTURE_SHARE));
   const full = Math.max(PHONE_FRAME.height, grown);
@@ -95,9 +104,9 @@ export function fitMoves(
   const sizes =
     WORD_SIZES.find((each) => heightOfWords(each) <= left) ?? WORD_SIZES[WORD_SIZES.length - 1];
   const wordsHeight = heightOfWords(sizes);
-  if (wordsHeight <= left) return { pictureHeight: full, wordsHeight, sizes };
+  if (wordsHeight <= left) return { ...pictureIn(full), wordsHeight, sizes };
 
   const pictureHeight = Math.min(full, Math.max(LOWEST_PICTURE, Math.floor(height - wordsHeight)));
   const spare = Math.max(0, heightLeftBy(pictureHeight));
-  return { pictureHeight, wordsHeight: Math.min(wordsHeight, spare), sizes };
+  return { ...pictureIn(pictureHeight), wordsHeight: Math.min(wordsHeight, spare), sizes };
 }

@@ -18,7 +18,7 @@ export function useVisibleHeight(): number {
 }
 
 /** The least height of window in which each of these fits above a move, at the normal text size. */
-const HEIGHTS_NEEDED = { methodChips: 700, answerDetails: 760, answerForms: 840 };
+const HEIGHTS_NEEDED = { askedCard: 700, methodChips: 700, answerDetails: 760, answerForms: 840 };
 
 export function useFitsAboveMove(what: keyof typeof HEIGHTS_NEEDED): boolean {
   const scale = useAppTheme().scaleFont('body') / FONT_SIZES.body;

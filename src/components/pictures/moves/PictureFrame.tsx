@@ -29,11 +29,23 @@ function renderDrawing(drawing: FittedDrawing, testID: string): ReactElement {
 
 interface Props extends Size {
   readonly picture: MovePicture;
+  /** The height that it takes when the drawing does not fill the frame. */
+  readonly minHeight?: number;
 }
 
-export const PictureFrame = memo(function PictureFrame({ picture, ...frame }: Props): ReactElement {
+export const PictureFrame = memo(function PictureFrame({
+  picture,
+  minHeight,
+  ...frame
+}: Props): ReactElement {
   const translator = useTranslator();
-  const { notes, drawing, width, height } = fitPicture(picture, frame, useAppTheme(), translator);
+  const { notes, drawing, width, drawnHeight } = fitPicture(
+    picture,
+    frame,
+    useAppTheme(),
+    translator
+  );
+  const height = Math.max(minHeight ?? frame.height, drawnHeight);
   const drawn = (
     <AccessibleGroup
       role="img"

@@ -34,6 +34,8 @@ export interface FittedDrawing extends Drawing {
 export interface FittedPicture extends Size {
   readonly notes?: FittedDrawing;
   readonly drawing: FittedDrawing;
+  /** Of the notes and the drawing, without the frame's empty part. */
+  readonly drawnHeight: number;
 }
 
 export const NOTES_GAP = SPACE.hair;
@@ -78,6 +80,7 @@ export function fitPicture(
   return {
     notes,
     drawing,
+    drawnHeight: above + drawing.height,
     width: Math.max(frame.width, drawing.width, notes?.width ?? 0),
     height: Math.max(frame.height, above + drawing.height),
   };

@@ -1,8 +1,8 @@
 /** What the learner is working out, with "?" in the answer's place until it has been reached. */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common';
+import { Card, useScrollIntoView } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { SPACE } from '@/theme';
@@ -16,19 +16,32 @@ interface Props {
   readonly answered: boolean;
 }
 
-export const AskedCard = memo(function AskedCard({ answer, shown, answered }: Props): ReactElement {
+export function UnansweredSum({ shown }: { readonly shown: AnsweredSum }): ReactElement {
+  const { question, answer } = shown;
+  const blank = answer.kind === 'unknown' ? '' : '=?';
+  return <AskedSum question={{ ...question, text: question.text + blank }} />;
+}
+
+function QuestionCard({ answer, shown, answered }: Props): ReactElement {
   if (shown && answered) return <SumCard shown={shown} brief />;
-  const { summary, kind } = answer;
-  const blank = kind === 'unknown' ? '' : '=?';
+  const { summary } = answer;
   return (
     <Card testID="answer-card" style={styles.card}>
-      {shown && <AskedSum question={{ ...shown.question, text: shown.question.text + blank }} />}
+      {shown && <UnansweredSum shown={shown} />}
       {summary && <Sentence value={summary.asked} />}
       {answered &&
         summary?.headlines.map((line, at) => (
           <Sentence key={at} value={line} size="lead" bold colour="accent" />
         ))}
     </Card>
+  );
+}
+
+export const AskedCard = memo(function AskedCard(props: Props): ReactElement {
+  return (
+    <View ref={useScrollIntoView(props.answered)} collapsable={false}>
+      <QuestionCard {...props} />
+    </View>
   );
 });
 

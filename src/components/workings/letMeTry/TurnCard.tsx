@@ -1,7 +1,7 @@
 /** The step that the learner has reached. Later steps would give its result away, so it is alone. */
 import Eye from 'lucide-react-native/icons/eye';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -13,43 +13,74 @@ import {
   InlineMessage,
   ReadButton,
 } from '@/components/common';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import type { LetMeTry } from '@/hooks/useLetMeTry';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
 import { isFinished, openTurn } from '@/services/methods/letMeTry';
-import { SPACE } from '@/theme';
+import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
 import { FittedMove } from '../FittedMove';
 import { MethodChips } from '../MethodChips';
 import { StepBadge, StepChange } from '../StepChange';
+import { UnansweredSum } from './AskedCard';
 import { StepQuestion } from './StepQuestion';
 
-export function TurnCard({ trying }: { readonly trying: LetMeTry }): ReactElement {
+interface Props {
+  readonly trying: LetMeTry;
+  /** The sum stands in place of the step's number. */
+  readonly headedBySum?: boolean;
+}
+
+function TurnHeading({ trying, children }: PropsWithChildren<Pick<Props, 'trying'>>): ReactElement {
   const { t } = useTranslator();
-  const { attempt, shown, speechText } = trying;
-  const { answer, step, methods, method, at, stage, typed, hint } = attempt;
+  // The same for every stage's words, so that the row wraps for all of them or for none.
+  const flexBasis = useAppTheme().scaleFont('body') * 5;
+  return (
+    <View style={flexStyles.gaplessRow}>
+      <View testID="turn-heading" style={[flexStyles.wrap, flexStyles.fill]}>
+        <AvailableWidthContext value={useAvailableWidth() - MIN_TAP_SIZE}>
+          {children}
+        </AvailableWidthContext>
+        <AppText bold style={[flexStyles.inWrap, { flexBasis }]}>
+          {t(`letMeTry.stage.${trying.attempt.stage}`)}
+        </AppText>
+      </View>
+      <ReadButton label={t('workings.read')} speechText={trying.speechText} style={styles.read} />
+    </View>
+  );
+}
+
+export function TurnCard({ trying, headedBySum }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { attempt, shown } = trying;
+  const { answer, step, methods, method, at, typed, hint } = attempt;
   const turn = openTurn(attempt);
   const going = !isFinished(attempt);
   const isWorkedStep = !method && !turn;
   const offersHelp = going && !isWorkedStep && answer.steps.length > 1 && !step.line;
   return (
     <Card testID="step-card" outlined aria-current="step">
-      <View style={flexStyles.gaplessRow}>
-        <View style={[flexStyles.wrap, flexStyles.fill]}>
-          {!isWorkedStep && <StepBadge step={step} />}
-          <AppText bold style={flexStyles.inWrap}>
-            {t(`letMeTry.stage.${stage}`)}
-          </AppText>
-        </View>
-        <ReadButton label={t('workings.read')} speechText={speechText} style={styles.read} />
-      </View>
+      <TurnHeading trying={trying}>
+        {headedBySum && shown ? (
+          <UnansweredSum shown={shown} />
+        ) : (
+          !isWorkedStep && <StepBadge step={step} />
+        )}
+      </TurnHeading>
       {method && (
-        <FittedMove inUse trying method={method} at={at} typed={turn && typed} hint={hint} />
+        <FittedMove
+          inUse={going}
+          trying
+          method={method}
+          at={at}
+          typed={turn && typed}
+          hint={hint}
+        />
       )}
       {!method && turn && <StepQuestion attempt={attempt} turn={turn} />}
       {isWorkedStep && <StepChange step={step} answer={answer} form={shown?.form} />}
       {isWorkedStep && hint && <InlineMessage message={hint} />}
-      {going && method && <MethodChips methods={methods} method={method} choose={trying.choose} />}
       {offersHelp && offersMethod(step) && (
         <Collapsible
           label={t('workings.showMeHow')}
@@ -66,6 +97,7 @@ export function TurnCard({ trying }: { readonly trying: LetMeTry }): ReactElemen
           onPress={trying.showAnswer}
         />
       )}
+      {going && method && <MethodChips methods={methods} method={method} choose={trying.choose} />}
     </Card>
   );
 }
