@@ -167,7 +167,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await fill('9:00', '05:00');
   await pause('time-form');
   await ask('midnight');
-  await tap(words.common.no);
+  await tapLast(words.common.no);
   await pause('midnight-offers');
   await tap(words.common.cancel);
   await tap(words.time.pick.split(':')[0]);

@@ -1,4 +1,3 @@
-import { methodsFor } from '@/services/methods';
 import { ruleOf, shownAnswer } from '@/services/questions';
 import { applyPaste, applyPress, applyTyped, BLANK_CALCULATOR } from '@/services/typing';
 
