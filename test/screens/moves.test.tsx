@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { methodsFor } from '@/services/methods';
@@ -23,6 +23,9 @@ test('an only step opens at its first move, and each move is spoken', async () =
   expect(shown('move-picture')).toBe('2752');
   await tapId('step-next');
   expect([shown('move-fact'), progress()]).toEqual(['27+3=30', 'Move two of five']);
+  expect(
+    within(screen.getByTestId('move-fact')).getByTestId('mark-became', { hidden: true })
+  ).toHaveTextContent('3');
   expect(speechEngine.queue).toEqual([expect.stringContaining('plus three, equals thirty')]);
   await tap('All the moves');
   await tap('Copy the moves');

@@ -9,9 +9,10 @@ import { MARK_WIDTH, WrappedNotation } from '@/components/notation/Notation';
 import { Sentence } from '@/components/notation/Sentence';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
-import type { MoveText } from '@/services/methods';
+import { foundPart, type MoveText } from '@/services/methods';
 import type { AnyTurn } from '@/services/methods/letMeTry';
 import { useAppTheme } from '@/theme';
+import type { TextRange } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import { WORD_SIZES, type WordSizes } from './fitMoves';
@@ -21,15 +22,18 @@ interface FactProps {
   readonly points: number;
 }
 
-function FoundFact({ fact, points }: FactProps): ReactElement {
-  const result = { start: fact.indexOf('=') + 1, end: fact.length };
+function FoundFact({
+  fact,
+  points,
+  found,
+}: FactProps & { readonly found: TextRange }): ReactElement {
   return (
     <AccessibleGroup testID="move-fact" label={useTranslator().toSpeechText(fact)}>
       <WrappedNotation
         centred
         glyphs={glyphsOf(fact)}
         points={points}
-        mark={result}
+        mark={found}
         markAs="became"
       />
     </AccessibleGroup>
@@ -80,7 +84,7 @@ export function MoveWords({
         {'answer' in move ? (
           <AskedFact fact={fact ?? '?'} points={points} typed={typed} />
         ) : (
-          fact && <FoundFact fact={fact} points={points} />
+          fact && <FoundFact fact={fact} points={points} found={foundPart(move)} />
         )}
         {hint && <InlineMessage testID="message-in-use" message={hint} />}
       </View>
