@@ -111,7 +111,8 @@ export function bySharing(a: WrittenNumber, b: WrittenNumber): MethodPlan | unde
   };
   const stages = [...ready, ...cut, shared, ...simplified(share)];
   const moves = [{ sentence: say('moves.fractions.share.start', { shares }) }, ...movesOf(stages)];
-  const plan = ['moves.fractions.name.share', `${a.plain}/${b.plain}`, moves] as const;
+  const name: MethodPlan['name'] = 'moves.fractions.name.share';
+  const plan = [name, `${a.plain}/${b.plain}`, moves] as const;
   return drawn ? onStrips(...plan, [{ start, stages }]) : inWriting(...plan);
 }
 

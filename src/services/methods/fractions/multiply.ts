@@ -10,6 +10,7 @@ import {
 import { fact, finding, type MethodPlan, type MovePlan, say, whole } from '../builders';
 import { inWriting } from './inWriting';
 import {
+  allPieces,
   amountAfter,
   askPieces,
   asOneFraction,
@@ -41,7 +42,8 @@ export function asLots(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefin
     ...simplified(all),
   ];
   const moves = [{ sentence: say('moves.fractions.oneLot') }, ...movesOf(stages)];
-  const plan = ['moves.fractions.name.lots', `${a.plain}*${b.plain}`, moves] as const;
+  const name: MethodPlan['name'] = 'moves.fractions.name.lots';
+  const plan = [name, `${a.plain}*${b.plain}`, moves] as const;
   const drawn = fitsStrips([start], size, [times(a.value, b.value)]);
   return drawn ? onStrips(...plan, [{ start, stages }]) : inWriting(...plan);
 }
@@ -86,8 +88,10 @@ export function multiplyAcross(first: Pieces, second: Pieces): MovePlan[] {
 /** Each number as one fraction, and the moves that make it so. */
 export function asPlainFractions(...numbers: WrittenNumber[]): [Pieces[], MovePlan[]] {
   const starts = numbers.map(piecesOf);
-  const stages = starts.map((start) => asOneFraction(start));
-  return [starts.map((start, at) => amountAfter(start, stages[at])), movesOf(stages.flat())];
+  return [
+    starts.map((start) => oneFraction(allPieces(start), start.size)),
+    movesOf(starts.flatMap((start) => asOneFraction(start))),
+  ];
 }
 
 export function byTopsAndBottoms(a: WrittenNumber, b: WrittenNumber): MethodPlan {
