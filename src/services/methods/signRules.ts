@@ -2,15 +2,10 @@
 import {
   asTerm,
   compare,
-  figuresValue,
   INVERSE,
   OPERATE,
-  type Rational,
   unsigned,
-  withSecondPlace,
-  writeNumber,
   type WrittenNumber,
-  writtenPlaces,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
@@ -26,6 +21,7 @@ import {
   type MovePlan,
   say,
   wrapMethod,
+  writtenLike,
 } from './builders';
 import { divideMethods, type Ending } from './dividing';
 import { fractionMethods } from './fractions';
@@ -39,19 +35,6 @@ const DECIMAL_METHODS = { multiply: multiplyMethods, divide: divideMethods } as 
 
 const sumText = (a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): string =>
   a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
-
-/** Writes a value as these numbers are written: as a fraction, or with the two places of a price. */
-function writtenLike(
-  numbers: readonly WrittenNumber[],
-  percent: boolean = false
-): (value: Rational) => string {
-  const inFractions = numbers.some(({ fraction }) => fraction);
-  const twoPlaces = numbers.some(({ figures }) => writtenPlaces(figures) === 2);
-  return (value) => {
-    const { plain } = writeNumber({ value, percent, approximate: false, error: 0 }, inFractions);
-    return withSecondPlace(plain, twoPlaces);
-  };
-}
 
 /** The last move of a method that found only the answer's figures. */
 const answerMove = (sentence: Phrase, asked: string, answer: string): MovePlan => ({
@@ -79,18 +62,8 @@ function aboveZeroMethods(
   operator: AdditiveOperator,
   b: WrittenNumber
 ): MethodPlan[] {
-  const asParts = fractionMethods(a, operator, b);
-  const inPercent = a.percent && b.percent;
-  if (a.fraction || b.fraction || (inPercent && asParts.length > 0)) return asParts;
-  const [first, second] = [a, b].map((number) => (inPercent ? figuresValue(number) : number.value));
-  const methods = ADDITIVE_METHODS[operator](first, second, writtenLike([a, b]));
-  if (!inPercent) return [...asParts, ...methods];
-  const asked = sumText(a, operator, b);
-  const leaveOut = { sentence: say('moves.signs.withoutPercent'), note: asked };
-  return methods.map((method) => {
-    const putBack = answerMove(say('moves.signs.withPercent'), asked, `${method.result}%`);
-    return wrapMethod([leaveOut], method, [putBack]);
-  });
+  if (a.fraction || b.fraction || a.percent) return fractionMethods(a, operator, b);
+  return ADDITIVE_METHODS[operator](a.value, b.value, writtenLike(a, b));
 }
 
 /** `b` is not negative. The line shows why, and the sign rule helps with a hard gap or total. */
@@ -99,7 +72,7 @@ function belowZeroMethods(
   operator: AdditiveOperator,
   b: WrittenNumber
 ): MethodPlan[] {
-  const textOf = writtenLike([a, b], a.percent && b.percent);
+  const textOf = writtenLike(a, b);
   const line = belowZeroOnLine({ a: a.value, operator, b: b.value, textOf });
   const end = OPERATE[operator](a.value, b.value);
   const [small, big] = [unsigned(a), b].sort((first, second) => compare(first.value, second.value));

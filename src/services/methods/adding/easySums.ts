@@ -44,7 +44,7 @@ export function oneStep(sum: Sum): MethodPlan {
 
 /** Zero is added or taken away. */
 export function withZero(sum: Sum): MethodPlan {
-  const amount = resultOf(sum);
+  const amount = isZero(sum.b) ? sum.a : sum.b;
   const landmark = isZero(amount) ? ONE : ZERO;
   const start = startAt(sum, amount);
   const stay = lastMove(sum, {

@@ -5,3 +5,4 @@ export * from './numberLine';
 export * from './plan';
 export * from './say';
 export * from './written';
+export * from './writtenLike';

@@ -8,9 +8,7 @@ import {
   OPERATE,
   parseNumeral,
   plus,
-  type Rational,
   times,
-  writeNumber,
   type WrittenNumber,
   ZERO,
 } from '@/services/numbers';
@@ -25,6 +23,7 @@ import {
   planMethod,
   say,
   withoutEmpty,
+  writtenLike,
 } from '../builders';
 import { hundredSquare } from './hundredSquare';
 import { inWriting } from './inWriting';
@@ -73,8 +72,7 @@ export function byCountingSquares(
   b: WrittenNumber
 ): MethodPlan {
   const name = 'moves.fractions.name.hundredths';
-  const textOf = (value: Rational): string =>
-    writeNumber({ ...a, value }, Boolean(a.fraction ?? b.fraction)).plain;
+  const textOf = writtenLike(a, b);
   const [first, second] = [a.value, b.value].map(textOf);
   const total: MovePlan = {
     sentence: say(`moves.fractions.percent.count.${operator}`),
