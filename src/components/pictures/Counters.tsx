@@ -1,14 +1,13 @@
-/** Pictures made of counters: ten-frames, rows of dots and equal groups. */
+/** An amount as counters on ten-frames. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { flexStyles } from '@/components/common';
-import { useAvailableWidth } from '@/hooks/useLayout';
-import { SPACE } from '@/theme';
 import type { Fill, PictureOf } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
 import { disc, each, lattice, type Point, stroke, towards } from './paths';
+import { ACROSS, cellCentre, CELLS, DOWN } from './tenFrame';
 
 interface PlacedCounter {
   readonly at: Point;
@@ -21,7 +20,7 @@ interface ShapesProps {
 }
 
 /** The first amount is solid, the second is ringed, and what is taken away is crossed out. */
-export function CounterShapes({ spots, radius }: ShapesProps): ReactElement {
+function CounterShapes({ spots, radius }: ShapesProps): ReactElement {
   const at = (...fills: Fill[]): Point[] =>
     spots.filter(({ fill }) => fills.includes(fill)).map((spot) => spot.at);
   const counter = (centre: Point): string => disc(centre, radius);
@@ -36,23 +35,20 @@ export function CounterShapes({ spots, radius }: ShapesProps): ReactElement {
   );
 }
 
-const cellCentre = (index: number, inRow: number, cell: number, margin: number): Point => [
-  margin + ((index % inRow) + 0.5) * cell,
-  margin + (Math.floor(index / inRow) + 0.5) * cell,
-];
+const CELL = 22;
+const CORNER: Point = [1, 1];
 
 export function TenFramePicture({ counters }: PictureOf<'frames'>): ReactElement {
-  const cell = Math.max(21, Math.min(32, Math.floor((useAvailableWidth() - SPACE.tight - 4) / 10)));
   return (
     <View style={flexStyles.centredWrap}>
-      {each(Math.max(1, Math.ceil(counters.length / 10)), (frame) => (
-        <Canvas key={frame} width={5 * cell + 2} height={2 * cell + 2}>
-          <Shape d={lattice([1, 1], 5, 2, cell)} stroke="edge" />
+      {each(Math.max(1, Math.ceil(counters.length / CELLS)), (frame) => (
+        <Canvas key={frame} width={ACROSS * CELL + 2} height={DOWN * CELL + 2}>
+          <Shape d={lattice(CORNER, ACROSS, DOWN, CELL)} stroke="edge" />
           <CounterShapes
-            radius={cell * 0.32}
+            radius={CELL * 0.32}
             spots={counters
-              .slice(frame * 10, frame * 10 + 10)
-              .map((fill, at) => ({ fill, at: cellCentre(at, 5, cell, 1) }))}
+              .slice(frame * CELLS, (frame + 1) * CELLS)
+              .map((fill, at) => ({ fill, at: cellCentre(at, CORNER, CELL) }))}
           />
         </Canvas>
       ))}

@@ -71,14 +71,17 @@ function addColumn(working: ColumnWorking, column: Column): void {
   else carry(working, column, total);
 }
 
-function exchangeInto(working: ColumnWorking, column: Column): void {
+function exchangeInto(working: ColumnWorking, column: Column, passingOn: boolean = false): void {
   const { place } = column;
   const next = working.leftOf(column);
-  if (latestIn(next).value === 0) exchangeInto(working, next);
+  if (latestIn(next).value === 0) exchangeInto(working, next, true);
   const [giving, getting] = [latestIn(next), latestIn(column)];
   const one = unitsPhrase(1, next.place);
+  const swap = { one, ten: unitsPhrase(BASE, place) };
   const move = {
-    sentence: say('moves.adding.columns.exchange', { one, ten: unitsPhrase(BASE, place) }),
+    sentence: passingOn
+      ? say('moves.adding.columns.exchangeForEmpty', { ...swap, place: { place } })
+      : say('moves.adding.columns.exchange', swap),
     question: say('moves.adding.columns.askExchange', { one, place: { place } }),
     finds: String(getting.value + BASE),
   };

@@ -1,12 +1,16 @@
 /** Adding and subtracting along a number line, one place at a time. */
 import {
   compare,
+  digitAt,
   floorTo,
   gapsIn,
   lastPlace,
   OPERATE,
   placeParts,
   type Rational,
+  repeated,
+  times,
+  unitOf,
 } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 
@@ -18,13 +22,44 @@ import {
   numberLine,
   planMethod,
   say,
+  whole,
 } from '../builders';
-import { biggerFirst, firstMove, splitMove, startAt, type Sum, withFactAsNote } from './sum';
+import {
+  biggerFirst,
+  firstMove,
+  splitMove,
+  startAt,
+  type Sum,
+  partsIn,
+  unitsPhrase,
+  withFactAsNote,
+} from './sum';
+
+const MOST_COUNTED = 5;
+
+/** Like 87 + 30, where one jump would be the sum itself, with no ticks to count it on. */
+const isCounted = ({ a, b }: Sum): boolean =>
+  partsIn(b) === 1 && lastPlace(a) < lastPlace(b) && digitAt(b, lastPlace(b)) > 1;
+
+/** A few tens go one at a time. Of many, the one that crosses a hundred goes alone. */
+function unitsInJumps({ a, operator, b }: Sum): number[] {
+  const [own, count] = [a, b].map((value) => digitAt(value, lastPlace(b)));
+  if (count <= MOST_COUNTED) return repeated(1, count);
+  const room = operator === 'add' ? 9 - own : own;
+  if (count <= room) return [MOST_COUNTED, count - MOST_COUNTED];
+  return [room, 1, count - room - 1].filter((units) => units > 0);
+}
+
+function stopsAfter({ a, operator }: Sum, sizes: readonly Rational[]): Rational[] {
+  const route = [a];
+  for (const size of sizes) route.push(OPERATE[operator](route[route.length - 1], size));
+  return route;
+}
 
 /** One jump for each part. The last one rests at a round number, if that cuts it into easy pieces. */
-function routeFor({ a, operator, b }: Sum): Rational[] {
-  const route = [a];
-  for (const part of placeParts(b)) route.push(OPERATE[operator](route[route.length - 1], part));
+function routeByPlace(sum: Sum): Rational[] {
+  const { a, b } = sum;
+  const route = stopsAfter(sum, placeParts(b));
   const [low, high] = route.slice(-2).sort(compare);
   const round = floorTo(high, lastPlace(b) + 1);
   const passes = compare(low, round) < 0 && compare(round, high) < 0;
@@ -32,21 +67,38 @@ function routeFor({ a, operator, b }: Sum): Rational[] {
   return route;
 }
 
+const routeByCounting = (sum: Sum): Rational[] =>
+  stopsAfter(
+    sum,
+    unitsInJumps(sum).map((units) => times(whole(units), unitOf(lastPlace(sum.b))))
+  );
+
+function startOf(sum: Sum, ordered: Sum): MovePlan {
+  const { a, b, textOf } = ordered;
+  const start = textOf(a);
+  if (isCounted(ordered)) {
+    const units = unitsPhrase(digitAt(b, lastPlace(b)), lastPlace(b));
+    return firstMove(sum, say('moves.adding.startCounting', { start, units }));
+  }
+  return ordered === sum
+    ? startAt(sum)
+    : firstMove(sum, say('moves.adding.startBigger', { start }));
+}
+
 /** Neither number is zero, and the answer is not negative. */
 export function byJumps(sum: Sum): MethodPlan {
   const ordered = biggerFirst(sum);
   const { a, operator, b, textOf } = ordered;
   const parts = placeParts(b).map(textOf);
-  const route = routeFor(ordered);
+  const counted = isCounted(ordered);
+  const route = counted ? routeByCounting(ordered) : routeByPlace(ordered);
   const sizes = gapsIn(route);
   const sign = KEY_SIGNS[operator];
   // The jump to a round number finds its own size. Every other finds where it lands.
-  const findsSize = (at: number): boolean => sizes.length > parts.length && at === parts.length - 1;
+  const findsSize = (at: number): boolean =>
+    !counted && sizes.length > parts.length && at === parts.length - 1;
 
-  const start =
-    ordered === sum
-      ? startAt(sum)
-      : firstMove(sum, say('moves.adding.startBigger', { start: textOf(a) }));
+  const start = startOf(sum, ordered);
   const split = parts.length > 1 && withFactAsNote(splitMove(textOf(b), parts, 0));
   const jumps = sizes.map((length, at): MovePlan => {
     const size = textOf(length);
@@ -57,7 +109,7 @@ export function byJumps(sum: Sum): MethodPlan {
         fact: missingSecond(route[at], operator, length, textOf),
       };
     }
-    const isRest = findsSize(at - 1);
+    const isRest = sizes.length > parts.length && at === sizes.length - 1;
     return {
       sentence: say(`moves.adding.${isRest ? 'jumpRest' : 'jump'}.${operator}`, { size }),
       question: say('moves.adding.askLanding'),

@@ -15,7 +15,16 @@ import {
 import { KEY_SIGNS } from '@/types/keys';
 
 import { fact, type MethodPlan, missingSecond, numberLine, planMethod, say } from '../builders';
-import { lastMove, partsIn, resultOf, startAt, type Sum, turnedRound, withFactAsNote } from './sum';
+import {
+  firstMove,
+  lastMove,
+  partsIn,
+  resultOf,
+  startAt,
+  type Sum,
+  turnedRound,
+  withFactAsNote,
+} from './sum';
 
 const nextRound = (value: Rational): Rational =>
   plus(floorTo(value, lastPlace(value) + 1), unitOf(lastPlace(value) + 1));
@@ -38,7 +47,10 @@ export function roundFirst(sum: Sum): MethodPlan | undefined {
   const [tooFar, end] = [OPERATE[operator](a, round), resultOf(sum)];
   const numbers = { near: textOf(b), round: textOf(round) };
 
-  const start = startAt(sum, a);
+  const start =
+    ordered === sum
+      ? startAt(sum)
+      : firstMove(sum, say('moves.adding.startOther', { start: textOf(a) }));
   const almost = withFactAsNote({
     sentence: say('moves.adding.roundFirst.almost', numbers),
     question: say('moves.adding.roundFirst.askGap', numbers),

@@ -78,10 +78,11 @@ export function countersAt(
   };
 }
 
-function easyDeals(each: number): number[] {
-  if (each === 0) return [];
-  const first = EASY_DEALS.find((deal) => deal <= each) ?? 1;
-  return [first, ...easyDeals(each - first)];
+/** No round deals a whole share at once: nobody could, without knowing the answer. */
+function easyDeals(share: number, left: number = share): number[] {
+  if (left === 0) return [];
+  const first = EASY_DEALS.find((deal) => deal <= left && deal < share) ?? 1;
+  return [first, ...easyDeals(share, left - first)];
 }
 
 function afterDealing(division: Division): Pick<Dealing, 'cutting' | 'ending'> {

@@ -1,4 +1,4 @@
-/** The 100-square, shaded row by row. */
+/** The 100-square, shaded row by row, or in quarters where those are all it needs. */
 import { inTurn, type Rational, roughSize } from '@/services/numbers';
 import type { Described, Patch, PictureItem, SquareLine, UnitSquarePicture } from '@/types/moves';
 import type { PhraseValue } from '@/types/phrase';
@@ -16,7 +16,7 @@ export interface ShadedSquares extends PictureItem {
 const SIDE = 10;
 
 /** The end of one row, some full rows, and the start of another. */
-function patchesOf({ state, fill, ...ends }: ShadedSquares): Patch[] {
+function rowsOf({ state, fill, ...ends }: ShadedSquares): Patch[] {
   const [from, to] = [ends.from, ends.to].map((rate) => roughSize(rate) / SIDE);
   const firstFull = Math.min(to, Math.ceil(from));
   const stops = [from, firstFull, Math.max(firstFull, Math.floor(to)), to];
@@ -30,13 +30,35 @@ function patchesOf({ state, fill, ...ends }: ShadedSquares): Patch[] {
   });
 }
 
+const QUARTER = 25;
+const QUARTERS: readonly Pick<Patch, 'across' | 'down'>[] = [
+  { across: [0, 0.5], down: [0, 0.5] },
+  { across: [0.5, 1], down: [0, 0.5] },
+  { across: [0, 0.5], down: [0.5, 1] },
+  { across: [0.5, 1], down: [0.5, 1] },
+];
+
+const quartersOf = ({ state, fill, from, to }: ShadedSquares): Patch[] =>
+  QUARTERS.slice(roughSize(from) / QUARTER, roughSize(to) / QUARTER).map((quarter) => ({
+    ...quarter,
+    state,
+    fill,
+  }));
+
+/** Two and a half rows do not look like a quarter. */
+function patchesFor(shaded: readonly ShadedSquares[]): Patch[] {
+  const ends = shaded.flatMap(({ from, to }) => [from, to].map(roughSize));
+  const endsAtEvery = (step: number): boolean => ends.every((end) => end % step === 0);
+  return shaded.flatMap(endsAtEvery(QUARTER) && !endsAtEvery(2 * QUARTER) ? quartersOf : rowsOf);
+}
+
 export const hundredSquare = (
   shaded: readonly ShadedSquares[],
   lines: readonly SquareLine[],
   spoken: readonly PhraseValue[] = shownIn(lines.flatMap(({ amount }) => amount))
 ): Described<UnitSquarePicture> => ({
   kind: 'unitSquare',
-  square: { state: 'plain', columns: SIDE, rows: SIDE, patches: shaded.flatMap(patchesOf) },
+  square: { state: 'plain', columns: SIDE, rows: SIDE, patches: patchesFor(shaded) },
   lines,
   says: say('moves.fractions.says.hundredSquare', { amounts: inTurn(spoken) }),
 });

@@ -82,7 +82,7 @@ export function partOfAPart(a: WrittenNumber, b: WrittenNumber): MethodPlan | un
   const product = oneFraction(down.count * across.count, down.size * across.size);
 
   const [shade, take] = [
-    say('moves.fractions.square.columns', { taken: across.count, parts: across.size }),
+    say('moves.fractions.square.columns', { share: a, amount: b }),
     say('moves.fractions.square.rows', { taken: down.count, parts: down.size }),
   ].map((sentence): MovePlan => ({ sentence }));
   const [countAll, countTaken] = (['size', 'count'] as const).map((part): MovePlan => ({
@@ -118,7 +118,7 @@ export function partOfAPart(a: WrittenNumber, b: WrittenNumber): MethodPlan | un
     ];
     // Once the pieces are gathered, they no longer line up with the two fractions.
     const top = now.marked(now.label(b, undefined, joined?.move), shade);
-    const side = now.label(a, take, joined?.move);
+    const side = now.marked(now.label(a, undefined, joined?.move), take);
     const spoken = shownIn([top, side, ...lines.flatMap(({ amount }) => amount)]);
     return {
       kind: 'unitSquare',

@@ -116,7 +116,10 @@ export function byWholeHours(work: ClockJump): MethodPlan {
 
   const start = startOf(work, findsSize);
   const split = several &&
-    !findsSize && { sentence: say('moves.time.split'), note: addedUp(sizes) };
+    !findsSize && {
+      sentence: say('moves.time.split', { length: { minutes: Math.abs(to - from) } }),
+      note: addedUp(sizes),
+    };
   const jumps = sizes.map((_, at) => hourJump(route[at], route[at + 1], finds));
   const total = several &&
     findsSize && {

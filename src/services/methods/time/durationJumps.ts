@@ -64,7 +64,10 @@ export function byDurationJumps(first: number, changes: readonly number[]): Meth
     note: say(`moves.time.change.${way}`, { length: addedUp(changes.map(Math.abs)) }),
   };
   const split = sizes.length > changes.length && {
-    sentence: say('moves.time.split'),
+    sentence:
+      changes.length > 1
+        ? say('moves.time.splitAdded')
+        : say('moves.time.split', { length: { minutes: Math.abs(last - first) } }),
     note: addedUp(sizes),
   };
   const jumps = sizes.map((_, at) => jumpMove(route[at], route[at + 1]));

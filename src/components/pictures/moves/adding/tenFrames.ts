@@ -1,14 +1,13 @@
-/** Upright ten-frames that fill in pairs from the bottom, as the dots on the keys do. */
+/** A sum on ten-frames, with its facts beside them. */
 import type { TenFrameCounter, TenFramesPicture } from '@/types/moves';
 
 import { total } from '../../lineScale';
 import { box, disc, lattice, type Point, stroke } from '../../paths';
+import { ACROSS, cellCentre, CELLS, DOWN } from '../../tenFrame';
 import type { Drawing, PlacedLabel, PlacedShape, Room } from '../drawing';
 import { crossing } from '../marks';
 import { BLOCK_KINDS, type BlockKind, blockShapes, sidewaysArrow } from './blocks';
 
-const [ACROSS, DOWN] = [2, 5];
-const CELLS = ACROSS * DOWN;
 const SMALLEST_CELL = 20;
 const LARGEST_CELL = 60;
 /** In cells: between the frames of one number, and between two numbers. */
@@ -26,9 +25,7 @@ interface Frames {
 
 function centreOf(index: TenFrameCounter['cell'], { cell, lefts, between }: Frames): Point {
   if (index === null) return [between[0], EDGE + cell / 2];
-  const row = Math.floor((index % CELLS) / ACROSS);
-  const left = lefts[Math.floor(index / CELLS)];
-  return [left + ((index % ACROSS) + 0.5) * cell, EDGE + (DOWN - row - 0.5) * cell];
+  return cellCentre(index % CELLS, [lefts[Math.floor(index / CELLS)], EDGE], cell);
 }
 
 function counterShapes({ counters, place }: TenFramesPicture, frames: Frames): PlacedShape[] {
