@@ -50,6 +50,9 @@ const layersIn = (frame) => allIn(frame).filter(({ drawing }) => drawing);
 
 export const framesIn = (box) => withId(box, /^move-picture$/);
 
+/** A narrow picture heads only the column in use, and "10s" gives no 10 away. */
+const COLUMN_HEAD = /^10*(s|er)$/;
+
 /** Whether a label shows the number, or a row of single digits does. */
 function shows(frame, number, inRows) {
   const figures = (box) =>
@@ -58,7 +61,7 @@ function shows(frame, number, inRows) {
       .replaceAll(',', '.');
   const labels = labelsIn(frame).map((label) => textsIn(label).map(figures).join('|'));
   const alone = new RegExp(`(?<![\\d.])${number.replace(/[.|]/g, '\\$&')}(?!\\.?\\d)`);
-  if (labels.some((label) => alone.test(label))) return true;
+  if (labels.some((label) => alone.test(label) && !COLUMN_HEAD.test(label))) return true;
   const digits = textsIn(frame)
     .filter((box) => /^\d$/.test(textIn(box)))
     .sort((a, b) => a.x - b.x);

@@ -7,6 +7,7 @@ import {
   lastPlace,
   OPERATE,
   placeParts,
+  placesIn,
   type Rational,
   repeated,
   times,
@@ -36,10 +37,15 @@ import {
 } from './sum';
 
 const MOST_COUNTED = 5;
+/** Longer numbers leave no room to label each stop. */
+const MOST_COUNTED_DIGITS = 3;
 
 /** Like 87 + 30, where one jump would be the sum itself, with no ticks to count it on. */
 const isCounted = ({ a, b }: Sum): boolean =>
-  partsIn(b) === 1 && lastPlace(a) < lastPlace(b) && digitAt(b, lastPlace(b)) > 1;
+  partsIn(b) === 1 &&
+  lastPlace(a) < lastPlace(b) &&
+  digitAt(b, lastPlace(b)) > 1 &&
+  placesIn(a).length <= MOST_COUNTED_DIGITS;
 
 /** A few tens go one at a time. Of many, the one that crosses a hundred goes alone. */
 function unitsInJumps({ a, operator, b }: Sum): number[] {
