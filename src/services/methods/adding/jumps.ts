@@ -28,10 +28,10 @@ import {
 import {
   biggerFirst,
   firstMove,
+  partsIn,
   splitMove,
   startAt,
   type Sum,
-  partsIn,
   unitsPhrase,
   withFactAsNote,
 } from './sum';
