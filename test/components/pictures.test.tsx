@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { Illustration } from '@/components/pictures/Illustration';
 import { AvailableWidthContext } from '@/hooks/useLayout';
 import { I18nContext } from '@/i18n';
-import { jumpsThrough, parseRational } from '@/services/numbers';
+import { framesOf, jumpsThrough, parseRational } from '@/services/numbers';
 import { explain } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { AppThemeContext, buildTheme } from '@/theme';
@@ -290,4 +290,11 @@ test('the pies for 7½ + ¼ are all drawn, with no sign that the sum lacks', () 
 
 test('an exponent is not drawn as a pie', () => {
   expect(sum('2^1|2').steps.flatMap(stepPictures)).toEqual([]);
+});
+
+test('a ten-frame fills in pairs from the bottom, as the dots on the keys do', () => {
+  const root = draw(<Illustration picture={framesOf([5n, 'first'])} />);
+  const dots = discsIn(pathsIn(root));
+  const rows = [...new Set(dots.map(({ y }) => y))].sort((a, b) => b - a);
+  expect(rows.map((row) => dots.filter(({ y }) => y === row).length)).toEqual([2, 2, 1]);
 });

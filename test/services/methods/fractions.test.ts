@@ -63,3 +63,20 @@ test('every step that rearranges an equation has a method', () => {
   expect(steps.length).toBeGreaterThan(100);
   expect(steps.filter((step) => methodsFor(step).length === 0)).toEqual([]);
 });
+
+test.each([
+  ['25%*48', 1],
+  ['75%*36', 3],
+])('%s is shaded in quarters of the square', (text, quarters) => {
+  const { patches } = best(text).moves.at(-1).picture.square;
+  const sizes = patches
+    .filter(({ state, fill }) => state !== 'absent' && fill === 'first')
+    .map(({ across, down }) => [across[1] - across[0], down[1] - down[0]]);
+  expect(sizes).toEqual(Array(quarters).fill([0.5, 0.5]));
+});
+
+test('a part of a part opens with both of its numbers', () => {
+  const [{ sentence, picture }] = best('0.3*0.2').moves;
+  expect(written(sentence)).toBe('Find 0.3 of 0.2. First shade 0.2 of one whole.');
+  expect([picture.side.label.value, picture.top.label.value]).toEqual(['0.3', '0.2']);
+});

@@ -32,3 +32,7 @@ test('every step of a Time question has a method, with a turn for the learner', 
   expect(steps.length).toBeGreaterThan(200);
   expect(steps.filter((step) => !hasTurn(step))).toEqual([]);
 });
+
+test('a split names the break, and not the time that it comes off', () => {
+  expect(written(movesOf(shift, 4)[1].sentence)).toBe('Split 30 min into easy jumps.');
+});
