@@ -37,11 +37,11 @@ const test = base.extend({
 });
 
 for (const [name, check] of Object.entries(CHECKS)) {
-  test(`check 12, offline: ${name}`, async ({ page, site }) => {
+  test(`check 12, offline: ${name}`, async ({ page, site, colorScheme }) => {
     await site.goOffline();
     await page.reload();
     await page.getByTestId('welcome-skip').tap();
-    await check(page, touch(page));
+    await check(page, touch(page), colorScheme);
   });
 }
 
