@@ -70,6 +70,18 @@ test('a tap after a sum that has wrapped puts the cursor at its end', async ({ p
   await expect(sum).toHaveText(/\+27$/);
 });
 
+test('a digit typed the moment that the keys appear is kept', async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[data-testid=key-5]')) return;
+      observer.disconnect();
+      document.dispatchEvent(new KeyboardEvent('keydown', { key: '7' }));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await openApp(page);
+  await expect(page.getByTestId('sum-line')).toHaveText('7');
+});
+
 test('a keyboard is read as a paste is, and asks where it could mean two things', async ({
   page,
 }) => {

@@ -1,6 +1,6 @@
 /** Typing and pasting a sum from a keyboard, while the calculator is in view. */
 import { useNavigation } from '@react-navigation/native';
-import { type RefObject, useEffect } from 'react';
+import { type RefObject, useLayoutEffect } from 'react';
 import type { View } from 'react-native';
 
 import { listenToKeyboard, moveFocusTo } from '@/services/device';
@@ -27,7 +27,8 @@ export function useHardwareKeys(actions: CalculatorActions, sumLine: RefObject<V
   const store = useStoreApi();
   const navigation = useNavigation();
 
-  useEffect(() => {
+  // Before the keys are painted: a first digit that went missing would make a different sum.
+  useLayoutEffect(() => {
     const inView = (): boolean => navigation.isFocused() && store.getState().tab === 'calculator';
     return listenToKeyboard({
       onKey(typed, onControl) {
