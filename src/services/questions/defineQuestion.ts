@@ -18,6 +18,11 @@ export type QuestionField =
   NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec | ChoiceFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
 
+/** The headings of the Everyday list, in order. */
+export const GROUPS = ['money', 'time', 'measures', 'numbers', 'percent'] as const;
+
+export type Group = (typeof GROUPS)[number];
+
 type FieldSpecs = Readonly<Record<string, QuestionField>>;
 type SavedValues<Fields extends FieldSpecs> = {
   readonly [Name in keyof Fields]: z.output<Fields[Name]['schema']>;
@@ -48,6 +53,8 @@ export type ModeOptions<Mode> = SolveOptions & { readonly mode: Mode };
 interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
   readonly mode: Mode;
   readonly topic: OfTopic;
+  /** Where the Everyday list shows it. */
+  readonly group: Group | 'whichSum';
   /** In the order of the form, by the names that history saves. */
   readonly fields: Fields;
   solve(
@@ -59,6 +66,7 @@ interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
 export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
   readonly mode: Mode;
   readonly topic: OfTopic;
+  readonly group: Group | 'whichSum';
   readonly fields: FieldSpecs;
   readonly schema: z.ZodMiniType<Question>;
   explain(question: Question, options: SolveOptions): Explained | Refused<Question>;
@@ -92,6 +100,7 @@ export function defineQuestion<
 >({
   mode,
   topic,
+  group,
   fields,
   solve,
 }: Definition<Mode, OfTopic, Fields>): QuestionDefinition<QuestionOf<Mode, Fields>, Mode, OfTopic> {
@@ -100,6 +109,7 @@ export function defineQuestion<
   return {
     mode,
     topic,
+    group,
     fields,
     schema: schema as z.ZodMiniType<QuestionOf<Mode, Fields>>,
     explain(question, options) {

@@ -27,6 +27,7 @@ function placesApart(a: Rational, b: Rational): number {
 export const cheaper = defineQuestion({
   mode: 'cheaper',
   topic: 'everyday',
+  group: 'money',
   fields: {
     firstSize: numberField('field.firstSize', { use: 'size', zero: 'everyday.noSize' }),
     firstPrice: priceField('field.firstPrice'),

@@ -19,6 +19,7 @@ import { barsComparing } from './comparingBars';
 export const enough = defineQuestion({
   mode: 'enough',
   topic: 'everyday',
+  group: 'money',
   fields: { price: cashField('field.costs'), paid: cashField('field.have') },
   solve({ price: { value: price }, paid: { value: paid } }) {
     const verdict = (['short', 'exact', 'change'] as const)[compare(paid, price) + 1];

@@ -18,6 +18,7 @@ import { defineQuestion } from '../defineQuestion';
 export const recipe = defineQuestion({
   mode: 'recipe',
   topic: 'everyday',
+  group: 'measures',
   fields: {
     serves: peopleField('field.serves'),
     cookingFor: peopleField('field.cookingFor'),

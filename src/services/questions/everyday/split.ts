@@ -35,6 +35,7 @@ function portionsOf({ count, share, fill }: Payers, people: bigint, equalShare: 
 export const split = defineQuestion({
   mode: 'split',
   topic: 'everyday',
+  group: 'money',
   fields: { total: cashField('field.bill'), people: peopleField('field.people') },
   solve(given) {
     const [bill, count] = [given.total.value, given.people.value.numerator];

@@ -29,6 +29,7 @@ function doubtIn({ approximate, figures, percent }: WrittenNumber): Rational {
 export const bigger = defineQuestion({
   mode: 'compare',
   topic: 'everyday',
+  group: 'numbers',
   fields: { first: signedField('field.firstNumber'), second: signedField('field.secondNumber') },
   solve({ first, second }) {
     const numbers = [first.text, second.text].map(parseNumber);

@@ -60,6 +60,7 @@ function placesOffered(format: InputFormat, form: FormInputs): number[] {
 export const round = defineQuestion({
   mode: 'round',
   topic: 'everyday',
+  group: 'numbers',
   fields: {
     value: NUMBER_FIELD,
     place: choiceField('field.roundTo', {

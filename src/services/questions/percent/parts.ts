@@ -48,6 +48,7 @@ function partAnswer(
 export const percentOf = defineQuestion({
   mode: 'of',
   topic: 'percent',
+  group: 'percent',
   fields: { percent: RATE_FIELDS.percentPresets, whole: numberField('field.ofNumber') },
   solve({ percent, whole }, { places }) {
     const recorder = new StepRecorder();
@@ -72,6 +73,7 @@ const PART_FIELD = numberField('field.part', { sharedId: 'part' });
 export const whatPercent = defineQuestion({
   mode: 'whatPercent',
   topic: 'percent',
+  group: 'percent',
   fields: { part: PART_FIELD, whole: numberField('field.whole', { zero: 'percent.zeroWhole' }) },
   solve({ part, whole }, { places }) {
     const recorder = new StepRecorder();
@@ -83,6 +85,7 @@ export const whatPercent = defineQuestion({
 export const findWhole = defineQuestion({
   mode: 'findWhole',
   topic: 'percent',
+  group: 'percent',
   fields: {
     percent: percentField('field.percent', { sharedId: 'percent', zero: 'percent.zeroPercent' }),
     part: PART_FIELD,
@@ -100,6 +103,7 @@ export const findWhole = defineQuestion({
 export const percentChange = defineQuestion({
   mode: 'change',
   topic: 'percent',
+  group: 'percent',
   fields: {
     from: numberField('field.before', { zero: 'percent.changeFromZero' }),
     to: numberField('field.after'),

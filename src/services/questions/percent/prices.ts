@@ -183,6 +183,7 @@ function changePrice(
 export const percentOff = defineQuestion({
   mode: 'percentOff',
   topic: 'percent',
+  group: 'money',
   fields: {
     amount: PRICE_FIELD,
     rate: percentField('field.percentOff', { most: [100, 'percent.tooMuchOff'] }),
@@ -193,11 +194,17 @@ export const percentOff = defineQuestion({
 export const percentOn = defineQuestion({
   mode: 'percentOn',
   topic: 'percent',
+  group: 'percent',
   fields: { amount: PRICE_FIELD, rate: percentField('field.percentOn') },
   solve: changePrice,
 });
 
-const TAX_QUESTION = { topic: 'tax', fields: TAX_FIELDS, solve: changePrice } as const;
+const TAX_QUESTION = {
+  topic: 'tax',
+  group: 'percent',
+  fields: TAX_FIELDS,
+  solve: changePrice,
+} as const;
 
 export const addTax = defineQuestion({ mode: 'addTax', ...TAX_QUESTION });
 export const removeTax = defineQuestion({ mode: 'removeTax', ...TAX_QUESTION });

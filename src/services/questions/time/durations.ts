@@ -98,6 +98,7 @@ function otherReadings(start: number, end: number): Choice[] {
 export const difference = defineQuestion({
   mode: 'difference',
   topic: 'time',
+  group: 'time',
   fields: { ...SPAN_FIELDS, breakMin: breakField('field.break') },
   solve({ start, end, nextDay, breakMin: rest }) {
     const span = minutesBetween(start, end, nextDay);
@@ -137,6 +138,7 @@ export const difference = defineQuestion({
 export const addDurations = defineQuestion({
   mode: 'addDurations',
   topic: 'time',
+  group: 'time',
   fields: { durationsMin: durationListField('field.length') },
   solve({ durationsMin: durations }) {
     const recorder = new StepRecorder();

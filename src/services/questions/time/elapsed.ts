@@ -51,6 +51,7 @@ const TAKES_FIELD = durationField('field.takes', { sharedId: 'takes' });
 export const elapsed = defineQuestion({
   mode: 'elapsed',
   topic: 'time',
+  group: 'time',
   fields: { start: timeField('field.starts'), durationMin: TAKES_FIELD },
   solve: ({ start, durationMin }) => countFrom(start, durationMin, 'elapsed'),
 });
@@ -58,6 +59,7 @@ export const elapsed = defineQuestion({
 export const countBack = defineQuestion({
   mode: 'countBack',
   topic: 'time',
+  group: 'time',
   fields: { end: timeField('field.arrive'), durationMin: TAKES_FIELD },
   solve: ({ end, durationMin }) => countFrom(end, durationMin, 'countBack'),
 });
