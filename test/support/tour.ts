@@ -1,5 +1,8 @@
 /** Every screen and dialog, in any language. The browser audit and the layout test both take it. */
 import { keyIdsFor } from './keys';
+import { listStops } from './stops/lists';
+import { measureStops } from './stops/measures';
+import { moneyStops } from './stops/money';
 import de from '../../src/i18n/de.json';
 import en from '../../src/i18n/en.json';
 import mi from '../../src/i18n/mi.json';
@@ -46,6 +49,12 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
     await waitForId('message-in-use');
     await pause(`keypad-${name}-message`);
     await tapId('pad-hide');
+  };
+  /** Opens a question from the Everyday list, and comes back. */
+  const visit = async (mode, use) => {
+    await tap(words.ask[mode].title);
+    await use();
+    await tapId('go-back');
   };
   const nextMove = () => tapId('step-next');
 
@@ -145,21 +154,8 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('key-clear');
   await tap(words.everyday.title);
   await pause('everyday');
-  const everydayInputs = {
-    split: ['100', '3'],
-    enough: ['12.35', '20'],
-    pay: ['7', '45', '23.50'],
-    recipe: ['4', '6', '3/4'],
-    cheaper: ['750', '4.20', '1200', '6.50'],
-  };
-  await tap(words.ask.cheaper.title);
-  await dock('pushed', 3, '6.50');
-  await tapId('go-back');
-  for (const [mode, texts] of Object.entries(everydayInputs)) {
-    await tap(words.ask[mode].title);
-    await ask(mode, ...texts);
-    await tapId('go-back');
-  }
+  for (const stops of [moneyStops, listStops, measureStops])
+    await stops({ ...user, tap, tapLast, tapId, waitForId, words, fill, ask, dock, visit, pause });
   await tapId('go-back');
 
   await tapId('tab-time');

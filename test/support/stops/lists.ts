@@ -1,0 +1,3 @@
+export async function listStops({ visit, ask }) {
+  await visit('pay', () => ask('pay', '7', '45', '23.50'));
+}
