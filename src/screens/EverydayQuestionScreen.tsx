@@ -15,7 +15,7 @@ export function EverydayQuestionScreen({ route }: ScreenProps<'EverydayQuestion'
   return (
     <PushedPage broad={useIsWide()} title={t(`ask.${mode}.title`)}>
       <Body>
-        <Form form={form}>
+        <Form form={form} foldsSteps>
           <AppText colour="quiet">{t(`ask.${mode}.example`)}</AppText>
         </Form>
       </Body>

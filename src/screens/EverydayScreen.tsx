@@ -1,22 +1,26 @@
-/** The everyday questions, named in plain words. */
-import type { ReactElement } from 'react';
+/** Every question, named in plain words and sorted into groups. */
+import { Fragment, type ReactElement } from 'react';
 
-import { AppText, Body, PushedPage } from '@/components/common';
-import { QuestionCards } from '@/components/forms/QuestionCards';
+import { Body, Heading, PushedPage } from '@/components/common';
+import { QuestionTiles } from '@/components/everyday/QuestionTiles';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';
-import { modesOf } from '@/services/questions';
+import { GROUPS, modesIn } from '@/services/questions';
 
 export function EverydayScreen({ navigation }: ScreenProps<'Everyday'>): ReactElement {
   const { t } = useTranslator();
   return (
     <PushedPage title={t('everyday.title')}>
       <Body>
-        <AppText colour="quiet">{t('form.whichQuestion')}</AppText>
-        <QuestionCards
-          modes={modesOf('everyday')}
-          onChoose={(mode) => navigation.navigate('EverydayQuestion', { mode })}
-        />
+        {GROUPS.map((group) => (
+          <Fragment key={group}>
+            <Heading>{t(`everyday.group.${group}`)}</Heading>
+            <QuestionTiles
+              modes={modesIn(group)}
+              onChoose={(mode) => navigation.navigate('EverydayQuestion', { mode })}
+            />
+          </Fragment>
+        ))}
       </Body>
     </PushedPage>
   );

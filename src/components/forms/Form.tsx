@@ -131,9 +131,10 @@ function FieldRow({ fields, order, errorRef }: RowProps): ReactElement {
 
 interface Props extends PropsWithChildren {
   readonly form: QuestionForm;
+  readonly foldsSteps?: boolean;
 }
 
-export function Form({ form, children }: Props): ReactElement {
+export function Form({ form, foldsSteps, children }: Props): ReactElement {
   const { t } = useTranslator();
   const { fields, clarification, answer } = form;
   // The first message comes into view with its field. So it does again at each try.
@@ -142,7 +143,10 @@ export function Form({ form, children }: Props): ReactElement {
   const wide = useIsWide();
   const waiting = wide && <EmptyState icon={ListOrdered} text={t('form.willShow')} />;
   return (
-    <BesideOrBelow beside={wide} right={answer ? <FormAnswer answer={answer} /> : waiting}>
+    <BesideOrBelow
+      beside={wide}
+      right={answer ? <FormAnswer answer={answer} foldsSteps={foldsSteps} /> : waiting}
+    >
       <Card>
         {children}
         {groupIntoRows(fields).map((row) => (

@@ -1,14 +1,26 @@
 /** A form's answer, which comes into view, and its steps. */
-import type { ReactElement } from 'react';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useScrollIntoView } from '@/components/common';
+import { Card, Collapsible, useScrollIntoView } from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
 import { StandaloneStepCard } from '@/components/workings/StepCard';
+import { useTranslator } from '@/i18n';
+import { SPACE } from '@/theme';
 import type { Explained } from '@/types/outcome';
 
-export function FormAnswer({ answer }: { readonly answer: Explained }): ReactElement {
+interface Props {
+  readonly answer: Explained;
+  /** The steps wait behind "See the steps". */
+  readonly foldsSteps?: boolean;
+}
+
+export function FormAnswer({ answer, foldsSteps }: Props): ReactElement {
+  const { t } = useTranslator();
   const answerRef = useScrollIntoView(answer);
+  const [opened, setOpened] = useState(false);
+  const stepsRef = useScrollIntoView(opened);
   return (
     <>
       {answer.summary && (
@@ -16,9 +28,22 @@ export function FormAnswer({ answer }: { readonly answer: Explained }): ReactEle
           <AnswerSummaryCard answer={answer} summary={answer.summary} />
         </View>
       )}
-      {answer.steps.map((step) => (
-        <StandaloneStepCard key={step.index} step={step} answer={answer} />
-      ))}
+      <View ref={stepsRef} collapsable={false} style={{ gap: SPACE.snug }}>
+        {foldsSteps && answer.steps.length > 0 && (
+          <Card>
+            <Collapsible
+              label={t('form.seeSteps')}
+              icon={Lightbulb}
+              open={opened}
+              onToggle={() => setOpened(!opened)}
+            />
+          </Card>
+        )}
+        {(opened || !foldsSteps) &&
+          answer.steps.map((step) => (
+            <StandaloneStepCard key={step.index} step={step} answer={answer} />
+          ))}
+      </View>
     </>
   );
 }

@@ -1,6 +1,6 @@
 export * from './answerForms';
 export * from './answerPhrases';
-export type { QuestionField } from './defineQuestion';
+export { GROUPS, type QuestionField } from './defineQuestion';
 export * from './explain';
 export * from './registry';
 export * from './submitForm';

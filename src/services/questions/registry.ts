@@ -61,6 +61,9 @@ export const modesOf = <OfTopic extends Topic>(topic: OfTopic): FormMode<OfTopic
     (mode): mode is FormMode<OfTopic> => definitionOf(mode).topic === topic
   );
 
+export const modesIn = (group: Registered['group']): FormMode[] =>
+  QUESTIONS.filter((definition) => definition.group === group).map(({ mode }) => mode);
+
 export const questionSchema: z.ZodMiniType<Question> = z.union([
   z.object({
     mode: z.literal('sum'),
