@@ -13,7 +13,7 @@ const floors = [
   ['storage', 'speech', 'device', 'typing'].map((name) => `services/${name}`),
   ['services/questions'],
   ['services/forms'],
-  ['sums', 'time', 'methods', 'words'].map((name) => `services/${name}`),
+  ['sums', 'time', 'dates', 'methods', 'words'].map((name) => `services/${name}`),
   ['services/numbers'],
   ['types'],
 ].map((floor) => floor.map((folder) => `./src/${folder}`));

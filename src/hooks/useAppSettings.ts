@@ -14,6 +14,7 @@ import { useStoreSelector } from '@/store';
 import { type AppTheme, buildTheme, FONTS } from '@/theme';
 
 import { useSetting } from './useSetting';
+import { useToday } from './useToday';
 
 /** Null until the first font is ready. After that, the old font stays until the new one is. */
 export function useThemeFromSettings(): AppTheme | null {
@@ -55,6 +56,7 @@ export function useTranslatorFromSettings(): Translator {
   const [signs] = useSetting('signs');
   const [clock] = useSetting('clock');
   const keyLabels = useStoreSelector((state) => state.keyLabels);
+  const today = useToday();
   const [device24Hours, setDevice24Hours] = useState(true);
 
   // The calculator shows no times, so the slow first asking waits until it is painted. Android
@@ -69,7 +71,7 @@ export function useTranslatorFromSettings(): Translator {
 
   const uses24Hours = clock === 'device' ? device24Hours : clock === 'h24';
   return useMemo(
-    () => createTranslator({ language, decimalSeparator, signs, uses24Hours, keyLabels }),
-    [language, decimalSeparator, signs, uses24Hours, keyLabels]
+    () => createTranslator({ language, decimalSeparator, signs, uses24Hours, keyLabels, today }),
+    [language, decimalSeparator, signs, uses24Hours, keyLabels, today]
   );
 }

@@ -1,14 +1,40 @@
-/** Dates as headings. The names come from the language files, as not every device has them in Māori. */
-import type { Translator } from './translator';
+/** Dates in figures or in words. The names come from the language files, as devices lack Māori ones. */
+import { dayOf, daysFrom, monthOf, weekdayOf, yearOf } from '@/services/dates';
+import { LANGUAGES } from '@/services/words';
+import { type DateValue, type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
+import type { Language } from '@/types/settings';
 
-export function dayName(day: Date, today: Date, { t }: Translator): string {
-  const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
-  if (day.toDateString() === today.toDateString()) return t('history.today');
-  if (day.toDateString() === yesterday.toDateString()) return t('history.yesterday');
-  const date = t('history.date', {
-    weekday: { text: t('history.weekdays').split('/')[day.getDay()] },
-    day: day.getDate(),
-    month: { text: t('history.months').split('/')[day.getMonth()] },
+import { template } from './messages';
+
+const NEAR_DAYS = ['date.yesterday', 'date.today', 'date.tomorrow'] as const;
+
+export function datePhrase(
+  value: DateValue,
+  { language, today }: { readonly language: Language; readonly today: string },
+  inWords: boolean
+): PhraseValue {
+  if ('ifToday' in value) return value.date === today ? value.ifToday : value.otherwise;
+  const { date, style, withYear = yearOf(date) !== yearOf(today) } = value;
+  const near = style === 'relative' && NEAR_DAYS[daysFrom(today, date) + 1];
+  if (near) return phrase(near);
+
+  const nameIn = (list: KeyTaking, number: number): PhraseValue => ({
+    text: template(language, list).split('/')[number - 1],
   });
-  return day.getFullYear() === today.getFullYear() ? date : `${date} ${day.getFullYear()}`;
+  // As text, so that a year gets no gap between its digits.
+  const numberAs = (part: 'dayOfMonth' | 'year', number: number): PhraseValue => ({
+    text: inWords ? LANGUAGES[language][part](number) : String(number),
+  });
+  const month = nameIn('date.months', monthOf(date));
+  const named =
+    style === 'month'
+      ? month
+      : phrase(inWords ? 'date.said' : 'date.written', {
+          weekday: nameIn('date.weekdays', weekdayOf(date)),
+          day: numberAs('dayOfMonth', dayOf(date)),
+          month,
+        });
+  if (!withYear) return named;
+  const year = numberAs('year', yearOf(date));
+  return phrase(inWords ? 'date.saidWithYear' : 'date.writtenWithYear', { date: named, year });
 }

@@ -1,4 +1,3 @@
-export { dayName } from './days';
 export { suggestedWords } from './keyWords';
 export { type Run, template } from './messages';
 export { createTranslator, I18nContext, type Translator, useTranslator } from './translator';

@@ -14,6 +14,7 @@ import {
 import type { KeyLabel, Language, Settings } from '@/types/settings';
 
 import { withAbout } from './about';
+import { datePhrase } from './days';
 import { wordInSum, wordOnKey } from './keyWords';
 import { type Run, runsOf, template } from './messages';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
@@ -22,6 +23,7 @@ import { durationPhrase, timeInFigures, timeInWords } from './times';
 type TranslatorSettings = Pick<Settings, 'language' | 'decimalSeparator' | 'signs'> & {
   readonly uses24Hours: boolean;
   readonly keyLabels: readonly KeyLabel[];
+  readonly today: string;
 };
 
 export interface Translator extends TranslatorSettings {
@@ -85,6 +87,7 @@ export function createTranslator(settings: TranslatorSettings): Translator {
       const { time } = value;
       return again(inWords ? timeInWords(time, language) : timeInFigures(time, uses24Hours));
     }
+    if ('date' in value) return again(datePhrase(value, settings, inWords));
     if ('pieces' in value) {
       const unnamed = phrase('place.pieces', { piece: `1|${value.pieces}` });
       return piecesName(value.pieces, language, true) ?? again(unnamed);

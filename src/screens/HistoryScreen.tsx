@@ -20,24 +20,22 @@ import { ChosenWorkings } from '@/components/history/ChosenWorkings';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { useIsWide } from '@/hooks/useLayout';
 import { useUndo } from '@/hooks/useUndo';
-import { dayName, useTranslator } from '@/i18n';
+import { useTranslator } from '@/i18n';
 import { screenFor } from '@/routes';
+import { localDate } from '@/services/device';
 import { useStoreApi, useStoreSelector } from '@/store';
 import type { HistoryEntry } from '@/store/savedData';
 import { SPACE } from '@/theme';
 
-const dayOf = (entry?: HistoryEntry): string | undefined =>
-  entry && new Date(entry.createdAt).toDateString();
+const dateOf = (entry?: HistoryEntry): string =>
+  entry ? localDate(new Date(entry.createdAt)) : '';
 
 export function HistoryScreen(): ReactElement {
-  const translator = useTranslator();
-  const { t } = translator;
+  const { t, toFigures } = useTranslator();
   const history = useStoreSelector((state) => state.history);
   const hasUnshown = useStoreSelector((state) => Boolean(state.unrecognised.history?.length));
   const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, openTab } =
     useStoreApi().getState();
-  // Read on every change to the store, so that "Today" is still right after midnight.
-  const today = useStoreSelector(() => new Date().setHours(0, 0, 0, 0));
   const undo = useUndo(restoreHistoryEntry);
   const { offer } = undo;
 
@@ -72,13 +70,13 @@ export function HistoryScreen(): ReactElement {
   }
 
   function renderRow({ item, index }: ListRenderItemInfo<HistoryEntry>): ReactElement {
-    const first = dayOf(item) !== dayOf(history[index - 1]);
-    const last = dayOf(item) !== dayOf(history[index + 1]);
+    const first = dateOf(item) !== dateOf(history[index - 1]);
+    const last = dateOf(item) !== dateOf(history[index + 1]);
     return (
       <>
         {first && (
           <View style={styles.day}>
-            <Heading>{dayName(new Date(item.createdAt), new Date(today), translator)}</Heading>
+            <Heading>{toFigures({ date: dateOf(item), style: 'relative' })}</Heading>
           </View>
         )}
         <HistoryRow

@@ -8,6 +8,17 @@ export type KeyTaking<Name = never> = {
   [Key in MessageKey]: Placeholders[Key] extends Name ? Key : never;
 }[MessageKey];
 
+/** `date` is `YYYY-MM-DD`. It is put into words on the day that it is shown, so "today" stays true. */
+export type DateValue =
+  | {
+      readonly date: string;
+      /** Its month alone, or "Today", "Yesterday" or "Tomorrow" where it is one of them. */
+      readonly style?: 'month' | 'relative';
+      /** Unless this is given, only the present year is left out. */
+      readonly withYear?: boolean;
+    }
+  | { readonly date: string; readonly ifToday: Phrase; readonly otherwise: Phrase };
+
 export type PhraseValue =
   /** A number or sum in plain form, drawn and spoken exactly as given. */
   | string
@@ -24,6 +35,7 @@ export type PhraseValue =
   /** Text that is shown untouched, such as what a user typed. */
   | { readonly text: string }
   | { readonly list: readonly PhraseValue[]; readonly joiner: ',' | '+' | 'then' }
+  | DateValue
   | Phrase;
 
 export interface Phrase {

@@ -26,10 +26,8 @@ test.each(Object.entries({ en, mi, de }))(
   'the lists in %s are complete, and its key words fit',
   (_, file) => {
     const count = (list) => list.split('/').length;
-    const lists = ({ history, place, settings }) =>
-      [history.weekdays, history.months, place.wholes, place.parts, settings.speechRate.names].map(
-        count
-      );
+    const lists = ({ date, place, settings }) =>
+      [date.weekdays, date.months, place.wholes, place.parts, settings.speechRate.names].map(count);
     expect(lists(file)).toEqual([7, 12, 12, 4, 5]);
     for (const key of WORDED_KEYS) {
       expect(

@@ -2,6 +2,7 @@
 import * as fc from 'fast-check';
 
 import { createTranslator } from '@/i18n';
+import { localDate } from '@/services/device/localDate';
 import { inputsOf, submitForm } from '@/services/questions';
 
 import { questionsFor } from './questions';
@@ -9,6 +10,7 @@ import { questionsFor } from './questions';
 const translator = createTranslator({
   language: 'en',
   keyLabels: [],
+  today: localDate(),
   decimalSeparator: 'point',
   signs: 'cross',
   uses24Hours: true,

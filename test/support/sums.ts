@@ -15,6 +15,7 @@ export const translatorFor = (language, more = {}) =>
     signs: 'cross',
     uses24Hours: true,
     keyLabels: [],
+    today: '2027-01-07',
     ...more,
   });
 

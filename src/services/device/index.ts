@@ -4,6 +4,7 @@ export * from './hardwareKeys';
 export * from './webLinking';
 export { declareAppearance } from './appearance';
 export { afterPaint } from './frames';
+export { localDate, msToNextMinute } from './localDate';
 export { deviceLanguage, deviceUses24Hours } from './locale';
 export { type Edges, measureOnPage } from './measureOnPage';
 export { registerServiceWorker } from './offline';

@@ -39,6 +39,9 @@ function whole(digits: string): string {
   return words.join('') || SMALL[0];
 }
 
+const asOrdinal = (words: string): string =>
+  words.replace(/\w+$/, (last) => ODD_ORDINALS[last] ?? `${last.replace(/y$/, 'ie')}th`);
+
 export const english: LanguageTable = {
   decimalSeparator: 'point',
   saysAmPm: true,
@@ -52,11 +55,16 @@ export const english: LanguageTable = {
   about: 'about',
   percent: (words) => `${words} percent`,
   whole,
+  dayOfMonth: (day) => asOrdinal(belowThousand(day)),
+  year(year) {
+    if (year % 1000 < 10) return whole(String(year));
+    const rest = year % 100;
+    const end = rest === 0 ? 'hundred' : spaced(rest < 10 && 'oh', belowThousand(rest));
+    return spaced(belowThousand(Math.floor(year / 100)), end);
+  },
   pieces(denominator, many) {
     if (denominator === 2) return many ? 'halves' : 'half';
-    const ordinal = whole(String(denominator))
-      .replace(/^one (?=\w+$)/, '')
-      .replace(/\w+$/, (last) => ODD_ORDINALS[last] ?? `${last.replace(/y$/, 'ie')}th`);
+    const ordinal = asOrdinal(whole(String(denominator)).replace(/^one (?=\w+$)/, ''));
     return (denominator === 4 ? 'quarter' : ordinal) + (many ? 's' : '');
   },
   fraction({ whole: wholes, numerator, denominator, pieces }) {

@@ -14,6 +14,12 @@ const NOUNS = [
   ['Billion', 'Billionen'],
 ];
 const ODD_PIECES: Readonly<Record<number, string>> = { 3: 'Drittel', 7: 'Siebtel', 8: 'Achtel' };
+const ODD_DAYS: Readonly<Record<number, string>> = {
+  1: 'erster',
+  3: 'dritter',
+  7: 'siebter',
+  8: 'achter',
+};
 
 const joined = (...parts: readonly (string | false)[]): string =>
   parts.filter(Boolean).join(SOFT_HYPHEN);
@@ -55,6 +61,15 @@ export const german: LanguageTable = {
   about: 'ungefähr',
   percent: (words) => `${words === SMALL[1] ? 'ein' : words} Prozent`,
   whole,
+  dayOfMonth: (day) => ODD_DAYS[day] ?? belowThousand(day) + (day < 20 ? 'ter' : 'ster'),
+  year: (year) =>
+    year < 2000
+      ? joined(
+          SMALL[Math.floor(year / 100)],
+          'hundert',
+          year % 100 > 0 && belowThousand(year % 100)
+        )
+      : whole(String(year)),
   pieces(denominator, many) {
     if (denominator === 2) return many ? 'Halbe' : 'halb';
     const stem = whole(String(denominator)).replace(`ein${SOFT_HYPHEN}`, '');

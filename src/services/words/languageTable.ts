@@ -21,6 +21,9 @@ export interface LanguageTable {
   percent(words: string): string;
   /** The digits have no leading 0. */
   whole(digits: string): string;
+  /** A day of the month and a year, as they are said in a date. */
+  dayOfMonth(day: number): string;
+  year(year: number): string;
   /** The name of the pieces that a denominator makes, or null where it has no handy one. */
   pieces(denominator: number, many: boolean): string | null;
   fraction(parts: SpokenFraction): string;

@@ -45,6 +45,8 @@ export const maori: LanguageTable = {
   about: 'tata ki te',
   percent: (words) => `${words} ōrau`,
   whole,
+  dayOfMonth: belowThousand,
+  year: (year) => whole(String(year)),
   pieces: (denominator) =>
     `hau${whole(String(denominator)).replace('kotahi ', '')}`.replace(/^hau(?=\S+ tekau)/, 'hau '),
   fraction({ whole: wholes, numerator, denominator, pieces }) {
