@@ -82,7 +82,7 @@ export const CHECKS = {
     await user.fill('Amount', '115');
     await user.press('15%');
     await user.press('Work it out');
-    await expect(page.getByText('Before tax it was 100.00')).toBeVisible();
+    await expect(page.getByText('Before tax it was £100.00')).toBeVisible();
   },
   async '10: German stays after a restart'(page, user) {
     await user.press('Settings');

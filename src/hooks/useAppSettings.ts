@@ -10,8 +10,11 @@ import {
   declareLanguage,
   deviceUses24Hours,
 } from '@/services/device';
+import { deviceCurrency } from '@/services/device/currency';
 import { useStoreSelector } from '@/store';
 import { type AppTheme, buildTheme, FONTS } from '@/theme';
+import type { Currency } from '@/types/money';
+import type { Settings } from '@/types/settings';
 
 import { useSetting } from './useSetting';
 import { useToday } from './useToday';
@@ -50,11 +53,20 @@ export function useThemeFromSettings(): AppTheme | null {
   return theme;
 }
 
+/** The device is asked at most once, when money is first shown. */
+function currencyGetter(setting: Settings['currency']): Translator['getCurrency'] {
+  if (setting !== 'device') return () => (setting === 'none' ? undefined : setting);
+  let asked: { currency?: Currency };
+  return () => (asked ??= { currency: deviceCurrency() }).currency;
+}
+
 export function useTranslatorFromSettings(): Translator {
   const [language] = useSetting('language');
   const [decimalSeparator] = useSetting('decimalSeparator');
   const [signs] = useSetting('signs');
   const [clock] = useSetting('clock');
+  const [currency] = useSetting('currency');
+  const getCurrency = useMemo(() => currencyGetter(currency), [currency]);
   const keyLabels = useStoreSelector((state) => state.keyLabels);
   const today = useToday();
   const [device24Hours, setDevice24Hours] = useState(true);
@@ -71,7 +83,16 @@ export function useTranslatorFromSettings(): Translator {
 
   const uses24Hours = clock === 'device' ? device24Hours : clock === 'h24';
   return useMemo(
-    () => createTranslator({ language, decimalSeparator, signs, uses24Hours, keyLabels, today }),
-    [language, decimalSeparator, signs, uses24Hours, keyLabels, today]
+    () =>
+      createTranslator({
+        language,
+        decimalSeparator,
+        signs,
+        uses24Hours,
+        keyLabels,
+        today,
+        getCurrency,
+      }),
+    [language, decimalSeparator, signs, uses24Hours, keyLabels, today, getCurrency]
   );
 }

@@ -54,6 +54,8 @@ interface Attempt extends Submission {
   readonly mode?: FormMode;
   /** It stands only while the fields hold these. Another screen may fill them in too. */
   readonly inputs?: FormInputs;
+  /** The Currency setting at the time. */
+  readonly currency?: string;
 }
 
 const NO_ATTEMPT: Attempt = {};
@@ -96,8 +98,12 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       )
     )
   );
-  const attempt = useStoreSelector(({ fieldInputs }) =>
-    last.mode === mode && shallow(last.inputs, inputsIn(fieldInputs, mode)) ? last : NO_ATTEMPT
+  const attempt = useStoreSelector(({ fieldInputs, settings }) =>
+    last.mode === mode &&
+    last.currency === settings.currency &&
+    shallow(last.inputs, inputsIn(fieldInputs, mode))
+      ? last
+      : NO_ATTEMPT
   );
 
   const answered = attempt.answer && attempt.question;
@@ -110,7 +116,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       if (input !== inputs[name]) setFieldInput(fieldId(mode, name), input);
     }
     const submission = submitForm(mode, sent, translator, { places });
-    setLast({ ...submission, mode, inputs: sent });
+    setLast({ ...submission, mode, inputs: sent, currency: store.getState().settings.currency });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
     if (question) leaveField();

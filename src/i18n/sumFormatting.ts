@@ -32,12 +32,19 @@ function writeFigures({ figures, fraction }: Numeral, marks: Marks): string {
   return `${whole}${decimal(fraction.numerator)}/${decimal(fraction.denominator)}`;
 }
 
-export function writeSum(text: string, marks: Marks): string {
+/** `withUnit` may add to a number's figures, given its place among the sum's numbers. */
+export function writeSum(
+  text: string,
+  marks: Marks,
+  withUnit?: (figures: string, at: number) => string
+): string {
   const tokens = tokenise(text);
+  let numbers = 0;
   const written = tokens.map((token) => {
     if (token.numeral) {
       const { approximate, percent } = token.numeral;
-      return (approximate ? '≈' : '') + writeFigures(token.numeral, marks) + (percent ? '%' : '');
+      const figures = writeFigures(token.numeral, marks) + (percent ? '%' : '');
+      return (approximate ? '≈' : '') + (withUnit?.(figures, numbers++) ?? figures);
     }
     const mark = marks[token.text] ?? token.text;
     const joins =

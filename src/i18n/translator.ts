@@ -4,6 +4,7 @@ import { createContext, useContext } from 'react';
 import { exactText, unitOf } from '@/services/numbers';
 import { type LinkName, piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
 import type { NamedKey } from '@/types/keys';
+import type { Currency, MoneySum } from '@/types/money';
 import {
   type MessageKey,
   phrase,
@@ -17,6 +18,7 @@ import { withAbout } from './about';
 import { datePhrase } from './days';
 import { wordInSum, wordOnKey } from './keyWords';
 import { type Run, runsOf, template } from './messages';
+import { amountSpeller, amountWriter } from './money';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
 import { durationPhrase, timeInFigures, timeInWords } from './times';
 
@@ -24,10 +26,13 @@ type TranslatorSettings = Pick<Settings, 'language' | 'decimalSeparator' | 'sign
   readonly uses24Hours: boolean;
   readonly keyLabels: readonly KeyLabel[];
   readonly today: string;
+  getCurrency?(): Currency | undefined;
 };
 
 export interface Translator extends TranslatorSettings {
   readonly marks: Marks;
+  /** For new questions. It is a function, so that the device is not asked at start-up. */
+  getCurrency(): Currency | undefined;
   t<Key extends MessageKey>(key: Key, ...values: ValuesFor<Key>): string;
   runs(phrase: Phrase): Run[];
   /** With numbers in figures. */
@@ -56,29 +61,34 @@ export function createTranslator(settings: TranslatorSettings): Translator {
   const links: Record<string, string> = {};
   // The display asks twice for each key: once for its words and once for its spoken name.
   let last = { text: '', spoken: [] as Spoken[] };
+  const link = (name: LinkName): string => (links[name] ??= wordInSum(language, keyLabels, name));
   function sumWords(text: string): Spoken[] {
-    const link = (name: LinkName): string => (links[name] ??= wordInSum(language, keyLabels, name));
     if (text !== last.text) last = { text, spoken: sumInWords(text, language, link) };
     return last.spoken;
   }
 
   /** The pause keeps "one hundred, and five" apart from 105. */
-  const spellSum = (text: string): string =>
-    sumWords(text)
-      .map(({ words, link }, at) => (at === 0 ? '' : link ? ', ' : ' ') + words)
-      .join('');
+  const withPauses = (spoken: readonly Spoken[]): string =>
+    spoken.map(({ words, link }, at) => (at === 0 ? '' : link ? ', ' : ' ') + words).join('');
+
+  const renderMoney = (sum: MoneySum, inWords: boolean): string =>
+    inWords
+      ? withPauses(sumInWords(sum.money, language, link, amountSpeller(sum, language)))
+      : writeSum(sum.money, marks, amountWriter(sum, language));
 
   const runs = (value: Phrase): Run[] => withAbout(runsOf(language, value), language);
 
   function render(value: PhraseValue, inWords: boolean): string {
     const again = (inner: PhraseValue): string => render(inner, inWords);
-    if (typeof value === 'string') return inWords ? spellSum(value) : writeSum(value, marks);
+    if (typeof value === 'string')
+      return inWords ? withPauses(sumWords(value)) : writeSum(value, marks);
     if (typeof value === 'number') return again(String(value));
     if ('key' in value) {
       return (inWords ? runsOf(language, value) : runs(value))
         .map((run) => (typeof run === 'string' ? run : again(run.value)))
         .join('');
     }
+    if ('money' in value) return renderMoney(value, inWords);
     if ('text' in value) return value.text;
     if ('place' in value) return again(placeName(language, value.place));
     if ('minutes' in value)
@@ -106,6 +116,7 @@ export function createTranslator(settings: TranslatorSettings): Translator {
   return {
     ...settings,
     marks,
+    getCurrency: settings.getCurrency ?? (() => undefined),
     sumWords,
     t: (key, ...values) => render(phrase(key, ...values), false),
     runs,

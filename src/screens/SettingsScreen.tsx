@@ -30,6 +30,7 @@ import {
   Section,
   SwitchSetting,
 } from '@/components/settings/controls';
+import { CurrencyChoice } from '@/components/settings/CurrencyChoice';
 import { KeyLabelEditor } from '@/components/settings/KeyLabelEditor';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { LayoutChoice, TintChoice } from '@/components/settings/PreviewChoices';
@@ -116,6 +117,7 @@ export function SettingsScreen(): ReactElement {
           <ChipSetting name="decimalMode" />
           {decimalMode === 'fixed' && <RangeSetting name="decimalPlaces" />}
           <ChipSetting name="decimalSeparator" />
+          <CurrencyChoice />
           <Collapsible label={t('settings.moreNumbers')}>
             <SwitchSetting name="numbersInWords" />
             <ChipSetting name="clock" />

@@ -1,4 +1,5 @@
 /** What the engine gives back: an answer with its steps, or a refusal with its mends. */
+import type { Currency, Money, MoneyFormat, MoneySum } from './money';
 import type { MessageKey, Phrase, PhraseValue } from './phrase';
 import type { Picture } from './pictures';
 import type { SumQuestion } from './question';
@@ -85,6 +86,8 @@ export interface Step {
   /** For a step that is not a sum: its sentence, whose `result` value is the outcome. */
   readonly line?: Phrase;
   readonly time?: TimeWork;
+  /** Its result is money, and so are the amounts in its sum. */
+  readonly inMoney?: MoneyFormat;
   /** For a division that has been through `stepInForm`: how its result is shown. */
   readonly form?: AnswerForm;
   /** The rule says the whole change, as "10% of 80 is 8" does. */
@@ -104,7 +107,8 @@ export interface ExactNumber {
 
 /** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */
 export type AnswerValue =
-  | { readonly kind: 'number' | 'money' | 'percent' | 'measure'; readonly number: string }
+  | { readonly kind: 'number' | 'percent' | 'measure'; readonly number: string }
+  | { readonly kind: 'money'; readonly number: string; readonly currency?: Currency }
   | { readonly kind: 'duration'; readonly minutes: number; readonly number: string }
   | { readonly kind: 'time'; readonly minutes: number; readonly number?: undefined };
 
@@ -115,10 +119,10 @@ export interface AnswerSummary {
   readonly found: PhraseValue;
   readonly headlines: readonly PhraseValue[];
   /** `found` as the headline writes it, where a note takes the place of its "≈". */
-  readonly headlineNumber?: string;
+  readonly headlineNumber?: string | MoneySum;
   readonly notes?: readonly Phrase[];
   /** Amounts that add up to the last one. */
-  readonly receipt?: readonly { readonly label: Phrase; readonly amount: string }[];
+  readonly receipt?: readonly { readonly label: Phrase; readonly amount: Money }[];
   readonly pictures: readonly Picture[];
   readonly value?: AnswerValue;
 }

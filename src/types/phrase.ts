@@ -1,4 +1,5 @@
 /** How the engine says things without knowing a language: a message key and its values. */
+import type { MoneySum } from './money';
 import type { Placeholders } from './placeholders';
 
 export type MessageKey = keyof Placeholders;
@@ -24,6 +25,7 @@ export type PhraseValue =
   | string
   /** A count or a limit. */
   | number
+  | MoneySum
   /** A time of day, `HH:MM`. */
   | { readonly time: string }
   /** A duration. */

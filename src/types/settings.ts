@@ -1,4 +1,5 @@
 /** What a user can choose. Each list of choices starts with its default. */
+import { CURRENCY_CODES } from './money';
 
 export const CHOICES = {
   language: ['en', 'mi', 'de'],
@@ -11,6 +12,7 @@ export const CHOICES = {
   signs: ['cross', 'dot'],
   decimalMode: ['auto', 'fixed'],
   decimalSeparator: ['point', 'comma'],
+  currency: ['device', ...CURRENCY_CODES, 'none'],
   clock: ['device', 'h12', 'h24'],
   afterEquals: ['workings', 'stay', 'letMeTry'],
 } as const;

@@ -103,7 +103,7 @@ describe('Percent, tax and everyday', () => {
     await tap('Remove tax');
     await tap('15%');
     await ask({ Amount: '115' });
-    expect(shown('answer-card')).toContain('Beforetax100.00Taxat15%15.00Withtax115.00');
+    expect(shown('answer-card')).toContain('Beforetax$100.00Taxat15%$15.00Withtax$115.00');
     expect(screen.getByTestId('picture-square')).toBeVisible();
     expect(storage.saved('history')).toMatchObject([{ kind: 'tax', result: '100' }]);
     await tap('20%');
@@ -136,9 +136,9 @@ describe('Percent, tax and everyday', () => {
     await tap('Everyday');
     await tap(/^Split a bill/);
     await fill({ People: '3' });
-    await tap('Last answer: 100.00');
+    await tap('Last answer: $100.00');
     await tap('Work it out');
-    expect(shown('answer-card')).toContain('1personpays33.342peoplepay33.33');
+    expect(shown('answer-card')).toContain('1personpays$33.342peoplepay$33.33');
     await tapId('go-back');
     await tap(/^Split a bill/);
     expect(screen.getByDisplayValue('100.00')).toBeVisible();

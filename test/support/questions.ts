@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { checkField } from '@/services/forms';
 import { QUESTIONS } from '@/services/questions';
+import { CURRENCY_CODES } from '@/types/money';
 
 import { decimals, fractions, joined, numbers, operators, roots, sums, upTo } from './sums';
 
@@ -93,14 +94,15 @@ function accepts(field, saved) {
   return field.schema.safeParse(saved).success && checkField(field, saved).ok;
 }
 
-export function questionsFor({ mode, fields }) {
+export function questionsFor({ mode, fields, holdsMoney }) {
   const values = Object.entries(fields).map(([name, field]) => [
     name,
     (field.use === 'signed' ? anyNumber : SAVED_VALUES[field.kind]).filter((saved) =>
       accepts(field, saved)
     ),
   ]);
-  return fc.record({ mode: fc.constant(mode), ...Object.fromEntries(values) });
+  const inCurrency = holdsMoney && { currency: fc.constantFrom(undefined, ...CURRENCY_CODES) };
+  return fc.record({ mode: fc.constant(mode), ...inCurrency, ...Object.fromEntries(values) });
 }
 
 export const anyQuestion = fc.oneof(sumQuestions, fc.oneof(...QUESTIONS.map(questionsFor)));

@@ -16,7 +16,7 @@ import { stepPictures, thumbnailFor } from '@/services/sums';
 import { CLAIMS } from './claims';
 import { faultsInMoves } from './moveCheck';
 import { holds } from './reference';
-import { TRANSLATORS } from './sums';
+import { TRANSLATORS, withBareAmounts } from './sums';
 
 const present = (...items) => items.flat().filter(Boolean);
 
@@ -34,7 +34,8 @@ const inEveryForm = (answer, places) =>
 export function shownAsAnswer(question, answer, places) {
   const { summary, check, inFractions } = answer;
   const found = summary ? summary.found : shownAnswer(answer, places);
-  const { amount, line } = typeof found === 'string' ? meaningOf(found) : {};
+  const { amount, line } =
+    typeof (found.money ?? found) === 'string' ? meaningOf(found.money ?? found) : {};
   const sentences = summary
     ? [summary.asked, found, ...summarySentences(summary)]
     : [
@@ -70,6 +71,7 @@ const STATES_EQUALITY = /\}\}[^.\n]* (is|are|means) (?!in )[^.\n]*\{\{/;
 
 /** Every equality in a value, as plain-form statements. */
 function claimsIn(value, context) {
+  if (value.money) return claimsIn(value.money, context);
   if (typeof value === 'string') return /.=./.test(value) ? [value] : [];
   const inner = (value.list ?? Object.values(value.values ?? {})).flatMap((part) =>
     claimsIn(part, context)
@@ -78,7 +80,7 @@ function claimsIn(value, context) {
   const claim = CLAIMS[value.key];
   if (!claim && STATES_EQUALITY.test(template('en', value.key)))
     throw new Error(`Add what ${value.key} states to CLAIMS.`);
-  return present(inner, claim?.(value.values, context) ?? []);
+  return present(inner, claim?.(withBareAmounts(value.values), context) ?? []);
 }
 
 function faultsAmong({ sentences, pictures }, context, more = []) {
@@ -91,7 +93,9 @@ function faultsAmong({ sentences, pictures }, context, more = []) {
     ...more,
     ...sentences.flatMap((sentence) => claimsIn(sentence, context)),
     ...pictures.flatMap((picture) =>
-      wordsAround(picture).flatMap((words) => claimsIn(words, { ...context, picture }))
+      wordsAround(picture).flatMap((words) =>
+        claimsIn(words, { ...context, picture: withBareAmounts(picture) })
+      )
     ),
   ];
   // The last digits of an inexact result are never shown, and may be out.
@@ -109,7 +113,9 @@ function faultsInMoney({ value, found, headlineNumber = found, notes = [], recei
   const answer = typeof found === 'string' ? found : value.number;
   const amounts = [answer, ...receipt.map(({ amount }) => amount)];
   const unsaid =
-    headlineNumber !== found && !notes.some(({ key }) => key === 'workings.roundedToCent');
+    typeof found === 'string' &&
+    headlineNumber !== found &&
+    !notes.some(({ key }) => key === 'workings.roundedToCent');
   return present(
     amounts
       .filter((amount) => !/\.\d\d/.test(amount))
@@ -119,7 +125,8 @@ function faultsInMoney({ value, found, headlineNumber = found, notes = [], recei
 }
 
 export function faultsInAnswer(question, answer, places) {
-  const { summary, result, inFractions } = answer;
+  const { result, inFractions } = answer;
+  const summary = answer.summary && withBareAmounts(answer.summary);
   const [before, added, total] = summary?.receipt?.map(({ amount }) => amount) ?? [];
   const found = summary ? summary.found : shownAnswer(answer, places);
   const last = { index: Infinity, after: result, resultStart: 0, resultEnd: result.length };

@@ -28,6 +28,10 @@ export const TRANSLATORS = [
 /** As English text, with ordinary spaces. */
 export const written = (value) => translatorFor('en').toFigures(value).replace(/\s/g, ' ');
 
+/** A copy in which each amount of money is just its figures. */
+export const withBareAmounts = (value) =>
+  JSON.parse(JSON.stringify(value), (_, part) => part?.money ?? part);
+
 export const upTo = (most, least = 0) => fc.integer({ min: least, max: most }).map(String);
 export const joined = (...parts) =>
   fc

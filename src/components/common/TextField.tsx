@@ -21,13 +21,26 @@ import { useScrollIntoView } from './ScrollArea';
 export interface TextFieldProps
   extends TextFieldOptions, Omit<TextInputProps, keyof TextFieldOptions> {
   readonly label: string;
+  /** A currency sign, inside the box before the text. */
+  readonly before?: string;
   /** A unit or a button, inside the box after the text. */
   readonly after?: ReactNode;
   readonly helper?: string;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, after, helper, value, onChangeText, keypad, onEnter, submitKey, ...input } = props;
+  const {
+    label,
+    before,
+    after,
+    helper,
+    value,
+    onChangeText,
+    keypad,
+    onEnter,
+    submitKey,
+    ...input
+  } = props;
   const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
   const { language } = useTranslator();
   const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
@@ -54,6 +67,11 @@ export function TextField(props: TextFieldProps): ReactElement {
         testID={inUse ? 'box-in-use' : undefined}
         style={[styles.box, inUse && styles.focused, colours]}
       >
+        {before && (
+          <AppText size="lead" bold aria-hidden style={styles.sign}>
+            {before}
+          </AppText>
+        )}
         <TextInput
           aria-label={label}
           accessibilityLanguage={language}
@@ -63,7 +81,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           spellCheck={false}
           returnKeyType="done"
           placeholderTextColor={palette.quiet}
-          style={[styles.input, textStyle]}
+          style={[styles.input, before ? styles.afterSign : null, textStyle]}
           {...inputProps}
           {...input}
         />
@@ -90,5 +108,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.snug,
     paddingVertical: 0,
   },
+  sign: { paddingLeft: SPACE.snug },
+  afterSign: { paddingLeft: 2 },
   unit: { paddingHorizontal: SPACE.snug },
 });

@@ -5,6 +5,7 @@ import { TextField } from '@/components/common';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
+import { unitAround } from '@/i18n/fieldUnit';
 import type { NumberFieldSpec } from '@/services/forms';
 
 import { LastAnswerChip } from './LastAnswerChip';
@@ -22,8 +23,12 @@ export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
           keypad={spec.keypad}
           label={translator.t(spec.label)}
           value={input}
-          after={spec.unit || undefined}
-          helper={inWords && parsed.ok ? translator.toWords(parsed.value + spec.unit) : undefined}
+          {...unitAround(spec, input, translator)}
+          helper={
+            inWords && parsed.ok
+              ? translator.toWords(spec.shown(parsed.value, translator))
+              : undefined
+          }
           onChangeText={onChange}
           onEnter={onSubmit}
         />

@@ -52,7 +52,10 @@ export function GreetingSetting(): ReactElement {
   );
 }
 
-type Chipped = Exclude<keyof Choices, 'language' | 'appearance' | 'shadeColor' | 'layout'>;
+type Chipped = Exclude<
+  keyof Choices,
+  'language' | 'currency' | 'appearance' | 'shadeColor' | 'layout'
+>;
 type ChoiceKey = { [Name in Chipped]: `settings.${Name}.${Choices[Name]}` }[Chipped];
 
 export function ChipSetting({ name }: { readonly name: Chipped }): ReactElement {

@@ -24,6 +24,7 @@ import { inDecimalHours, shownInSum, summarySentences } from '@/services/questio
 import { insertAnswer } from '@/services/typing';
 import { useStoreApi } from '@/store';
 import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import { isMoney } from '@/types/money';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 
@@ -115,11 +116,13 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
         <View style={styles.top}>
           <Headlines
             headlines={summary.headlines}
-            number={typeof found === 'string' ? number : undefined}
+            number={typeof found === 'string' || isMoney(found) ? number : undefined}
           />
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
-        {(typeof found !== 'object' || value?.kind === 'duration') && <InWords value={found} />}
+        {(typeof found !== 'object' || isMoney(found) || value?.kind === 'duration') && (
+          <InWords value={found} />
+        )}
         {summary.notes?.map((note) => (
           <Sentence key={note.key} value={note} />
         ))}

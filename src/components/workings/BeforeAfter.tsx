@@ -6,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { flexStyles } from '@/components/common';
+import { withCurrencySigns } from '@/components/notation/currencyGlyphs';
 import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/notation/glyphs';
 import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
 import { RootBars } from '@/components/notation/RootSign';
 import { useAvailableWidth } from '@/hooks/useLayout';
+import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
@@ -92,8 +94,10 @@ export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement 
   const availableWidth = useAvailableWidth() - MARK_WIDTH;
   const part = { start: step.highlightStart, end: step.highlightEnd };
   const result = { start: step.resultStart, end: step.resultEnd };
-  const before = workingGlyphs(step.before, inFractions);
-  const after = workingGlyphs(step.after, inFractions);
+  const { language } = useTranslator();
+  const currency = step.inMoney?.currency;
+  const before = withCurrencySigns(workingGlyphs(step.before, inFractions), step.inMoney, language);
+  const after = withCurrencySigns(workingGlyphs(step.after, inFractions), { currency }, language);
   const above = splitAround(before, part);
   const below = splitAround(after, result);
 

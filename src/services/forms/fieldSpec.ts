@@ -2,6 +2,7 @@
 import type { ZodMiniType } from 'zod/mini';
 
 import { catchRefusal, LIMITS, refused } from '@/services/numbers';
+import type { Currency } from '@/types/money';
 import type { ParseResult, Refused } from '@/types/outcome';
 import type { KeyTaking, PhraseValue } from '@/types/phrase';
 import type { Separator } from '@/types/settings';
@@ -10,6 +11,7 @@ import type { Separator } from '@/types/settings';
 export interface InputFormat {
   readonly decimalSeparator: Separator;
   readonly uses24Hours: boolean;
+  getCurrency(): Currency | undefined;
   toInputText(value: PhraseValue): string;
 }
 
@@ -35,6 +37,8 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   readonly sharedId?: string;
   /** The other fields that it is read in the light of, and so is redrawn with. */
   readonly dependsOn?: readonly string[] | 'all';
+  /** Its question is asked in the user's currency. */
+  readonly holdsMoney?: boolean;
   readonly blank: Input;
   readonly schema: ZodMiniType<Saved>;
   /** What is typed in each of its rows. */

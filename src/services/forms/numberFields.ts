@@ -10,6 +10,8 @@ import {
   HUNDRED,
   isPlainNumber,
   LIMITS,
+  moneyIn,
+  moneySignsIn,
   moneyText,
   normaliseTyping,
   parseNumber,
@@ -27,9 +29,10 @@ import {
   type WrittenNumber,
   writtenPlaces,
 } from '@/services/numbers';
+import { CURRENCIES } from '@/services/numbers/currencies';
 import type { KeypadKind } from '@/types/keys';
 import type { AnswerValue } from '@/types/outcome';
-import { type KeyTaking, phrase } from '@/types/phrase';
+import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 
 import {
   type FieldResult,
@@ -98,6 +101,8 @@ export interface NumberFieldSpec extends FieldSpec<string, string, Amount> {
   readonly use: NumberUse;
   readonly unit: '' | '%';
   readonly keypad: KeypadKind;
+  /** A number of this field with its unit or currency. */
+  shown(saved: string, format: InputFormat): PhraseValue;
   suggest(answer: AnswerValue, format: InputFormat): Suggestion<string> | null;
 }
 
@@ -143,6 +148,23 @@ function parseAmount(
   return refused('percent.fractionOfWhat', mends);
 }
 
+/** `4,50 €` is not $4.50, so a sign of another currency is asked about. */
+function parseMoney(
+  input: string,
+  use: NumberUse,
+  format: InputFormat
+): FieldResult<string, string> {
+  const parsed = parseAmount(input, use, format);
+  const currency = format.getCurrency();
+  if (!parsed.ok || !currency) return parsed;
+  const other = moneySignsIn(input).find((sign) => !CURRENCIES[currency].typed.test(sign));
+  if (!other) return parsed;
+  const name = phrase(`settings.currency.${currency}`);
+  return refused(phrase('money.otherCurrency', { sign: { text: other }, name }), [
+    { shown: moneyIn(currency)(parsed.value), input: amountText(parsed.value, format) },
+  ]);
+}
+
 /** For a value that cannot go in exactly. One that is to be rounded or compared needs more digits. */
 function placesKept(use: NumberUse, { value, figures, approximate }: WrittenNumber): number | null {
   if (use !== 'signed') return use === 'cash' ? CENT_PLACES : null;
@@ -153,17 +175,17 @@ function placesKept(use: NumberUse, { value, figures, approximate }: WrittenNumb
 /** The first way to write the answer that the field reads back as it is. Exact ways come first. */
 function suggestAmount(
   field: NumberFieldSpec,
-  { kind, number }: AnswerValue,
+  answer: AnswerValue,
   format: InputFormat
 ): Suggestion<string> | null {
-  const { use, unit } = field;
+  const { use, unit, holdsMoney } = field;
+  const { kind, number } = answer;
   if (number === undefined || !SUITABLE_ANSWERS[use].includes(kind)) return null;
+  const was = holdsMoney && kind === 'money' ? answer.currency : undefined;
+  if (was && was !== (format.getCurrency() ?? was)) return null;
   const written = parseNumber(use === 'signed' ? number : number.replace('%', ''));
   const { plain, value, approximate } = written;
-  const exact = [
-    use === 'cash' || use === 'price' ? moneyText(value) : plain,
-    `${value.numerator}|${value.denominator}`,
-  ];
+  const exact = [holdsMoney ? moneyText(value) : plain, `${value.numerator}|${value.denominator}`];
   const rounded = use === 'count' ? [] : [asDecimal(plain, placesKept(use, written))];
   for (const way of approximate ? rounded : [...exact, ...rounded]) {
     const text = amountText(way, format);
@@ -172,7 +194,7 @@ function suggestAmount(
       const parsed = parseField(field, typed, format);
       return parsed.ok && parsed.value === way;
     });
-    if (input) return { shown: way + unit, input };
+    if (input) return { shown: field.shown(way, format), input };
   }
   return null;
 }
@@ -180,19 +202,22 @@ function suggestAmount(
 export function numberField(label: KeyTaking, options: NumberOptions = {}): NumberFieldSpec {
   const { use = 'number', sharedId } = options;
   const unit = use === 'percent' || use === 'tax' ? '%' : '';
+  const holdsMoney = use === 'cash' || use === 'price';
   const field: NumberFieldSpec = {
     kind: 'number',
     label,
     sharedId,
     use,
     unit,
+    holdsMoney,
     keypad: KEYPADS[use],
     blank: '',
     schema: z.string(),
     textsOf: (input) => [input],
-    parse: (input, format) => parseAmount(input, use, format),
+    parse: (input, format) => (holdsMoney ? parseMoney : parseAmount)(input, use, format),
     toInput: amountText,
     check: (saved) => checkAmount(saved, options),
+    shown: (saved, format) => (holdsMoney ? moneyIn(format.getCurrency())(saved) : saved + unit),
     suggest: (answer, format) => suggestAmount(field, answer, format),
   };
   return field;

@@ -7,6 +7,7 @@ export * from './precision';
 export * from './rational';
 export * from './parseTypedNumber';
 export * from './refusal';
+export * from './roundMoney';
 export * from './displayRounding';
 export * from './tokens';
 export * from './stepRecorder';

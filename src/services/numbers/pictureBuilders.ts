@@ -66,7 +66,7 @@ export function framesOf(...amounts: readonly [bigint, Fill][]): PictureOf<'fram
 /** A number line through stops, in the order they are visited. */
 export function jumpsThrough(
   route: readonly Rational[],
-  textOf: (value: Rational) => string = exactText
+  textOf: (value: Rational) => PhraseValue = exactText
 ): PictureOf<'jumps'> {
   const backwards = compare(route[0], route[route.length - 1]) > 0;
   const stops = [...route].sort(compare);

@@ -9,13 +9,14 @@ import { highestCommonFactor, times, unitOf } from './rational';
 
 export const LETTER = '[a-zß-öø-ž]';
 
-const CURRENCY_WORDS = 'nzd aud usd gbp chf eur euro euros dollar dollars franken'.split(' ');
-const CENT_WORDS = 'c p ct cent cents pence rappen'.split(' ');
+const CURRENCY_WORDS =
+  'nzd aud usd cad gbp chf eur euro euros dollar dollars tāra fr franc francs franken'.split(' ');
+const CENT_WORDS = 'c p ct cent cents pence hēneti rp rappen'.split(' ');
 export const MONEY_WORDS: readonly string[] = [...CURRENCY_WORDS, ...CENT_WORDS];
 
 const oneOf = (words: string[]): string => `(?:${words.join('|')})(?!${LETTER})`;
 
-export const CURRENCY = `(?:(?:\\b(?:nz|au|us|a))?\\$|[€£¥₹]|(?<!${LETTER})${oneOf(CURRENCY_WORDS)})`;
+export const CURRENCY = `(?:(?:\\b(?:nz|au|us|ca|a|c))?\\$|[€£¥₹]|(?<!${LETTER})(?:fr\\.|${oneOf(CURRENCY_WORDS)}))`;
 const CENTS = `(?:¢|${oneOf(CENT_WORDS)})`;
 
 const CURRENCY_BEFORE = new RegExp(`${CURRENCY} ?`, 'iy');
@@ -50,6 +51,12 @@ export function normaliseTyping(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, (space) => (/[\t\r\n\u2028\u2029]/.test(space) ? '\n' : ' '));
 }
+
+const MONEY_SIGN = new RegExp(`${CURRENCY}|(?<!${LETTER})${CENTS}`, 'gi');
+
+/** Every sign or word for a currency or its cents. */
+export const moneySignsIn = (typed: string): string[] =>
+  normaliseTyping(typed).match(MONEY_SIGN) ?? [];
 
 /** Tries a sticky pattern at one offset. */
 export function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {

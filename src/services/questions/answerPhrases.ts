@@ -59,6 +59,7 @@ export function changeIn(step: Step, inFractions: boolean): PhraseValue[] {
   const part = step.before.slice(step.highlightStart, step.highlightEnd);
   const result = step.after.slice(step.resultStart, step.resultEnd);
   const change = `${asWorking(part, inFractions)}=${step.operation === 'round' ? '~' : ''}${asWorking(result, inFractions)}`;
+  if (step.inMoney) return [{ ...step.inMoney, money: change }];
   return result === step.after ? [change] : [change, now];
 }
 

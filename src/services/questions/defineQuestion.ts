@@ -2,7 +2,6 @@
 import * as z from 'zod/mini';
 
 import {
-  asApproximate,
   checkField,
   type ChoiceFieldSpec,
   type DurationFieldSpec,
@@ -10,9 +9,12 @@ import {
   type SwitchFieldSpec,
   type TimeFieldSpec,
 } from '@/services/forms';
-import { parseNumeral } from '@/services/numbers';
+import { moneyIn, parseNumeral, refused, type ToMoney } from '@/services/numbers';
+import { type Currency, CURRENCY_CODES } from '@/types/money';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
-import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
+import type { Phrase } from '@/types/phrase';
+
+import { fromRounded } from './fromRounded';
 
 export type QuestionField =
   NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec | ChoiceFieldSpec;
@@ -27,7 +29,11 @@ type FieldSpecs = Readonly<Record<string, QuestionField>>;
 type SavedValues<Fields extends FieldSpecs> = {
   readonly [Name in keyof Fields]: z.output<Fields[Name]['schema']>;
 };
-type QuestionOf<Mode, Fields extends FieldSpecs> = { readonly mode: Mode } & SavedValues<Fields>;
+type QuestionOf<Mode, Fields extends FieldSpecs> = {
+  readonly mode: Mode;
+  /** For a question about money that was asked with a sign. */
+  readonly currency?: Currency;
+} & SavedValues<Fields>;
 export type CheckedValues<Fields extends FieldSpecs> = {
   readonly [Name in keyof Fields]: ReturnType<Fields[Name]['check']>;
 };
@@ -47,8 +53,13 @@ export interface SolveOptions {
   readonly places: number | null;
 }
 
-/** The mode lets several questions share one `solve`. */
-export type ModeOptions<Mode> = SolveOptions & { readonly mode: Mode };
+export interface ModeOptions<Mode> extends SolveOptions {
+  /** Lets several questions share one `solve`. */
+  readonly mode: Mode;
+  readonly currency?: Currency;
+  /** Makes an amount money, in the question's currency. */
+  readonly money: ToMoney;
+}
 
 interface Definition<Mode, OfTopic, Fields extends FieldSpecs> {
   readonly mode: Mode;
@@ -68,29 +79,10 @@ export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
   readonly topic: OfTopic;
   readonly group: Group | 'whichSum';
   readonly fields: FieldSpecs;
+  /** One of its fields does, so it is asked in a currency. */
+  readonly holdsMoney: boolean;
   readonly schema: z.ZodMiniType<Question>;
   explain(question: Question, options: SolveOptions): Explained | Refused<Question>;
-}
-
-/** What comes from a rounded number says so, and is passed on as not exact. */
-function fromRounded({ found, value, notes = [], ...rest }: AnswerSummary): AnswerSummary {
-  function marked(shown: PhraseValue): PhraseValue {
-    if (typeof shown === 'string')
-      return [found, rest.headlineNumber, value?.number].includes(shown)
-        ? asApproximate(shown)
-        : shown;
-    if (typeof shown === 'number' || !('key' in shown)) return shown;
-    const values = Object.entries(shown.values ?? {}).map(([name, part]) => [name, marked(part)]);
-    return { ...shown, values: Object.fromEntries(values) };
-  }
-  return {
-    ...rest,
-    headlines: rest.headlines.map(marked),
-    headlineNumber: rest.headlineNumber && asApproximate(rest.headlineNumber),
-    found: typeof found === 'string' ? asApproximate(found) : found,
-    notes: [phrase('form.fromRounded'), ...notes],
-    value: value?.number ? { ...value, number: asApproximate(value.number) } : value,
-  };
 }
 
 export function defineQuestion<
@@ -105,12 +97,18 @@ export function defineQuestion<
   solve,
 }: Definition<Mode, OfTopic, Fields>): QuestionDefinition<QuestionOf<Mode, Fields>, Mode, OfTopic> {
   const schemas = Object.entries(fields).map(([name, { schema }]) => [name, schema]);
-  const schema: z.ZodMiniType = z.object({ mode: z.literal(mode), ...Object.fromEntries(schemas) });
+  const holdsMoney = Object.values(fields).some((field) => field.holdsMoney);
+  const schema: z.ZodMiniType = z.object({
+    mode: z.literal(mode),
+    ...(holdsMoney && { currency: z.optional(z.enum(CURRENCY_CODES)) }),
+    ...Object.fromEntries(schemas),
+  });
   return {
     mode,
     topic,
     group,
     fields,
+    holdsMoney,
     schema: schema as z.ZodMiniType<QuestionOf<Mode, Fields>>,
     explain(question, options) {
       const values: Record<string, unknown> = {};
@@ -121,10 +119,15 @@ export function defineQuestion<
         values[field] = checked.value;
         rounded ||= spec.kind === 'number' && parseNumeral(String(question[field])).approximate;
       }
-      const solved = solve(values as CheckedValues<Fields>, { ...options, mode });
+      const { currency } = question;
+      if (currency && !CURRENCY_CODES.includes(currency)) return refused('money.chooseCurrency');
+      const money = moneyIn(currency);
+      const solved = solve(values as CheckedValues<Fields>, { ...options, mode, currency, money });
       if ('result' in solved) {
         const summary = rounded ? fromRounded(solved.summary) : solved.summary;
-        return { ok: true, kind: topic, ...solved, summary };
+        const value =
+          summary.value?.kind === 'money' ? { ...summary.value, currency } : summary.value;
+        return { ok: true, kind: topic, ...solved, summary: { ...summary, value } };
       }
       const { refusal, field, detail, choices = [] } = solved;
       return {

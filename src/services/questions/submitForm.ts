@@ -38,8 +38,9 @@ export function submitForm(
   }
   if (Object.keys(fieldErrors).length > 0) return { fieldErrors };
 
-  const { schema, explain } = definitionOf(mode);
-  const question = schema.parse(saved);
+  const { schema, explain, holdsMoney } = definitionOf(mode);
+  const currency = holdsMoney && format.getCurrency();
+  const question = schema.parse(currency ? { ...saved, currency } : saved);
   const outcome = explain(question, options);
   if (outcome.ok) return { question, answer: outcome };
   const { field } = outcome.refusal;

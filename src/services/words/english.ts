@@ -53,6 +53,7 @@ export const english: LanguageTable = {
   point: 'point',
   minus: 'minus',
   about: 'about',
+  money: { symbolAfter: false, dropsCents: true, and: 'and', counted: (words) => words },
   percent: (words) => `${words} percent`,
   whole,
   dayOfMonth: (day) => asOrdinal(belowThousand(day)),

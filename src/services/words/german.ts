@@ -59,6 +59,12 @@ export const german: LanguageTable = {
   point: 'Komma',
   minus: 'minus',
   about: 'ungefähr',
+  money: {
+    symbolAfter: true,
+    dropsCents: true,
+    and: 'und',
+    counted: (words) => ending(words, 'ein'),
+  },
   percent: (words) => `${words === SMALL[1] ? 'ein' : words} Prozent`,
   whole,
   dayOfMonth: (day) => ODD_DAYS[day] ?? belowThousand(day) + (day < 20 ? 'ter' : 'ster'),

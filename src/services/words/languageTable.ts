@@ -18,6 +18,7 @@ export interface LanguageTable {
   readonly point: string;
   readonly minus: string;
   readonly about: string;
+  readonly money: MoneyWords;
   percent(words: string): string;
   /** The digits have no leading 0. */
   whole(digits: string): string;
@@ -35,6 +36,17 @@ export interface LanguageTable {
   readonly opening?: Readonly<Record<'number' | 'unknown' | 'root', (words: string) => string>>;
   /** The parts of the word for a number below 100, if its ones are said before its tens. */
   onesFirst?(count: number): string[] | null;
+}
+
+interface MoneyWords {
+  /** As in `55,99 €`. */
+  readonly symbolAfter: boolean;
+  /** Its speakers leave out the word for cents: "five dollars twenty". */
+  readonly dropsCents: boolean;
+  /** Between the dollars and the cents, where both are named. */
+  readonly and: string;
+  /** A whole number as it stands before the name of a currency. */
+  counted(words: string): string;
 }
 
 export interface SpokenFraction {

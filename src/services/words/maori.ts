@@ -43,6 +43,7 @@ export const maori: LanguageTable = {
   point: 'ira',
   minus: 'tōraro',
   about: 'tata ki te',
+  money: { symbolAfter: false, dropsCents: false, and: 'me te', counted: asCount },
   percent: (words) => `${words} ōrau`,
   whole,
   dayOfMonth: belowThousand,

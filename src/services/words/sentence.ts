@@ -1,5 +1,5 @@
 /** A whole sum in words, finished or not. */
-import { GAP, holdsUnknown, ROOT, type Token, tokenise } from '@/services/numbers';
+import { GAP, holdsUnknown, type Numeral, ROOT, type Token, tokenise } from '@/services/numbers';
 import { KEY_FOR_SIGN, type SignKey } from '@/types/keys';
 import type { Language } from '@/types/settings';
 
@@ -44,16 +44,19 @@ function withFractionBrackets(tokens: Token[], language: Language): Token[] {
   );
 }
 
+/** `withUnit` may say a number in its own way, given its place among the sum's numbers. */
 export function sumInWords(
   text: string,
   language: Language,
-  linkWords: (name: LinkName) => string
+  linkWords: (name: LinkName) => string,
+  withUnit?: (numeral: Numeral, at: number) => string | undefined
 ): Spoken[] {
   const { about, opening } = LANGUAGES[language];
   const tokens = withFractionBrackets(tokenise(text), language);
   const spoken: Spoken[] = [];
   // A sign is said together with the number that it belongs to.
   let sign = '';
+  let numbers = 0;
   tokens.forEach((token, at) => {
     const power = namedPower(tokens, at);
     if (at > 1 && namedPower(tokens, at - 1)) return;
@@ -72,7 +75,8 @@ export function sumInWords(
       const afterEquals = tokens[at - (sign ? 2 : 1)]?.text === '=';
       const lead = token.numeral.approximate && !afterEquals ? `${about} ` : '';
       const unknown = holdsUnknown(token) ? linkWords('unknown') : undefined;
-      const words = lead + sign + sizeInWords(token.numeral, language, unknown);
+      const size = withUnit?.(token.numeral, numbers++);
+      const words = lead + sign + (size ?? sizeInWords(token.numeral, language, unknown));
       const opens = opening && at === 0 && tokens.length > 1;
       spoken.push({ words: opens ? opening.number(words) : words, link: false });
       sign = '';

@@ -9,7 +9,7 @@ import {
 } from '@/services/questions';
 
 import { exactly } from '../../support/reference';
-import { check, decimals, joined, upTo, written } from '../../support/sums';
+import { check, decimals, joined, upTo, withBareAmounts, written } from '../../support/sums';
 
 /** A question with its fields in the order of its form. */
 function asking(text) {
@@ -84,7 +84,7 @@ test('the 100-square is left out beyond 100%', () => {
 
 test('prices that differ by less than a cent are shown apart', () => {
   const [{ bars }] = explain(asking('cheaper 1000 5.01 1000 5.02')).summary.pictures;
-  expect(bars.map(({ label }) => label.values.cost)).toEqual(['0.501', '0.502']);
+  expect(bars.map(({ label }) => label.values.cost.money)).toEqual(['0.501', '0.502']);
 });
 
 test.each([
@@ -98,7 +98,7 @@ test.each([
   ['percentOff abc 10', 'amount', "can't be read"],
   ['split 10 0', 'people', 'at least 1 person'],
   ['split 10 2.5', 'people', 'whole number'],
-  ['split 1.234 2', 'total', '2 digits for the cents'],
+  ['split 1.234 2', 'total', '2 digits after the point'],
   ['cheaper 1 1 0 1', 'secondSize', 'more than 0'],
 ])('%s is refused at %s', (text, field, message) => {
   const { refusal } = explain(asking(text));
@@ -115,8 +115,9 @@ test('shown parts add up to the shown total, at any places', () => {
       joined(modes, ' ', decimals, ' ', upTo(99), '.', upTo(9)),
       places,
       (text, fixed) => {
-        const { amount, answer, gap } = explainRounded(fixed, asking(text)).summary.headlines[0]
-          .values;
+        const { amount, answer, gap } = withBareAmounts(
+          explainRounded(fixed, asking(text)).summary.headlines[0].values
+        );
         const [part, whole] = /Off|remove/.test(text) ? [answer, amount] : [amount, answer];
         expect(exactly(`${part}+${gap}`)).toBe(exactly(whole));
       }
@@ -128,7 +129,7 @@ test('the shares of a bill add up to the cent', () => {
   check(
     fc.property(joined(upTo(999), '.', upTo(99)), upTo(40, 1), (total, people) => {
       const [{ legend }] = explain({ mode: 'split', total, people }).summary.pictures;
-      expect(exactly(legend.map(({ title }) => title).join('+'))).toBe(exactly(total));
+      expect(exactly(legend.map(({ title }) => title.money).join('+'))).toBe(exactly(total));
     })
   );
 });

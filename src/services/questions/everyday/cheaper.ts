@@ -6,11 +6,10 @@ import {
   compare,
   exactText,
   leadingPlace,
-  moneyRecorder,
-  moneyText,
   parseRational,
   type Rational,
   rounded,
+  StepRecorder,
 } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
 
@@ -34,28 +33,28 @@ export const cheaper = defineQuestion({
     secondSize: numberField('field.secondSize', { use: 'size', zero: 'everyday.noSize' }),
     secondPrice: priceField('field.secondPrice'),
   },
-  solve(values) {
+  solve(values, { money }) {
     // Grams and millilitres are easier to compare by the hundred.
     const sizes = [values.firstSize, values.secondSize];
     const unit = sizes.every(({ value }) => leadingPlace(value) >= 2) ? '100' : '1';
 
-    const recorder = moneyRecorder();
+    const recorder = new StepRecorder();
     const [first, second] = (['first', 'second'] as const).map((name) => {
       const size = exactText(values[`${name}Size`].value);
-      const price = moneyText(values[`${name}Price`].value);
+      const price = money(values[`${name}Price`].value);
       const forOne = recorder.calculate(`ask.cheaper.${name}ForOne`, price, 'divide', size);
       const cost =
         unit === '1'
           ? forOne
           : recorder.calculate('ask.cheaper.forHundred', forOne, 'multiply', unit);
       const offer = phrase('ask.cheaper.offer', { size, price });
-      return { name, offer, forOne: parseRational(forOne), cost: parseRational(cost) };
+      return { name, offer, forOne: parseRational(forOne.exact), cost: parseRational(cost.exact) };
     });
 
     const verdict = (['first', 'same', 'second'] as const)[compare(first.cost, second.cost) + 1];
     const places = placesApart(first.cost, second.cost);
     const bar = ({ name, cost }: typeof first): [Phrase, Rational] => [
-      phrase(`ask.cheaper.${name}Costs`, { unit, cost: asDecimal(exactText(cost), places) }),
+      phrase(`ask.cheaper.${name}Costs`, { unit, cost: money(asDecimal(exactText(cost), places)) }),
       cost,
     ];
     const headline = phrase(`ask.cheaper.verdict.${verdict}`);

@@ -7,8 +7,7 @@ import {
   gapsIn,
   jumpsThrough,
   minus,
-  moneyRecorder,
-  moneyText,
+  StepRecorder,
   stopsUpTo,
 } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
@@ -21,20 +20,21 @@ export const enough = defineQuestion({
   topic: 'everyday',
   group: 'money',
   fields: { price: cashField('field.costs'), paid: cashField('field.have') },
-  solve({ price: { value: price }, paid: { value: paid } }) {
+  solve({ price: { value: price }, paid: { value: paid } }, { money }) {
     const verdict = (['short', 'exact', 'change'] as const)[compare(paid, price) + 1];
     const stops = verdict === 'short' ? stopsUpTo(paid, price) : stopsUpTo(price, paid);
-    const jumps = gapsIn(stops).map(moneyText);
-    const gap = moneyText(absRational(minus(paid, price)));
+    const jumps = gapsIn(stops).map(money);
+    const gap = money(absRational(minus(paid, price)));
 
-    const recorder = moneyRecorder();
+    const recorder = new StepRecorder();
     jumps.forEach((jump, at) => {
-      const rule = phrase('ask.enough.countUp', { jump, to: moneyText(stops[at + 1]) });
-      recorder.calculate(rule, moneyText(stops[at]), 'add', jump);
+      const rule = phrase('ask.enough.countUp', { jump, to: money(stops[at + 1]) });
+      recorder.calculate(rule, money(stops[at]), 'add', jump);
     });
-    if (jumps.length > 1) recorder.record('rule.addJumps', jumps.join('+'), gap);
+    if (jumps.length > 1)
+      recorder.record('rule.addJumps', jumps.map((jump) => jump.money).join('+'), gap);
 
-    const values = { price: moneyText(price), paid: moneyText(paid), gap };
+    const values = { price: money(price), paid: money(paid), gap };
     const detail = phrase(`ask.enough.${verdict}`, values);
     const bars = barsComparing(
       [phrase('ask.enough.costs', values), price],
@@ -47,8 +47,9 @@ export const enough = defineQuestion({
         asked: phrase('ask.enough.asked', values),
         found: detail,
         headlines: [phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes'), detail],
-        pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, moneyText)],
-        value: { kind: 'money', number: gap },
+        headlineNumber: verdict === 'exact' ? undefined : gap,
+        pictures: verdict === 'exact' ? [bars] : [bars, jumpsThrough(stops, money)],
+        value: { kind: 'money', number: gap.exact },
       },
     };
   },

@@ -4,18 +4,18 @@ import {
   equalPortions,
   exactText,
   moneyPlaces,
-  moneyText,
   parseRational,
   roundMoney,
   StepRecorder,
 } from '@/services/numbers';
 import { decimalHours, HOUR, hoursAndMinutes } from '@/services/time';
+import type { Money } from '@/types/money';
 import { phrase } from '@/types/phrase';
 import type { LegendRow, Picture } from '@/types/pictures';
 
 import { defineQuestion } from '../defineQuestion';
 
-function hoursBar(durationMin: number, rate: string): Picture {
+function hoursBar(durationMin: number, rate: Money): Picture {
   const [hours, minutes] = hoursAndMinutes(durationMin);
   const wholeShare = durationMin === 0 ? 0 : (hours * HOUR) / durationMin;
   const portions = equalPortions(BigInt(hours), BigInt(hours), 'first').map((hour) => ({
@@ -43,8 +43,8 @@ export const pay = defineQuestion({
     durationMin: durationField('field.worked', { takesDecimals: true }),
     hourlyRate: priceField('field.hourlyRate'),
   },
-  solve({ durationMin, hourlyRate }, { places }) {
-    const rate = moneyText(hourlyRate.value);
+  solve({ durationMin, hourlyRate }, { places, money }) {
+    const rate = money(hourlyRate.value);
     const [whole, minutes] = hoursAndMinutes(durationMin).map(String);
 
     const recorder = new StepRecorder();
@@ -54,7 +54,7 @@ export const pay = defineQuestion({
       hours = recorder.calculate('ask.pay.minutesAsHours', minutes, 'divide', String(HOUR));
       if (whole !== '0') hours = recorder.calculate('ask.pay.addHours', whole, 'add', hours);
     }
-    const exact = recorder.calculate('ask.pay.timesRate', hours, 'multiply', rate, moneyText);
+    const exact = recorder.calculate('ask.pay.timesRate', hours, 'multiply', rate);
     const toPay = roundMoney(recorder, exact, moneyPlaces(places));
 
     const values = {
@@ -63,7 +63,7 @@ export const pay = defineQuestion({
       pay: toPay.shown,
     };
     return {
-      result: exactText(parseRational(exact)),
+      result: exactText(parseRational(exact.exact)),
       steps: recorder.steps,
       summary: {
         asked: phrase('ask.pay.asked', values),

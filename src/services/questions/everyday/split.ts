@@ -5,13 +5,13 @@ import {
   equalPortions,
   exactText,
   floorTo,
-  moneyRecorder,
-  moneyText,
   parseRational,
   roundedUnits,
   shareOf,
-  shownMoney,
+  StepRecorder,
 } from '@/services/numbers';
+import { centNames } from '@/services/numbers/currencies';
+import type { Money } from '@/types/money';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { Fill, Portion } from '@/types/pictures';
 
@@ -19,7 +19,7 @@ import { defineQuestion } from '../defineQuestion';
 
 interface Payers {
   readonly count: bigint;
-  readonly share: string;
+  readonly share: Money;
   readonly fill: Fill;
 }
 
@@ -27,8 +27,11 @@ const paying = ({ count, share }: Payers): Phrase =>
   phrase('ask.split.somePay', { people: String(count), share, count: Number(count) });
 
 /** A cent more or less than the equal share is drawn that much longer or shorter. */
-function portionsOf({ count, share, fill }: Payers, people: bigint, equalShare: string): Portion[] {
-  const scale = share === equalShare ? 1 : shareOf(parseRational(share), parseRational(equalShare));
+function portionsOf({ count, share, fill }: Payers, people: bigint, equalShare: Money): Portion[] {
+  const scale =
+    share.exact === equalShare.exact
+      ? 1
+      : shareOf(parseRational(share.exact), parseRational(equalShare.exact));
   return equalPortions(count, people, fill).map((equal) => ({ fill, share: equal.share * scale }));
 }
 
@@ -37,25 +40,28 @@ export const split = defineQuestion({
   topic: 'everyday',
   group: 'money',
   fields: { total: cashField('field.bill'), people: peopleField('field.people') },
-  solve(given) {
+  solve(given, { money, currency }) {
     const [bill, count] = [given.total.value, given.people.value.numerator];
-    const total = moneyText(bill);
+    const total = money(bill);
     const people = String(count);
 
-    const recorder = moneyRecorder();
+    const recorder = new StepRecorder();
     const exact = recorder.calculate('ask.split.share', total, 'divide', people);
-    const share = moneyText(floorTo(parseRational(exact), -CENT_PLACES));
+    const share = money(floorTo(parseRational(exact.exact), -CENT_PLACES));
     const spareCents = roundedUnits(bill, CENT_PLACES) % count;
     const payers: Payers[] = [{ count: count - spareCents, share, fill: 'first' }];
     if (spareCents > 0n) {
-      const line = phrase('ask.split.roundedDown', {
-        exact: shownMoney(parseRational(exact)),
-        result: share,
-      });
-      recorder.record('ask.split.roundDown', exact, share, { line });
+      const names = centNames(currency);
+      const line = phrase('ask.split.roundedDown', { exact, result: share });
+      recorder.record(phrase('ask.split.roundDown', names), exact, share, { line });
       const covered = recorder.calculate('ask.split.covered', share, 'multiply', people);
-      recorder.calculate('ask.split.left', total, 'subtract', covered);
-      const larger = recorder.calculate('ask.split.extraCent', share, 'add', '0.01');
+      recorder.calculate(phrase('ask.split.left', names), total, 'subtract', covered);
+      const larger = recorder.calculate(
+        phrase('ask.split.extraCent', names),
+        share,
+        'add',
+        money('0.01')
+      );
       payers.unshift({ count: spareCents, share: larger, fill: 'second' });
     }
 
@@ -63,10 +69,13 @@ export const split = defineQuestion({
     const values = { total, people, share };
     const portions = payers.flatMap((group) => portionsOf(group, count, exact));
     const bars = [{ label: phrase('ask.split.bill', values), portions }];
-    const legend = payers.map(({ count, share, fill }) => ({ fill, title: `${count}*${share}` }));
+    const legend = payers.map(({ count, share, fill }) => ({
+      fill,
+      title: { money: `${count}*${share.money}`, currency, factorAt: 0 },
+    }));
     const says = phrase('picture.cutBar', { whole: total, parts: people });
     return {
-      result: exactText(parseRational(exact)),
+      result: exactText(parseRational(exact.exact)),
       steps: recorder.steps,
       summary: {
         asked: phrase('ask.split.asked', values),
@@ -74,7 +83,7 @@ export const split = defineQuestion({
         headlines: even ? [phrase('ask.split.eachPays', values)] : payers.map(paying),
         notes: [phrase('ask.split.note', values)],
         pictures: [{ kind: 'bars', bars, legend, says }],
-        value: { kind: 'money', number: share },
+        value: { kind: 'money', number: share.exact },
       },
     };
   },

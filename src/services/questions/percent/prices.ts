@@ -11,8 +11,6 @@ import {
   HUNDRED,
   minus,
   moneyPlaces,
-  moneyRecorder,
-  moneyText,
   parseRational,
   PLACES_SHOWN_WHOLE,
   placesOf,
@@ -21,10 +19,10 @@ import {
   rounded,
   type RoundedMoney,
   roundMoney,
-  shownMoney,
   squareOf,
-  type StepRecorder,
+  StepRecorder,
 } from '@/services/numbers';
+import type { Money } from '@/types/money';
 import type { AnswerSummary } from '@/types/outcome';
 import { type KeyTaking, phrase, type Phrase } from '@/types/phrase';
 import type { Fill, LegendRow, Picture, Portion } from '@/types/pictures';
@@ -40,7 +38,7 @@ import { recordShare } from './share';
 type Mode = 'percentOff' | 'percentOn' | 'addTax' | 'removeTax';
 
 /** The amount that was given, the answer, and the gap between them. */
-type Amounts<Value = string> = Readonly<Record<'amount' | 'answer' | 'gap', Value>>;
+type Amounts<Value = Money> = Readonly<Record<'amount' | 'answer' | 'gap', Value>>;
 type Shown = Amounts & { readonly percent: string };
 
 const PRICE_FIELD = priceField('field.price', { sharedId: 'price' });
@@ -49,7 +47,7 @@ const TAX_FIELDS = {
   rate: RATE_FIELDS.taxPresets,
 };
 
-function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: Rational): string {
+function recordExact(recorder: StepRecorder, mode: Mode, amount: Money, rate: Rational): Money {
   if (mode !== 'removeTax') {
     const share = recordShare(recorder, rate, amount);
     const operator = mode === 'percentOff' ? 'subtract' : 'add';
@@ -65,7 +63,7 @@ function recordExact(recorder: StepRecorder, mode: Mode, amount: string, rate: R
   return recorder.calculate('ask.removeTax.apply', amount, 'divide', factor);
 }
 
-function legendRow(fill: Fill, key: KeyTaking, percent: string, part: string): LegendRow {
+function legendRow(fill: Fill, key: KeyTaking, percent: string, part: Money): LegendRow {
   return { fill, title: phrase(key), detail: phrase('percent.partIs', { percent, part }) };
 }
 
@@ -110,8 +108,8 @@ function breakdown(
 
 const written = (
   { amount, answer, gap }: Amounts<Rational>,
-  textOf: (value: Rational) => string
-): Amounts => ({ amount: textOf(amount), answer: textOf(answer), gap: textOf(gap) });
+  money: (value: Rational) => Money
+): Amounts => ({ amount: money(amount), answer: money(answer), gap: money(gap) });
 
 /**
  * The sentences give the gap between what is really paid and the price, so that they add up. The
@@ -119,49 +117,50 @@ const written = (
  */
 function recordGap(
   recorder: StepRecorder,
-  mode: Mode,
+  { mode, money }: ModeOptions<Mode>,
   exact: Amounts<Rational>,
   answer: RoundedMoney,
   places: number
 ): Record<'inSentences' | 'inPicture', Amounts> {
-  function recordSubtraction(amount: string, found: string): void {
+  function recordSubtraction(amount: Money, found: Money): void {
     const [high, low] =
       mode === 'percentOff' || mode === 'removeTax' ? [amount, found] : [found, amount];
     recorder.calculate(`ask.${mode}.findGap`, high, 'subtract', low);
   }
 
-  const nearest = written(exact, (value) => asDecimal(exactText(value), places));
+  const nearest = written(exact, (value) => money(asDecimal(exactText(value), places)));
   // A price such as 33⅓ is itself rounded, and two rounded numbers do not give a true gap.
   if (placesOf(exact.amount) > places) {
-    if (mode === 'removeTax') recordSubtraction(moneyText(exact.amount), moneyText(exact.answer));
+    if (mode === 'removeTax') recordSubtraction(money(exact.amount), money(exact.answer));
     return { inSentences: nearest, inPicture: nearest };
   }
-  const paidGap = absRational(minus(parseRational(answer.unmarked), exact.amount));
+  const paidGap = absRational(minus(parseRational(answer.unmarked.exact), exact.amount));
   if (mode === 'removeTax' || compare(paidGap, exact.gap) !== 0)
     recordSubtraction(nearest.amount, answer.unmarked);
   // Half off 9.99 leaves 5.00 to pay and saves 4.99, but 4.995 must not be called "about 4.99".
   const halfway = compare(paidGap, rounded(exact.gap, places)) !== 0;
-  const gap = halfway || places === CENT_PLACES ? decimalText(paidGap, places) : nearest.gap;
+  const gap = halfway || places === CENT_PLACES ? money(decimalText(paidGap, places)) : nearest.gap;
   return {
     inSentences: { amount: nearest.amount, answer: answer.shown, gap },
-    inPicture: halfway ? written(exact, shownMoney) : nearest,
+    inPicture: halfway ? written(exact, money) : nearest,
   };
 }
 
 function changePrice(
   fields: CheckedValues<typeof TAX_FIELDS>,
-  { mode, places: fixed }: ModeOptions<Mode>
+  options: ModeOptions<Mode>
 ): Solution {
+  const { mode, money, places: fixed } = options;
   const [amount, rate] = [fields.amount.value, fields.rate.value];
   // Fuel at 1.799 keeps its third place, or a discount could make it dearer.
   const ownPlaces = placesOf(amount) <= PLACES_SHOWN_WHOLE ? placesOf(amount) : 0;
   const places = Math.max(moneyPlaces(fixed), ownPlaces);
 
-  const recorder = moneyRecorder();
-  const result = parseRational(recordExact(recorder, mode, moneyText(amount), rate));
+  const recorder = new StepRecorder();
+  const result = parseRational(recordExact(recorder, mode, money(amount), rate).exact);
   const exact = { amount, answer: result, gap: absRational(minus(result, amount)) };
-  const answer = roundMoney(recorder, moneyText(result), places);
-  const { inSentences, inPicture } = recordGap(recorder, mode, exact, answer, places);
+  const answer = roundMoney(recorder, money(result), places);
+  const { inSentences, inPicture } = recordGap(recorder, options, exact, answer, places);
 
   const percent = `${asWorking(fields.rate.text, true)}%`;
   const values = { ...inSentences, percent };
@@ -169,7 +168,7 @@ function changePrice(
     result: exactText(result),
     steps: recorder.steps,
     summary: {
-      asked: phrase(`ask.${mode}.asked`, { percent, amount: shownMoney(amount) }),
+      asked: phrase(`ask.${mode}.asked`, { percent, amount: money(amount) }),
       found: answer.marked,
       headlines: [phrase(`ask.${mode}.answer`, values)],
       headlineNumber: values.answer,

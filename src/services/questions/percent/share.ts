@@ -1,11 +1,21 @@
 /** Finding a percentage of an amount, which most percent questions start with. */
-import { exactText, isWhole, type Rational, type StepRecorder } from '@/services/numbers';
+import {
+  exactText,
+  isWhole,
+  type Operand,
+  type Rational,
+  type StepRecorder,
+} from '@/services/numbers';
 import { phrase } from '@/types/phrase';
 
 /** Percentages that one easy division finds. */
 const EASY = [50n, 25n, 10n];
 
-export function recordShare(recorder: StepRecorder, rate: Rational, whole: string): string {
+export function recordShare<Whole extends Operand>(
+  recorder: StepRecorder,
+  rate: Rational,
+  whole: Whole
+): Whole {
   const percent = `${exactText(rate)}%`;
   const inReach = isWhole(rate) && rate.numerator > 0n && rate.numerator < 100n;
   const easy = inReach ? EASY.find((part) => rate.numerator % part === 0n) : undefined;
