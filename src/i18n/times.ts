@@ -8,21 +8,34 @@ import {
   halfPhrase,
   hoursAndMinutes,
   minutesOf,
+  spokenTime,
 } from '@/services/time';
 import { LANGUAGES } from '@/services/words';
-import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
+import { phrase, type Phrase, type PhraseValue, type TimeValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
 
-export function timeInFigures(time: string, uses24Hours: boolean): PhraseValue {
+function timeInFigures(time: string, uses24Hours: boolean): PhraseValue {
   if (uses24Hours) return { text: time };
   if (minutesOf(time) === DAY) return dayPartPhrase(DAY);
   const half = halfPhrase(minutesOf(time));
   return phrase('time.withHalf', { time: { text: dialText(minutesOf(time)) }, half });
 }
 
-export function timeInWords(time: string, language: Language): Phrase {
-  const [hour, minute] = hoursAndMinutes(minutesOf(time));
-  return dayPartPhrase(minutesOf(time), LANGUAGES[language].clock(dialHour(hour), minute));
+export function timePhrase(
+  { time, style }: TimeValue,
+  language: Language,
+  uses24Hours: boolean,
+  inWords: boolean
+): PhraseValue {
+  const minutes = minutesOf(time);
+  const [hour, minute] = hoursAndMinutes(minutes);
+  if (style === 'spoken') return { text: spokenTime(minutes, language) };
+  if (style === 'spokenWithDayPart') return dayPartPhrase(minutes, spokenTime(minutes, language));
+  const { clock, saysAmPm } = LANGUAGES[language];
+  if (inWords && style === 'h24') return { text: clock(hour, minute) };
+  if (inWords) return dayPartPhrase(minutes, clock(dialHour(hour), minute));
+  if (style === 'short' && !uses24Hours && !saysAmPm) return { text: dialText(minutes) };
+  return timeInFigures(time, style === 'h24' || (uses24Hours && style !== 'h12'));
 }
 
 /** With a language the numbers and units are words; without one, figures and short units. */

@@ -20,7 +20,7 @@ import { wordInSum, wordOnKey } from './keyWords';
 import { type Run, runsOf, template } from './messages';
 import { amountSpeller, amountWriter } from './money';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
-import { durationPhrase, timeInFigures, timeInWords } from './times';
+import { durationPhrase, timePhrase } from './times';
 
 type TranslatorSettings = Pick<Settings, 'language' | 'decimalSeparator' | 'signs'> & {
   readonly uses24Hours: boolean;
@@ -93,11 +93,8 @@ export function createTranslator(settings: TranslatorSettings): Translator {
     if ('place' in value) return again(placeName(language, value.place));
     if ('minutes' in value)
       return again(durationPhrase(value.minutes, inWords ? language : undefined));
-    if ('time' in value) {
-      const { time } = value;
-      return again(inWords ? timeInWords(time, language) : timeInFigures(time, uses24Hours));
-    }
     if ('date' in value) return again(datePhrase(value, settings, inWords));
+    if ('time' in value) return again(timePhrase(value, language, uses24Hours, inWords));
     if ('pieces' in value) {
       const unnamed = phrase('place.pieces', { piece: `1|${value.pieces}` });
       return piecesName(value.pieces, language, true) ?? again(unnamed);

@@ -20,14 +20,20 @@ export type DateValue =
     }
   | { readonly date: string; readonly ifToday: Phrase; readonly otherwise: Phrase };
 
+export interface TimeValue {
+  /** `HH:MM` */
+  readonly time: string;
+  /** `short` drops a long name for the part of the day, and `spoken` is "quarter to four". */
+  readonly style?: 'short' | 'h12' | 'h24' | 'spoken' | 'spokenWithDayPart';
+}
+
 export type PhraseValue =
   /** A number or sum in plain form, drawn and spoken exactly as given. */
   | string
   /** A count or a limit. */
   | number
   | MoneySum
-  /** A time of day, `HH:MM`. */
-  | { readonly time: string }
+  | TimeValue
   /** A duration. */
   | { readonly minutes: number }
   /** The name of a fraction's pieces, given its denominator: 6 is "sixths". */

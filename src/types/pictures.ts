@@ -8,6 +8,8 @@ export interface Hop {
   readonly sign?: '+' | '-';
   /** Absent for a stretch of the line that is not jumped. */
   readonly size?: PhraseValue;
+  /** It is passed over and not counted, as a break is. */
+  readonly skipped?: boolean;
   /** Its part of the line's length, from 0 to 1. */
   readonly share: number;
 }
@@ -48,6 +50,12 @@ export interface LineMark {
   readonly share: number;
 }
 
+export interface ClockArc {
+  readonly from: number;
+  readonly sweep: number;
+  readonly ends: readonly [PhraseValue, PhraseValue];
+}
+
 interface Drawings {
   frames: { counters: readonly Fill[] };
   /** Stops run from left to right, with a hop between each two. */
@@ -60,8 +68,8 @@ interface Drawings {
   square: { portions: readonly Portion[] };
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
   blocks: { thousands: number; hundreds: number; tens: number; ones: number };
-  /** Angles are in degrees, clockwise from 12. */
-  clock: { hand: 'hour' | 'minute'; from: number; sweep: number };
+  /** Angles are in degrees, clockwise from 12. Only a clock that stands for a time has hands. */
+  clock: { hands?: Readonly<Record<'hour' | 'minute', number>>; arc?: ClockArc };
 }
 
 export type PictureOf<Kind extends keyof Drawings> = Readonly<Drawings[Kind]> & {

@@ -195,13 +195,29 @@ const CHECKS = {
       expect(first / widths[0][0]).toBeCloseTo(length.minutes / 60);
     }
   },
-  clock({ hand, from, says, captions }, paths) {
+  clock({ hands, arc, says, captions = [] }, paths, root) {
+    const minutesAt = ({ time, minutes }) =>
+      minutes ?? time.slice(0, 2) * 60 + Number(time.slice(3));
+    const apart = (a, b) => Math.abs(((a - b + 360 * 100.5) % 360) - 180);
+    const { time } = [says, ...captions].find(({ values }) => values?.time)?.values ?? {};
+    const pointers = linesIn(paths.filter(({ d }) => /^M95 95L/.test(d)));
+    expect(pointers).toHaveLength(hands ? 2 : 0);
+    pointers.forEach(([x, y, tipX, tipY], at) => {
+      const angle = (Math.atan2(tipX - x, y - tipY) * 180) / Math.PI;
+      expect(apart(angle, minutesAt(time) * [0.5, 6][at])).toBeCloseTo(0);
+    });
+    if (!arc) return;
+    const { minutes } = says.values.length;
+    const perMinute = minutes < 60 ? 6 : 0.5;
     const turns = Number(captions.at(-1).values?.turns ?? 0);
-    const [wedge = { from, sweep: 0 }] = wedgesIn(paths);
-    expect((turns + wedge.sweep / 360) * (hand === 'hour' ? 720 : 60)).toBeCloseTo(
-      says.values.length.minutes
-    );
-    expect(wedge.from).toBeCloseTo(from);
+    const [wedge] = wedgesIn(paths);
+    expect(turns * 360 + wedge.sweep).toBeCloseTo(minutes * perMinute);
+    arc.ends.forEach((end, at) => {
+      expect(apart(wedge.from + at * wedge.sweep, minutesAt(end) * perMinute)).toBeCloseTo(0);
+      expect(labelsIn(root).map(({ text }) => text)).toContain(
+        withoutSpaces(translator.toFigures(end))
+      );
+    });
   },
 };
 

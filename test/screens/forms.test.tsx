@@ -24,8 +24,8 @@ describe('Time', () => {
     await ask({ To: '12:00' });
     await tap('Work it out');
     expect(shown('answer-card')).toMatch(/^09:45to12:002h15mintwohoursandfifteenminutes/);
-    expect(shown('picture-clock')).toBe('123456789101112');
-    expect(drawnClock()).toEqual({ hands: [9.75], arcs: Array(3).fill([9.75, 10.875, 12]) });
+    expect(shown('picture-clock')).toBe('09:4512:00123456789101112');
+    expect(drawnClock()).toEqual({ hands: [], arcs: Array(3).fill([9.75, 10.875, 12]) });
     expect(storage.saved('history')).toMatchObject([{ kind: 'time', result: '135' }]);
 
     await tapId('tab-history');

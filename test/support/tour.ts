@@ -1,5 +1,6 @@
 /** Every screen and dialog, in any language. The browser audit and the layout test both take it. */
 import { keyIdsFor } from './keys';
+import { clockStops } from './stops/clocks';
 import { listStops } from './stops/lists';
 import { measureStops } from './stops/measures';
 import { moneyStops } from './stops/money';
@@ -154,7 +155,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('key-clear');
   await tap(words.everyday.title);
   await pause('everyday');
-  for (const stops of [moneyStops, listStops, measureStops])
+  for (const stops of [clockStops, moneyStops, listStops, measureStops])
     await stops({ ...user, tap, tapLast, tapId, waitForId, words, fill, ask, dock, visit, pause });
   await tapId('go-back');
 

@@ -6,6 +6,7 @@ import Bus from 'lucide-react-native/icons/bus';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Clock from 'lucide-react-native/icons/clock';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Coins from 'lucide-react-native/icons/coins';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -32,6 +33,7 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   countBack: Bus,
   difference: Hourglass,
   addDurations: ClockPlus,
+  tellTime: Clock,
   addTax: ReceiptText,
   removeTax: CircleMinus,
   of: Percent,

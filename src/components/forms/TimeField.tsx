@@ -4,14 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, flexStyles, IconButton, SegmentedControl, TextField } from '@/components/common';
-import { TimePickerDialog } from '@/components/time/TimePickerDialog';
+import { type PickerView, TimePickerDialog } from '@/components/time/TimePickerDialog';
 import { useFieldFocus } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { TimeFieldSpec, TimeInput } from '@/services/forms';
 import {
   DAY,
-  dayPartPhrase,
   HALF_DAY,
   halfOf,
   halfPhrase,
@@ -29,7 +28,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
   const translator = useTranslator();
   const { t, toFigures, uses24Hours } = translator;
   const { leaveField } = useFieldFocus().getState();
-  const [picking, setPicking] = useState(false);
+  const [picking, setPicking] = useState<PickerView>();
   const parsed = spec.parse(input, translator, inputs);
   const minutes = parsed.ok ? minutesOf(parsed.value) % DAY : undefined;
   const label = t(spec.label);
@@ -40,9 +39,9 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
       parsed.ok && time === minutes ? spec.toInput(parsed.value, translator) : inputAt(time)
     );
 
-  function openPicker(): void {
+  function openPicker(view: PickerView): void {
     leaveField();
-    setPicking(true);
+    setPicking(view);
   }
 
   return (
@@ -52,19 +51,21 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           keypad="time"
           label={label}
           value={input.text}
-          helper={minutes === undefined ? undefined : toFigures(dayPartPhrase(minutes))}
+          helper={
+            parsed.ok ? toFigures({ time: parsed.value, style: 'spokenWithDayPart' }) : undefined
+          }
           onChangeText={(text) => onChange({ text, tappedHalf: input.tappedHalf })}
           onEnter={onSubmit}
           after={
             <IconButton
               icon={Clock}
               label={t('time.pick', { name: { text: label } })}
-              onPress={openPicker}
+              onPress={() => openPicker(spec.copiesClock ? 'clock' : 'wheels')}
             />
           }
         />
         {/* The keypad has no letters for am and pm. */}
-        {!uses24Hours && minutes !== undefined && (
+        {(!uses24Hours || spec.copiesClock) && minutes !== undefined && (
           <SegmentedControl
             label={label}
             choices={['am', 'pm']}
@@ -75,6 +76,9 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
         )}
       </WithMessage>
       <View style={[flexStyles.wrap, styles.chips]}>
+        {spec.copiesClock && (
+          <Chip label={t('time.copyClock')} onPress={() => openPicker('clock')} />
+        )}
         <Chip
           label={t('time.now')}
           aria-label={`${t('time.now')}: ${label}`}
@@ -94,9 +98,10 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
       {picking && (
         <TimePickerDialog
           title={label}
+          opensOn={picking}
           start={minutes ?? HALF_DAY}
           onSet={pick}
-          onClose={() => setPicking(false)}
+          onClose={() => setPicking(undefined)}
         />
       )}
     </>

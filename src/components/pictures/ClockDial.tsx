@@ -1,10 +1,8 @@
-/** A clock face, and the clock that shows a span of time. */
+/** A clock face. */
 import type { ReactElement, ReactNode } from 'react';
 
-import type { PictureOf } from '@/types/pictures';
-
 import { Canvas, Shape } from './Canvas';
-import { arc, arrowhead, disc, each, type Point, stroke, towards, wedge } from './paths';
+import { disc, each, type Point, stroke, towards } from './paths';
 
 /** As parts of the radius. The hour hand is short and thick, the minute hand long and thin. */
 export const HANDS = {
@@ -12,8 +10,9 @@ export const HANDS = {
   minute: { reach: 0.66, weight: 4, colour: 'accent' },
 } as const;
 
-const RIM = 5;
-const SPAN_SIZE = 190;
+export const BOTH_HANDS = ['hour', 'minute'] as const;
+
+export const RIM = 5;
 
 interface DialProps {
   readonly size: number;
@@ -37,27 +36,5 @@ export function ClockDial({ size, children }: DialProps): ReactElement {
       <Shape d={disc(centre, radius)} weight={2.5} />
       <Shape d={ticks} />
     </Canvas>
-  );
-}
-
-/** One hand at the start, with an arrow to the end: two hands would read as some other time. */
-export function SpanClock({ hand, from, sweep }: PictureOf<'clock'>): ReactElement {
-  const centre: Point = [SPAN_SIZE / 2, SPAN_SIZE / 2];
-  const radius = SPAN_SIZE / 2 - RIM;
-  const { reach, weight, colour } = HANDS[hand];
-  const orbit = radius * 0.52;
-  const tip = arrowhead(towards(centre, orbit, from + sweep), from + sweep + 85);
-  const pointer = stroke(centre, towards(centre, radius * reach, from));
-  return (
-    <ClockDial size={SPAN_SIZE}>
-      {sweep > 0 && (
-        <>
-          <Shape d={wedge(centre, radius, from, sweep)} fill="secondAmount" weight={0} />
-          <Shape d={arc(centre, radius, from, sweep)} stroke="secondAmountEdge" weight={8} />
-          <Shape d={[arc(centre, orbit, from, sweep), tip]} stroke="annotation" weight={2.5} />
-        </>
-      )}
-      <Shape d={[pointer, disc(centre, 2)]} stroke={colour} weight={weight} />
-    </ClockDial>
   );
 }

@@ -9,7 +9,7 @@ import { SPACE } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Blocks } from './Blocks';
-import { SpanClock } from './ClockDial';
+import { ClockPicture } from './ClockPicture';
 import { TenFramePicture } from './Counters';
 import { JumpLine } from './JumpLine';
 import { Bars, HundredSquare, Legend } from './PartWhole';
@@ -25,7 +25,7 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   square: HundredSquare,
   bars: Bars,
   blocks: Blocks,
-  clock: SpanClock,
+  clock: ClockPicture,
 };
 
 export function Illustration({ picture }: { readonly picture: Picture }): ReactElement {

@@ -167,11 +167,14 @@ export function JumpLine({ stops, hops, backwards }: PictureOf<'jumps'>): ReactE
     const [near, far] = line.stops.slice(at);
     return flat && backwards ? hopPaths(far, near, plan) : hopPaths(near, far, plan);
   });
+  const arcsThatAre = (skipped: boolean): string[] =>
+    arcs.flatMap(([arc], at) => (Boolean(hops[jumped[at]].skipped) === skipped ? arc : []));
   return (
     <Canvas width={plan.width} height={plan.height} labels={labels}>
       <Shape d={linePath(plan)} weight={2} />
       <Shape d={ties} stroke="quiet" weight={1} />
-      <Shape d={arcs.map(([arc]) => arc)} stroke="accent" weight={2.5} />
+      <Shape d={arcsThatAre(false)} stroke="accent" weight={2.5} />
+      <Shape d={arcsThatAre(true)} stroke="accent" dashed />
       <Shape d={arcs.map(([, head]) => head)} stroke="accent" fill="accent" />
       <Shape d={line.stops.map((stop) => disc(pointAt(stop, 0), 3))} fill="ink" />
     </Canvas>

@@ -6,7 +6,7 @@ import { type StoreApi, useStore } from 'zustand';
 
 import { AccessibleGroup } from '@/components/common';
 import { Canvas, Shape } from '@/components/pictures/Canvas';
-import { ClockDial, HANDS } from '@/components/pictures/ClockDial';
+import { BOTH_HANDS, ClockDial, HANDS } from '@/components/pictures/ClockDial';
 import { disc, type Point, stroke, towards } from '@/components/pictures/paths';
 import { useTranslator } from '@/i18n';
 import {
@@ -20,8 +20,6 @@ import {
 import { SPACE } from '@/theme';
 
 import { dragOrTap, type Touch } from './dragOrTap';
-
-const BOTH_HANDS: readonly Hand[] = ['hour', 'minute'];
 
 const KNOB = 6;
 

@@ -18,8 +18,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { playHaptic } from '@/services/device';
-import { DAY, dayPartPhrase, dialText, HOUR, timeOfDay, timeText, wrapped } from '@/services/time';
-import { LANGUAGES } from '@/services/words';
+import { DAY, dayPartPhrase, HOUR, timeOfDay, timeText, wrapped } from '@/services/time';
 import { FONT_SIZES, SPACE } from '@/theme';
 
 import { DraggableClock } from './DraggableClock';
@@ -35,11 +34,11 @@ const SMALLEST_CLOCK = 160;
 const LARGEST_CLOCK = 260;
 
 function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElement {
-  const { toFigures, language, uses24Hours } = useTranslator();
+  const { toFigures } = useTranslator();
   const minutes = useStore(pickedTime);
   const time = toFigures({ time: timeText(minutes) });
   // A part of the day is left to the caption: here it would wrap, and move the clock in mid-drag.
-  const short = uses24Hours || LANGUAGES[language].saysAmPm ? time : dialText(minutes);
+  const short = toFigures({ time: timeText(minutes), style: 'short' });
   return (
     <View style={flexStyles.fill}>
       <LiveRegion words={time}>
@@ -52,21 +51,24 @@ function Readout({ pickedTime }: { readonly pickedTime: PickedTime }): ReactElem
   );
 }
 
+export type PickerView = 'wheels' | 'clock';
+
 interface Props {
   readonly title: string;
+  readonly opensOn: PickerView;
   readonly start: number;
   readonly onSet: (minutes: number) => void;
   readonly onClose: () => void;
 }
 
-export function TimePickerDialog({ title, start, onSet, onClose }: Props): ReactElement {
+export function TimePickerDialog({ title, opensOn, start, onSet, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const { shape, height } = useWindowLayout();
   const onSide = shape === 'side';
   const clockSize = Math.min(LARGEST_CLOCK, SMALLEST_CLOCK + Math.max(0, height - LOW_WINDOW));
   const [vibration] = useSetting('vibration');
   const [pickedTime] = useState(() => createStore(() => start));
-  const [view, setView] = useState<'wheels' | 'clock'>('wheels');
+  const [view, setView] = useState(opensOn);
   useEffect(
     () => (vibration ? pickedTime.subscribe(playHaptic) : undefined),
     [pickedTime, vibration]

@@ -23,7 +23,11 @@ export interface TimeInput {
   readonly picked?: boolean;
 }
 
-export type TimeFieldSpec = FieldSpec<TimeInput, string, number> & { readonly kind: 'time' };
+export interface TimeFieldSpec extends FieldSpec<TimeInput, string, number> {
+  readonly kind: 'time';
+  /** It may be copied from a clock face, which does not show the half of the day. */
+  readonly copiesClock?: boolean;
+}
 
 const BLANK_TIME: TimeInput = { text: '' };
 

@@ -15,12 +15,14 @@ import { findWhole, percentChange, percentOf, whatPercent } from './percent/part
 import { addTax, percentOff, percentOn, removeTax } from './percent/prices';
 import { addDurations, difference } from './time/durations';
 import { countBack, elapsed } from './time/elapsed';
+import { tellTime } from './time/tellTime';
 
 export const QUESTIONS = [
   elapsed,
   countBack,
   difference,
   addDurations,
+  tellTime,
   percentOf,
   percentOff,
   percentOn,

@@ -9,6 +9,11 @@ export const TURN: Readonly<Record<Hand, number>> = { hour: HALF_DAY, minute: HO
 export const handAngle = (minutes: number, hand: Hand): number =>
   (wrapped(minutes, TURN[hand]) * 360) / TURN[hand];
 
+export const handsAt = (minutes: number): Record<Hand, number> => ({
+  hour: handAngle(minutes, 'hour'),
+  minute: handAngle(minutes, 'minute'),
+});
+
 /** A place on the face: degrees clockwise from 12, and how far it is from the centre. */
 export interface DialPoint {
   readonly angle: number;

@@ -3,3 +3,4 @@ export * from './hands';
 export * from './likelyTime';
 export * from './parseDuration';
 export * from './parseTypedTime';
+export { spokenTime } from './spokenTime';

@@ -3,6 +3,7 @@ import { LIMITS, refused } from '@/services/numbers';
 import type { ParseResult, Refused } from '@/types/outcome';
 
 import { DAY, HALF_DAY, HOUR, twoDigits, wrapped } from './clock';
+import { figuresFor } from './spokenTime';
 import { tidyTime } from './tidyTime';
 
 export interface TypedTime {
@@ -58,7 +59,7 @@ function spokenInFigures(text: string): string | undefined {
     const minutes = minutesFrom(Number(found[1]));
     return `${minutes < 0 ? Number(hour) - 1 || 12 : hour}:${twoDigits(wrapped(minutes, HOUR))}`;
   }
-  return undefined;
+  return figuresFor(text);
 }
 
 type Parsed = ParseResult<TypedTime, Refused<never>>;

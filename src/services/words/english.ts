@@ -82,7 +82,14 @@ export const english: LanguageTable = {
   },
   counting: belowThousand,
   clock(hour, minute) {
-    if (minute === 0) return `${SMALL[hour]} o'clock`;
-    return spaced(SMALL[hour], minute < 10 && 'oh', belowThousand(minute));
+    if (minute === 0) return `${belowThousand(hour)} o'clock`;
+    return spaced(belowThousand(hour), minute < 10 && 'oh', belowThousand(minute));
+  },
+  spokenClock(hour, minute, next) {
+    if (minute === 0) return english.clock(hour, 0);
+    const gap = Math.min(minute, 60 - minute);
+    const unit = gap % 5 > 0 && (gap === 1 ? 'minute' : 'minutes');
+    const size = { 15: 'quarter', 30: 'half' }[gap] ?? spaced(belowThousand(gap), unit);
+    return minute > 30 ? `${size} to ${SMALL[next]}` : `${size} past ${SMALL[hour]}`;
   },
 };

@@ -93,7 +93,17 @@ export const german: LanguageTable = {
   },
   counting: (count) => ending(belowThousand(count), 'eine'),
   clock: (hour, minute) =>
-    spaced(ending(SMALL[hour], 'ein'), 'Uhr', minute > 0 && belowThousand(minute)),
+    spaced(ending(belowThousand(hour), 'ein'), 'Uhr', minute > 0 && belowThousand(minute)),
+  spokenClock(hour, minute, next) {
+    if (minute === 0) return german.clock(hour, 0);
+    // "Halb vier" is half an hour before four.
+    const nearHalf = { 25: 'fünf vor halb', 30: 'halb', 35: 'fünf nach halb' }[minute];
+    if (nearHalf) return `${nearHalf} ${SMALL[next]}`;
+    const gap = Math.min(minute, 60 - minute);
+    const unit = gap % 5 > 0 && (gap === 1 ? 'Minute' : 'Minuten');
+    const size = gap === 15 ? 'Viertel' : spaced(german.counting(gap), unit);
+    return minute > 30 ? `${size} vor ${SMALL[next]}` : `${size} nach ${SMALL[hour]}`;
+  },
   onesFirst(count) {
     if (count <= 12 || count % 10 === 0) return null;
     if (count < 20) return SMALL[count].split(/(?=zehn)/);

@@ -32,6 +32,8 @@ export interface LanguageTable {
   counting(count: number): string;
   /** A time on a 12-hour dial. */
   clock(hour: number, minute: number): string;
+  /** The same as people say it, such as "quarter to four". `next` is the hour that follows. */
+  spokenClock(hour: number, minute: number, next: number): string;
   /** How the words for a number, the "?" or a root change when they open a sum. */
   readonly opening?: Readonly<Record<'number' | 'unknown' | 'root', (words: string) => string>>;
   /** The parts of the word for a number below 100, if its ones are said before its tens. */

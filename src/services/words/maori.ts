@@ -60,6 +60,14 @@ export const maori: LanguageTable = {
     minute === 0
       ? `${asCount(belowThousand(hour))} karaka`
       : `${belowThousand(hour)} me te ${belowThousand(minute)} meneti`,
+  spokenClock(hour, minute, next) {
+    if (minute === 0) return maori.clock(hour, 0);
+    const gap = Math.min(minute, 60 - minute);
+    const size = { 15: 'hauwhā', 30: 'haurua' }[gap] ?? `${asCount(belowThousand(gap))} meneti`;
+    return minute > 30
+      ? `${size} ki te ${maori.clock(next, 0)}`
+      : `${size} i te ${maori.clock(hour, 0)}`;
+  },
   opening: {
     number: opening,
     unknown: (words) => `${words === 'hia' ? 'e' : 'he'} ${words}`,

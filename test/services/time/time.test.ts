@@ -25,13 +25,22 @@ test.each([
   ['0 min', between('09:45', '09:45')],
   ['2 min', between('23:59', '00:01', { nextDay: true })],
   ['7 h 45 min', between('22:00', '06:15', { nextDay: true, breakMin: 30 })],
-  ['It ends at 17:42; 5:42 in the evening', after('15:30', 132)],
-  ['It ends at 12:00; noon', after('11:00', 60)],
-  ['It ends at 00:00; the next day; midnight', after('23:00', 60)],
-  ['It ends at 08:00; 3 days later; 8:00 in the morning', after('08:00', 3 * DAY)],
-  ['Leave at 08:25; 8:25 in the morning', before('09:10', 45)],
-  ['Leave at 23:40; the day before; 11:40 at night', before('00:10', 30)],
-  ['Leave at 23:15; 11:15 at night', before('24:00', 45)],
+  [
+    'It ends at 17:42; 5:42 in the evening; People say eighteen minutes to six.',
+    after('15:30', 132),
+  ],
+  ["It ends at 12:00; noon; People say twelve o'clock.", after('11:00', 60)],
+  ["It ends at 00:00; the next day; midnight; People say twelve o'clock.", after('23:00', 60)],
+  [
+    "It ends at 08:00; 3 days later; 8:00 in the morning; People say eight o'clock.",
+    after('08:00', 3 * DAY),
+  ],
+  ['Leave at 08:25; 8:25 in the morning; People say twenty-five past eight.', before('09:10', 45)],
+  [
+    'Leave at 23:40; the day before; 11:40 at night; People say twenty to twelve.',
+    before('00:10', 30),
+  ],
+  ['Leave at 23:15; 11:15 at night; People say quarter past eleven.', before('24:00', 45)],
   ['32 h', between('09:00', '17:00', { nextDay: true })],
   ['6 h 8 min', total([285, 83])],
 ])('%s', (sentences, { summary }) => {
@@ -71,12 +80,30 @@ test.each([
 });
 
 test.each([
-  [10, { hand: 'minute', from: 270, sweep: 60 }],
-  [135, { hand: 'hour', from: 292.5, sweep: 67.5 }],
-  [720, { hand: 'hour', sweep: 360 }],
-  [1800, { hand: 'hour', sweep: 180, captions: [{}, { values: { turns: '2' } }] }],
-])('the clock for %i minutes', (minutes, clock) => {
-  expect(after('09:45', minutes).summary.pictures[0]).toMatchObject(clock);
+  [10, { hands: { hour: 297.5, minute: 330 }, arc: { from: 270, sweep: 60 } }],
+  [135, { hands: { hour: 0, minute: 0 }, arc: { from: 292.5, sweep: 67.5 } }],
+  [720, { arc: { sweep: 360 } }],
+  [1800, { arc: { sweep: 180 }, captions: [{}, { values: { turns: '2' } }] }],
+])('the timeline leads, then the clock for %i minutes', (minutes, clock) => {
+  expect(after('09:45', minutes).summary.pictures).toMatchObject([{ kind: 'jumps' }, clock]);
+});
+
+test('a break is on the timeline', () => {
+  const [timeline] = between('09:00', '17:00', { breakMin: 120 }).summary.pictures;
+  expect(timeline.hops).toEqual([
+    { size: { minutes: 360 }, share: 0.75 },
+    { size: { minutes: 120 }, share: 0.25, skipped: true },
+  ]);
+});
+
+test('"What time is that?" gives the words and both clocks, and reads the hands', () => {
+  const { summary, steps } = explain({ mode: 'tellTime', time: '15:47' });
+  expect(summarySentences(summary).map(written)).toEqual([
+    'That is thirteen minutes to four in the afternoon',
+    '12-hour clock: 3:47 pm',
+    '24-hour clock: 15:47',
+  ]);
+  expect(steps.map(({ after }) => after)).toEqual(['3', '45', '47', '13', '15']);
 });
 
 test('for every pair of minutes in a day, the jumps join up and add up', () => {

@@ -23,6 +23,32 @@ test.each([
 });
 
 test.each([
+  ['15:45', 'quarter to four', 'Viertel vor vier', 'hauwhā ki te whā karaka'],
+  ['03:30', 'half past three', 'halb vier', 'haurua i te toru karaka'],
+  [
+    '12:25',
+    'twenty-five past twelve',
+    'fünf vor halb eins',
+    'rua tekau mā rima meneti i te tekau mā rua karaka',
+  ],
+  ['00:59', 'one minute to one', 'eine Minute vor eins', 'kotahi meneti ki te kotahi karaka'],
+  ['13:00', "one o'clock", 'ein Uhr', 'kotahi karaka'],
+])('people say %s as "%s"', (time, ...words) => {
+  const said = ['en', 'de', 'mi'].map((language) =>
+    translatorFor(language).toSpeechText({ time, style: 'spoken' })
+  );
+  expect(said).toEqual(words);
+});
+
+test.each(['en', 'mi', 'de'])('every time as it is said in %s is read back', (language) => {
+  const { toFigures } = translatorFor(language);
+  const misread = Array.from({ length: DAY }, (_, minutes) =>
+    toFigures({ time: givenTimeText(minutes + 1), style: 'spokenWithDayPart' })
+  ).filter((words, minutes) => parseTypedTime(words).value?.minutes !== minutes + 1);
+  expect(misread).toEqual([]);
+});
+
+test.each([
   ['25:70', 'not on the clock'],
   ['13:00 am', 'not in that part of the day'],
   ['5 noon', 'not in that part of the day'],

@@ -20,8 +20,8 @@ import {
   atGivenTime,
   atTime,
   clockOf,
-  jumpPictures,
   recordJumps,
+  spanPictures,
   timeJumpsOf,
   timelineOf,
 } from './timeJumps';
@@ -131,7 +131,7 @@ export const difference = defineQuestion({
       });
       asked = phrase('time.difference.askedWithBreak', { asked, rest: lasting(rest) });
     }
-    return durationAnswer(span - rest, recorder, asked, jumpPictures(start, jumps));
+    return durationAnswer(span - rest, recorder, asked, spanPictures(start, span, rest));
   },
 });
 
@@ -157,7 +157,7 @@ export const addDurations = defineQuestion({
     const total = recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
 
     const running = durations.map((_, row) => totalMinutes(durations.slice(0, row + 1)));
-    const pictures = [clockOf(0, total), ...timelineOf([...new Set([0, ...running])], lasting)];
+    const pictures = [...timelineOf([...new Set([0, ...running])], lasting), clockOf(0, total)];
     return durationAnswer(total, recorder, added(durations.map(lasting)), pictures);
   },
 });

@@ -39,7 +39,10 @@ function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack
       }),
       found: { list: [atTime(end), ...day], joiner: ',' },
       headlines: [phrase(`time.${mode}.answer`, { time: atTime(end) }), ...day],
-      notes: [dayPartPhrase(wrapped(end, DAY))],
+      notes: [
+        dayPartPhrase(wrapped(end, DAY)),
+        phrase('time.peopleSay', { time: { time: timeText(end), style: 'spoken' } }),
+      ],
       value: { kind: 'time', minutes: wrapped(end, DAY) },
       pictures: jumpPictures(start, jumps),
     },

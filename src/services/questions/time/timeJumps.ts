@@ -1,8 +1,8 @@
 /** A stretch of time cut into easy jumps, and the pictures of it. */
 import { inTurn, StepRecorder } from '@/services/numbers';
-import { givenTimeText, handAngle, HOUR, timeText, TURN, wrapped } from '@/services/time';
+import { givenTimeText, handAngle, handsAt, HOUR, timeText, TURN, wrapped } from '@/services/time';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
-import type { Picture } from '@/types/pictures';
+import type { ClockArc, Hop, Picture, PictureOf } from '@/types/pictures';
 
 export interface TimeJump {
   readonly name: 'toHour' | 'hours' | 'minutes';
@@ -31,22 +31,23 @@ export const atTime = (minutes: number): PhraseValue => ({ time: timeText(minute
 
 export const atGivenTime = (minutes: number): PhraseValue => ({ time: givenTimeText(minutes) });
 
-/** One hand only: the hour hand for a span of hours, the minute hand for less. */
-export function clockOf(start: number, length: number, span?: Phrase): Picture {
+/** The arc follows the hour hand for a span of hours, and the minute hand for less. */
+export function clockOf(
+  start: number,
+  length: number,
+  ends: ClockArc['ends'] = [{ minutes: 0 }, { minutes: length }]
+): PictureOf<'clock'> {
   const hand = length < HOUR ? 'minute' : 'hour';
   const turns = Math.max(0, Math.ceil(length / TURN[hand]) - 1);
+  const sweep = ((length - turns * TURN[hand]) * 360) / TURN[hand];
   const movement: Phrase =
     turns > 0
       ? phrase('picture.clockTurns', { turns: String(turns), count: turns })
       : phrase(`picture.clockHand.${hand}`);
-  return {
-    kind: 'clock',
-    hand,
-    from: handAngle(start, hand),
-    sweep: ((length - turns * TURN[hand]) * 360) / TURN[hand],
-    says: phrase('picture.clock', { length: { minutes: length } }),
-    captions: span ? [span, movement] : [movement],
-  };
+  const says = phrase('picture.clock', { length: { minutes: length } });
+  if (length === 0) return { kind: 'clock', says };
+  const arc = { from: handAngle(start, hand), sweep, ends };
+  return { kind: 'clock', arc, says, captions: [movement] };
 }
 
 /** A timeline through stops given in the order they are visited; none if time stands still. */
@@ -65,12 +66,45 @@ export function timelineOf(
   return [{ kind: 'jumps', stops: stops.map(labelOf), hops, backwards, says }];
 }
 
+function clockBetween(from: number, to: number): PictureOf<'clock'> {
+  const label = (minutes: number): PhraseValue => ({ time: timeText(minutes), style: 'short' });
+  return clockOf(from, to - from, [label(from), label(to)]);
+}
+
+/** For an answer that is a time: the clock's hands show where the last jump lands. */
 export function jumpPictures(start: number, jumps: readonly TimeJump[]): Picture[] {
   const route = [start, ...jumps.map((jump) => jump.to)];
-  const from = Math.min(...route);
-  const to = Math.max(...route);
-  const span = phrase('picture.clockSpan', { from: atTime(from), to: atTime(to) });
-  return [clockOf(from, to - from, span), ...timelineOf(route, atTime)];
+  const landing = route[jumps.length];
+  const { captions = [], ...clock } = clockBetween(Math.min(...route), Math.max(...route));
+  const shows = phrase('picture.handsShow', { time: atTime(landing) });
+  return [
+    ...timelineOf(route, atTime),
+    { ...clock, hands: handsAt(landing), captions: [shows, ...captions] },
+  ];
+}
+
+/** Nobody said when the break was, so it is drawn last, with no time at its start. */
+function timelineWithBreak(start: number, span: number, rest: number): Picture {
+  const hops: Hop[] = [
+    { size: { minutes: span - rest }, share: 1 - rest / span },
+    { size: { minutes: rest }, share: rest / span, skipped: true },
+  ].filter(({ share }) => share > 0);
+  const [from, to] = [atTime(start), atTime(start + span)];
+  return {
+    kind: 'jumps',
+    stops: hops.length > 1 ? [from, { text: '' }, to] : [from, to],
+    hops,
+    backwards: false,
+    says: phrase('picture.withBreak', { from, to, rest: { minutes: rest } }),
+    captions: [phrase('picture.dashedBreak')],
+  };
+}
+
+/** For an answer that is a duration. */
+export function spanPictures(start: number, span: number, rest: number): Picture[] {
+  const route = [start, ...timeJumpsOf(start, span, 1).map((jump) => jump.to)];
+  const timeline = rest > 0 ? [timelineWithBreak(start, span, rest)] : timelineOf(route, atTime);
+  return [...timeline, clockBetween(start, start + span)];
 }
 
 /** One step for each jump. */
