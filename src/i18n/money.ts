@@ -2,7 +2,7 @@
 import { CENT_PLACES, type Numeral, parseNumeral } from '@/services/numbers';
 import { CURRENCIES } from '@/services/numbers/currencies';
 import { LANGUAGES, sizeInWords } from '@/services/words';
-import type { Currency, MoneyFormat } from '@/types/money';
+import type { Currency, Denomination, MoneyFormat } from '@/types/money';
 import type { Language } from '@/types/settings';
 
 import { template } from './messages';
@@ -27,6 +27,16 @@ export function amountWriter(
 ): (figures: string, at: number) => string {
   const { before, after } = currencySign(currency, language);
   return (figures, at) => (at === factorAt ? figures : before + figures + after);
+}
+
+/** What is written on a note or coin: "$5", "20c". */
+export function faceValue({ cents }: Denomination, currency: Currency, language: Language): string {
+  const { symbol, onCoins } = CURRENCIES[currency];
+  if (cents < 100) return cents + template(language, `money.onCoins.${onCoins}`);
+  const wholes = String(cents / 100);
+  return symbol === 'CHF'
+    ? wholes + template(language, 'money.onCoins.fr')
+    : amountWriter({ currency }, language)(wholes, 0);
 }
 
 /** No unit is named, but the cents are still one number: "seven point thirty". */

@@ -23,3 +23,33 @@ export interface Money extends MoneySum {
 
 export const isMoney = (value: unknown): value is MoneySum =>
   typeof value === 'object' && value !== null && 'money' in value;
+
+export type CashColour =
+  | 'copper'
+  | 'silver'
+  | 'gold'
+  | 'grey'
+  | 'red'
+  | 'orange'
+  | 'yellow'
+  | 'green'
+  | 'teal'
+  | 'blue'
+  | 'purple'
+  | 'pink'
+  | 'brown';
+
+/** A note or a coin. */
+export interface Denomination {
+  readonly kind: 'note' | 'coin';
+  readonly cents: number;
+  /** A note's length or a coin's diameter, roughly. */
+  readonly millimetres: number;
+  readonly colour: CashColour;
+  /** For a coin of two metals. */
+  readonly centre?: CashColour;
+}
+
+export interface Pile extends Denomination {
+  readonly count: number;
+}

@@ -153,6 +153,8 @@ export interface Explained {
   readonly twoPlaces?: boolean;
   /** An equation with its solution put back in. */
   readonly check?: string;
+  /** The value of each note and coin that pays it, largest first. */
+  readonly pieces?: readonly string[];
   /** For a time of day: how many midnights were passed, negative when counting back. */
   readonly daysLater?: number;
   readonly summary?: AnswerSummary;

@@ -1,4 +1,5 @@
 /** What each picture draws. The engine works the amounts out; a picture does no arithmetic. */
+import type { Currency, Pile } from './money';
 import type { Phrase, PhraseValue } from './phrase';
 
 /** How an amount is filled. Each has its own pattern, so colour never stands alone. */
@@ -65,6 +66,7 @@ interface Drawings {
   pair: LineScale & { marks: readonly LineMark[] };
   /** `bare` leaves out the fractions, where they already stand beside the picture. */
   pies: { amounts: readonly PieAmount[]; sign?: string; bare?: boolean };
+  cash: { currency: Currency; groups: readonly { label?: Phrase; piles: readonly Pile[] }[] };
   square: { portions: readonly Portion[] };
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
   blocks: { thousands: number; hundreds: number; tens: number; ones: number };

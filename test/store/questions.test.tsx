@@ -17,9 +17,14 @@ const INPUTS = {
 
 test.each(QUESTIONS)('$mode is saved, and is there after a restart', async ({ mode, fields }) => {
   const inputs = Object.entries(fields).map(([name, { kind }]) => [name, INPUTS[kind]]);
-  const { question, answer } = submitForm(mode, Object.fromEntries(inputs), translatorFor('en'), {
-    places: null,
-  });
+  const { question, answer } = submitForm(
+    mode,
+    Object.fromEntries(inputs),
+    translatorFor('en', { getCurrency: () => fields.currency && 'NZD' }),
+    {
+      places: null,
+    }
+  );
   expect(Object.keys(question)).toEqual(['mode', ...Object.keys(fields)]);
 
   const storage = new MemoryStorage({ settings: { onboarded: true } });

@@ -14,6 +14,7 @@ const translator = createTranslator({
   decimalSeparator: 'point',
   signs: 'cross',
   uses24Hours: true,
+  getCurrency: () => 'NZD',
 });
 const t = (key): string => translator.toFigures({ key } as never);
 const startingWith = (key) => new RegExp(`^${t(key).replace(/[?.()]/g, '\\$&')}`);
@@ -30,6 +31,7 @@ export const wayTo = ({ mode, topic }) =>
 const ENTRIES = {
   number: ({ label }, text) => [{ box: t(label), text }],
   time: ({ label }, { text }) => [{ box: t(label), text }],
+  currency: () => [],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
   duration: ({ label, addLabel, blank, mostRows }, rows) =>
@@ -60,8 +62,10 @@ export function exampleFor(definition) {
       )
         return [];
       const entries = fields.flatMap(([name, field]) => ENTRIES[field.kind](field, inputs[name]));
+      // The currency is that of whichever device the test runs on.
+      const { currency: _, ...typed } = question;
       return {
-        question,
+        question: typed,
         entries,
         keys: new Set(entries.flatMap(({ text = '' }) => [...text.replace(/\d/g, '')])).size,
       };

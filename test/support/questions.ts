@@ -81,6 +81,7 @@ const SAVED_VALUES = {
     fractions
   ),
   time: joined(padded(23), ':', padded(59)),
+  currency: fc.constantFrom(...CURRENCY_CODES),
   switch: fc.boolean(),
   choice: fc.integer({ min: -4, max: 4 }),
   duration: fc.oneof(

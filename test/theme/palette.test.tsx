@@ -1,4 +1,5 @@
 import { buildTheme } from '@/theme';
+import { CASH_COLOURS, CASH_INK } from '@/theme/cashColours';
 import { COLOUR_SCHEMES, tinted } from '@/theme/palette';
 
 function luminance(colour) {
@@ -66,6 +67,10 @@ describe.each(Object.entries(COLOUR_SCHEMES))('the %s scheme', (_, scheme) => {
       'chipEdge',
     ]);
   });
+});
+
+test('the value on every note and coin reaches 7:1', () => {
+  expect(Object.values(CASH_COLOURS).filter((fill) => contrast(fill, CASH_INK) < 7)).toEqual([]);
 });
 
 test('text size builds on the system size, to 200% in all', () => {

@@ -25,6 +25,7 @@ import { useAppTheme } from '@/theme';
 
 import { ChoiceField } from './ChoiceField';
 import { ClarificationDialog } from './ClarificationDialog';
+import { CurrencyField } from './CurrencyField';
 import { DurationField } from './DurationField';
 import { FormAnswer } from './FormAnswer';
 import { NumberField } from './NumberField';
@@ -50,6 +51,7 @@ const FIELD_PARTS: {
 } = {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
   time: { Input: TimeField, ems: timeEms },
+  currency: { Input: CurrencyField },
   switch: { Input: SwitchField },
   choice: { Input: ChoiceField },
   duration: { Input: DurationField, hasRows: true },

@@ -15,6 +15,7 @@ import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -43,10 +44,11 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   percentOn: CirclePlus,
   findWhole: Grid2x2,
   split: Users,
-  enough: Wallet,
-  pay: Coins,
+  enough: ShoppingBasket,
+  coins: Coins,
+  pay: Wallet,
   recipe: CookingPot,
-  cheaper: ShoppingBasket,
+  cheaper: Scale,
   compare: ArrowLeftRight,
   round: EqualApproximately,
 };

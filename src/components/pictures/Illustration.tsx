@@ -9,6 +9,7 @@ import { SPACE } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Blocks } from './Blocks';
+import { Cash } from './Cash';
 import { ClockPicture } from './ClockPicture';
 import { TenFramePicture } from './Counters';
 import { JumpLine } from './JumpLine';
@@ -22,6 +23,7 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   between: RoundingLine,
   pair: MarkedLine,
   pies: Pies,
+  cash: Cash,
   square: HundredSquare,
   bars: Bars,
   blocks: Blocks,

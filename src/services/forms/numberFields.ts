@@ -140,6 +140,8 @@ function parseAmount(
     use !== 'signed' && SUITABLE_ANSWERS[use].includes('money')
   );
   if (!parsed.ok) return { ...parsed, mends: parsed.mends.map(offer) };
+  if ((use === 'percent' || use === 'tax') && moneySignsIn(input).length > 0)
+    return refused('percent.notMoney');
   if (use !== 'percent' || input.includes('%') || fractionParts(parsed.value)?.whole !== '')
     return { ok: true, value: marked(parsed.value) };
   // "1/3" is more often a third off than a third of one percent.
@@ -156,13 +158,16 @@ function parseMoney(
 ): FieldResult<string, string> {
   const parsed = parseAmount(input, use, format);
   const currency = format.getCurrency();
-  if (!parsed.ok || !currency) return parsed;
+  if (parsed.ok && normaliseTyping(input).includes('%')) return refused('money.notPercent');
+  if (!currency || (!parsed.ok && parsed.mends.length === 0)) return parsed;
   const other = moneySignsIn(input).find((sign) => !CURRENCIES[currency].typed.test(sign));
   if (!other) return parsed;
+  const readings = parsed.ok ? [parsed.value] : parsed.mends.map(({ shown }) => String(shown));
   const name = phrase(`settings.currency.${currency}`);
-  return refused(phrase('money.otherCurrency', { sign: { text: other }, name }), [
-    { shown: moneyIn(currency)(parsed.value), input: amountText(parsed.value, format) },
-  ]);
+  return refused(
+    phrase('money.otherCurrency', { sign: { text: other }, name }),
+    readings.map((plain) => ({ shown: moneyIn(currency)(plain), input: amountText(plain, format) }))
+  );
 }
 
 /** For a value that cannot go in exactly. One that is to be rounded or compared needs more digits. */
@@ -233,8 +238,8 @@ export const priceField = (label: KeyTaking, options?: NumberOptions): NumberFie
   numberField(label, { use: 'price', ...options });
 
 /** Money that changes hands comes in whole cents. */
-export const cashField = (label: KeyTaking): NumberFieldSpec =>
-  numberField(label, { use: 'cash', places: [CENT_PLACES, 'everyday.wholeCents'] });
+export const cashField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>
+  numberField(label, { use: 'cash', places: [CENT_PLACES, 'everyday.wholeCents'], ...options });
 
 export const peopleField = (label: KeyTaking): NumberFieldSpec =>
   numberField(label, {

@@ -6,28 +6,38 @@ interface CurrencyUnits {
   readonly symbol: string;
   readonly major: 'dollar' | 'pound' | 'euro' | 'franc';
   readonly minor: 'cent' | 'penny' | 'rappen';
+  /** What follows the number on a coin of less than one whole. */
+  readonly onCoins: 'c' | 'centSign' | 'p' | 'rp';
   /** The typed signs and words that fit it. */
   readonly typed: RegExp;
 }
 
-const dollars = (own: string): CurrencyUnits => ({
+const dollars = (own: string, onCoins: 'c' | 'centSign'): CurrencyUnits => ({
   symbol: '$',
   major: 'dollar',
   minor: 'cent',
+  onCoins,
   typed: new RegExp(`^(${own}|\\$|dollars?|tāra|[c¢]|ct|cents?|hēneti)$`, 'i'),
 });
 
 export const CURRENCIES: Readonly<Record<Currency, CurrencyUnits>> = {
-  NZD: dollars('nz[$d]'),
-  AUD: dollars('au?\\$|aud'),
-  USD: dollars('us[$d]'),
-  CAD: dollars('ca?\\$|cad'),
-  GBP: { symbol: '£', major: 'pound', minor: 'penny', typed: /^(£|gbp|p|pence)$/i },
-  EUR: { symbol: '€', major: 'euro', minor: 'cent', typed: /^(€|eur|euros?|[c¢]|ct|cents?)$/i },
+  NZD: dollars('nz[$d]', 'c'),
+  AUD: dollars('au?\\$|aud', 'c'),
+  USD: dollars('us[$d]', 'centSign'),
+  CAD: dollars('ca?\\$|cad', 'centSign'),
+  GBP: { symbol: '£', major: 'pound', minor: 'penny', onCoins: 'p', typed: /^(£|gbp|p|pence)$/i },
+  EUR: {
+    symbol: '€',
+    major: 'euro',
+    minor: 'cent',
+    onCoins: 'c',
+    typed: /^(€|eur|euros?|[c¢]|ct|cents?)$/i,
+  },
   CHF: {
     symbol: 'CHF',
     major: 'franc',
     minor: 'rappen',
+    onCoins: 'rp',
     typed: /^(chf|fr\.?|franken|francs?|rp|rappen|ct?)$/i,
   },
 };

@@ -10,6 +10,8 @@ export const LIMITS = {
   place: 100,
   percentRate: 1000,
   taxRate: 100,
+  /** The most money that is laid out as notes and coins. */
+  cash: 100_000,
   people: 1000,
   hours: 999,
   durationRows: 50,

@@ -79,8 +79,11 @@ export const summarySentences = ({
   headlines,
   notes = [],
   receipt = [],
+  pictures,
 }: AnswerSummary): PhraseValue[] => [
   ...headlines,
   ...notes,
   ...receipt.flatMap(({ label, amount }) => [label, amount]),
+  // No sentence names the notes and coins.
+  ...pictures.flatMap(({ kind, says }) => (kind === 'cash' ? says : [])),
 ];

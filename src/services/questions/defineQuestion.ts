@@ -9,6 +9,7 @@ import {
   type SwitchFieldSpec,
   type TimeFieldSpec,
 } from '@/services/forms';
+import type { CurrencyFieldSpec } from '@/services/forms/currencyField';
 import { moneyIn, parseNumeral, refused, type ToMoney } from '@/services/numbers';
 import { type Currency, CURRENCY_CODES } from '@/types/money';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
@@ -17,7 +18,12 @@ import type { Phrase } from '@/types/phrase';
 import { fromRounded } from './fromRounded';
 
 export type QuestionField =
-  NumberFieldSpec | TimeFieldSpec | SwitchFieldSpec | DurationFieldSpec | ChoiceFieldSpec;
+  | NumberFieldSpec
+  | TimeFieldSpec
+  | CurrencyFieldSpec
+  | SwitchFieldSpec
+  | DurationFieldSpec
+  | ChoiceFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
 
 /** The headings of the Everyday list, in order. */

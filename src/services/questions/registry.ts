@@ -5,6 +5,7 @@ import type { SumQuestion } from '@/types/question';
 
 import type { QuestionDefinition, Topic } from './defineQuestion';
 import { cheaper } from './everyday/cheaper';
+import { coins } from './everyday/coins';
 import { enough } from './everyday/enough';
 import { pay } from './everyday/pay';
 import { recipe } from './everyday/recipe';
@@ -33,6 +34,7 @@ export const QUESTIONS = [
   removeTax,
   split,
   enough,
+  coins,
   pay,
   recipe,
   cheaper,
