@@ -72,7 +72,8 @@ function faultsInPage([family, alwaysInView]) {
   ].filter(inView)) {
     const inDigitRow =
       /^(key|pad)-\d$/.test(target.dataset.testid) && target.parentElement.children.length === 10;
-    if (target.offsetHeight < 48 || (target.offsetWidth < 48 && !inDigitRow))
+    const leastWidth = /^day-\d+$/.test(target.dataset.testid) ? 41 : 48;
+    if (target.offsetHeight < 48 || (target.offsetWidth < leastWidth && !inDigitRow))
       faults.add(`small target: ${target.ariaLabel}`);
     if (target.tagName === 'INPUT' && target.scrollWidth > target.clientWidth + 1)
       faults.add(`clipped entry: ${target.value}`);

@@ -4,7 +4,13 @@ import { shallow, useShallow } from 'zustand/shallow';
 
 import { useTranslator } from '@/i18n';
 import { afterPaint } from '@/services/device';
-import { type FieldError, type FieldSpec, type FormInputs, lengthError } from '@/services/forms';
+import {
+  type FieldError,
+  type FieldSpec,
+  type FormInputs,
+  lengthError,
+  TODAY,
+} from '@/services/forms';
 import {
   definitionOf,
   explainRounded,
@@ -56,6 +62,8 @@ interface Attempt extends Submission {
   readonly inputs?: FormInputs;
   /** The Currency setting at the time. */
   readonly currency?: string;
+  /** After midnight, a field that says "Today" means another date. */
+  readonly onlyOn?: string;
 }
 
 const NO_ATTEMPT: Attempt = {};
@@ -83,6 +91,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const { fields } = definitionOf(mode);
   const speech = useSpeech();
   const translator = useTranslator();
+  const { today } = translator;
   const places = useStoreSelector(fixedPlaces);
   const store = useStoreApi();
   const { addHistoryEntry, setFieldInput } = store.getState();
@@ -101,6 +110,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const attempt = useStoreSelector(({ fieldInputs, settings }) =>
     last.mode === mode &&
     last.currency === settings.currency &&
+    (last.onlyOn ?? today) === today &&
     shallow(last.inputs, inputsIn(fieldInputs, mode))
       ? last
       : NO_ATTEMPT
@@ -116,7 +126,9 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       if (input !== inputs[name]) setFieldInput(fieldId(mode, name), input);
     }
     const submission = submitForm(mode, sent, translator, { places });
-    setLast({ ...submission, mode, inputs: sent, currency: store.getState().settings.currency });
+    const { currency } = store.getState().settings;
+    const onlyOn = Object.values(sent).includes(TODAY) ? today : undefined;
+    setLast({ ...submission, mode, inputs: sent, currency, onlyOn });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
     if (question) leaveField();

@@ -110,6 +110,7 @@ export type AnswerValue =
   | { readonly kind: 'number' | 'percent' | 'measure'; readonly number: string }
   | { readonly kind: 'money'; readonly number: string; readonly currency?: Currency }
   | { readonly kind: 'duration'; readonly minutes: number; readonly number: string }
+  | { readonly kind: 'date'; readonly date: string; readonly number?: undefined }
   | { readonly kind: 'time'; readonly minutes: number; readonly number?: undefined };
 
 /** The answer to a question asked in words, rounded and ready to show. */

@@ -28,6 +28,14 @@ export interface Portion {
   readonly fill: Fill;
 }
 
+export interface CalendarDay {
+  readonly number: number;
+  /** For a day that is counted: in a whole week, or after the last one. */
+  readonly shading?: 'week' | 'leftOver';
+  /** The count starts from it or ends on it. */
+  readonly ringed: boolean;
+}
+
 export interface LegendRow {
   readonly fill: Fill;
   readonly title: PhraseValue;
@@ -69,6 +77,8 @@ interface Drawings {
   cash: { currency: Currency; groups: readonly { label?: Phrase; piles: readonly Pile[] }[] };
   square: { portions: readonly Portion[] };
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
+  /** A week runs from Monday to Sunday, with null for the days of another month. */
+  calendar: { months: readonly { title: PhraseValue; weeks: (CalendarDay | null)[][] }[] };
   blocks: { thousands: number; hundreds: number; tens: number; ones: number };
   /** Angles are in degrees, clockwise from 12. Only a clock that stands for a time has hands. */
   clock: { hands?: Readonly<Record<'hour' | 'minute', number>>; arc?: ClockArc };

@@ -9,6 +9,7 @@ import { explain } from '@/services/questions';
 import { stepPictures } from '@/services/sums';
 import { AppThemeContext, buildTheme } from '@/theme';
 
+import { checkCalendar, checkDateBars } from '../support/datePictures';
 import {
   boxesIn,
   canvasesIn,
@@ -160,7 +161,9 @@ const CHECKS = {
       expect(squares).toBeCloseTo(roughly(count), /~\d+\.(\d{1,3})/.exec(count)?.[1].length ?? 3);
     }
   },
+  calendar: (picture, _, root) => checkCalendar(picture, root, palette),
   bars({ bars, legend, says }, _, root) {
+    if (says.key === 'date.picture.bars') return checkDateBars(bars, canvasesIn(root), shaded);
     const widths = canvasesIn(root)
       .slice(0, bars.length)
       .map((bar) => boxesIn(pathsIn(bar)).map(({ width }) => width));

@@ -61,13 +61,13 @@ describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
         await press(control);
         continue;
       }
-      if (at === 0) fireEvent(box(label), 'focus');
+      if (at === entries.findIndex((entry) => entry.box)) fireEvent(box(label), 'focus');
       else await press('next');
       expect(box(label).props.inputMode).toBe('none');
       await type(text);
     }
     while (screen.queryByTestId('pad-next')) await press('next');
-    await tapId('pad-submit');
+    await (entries.some((entry) => entry.box) ? tapId('pad-submit') : tap('Work it out'));
     expect(storage.saved('history')).toMatchObject([{ tokens: question }]);
     expect(keysShown()).toBe('');
   });

@@ -11,12 +11,17 @@ const INPUTS = {
   number: '4',
   time: { text: '9:45' },
   choice: 1,
+  date: 'today',
+  onOrBack: { text: '4', direction: 'back' },
   switch: { on: true },
   duration: [{ hours: '1', minutes: '5' }],
 };
 
 test.each(QUESTIONS)('$mode is saved, and is there after a restart', async ({ mode, fields }) => {
-  const inputs = Object.entries(fields).map(([name, { kind }]) => [name, INPUTS[kind]]);
+  const inputs = Object.entries(fields).map(([name, { kind, schema }]) => [
+    name,
+    kind === 'choice' && schema.type === 'enum' ? schema.options[0] : INPUTS[kind],
+  ]);
   const { question, answer } = submitForm(
     mode,
     Object.fromEntries(inputs),

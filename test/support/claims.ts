@@ -1,4 +1,5 @@
 /** What each sentence that puts an equality into words states, for the reference evaluator. */
+import { DATE_CLAIMS } from './calendar';
 
 const DAY = 24 * 60;
 
@@ -61,6 +62,7 @@ export const CLAIMS = {
     `${question.firstPrice}/${question.firstSize}*${unit}=${cost}`,
   'ask.cheaper.secondCosts': ({ unit, cost }, { question }) =>
     `${question.secondPrice}/${question.secondSize}*${unit}=${cost}`,
+  ...DATE_CLAIMS,
   'workings.rewritten': rewritten,
   'ask.compare.sameAs': rewritten,
   'ask.compare.more': moreThan,

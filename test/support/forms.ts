@@ -32,6 +32,22 @@ const ENTRIES = {
   number: ({ label }, text) => [{ box: t(label), text }],
   time: ({ label }, { text }) => [{ box: t(label), text }],
   currency: () => [],
+  date({ label }, date) {
+    const pageOf = (day) => Math.floor(parseInt(day, 10) / 20);
+    const pages = pageOf(date) - pageOf(translator.today);
+    return [
+      new RegExp(`^${t(label)}: `),
+      /^Change the year/,
+      ...Array(Math.abs(pages)).fill(pages < 0 ? 'Earlier years' : 'Later years'),
+      date.slice(0, 4),
+      translator.toFigures({ date, style: 'month', withYear: false }),
+      new RegExp(`^${translator.toSpeechText({ date })}`),
+    ].map((control) => ({ control }));
+  },
+  onOrBack: ({ label }, { text, direction }) => [
+    { control: t(`date.count.${direction}`) },
+    { box: t(label), text },
+  ],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
   duration: ({ label, addLabel, blank, mostRows }, rows) =>

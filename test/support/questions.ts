@@ -5,6 +5,7 @@ import { checkField } from '@/services/forms';
 import { QUESTIONS } from '@/services/questions';
 import { CURRENCY_CODES } from '@/types/money';
 
+import { dates } from './calendar';
 import { decimals, fractions, joined, numbers, operators, roots, sums, upTo } from './sums';
 
 const maybe = (text) => fc.constantFrom('', '', text);
@@ -82,6 +83,8 @@ const SAVED_VALUES = {
   ),
   time: joined(padded(23), ':', padded(59)),
   currency: fc.constantFrom(...CURRENCY_CODES),
+  date: dates,
+  onOrBack: fc.oneof(...[14, 70, 900, 40_000].map((max) => fc.integer({ min: -max, max }))),
   switch: fc.boolean(),
   choice: fc.integer({ min: -4, max: 4 }),
   duration: fc.oneof(
@@ -91,6 +94,11 @@ const SAVED_VALUES = {
   ),
 };
 
+function valuesFor({ schema, use, kind }) {
+  if (schema.type === 'enum') return fc.constantFrom(...schema.options);
+  return use === 'signed' ? anyNumber : SAVED_VALUES[kind];
+}
+
 function accepts(field, saved) {
   return field.schema.safeParse(saved).success && checkField(field, saved).ok;
 }
@@ -98,9 +106,7 @@ function accepts(field, saved) {
 export function questionsFor({ mode, fields, holdsMoney }) {
   const values = Object.entries(fields).map(([name, field]) => [
     name,
-    (field.use === 'signed' ? anyNumber : SAVED_VALUES[field.kind]).filter((saved) =>
-      accepts(field, saved)
-    ),
+    valuesFor(field).filter((saved) => accepts(field, saved)),
   ]);
   const inCurrency = holdsMoney && { currency: fc.constantFrom(undefined, ...CURRENCY_CODES) };
   return fc.record({ mode: fc.constant(mode), ...inCurrency, ...Object.fromEntries(values) });

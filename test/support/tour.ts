@@ -1,6 +1,7 @@
 /** Every screen and dialog, in any language. The browser audit and the layout test both take it. */
 import { keyIdsFor } from './keys';
 import { clockStops } from './stops/clocks';
+import { dateStops } from './stops/dates';
 import { listStops } from './stops/lists';
 import { measureStops } from './stops/measures';
 import { moneyStops } from './stops/money';
@@ -155,8 +156,20 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('key-clear');
   await tap(words.everyday.title);
   await pause('everyday');
-  for (const stops of [clockStops, moneyStops, listStops, measureStops])
-    await stops({ ...user, tap, tapLast, tapId, waitForId, words, fill, ask, dock, visit, pause });
+  for (const stops of [clockStops, moneyStops, listStops, measureStops, dateStops])
+      await stops({
+        ...user,
+        tap,
+        tapLast,
+        tapId,
+        waitForId,
+        words,
+        fill,
+        ask,
+        dock,
+        visit,
+        pause,
+      });
   await tapId('go-back');
 
   await tapId('tab-time');

@@ -26,9 +26,11 @@ import { useAppTheme } from '@/theme';
 import { ChoiceField } from './ChoiceField';
 import { ClarificationDialog } from './ClarificationDialog';
 import { CurrencyField } from './CurrencyField';
+import { DateField } from './DateField';
 import { DurationField } from './DurationField';
 import { FormAnswer } from './FormAnswer';
 import { NumberField } from './NumberField';
+import { OnOrBackField } from './OnOrBackField';
 import { Shortcuts } from './Shortcuts';
 import { SwitchField } from './SwitchField';
 import { TimeField } from './TimeField';
@@ -52,6 +54,8 @@ const FIELD_PARTS: {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
   time: { Input: TimeField, ems: timeEms },
   currency: { Input: CurrencyField },
+  date: { Input: DateField },
+  onOrBack: { Input: OnOrBackField },
   switch: { Input: SwitchField },
   choice: { Input: ChoiceField },
   duration: { Input: DurationField, hasRows: true },

@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bus from 'lucide-react-native/icons/bus';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
@@ -35,6 +37,8 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   difference: Hourglass,
   addDurations: ClockPlus,
   tellTime: Clock,
+  daysBetween: CalendarDays,
+  dateAfter: CalendarPlus,
   addTax: ReceiptText,
   removeTax: CircleMinus,
   of: Percent,

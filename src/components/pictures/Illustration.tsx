@@ -9,6 +9,7 @@ import { SPACE } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
 import { Blocks } from './Blocks';
+import { Calendar } from './Calendar';
 import { Cash } from './Cash';
 import { ClockPicture } from './ClockPicture';
 import { TenFramePicture } from './Counters';
@@ -26,6 +27,7 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   cash: Cash,
   square: HundredSquare,
   bars: Bars,
+  calendar: Calendar,
   blocks: Blocks,
   clock: ClockPicture,
 };

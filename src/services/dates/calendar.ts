@@ -6,7 +6,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
-import { IN_UTC } from './utc';
+import { inUtc } from './utc';
 
 export const WEEK = 7;
 export const MONTHS_IN_YEAR = 12;
@@ -20,7 +20,7 @@ export const yearOf = (date: string): number => Number(date.slice(0, -6));
 export const monthOf = (date: string): number => Number(date.slice(-5, -3));
 export const dayOf = (date: string): number => Number(date.slice(-2));
 /** Monday is 1. */
-export const weekdayOf = (date: string): number => getISODay(date, IN_UTC);
+export const weekdayOf = (date: string): number => getISODay(inUtc(date));
 
 /** A day or month past the last one runs on into the next month or year. */
 export const dateAt = (year: number, month: number, day: number = 1): string =>
@@ -33,23 +33,23 @@ export const isInYears = (date: string): boolean =>
   yearOf(date) >= FIRST_YEAR && yearOf(date) <= LAST_YEAR;
 
 export const daysAfter = (date: string, days: number): string =>
-  written(addDays(date, days, IN_UTC));
+  written(addDays(inUtc(date), days));
 
 /** In a month that is too short for the same day, it is the last day. */
 export const monthsAfter = (date: string, months: number): string =>
-  written(addMonths(date, months, IN_UTC));
+  written(addMonths(inUtc(date), months));
 
-export const monthEnd = (date: string): string => written(lastDayOfMonth(date, IN_UTC));
+export const monthEnd = (date: string): string => written(lastDayOfMonth(inUtc(date)));
 
 export const monthLength = (date: string): number => dayOf(monthEnd(date));
 
 /** Negative if `to` is earlier. */
 export const daysFrom = (from: string, to: string): number =>
-  differenceInCalendarDays(to, from, IN_UTC);
+  differenceInCalendarDays(inUtc(to), inUtc(from));
 
 /** How many pages of the calendar are turned, whatever the days. Negative if `to` is earlier. */
 export const monthsFrom = (from: string, to: string): number =>
-  differenceInCalendarMonths(to, from, IN_UTC);
+  differenceInCalendarMonths(inUtc(to), inUtc(from));
 
 export const inRows = <Item>(items: readonly Item[], length: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>

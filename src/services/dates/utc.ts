@@ -1,3 +1,5 @@
+import { constructFromSymbol } from 'date-fns/constants';
+
 const { getUTCDate, getUTCDay, getUTCFullYear, getUTCMonth } = Date.prototype;
 const { setUTCDate, setUTCFullYear, setUTCHours, setUTCMonth } = Date.prototype;
 const { getUTCHours, getUTCMinutes, getUTCSeconds } = Date.prototype;
@@ -14,9 +16,10 @@ const UTC_METHODS = {
   setFullYear: setUTCFullYear,
   setHours: setUTCHours,
   setMonth: setUTCMonth,
+  [constructFromSymbol]: inUtc,
 };
 
-/** Makes date-fns work in UTC. In local time a day may be missing: Samoa had no 30 December 2011. */
-export const IN_UTC = {
-  in: (value: Date | number | string): Date => Object.assign(new Date(value), UTC_METHODS),
-};
+/** A Date that date-fns works on in UTC. Local time may lack a day: Samoa had no 30 December 2011. */
+export function inUtc(value: Date | number | string): Date {
+  return Object.assign(new Date(value), UTC_METHODS);
+}

@@ -9,6 +9,7 @@ import type { Separator } from '@/types/settings';
 
 /** How this user writes numbers and times. */
 export interface InputFormat {
+  readonly today: string;
   readonly decimalSeparator: Separator;
   readonly uses24Hours: boolean;
   getCurrency(): Currency | undefined;

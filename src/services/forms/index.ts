@@ -1,4 +1,5 @@
 export * from './choiceField';
+export * from './dateFields';
 export * from './durationFields';
 export * from './fieldSpec';
 export * from './numberFields';

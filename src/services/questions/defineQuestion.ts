@@ -4,8 +4,10 @@ import * as z from 'zod/mini';
 import {
   checkField,
   type ChoiceFieldSpec,
+  type DateFieldSpec,
   type DurationFieldSpec,
   type NumberFieldSpec,
+  type OnOrBackFieldSpec,
   type SwitchFieldSpec,
   type TimeFieldSpec,
 } from '@/services/forms';
@@ -21,6 +23,8 @@ export type QuestionField =
   | NumberFieldSpec
   | TimeFieldSpec
   | CurrencyFieldSpec
+  | DateFieldSpec
+  | OnOrBackFieldSpec
   | SwitchFieldSpec
   | DurationFieldSpec
   | ChoiceFieldSpec;

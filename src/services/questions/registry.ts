@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 
 import type { SumQuestion } from '@/types/question';
 
+import { dateAfter } from './dates/dateAfter';
+import { daysBetween } from './dates/daysBetween';
 import type { QuestionDefinition, Topic } from './defineQuestion';
 import { cheaper } from './everyday/cheaper';
 import { coins } from './everyday/coins';
@@ -24,6 +26,8 @@ export const QUESTIONS = [
   difference,
   addDurations,
   tellTime,
+  daysBetween,
+  dateAfter,
   percentOf,
   percentOff,
   percentOn,

@@ -141,7 +141,12 @@ describe('the last answer', () => {
 
 test.each(QUESTIONS)('every box of $mode refuses over-long text', ({ fields }) => {
   const text = `9${' '.repeat(100_000)}`;
-  const inputs = { number: text, time: { text }, duration: [{ hours: '', minutes: text }] };
+  const inputs = {
+    number: text,
+    time: { text },
+    onOrBack: { text },
+    duration: [{ hours: '', minutes: text }],
+  };
   for (const field of Object.values(fields).filter(({ kind }) => kind in inputs))
     expect(written(parseField(field, inputs[field.kind], CLOCKS[24]).refusal)).toContain(
       'too long'
