@@ -13,6 +13,7 @@ const floors = [
   ['storage', 'speech', 'device', 'typing'].map((name) => `services/${name}`),
   ['services/questions'],
   ['services/forms'],
+  ['services/measures'],
   ['sums', 'time', 'dates', 'methods', 'words'].map((name) => `services/${name}`),
   ['services/numbers'],
   ['types'],

@@ -4,11 +4,16 @@ import { LANGUAGES } from '@/services/words';
 import { isMoney } from '@/types/money';
 import type { PhraseValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
+import { isMeasure } from '@/types/units';
 
 import type { Run } from './messages';
 
 /** The value without its ≈, if it is one rounded number or amount. */
 function unmarked(value: PhraseValue): PhraseValue | undefined {
+  if (isMeasure(value)) {
+    const measure = unmarked(value.measure);
+    return typeof measure === 'string' ? { ...value, measure } : undefined;
+  }
   const text = isMoney(value) ? value.money : value;
   if (typeof text !== 'string' || !parseNumeral(text).approximate || !isPlainNumber(text))
     return undefined;

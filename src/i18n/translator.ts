@@ -17,6 +17,7 @@ import type { KeyLabel, Language, Settings } from '@/types/settings';
 import { withAbout } from './about';
 import { datePhrase } from './days';
 import { wordInSum, wordOnKey } from './keyWords';
+import { measureInWords, unitAfter } from './measures';
 import { type Run, runsOf, template } from './messages';
 import { amountSpeller, amountWriter } from './money';
 import { DIGIT_GAP, type Marks, marksFor, NO_BREAK, writeSum } from './sumFormatting';
@@ -95,6 +96,10 @@ export function createTranslator(settings: TranslatorSettings): Translator {
       return again(durationPhrase(value.minutes, inWords ? language : undefined));
     if ('date' in value) return again(datePhrase(value, settings, inWords));
     if ('time' in value) return again(timePhrase(value, language, uses24Hours, inWords));
+    if ('measure' in value)
+      return inWords
+        ? measureInWords(value, language)
+        : again(value.measure) + unitAfter(value, language);
     if ('pieces' in value) {
       const unnamed = phrase('place.pieces', { piece: `1|${value.pieces}` });
       return piecesName(value.pieces, language, true) ?? again(unnamed);

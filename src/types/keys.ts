@@ -36,6 +36,8 @@ export const FIELD_SIGNS = {
   decimal: ['point'],
   fraction: ['point', 'fraction'],
   signed: ['minus', 'point', 'fraction', 'percent'],
+  measure: ['minus', 'point', 'fraction'],
+  pack: ['point', 'multiply'],
   time: ['colon'],
 } as const;
 

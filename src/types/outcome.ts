@@ -3,6 +3,7 @@ import type { Currency, Money, MoneyFormat, MoneySum } from './money';
 import type { MessageKey, Phrase, PhraseValue } from './phrase';
 import type { Picture } from './pictures';
 import type { SumQuestion } from './question';
+import type { Unit } from './units';
 
 /** Offsets into plain text; `end` is exclusive. */
 export interface TextRange {
@@ -107,7 +108,8 @@ export interface ExactNumber {
 
 /** What an answer is, for using it again. `number` is what the calculator takes, in plain form. */
 export type AnswerValue =
-  | { readonly kind: 'number' | 'percent' | 'measure'; readonly number: string }
+  | { readonly kind: 'number' | 'percent'; readonly number: string }
+  | { readonly kind: 'measure'; readonly number: string; readonly unit?: Unit }
   | { readonly kind: 'money'; readonly number: string; readonly currency?: Currency }
   | { readonly kind: 'duration'; readonly minutes: number; readonly number: string }
   | { readonly kind: 'date'; readonly date: string; readonly number?: undefined }

@@ -1,6 +1,7 @@
 /** How the engine says things without knowing a language: a message key and its values. */
 import type { MoneySum } from './money';
 import type { Placeholders } from './placeholders';
+import type { Measure } from './units';
 
 export type MessageKey = keyof Placeholders;
 
@@ -40,6 +41,7 @@ export type PhraseValue =
   | { readonly pieces: string }
   /** The name of a place: 1 is "tens" and −1 "tenths". */
   | { readonly place: number }
+  | Measure
   /** Text that is shown untouched, such as what a user typed. */
   | { readonly text: string }
   | { readonly list: readonly PhraseValue[]; readonly joiner: ',' | '+' | 'then' }

@@ -1,6 +1,8 @@
 /** What each picture draws. The engine works the amounts out; a picture does no arithmetic. */
 import type { Currency, Pile } from './money';
+import type { DigitChartPicture } from './moves/multiplying';
 import type { Phrase, PhraseValue } from './phrase';
+import type { Measure } from './units';
 
 /** How an amount is filled. Each has its own pattern, so colour never stands alone. */
 export type Fill = 'first' | 'second' | 'gone' | 'empty';
@@ -53,6 +55,13 @@ export interface LineScale {
   readonly nearer?: 'low' | 'high';
 }
 
+/** One place on a double number line, in the units of both lines. */
+export interface LinedUp {
+  readonly top: Measure;
+  readonly bottom: Measure;
+  readonly share: number;
+}
+
 export interface LineMark {
   readonly value: string;
   /** How far along the line it is, from 0 to 1. */
@@ -72,6 +81,9 @@ interface Drawings {
   between: LineScale & LineMark;
   /** The smaller number comes first. */
   pair: LineScale & { marks: readonly LineMark[] };
+  /** Where there is no room for all that is `labelled`, the first come first. */
+  doubleLine: { parts: number; mark: LinedUp; labelled: readonly LinedUp[] };
+  digits: { chart: DigitChartPicture };
   /** `bare` leaves out the fractions, where they already stand beside the picture. */
   pies: { amounts: readonly PieAmount[]; sign?: string; bare?: boolean };
   cash: { currency: Currency; groups: readonly { label?: Phrase; piles: readonly Pile[] }[] };

@@ -22,6 +22,7 @@ import {
   wedgesIn,
   withoutSpaces,
 } from '../support/drawnShapes';
+import { inOneUnit, sizes, twoUnitsOf } from '../support/measures';
 import { anyQuestion } from '../support/questions';
 import { holds, roughly } from '../support/reference';
 import { shownAsAnswer, shownInStep } from '../support/statements';
@@ -118,10 +119,30 @@ function checkLine({ low, high, halfway, nearer, marks, parts }, paths) {
   expect(Math.abs(to - from)).toBeLessThan((end - start) / 2 + 0.001);
 }
 
+function checkDoubleLine({ parts, mark, labelled }, paths) {
+  const [[start, , end], ...others] = linesIn([paths[0]]);
+  expect(others).toHaveLength(2 * parts + 3);
+  // One of each pair is exact.
+  const sizeAt = ({ top, bottom }) => roughly(inOneUnit(top.measure.includes('~') ? bottom : top));
+  const [low, high] = labelled.map(sizeAt);
+  for (const place of [mark, ...labelled]) {
+    expect(holds(`${inOneUnit(place.top)}=${inOneUnit(place.bottom)}`)).toBe(true);
+    expect(place.share).toBeCloseTo((sizeAt(place) - low) / (high - low), 6);
+    expect(place.share).toBeLessThanOrEqual(1);
+  }
+  const marked = expect.closeTo(start + mark.share * (end - start));
+  expect(discsIn(paths).map(({ x }) => x)).toEqual([marked, marked]);
+}
+
 const CHECKS = {
   jumps: checkJumps,
   between: (picture, paths) => checkLine({ ...picture, marks: [picture] }, paths),
   pair: checkLine,
+  doubleLine: checkDoubleLine,
+  digits({ says }, _, root) {
+    const digits = says.values.numbers.list.join('').replaceAll('.', '');
+    expect(withoutSpaces(root)).toContain(`${digits}Thetoprow`);
+  },
   frames({ says: { values } }, paths) {
     expect([discsIn(paths).length, linesIn(paths).length]).toEqual([values.all, values.gone]);
   },
@@ -225,8 +246,15 @@ const CHECKS = {
 };
 
 const smallSums = joined(upTo(24), operators, upTo(10)).map((text) => ({ mode: 'sum', text }));
+const conversions = fc
+  .oneof(
+    fc.tuple(sizes, twoUnitsOf('weight', 'length', 'length', 'volume', 'time')),
+    fc.tuple(upTo(300, -200), twoUnitsOf('temperature', 'length'))
+  )
+  .map(([amount, [from, to]]) => ({ mode: 'convert', amount, from, to }));
 const PICTURES = fc
   .sample(fc.oneof(anyQuestion, anyQuestion, smallSums), { seed: 2027, numRuns: 500 })
+  .concat(fc.sample(conversions, { seed: 2027, numRuns: 40 }))
   .flatMap((question) => {
     const answer = explain(question);
     if (!answer.ok) return [];

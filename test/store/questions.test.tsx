@@ -13,6 +13,8 @@ const INPUTS = {
   choice: 1,
   date: 'today',
   onOrBack: { text: '4', direction: 'back' },
+  measure: { text: '4 lb', unit: null, rest: '' },
+  unit: 'kg',
   switch: { on: true },
   duration: [{ hours: '1', minutes: '5' }],
 };

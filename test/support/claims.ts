@@ -1,5 +1,6 @@
 /** What each sentence that puts an equality into words states, for the reference evaluator. */
 import { DATE_CLAIMS } from './calendar';
+import { inOneUnit } from './measures';
 
 const DAY = 24 * 60;
 
@@ -25,6 +26,10 @@ const sameValue = ({ number }, context) => `${subject(context)}=${number}`;
 const rewritten = ({ number, result }) => `${number}=${result}`;
 const moreThan = ({ less, result }) => `${less}<${result}`;
 const halfUnit = ({ place, value }) => `10^${place}/${value.endsWith('%') ? 200 : 2}`;
+
+const sameSize = ({ one, many }) => `${inOneUnit(one)}=${inOneUnit(many)}`;
+const converted = ({ found }, { question }) =>
+  sameSize({ one: found, many: { measure: question.amount, unit: question.from } });
 
 export const CLAIMS = {
   'rule.share': (values) => share({ ...values, part: values.share }),
@@ -54,6 +59,15 @@ export const CLAIMS = {
   ],
   'ask.enough.change': ({ price, gap, paid }) => `${price}+${gap}=${paid}`,
   'ask.enough.short': ({ price, gap, paid }) => `${paid}+${gap}=${price}`,
+  'measure.multiply': sameSize,
+  'measure.divide': sameSize,
+  'measure.holds': sameSize,
+  'measure.degrees.multiply': ({ factor }) => `${factor}=9/5`,
+  'measure.degrees.divide': ({ factor }) => `${factor}=9/5`,
+  'measure.doubleLine': ({ top, bottom }) => sameSize({ one: top, many: bottom }),
+  'ask.convert.answer': converted,
+  'ask.convert.also': ({ amount }, context) =>
+    !/about|pinch/.test(JSON.stringify(amount)) && converted({ found: amount }, context),
   'ask.recipe.each': ({ each, serves, amount, eating, found }) => [
     `${each}*${serves}=${amount}`,
     `${each}*${eating}=${found}`,

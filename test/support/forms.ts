@@ -27,6 +27,11 @@ export const wayTo = ({ mode, topic }) =>
     tax: () => [t('tab.percent'), t('percent.topic.tax'), t(`ask.${mode}.way`)],
   })[topic]?.() ?? [t('everyday.title'), startingWith(`ask.${mode}.title`)];
 
+const choosing = (label, unit) => [
+  { control: new RegExp(`${t(label)}, unit`) },
+  { control: new RegExp(`^${t(`unit.name.${unit}`)}( \\(|$)`) },
+];
+
 /** For each kind of field, the controls to press and the text to type in each box. */
 const ENTRIES = {
   number: ({ label }, text) => [{ box: t(label), text }],
@@ -48,6 +53,9 @@ const ENTRIES = {
     { control: t(`date.count.${direction}`) },
     { box: t(label), text },
   ],
+  measure: ({ label }, { text, unit }) => [{ box: t(label), text }, ...choosing(label, unit)],
+  unit: ({ label }, unit) => choosing(label, unit),
+  unitOf: () => [],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
   duration: ({ label, addLabel, blank, mostRows }, rows) =>

@@ -54,6 +54,7 @@ const padded = (most) => upTo(most).map((digits) => digits.padStart(2, '0'));
 const prices = joined(upTo(200), '.', padded(99));
 const minutes = fc.oneof(fc.nat(70), fc.nat(900), fc.nat(20_000));
 
+const weightUnits = fc.constantFrom('g', 'kg', 'oz', 'lb');
 const zeros = fc.nat(12).map((count) => '0'.repeat(count));
 
 /** What a signed field takes: every kind of number, from huge to tiny. */
@@ -85,6 +86,9 @@ const SAVED_VALUES = {
   currency: fc.constantFrom(...CURRENCY_CODES),
   date: dates,
   onOrBack: fc.oneof(...[14, 70, 900, 40_000].map((max) => fc.integer({ min: -max, max }))),
+  measure: fc.oneof(upTo(12), upTo(1000), decimals, fractions),
+  unit: weightUnits,
+  unitOf: weightUnits,
   switch: fc.boolean(),
   choice: fc.integer({ min: -4, max: 4 }),
   duration: fc.oneof(

@@ -29,11 +29,13 @@ import { CurrencyField } from './CurrencyField';
 import { DateField } from './DateField';
 import { DurationField } from './DurationField';
 import { FormAnswer } from './FormAnswer';
+import { MeasureField } from './MeasureField';
 import { NumberField } from './NumberField';
 import { OnOrBackField } from './OnOrBackField';
 import { Shortcuts } from './Shortcuts';
 import { SwitchField } from './SwitchField';
 import { TimeField } from './TimeField';
+import { UnitField } from './UnitField';
 
 interface FieldParts<Field> {
   readonly Input: ComponentType<Field & Pick<RowProps, 'errorRef'>>;
@@ -49,7 +51,7 @@ const timeEms = ({ uses24Hours, toInputText }: Translator): number =>
   uses24Hours ? 6.2 : 4.2 + toInputText({ time: '12:30' }).length / 2;
 
 const FIELD_PARTS: {
-  readonly [Spec in QuestionField as Spec['kind']]: FieldParts<FormField<Spec>>;
+  readonly [Spec in QuestionField as Exclude<Spec['kind'], 'unitOf'>]: FieldParts<FormField<Spec>>;
 } = {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
   time: { Input: TimeField, ems: timeEms },
@@ -58,11 +60,13 @@ const FIELD_PARTS: {
   onOrBack: { Input: OnOrBackField },
   switch: { Input: SwitchField },
   choice: { Input: ChoiceField },
+  measure: { Input: MeasureField },
+  unit: { Input: UnitField },
   duration: { Input: DurationField, hasRows: true },
 };
 
 const partsOf = ({ spec }: FieldOfForm): FieldParts<FormField> =>
-  FIELD_PARTS[spec.kind] as FieldParts<FormField>;
+  FIELD_PARTS[spec.kind as keyof typeof FIELD_PARTS] as FieldParts<FormField>;
 
 /** A signed box takes any answer whole, and in half a row its last digits would be hidden. */
 const canShareRow = (field: FieldOfForm): boolean =>
@@ -142,7 +146,8 @@ interface Props extends PropsWithChildren {
 
 export function Form({ form, foldsSteps, children }: Props): ReactElement {
   const { t } = useTranslator();
-  const { fields, clarification, answer } = form;
+  const { clarification, answer } = form;
+  const fields = form.fields.filter(({ spec }) => spec.kind !== 'unitOf');
   // The first message comes into view with its field. So it does again at each try.
   const first = fields.find(({ error }) => error);
   const firstRef = useScrollIntoView(first?.error);

@@ -17,6 +17,7 @@ import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
@@ -51,6 +52,7 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   enough: ShoppingBasket,
   coins: Coins,
   pay: Wallet,
+  convert: Ruler,
   recipe: CookingPot,
   cheaper: Scale,
   compare: ArrowLeftRight,

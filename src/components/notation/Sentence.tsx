@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup, AppText, type AppTextProps, flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { NO_BREAK, type Run, useTranslator } from '@/i18n';
+import { NO_BREAK, type Run, type Translator, useTranslator } from '@/i18n';
+import { unitAfter } from '@/i18n/measures';
 import { FONT_SIZES, useAppTheme } from '@/theme';
 import type { PhraseValue } from '@/types/phrase';
+import { isMeasure } from '@/types/units';
 
 import { glyphsOf, needsNotation } from './glyphs';
 import { Marked, NotationLabel } from './Notation';
@@ -27,8 +29,22 @@ const UNBROKEN_SHARE = 0.85;
 /** What follows a value with no space, such as a comma or the "-mal" of "3-mal". */
 const SUFFIX = /^\S+/;
 
-const needsDrawing = (run: Run): run is { name: string; value: string } =>
-  typeof run === 'object' && typeof run.value === 'string' && needsNotation(run.value);
+/** A run's figures, if running text cannot show them. */
+function figuresToDraw(run: Run): string | undefined {
+  const figures = typeof run === 'object' && (isMeasure(run.value) ? run.value.measure : run.value);
+  return typeof figures === 'string' && needsNotation(figures) ? figures : undefined;
+}
+
+/** Opens up an inner phrase, such as "⅓ cup and 1 tablespoon", that has a measure to draw. */
+function withMeasuresOpened(run: Run, translator: Translator): Run[] {
+  if (typeof run === 'string' || typeof run.value !== 'object' || !('key' in run.value))
+    return [run];
+  const inner = translator.runs(run.value).flatMap((part) => withMeasuresOpened(part, translator));
+  const holdsOne = inner.some(
+    (part) => typeof part === 'object' && isMeasure(part.value) && figuresToDraw(part)
+  );
+  return holdsOne ? inner : [run];
+}
 
 export function Sentence({
   value,
@@ -44,7 +60,9 @@ export function Sentence({
   const width = useAvailableWidth() * UNBROKEN_SHARE;
   const points = theme.growToFit(translator.toFigures(value), FONT_SIZES[size], width);
   const isPhrase = typeof value === 'object' && 'key' in value;
-  const runs = isPhrase ? translator.runs(value) : [{ name: '', value }];
+  const runs = isPhrase
+    ? translator.runs(value).flatMap((run) => withMeasuresOpened(run, translator))
+    : [{ name: '', value }];
 
   /** A sum that fits on a line of its own is not split over two. */
   function written(part: PhraseValue): string {
@@ -75,9 +93,10 @@ export function Sentence({
     }
     const next = runs[at + 1];
     const stop = typeof next === 'string' ? SUFFIX.exec(next)?.[0] : undefined;
-    const drawn = needsDrawing(run) ? (
+    const figures = figuresToDraw(run);
+    const drawn = figures ? (
       <NotationLabel
-        glyphs={glyphsOf(run.value)}
+        glyphs={glyphsOf(figures)}
         points={points}
         wrapAt={width}
         colour={colour}
@@ -89,12 +108,15 @@ export function Sentence({
     return (
       <View key={at} style={styles.value}>
         {marksResult && run.name === 'result' ? <Marked as="became">{drawn}</Marked> : drawn}
+        {figures &&
+          isMeasure(run.value) &&
+          renderText({ ...run, value: { text: unitAfter(run.value, translator.language) } }, 2)}
         {stop && !(stop === '.' && next === stop) && renderText(stop, 1)}
       </View>
     );
   }
 
-  const byWord = marksResult || runs.some(needsDrawing);
+  const byWord = marksResult || runs.some(figuresToDraw);
   const style = [
     flexStyles.shrink,
     byWord && [styles.words, { columnGap: points * 0.3 }],

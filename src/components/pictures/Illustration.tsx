@@ -13,7 +13,9 @@ import { Calendar } from './Calendar';
 import { Cash } from './Cash';
 import { ClockPicture } from './ClockPicture';
 import { TenFramePicture } from './Counters';
+import { DoubleNumberLine } from './DoubleNumberLine';
 import { JumpLine } from './JumpLine';
+import { MovedDigits } from './MovedDigits';
 import { Bars, HundredSquare, Legend } from './PartWhole';
 import { Pies } from './Pies';
 import { MarkedLine, RoundingLine } from './RoundingLine';
@@ -23,6 +25,8 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   jumps: JumpLine,
   between: RoundingLine,
   pair: MarkedLine,
+  doubleLine: DoubleNumberLine,
+  digits: MovedDigits,
   pies: Pies,
   cash: Cash,
   square: HundredSquare,

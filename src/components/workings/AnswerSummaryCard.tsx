@@ -27,6 +27,7 @@ import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 import { isMoney } from '@/types/money';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
+import { isMeasure } from '@/types/units';
 
 interface HeadlinesProps extends Pick<AnswerSummary, 'headlines'> {
   /** The exact number that they give, if any. */
@@ -97,6 +98,7 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
   // 2 h 15 min is not one number until it is shown as 2.25 hours.
   const number = decimal && summary === usual ? undefined : value?.number;
   const found = summary.headlineNumber ?? summary.found;
+  const isOneNumber = typeof found !== 'object' || isMoney(found) || isMeasure(found);
 
   function chooseForm(chosen: DurationForm): void {
     setForm(chosen);
@@ -114,15 +116,10 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
       <View>
         <Sentence value={summary.asked} />
         <View style={styles.top}>
-          <Headlines
-            headlines={summary.headlines}
-            number={typeof found === 'string' || isMoney(found) ? number : undefined}
-          />
+          <Headlines headlines={summary.headlines} number={isOneNumber ? number : undefined} />
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
-        {(typeof found !== 'object' || isMoney(found) || value?.kind === 'duration') && (
-          <InWords value={found} />
-        )}
+        {(isOneNumber || value?.kind === 'duration') && <InWords value={found} />}
         {summary.notes?.map((note) => (
           <Sentence key={note.key} value={note} />
         ))}

@@ -5,7 +5,7 @@ export * from './webLinking';
 export { declareAppearance } from './appearance';
 export { afterPaint } from './frames';
 export { localDate, msToNextMinute } from './localDate';
-export { deviceLanguage, deviceUses24Hours } from './locale';
+export { deviceLanguage, deviceRegion, deviceUses24Hours } from './locale';
 export { type Edges, measureOnPage } from './measureOnPage';
 export { registerServiceWorker } from './offline';
 export { playHaptic } from './hapticFeedback';

@@ -12,3 +12,6 @@ export function deviceLanguage(): Language {
 export const deviceUses24Hours = (): boolean =>
   getCalendars()[0].uses24hourClock ??
   !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+
+/** The country, such as "NZ". */
+export const deviceRegion = (): string | null => getLocales()[0].regionCode;

@@ -48,7 +48,7 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   parse(input: Input, format: InputFormat, form?: FormInputs): FieldResult<Saved, Input>;
   /** What the input becomes once the form has been sent with it. */
   afterSubmit?(input: Input, format: InputFormat, form: FormInputs): Input;
-  toInput(saved: Saved, format: InputFormat): Input;
+  toInput(saved: Saved, format: InputFormat, question?: Readonly<Record<string, unknown>>): Input;
   /** The value to work with. Refuses one that is past the field's limits. */
   check(saved: Saved): Value;
 }

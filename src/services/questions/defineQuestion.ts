@@ -6,10 +6,13 @@ import {
   type ChoiceFieldSpec,
   type DateFieldSpec,
   type DurationFieldSpec,
+  type MeasureFieldSpec,
   type NumberFieldSpec,
   type OnOrBackFieldSpec,
   type SwitchFieldSpec,
   type TimeFieldSpec,
+  type UnitFieldSpec,
+  type UnitOfFieldSpec,
 } from '@/services/forms';
 import type { CurrencyFieldSpec } from '@/services/forms/currencyField';
 import { moneyIn, parseNumeral, refused, type ToMoney } from '@/services/numbers';
@@ -27,7 +30,10 @@ export type QuestionField =
   | OnOrBackFieldSpec
   | SwitchFieldSpec
   | DurationFieldSpec
-  | ChoiceFieldSpec;
+  | ChoiceFieldSpec
+  | MeasureFieldSpec
+  | UnitFieldSpec
+  | UnitOfFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
 
 /** The headings of the Everyday list, in order. */
@@ -127,7 +133,9 @@ export function defineQuestion<
         const checked = checkField<unknown, unknown>(spec, question[field]);
         if (!checked.ok) return { ok: false, refusal: { ...checked.refusal, field }, mends: [] };
         values[field] = checked.value;
-        rounded ||= spec.kind === 'number' && parseNumeral(String(question[field])).approximate;
+        rounded ||=
+          (spec.kind === 'number' || spec.kind === 'measure') &&
+          parseNumeral(String(question[field])).approximate;
       }
       const { currency } = question;
       if (currency && !CURRENCY_CODES.includes(currency)) return refused('money.chooseCurrency');

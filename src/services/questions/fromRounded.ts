@@ -2,8 +2,12 @@ import { asApproximate } from '@/services/forms';
 import { isMoney } from '@/types/money';
 import type { AnswerSummary } from '@/types/outcome';
 import { phrase, type PhraseValue } from '@/types/phrase';
+import { isMeasure } from '@/types/units';
 
-const numberIn = (shown?: PhraseValue): unknown => (isMoney(shown) ? shown.money : shown);
+function numberIn(shown?: PhraseValue): unknown {
+  if (isMeasure(shown)) return shown.measure;
+  return isMoney(shown) ? shown.money : shown;
+}
 
 /** What comes from a rounded number says so, and is passed on as not exact. */
 export function fromRounded({ found, value, notes = [], ...rest }: AnswerSummary): AnswerSummary {
@@ -12,6 +16,7 @@ export function fromRounded({ found, value, notes = [], ...rest }: AnswerSummary
   function marked(shown: PhraseValue): PhraseValue {
     if (typeof shown === 'string') return answers.includes(shown) ? asApproximate(shown) : shown;
     if (isMoney(shown)) return { ...shown, money: marked(shown.money) };
+    if (isMeasure(shown)) return { ...shown, measure: marked(shown.measure) };
     if (typeof shown === 'number' || !('key' in shown)) return shown;
     const values = Object.entries(shown.values ?? {}).map(([name, part]) => [name, marked(part)]);
     return { ...shown, values: Object.fromEntries(values) };

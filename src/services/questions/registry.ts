@@ -8,6 +8,7 @@ import { daysBetween } from './dates/daysBetween';
 import type { QuestionDefinition, Topic } from './defineQuestion';
 import { cheaper } from './everyday/cheaper';
 import { coins } from './everyday/coins';
+import { convert } from './everyday/convert';
 import { enough } from './everyday/enough';
 import { pay } from './everyday/pay';
 import { recipe } from './everyday/recipe';
@@ -40,6 +41,7 @@ export const QUESTIONS = [
   enough,
   coins,
   pay,
+  convert,
   recipe,
   cheaper,
   bigger,

@@ -70,6 +70,6 @@ export function inputsOf(
 ): FormInputs {
   const changed = fieldsOf(mend.mode).filter(([name]) => !asked || mend[name] !== asked[name]);
   return Object.fromEntries(
-    changed.map(([name, field]) => [name, field.toInput(mend[name], format)])
+    changed.map(([name, field]) => [name, field.toInput(mend[name], format, mend)])
   );
 }

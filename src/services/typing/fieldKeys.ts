@@ -8,7 +8,7 @@ export interface FieldText {
 }
 
 /** The keypad has no letters, so "pm" or "nachm." goes in one piece. */
-const LAST_WORDS_OR_CHARACTER = / ?[a-zß-öø-ž][a-zß-öø-ž. ]*$|[^]$/iu;
+const LAST_WORDS_OR_CHARACTER = / ?[°a-zß-öø-ž][a-zß-öø-ž. ]*$|[^]$/iu;
 
 /** As on the calculator, a second fraction key makes a mixed number: 2, 3 and 4 give `2 3/4`. */
 const withFractionBar = (before: string): string =>
@@ -20,6 +20,7 @@ function edited(before: string, key: FieldKey, selected: boolean, separator: Sep
   const marks: Partial<Record<FieldKey, string>> = {
     point: DECIMAL_MARKS[separator],
     minus: '-',
+    multiply: '×',
     percent: '%',
     colon: ':',
   };

@@ -80,6 +80,11 @@ export const english: LanguageTable = {
       pieces ?? `over ${denominator}`
     );
   },
+  measure({ number, name, partOfOne }) {
+    if (!partOfOne) return spaced(number, name);
+    const part = `${number} of`.replace(/one half of$/, 'half');
+    return spaced(part, /^([aeio]|hour)/i.test(name) ? 'an' : 'a', name);
+  },
   counting: belowThousand,
   clock(hour, minute) {
     if (minute === 0) return `${belowThousand(hour)} o'clock`;

@@ -1,4 +1,6 @@
 /** German numbers. The parts of a long word are joined by soft hyphens, so that it can wrap. */
+import type { Unit } from '@/types/units';
+
 import { digitGroups, type LanguageTable, spaced } from './languageTable';
 
 export const SOFT_HYPHEN = '\u00ad';
@@ -20,6 +22,12 @@ const ODD_DAYS: Readonly<Record<number, string>> = {
   7: 'siebter',
   8: 'achter',
 };
+
+/** The names of all other units are masculine. */
+const FEMININE_UNITS = 'oz mi s min h week cup flozUK flozUS gallonUK gallonUS';
+const NEUTER_UNITS = 'item mg g kg lb yd C F pintUK pintUS quartUS';
+
+const isAmong = (units: string, unit: Unit): boolean => units.split(' ').includes(unit);
 
 const joined = (...parts: readonly (string | false)[]): string =>
   parts.filter(Boolean).join(SOFT_HYPHEN);
@@ -90,6 +98,12 @@ export const german: LanguageTable = {
       wholes && `${wholes === SMALL[1] ? 'ein Ganzes' : `${wholes} Ganze`} und`,
       pieces ? `${count} ${pieces}` : `${numerator} durch ${denominator}`
     );
+  },
+  measure({ number, unit, name }) {
+    const feminine = isAmong(FEMININE_UNITS, unit);
+    const half = feminine ? 'eine halbe' : `ein halbe${isAmong(NEUTER_UNITS, unit) ? 's' : 'r'}`;
+    const counted = number.includes('Komma') ? number : ending(number, feminine ? 'eine' : 'ein');
+    return spaced(counted.replace(/ein halb$/, half), name);
   },
   counting: (count) => ending(belowThousand(count), 'eine'),
   clock: (hour, minute) =>

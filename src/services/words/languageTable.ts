@@ -1,6 +1,7 @@
 /** Everything that differs by language, apart from its messages. */
 import { inThrees } from '@/services/numbers';
 import type { Separator } from '@/types/settings';
+import type { Unit } from '@/types/units';
 
 export interface LanguageTable {
   readonly decimalSeparator: Separator;
@@ -28,6 +29,7 @@ export interface LanguageTable {
   /** The name of the pieces that a denominator makes, or null where it has no handy one. */
   pieces(denominator: number, many: boolean): string | null;
   fraction(parts: SpokenFraction): string;
+  measure(parts: SpokenMeasure): string;
   /** A number as it stands before a unit such as hours. */
   counting(count: number): string;
   /** A time on a 12-hour dial. */
@@ -57,6 +59,15 @@ export interface SpokenFraction {
   readonly numerator: string;
   readonly denominator: string;
   readonly pieces: string | null;
+}
+
+interface SpokenMeasure {
+  /** In words, as it is said alone. */
+  readonly number: string;
+  readonly unit: Unit;
+  /** Singular for one, and for a part of one. */
+  readonly name: string;
+  readonly partOfOne: boolean;
 }
 
 /** Groups of three digits that are not 0, largest first. Scale 1 is thousands, 2 millions. */

@@ -55,6 +55,7 @@ export const maori: LanguageTable = {
     const part = pieces ? spaced(count, pieces) : `${numerator} i runga i te ${denominator}`;
     return spaced(wholes && `${wholes} me te`, part);
   },
+  measure: ({ number, name }) => spaced(opening(number), name),
   counting: (count) => opening(belowThousand(count)),
   clock: (hour, minute) =>
     minute === 0

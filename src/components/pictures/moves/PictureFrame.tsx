@@ -12,7 +12,7 @@ import { DrawnLabel } from './DrawnLabel';
 import { fitPicture, type FittedDrawing, NOTES_GAP } from './fitPicture';
 import { ShapeLayers } from './ShapeLayers';
 
-function renderDrawing(drawing: FittedDrawing, testID: string): ReactElement {
+export function renderDrawing(drawing: FittedDrawing, testID: string): ReactElement {
   const { width, height, shapes, labels, points } = drawing;
   return (
     <View testID={testID} style={{ width, height }}>

@@ -1,0 +1,7 @@
+export * from './conversionPicture';
+export * from './conversionSteps';
+export * from './measurable';
+export * from './mixedUnits';
+export * from './parseTypedMeasure';
+export * from './shownMeasure';
+export * from './units';
