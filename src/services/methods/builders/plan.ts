@@ -1,5 +1,5 @@
 /** A method before its pictures are made. Plans are cheap to compare, and one can wrap another. */
-import type { AnyPicture, Described, Method, Move, MovePicture } from '@/types/moves';
+import type { AnyPicture, Described, Method, Move, MovePicture, Turn } from '@/types/moves';
 import type { KeyTaking } from '@/types/phrase';
 
 import { withoutEmpty } from './amounts';
@@ -48,13 +48,30 @@ function pictureAt({ moves, draw }: MethodPlan, current: MovePlan, asking: boole
   return { ...draw(now), notes };
 }
 
-function buildMove(plan: MethodPlan, move: MovePlan): Move {
-  const { sentence, fact, question } = move;
-  const shown = { sentence, fact: fact?.plain, picture: pictureAt(plan, move, false) };
+/** Most pictures are never looked at, so each is made when it is first read. */
+function withPicture<Words>(words: Words, draw: () => MovePicture): Words & Pick<Move, 'picture'> {
+  let picture: MovePicture | undefined;
+  const lazy = {
+    get picture(): MovePicture {
+      return (picture ??= draw());
+    },
+  };
+  // Babel's version of a spread would read the picture at once.
+  return Object.assign(lazy, words);
+}
+
+function buildTurn(plan: MethodPlan, move: MovePlan): Turn | undefined {
+  const { fact, question } = move;
   const answer = foundBy(move);
-  if (!question || answer === undefined) return shown;
-  const asked = { sentence: question, fact: fact?.asked, picture: pictureAt(plan, move, true) };
-  return { ...shown, turn: { ...asked, answer, calculation: fact?.calculation } };
+  if (!question || answer === undefined) return undefined;
+  const words = { sentence: question, fact: fact?.asked, answer, calculation: fact?.calculation };
+  return withPicture(words, () => pictureAt(plan, move, true));
+}
+
+function buildMove(plan: MethodPlan, move: MovePlan): Move {
+  const turn = buildTurn(plan, move);
+  const words = { sentence: move.sentence, fact: move.fact?.plain, ...(turn && { turn }) };
+  return withPicture(words, () => pictureAt(plan, move, false));
 }
 
 export function buildMethod(plan: MethodPlan): Method {
