@@ -28,25 +28,53 @@ function literal(text) {
 
 /** The whole part of a root, by Newton's method from just above it. */
 function wholeRoot(whole, degree) {
-  if (whole === 0n) return 0n;
   let root = 1n << (BigInt(whole.toString(2).length) / degree + 1n);
   for (let next; (next = ((degree - 1n) * root + whole / root ** (degree - 1n)) / degree) < root;)
     root = next;
   return root;
 }
 
-/** Exact where it can be, and otherwise to 200 places, which is more than the engine uses. */
-function root([a, b], degree) {
-  if (degree === 1n) return [a, b];
-  if (a < 0n && degree % 2n === 0n) throw new RangeError('no root');
-  if (a < 0n) return negate(root([-a, b], degree));
-  const scale = b * 10n ** 200n;
-  return lowest(wholeRoot((a * scale ** degree) / b, degree), scale);
+function exactRoot(whole, degree) {
+  if (whole < 2n || degree === 1n) return whole;
+  if (degree >= whole.toString(2).length) return null;
+  const root = wholeRoot(whole, degree);
+  return root ** degree === whole ? root : null;
 }
 
-function power(base, [count, degree]) {
-  if (base[0] === 0n && count === 0n) throw new RangeError('undefined');
-  const [top, bottom] = root(base, degree);
+/** Logarithms are counted in this many parts, which is far finer than the engine works. */
+const PARTS = 10n ** 300n;
+
+/** Of a ratio from 1 to 2, by the series for atanh. */
+function logOfRatio(a, b) {
+  const z = ((a - b) * PARTS) / (a + b);
+  const square = (z * z) / PARTS;
+  let sum = 0n;
+  for (let [term, k] = [z, 1n]; term > 0n; [term, k] = [(term * square) / PARTS, k + 2n])
+    sum += term / k;
+  return 2n * sum;
+}
+
+const LOG_OF_TWO = logOfRatio(2n, 1n);
+
+function log(whole) {
+  const twos = BigInt(whole.toString(2).length - 1);
+  return twos * LOG_OF_TWO + logOfRatio(whole, 1n << twos);
+}
+
+function exp(x) {
+  if (x < 0n) return exp(-x).reverse();
+  let sum = 0n;
+  for (let [term, k] = [PARTS, 1n]; term > 0n; term = (term * x) / (PARTS * k++)) sum += term;
+  return lowest(sum, PARTS);
+}
+
+/** Exact where it can be, and otherwise by logarithms, which cost the same for any exponent. */
+function power([a, b], [count, degree]) {
+  if (a === 0n && count === 0n) throw new RangeError('undefined');
+  if (a < 0n && degree % 2n === 0n) throw new RangeError('no root');
+  if (a < 0n) return multiply(power([-a, b], [count, degree]), [count % 2n ? -1n : 1n, 1n]);
+  const [top, bottom] = [exactRoot(a, degree), exactRoot(b, degree)];
+  if (top === null || bottom === null) return exp(((log(a) - log(b)) * count) / degree);
   return count < 0n
     ? lowest(bottom ** -count, top ** -count)
     : lowest(top ** count, bottom ** count);
@@ -58,7 +86,7 @@ export function evaluate(text) {
   const takes = (mark) => tokens[0] === mark && tokens.shift();
 
   function single() {
-    if (takes('r')) return { value: root(single().value, 2n) };
+    if (takes('r')) return { value: power(single().value, [1n, 2n]) };
     if (takes('-')) return { value: negate(single().value) };
     if (takes('(')) return [terms(), takes(')')][0];
     const value = literal(tokens.shift());
@@ -123,7 +151,7 @@ function rangeOf(text) {
   return [values[0], values.at(-1)];
 }
 
-/** Allows for the 200 places that roots are cut to. */
+/** Allows for the places that inexact powers are cut to. */
 const atMost = (a, b) => order(a, add(b, [1n, 10n ** 150n])) <= 0;
 
 /** Whether `a=b` or `a<b` is true: exactly, but a number marked ~ may be any that rounds to it. */

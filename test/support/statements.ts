@@ -101,7 +101,11 @@ function faultsAmong({ sentences, pictures }, context, more = []) {
   // The last digits of an inexact result are never shown, and may be out.
   const solution = asWorking(context.answer.result, true);
   const filledIn = (claim) =>
-    claim.replace(/\?\|(\d+)/g, '(?/$1)').replaceAll('?', `(${solution})`);
+    claim
+      .replace(/(?:([\d?]+)\|)?([\d?]+)\|([\d?]+)/g, (fraction, whole = 0, top, bottom) =>
+        fraction.includes('?') ? `(${whole}+${top}/${bottom})` : fraction
+      )
+      .replaceAll('?', `(${solution})`);
   return [
     ...texts.filter((text) => /NaN|undefined|Infinity|\{\{|\[object/.test(text)),
     ...claims.filter((claim) => !holds(filledIn(claim))).map((claim) => `${claim} is false`),

@@ -31,16 +31,27 @@ test.each([
   '10^26+2^0.5-10^26=~0',
   '2/3=~0.6666',
   '2<2',
+  '7^0.123=~1.2705',
+  '3^-1.2345=~0.2577',
 ])('the check finds %s false', (statement) => {
   expect(holds(statement)).toBe(false);
 });
 
-test.each(['100%-12|1|2%', '10^26+2^0.5-10^26', '-(1/3)', '5-?=8', '0%*80', '1^2', '12/1.07'])(
-  'all that is shown or said for %s is true',
-  (text) => {
-    expectAllTrue({ mode: 'sum', text });
-  }
-);
+test.each([
+  '100%-12|1|2%',
+  '10^26+2^0.5-10^26',
+  '-(1/3)',
+  '5-?=8',
+  '0%*80',
+  '1^2',
+  '12/1.07',
+  '2|?|4=1|2',
+  '7^0.123',
+  '3^-1.2345',
+  '2^r2',
+])('all that is shown or said for %s is true', (text) => {
+  expectAllTrue({ mode: 'sum', text });
+});
 
 test('all that is shown or said for any sum or equation is true', () => {
   check(fc.property(sumQuestions, expectAllTrue), 300 * RUNS);
