@@ -95,7 +95,12 @@ test('an equation keeps its missing number, which may be given as a fraction', a
   const { speechEngine } = await open(TRYING);
   await tapKeys('4*?=3=');
   expect(leaks(/75|seven five/, speechEngine.calls)).toEqual([]);
+  expect(screen.getByTestId('picture-balance')).toBeVisible();
   await tapId('pad-next');
+  await give('4');
+  await tapId('pad-next');
+  await tapId('pad-next');
+  expect(leaks(/75|seven five/, speechEngine.calls)).toEqual([]);
   await give('3|4');
   expect(shown('answer-card')).toContain('?=0.75');
 });

@@ -36,6 +36,7 @@ function* turnFaults({ turn, fact, picture }, before) {
   if (rooms(turn.picture) !== rooms(picture)) yield 'has other labels in its turn';
   const filled = [answer, `(${answer})`].map((number) => turn.fact?.replace('?', number));
   if (fact && (turn.fact === fact || !filled.includes(fact))) yield `is asked as ${turn.fact}`;
+  if (fact && labels.some(({ value }) => value === fact)) yield 'shows the fact that it asks for';
   if (calculation) {
     const left = calculation.operands.map((term) => `(${term})`).join(SIGNS[calculation.operator]);
     if (!holds(`${left}=${calculation.result}`.replace('?', answer)))

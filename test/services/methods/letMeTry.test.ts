@@ -15,6 +15,7 @@ import { explain } from '@/services/questions';
 import { FIELD_SIGNS } from '@/types/keys';
 
 import { FAMILIES, generated } from '../../support/families';
+import { labelsOn } from '../../support/moveNumbers';
 
 const answerTo = (asked) =>
   explain(typeof asked === 'string' ? { mode: 'sum', text: asked } : asked);
@@ -69,6 +70,39 @@ test.each([
 
 test.each(['', '-', '.', '1|', '1|0'])('"%s" is not checked as a number', (typed) => {
   expect(hintAbout(typed, lastTurn('1/2')).key).toMatch(/empty|unfinished/);
+});
+
+const firstAttempt = (text, chosen = {}, language = 'en') =>
+  attemptAt({ answer: answerTo(text), methodsOf: (step) => methodsFor(step, language) }, 0, chosen);
+
+const hiddenIn = (turn) =>
+  labelsOn(turn.picture).flatMap(({ state, value }) => (state === 'hidden' ? value : []));
+
+test('a division hides its digit in the list of facts too', () => {
+  const { list } = openTurn(firstAttempt('864/24')).picture;
+  expect(list.slice(1, 4).map(({ fact, times }) => [fact.value, String(times.value)])).toEqual([
+    ['2*24=48', '2'],
+    ['?*24=72', '?'],
+    ['4*24=96', '4'],
+  ]);
+});
+
+test.each(['en', 'de'])('in %s, a column product has one box for one number', (language) => {
+  const attempt = firstAttempt('13*4', { multiply: 'moves.multiplying.name.columns' }, language);
+  expect(hiddenIn(openTurn(attempt))).toEqual(['3*4=?']);
+});
+
+test.each([
+  ['4003-1278', 'moves.adding.columns.notEnough'],
+  ['3*?+4=19', 'moves.fractions.balance.subtract'],
+])('%s opens at the reason for its first question', (text, key) => {
+  const attempt = firstAttempt(text);
+  expect(attempt.method.moves[attempt.at].sentence.key).toBe(key);
+  expect(afterEnter(attempt, {}).stage).toBe('asking');
+});
+
+test('the rule for signs is not skipped', () => {
+  expect(firstAttempt('-4*8').at).toBe(0);
 });
 
 const SIGN_KEYS = { '-': 'minus', '.': 'point', '|': 'fraction', '%': 'percent' };

@@ -13,11 +13,12 @@ import {
   InlineMessage,
   ReadButton,
 } from '@/components/common';
+import { Balance } from '@/components/pictures/Balance';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import type { LetMeTry } from '@/hooks/useLetMeTry';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
-import { isFinished, openTurn } from '@/services/methods/letMeTry';
+import { isFinished, openTurn, stepTurn } from '@/services/methods/letMeTry';
 import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
 import { FittedMove } from '../FittedMove';
@@ -58,7 +59,7 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
   const turn = openTurn(attempt);
   const going = !isFinished(attempt);
   const isWorkedStep = !method && !turn;
-  const offersHelp = going && !isWorkedStep && answer.steps.length > 1 && !step.line;
+  const offersHelp = going && answer.steps.length > 1 && stepTurn(step, answer) !== undefined;
   return (
     <Card testID="step-card" outlined aria-current="step">
       <TurnHeading trying={trying}>
@@ -80,6 +81,7 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
       )}
       {!method && turn && <StepQuestion attempt={attempt} turn={turn} />}
       {isWorkedStep && <StepChange step={step} answer={answer} form={shown?.form} />}
+      {isWorkedStep && <Balance step={step} />}
       {isWorkedStep && hint && <InlineMessage message={hint} />}
       {offersHelp && offersMethod(step) && (
         <Collapsible

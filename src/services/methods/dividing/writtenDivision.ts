@@ -111,11 +111,12 @@ function listAt(now: Moment, working: Working, inUse: number): ListedFact[] {
   const { digit, fit } = stages[inUse];
   return Array.from({ length: Math.min(LISTED_FACTS.most, needed) }, (_, at) => {
     const { plain, result } = fact(whole(at + 1), 'multiply', division.b);
-    const isChosen = Number(digit) === at + 1 && now.answered(fit);
+    const isInUse = Number(digit) === at + 1;
+    const isAsked = isInUse && now.reached(fit) && !now.answered(fit);
     return {
-      state: isChosen ? now.item(fit, untilOf(working, inUse)).state : 'absent',
-      fact: now.guide(plain),
-      times: { ...now.guide(at + 1), sign: '*' },
+      state: isInUse && !isAsked ? now.item(fit, untilOf(working, inUse)).state : 'absent',
+      fact: isAsked ? now.fact(fit) : now.guide(plain),
+      times: { ...(isAsked ? now.found(fit) : now.guide(at + 1)), sign: '*' },
       product: now.guide(result),
     };
   });

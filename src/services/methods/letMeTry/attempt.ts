@@ -57,11 +57,20 @@ const lastMove = ({ method }: Position): number => (method ? method.moves.length
 export const withoutMoves = (position: Source & Pick<Position, 'step'>): Attempt =>
   arriveAt({ ...position, methods: [], method: undefined, at: 0 });
 
+/**
+ * The first move only sets the sum out, which a question, or the reason for one, does as well.
+ * It stays where it has a note, such as the rule for signs, that the next move does not explain.
+ */
+function openingMove({ moves }: Method): number {
+  const firstAsked = moves.findIndex(turnAt);
+  const hasNote = moves[0].picture.notes.some(({ value }) => value);
+  return firstAsked === 1 || (firstAsked === 2 && !hasNote) ? 1 : 0;
+}
+
 export function withMoves(attempt: Attempt, chosen: ChosenMethods): Attempt {
   const methods = attempt.methodsOf(attempt.step);
   const method = methodToOpen(attempt.step, methods, chosen);
-  // The first move only sets the sum out, which a question straight after it does as well.
-  return arriveAt({ ...attempt, methods, method, at: method?.moves[1]?.turn ? 1 : 0 });
+  return arriveAt({ ...attempt, methods, method, at: method ? openingMove(method) : 0 });
 }
 
 /** One of several steps is asked whole, unless its moves are wanted or it has no number to ask for. */
@@ -72,7 +81,7 @@ export function attemptAt(
   wantsMoves: boolean = source.answer.steps.length === 1
 ): Attempt {
   const whole = withoutMoves({ ...source, step: source.answer.steps[index] });
-  if (!wantsMoves && !whole.step.line) return whole;
+  if (!wantsMoves && openTurn(whole)) return whole;
   const opened = withMoves(whole, chosen);
   return opened.method && hasTurns(opened.method) ? opened : whole;
 }

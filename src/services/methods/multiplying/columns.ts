@@ -50,14 +50,23 @@ function factorRows(working: Working, now: Moment): ColumnProductPicture['factor
   ];
 }
 
+/** A turn asks for one number. Where that has a box beside the columns, its digits get none. */
+function digitOf(
+  { move, aside }: Entry,
+  digit: string | number,
+  now: Moment,
+  until?: MovePlan
+): PictureLabel {
+  if (!move.fact) return now.label(digit, move, until);
+  return now.derived(digit, move, aside && !now.answered(move) ? move : until);
+}
+
 function writtenRows(working: Working, now: Moment): ProductRow[] {
   const { top, multiplier, partials, total, finish } = working;
   const written = (entries: readonly Entry[]): PictureLabel[] =>
     [...entries]
       .reverse()
-      .flatMap(({ move, digits }) =>
-        [...digits].map((digit) => (move.fact ? now.derived(digit, move) : now.label(digit, move)))
-      );
+      .flatMap((entry) => [...entry.digits].map((digit) => digitOf(entry, digit, now)));
   const places = placesOf(top) + placesOf(multiplier);
   const digits = written(total.length > 0 ? total : partials[0].entries);
   const zeros = repeated(now.derived('0', finish), Math.max(0, places + 1 - digits.length));
@@ -87,7 +96,7 @@ function pictureOf(working: Working, now: Moment): Described<ColumnProductPictur
   const carries = lines.flatMap((line, row) =>
     line.flatMap((entry) => {
       if (!entry.carry) return [];
-      const carried = now.derived(entry.carry, entry.move, after(entry, 2));
+      const carried = digitOf(entry, entry.carry, now, after(entry, 2));
       const under = Math.min(row, partials.length - 1);
       return { under, place: entry.place + 1, label: now.marked(carried, after(entry)) };
     })
