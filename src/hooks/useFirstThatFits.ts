@@ -14,21 +14,32 @@ export interface Fit {
   readonly checkFit: () => void;
 }
 
-/** `layouts` go from the roomiest to the tightest. A change in `shown` starts the search again. */
+/**
+ * `layouts` go from the roomiest to the tightest. A change in `shown` starts the search again.
+ * Content that is being typed gives its length: a layout is tried again only once that is less than
+ * when the layout was outgrown.
+ */
 export function useFirstThatFits<Layout>(
   layouts: readonly Layout[],
-  ...shown: readonly unknown[]
+  shown: readonly unknown[],
+  typedLength = (): number => 0
 ): [Layout, Fit] {
   const frameRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const inputs = [useAppTheme(), useTranslator(), useWindowDimensions(), ...shown];
-  const [tried, setTried] = useState({ inputs, index: 0 });
-  const index = shallow(tried.inputs, inputs) ? tried.index : 0;
+  const [tried, setTried] = useState({ inputs, outgrownAt: [] as number[] });
+  const outgrownAt = shallow(tried.inputs, inputs) ? tried.outgrownAt : [];
+  const index = outgrownAt.length;
+  if (index < tried.outgrownAt.length) setTried({ inputs, outgrownAt });
 
   function checkFit(): void {
     const [frame, content] = [frameRef.current, contentRef.current];
-    if (!frame || !content || index >= layouts.length - 1) return;
-    if (content.offsetHeight > frame.offsetHeight) setTried({ inputs, index: index + 1 });
+    const length = typedLength();
+    const tighter = index < layouts.length - 1 && [...outgrownAt, length];
+    const roomier = index > 0 && length < outgrownAt[index - 1] && outgrownAt.slice(0, -1);
+    if (!frame || !content || !(tighter || roomier)) return;
+    const next = content.offsetHeight > frame.offsetHeight ? tighter : roomier;
+    if (next) setTried({ inputs, outgrownAt: next });
   }
   useLayoutEffect(checkFit);
 
@@ -47,6 +58,6 @@ export function useFirstOnOneLine<Layout>(
   layouts: readonly Layout[],
   ...shown: readonly unknown[]
 ): [Layout, OneLine] {
-  const [layout, { frameRef, contentRef, checkFit }] = useFirstThatFits(layouts, ...shown);
+  const [layout, { frameRef, contentRef, checkFit }] = useFirstThatFits(layouts, shown);
   return [layout, { rowProps: { ref: contentRef, onLayout: checkFit }, childRef: frameRef }];
 }

@@ -56,7 +56,9 @@ function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): 
     const longest = Math.max(...text.split(/[ \n\u00ad]/).map((word) => emsIn(word, fontSpec)));
     return Math.min(scaleFont(size), Math.floor(width / longest));
   }
-  const made: Record<string, TextStyle> = {};
+  // Each style is made once, so a view that is drawn again has nothing to compare or convert.
+  const boxes: Record<string, ViewStyle> = {};
+  const texts: Record<string, TextStyle> = {};
   const smaller: Record<number, AppTheme> = {};
   const theme: AppTheme = {
     ...colours,
@@ -68,12 +70,12 @@ function scaledTheme(colours: ColourScheme, fontSpec: FontSpec, scale: number): 
       scale === 1 && size <= FONT_SIZES.body
         ? size
         : Math.max(Math.min(size, FONT_SIZES.body), shrinkToFit(text, size, width)),
-    boxColours: (fill, edge = fill) => ({
-      backgroundColor: palette[fill],
-      borderColor: palette[edge],
-    }),
+    boxColours: (fill, edge = fill) =>
+      (boxes[`${fill} ${edge}`] ??= StyleSheet.create({
+        box: { backgroundColor: palette[fill], borderColor: palette[edge] },
+      }).box),
     textStyleFor: (points, bold, colour, tight) =>
-      (made[`${points} ${bold} ${colour} ${tight}`] ??= StyleSheet.create({
+      (texts[`${points} ${bold} ${colour} ${tight}`] ??= StyleSheet.create({
         text: {
           ...(bold ? fontSpec.bold : fontSpec.regular),
           ...lineStyle(fontSpec, points, tight),

@@ -8,6 +8,8 @@ import type { Settings } from '@/types/settings';
 
 type Weight = Pick<TextStyle, 'fontFamily'> & { fontWeight?: '600' };
 
+type WidthClass = 'thin' | 'letter' | 'digit' | 'broad';
+
 export interface FontSpec {
   readonly files: Readonly<Record<string, FontSource>>;
   readonly regular: Weight;
@@ -19,7 +21,7 @@ export interface FontSpec {
   /** The width of its no-break space, in ems. */
   readonly noBreak: number;
   /** Generous widths of bold characters, in ems. */
-  readonly widths: Readonly<Record<'thin' | 'letter' | 'digit' | 'broad', number>>;
+  readonly widths: Readonly<Record<WidthClass, number>>;
 }
 
 const SYSTEM = Platform.select({ web: 'system-ui, sans-serif' });
@@ -60,12 +62,16 @@ export const FONTS: Readonly<Record<Settings['font'], FontSpec>> = {
   },
 };
 
+function classify(character: string): WidthClass {
+  if (/[\sfijlrtI.,:'()!]/.test(character)) return 'thin';
+  if (/[mwMW%]/.test(character) || character > '\u2e7f') return 'broad';
+  return /[a-zß-ſ]/.test(character) ? 'letter' : 'digit';
+}
+
+const classes: Record<string, WidthClass> = {};
+
 export function emsIn(text: string, { widths }: FontSpec): number {
   let ems = 0;
-  for (const character of text) {
-    if (/[\sfijlrtI.,:'()!]/.test(character)) ems += widths.thin;
-    else if (/[mwMW%]/.test(character) || character > '\u2e7f') ems += widths.broad;
-    else ems += /[a-zß-ſ]/.test(character) ? widths.letter : widths.digit;
-  }
+  for (const character of text) ems += widths[(classes[character] ??= classify(character))];
   return ems;
 }

@@ -5,7 +5,7 @@ import { allIn, textIn } from './boxes';
 import { layOutWindows, settleLayout } from './device';
 import { faultsIn } from './faults';
 import { touchSumAt } from './user';
-import { open } from '../support/app';
+import { open, SEEN_ONLY, tapId, tapKeys } from '../support/app';
 
 const sumLine = () => allIn(layOutWindows()[0]).find(({ props }) => props.testID === 'sum-line');
 const isCursor = ({ props }) => props.testID === 'cursor';
@@ -51,6 +51,33 @@ test('the space before and after each wrapped line belongs to that line', async 
   await tapAcross('4', 4);
   expect(drawn()).toMatch(/45!$/);
   expect(screen.queryByTestId('cursor-buttons')).toBeNull();
+});
+
+test('the cursor still goes to a tapped character after typing ahead of it', async () => {
+  await openWith('12+34*56');
+  await tapAcross('2', 0.4);
+  await tapKeys('7-89');
+  await tapAcross('6', 0.4);
+  expect(drawn()).toBe('17−892+34×5!6');
+  await tapAcross('9', 0.6);
+  await tapId('key-delete');
+  await tapAcross('3', 0.6);
+  expect(drawn()).toBe('17−82+3!4×56');
+});
+
+test('a sum that is deleted again gets back each layout that it outgrew', async () => {
+  await open({}, { draft: { text: '1+', cursor: 2 } });
+  const look = () => [boxOf('1').height, Boolean(screen.queryByTestId('sum-words', SEEN_ONLY))];
+  const looks = [];
+  for (let terms = 0; terms < 5; terms++) {
+    looks.push(look());
+    for (const key of '7777+') await tapKeys(key);
+  }
+  expect([looks[0][1], look()[1]]).toEqual([true, false]);
+  for (const before of looks.reverse()) {
+    for (let keys = 0; keys < 5; keys++) await tapId('key-delete');
+    expect(look()).toEqual(before);
+  }
 });
 
 test('numbers that are longer than a line stay inside it', async () => {

@@ -6,7 +6,11 @@ import { Button, type ButtonProps } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import type { Routes } from '@/routes';
 
-type Props = Omit<ButtonProps, 'label' | 'onPress'> & Routes['Meaning'];
+type Meant = Routes['Meaning']['number'];
+
+interface Props extends Omit<ButtonProps, 'label' | 'onPress'> {
+  readonly number: Meant | (() => Meant);
+}
 
 export function MeaningButton({ number, ...button }: Props): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +19,9 @@ export function MeaningButton({ number, ...button }: Props): ReactElement {
       testID="open-meaning"
       icon={Search}
       label={useTranslator().t('answer.meaning')}
-      onPress={() => navigation.navigate('Meaning', { number })}
+      onPress={() =>
+        navigation.navigate('Meaning', { number: typeof number === 'function' ? number() : number })
+      }
       {...button}
     />
   );

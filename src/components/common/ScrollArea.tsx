@@ -86,12 +86,13 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
         });
       }
       lastTarget.current = views;
-      show(views);
+      // A cued area looks again when its content grows, so it need not measure while all fits.
+      if (!cued || sizes.current.content > sizes.current.frame) show(views);
       return () => {
         if (lastTarget.current === views) lastTarget.current = null;
       };
     },
-    [animated, contentRef]
+    [animated, cued]
   );
 
   function update(changes: Partial<typeof sizes.current>): void {

@@ -1,5 +1,5 @@
 /** Everything above the keys: the greeting, and the card with the sum and its answer. */
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -15,7 +15,7 @@ import { useFirstThatFits } from '@/hooks/useFirstThatFits';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { useCalculatorAnswer } from '@/hooks/useShownAnswer';
 import { loneNumber } from '@/services/typing';
-import { hasNeverSaved, useStoreSelector } from '@/store';
+import { hasNeverSaved, useStoreApi, useStoreSelector } from '@/store';
 import { SPACE } from '@/theme';
 
 import { CursorButtons } from './CursorButtons';
@@ -27,36 +27,34 @@ import { TypedSum } from './TypedSum';
 /** Any larger, and the greeting's row would take height from the sum. */
 const GREETING_SCALE = 1.5;
 
-/** How often the sum has got shorter. Only then can a roomier layout have come to fit. */
-function useShortenings(length: number): number {
-  const [last, setLast] = useState({ length, count: 0 });
-  if (length !== last.length) setLast({ length, count: last.count + Number(length < last.length) });
-  return last.count;
-}
-
+/** It follows only what chooses its layout, so most keys redraw just the sum. */
 export function Display({ actions }: { readonly actions: CalculatorActions }): ReactElement {
-  const calculator = useStoreSelector((state) => state.calculator);
-  const { draft, answer, message, note } = calculator;
-  const shown = useCalculatorAnswer();
-  const offersExamples = useStoreSelector(
-    (state) => state.calculator.draft.text === '' && hasNeverSaved(state)
+  const store = useStoreApi();
+  const message = useStoreSelector(({ calculator }) => calculator.message);
+  const isEmpty = useStoreSelector(({ calculator }) => calculator.draft.text === '');
+  const isLoneNumber = useStoreSelector(({ calculator }) => loneNumber(calculator) !== null);
+  const cursorInside = useStoreSelector(
+    ({ calculator: { answer, draft } }) => !answer && draft.cursor < draft.text.length
   );
+  const offersExamples = useStoreSelector((state) => isEmpty && hasNeverSaved(state));
   const notice = useStoreSelector((state) => state.notice);
-  const cursorInside = !answer && draft.cursor < draft.text.length;
+  const shown = useCalculatorAnswer();
   const upright = cursorInside ? 'mending' : 'typing';
   const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : upright;
   const unanswered = offersExamples ? 'examples' : typing;
   const answered = shown && (shown.forms.length > 1 ? 'answerWithForms' : 'answer');
   const [layout, fit] = useFirstThatFits(
     displayLayouts(message ? 'message' : (answered ?? unanswered), notice !== null, cursorInside),
-    unanswered,
-    loneNumber(calculator) === null,
-    cursorInside,
-    note,
-    message ?? shown ?? draft.text === '',
-    useShortenings(draft.text.length),
-    notice,
-    useStoreSelector((state) => state.settings)
+    [
+      unanswered,
+      isLoneNumber,
+      cursorInside,
+      message ?? shown ?? isEmpty,
+      notice,
+      useStoreSelector(({ calculator }) => calculator.note),
+      useStoreSelector(({ settings }) => settings),
+    ],
+    () => store.getState().calculator.draft.text.length
   );
   return (
     <>
@@ -66,9 +64,19 @@ export function Display({ actions }: { readonly actions: CalculatorActions }): R
         <Card style={styles.card}>
           <TextScaleLimit most={layout.textScale}>
             <ScrollArea cued fit={fit} contentStyle={[styles.inset, styles.content]}>
-              <TypedSum actions={actions} layout={layout} />
+              <TypedSum
+                actions={actions}
+                layout={layout}
+                isLoneNumber={isLoneNumber}
+                onDrawn={fit.checkFit}
+              />
               <View style={flexStyles.fill} />
-              <ResultLine actions={actions} layout={layout} shown={shown} />
+              <ResultLine
+                actions={actions}
+                layout={layout}
+                isLoneNumber={isLoneNumber}
+                shown={shown}
+              />
             </ScrollArea>
             <View style={styles.inset}>
               {layout.cursorButtons && <CursorButtons actions={actions} />}

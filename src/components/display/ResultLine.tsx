@@ -4,39 +4,40 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
 import { SumFormChips } from '@/components/answer/FormChips';
-import { MeaningButton } from '@/components/answer/MeaningButton';
 import { flexStyles, InlineMessage, InWords, useScrollIntoView } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
 import { MendButton, RefusalMessage } from '@/components/notation/RefusalMessage';
 import type { CalculatorActions } from '@/hooks/useCalculator';
 import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { shownSum } from '@/services/questions';
-import { loneNumber, otherSideOffer, shownMend } from '@/services/typing';
+import { otherSideOffer, shownMend } from '@/services/typing';
 import { useStoreSelector } from '@/store';
 import { SPACE, useAppTheme } from '@/theme';
 
 import { AnswerActions, ICONS_WIDTH } from './AnswerActions';
 import { Examples } from './Examples';
 import type { DisplayLayout } from './layouts';
+import { LoneNumberButton } from './LoneNumberButton';
 import { MessageInDialog } from './MessageInDialog';
 import { PasteButton } from './PasteButton';
 
 interface Props {
   readonly actions: CalculatorActions;
   readonly layout: DisplayLayout;
+  readonly isLoneNumber: boolean;
   readonly shown: AnsweredSum | null;
 }
 
 export const ResultLine = memo(function ResultLine({
   actions,
   layout,
+  isLoneNumber,
   shown,
 }: Props): ReactElement {
   const { palette } = useAppTheme();
   const message = useStoreSelector(({ calculator }) => calculator.message);
   const note = useStoreSelector(({ calculator }) => calculator.note);
   const offer = useStoreSelector(useShallow(({ calculator }) => otherSideOffer(calculator.draft)));
-  const number = useStoreSelector(({ calculator }) => loneNumber(calculator));
   const answered = useScrollIntoView(shown && layout);
 
   if (message) {
@@ -63,7 +64,7 @@ export const ResultLine = memo(function ResultLine({
         </View>
         {layout.buttonWords && (
           <View style={[flexStyles.wrap, styles.buttons]}>
-            {number && <MeaningButton number={{ plain: number, seenAsWritten: true }} />}
+            {isLoneNumber && <LoneNumberButton />}
             <PasteButton onPress={actions.pasteFromClipboard} style={styles.paste} />
           </View>
         )}

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, NumberWords } from '@/components/common';
 import { useTranslator } from '@/i18n';
+import { shownSum } from '@/services/questions';
+import { questionOf } from '@/services/typing';
 import type { Spoken } from '@/services/words';
+import { useStoreSelector } from '@/store';
 
 interface TermWords {
   link: string;
@@ -36,8 +39,9 @@ function groupIntoTerms(spoken: readonly Spoken[]): TermWords[] {
   return terms;
 }
 
-export function SumWords({ text }: { readonly text: string }): ReactElement {
-  const terms = groupIntoTerms(useTranslator().sumWords(text));
+export function SumWords(): ReactElement {
+  const draft = useStoreSelector(({ calculator }) => calculator.draft);
+  const terms = groupIntoTerms(useTranslator().sumWords(shownSum(questionOf(draft))));
   return (
     <View testID="sum-words" aria-hidden style={styles.words}>
       {terms.map((term, at) => (

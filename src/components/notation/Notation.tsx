@@ -1,11 +1,12 @@
 /** A sum as it is written on paper. One part of it may be marked. */
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
+import type { CursorTargets } from './cursorTargets';
 import { Caret, type NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf, withoutLongBars } from './glyphs';
 import { rowWidth } from './measure';
@@ -40,8 +41,10 @@ export function Marked({ as, overlong, children }: MarkedProps): ReactElement {
   );
 }
 
-interface Props extends NotationStyle {
+interface Props extends Omit<NotationStyle, 'targets' | 'breakAt'> {
   readonly glyphs: readonly Glyph[];
+  /** Given while the sum can be edited. */
+  readonly targets?: CursorTargets;
   readonly mark?: TextRange;
   readonly markAs?: Marking;
   readonly centred?: boolean;
@@ -64,41 +67,43 @@ function cursorHolder(
 }
 
 export function Notation(props: Props): ReactElement {
-  const {
-    glyphs,
-    mark,
-    markAs = 'working',
-    centred,
-    wrapAt,
-    cursor,
-    cursorLeads,
-    ...style
-  } = props;
+  const { glyphs, mark, markAs = 'working', centred, wrapAt, cursor, cursorLeads, targets } = props;
+  const { points, colour, light, found, typed } = props;
+  const style = { points, colour, light, found, typed };
   const theme = useAppTheme();
   const wraps = wrapAt !== undefined;
   const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
-    wraps && rowWidth(part, style.points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
+    wraps && rowWidth(part, points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
   const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor, cursorLeads);
   const parts = splitAround(glyphs, mark);
-  const [before, marked, after] = parts.map((part) =>
-    termsOf(part).map((term, at) => {
-      const holder = holding ? term.indexOf(holding) : -1;
+  const termsByPart = parts.map(termsOf);
+  const terms = termsByPart.flat();
+  // Terms after the cursor count from the end, so they keep their keys when a term is put in.
+  const edited = holding ? terms.findIndex((term) => term.includes(holding)) : terms.length;
+  const keyOf = (at: number): number => (at <= edited ? at : at - terms.length);
+  useLayoutEffect(() =>
+    terms.forEach(([{ start }], at) => targets?.ofTerm(keyOf(at)).startAt(start))
+  );
+
+  const [before, marked, after] = termsByPart.map((part) => {
+    const first = terms.indexOf(part[0]);
+    return part.map((term, at) => {
+      const key = keyOf(first + at);
+      const holder = holding && key === edited ? term.indexOf(holding) : -1;
+      const breaks = wraps && isOverlong(term, part === termsByPart[1]);
       return (
         <Term
-          key={at}
+          key={key}
           glyphs={term}
           holder={holder}
-          breakAt={
-            wraps && isOverlong(term, part === parts[1])
-              ? wrapAt - MARK_WIDTH - SPACE.tight
-              : undefined
-          }
+          breakAt={breaks ? wrapAt - MARK_WIDTH - SPACE.tight : undefined}
           cursor={holder < 0 ? undefined : cursor}
+          targets={targets?.ofTerm(key)}
           {...style}
         />
       );
-    })
-  );
+    });
+  });
   const [firstMarked] = parts[1];
   const overlong = isOverlong(parts[1], true);
   const markedPart = firstMarked && (
@@ -108,7 +113,7 @@ export function Notation(props: Props): ReactElement {
   );
   return (
     <View style={[styles.line, wraps && styles.wrapped, centred && styles.centred]}>
-      {cursor === 0 && !holding && <Caret points={style.points} />}
+      {cursor === 0 && !holding && <Caret points={points} />}
       {before}
       {firstMarked?.under && !overlong ? (
         <View style={styles.line}>

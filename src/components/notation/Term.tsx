@@ -7,7 +7,7 @@ import { RADII, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import { cursorRange, type Glyph, glyphsOf } from './glyphs';
+import { cursorRange, type Glyph, glyphsOf, isSameTerm } from './glyphs';
 import {
   fractionPoints,
   GAP_WIDTH,
@@ -34,11 +34,11 @@ interface UnitProps extends NotationStyle, TextRange, PropsWithChildren {
 function Unit({ start, end, box, children, points, cursor, targets }: UnitProps): ReactElement {
   return (
     <>
-      {cursor === start && <Caret points={points} />}
+      {cursor === start && <Caret points={points} cursor={cursor} />}
       <View ref={targets?.refFor({ start, end })} style={box}>
         {children}
       </View>
-      {cursor === end && <Caret points={points} />}
+      {cursor === end && <Caret points={points} cursor={cursor} />}
     </>
   );
 }
@@ -168,11 +168,13 @@ function GlyphInRoot({ glyph, ...style }: GlyphProps): ReactElement {
   );
 }
 
-function TermOf({ glyphs, holder, ...style }: Props): ReactElement {
+function TermOf({ glyphs, holder, cursor = 0, ...style }: Props): ReactElement {
+  const [{ start }] = glyphs;
   return (
     <View style={[styles.term, style.breakAt !== undefined && styles.overlong]}>
-      {glyphs.map((glyph, at) => {
-        const own = { ...style, cursor: at === holder ? style.cursor : undefined };
+      {glyphs.map((inSum, at) => {
+        const glyph = { ...inSum, start: inSum.start - start, end: inSum.end - start };
+        const own = at === holder ? { ...style, cursor: cursor - start } : style;
         return glyph.under ? (
           <GlyphInRoot key={at} glyph={glyph} {...own} />
         ) : (
@@ -183,19 +185,11 @@ function TermOf({ glyphs, holder, ...style }: Props): ReactElement {
   );
 }
 
-const sameExcept = <Fields extends object>(skipped: keyof Fields, a: Fields, b: Fields): boolean =>
-  (Object.keys(a) as (keyof Fields)[]).every((name) => name === skipped || a[name] === b[name]);
-
 /** A key changes one term of a long sum, and only that one is drawn again. */
-export const Term = memo(
-  TermOf,
-  (a, b) =>
-    sameExcept('glyphs', a, b) &&
-    a.glyphs.length === b.glyphs.length &&
-    a.glyphs.every(
-      (glyph, at) =>
-        glyph.under === b.glyphs[at].under && sameExcept('numeral', glyph, b.glyphs[at])
-    )
+export const Term = memo(TermOf, (a, b) =>
+  (Object.keys(b) as (keyof Props)[]).every((name) =>
+    name === 'glyphs' ? isSameTerm(a.glyphs, b.glyphs) : a[name] === b[name]
+  )
 );
 
 const styles = StyleSheet.create({

@@ -36,20 +36,42 @@ function nearestOffset(targets: Measured[], x: number, y: number): [number, bool
   return x < (left + right) / 2 ? [start, true] : [end, false];
 }
 
-export class CursorTargets {
+/** The views of one term. Their offsets count from its start, so typing before it redraws none. */
+export class TermTargets {
+  private start = 0;
   private readonly views = new Map<Target, HostInstance>();
 
-  /** The ref for a view that draws this part of the sum. */
+  /** The ref for a view that draws this part of the term. */
   refFor({ start, end, group }: Target): RefCallback<HostInstance> {
     const target = { start, end, group };
     return (view) => void (view ? this.views.set(target, view) : this.views.delete(target));
   }
 
+  startAt(offset: number): void {
+    this.start = offset;
+  }
+
+  /** With offsets in the whole sum. */
+  measure(): Promise<Measured>[] {
+    return [...this.views].map(async ([{ start, end, group }, view]) => ({
+      start: this.start + start,
+      end: this.start + end,
+      group,
+      ...(await measureOnPage(view)),
+    }));
+  }
+}
+
+export class CursorTargets {
+  private readonly terms: Record<number, TermTargets> = {};
+
+  ofTerm(key: number): TermTargets {
+    return (this.terms[key] ??= new TermTargets());
+  }
+
   /** The offset nearest to a point on the page, and whether the point was ahead of what follows it. */
   async placeAt(x: number, y: number): Promise<[offset: number, leading: boolean]> {
-    const measured = await Promise.all(
-      [...this.views].map(async ([target, view]) => ({ ...target, ...(await measureOnPage(view)) }))
-    );
+    const measured = await Promise.all(Object.values(this.terms).flatMap((term) => term.measure()));
     return measured.length > 0 ? nearestOffset(measured, x, y) : [0, false];
   }
 }

@@ -196,3 +196,29 @@ export function termsOf(glyphs: readonly Glyph[]): Glyph[][] {
   }
   return terms;
 }
+
+const isSameRoot = (a?: Root, b?: Root): boolean =>
+  a === b ||
+  (a?.contents.size === b?.contents.size &&
+    [...(a?.contents ?? [])].every(
+      ([height, { barsBetween }]) => b?.contents.get(height)?.barsBetween === barsBetween
+    ));
+
+/** Whether two terms are drawn alike, wherever each stands in its sum. */
+export const isSameTerm = (first: readonly Glyph[], second: readonly Glyph[]): boolean =>
+  first.length === second.length &&
+  first.every((a, at) => {
+    const b = second[at];
+    const moved = second[0].start - first[0].start;
+    return (
+      a.text === b.text &&
+      a.kind === b.kind &&
+      a.level === b.level &&
+      a.besideBase === b.besideBase &&
+      isSameRoot(a.root, b.root) &&
+      a.under?.length === b.under?.length &&
+      !a.under?.some((root, depth) => !isSameRoot(root, b.under?.[depth])) &&
+      a.start + moved === b.start &&
+      a.end + moved === b.end
+    );
+  });
