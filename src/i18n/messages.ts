@@ -2,24 +2,26 @@
 import type { MessageKey, Phrase, PhraseValue } from '@/types/phrase';
 import type { Language } from '@/types/settings';
 
-import de from './de.json';
-import en from './en.json';
-import mi from './mi.json';
+import type de from './de.json';
+import type en from './en.json';
+import type mi from './mi.json';
 
 interface MessageTree {
   readonly [name: string]: MessageTree | string;
 }
 
-/** Functions, so that a file is not loaded until its language is used. */
+/** Metro runs a default import at start-up. This way, a file waits until its language is used. */
 const FILES: Readonly<Record<Language, () => typeof en>> = {
-  en: () => en,
-  mi: () => mi,
-  de: () => de,
+  en: (): typeof en => require('./en.json'),
+  mi: (): typeof mi => require('./mi.json'),
+  de: (): typeof de => require('./de.json'),
 };
+
+const loaded: Partial<Record<Language, MessageTree>> = {};
 
 /** A message with its `{{placeholders}}` still in it. */
 export function template(language: Language, key: MessageKey, count?: PhraseValue): string {
-  let found: MessageTree | string = FILES[language]();
+  let found: MessageTree | string = (loaded[language] ??= FILES[language]());
   for (const name of key.split('.')) {
     if (typeof found !== 'string')
       found = found[name] ?? found[`${name}_${count === 1 ? 'one' : 'other'}`];

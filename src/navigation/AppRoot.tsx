@@ -20,7 +20,7 @@ import { I18nContext } from '@/i18n';
 import { afterPaint, registerServiceWorker } from '@/services/device';
 import { SpeechController, type SpeechEngine } from '@/services/speech';
 import type { KeyValueStorage } from '@/services/storage';
-import { createSumlightStore, StoreContext } from '@/store';
+import { createSumlightStore, StoreContext, useStoreApi } from '@/store';
 import { AppThemeContext, useAppTheme } from '@/theme';
 
 import { RootStack } from './RootStack';
@@ -31,10 +31,12 @@ function AppShell(): ReactElement {
   const barIcons = isDark ? 'light' : 'dark';
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const { checkedHistory } = useStoreApi().getState();
   useEffect(() => {
     hide();
     afterPaint(registerServiceWorker);
-  }, []);
+    afterPaint(() => afterPaint(checkedHistory));
+  }, [checkedHistory]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -57,5 +57,5 @@ export const formChoice = (state: SumlightState, question: Question): FormChoice
   divisionForm: state.settings.divisionForm,
 });
 
-export const hasNeverSaved = ({ history, settings }: SumlightState): boolean =>
-  history.length === 0 && !settings.hadHistory;
+export const hasNeverSaved = ({ history, uncheckedHistory, settings }: SumlightState): boolean =>
+  history.length === 0 && !uncheckedHistory && !settings.hadHistory;

@@ -17,8 +17,14 @@ import {
   WORDED_KEYS,
 } from '@/types/settings';
 
-import { DEFAULT_LISTS, type HistoryEntry, type SavedData, type SavedKey } from './savedData';
-import { originals, type UnrecognisedPart } from './unrecognised';
+import {
+  DEFAULT_LISTS,
+  type HistoryEntry,
+  type SavedData,
+  type SavedJson,
+  type SavedKey,
+} from './savedData';
+import { originals, type Unrecognised, type UnrecognisedPart } from './unrecognised';
 
 const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z.maxLength(length));
 
@@ -81,7 +87,7 @@ const historyEntrySchema = z.object({
   createdAt: z.string().check(z.refine((time) => !Number.isNaN(Date.parse(time)))),
   kind: z.enum(ANSWER_KINDS),
   inputText: z.catch(z.string(), ''),
-  // Lazy, so that a start with no history does not load every question.
+  // Lazy, so that checking the settings does not load every question.
   tokens: z.lazy(() => questionSchema),
   result: z.catch(z.string(), ''),
   form: z.catch(z.optional(z.enum(ANSWER_FORMS)), undefined),
@@ -170,10 +176,12 @@ function parseJson(json: string | null): unknown {
   }
 }
 
-export function parseSavedData(
-  key: SavedKey,
-  json: string | null
-): [value: SavedData[SavedKey], unrecognised: UnrecognisedPart[]] {
-  const unrecognised: UnrecognisedPart[] = [];
-  return [PARSERS[key](parseJson(json), (part) => unrecognised.push(part)), unrecognised];
+export function parseSavedData(saved: SavedJson): [Partial<SavedData>, Unrecognised] {
+  const found: Record<string, unknown> = {};
+  const unrecognised: Record<string, UnrecognisedPart[]> = {};
+  for (const [key, json] of Object.entries(saved)) {
+    unrecognised[key] = [];
+    found[key] = PARSERS[key as SavedKey](parseJson(json), (part) => unrecognised[key].push(part));
+  }
+  return [found, unrecognised];
 }

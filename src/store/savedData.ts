@@ -30,6 +30,9 @@ export interface SavedData {
 
 export type SavedKey = keyof SavedData;
 
+/** As it was read, before any check. Null for a key that holds nothing. */
+export type SavedJson = Partial<Record<SavedKey, string | null>>;
+
 /** What a fresh install starts with, and resetting the settings brings back. */
 export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history' | 'draft'> = {
   keyLabels: [],

@@ -1,9 +1,7 @@
 /** Reads saved data, and writes each change through in order. */
 import type { KeyValueStorage } from '@/services/storage';
 
-import { parseSavedData } from './parseSavedData';
-import type { SavedData, SavedKey } from './savedData';
-import type { Unrecognised, UnrecognisedPart } from './unrecognised';
+import type { SavedJson, SavedKey } from './savedData';
 
 export class StorageWriter {
   /** Keys whose read was rejected. They may hold good data, so nothing is written over them. */
@@ -14,18 +12,15 @@ export class StorageWriter {
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** A key that cannot be read is left out, and is not tried again. */
-  async read(
-    keys: readonly SavedKey[]
-  ): Promise<[found: Partial<SavedData>, unrecognised: Unrecognised]> {
-    const found: Record<string, unknown> = {};
-    const unrecognised: Record<string, UnrecognisedPart[]> = {};
+  async read(keys: readonly SavedKey[]): Promise<SavedJson> {
+    const found: SavedJson = {};
     for (const key of keys.filter((wanted) => !this.unread.has(wanted))) {
       const json = await this.storage.getItem(key).catch(() => undefined);
       // After one rejection iOS reports every key as empty, whatever it holds.
       if (json === undefined || (json === null && this.unread.size > 0)) this.unread.add(key);
-      else [found[key], unrecognised[key]] = parseSavedData(key, json);
+      else found[key] = json;
     }
-    return [found, unrecognised];
+    return found;
   }
 
   /** The user has cleared or reset these keys, so what they held may go. */

@@ -40,6 +40,7 @@ test.each(QUESTIONS)('$mode is saved, and is there after a restart', async ({ mo
 
   const restarted = createSumlightStore(storage);
   await restarted.getState().load();
+  restarted.getState().checkedHistory();
   expect(restarted.getState().history).toMatchObject([{ tokens: question, result: answer.result }]);
 });
 

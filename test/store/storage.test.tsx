@@ -17,8 +17,42 @@ async function start(saved, switches) {
   );
   const { getState } = createSumlightStore(storage);
   await getState().load();
+  getState().checkedHistory();
   return { storage, state: getState };
 }
+
+describe('before history has been checked', () => {
+  const history = entries(3);
+  const all = ['1', '2', '3'];
+  const [question, answer] = asked('1|2+1|4');
+
+  test.each([
+    ['a new entry', (state) => state.addHistoryEntry(question, answer), ['3|4', ...all]],
+    ['deleting one', (state) => state.deleteHistoryEntry(2), ['1', '3']],
+    [
+      'restoring one',
+      (state) => state.restoreHistoryEntry({ ...history[0], id: 0 }),
+      [...all, '1'],
+    ],
+    ['choosing a form', (state) => state.chooseAnswerForm(question, answer, 'decimal'), all],
+    ['a reset', (state) => state.resetSettings(), all],
+    ['Clear all', (state) => state.deleteAllHistory(), []],
+    [
+      'Clear all in another tab',
+      (state, storage) => storage.setItem('history', '[]').then(() => state.load('history')),
+      [],
+    ],
+  ])('%s changes no more and no less than it would later', async (_, change, results) => {
+    const storage = new MemoryStorage({ history });
+    const { getState } = createSumlightStore(storage);
+    await getState().load();
+    expect(getState().history).toEqual([]);
+    await change(getState(), storage);
+    await pause();
+    for (const kept of [storage.saved('history'), getState().checkedHistory()])
+      expect(kept.map(({ result }) => result)).toEqual(results);
+  });
+});
 
 test('data saved by version 1.0 loads whole, and every entry reopens', async () => {
   const { state } = await start(fixture);

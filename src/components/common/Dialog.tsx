@@ -1,7 +1,13 @@
 /** The one dialog. It is shown for as long as it is drawn. */
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -33,6 +39,11 @@ interface Props extends PropsWithChildren {
   /** The button that closes it, if that is not a plain Cancel. */
   readonly decline?: ButtonProps;
   readonly confirm?: ButtonProps;
+  /**
+   * `GestureHandlerRootView`, for content with gestures. An Android dialog is a window of its own,
+   * and a root inside the scroll would lose its drags.
+   */
+  readonly gestureRoot?: ComponentType<PropsWithChildren>;
   readonly onClose: () => void;
 }
 
@@ -83,7 +94,7 @@ function Sheet({
   );
 }
 
-export function Dialog(props: Props): ReactElement {
+export function Dialog({ gestureRoot: Root = Fragment, ...props }: Props): ReactElement {
   const { palette } = useAppTheme();
   const [focus] = useState(createFieldFocus);
   const docked = Boolean(useStore(focus, dockedKeypad));
@@ -106,8 +117,7 @@ export function Dialog(props: Props): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={docked ? focus.getState().leaveField : props.onClose}
     >
-      {/* An Android dialog is a window of its own. Inside the scroll, a root would lose its drags. */}
-      <GestureHandlerRootView>
+      <Root>
         <KeyboardAvoidingView
           behavior="padding"
           style={[flexStyles.fill, { backgroundColor: palette.scrim }]}
@@ -120,7 +130,7 @@ export function Dialog(props: Props): ReactElement {
             </KeypadDock>
           </AvailableWidthContext>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </Root>
     </Modal>
   );
 }

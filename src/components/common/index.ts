@@ -1,4 +1,4 @@
-/** The shared parts, but for Dialog and ConfirmButton: they would load gestures at start-up. */
+/** The shared parts, but for Dialog and ConfirmButton: the keypad in them is built from these. */
 export { AccessibleGroup } from './AccessibleGroup';
 export { Announcer } from './Announcer';
 export { AppText, type AppTextProps, Caption, Heading } from './AppText';

@@ -1,6 +1,7 @@
 /** The dialog that sets a time on wheels, on a clock, by steps, or to now. */
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import {
@@ -106,6 +107,7 @@ export function TimePickerDialog({ title, opensOn, start, onSet, onClose }: Prop
         title={title}
         besideTitle={onSide && chooser}
         pinned={!onSide && readout}
+        gestureRoot={GestureHandlerRootView}
         onClose={onClose}
         confirm={{ label: t('common.done'), onPress: finish }}
       >

@@ -2,7 +2,18 @@ export * from './answerForms';
 export * from './answerPhrases';
 export { GROUPS, type QuestionField } from './defineQuestion';
 export * from './explain';
-export * from './registry';
+// By name: `export *` would define every question as soon as the calculator imports this file.
+export {
+  definitionOf,
+  fieldId,
+  type FormMode,
+  type FormQuestion,
+  modesIn,
+  modesOf,
+  type Question,
+  QUESTIONS,
+  questionSchema,
+} from './registry';
 export * from './submitForm';
 export * from './summariseEntry';
 export * from './stepSpeech';

@@ -42,8 +42,8 @@ function withForm(entry: HistoryEntry, form: AnswerForm | undefined): HistoryEnt
 
 export const createAnswerFormSlice: StateCreator<State, [], [], AnswerFormSlice> = (_set, get) => ({
   chooseAnswerForm(question, answer, chosen) {
-    const { settings, calculator, history, updateSettings, updateCalculator, updateAndSave } =
-      get();
+    const { settings, calculator, updateSettings, updateCalculator, updateAndSave } = get();
+    const history = get().checkedHistory();
     const divisionForm = asDivisionForm(answer, chosen);
     const usual = answerInForm(answer, { places: null, divisionForm: settings.divisionForm }).form;
     // 3 ÷ 4 has no "Left over", so going back to its decimal is no choice against that.

@@ -79,16 +79,20 @@ export const createHistorySlice: SliceCreator<HistorySlice> = (_set, get) => {
 
   return {
     addHistoryEntry(question, answer) {
-      const { history, unrecognised } = get();
-      const id = unusedId(history, unrecognised.history);
+      const history = get().checkedHistory();
+      const id = unusedId(history, get().unrecognised.history);
       keepNewest([createHistoryEntry(id, question, answer), ...history]);
     },
     deleteHistoryEntry(id) {
       noteDeletion();
-      keepNewest(get().history.filter((entry) => entry.id !== id));
+      keepNewest(
+        get()
+          .checkedHistory()
+          .filter((entry) => entry.id !== id)
+      );
     },
     restoreHistoryEntry: (entry) =>
-      keepNewest([...get().history, entry].sort((a, b) => b.id - a.id)),
+      keepNewest([...get().checkedHistory(), entry].sort((a, b) => b.id - a.id)),
     deleteAllHistory() {
       noteDeletion();
       get().overwrite({ history: [] });

@@ -3,8 +3,8 @@ import type { StateCreator } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/storage';
 
-import { SAVED_KEYS, settingsFrom } from '../parseSavedData';
-import { DEFAULT_LISTS, type SavedData, type SavedKey } from '../savedData';
+import { parseSavedData, SAVED_KEYS, settingsFrom } from '../parseSavedData';
+import { DEFAULT_LISTS, type SavedData, type SavedJson, type SavedKey } from '../savedData';
 import { StorageWriter } from '../storageWriter';
 import { type Unrecognised, type UnrecognisedPart, withUnrecognised } from '../unrecognised';
 import type { ShellSlice } from './shell';
@@ -12,8 +12,12 @@ import type { ShellSlice } from './shell';
 export interface SavedDataSlice extends SavedData {
   readonly loaded: boolean;
   readonly unrecognised: Unrecognised;
+  /** History as it was read at start-up. Checking it loads every question, so the keys come first. */
+  readonly uncheckedHistory: string | null;
   /** Reads one key, or all of them. */
   load(key?: string | null): Promise<void>;
+  /** Checks history if that is still to do. Every change to history must start from this. */
+  checkedHistory(): SavedData['history'];
   /** `quietly`: a failure brings no notice. */
   updateAndSave(change: Partial<SavedData>, quietly?: boolean): void;
   /** Leaves these parts out of the key's next write. */
@@ -30,6 +34,15 @@ export const createSavedDataSlice =
   (set, get) => {
     const writer = new StorageWriter(storage);
 
+    function checked(saved: SavedJson): Partial<SavedDataSlice> {
+      const [found, unrecognised] = parseSavedData(saved);
+      return {
+        ...found,
+        ...(found.history && { uncheckedHistory: null }),
+        unrecognised: { ...get().unrecognised, ...unrecognised },
+      };
+    }
+
     return {
       ...DEFAULT_LISTS,
       history: [],
@@ -38,13 +51,23 @@ export const createSavedDataSlice =
       settings: settingsFrom({ language: 'en' }),
       loaded: false,
       unrecognised: {},
+      uncheckedHistory: null,
       async load(only) {
-        const [found, unrecognised] = await writer.read(
-          SAVED_KEYS.filter((key) => !only || key === only)
-        );
+        const saved = await writer.read(SAVED_KEYS.filter((key) => !only || key === only));
+        if (get().loaded) return set(checked(saved));
+        const { history = null, ...rest } = saved;
         // If settings cannot be read this is no fresh install, so there is no welcome.
-        if (!get().loaded && !found.settings) set({ settings: settingsFrom({ onboarded: true }) });
-        set({ ...found, unrecognised: { ...get().unrecognised, ...unrecognised }, loaded: true });
+        if (!('settings' in rest)) set({ settings: settingsFrom({ onboarded: true }) });
+        set({
+          ...checked(rest),
+          uncheckedHistory: history === '[]' ? null : history,
+          loaded: true,
+        });
+      },
+      checkedHistory() {
+        const history = get().uncheckedHistory;
+        if (history) set(checked({ history }));
+        return get().history;
       },
       updateAndSave(change, quietly) {
         set(change);
@@ -64,6 +87,7 @@ export const createSavedDataSlice =
       overwrite(change) {
         const keys = Object.keys(change) as SavedKey[];
         writer.release(keys);
+        if (change.history) set({ uncheckedHistory: null });
         keys.forEach((key) => get().dropUnrecognised(key, () => true));
         get().updateAndSave(change);
       },
