@@ -19,8 +19,8 @@ interface Caret {
     'selection' | 'onSelectionChange' | 'onChangeText' | 'onPressIn'
   >;
   press(key: FieldKey): void;
-  moveToEnd(): void;
-  selectAll(): void;
+  /** Given a text, only if the box still holds it. */
+  selectAll(held?: string): void;
 }
 
 export function useCaret(value: string, onChangeText: (text: string) => void): Caret {
@@ -47,12 +47,10 @@ export function useCaret(value: string, onChangeText: (text: string) => void): C
       place(next);
       onChangeText(next.text);
     }),
-    moveToEnd: useStableCallback(() =>
-      place({ text: value, selection: { start: value.length, end: value.length } })
-    ),
-    selectAll: useStableCallback(() =>
-      place({ text: value, selection: { start: 0, end: value.length } })
-    ),
+    selectAll: useStableCallback((held: string = value) => {
+      if (held === latest.current.text)
+        place({ text: held, selection: { start: 0, end: held.length } });
+    }),
     inputProps: {
       selection: placed?.text === value ? placed.selection : undefined,
       onSelectionChange({ nativeEvent: { selection } }) {

@@ -9,7 +9,7 @@ export const FieldFocusContext = createContext<FieldFocusStore>(null as never);
 export const useFieldFocus = (): FieldFocusStore => useContext(FieldFocusContext);
 
 /** The place in its form of the field that these boxes belong to. */
-export const FieldOrderContext = createContext(0);
+export const FieldOrderContext = createContext('');
 
 interface BoxGroup {
   readonly views?: readonly RefObject<View | null>[];

@@ -19,19 +19,18 @@ import {
   type FormQuestion,
   inputsAfterSubmit,
   inputsOf,
-  type QuestionField,
+  subjectOf,
   type Submission,
   submitForm,
   summarySentences,
 } from '@/services/questions';
 import { fixedPlaces, useStoreApi, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
-import { phrase } from '@/types/phrase';
 
 import { useFieldFocus } from './useKeypadDock';
 import { useSpeech } from './useSpeech';
 
-export interface FormField<Spec extends FieldSpec = FieldSpec & Pick<QuestionField, 'kind'>> {
+export interface FormField<Spec extends FieldSpec = FieldSpec & { readonly kind: string }> {
   readonly name: string;
   readonly spec: Spec;
   readonly input: Spec['blank'];
@@ -136,9 +135,9 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     if (clarification) return speech.speakIfEnabled([clarification.refusal]);
     const sentences = answer?.summary
       ? summarySentences(answer.summary)
-      : Object.entries(fieldErrors).flatMap(([name, { refusal }]) => [
-          phrase(fields[name].label),
-          refusal,
+      : Object.entries(fieldErrors).flatMap(([name, error]) => [
+          subjectOf(fields[name], error),
+          error.refusal,
         ]);
     speech.announceAndSpeak(sentences);
     if (!question || !answer) return;

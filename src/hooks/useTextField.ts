@@ -3,11 +3,14 @@ import { type RefObject, useContext, useId, useLayoutEffect, useRef } from 'reac
 import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
+import { afterPaint, afterPress, pastedText } from '@/services/device';
+import { mayHaveLostLines, withLinesRestored } from '@/services/forms';
 import type { FocusableField } from '@/store/fieldFocus';
 import type { KeypadKind } from '@/types/keys';
 
 import { useCaret } from './useCaret';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useRowAround } from './useFieldLabel';
 import { BoxGroupContext, FieldOrderContext, useFieldFocus } from './useKeypadDock';
 import { useStableCallback } from './useStableCallback';
 
@@ -33,10 +36,13 @@ export function useTextField(options: TextFieldOptions): JoinedField {
   const ref = useRef<TextInput>(null);
   const order = useContext(FieldOrderContext);
   const { messageId } = useContext(BoxGroupContext);
+  const row = useRowAround();
+  const addRow = row?.addRow;
   const fields = useFieldFocus();
-  const { setField, removeField, fieldFocused, fieldBlurred, leaveField } = fields.getState();
+  const { setField, removeField, fieldFocused, fieldBlurred, leaveField, moveToNext } =
+    fields.getState();
   const inUse = useStore(fields, ({ idInUse }) => idInUse === id);
-  const { press, moveToEnd, selectAll, inputProps: caretProps } = useCaret(value, onChangeText);
+  const { press, selectAll, inputProps: caretProps } = useCaret(value, onChangeText);
   const submit = useStableCallback(() => (onEnter ?? leaveField)());
   // The second half of a double tap on a field may land on a key that has just appeared.
   const noteTap = useDoubleTapGuard(false);
@@ -44,15 +50,32 @@ export function useTextField(options: TextFieldOptions): JoinedField {
   useLayoutEffect(() => {
     function focus(): void {
       ref.current?.focus();
-      moveToEnd();
+      selectAll();
     }
     const blur = (): void => ref.current?.blur();
-    setField({ id, order, keypad, submitKey, messageId, focus, selectAll, blur, press, submit });
-  }, [id, order, keypad, submitKey, messageId, press, submit, moveToEnd, selectAll, setField]);
+    setField({ id, order, keypad, submitKey, messageId, addRow, focus, blur, press, submit });
+  }, [id, order, keypad, submitKey, messageId, addRow, press, submit, selectAll, setField]);
   useLayoutEffect(() => () => removeField(id), [id, removeField]);
+
+  /** A tap selects the number too. A second tap places the caret. */
+  function selectOnFocus(): void {
+    fieldFocused(id);
+    if (inUse || value === '') return;
+    selectAll();
+    // The tap sets a caret of its own after this.
+    afterPress(() => afterPaint(() => selectAll(value)));
+  }
+
+  const change = useStableCallback(onChangeText);
+  function typeOrPaste(text: string): void {
+    if (!mayHaveLostLines(value, text)) return caretProps.onChangeText?.(text);
+    void pastedText().then((copied) => change(withLinesRestored(value, text, copied) ?? text));
+  }
 
   const keypadProps: TextInputProps = {
     ...caretProps,
+    onFocus: selectOnFocus,
+    onChangeText: typeOrPaste,
     // React Native derives showSoftInputOnFocus from this, and browsers need it as it is.
     inputMode: 'none',
     disableKeyboardShortcuts: true,
@@ -72,8 +95,11 @@ export function useTextField(options: TextFieldOptions): JoinedField {
       onChangeText,
       onFocus: () => fieldFocused(id),
       onBlur: () => fieldBlurred(id),
-      // On a phone's own keyboard, Done only puts the keyboard away.
-      onSubmitEditing: Platform.select({ web: onEnter }),
+      // On a phone's own keyboard, Done only puts the keyboard away. In a list it is Next.
+      ...Platform.select<TextInputProps | null>({
+        web: { onSubmitEditing: onEnter },
+        default: row && { returnKeyType: 'next', onSubmitEditing: moveToNext },
+      }),
       ...(keypad && keypadProps),
     },
   };

@@ -7,6 +7,7 @@ import type { KeyTaking } from '@/types/phrase';
 export interface Undo<Item> {
   /** Says what was deleted last, while there is something to bring back. */
   readonly message?: KeyTaking;
+  readonly last?: Item;
   offer(item: Item, message: KeyTaking): void;
   restoreLast(): void;
   dismiss(): void;
@@ -26,6 +27,7 @@ export function useUndo<Item>(restore: (item: Item) => void): Undo<Item> {
   );
   return {
     message: deleted[0]?.message,
+    last: deleted[0]?.item,
     offer,
     restoreLast() {
       restore(deleted[0].item);

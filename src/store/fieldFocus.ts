@@ -6,15 +6,17 @@ import type { FieldKey, KeypadKind } from '@/types/keys';
 
 export interface FocusableField {
   readonly id: string;
-  /** Fields with the same order follow each other as they were added. */
-  readonly order: number;
+  /** From `orderWithin`. Fields with the same order follow each other as they were added. */
+  readonly order: string;
   /** None for a field that uses the system's keyboard. */
   readonly keypad?: KeypadKind;
   readonly submitKey: 'workItOut' | 'save';
   /** Of the message that is shown about it. */
   readonly messageId?: string;
+  /** For the boxes of a list's last row: adds the row that "next" goes on to. */
+  readonly addRow?: () => void;
+  /** Selects what is there, as Tab does, so that a new number does not join the old one. */
   focus(): void;
-  selectAll(): void;
   blur(): void;
   press(key: FieldKey): void;
   submit(): void;
@@ -31,8 +33,9 @@ interface FieldFocus {
   keypadFocused(): void;
   keypadBlurred(): void;
   moveTo(field: FocusableField): void;
-  /** Selects what is there, as Tab does, so that a new number does not join the old one. */
   moveToNext(): void;
+  /** Moves to the first box that appears within this order. */
+  focusWhenAdded(order: string): void;
   /** Only while a field is in use: a message opens no keypad by itself. */
   moveToFirstMessage(): void;
   leaveField(): void;
@@ -40,11 +43,21 @@ interface FieldFocus {
 
 export type FieldFocusStore = StoreApi<FieldFocus>;
 
+/** The order of a field or row inside another. These sort as text. */
+export const orderWithin = (outer: string, at: number): string =>
+  `${outer}${String(at).padStart(3, '0')}.`;
+
+const byOrder = (a: FocusableField, b: FocusableField): number =>
+  Number(a.order > b.order) - Number(a.order < b.order);
+
 export const fieldInUse = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
   fields.find(({ id }) => id === idInUse);
 
-export const nextField = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
+const nextField = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
   fields.at(fields.findIndex(({ id }) => id === idInUse) + 1);
+
+export const hasNext = (state: FieldFocus): boolean =>
+  Boolean(fieldInUse(state)?.addRow ?? nextField(state));
 
 export const dockedKeypad = (state: FieldFocus): KeypadKind | undefined =>
   fieldInUse(state)?.keypad;
@@ -52,6 +65,7 @@ export const dockedKeypad = (state: FieldFocus): KeypadKind | undefined =>
 export function createFieldFocus(): FieldFocusStore {
   // `idInUse` follows this once no finger is down, and skips the gap between one field and the next.
   let focusedId: string | null = null;
+  let awaitedOrder: string | null = null;
 
   return createStore<FieldFocus>((set, get) => {
     const follow = (): void => set({ idInUse: focusedId });
@@ -60,7 +74,10 @@ export function createFieldFocus(): FieldFocusStore {
       idInUse: null,
       setField(field) {
         const byId = new Map([...get().fields, field].map((each) => [each.id, each]));
-        set({ fields: [...byId.values()].sort((a, b) => a.order - b.order) });
+        set({ fields: [...byId.values()].sort(byOrder) });
+        if (awaitedOrder === null || !field.order.startsWith(awaitedOrder)) return;
+        awaitedOrder = null;
+        get().moveTo(field);
       },
       removeField: (id) => set({ fields: get().fields.filter((field) => field.id !== id) }),
       fieldFocused(id) {
@@ -83,9 +100,12 @@ export function createFieldFocus(): FieldFocusStore {
       },
       moveToNext() {
         const next = nextField(get());
-        if (!next) return;
-        get().moveTo(next);
-        next.selectAll();
+        const addRow = fieldInUse(get())?.addRow;
+        if (addRow && addRow !== next?.addRow) addRow();
+        else if (next) get().moveTo(next);
+      },
+      focusWhenAdded(order) {
+        awaitedOrder = order;
       },
       moveToFirstMessage() {
         const current = fieldInUse(get());

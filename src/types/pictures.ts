@@ -91,6 +91,8 @@ interface Drawings {
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
   /** A week runs from Monday to Sunday, with null for the days of another month. */
   calendar: { months: readonly { title: PhraseValue; weeks: (CalendarDay | null)[][] }[] };
+  /** Heights run from 0 to 1. `zero` is given where the bars stand on a floor below it. */
+  levelled: { bars: readonly { label: string; share: number }[]; level: number; zero?: number };
   blocks: { thousands: number; hundreds: number; tens: number; ones: number };
   /** Angles are in degrees, clockwise from 12. Only a clock that stands for a time has hands. */
   clock: { hands?: Readonly<Record<'hour' | 'minute', number>>; arc?: ClockArc };

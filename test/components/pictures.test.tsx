@@ -219,6 +219,25 @@ const CHECKS = {
       expect(first / widths[0][0]).toBeCloseTo(length.minutes / 60);
     }
   },
+  levelled({ bars, zero }, paths) {
+    const [gaps, kept, over] = [palette.card, palette.firstAmount, palette.secondAmount].map(
+      (fill) => boxesIn(filledWith(paths, fill))
+    );
+    const heightOf = (boxes) => total(boxes.map(({ height }) => height));
+    expect(heightOf(over)).toBeCloseTo(heightOf(gaps));
+    const values = bars.map(({ label }) => roughly(label));
+    const [[, zeroY], [, levelY]] = linesIn(paths.slice(-2));
+    const drawn = [...kept, ...over];
+    const tops = [...new Set(drawn.map(({ x }) => x))]
+      .sort((a, b) => a - b)
+      .map((left) => Math.min(...drawn.filter(({ x }) => x === left).map(({ y }) => y)));
+    const standing = values.filter((value) => value !== 0 || zero !== undefined);
+    if (standing.length === 0) return;
+    const furthest = standing.reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a));
+    const scale = (zeroY - tops[standing.indexOf(furthest)]) / furthest;
+    standing.forEach((value, at) => expect(zeroY - tops[at]).toBeCloseTo(value * scale));
+    expect(zeroY - levelY).toBeCloseTo((total(values) / values.length) * scale);
+  },
   clock({ hands, arc, says, captions = [] }, paths, root) {
     const minutesAt = ({ time, minutes }) =>
       minutes ?? time.slice(0, 2) * 60 + Number(time.slice(3));

@@ -72,7 +72,7 @@ describe('Time', () => {
     await tap(/When do I leave/);
     await ask({ 'Be there at': '25:70', 'It takes: Hours': '1000' });
     expect(within(screen.getByTestId('field-end')).getByText(/not on the clock/)).toBeVisible();
-    expect(shown('field-durationMin')).toContain('999h');
+    expect(shown('field-partsMin')).toContain('999h');
     expect([screen.getByLabelText('Be there at').props.value, storage.writes]).toEqual([
       '25:70',
       [],
@@ -81,7 +81,7 @@ describe('Time', () => {
     expect(screen.getByText('Leave at 08:25')).toBeVisible();
   });
 
-  test('a list of durations adds up, leaving out empty rows', async () => {
+  test('a list of durations adds up once its empty row is removed', async () => {
     await open();
     await tapId('tab-time');
     await tap(/^Add durations/);
@@ -91,6 +91,9 @@ describe('Time', () => {
       'Duration 3: Hours': '1',
       'Duration 3: Minutes': '25',
     });
+    expect(shown(screen.getAllByTestId('list-row')[1])).toContain('Thisrowisempty');
+    await tap('Remove Duration 2');
+    await tap('Work it out');
     expect(shown('answer-card')).toMatch(/^50min\+1h25min2h15min/);
   });
 });

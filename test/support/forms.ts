@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { createTranslator } from '@/i18n';
 import { localDate } from '@/services/device/localDate';
+import { CLOSED, rowName } from '@/services/forms';
 import { inputsOf, submitForm } from '@/services/questions';
 
 import { questionsFor } from './questions';
@@ -58,15 +59,37 @@ const ENTRIES = {
   unitOf: () => [],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
-  duration: ({ label, addLabel, blank, mostRows }, rows) =>
-    rows.flatMap((row, at) => [
-      ...(at < blank.length ? [] : [{ control: t(addLabel) }]),
-      ...['hours', 'minutes'].map((unit) => ({
-        box: `${t(label)}${mostRows > 1 ? ` ${at + 1}` : ''}: ${t(`time.${unit}`)}`,
-        text: row[unit],
-      })),
-    ]),
+  duration: ({ label }, input) =>
+    ['hours', 'minutes'].map((unit) => ({
+      box: `${t(label)}: ${t(`time.${unit}`)}`,
+      text: input[unit],
+    })),
+  name: ({ label }, text) => [{ box: t(label), text, isName: true }],
+  optional({ inner, addLabel }, input) {
+    if (input === CLOSED || input === null) return [];
+    const add = addLabel ? [{ control: startingWith(addLabel) }] : [];
+    return [...add, ...entriesFor(inner, input)];
+  },
+  group: ({ fields, isInUse }, input) =>
+    Object.entries(fields).flatMap(([name, field]) =>
+      isInUse(name, input, translator) ? entriesFor(field, input[name]) : []
+    ),
+  list: (list, rows) =>
+    rows.flatMap((input, at) => {
+      const name = translator.toFigures(rowName(list, at, at === 0 && list.blank.length === 1));
+      const inRow = (box) =>
+        [name, ...box.split(': ').filter((part) => part !== t(list.row.label))].join(': ');
+      return [
+        ...(at < list.blank.length ? [] : [{ control: t(list.addLabel) }]),
+        ...entriesFor(list.row, input).map((entry) =>
+          entry.box ? { ...entry, box: inRow(entry.box) } : entry
+        ),
+      ];
+    }),
 };
+
+const entriesFor = (field, input) =>
+  ENTRIES[field.kind](field, input).map((entry) => ({ keypad: field.keypad, ...entry }));
 
 /** Of some questions that have an answer, the one that takes the most different keys to type. */
 export function exampleFor(definition) {
@@ -77,19 +100,17 @@ export function exampleFor(definition) {
       const { question, answer } = submitForm(sample.mode, inputs, translator, { places: null });
       // Typed by hand, decimal hours are asked about.
       if (!answer || JSON.stringify(inputs).includes('knownDecimal')) return [];
+      const entries = Object.entries(definition.fields).flatMap(([name, field]) =>
+        entriesFor(field, inputs[name])
+      );
       // Nobody types a price as a fraction, so its keypad has no key for that.
-      const fields = Object.entries<any>(definition.fields);
-      if (
-        fields.some(
-          ([name, { keypad }]) => /decimal|whole/.test(keypad) && sample[name].includes('|')
-        )
-      )
+      if (entries.some(({ keypad, text }) => /decimal|whole/.test(keypad) && text?.includes('/')))
         return [];
-      const entries = fields.flatMap(([name, field]) => ENTRIES[field.kind](field, inputs[name]));
       // The currency is that of whichever device the test runs on.
       const { currency: _, ...typed } = question;
       return {
         question: typed,
+        inCurrency: question,
         entries,
         keys: new Set(entries.flatMap(({ text = '' }) => [...text.replace(/\d/g, '')])).size,
       };

@@ -93,9 +93,20 @@ const SAVED_VALUES = {
   choice: fc.integer({ min: -4, max: 4 }),
   duration: fc.oneof(
     minutes,
-    fc.nat(4000).map((hundredths) => (hundredths * 6) / 10),
-    fc.array(minutes, { maxLength: 5 })
+    fc.nat(4000).map((hundredths) => (hundredths * 6) / 10)
   ),
+  name: fc.constantFrom('flour', 'kūmara', '{{most}}', '1|2', 'Äpfel 🍎'),
+};
+
+/** The same for those that hold other fields. */
+const SAVED_AROUND = {
+  optional: ({ inner }) => fc.option(savedValuesFor(inner), { nil: undefined }),
+  group: ({ fields }) =>
+    fc
+      .tuple(...Object.values(fields).map(savedValuesFor))
+      .map((cells) => cells.map((cell) => cell ?? null)),
+  list: ({ row }) =>
+    fc.array(row.use === 'signed' ? signed : savedValuesFor(row), { minLength: 1, maxLength: 4 }),
 };
 
 function valuesFor({ schema, use, kind }) {
@@ -107,11 +118,13 @@ function accepts(field, saved) {
   return field.schema.safeParse(saved).success && checkField(field, saved).ok;
 }
 
+function savedValuesFor(field) {
+  const values = SAVED_AROUND[field.kind]?.(field) ?? valuesFor(field);
+  return values.filter((saved) => accepts(field, saved));
+}
+
 export function questionsFor({ mode, fields, holdsMoney }) {
-  const values = Object.entries(fields).map(([name, field]) => [
-    name,
-    valuesFor(field).filter((saved) => accepts(field, saved)),
-  ]);
+  const values = Object.entries(fields).map(([name, field]) => [name, savedValuesFor(field)]);
   const inCurrency = holdsMoney && { currency: fc.constantFrom(undefined, ...CURRENCY_CODES) };
   return fc.record({ mode: fc.constant(mode), ...inCurrency, ...Object.fromEntries(values) });
 }

@@ -56,7 +56,7 @@ export const NoticeSnackbar = memo(function NoticeSnackbar(): ReactElement | nul
   return notice && <Snackbar text={t(notice)} onClose={() => notify(null)} />;
 });
 
-export function UndoSnackbar({ undo }: { readonly undo: Undo<never> }): ReactElement | null {
+export function UndoSnackbar({ undo }: { readonly undo: Undo<unknown> }): ReactElement | null {
   const { t } = useTranslator();
   if (!undo.message) return null;
   const action = { label: t('common.undo'), onPress: undo.restoreLast };

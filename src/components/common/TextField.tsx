@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useFieldLabel, useRowAround } from '@/hooks/useFieldLabel';
 import { BoxGroupContext } from '@/hooks/useKeypadDock';
 import { type TextFieldOptions, useTextField } from '@/hooks/useTextField';
 import { useTranslator } from '@/i18n';
@@ -44,6 +45,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
   const { language } = useTranslator();
   const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
+  const { isShown, spoken } = useFieldLabel(label);
+  const hasHelper = !useRowAround()?.narrow || inUse;
   const labelled = useRef<View>(null);
   const alone = useMemo(() => [labelled], []);
   const { views = alone } = useContext(BoxGroupContext);
@@ -58,9 +61,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   const colours = boxColours('card', inUse ? 'accent' : 'edge');
   return (
     <View ref={labelled} style={flexStyles.closeStack}>
-      <AppText size="small" bold aria-hidden>
-        {label}
-      </AppText>
+      {isShown && (
+        <AppText size="small" bold aria-hidden>
+          {label}
+        </AppText>
+      )}
       <View
         ref={box}
         collapsable={false}
@@ -73,7 +78,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           </AppText>
         )}
         <TextInput
-          aria-label={label}
+          aria-label={spoken}
           accessibilityLanguage={language}
           allowFontScaling={false}
           autoComplete="off"
@@ -93,7 +98,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           after
         )}
       </View>
-      {helper ? <NumberWords size="small">{helper}</NumberWords> : null}
+      {helper && hasHelper ? <NumberWords size="small">{helper}</NumberWords> : null}
     </View>
   );
 }

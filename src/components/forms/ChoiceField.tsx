@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Chip, LabelledRadioGroup } from '@/components/common';
+import { Chip, LabelledRadioGroup, RadioGroup } from '@/components/common';
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { useFieldLabel } from '@/hooks/useFieldLabel';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
 import type { ChoiceFieldSpec } from '@/services/forms';
@@ -9,9 +10,12 @@ import type { ChoiceFieldSpec } from '@/services/forms';
 export function ChoiceField(field: FormField<ChoiceFieldSpec>): ReactElement {
   const { spec, input, inputs, error, onChange } = field;
   const translator = useTranslator();
+  const label = translator.t(spec.label);
+  const { isShown, spoken } = useFieldLabel(label);
+  const Choices = isShown ? LabelledRadioGroup : RadioGroup;
   return (
     <>
-      <LabelledRadioGroup label={translator.t(spec.label)}>
+      <Choices label={isShown ? label : spoken}>
         {spec.choices(translator, inputs).map((choice) => (
           <Chip
             key={choice}
@@ -20,7 +24,7 @@ export function ChoiceField(field: FormField<ChoiceFieldSpec>): ReactElement {
             onPress={() => onChange(choice)}
           />
         ))}
-      </LabelledRadioGroup>
+      </Choices>
       {error && <RefusalMessage error={error} onMend={onChange} />}
     </>
   );

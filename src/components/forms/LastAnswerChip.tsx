@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Chip } from '@/components/common';
 import { flexStyles } from '@/components/common/flexStyles';
+import { useRowAround } from '@/hooks/useFieldLabel';
 import { useTranslator } from '@/i18n';
 import type { Suggestion } from '@/services/forms';
 import { summariseEntry } from '@/services/questions';
@@ -16,7 +17,9 @@ interface Props<Input> {
 
 export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): ReactElement | null {
   const { t } = useTranslator();
-  const newest = useStoreSelector(({ history }) => history.at(0));
+  const row = useRowAround();
+  const isOffered = !row || row.offersLastAnswer;
+  const newest = useStoreSelector(({ history }) => (isOffered ? history.at(0) : undefined));
   const answer = useMemo(() => newest && summariseEntry(newest).value, [newest]);
   const suggestion = answer && suggest(answer);
   if (!suggestion) return null;

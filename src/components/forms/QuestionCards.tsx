@@ -5,6 +5,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bus from 'lucide-react-native/icons/bus';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
@@ -57,6 +58,7 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   cheaper: Scale,
   compare: ArrowLeftRight,
   round: EqualApproximately,
+  average: ChartNoAxesColumn,
 };
 
 interface Props<Mode> {

@@ -19,7 +19,7 @@ import {
   dockedKeypad,
   type FieldFocusStore,
   fieldInUse,
-  nextField,
+  hasNext,
 } from '@/store/fieldFocus';
 import { SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
@@ -34,11 +34,11 @@ const NARROWEST = 304;
 
 function FieldKeypad({ focus }: { readonly focus: FieldFocusStore }): ReactElement | null {
   const field = useStore(focus, fieldInUse);
-  const next = useStore(focus, nextField);
+  const goesOn = useStore(focus, hasNext);
   const { moveToNext, leaveField } = focus.getState();
   if (!field?.keypad) return null;
   const { submitKey, submit } = field;
-  const mainAction: KeypadAction = next
+  const mainAction: KeypadAction = goesOn
     ? { word: 'keypad.next', icon: ArrowRight, testID: 'pad-next', onPress: moveToNext }
     : {
         word: `keypad.${submitKey}`,

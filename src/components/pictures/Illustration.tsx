@@ -15,6 +15,7 @@ import { ClockPicture } from './ClockPicture';
 import { TenFramePicture } from './Counters';
 import { DoubleNumberLine } from './DoubleNumberLine';
 import { JumpLine } from './JumpLine';
+import { LevelledBars } from './LevelledBars';
 import { MovedDigits } from './MovedDigits';
 import { Bars, HundredSquare, Legend } from './PartWhole';
 import { Pies } from './Pies';
@@ -32,6 +33,7 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   square: HundredSquare,
   bars: Bars,
   calendar: Calendar,
+  levelled: LevelledBars,
   blocks: Blocks,
   clock: ClockPicture,
 };

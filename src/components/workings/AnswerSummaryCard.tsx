@@ -120,8 +120,8 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
         {(isOneNumber || value?.kind === 'duration') && <InWords value={found} />}
-        {summary.notes?.map((note) => (
-          <Sentence key={note.key} value={note} />
+        {summary.notes?.map((note, at) => (
+          <Sentence key={at} value={note} />
         ))}
       </View>
       {decimal && <FormChips forms={DURATION_FORMS} chosen={form} onChoose={chooseForm} />}

@@ -1,6 +1,7 @@
 export * from './docking';
 export * from './focusControl';
 export * from './hardwareKeys';
+export * from './pastedText';
 export * from './webLinking';
 export { declareAppearance } from './appearance';
 export { afterPaint } from './frames';

@@ -1,23 +1,23 @@
 /** A field that is filled by picking one of a few values, such as a place or a unit. */
-import type { ZodMiniType } from 'zod/mini';
+import * as z from 'zod/mini';
 
 import { refuse, refused } from '@/services/numbers';
 import type { KeyTaking, PhraseValue } from '@/types/phrase';
 
-import type { FieldSpec, FormInputs, InputFormat } from './fieldSpec';
+import type { FormInputs, InnerField, InputFormat } from './fieldSpec';
 
 type Choice = string | number;
 
 interface ChoiceOptions<Value> {
   /** Every value that a question may hold. */
-  readonly schema: ZodMiniType<Value>;
+  readonly schema: z.ZodMiniType<Value>;
   /** Those on offer, which may depend on the rest of the form. */
   choices(format: InputFormat, form: FormInputs): readonly Value[];
   nameOf(value: Value): PhraseValue;
 }
 
 export interface ChoiceFieldSpec<Value extends Choice = Choice>
-  extends FieldSpec<Value | null, Value, Value>, ChoiceOptions<Value> {
+  extends InnerField<Value | null, Value, Value>, ChoiceOptions<Value> {
   readonly kind: 'choice';
 }
 
@@ -31,6 +31,7 @@ export const choiceField = <Value extends Choice>(
   label,
   dependsOn: 'all',
   blank: null,
+  inputSchema: z.nullable(options.schema),
   textsOf: () => [],
   parse: (input, format, form = {}) =>
     input !== null && options.choices(format, form).includes(input)

@@ -26,9 +26,18 @@ export interface Suggestion<Input> {
 }
 
 export interface FieldError<Input> extends Refused<Suggestion<Input>> {
-  /** Which of the field's rows it is about. */
-  readonly row?: number;
+  /** For a field that holds others: the one that shows the message, by its row or name. */
+  readonly within?: { readonly at: number | string; readonly error: FieldError<unknown> };
 }
+
+/** One place in an input where text is typed. */
+export interface Box<Input = unknown> {
+  readonly holdsName?: boolean;
+  read(input: Input): string;
+  write(input: Input, text: string): Input;
+}
+
+type SavedChange = (field: FieldSpec & { readonly kind: string }, saved: unknown) => unknown;
 
 export type FieldResult<Value, Input> = ParseResult<Value, FieldError<Input>>;
 
@@ -42,8 +51,12 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   readonly holdsMoney?: boolean;
   readonly blank: Input;
   readonly schema: ZodMiniType<Saved>;
-  /** What is typed in each of its rows. */
+  /** Needed only where `boxesOf` cannot find them. */
+  readonly boxes?: readonly Box<Input>[];
+  /** What is typed in it. */
   textsOf(input: Input): readonly string[];
+  /** In place of the usual limit on the length of its texts. */
+  lengthError?(input: Input): FieldError<never> | undefined;
   /** From what was typed to what a question holds and history saves. Other fields may bear on it. */
   parse(input: Input, format: InputFormat, form?: FormInputs): FieldResult<Saved, Input>;
   /** What the input becomes once the form has been sent with it. */
@@ -51,7 +64,49 @@ export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   toInput(saved: Saved, format: InputFormat, question?: Readonly<Record<string, unknown>>): Input;
   /** The value to work with. Refuses one that is past the field's limits. */
   check(saved: Saved): Value;
+  /** For a field that holds others: see `mapSaved`. */
+  mapInner?(saved: Saved, change: SavedChange): unknown;
 }
+
+/** A field that can be inside a list, a group or an optional field. */
+export interface InnerField<Input = unknown, Saved = unknown, Value = unknown> extends FieldSpec<
+  Input,
+  Saved,
+  Value
+> {
+  readonly kind: string;
+  /** Checks an unfinished list that is read back from storage. */
+  readonly inputSchema: ZodMiniType<Input>;
+  /** As a row: the blank one that follows this, if not simply `blank`. */
+  blankAfter?(input: Input): Input;
+  /** As a row: a pasted line's text for each box, if not cut at its tabs. */
+  cellsOf?(line: string): readonly string[];
+}
+
+export function isBlank(field: FieldSpec, input: unknown): boolean {
+  const texts = field.textsOf(input);
+  return texts.length > 0 ? texts.every((text) => text.trim() === '') : input === field.blank;
+}
+
+/** A saved value with that of each innermost field changed. */
+export const mapSaved = (
+  field: Parameters<SavedChange>[0],
+  saved: unknown,
+  change: SavedChange
+): unknown => (field.mapInner ? field.mapInner(saved, change) : change(field, saved));
+
+export const errorWithin = (
+  at: number | string,
+  error: FieldError<unknown>
+): FieldError<never> => ({
+  ...refused(error.refusal),
+  within: { at, error },
+});
+
+export const errorAt = (
+  error: FieldError<unknown> | undefined,
+  at: number | string
+): FieldError<unknown> | undefined => (error?.within?.at === at ? error.within.error : undefined);
 
 export function checkField<Saved, Value>(
   field: FieldSpec<unknown, Saved, Value>,
@@ -66,8 +121,19 @@ export function lengthError<Input>(
   field: FieldSpec<Input>,
   input: Input
 ): FieldError<never> | undefined {
-  const row = field.textsOf(input).findIndex((text) => text.length > LIMITS.sumLength);
-  return row < 0 ? undefined : { ...refused('form.tooLong'), row };
+  if (field.lengthError) return field.lengthError(input);
+  const tooLong = field.textsOf(input).some((text) => text.length > LIMITS.sumLength);
+  return tooLong ? refused('form.tooLong') : undefined;
+}
+
+export function firstLengthError(
+  inside: readonly (readonly [at: number | string, field: FieldSpec, input: unknown])[]
+): FieldError<never> | undefined {
+  for (const [at, field, input] of inside) {
+    const error = lengthError(field, input);
+    if (error) return errorWithin(at, error);
+  }
+  return undefined;
 }
 
 /** What an input is saved as, if it can be read and keeps to the field's limits. */

@@ -5,3 +5,19 @@ export * from './fieldSpec';
 export * from './measureFields';
 export * from './numberFields';
 export * from './timeFields';
+
+// By name, so that they load only when they are used.
+export { groupField, type GroupFieldSpec } from './groupField';
+export {
+  hasOneBox,
+  listField,
+  type ListFieldSpec,
+  rowName,
+  type Rows,
+  runningTotals,
+  TOO_MANY_ROWS,
+  usedRows,
+} from './listField';
+export { nameField, type NameFieldSpec } from './nameField';
+export { CLOSED, optionalField, type OptionalFieldSpec } from './optionalField';
+export { mayHaveLostLines, pastedRows, withLinesRestored } from './pastedRows';

@@ -36,7 +36,7 @@ import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 
 import {
   type FieldResult,
-  type FieldSpec,
+  type InnerField,
   type InputFormat,
   parseField,
   type Suggestion,
@@ -96,7 +96,7 @@ interface NumberOptions {
   readonly places?: readonly [limit: number, message: KeyTaking];
 }
 
-export interface NumberFieldSpec extends FieldSpec<string, string, Amount> {
+export interface NumberFieldSpec extends InnerField<string, string, Amount> {
   readonly kind: 'number';
   readonly use: NumberUse;
   readonly unit: '' | '%';
@@ -218,6 +218,7 @@ export function numberField(label: KeyTaking, options: NumberOptions = {}): Numb
     keypad: KEYPADS[use],
     blank: '',
     schema: z.string(),
+    inputSchema: z.string(),
     textsOf: (input) => [input],
     parse: (input, format) => (holdsMoney ? parseMoney : parseAmount)(input, use, format),
     toInput: amountText,

@@ -13,7 +13,7 @@ import {
 } from '@/services/time';
 import { type KeyTaking, phrase } from '@/types/phrase';
 
-import type { FieldResult, FieldSpec, FormInputs, InputFormat } from './fieldSpec';
+import type { FieldResult, FormInputs, InnerField, InputFormat } from './fieldSpec';
 
 export interface TimeInput {
   readonly text: string;
@@ -23,7 +23,7 @@ export interface TimeInput {
   readonly picked?: boolean;
 }
 
-export interface TimeFieldSpec extends FieldSpec<TimeInput, string, number> {
+export interface TimeFieldSpec extends InnerField<TimeInput, string, number> {
   readonly kind: 'time';
   /** It may be copied from a clock face, which does not show the half of the day. */
   readonly copiesClock?: boolean;
@@ -58,6 +58,11 @@ export const timeField = (label: KeyTaking): TimeFieldSpec => ({
   label,
   blank: BLANK_TIME,
   schema: z.string(),
+  inputSchema: z.object({
+    text: z.string(),
+    tappedHalf: z.optional(z.enum(['am', 'pm'])),
+    picked: z.optional(z.boolean()),
+  }),
   textsOf: ({ text }) => [text],
   parse: (input, format) => parseTime(input, format),
   toInput: (time, format) => ({ text: format.toInputText({ time }), picked: true }),
@@ -75,7 +80,7 @@ export interface SwitchInput {
   readonly usedWith?: Span;
 }
 
-export interface SwitchFieldSpec extends FieldSpec<SwitchInput, boolean, boolean> {
+export interface SwitchFieldSpec extends InnerField<SwitchInput, boolean, boolean> {
   readonly kind: 'switch';
   isOn(input: SwitchInput, format: InputFormat, form?: FormInputs): boolean;
 }
@@ -118,6 +123,10 @@ const NEXT_DAY_FIELD: SwitchFieldSpec = {
   dependsOn: ['start', 'end'],
   blank: { on: false },
   schema: z.boolean(),
+  inputSchema: z.object({
+    on: z.boolean(),
+    usedWith: z.optional(z.object({ from: z.string(), to: z.string() })),
+  }),
   textsOf: () => [],
   isOn: (input, format, form) => isOnFor(input, spanIn(form, format)),
   parse: (input, format, form) => parseNextDay(input, spanIn(form, format)),

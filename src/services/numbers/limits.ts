@@ -14,7 +14,8 @@ export const LIMITS = {
   cash: 100_000,
   people: 1000,
   hours: 999,
-  durationRows: 50,
+  listRows: 50,
+  nameLength: 30,
   /** The largest denominator that is drawn as a pie. */
   pieDenominator: 12,
 } as const;

@@ -6,9 +6,14 @@ import {
   type ChoiceFieldSpec,
   type DateFieldSpec,
   type DurationFieldSpec,
+  type GroupFieldSpec,
+  type ListFieldSpec,
+  mapSaved,
   type MeasureFieldSpec,
+  type NameFieldSpec,
   type NumberFieldSpec,
   type OnOrBackFieldSpec,
+  type OptionalFieldSpec,
   type SwitchFieldSpec,
   type TimeFieldSpec,
   type UnitFieldSpec,
@@ -33,7 +38,11 @@ export type QuestionField =
   | ChoiceFieldSpec
   | MeasureFieldSpec
   | UnitFieldSpec
-  | UnitOfFieldSpec;
+  | UnitOfFieldSpec
+  | NameFieldSpec
+  | OptionalFieldSpec
+  | GroupFieldSpec
+  | ListFieldSpec;
 export type Topic = Exclude<Explained['kind'], 'arithmetic' | 'unknown'>;
 
 /** The headings of the Everyday list, in order. */
@@ -98,6 +107,8 @@ export interface QuestionDefinition<Question, Mode = string, OfTopic = Topic> {
   /** One of its fields does, so it is asked in a currency. */
   readonly holdsMoney: boolean;
   readonly schema: z.ZodMiniType<Question>;
+  /** For one that also takes an earlier form: the question with today's fields. */
+  upgrade?(question: Question): Question;
   explain(question: Question, options: SolveOptions): Explained | Refused<Question>;
 }
 
@@ -133,9 +144,10 @@ export function defineQuestion<
         const checked = checkField<unknown, unknown>(spec, question[field]);
         if (!checked.ok) return { ok: false, refusal: { ...checked.refusal, field }, mends: [] };
         values[field] = checked.value;
-        rounded ||=
-          (spec.kind === 'number' || spec.kind === 'measure') &&
-          parseNumeral(String(question[field])).approximate;
+        mapSaved(spec, question[field], ({ kind }, saved) => {
+          rounded ||=
+            (kind === 'number' || kind === 'measure') && parseNumeral(String(saved)).approximate;
+        });
       }
       const { currency } = question;
       if (currency && !CURRENCY_CODES.includes(currency)) return refused('money.chooseCurrency');

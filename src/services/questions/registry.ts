@@ -13,12 +13,14 @@ import { enough } from './everyday/enough';
 import { pay } from './everyday/pay';
 import { recipe } from './everyday/recipe';
 import { split } from './everyday/split';
+import { average } from './numbers/average';
 import { bigger } from './numbers/compare';
 import { round } from './numbers/round';
 import { findWhole, percentChange, percentOf, whatPercent } from './percent/parts';
 import { addTax, percentOff, percentOn, removeTax } from './percent/prices';
+import { countBack } from './time/countBack';
 import { addDurations, difference } from './time/durations';
-import { countBack, elapsed } from './time/elapsed';
+import { elapsed } from './time/elapsed';
 import { tellTime } from './time/tellTime';
 
 export const QUESTIONS = [
@@ -46,6 +48,7 @@ export const QUESTIONS = [
   cheaper,
   bigger,
   round,
+  average,
 ] as const;
 
 type Registered = (typeof QUESTIONS)[number];

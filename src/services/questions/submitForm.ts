@@ -5,11 +5,13 @@ import {
   type FormInputs,
   type InputFormat,
   parseField,
+  rowName,
 } from '@/services/forms';
 import { refused } from '@/services/numbers';
 import type { Explained, Refused } from '@/types/outcome';
+import { phrase, type Phrase } from '@/types/phrase';
 
-import type { SolveOptions } from './defineQuestion';
+import type { QuestionField, SolveOptions } from './defineQuestion';
 import { definitionOf, type FormMode, type FormQuestion } from './registry';
 
 export interface Submission {
@@ -49,6 +51,10 @@ export function submitForm(
     : { question, clarification: outcome };
 }
 
+/** Names the field or row that a message is about. */
+export const subjectOf = (field: QuestionField, { within }: FieldError<unknown>): Phrase =>
+  field.kind === 'list' && within ? rowName(field, Number(within.at), false) : phrase(field.label);
+
 /** What each field holds once the form has been sent. */
 export const inputsAfterSubmit = (
   mode: FormMode,
@@ -64,10 +70,12 @@ export const inputsAfterSubmit = (
 
 /** The inputs of the fields in which a mend differs from the question that was asked. */
 export function inputsOf(
-  mend: FormQuestion & FormInputs,
+  question: FormQuestion,
   asked: FormInputs | undefined,
   format: InputFormat
 ): FormInputs {
+  const mend: FormQuestion & FormInputs =
+    definitionOf(question.mode).upgrade?.(question) ?? question;
   const changed = fieldsOf(mend.mode).filter(([name]) => !asked || mend[name] !== asked[name]);
   return Object.fromEntries(
     changed.map(([name, field]) => [name, field.toInput(mend[name], format, mend)])

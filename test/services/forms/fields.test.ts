@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { parseField } from '@/services/forms';
+import { CLOSED, parseField } from '@/services/forms';
+import { boxesOf } from '@/services/forms/boxes';
 import { definitionOf, explain, QUESTIONS, submitForm } from '@/services/questions';
 import { DAY, dialText, timeText } from '@/services/time';
 
@@ -22,7 +23,7 @@ const send = (mode, inputs, clock = 24) =>
 const span = (clock, start, end, on = false) =>
   send(
     'difference',
-    { start: { text: start }, end: { text: end }, nextDay: { on }, breakMin: [] },
+    { start: { text: start }, end: { text: end }, nextDay: { on }, breakMin: CLOSED },
     clock
   );
 
@@ -82,7 +83,7 @@ test('any decimal hours on a payslip give exactly hours times rate', () => {
   check(
     fc.property(joined(upTo(200), '.', upTo(9), upTo(99)), decimals, (hours, hourlyRate) => {
       const ask = (durationMin) => send('pay', { durationMin, hourlyRate });
-      const first = ask([{ hours, minutes: '' }]);
+      const first = ask({ hours, minutes: '' });
       const { question } = first.answer ? first : ask(first.fieldErrors.durationMin.mends[1].input);
       const reopened = explain(JSON.parse(JSON.stringify(question)));
       expect(exactly(reopened.result)).toBe(exactly(`${hours}*${hourlyRate}`));
@@ -141,14 +142,12 @@ describe('the last answer', () => {
 
 test.each(QUESTIONS)('every box of $mode refuses over-long text', ({ fields }) => {
   const text = `9${' '.repeat(100_000)}`;
-  const inputs = {
-    number: text,
-    time: { text },
-    onOrBack: { text },
-    duration: [{ hours: '', minutes: text }],
-  };
-  for (const field of Object.values(fields).filter(({ kind }) => kind in inputs))
-    expect(written(parseField(field, inputs[field.kind], CLOCKS[24]).refusal)).toContain(
-      'too long'
-    );
+  for (const field of Object.values(fields)) {
+    const inner = field.row ?? field;
+    for (const box of boxesOf(inner)) {
+      const input = box.write(inner.blank, text);
+      const { refusal } = parseField(field, field.row ? [input] : input, CLOCKS[24]);
+      expect(written(refusal)).toContain('Make it shorter');
+    }
+  }
 });

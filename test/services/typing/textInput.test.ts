@@ -134,11 +134,7 @@ describe.each([
     ],
     ['9am to 5:30 pm', 'typing.looksLikeTime', between('09:00', '17:30')],
     ['1h 30m + 45 min', 'typing.looksLikeTime', { mode: 'addDurations', durationsMin: [90, 45] }],
-    [
-      '17:10 - 25 min',
-      'typing.looksLikeTime',
-      { mode: 'countBack', end: '17:10', durationMin: 25 },
-    ],
+    ['17:10 - 25 min', 'typing.looksLikeTime', { mode: 'countBack', end: '17:10', partsMin: [25] }],
     ['5 kg + 3 kg', 'sum.strange', '5+3'],
     ['5 km + 300 m', 'sum.strange'],
     ['5!', 'sum.strange'],

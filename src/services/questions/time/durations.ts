@@ -1,12 +1,14 @@
 /** "How long is it?" and "How long altogether?": questions whose answer is a duration. */
-import { breakField, durationListField, SPAN_FIELDS } from '@/services/forms';
-import { exactText, rational, StepRecorder } from '@/services/numbers';
+import { durationField, listField, optionalField, SPAN_FIELDS } from '@/services/forms';
+import { exactText, type Rational, rational, StepRecorder } from '@/services/numbers';
 import {
   DAY,
+  DURATION_TOO_LONG,
   END_OF_NIGHT,
   givenTimeText,
   HALF_DAY,
   HOUR,
+  LONGEST_MINUTES,
   minutesBetween,
   nextOnDial,
   timeText,
@@ -44,6 +46,22 @@ function recordTotal(
   if (durations.length > 1)
     recorder.record(rule, durations.join('+'), String(total), { line, time });
   return total;
+}
+
+export function recordDurationSum(recorder: StepRecorder, durations: readonly number[]): number {
+  const minuteParts = durations.map((duration) => duration % HOUR);
+  const hourParts = durations.map((duration, row) => duration - minuteParts[row]);
+  const hours = recordTotal(recorder, 'time.addDurations.hours', hourParts);
+  // Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step.
+  const minutes = recordTotal(recorder, 'time.addDurations.minutes', minuteParts, inMinutes);
+  if (minutes >= HOUR) {
+    const line = phrase('time.makes', { parts: inMinutes(minutes), result: { minutes } });
+    recorder.record('time.addDurations.exchange', String(minutes), String(minutes), {
+      line,
+      time: { kind: 'exchange', minutes },
+    });
+  }
+  return recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
 }
 
 function durationAnswer(
@@ -95,12 +113,19 @@ function otherReadings(start: number, end: number): Choice[] {
   return [...choices, { label: phrase('time.swap'), changes: swapped }];
 }
 
+export const BREAK_FIELD = optionalField(durationField('field.break'), 'time.addBreak');
+
+export const MINUTES_SO_FAR = {
+  amountOf: (minutes: number): Rational => rational(BigInt(minutes)),
+  shown: ({ numerator }: Rational): PhraseValue => lasting(Number(numerator)),
+};
+
 export const difference = defineQuestion({
   mode: 'difference',
   topic: 'time',
   group: 'time',
-  fields: { ...SPAN_FIELDS, breakMin: breakField('field.break') },
-  solve({ start, end, nextDay, breakMin: rest }) {
+  fields: { ...SPAN_FIELDS, breakMin: BREAK_FIELD },
+  solve({ start, end, nextDay, breakMin: rest = 0 }) {
     const span = minutesBetween(start, end, nextDay);
     if (span < 0) {
       const yes = { label: phrase('common.yes'), changes: { nextDay: true } };
@@ -139,22 +164,18 @@ export const addDurations = defineQuestion({
   mode: 'addDurations',
   topic: 'time',
   group: 'time',
-  fields: { durationsMin: durationListField('field.length') },
+  fields: {
+    durationsMin: listField('field.length', durationField('field.length'), {
+      addLabel: 'time.addRow',
+      opensWith: 2,
+      runningTotal: MINUTES_SO_FAR,
+    }),
+  },
   solve({ durationsMin: durations }) {
+    if (totalMinutes(durations) > LONGEST_MINUTES)
+      return { refusal: DURATION_TOO_LONG, field: 'durationsMin' };
     const recorder = new StepRecorder();
-    const minuteParts = durations.map((duration) => duration % HOUR);
-    const hourParts = durations.map((duration, row) => duration - minuteParts[row]);
-    const hours = recordTotal(recorder, 'time.addDurations.hours', hourParts);
-    // Minutes are added as minutes first, so that swapping 60 of them for an hour is its own step.
-    const minutes = recordTotal(recorder, 'time.addDurations.minutes', minuteParts, inMinutes);
-    if (minutes >= HOUR) {
-      const line = phrase('time.makes', { parts: inMinutes(minutes), result: { minutes } });
-      recorder.record('time.addDurations.exchange', String(minutes), String(minutes), {
-        line,
-        time: { kind: 'exchange', minutes },
-      });
-    }
-    const total = recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
+    const total = recordDurationSum(recorder, durations);
 
     const running = durations.map((_, row) => totalMinutes(durations.slice(0, row + 1)));
     const pictures = [...timelineOf([...new Set([0, ...running])], lasting), clockOf(0, total)];

@@ -1,4 +1,4 @@
-/** "When does it end?" and "When do I leave?": moving along the clock by a duration. */
+/** "When does it end?": moving along the clock by a duration. */
 import { durationField, timeField } from '@/services/forms';
 import { DAY, dayPartPhrase, timeText, wrapped } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
@@ -6,13 +6,17 @@ import { phrase, type Phrase } from '@/types/phrase';
 import { defineQuestion, type Solution } from '../defineQuestion';
 import { atGivenTime, atTime, jumpPictures, recordJumps, timeJumpsOf } from './timeJumps';
 
-function whichDay(daysLater: number): Phrase[] {
+export function whichDay(daysLater: number): Phrase[] {
   const count = Math.abs(daysLater);
   const key = daysLater > 0 ? 'time.daysLater' : 'time.daysEarlier';
   return count === 0 ? [] : [phrase(count === 1 ? `${key}.one` : `${key}.more`, { days: count })];
 }
 
-function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack'): Solution {
+export function countFrom(
+  start: number,
+  duration: number,
+  mode: 'elapsed' | 'countBack'
+): Solution {
   const direction = mode === 'elapsed' ? 1 : -1;
   const end = start + direction * duration;
   const jumps = timeJumpsOf(start, duration, direction);
@@ -49,20 +53,10 @@ function countFrom(start: number, duration: number, mode: 'elapsed' | 'countBack
   };
 }
 
-const TAKES_FIELD = durationField('field.takes', { sharedId: 'takes' });
-
 export const elapsed = defineQuestion({
   mode: 'elapsed',
   topic: 'time',
   group: 'time',
-  fields: { start: timeField('field.starts'), durationMin: TAKES_FIELD },
+  fields: { start: timeField('field.starts'), durationMin: durationField('field.takes') },
   solve: ({ start, durationMin }) => countFrom(start, durationMin, 'elapsed'),
-});
-
-export const countBack = defineQuestion({
-  mode: 'countBack',
-  topic: 'time',
-  group: 'time',
-  fields: { end: timeField('field.arrive'), durationMin: TAKES_FIELD },
-  solve: ({ end, durationMin }) => countFrom(end, durationMin, 'countBack'),
 });

@@ -7,6 +7,7 @@ import {
   minutesOf,
   parseDuration,
   parseTypedTime,
+  totalMinutes,
 } from '@/services/time';
 import { phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
@@ -84,7 +85,7 @@ export function timeQuestionsIn(
   } else if (durationMin !== undefined && adds) {
     questions.push({ mode: 'elapsed', start: first, durationMin });
   } else if (durationMin !== undefined && subtracts) {
-    questions.push({ mode: 'countBack', end: first, durationMin });
+    questions.push({ mode: 'countBack', end: first, partsMin: [durationMin] });
   }
   return questions;
 }
@@ -105,6 +106,6 @@ export function shownMend(mend: SumQuestion | TimeQuestion): PhraseValue {
   const time = mend.mode === 'elapsed' ? mend.start : mend.end;
   return phrase(`time.${mend.mode}.asked`, {
     time: { time },
-    length: { minutes: mend.durationMin },
+    length: { minutes: 'partsMin' in mend ? totalMinutes(mend.partsMin) : mend.durationMin },
   });
 }

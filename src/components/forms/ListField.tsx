@@ -1,0 +1,110 @@
+/** The one list: its rows, the buttons under them, and Undo where the change was made. */
+import Eraser from 'lucide-react-native/icons/eraser';
+import {
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useDeferredValue,
+  useMemo,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  flexStyles,
+  InlineMessage,
+  UndoSnackbar,
+  useScrollIntoView,
+} from '@/components/common';
+import { RefusalMessage } from '@/components/notation/RefusalMessage';
+import { useListRows } from '@/hooks/useListRows';
+import type { FormField } from '@/hooks/useQuestionForm';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useTranslator } from '@/i18n';
+import { errorAt, hasOneBox, isBlank, type ListFieldSpec, runningTotals } from '@/services/forms';
+import { exactText, LIMITS } from '@/services/numbers';
+
+import type { WithErrorRef } from './fieldParts';
+import { ListRow } from './ListRow';
+import { RowButton } from './rowControls';
+
+function InView({ reason, children }: PropsWithChildren<{ reason: unknown }>): ReactElement {
+  return (
+    <View ref={useScrollIntoView(reason)} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
+export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): ReactElement {
+  const { spec, input: rows, error, errorRef, onChange } = field;
+  const translator = useTranslator();
+  const { t } = translator;
+  const { add, change, remove, startAfresh, undo, tooMany } = useListRows(field);
+  const submit = useStableCallback(field.onSubmit);
+
+  // A key is painted before the totals below it. When rows move, their totals move with them.
+  const lagging = useDeferredValue(rows);
+  const counted = lagging.length === rows.length ? lagging : rows;
+  const totals = useMemo(
+    () => runningTotals(spec, counted, translator).map((total) => total && exactText(total)),
+    [spec, counted, translator]
+  );
+
+  const blanks = rows.map((input) => isBlank(spec.row, input));
+  const last = rows.length - 1;
+  const nextAdds = spec.nextAddsRow && !blanks[last] && rows.length < LIMITS.listRows;
+  const undoAt = (at: number): ReactElement | false =>
+    undo.last?.at === at && (
+      <InView reason={undo.last}>
+        <UndoSnackbar undo={undo} />
+      </InView>
+    );
+
+  return (
+    <>
+      {hasOneBox(spec) && (
+        <AppText size="small" bold>
+          {t(spec.label)}
+        </AppText>
+      )}
+      {undoAt(0)}
+      {rows.map((input, at) => (
+        <Fragment key={at}>
+          <ListRow
+            list={spec}
+            at={at}
+            input={input}
+            isOnly={last === 0}
+            soFar={totals[at]}
+            offersLastAnswer={at === blanks.indexOf(true)}
+            addRow={at === last && nextAdds ? add : undefined}
+            change={change}
+            remove={remove}
+            onSubmit={submit}
+            {...(error?.within?.at === at && { error: errorAt(error, at), errorRef })}
+          />
+          {tooMany?.at === at && (
+            <InView reason={tooMany}>
+              <InlineMessage message={tooMany.message} />
+            </InView>
+          )}
+          {undoAt(at + 1)}
+        </Fragment>
+      ))}
+      {error && !error.within && (
+        <View ref={errorRef} collapsable={false}>
+          <RefusalMessage error={error} onMend={onChange} />
+        </View>
+      )}
+      <View style={[flexStyles.wrap, flexStyles.spread, styles.close]}>
+        <RowButton label={t(spec.addLabel)} onPress={add} />
+        {last > 0 && blanks.includes(false) && (
+          <RowButton icon={Eraser} label={t('list.startAfresh')} onPress={startAfresh} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ close: { rowGap: 0 } });

@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import { fill, open, shown, tap, tapId } from '../support/app';
+
+const boxes = () =>
+  screen.getAllByTestId('list-row').flatMap((each) => each.findAllByType('TextInput'));
+const values = () => boxes().map(({ props }) => props.value);
+const row = (at) => shown(screen.getAllByTestId('list-row')[at]);
+
+async function goToAverage() {
+  await tap('Everyday');
+  await tap(/^Average/);
+}
+
+async function openAverage() {
+  const app = await open();
+  await goToAverage();
+  return app;
+}
+
+/** As a phone does it: the box gets spaces in place of the line breaks. */
+function paste(label, text, onClipboard = text) {
+  jest.spyOn(Clipboard, 'getStringAsync').mockResolvedValue(onClipboard);
+  return fill({ [label]: text.replace(/\r?\n/g, ' ') });
+}
+
+test('"next" adds a row after each number, and the blank last row is left out', async () => {
+  const { storage } = await openAverage();
+  fireEvent(boxes()[0], 'focus');
+  for (const key of '4 next 7 next 1 0 next submit'.split(' ')) await tapId(`pad-${key}`);
+  expect(values()).toEqual(['4', '7', '10', '']);
+  expect(screen.getByText('The average is 7')).toBeVisible();
+  expect(storage.saved('history')[0].tokens).toEqual({ mode: 'average', values: ['4', '7', '10'] });
+});
+
+test('Undo brings back a removed row, a cleared list and a paste, and keeps what was typed since', async () => {
+  await openAverage();
+  await paste('Number 1', '100\r\n200\r\n300\r\n');
+  await tap('Remove Number 2');
+  await fill({ 'Number 2': '333' });
+  await tap('Undo');
+  expect(values()).toEqual(['100', '200', '333']);
+  await tap('Start afresh');
+  expect(values()).toEqual(['', '']);
+  await fill({ 'Number 1': '5' });
+  await tap('Undo');
+  expect(values()).toEqual(['100', '200', '333', '5']);
+  await tap('Undo');
+  expect(values()).toEqual(['', '5']);
+});
+
+test('if the clipboard cannot be read, a flattened column is asked about', async () => {
+  await openAverage();
+  await paste('Number 1', '100\n200', '');
+  await tap('Work it out');
+  expect(row(0)).toContain('morethanonenumber');
+  await tap('Use a row for each number');
+  expect(values()).toEqual(['100', '200']);
+});
+
+test('a box that is no list does not join a column either', async () => {
+  await open();
+  await tapId('tab-percent');
+  await paste('Of this number', '100\n200');
+  await tap('Work it out');
+  expect(shown('field-whole')).toContain("can'tbereadasonenumber");
+});
+
+test('a 51st row gets a message, and the list stays as it was', async () => {
+  const column = Array.from({ length: 50 }, (_, at) => String(at));
+  await openAverage();
+  await paste('Number 1', column.join('\n'));
+  fireEvent.press(screen.getByLabelText('Add a number'));
+  expect(shown('field-values')).toContain('Alistcanhaveupto50rows.');
+  await paste('Number 3', '1\n2');
+  expect(shown('field-values')).toContain('nothingwaspasted');
+  expect(values()).toEqual(column);
+});
+
+test('a journey in parts gives the time to leave, and when each part starts', async () => {
+  await open();
+  await tapId('tab-time');
+  await tap(/When do I leave/);
+  await fill({ 'Be there at': '9:00', 'It takes: Minutes': '10' });
+  await tap('Add a part of the journey');
+  await fill({ 'Part 2: Minutes': '55' });
+  expect(row(1)).toContain('sofar1h5min');
+  await tap('Work it out');
+  expect(shown('answer-card')).toMatch(/Leaveat07:55.*Part2startsat08:05/);
+});
