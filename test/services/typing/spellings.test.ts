@@ -13,7 +13,7 @@ const separators = oneOf(CHOICES.decimalSeparator);
 const OPERATORS = {
   '+': ['+', ' + ', ' plus ', ' und ', '＋'],
   '-': [' - ', ' − ', ' – ', ' minus ', ' take away '],
-  '*': ['*', 'x', ' × ', '·', ' times ', ' mal '],
+  '*': ['*', 'x', ' × ', ' · ', ' times ', ' mal '],
   '/': [' / ', '÷', ' : ', ' divided by ', ' geteilt durch '],
 };
 

@@ -90,6 +90,31 @@ export function withCents(tokens: TextTokens): TextTokens {
   });
 }
 
+const isRaisedDot = (token?: TextToken): boolean => /^[·⋅∙•]$/.test(token?.typed ?? '');
+
+/** `1·5` is a product in Germany and 1.5 in British print. With spaces, or in `2·3·4`, it is times. */
+export const withRaisedDots = (tokens: TextTokens): TextTokens =>
+  tokens.map((token, at) => {
+    const [left, right] = [tokens[at - 1], tokens[at + 1]];
+    if (!isRaisedDot(token) || !left?.amount || !right?.amount || token.space || right.space)
+      return token;
+    // The number after it has lost any zeros that it starts with.
+    const [, zeros, digits] = /^(0*)(\d+)/.exec(right.typed) ?? [];
+    const mayBeDecimal =
+      /^\d+$/.test(left.plain) &&
+      /\d$/.test(left.typed) &&
+      right.plain.replace('%', '') === digits &&
+      ![tokens[at - 2], tokens[at + 2]].some(
+        (far) => far?.plain === '|' || (isRaisedDot(far) && !far.space)
+      );
+    if (!mayBeDecimal) return token;
+    const readings = ['*', `.${zeros}`];
+    return {
+      ...token,
+      ambiguity: ambiguityOf('dot', 'typing.timesOrPoint', [left, token, right], readings),
+    };
+  });
+
 /** Plain form has no sign for a cube root, so it is read as a power. */
 export function withCubeRoots(tokens: TextTokens, finished: boolean): TextTokens {
   const result = [...tokens];

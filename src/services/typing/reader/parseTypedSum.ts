@@ -21,6 +21,7 @@ import {
   withLetters,
   withoutFraming,
   withoutLastEquals,
+  withRaisedDots,
 } from './neighbours';
 import { withFractions } from './slashes';
 import {
@@ -130,6 +131,7 @@ function parseArithmetic(text: string, context: SumContext): ParsedSum {
     withCents,
     (tokens: TextTokens): TextTokens => withOff(tokens, finished),
     (tokens: TextTokens): TextTokens => withCubeRoots(tokens, finished),
+    withRaisedDots,
     withGaps,
     withoutLastEquals,
     typedOnly,

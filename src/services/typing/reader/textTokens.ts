@@ -16,7 +16,17 @@ import { MEANINGS } from './spellings';
 export interface Ambiguity {
   /** All of one kind are read the same way in one offer. */
   readonly kind:
-    'number' | 'label' | 'letter' | 'slash' | 'dash' | 'and' | 'of' | 'off' | 'cents' | 'gap';
+    | 'number'
+    | 'label'
+    | 'letter'
+    | 'slash'
+    | 'dash'
+    | 'dot'
+    | 'and'
+    | 'of'
+    | 'off'
+    | 'cents'
+    | 'gap';
   readonly question: Phrase;
   readonly readings: readonly string[];
 }
