@@ -18,6 +18,7 @@ export type Routes = {
   LetMeTry: { answer: Explained; question?: SumQuestion; fromStep?: number };
   Meaning: { number: ExactNumber | string };
   Everyday: undefined;
+  WhichSum: undefined;
   EverydayQuestion: { mode: FormMode };
 };
 

@@ -21,6 +21,7 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
 const Meaning = lazyScreen('NumberMeaningScreen');
 const Everyday = lazyScreen('EverydayScreen');
+const WhichSum = lazyScreen('WhichSumScreen');
 const EverydayQuestion = lazyScreen('EverydayQuestionScreen');
 
 /** Without this the web loads the library's own header at start-up, only to hide it. */
@@ -53,6 +54,7 @@ export function RootStack(): ReactElement {
             <Screen name="LetMeTry" getComponent={() => LetMeTryScreen} />
             <Screen name="Meaning" component={Meaning} />
             <Screen name="Everyday" component={Everyday} />
+            <Screen name="WhichSum" component={WhichSum} />
             <Screen name="EverydayQuestion" component={EverydayQuestion} />
           </>
         ) : (

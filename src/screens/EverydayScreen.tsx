@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { Body, Heading, PushedPage } from '@/components/common';
 import { QuestionTiles } from '@/components/everyday/QuestionTiles';
+import { StoryCard } from '@/components/everyday/StoryCard';
 import { useTranslator } from '@/i18n';
 import type { ScreenProps } from '@/routes';
 import { GROUPS, modesIn } from '@/services/questions';
@@ -12,6 +13,12 @@ export function EverydayScreen({ navigation }: ScreenProps<'Everyday'>): ReactEl
   return (
     <PushedPage title={t('everyday.title')}>
       <Body>
+        <StoryCard
+          story="putTogether"
+          title={t('story.title')}
+          detail={t('story.pick')}
+          onPress={() => navigation.navigate('WhichSum')}
+        />
         {GROUPS.map((group) => (
           <Fragment key={group}>
             <Heading>{t(`everyday.group.${group}`)}</Heading>

@@ -6,3 +6,4 @@ export { NumberMeaningScreen } from './NumberMeaningScreen';
 export { PercentScreen } from './PercentScreen';
 export { SettingsScreen } from './SettingsScreen';
 export { TimeScreen } from './TimeScreen';
+export { WhichSumScreen } from './WhichSumScreen';

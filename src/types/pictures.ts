@@ -74,7 +74,18 @@ export interface ClockArc {
   readonly ends: readonly [PhraseValue, PhraseValue];
 }
 
+/** A whole and its parts, as two bars of the same length. */
+export interface BarModel {
+  readonly wholeFill: Fill;
+  readonly wholeFirst: boolean;
+  readonly parts: readonly Portion[];
+  /** Where each of the two smaller numbers is along the parts, from 0 to 1. A count has no place. */
+  readonly places: Readonly<Partial<Record<'first' | 'second', number>>>;
+  readonly unknown?: 'first' | 'second' | 'whole';
+}
+
 interface Drawings {
+  barModel: BarModel;
   frames: { counters: readonly Fill[] };
   /** Stops run from left to right, with a hop between each two. */
   jumps: { stops: readonly PhraseValue[]; hops: readonly Hop[]; backwards: boolean };

@@ -143,6 +143,14 @@ const CHECKS = {
     const digits = says.values.numbers.list.join('').replaceAll('.', '');
     expect(withoutSpaces(root)).toContain(`${digits}Thetoprow`);
   },
+  barModel({ legend }, _, root) {
+    const [whole, ...parts] = boxesIn(pathsIn(canvasesIn(root)[0])).map(({ width }) => width);
+    const amounts = legend.map(({ title }) => roughly(title.values.number));
+    const all = amounts.pop();
+    expect(total(parts)).toBeCloseTo(whole);
+    for (const amount of amounts.filter((part) => part > 0 && part <= all))
+      expect(parts.map((part) => part / whole)).toContainEqual(expect.closeTo(amount / all));
+  },
   frames({ says: { values } }, paths) {
     expect([discsIn(paths).length, linesIn(paths).length]).toEqual([values.all, values.gone]);
   },

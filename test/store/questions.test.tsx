@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { explain, QUESTIONS } from '@/services/questions';
+import { explain, isStory, QUESTIONS } from '@/services/questions';
 import { createSumlightStore } from '@/store';
 
 import { settle } from '../support/app';
@@ -27,5 +27,9 @@ test('every question that is defined is in the registry', () => {
       (path) =>
         readFileSync(`src/${path}`, 'utf8').match(/(?<=defineQuestion\(\{\s+mode: ')\w+/g) ?? []
     );
-  expect(defined.sort()).toEqual(QUESTIONS.map(({ mode }) => mode).sort());
+  expect(defined.sort()).toEqual(
+    QUESTIONS.map(({ mode }) => mode)
+      .filter((mode) => !isStory(mode))
+      .sort()
+  );
 });

@@ -21,12 +21,16 @@ const t = (key): string => translator.toFigures({ key } as never);
 const startingWith = (key) => new RegExp(`^${t(key).replace(/[?.()]/g, '\\$&')}`);
 
 /** The controls to press, from the calculator. */
-export const wayTo = ({ mode, topic }) =>
+export const wayTo = ({ mode, topic, group }) =>
   ({
     time: () => [t('tab.time'), startingWith(`time.${mode}.name`)],
     percent: () => [t('tab.percent'), /Choose another question/, startingWith(`ask.${mode}.title`)],
     tax: () => [t('tab.percent'), t('percent.topic.tax'), t(`ask.${mode}.way`)],
-  })[topic]?.() ?? [t('everyday.title'), startingWith(`ask.${mode}.title`)];
+  })[topic]?.() ?? [
+    t('everyday.title'),
+    ...(group === 'whichSum' ? [startingWith('story.title')] : []),
+    startingWith(`ask.${mode}.title`),
+  ];
 
 const choosing = (label, unit) => [
   { control: new RegExp(`${t(label)}, unit`) },

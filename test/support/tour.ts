@@ -5,6 +5,7 @@ import { dateStops } from './stops/dates';
 import { listStops } from './stops/lists';
 import { measureStops } from './stops/measures';
 import { moneyStops } from './stops/money';
+import { storyStops } from './stops/stories';
 import de from '../../src/i18n/de.json';
 import en from '../../src/i18n/en.json';
 import mi from '../../src/i18n/mi.json';
@@ -156,20 +157,20 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await tapId('key-clear');
   await tap(words.everyday.title);
   await pause('everyday');
-  for (const stops of [clockStops, moneyStops, listStops, measureStops, dateStops])
-      await stops({
-        ...user,
-        tap,
-        tapLast,
-        tapId,
-        waitForId,
-        words,
-        fill,
-        ask,
-        dock,
-        visit,
-        pause,
-      });
+  for (const stops of [storyStops, clockStops, moneyStops, listStops, measureStops, dateStops])
+    await stops({
+      ...user,
+      tap,
+      tapLast,
+      tapId,
+      waitForId,
+      words,
+      fill,
+      ask,
+      dock,
+      visit,
+      pause,
+    });
   await tapId('go-back');
 
   await tapId('tab-time');

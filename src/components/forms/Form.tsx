@@ -3,6 +3,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { BesideOrBelow, Button, Card, EmptyState, useScrollIntoView } from '@/components/common';
+import { StoryFields } from '@/components/everyday/StoryFields';
 import { useIsWide } from '@/hooks/useLayout';
 import {
   type FieldOfForm,
@@ -11,7 +12,7 @@ import {
   useFormField,
 } from '@/hooks/useQuestionForm';
 import { type Translator, useTranslator } from '@/i18n';
-import type { QuestionField } from '@/services/questions';
+import { isStory, type QuestionField } from '@/services/questions';
 
 import { ChoiceField } from './ChoiceField';
 import { ClarificationDialog } from './ClarificationDialog';
@@ -78,6 +79,7 @@ export function Form({ form, foldsSteps, children }: Props): ReactElement {
   const { t } = useTranslator();
   const { clarification, answer } = form;
   const fields = form.fields.filter(({ spec }) => spec.kind !== 'unitOf');
+  const [{ mode }] = fields;
   // The first message comes into view with its field. So it does again at each try.
   const first = fields.find(({ error }) => error);
   const firstRef = useScrollIntoView(first?.error);
@@ -90,15 +92,19 @@ export function Form({ form, foldsSteps, children }: Props): ReactElement {
     >
       <Card>
         {children}
-        <FieldPartsContext value={FIELD_PARTS as unknown as PartsByKind}>
-          <FieldGrid
-            fields={fields}
-            errorRef={firstRef}
-            renderPart={(field, Part, ref) => (
-              <FieldPart field={field} Part={Part} errorRef={ref} />
-            )}
-          />
-        </FieldPartsContext>
+        {isStory(mode) ? (
+          <StoryFields mode={mode} fields={fields} errorRef={firstRef} />
+        ) : (
+          <FieldPartsContext value={FIELD_PARTS as unknown as PartsByKind}>
+            <FieldGrid
+              fields={fields}
+              errorRef={firstRef}
+              renderPart={(field, Part, ref) => (
+                <FieldPart field={field} Part={Part} errorRef={ref} />
+              )}
+            />
+          </FieldPartsContext>
+        )}
         <Button kind="filled" label={t('form.workItOut')} onPress={form.submit} />
         {clarification && (
           <ClarificationDialog clarification={clarification} onChoose={form.clarify} />

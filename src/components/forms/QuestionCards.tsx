@@ -57,6 +57,11 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   recipe: CookingPot,
   cheaper: Scale,
   compare: ArrowLeftRight,
+  putTogether: CirclePlus,
+  takeAway: CircleMinus,
+  howManyMore: ArrowLeftRight,
+  equalGroups: Grid2x2,
+  shareOut: Users,
   round: EqualApproximately,
   average: ChartNoAxesColumn,
 };

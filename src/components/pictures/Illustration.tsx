@@ -8,6 +8,7 @@ import { useTranslator } from '@/i18n';
 import { SPACE } from '@/theme';
 import type { Picture, PictureOf } from '@/types/pictures';
 
+import { BarModelPicture } from './BarModelPicture';
 import { Blocks } from './Blocks';
 import { Calendar } from './Calendar';
 import { Cash } from './Cash';
@@ -34,6 +35,7 @@ const DRAWERS: { readonly [Kind in Picture['kind']]: ComponentType<PictureOf<Kin
   bars: Bars,
   calendar: Calendar,
   levelled: LevelledBars,
+  barModel: BarModelPicture,
   blocks: Blocks,
   clock: ClockPicture,
 };

@@ -24,8 +24,8 @@ interface FilledProps {
   readonly outlined?: boolean;
 }
 
-/** The second fill is striped as well as yellow. */
-function Filled({ areas, fill, outlined }: FilledProps): ReactElement {
+/** The second fill is striped as well as yellow, and what has gone is crossed out. */
+export function Filled({ areas, fill, outlined }: FilledProps): ReactElement {
   const boxes = areas.map((area) => box(...area));
   const stripes = (fill === 'second' ? areas : []).flatMap(([x, y, width, height]) => {
     const pitch = outlined ? STRIPE : height;
@@ -33,16 +33,20 @@ function Filled({ areas, fill, outlined }: FilledProps): ReactElement {
       stroke([x + at * pitch + 2, y + height - 2], [x + (at + 1) * pitch - 2, y + 2])
     );
   });
+  const crosses = (fill === 'gone' ? areas : []).flatMap(([x, y, width, height]) => [
+    stroke([x, y], [x + width, y + height]),
+    stroke([x, y + height], [x + width, y]),
+  ]);
   return (
     <>
       <Shape d={boxes} fill={FILL_COLOURS[fill]} weight={outlined ? 1.5 : 0} />
-      <Shape d={stripes} stroke="secondAmountEdge" weight={1} />
+      <Shape d={[...stripes, ...crosses]} stroke="secondAmountEdge" weight={1} />
     </>
   );
 }
 
 /** Each portion with the share of the whole that lies before it. */
-const laidEndToEnd = (portions: readonly Portion[]): (Portion & { from: number })[] =>
+export const laidEndToEnd = (portions: readonly Portion[]): (Portion & { from: number })[] =>
   portions.map((portion, at) => ({
     ...portion,
     from: portions.slice(0, at).reduce((sum, { share }) => sum + share, 0),

@@ -17,3 +17,5 @@ export {
 export * from './submitForm';
 export * from './summariseEntry';
 export * from './stepSpeech';
+export { blankBarModel, isStory, type StoryMode } from './stories/barModels';
+export { typedBarModel } from './stories/typedBarModel';

@@ -18,6 +18,7 @@ import { bigger } from './numbers/compare';
 import { round } from './numbers/round';
 import { findWhole, percentChange, percentOf, whatPercent } from './percent/parts';
 import { addTax, percentOff, percentOn, removeTax } from './percent/prices';
+import { STORY_QUESTIONS } from './stories/stories';
 import { countBack } from './time/countBack';
 import { addDurations, difference } from './time/durations';
 import { elapsed } from './time/elapsed';
@@ -49,6 +50,7 @@ export const QUESTIONS = [
   bigger,
   round,
   average,
+  ...STORY_QUESTIONS,
 ] as const;
 
 type Registered = (typeof QUESTIONS)[number];

@@ -1,0 +1,91 @@
+/** A story's three boxes, each at its place on a bar picture that follows what is typed. */
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { AccessibleGroup, flexStyles, TextField } from '@/components/common';
+import { InOrder } from '@/components/forms/FieldGrid';
+import { LastAnswerChip } from '@/components/forms/LastAnswerChip';
+import { WithMessage } from '@/components/forms/WithMessage';
+import { BarModelPicture } from '@/components/pictures/BarModelPicture';
+import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
+import { type FieldOfForm, type FormField, useFormField } from '@/hooks/useQuestionForm';
+import { useSetting } from '@/hooks/useSetting';
+import { useTranslator } from '@/i18n';
+import { numberField } from '@/services/forms';
+import { type StoryMode, typedBarModel } from '@/services/questions';
+import { SPACE } from '@/theme';
+
+const ANY_AMOUNT = numberField('field.number');
+
+function StoryBox({ spec, input, onChange, onSubmit }: FormField): ReactElement {
+  const translator = useTranslator();
+  const [inWords] = useSetting('numbersInWords');
+  const parsed = ANY_AMOUNT.parse(String(input), translator);
+  return (
+    <TextField
+      keypad={ANY_AMOUNT.keypad}
+      label={translator.t(spec.label)}
+      placeholder="?"
+      value={String(input)}
+      helper={inWords && parsed.ok ? translator.toWords(parsed.value) : undefined}
+      onChangeText={onChange}
+      onEnter={onSubmit}
+    />
+  );
+}
+
+interface Props {
+  readonly mode: StoryMode;
+  readonly fields: readonly FieldOfForm[];
+  readonly errorRef: Ref<View>;
+}
+
+export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): ReactElement {
+  const translator = useTranslator();
+  const width = useAvailableWidth();
+  const fields = [useFormField(a), useFormField(b), useFormField(c)];
+  const inputs = Object.fromEntries(fields.map(({ name, input }) => [name, input]));
+  const model = typedBarModel(mode, inputs, translator);
+  const firstWrong = fields.find(({ error }) => error);
+  const [firstEmpty, otherEmpty] = fields.filter(({ input }) => !input);
+
+  function renderRow(row: readonly FormField[]): ReactElement {
+    const { error, onChange } = row.find((field) => field.error) ?? row[0];
+    return (
+      <View ref={firstWrong && row.includes(firstWrong) ? errorRef : null} collapsable={false}>
+        <WithMessage error={error} onMend={onChange}>
+          <View style={[flexStyles.columns, { gap: SPACE.tight }]}>
+            {row.map((field) => (
+              <View key={field.name} testID={`field-${field.name}`} style={flexStyles.fill}>
+                <AvailableWidthContext value={width / row.length}>
+                  <InOrder at={fields.indexOf(field)}>
+                    <StoryBox {...field} />
+                  </InOrder>
+                </AvailableWidthContext>
+              </View>
+            ))}
+          </View>
+        </WithMessage>
+      </View>
+    );
+  }
+
+  const above = model.wholeFirst ? 1 : 2;
+  return (
+    <>
+      <View>
+        {renderRow(fields.slice(0, above))}
+        <AccessibleGroup role="img" label={translator.t(`ask.${mode}.example`)} testID="story-bars">
+          <BarModelPicture {...model} tied />
+        </AccessibleGroup>
+        {renderRow(fields.slice(above))}
+      </View>
+      {otherEmpty && (
+        <LastAnswerChip
+          suggest={(last) => ANY_AMOUNT.suggest(last, translator)}
+          onChange={firstEmpty.onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { QUESTIONS } from '@/services/questions';
+
+import en from '../../src/i18n/en.json';
+import { fill, open, shown, tap } from '../support/app';
+import { drawnClock } from '../support/clock';
+import { boxesIn, pathsIn } from '../support/drawnShapes';
+
+test('Everyday lists every question, those of the tabs too', async () => {
+  await open();
+  await tap('Everyday');
+  const listed = () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+  const labels = listed();
+  await tap(/^Which sum do I do/);
+  labels.push(...listed());
+  const missing = QUESTIONS.filter(
+    ({ mode }) => !labels.some((label) => label.startsWith(en.ask[mode].title))
+  );
+  expect(missing).toEqual([]);
+});
+
+test('a story gives its sum, its picture follows the numbers, and its steps wait', async () => {
+  const { storage } = await open();
+  for (const name of ['Everyday', /^Which sum do I do/, /^Take away/]) await tap(name);
+  await fill({ 'At the start': '20', 'Went away': '5' });
+  const [whole, gone, left] = boxesIn(pathsIn(screen.getByTestId('story-bars')));
+  expect([gone.width / whole.width, left.width / whole.width]).toEqual([0.25, 0.75]);
+
+  await tap('Work it out');
+  expect(shown('answer-card')).toContain('Left:15');
+  expect(shown('answer-card')).toContain('20−5=15');
+  expect(screen.queryByTestId('step-card')).toBeNull();
+  await tap('See the steps');
+  expect(screen.getByTestId('step-card')).toBeVisible();
+  expect(storage.saved('history')).toMatchObject([{ result: '15', tokens: { mode: 'takeAway' } }]);
+});
+
+test('a copied clock gives both hands, words and both kinds of time', async () => {
+  await open({ clock: 'h24' });
+  for (const name of ['Everyday', 'What time is that?', 'Copy a clock']) await tap(name);
+  expect(screen.getByTestId('hand-clock')).toBeVisible();
+  for (const name of ['Hours: less', 'Hours: less', 'Hours: less', 'Done', /pm$/]) await tap(name);
+  await tap('Work it out');
+  expect(shown('answer-card')).toContain("nineo'clockintheevening");
+  expect(shown('answer-card')).toContain('12-hourclock:9:00pm24-hourclock:21:00');
+  expect(drawnClock()).toEqual({ hands: [9, 12], arcs: [] });
+});

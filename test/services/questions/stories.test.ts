@@ -1,0 +1,49 @@
+import * as fc from 'fast-check';
+
+import { explain, modesIn, summarySentences } from '@/services/questions';
+
+import { holds } from '../../support/reference';
+import { check, decimals, fractions, upTo, written } from '../../support/sums';
+
+test.each([
+  [
+    { mode: 'putTogether', first: '2.50', second: '1.20' },
+    'Altogether: 3.70',
+    '2.50 + 1.20 = 3.70',
+  ],
+  [{ mode: 'putTogether', first: '12', whole: '19' }, 'Other part: 7', '19 − 12 = 7'],
+  [{ mode: 'takeAway', first: '4', second: '9' }, 'At the start: 13', '4 + 9 = 13'],
+  [{ mode: 'howManyMore', whole: '15', first: '8' }, 'Difference: 7', '15 − 8 = 7'],
+  [{ mode: 'equalGroups', first: '5', second: '4' }, 'Altogether: 20', '5 × 4 = 20'],
+  [{ mode: 'equalGroups', second: '4', whole: '20' }, 'Groups: 5', '20 ÷ 4 = 5'],
+  [{ mode: 'shareOut', whole: '17', first: '5' }, 'Each gets: 3.4', '3, with 2 left over'],
+])('%j', (question, headline, detail) => {
+  const [first, ...rest] = summarySentences(explain(question).summary).map(written);
+  expect(first).toBe(headline);
+  expect(rest.join()).toContain(detail);
+});
+
+test.each([
+  [{ mode: 'takeAway', whole: '5' }, 'first', 'Fill in the two numbers'],
+  [{ mode: 'takeAway', whole: '5', first: '2', second: '3' }, 'second', 'Empty the box'],
+  [{ mode: 'howManyMore', whole: '8', first: '15' }, 'first', '15 is more than 8'],
+  [{ mode: 'shareOut', whole: '8', first: '0' }, 'first', 'more than 0'],
+])('%j is refused', (question, field, message) => {
+  const { refusal } = explain(question);
+  expect([refusal.field, written(refusal)]).toEqual([field, expect.stringContaining(message)]);
+});
+
+test('whichever number is found, the two smaller ones make the whole', () => {
+  const amounts = fc.oneof(upTo(200, 1), decimals, fractions);
+  const modes = fc.constantFrom(...modesIn('whichSum'));
+  const stories = fc.record({ mode: modes, first: amounts, second: amounts, whole: amounts });
+  check(
+    fc.property(stories, fc.constantFrom('first', 'second', 'whole'), (story, unknown) => {
+      const { ok, result } = explain({ ...story, [unknown]: undefined });
+      fc.pre(ok);
+      const { first, second, whole } = { ...story, [unknown]: result };
+      const sign = /equalGroups|shareOut/.test(story.mode) ? '*' : '+';
+      return holds(`${first}${sign}${second}=${whole}`);
+    })
+  );
+});
