@@ -2,7 +2,7 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { AccessibleGroup, flexStyles, TextField } from '@/components/common';
+import { AccessibleGroup, AppText, flexStyles, TextField } from '@/components/common';
 import { InOrder } from '@/components/forms/FieldGrid';
 import { LastAnswerChip } from '@/components/forms/LastAnswerChip';
 import { WithMessage } from '@/components/forms/WithMessage';
@@ -73,6 +73,7 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
   const above = model.wholeFirst ? 1 : 2;
   return (
     <>
+      <AppText>{translator.t('story.fillTwo')}</AppText>
       <View>
         {renderRow(fields.slice(0, above))}
         <AccessibleGroup role="img" label={translator.t(`ask.${mode}.example`)} testID="story-bars">

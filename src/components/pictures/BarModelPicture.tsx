@@ -52,7 +52,7 @@ export function BarModelPicture({ barHeight = 32, tied, ...model }: Props): Reac
   const radius = 0.4 * barHeight;
   const middle = unknown && middleOf(unknown);
   const marks: Point[] =
-    middle && middle[0] > radius && middle[0] < length - radius ? [middle] : [];
+    middle && Math.abs(middle[0] - 1 - length / 2) < length / 2 - radius ? [middle] : [];
   const labels = marks.map(([x, y]) => ({ text: '?', x, y, points: Math.round(1.3 * radius) }));
   return (
     <Canvas width={length + 2} height={height} labels={labels}>

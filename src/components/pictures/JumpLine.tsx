@@ -156,8 +156,8 @@ export function JumpLine({ stops, hops, backwards }: PictureOf<'jumps'>): ReactE
     })),
   ];
   const ties = [
-    ...line.stops.map((stop, at) =>
-      stroke(pointAt(stop, 0), pointAt(stopCentres[at], -STOP_LABELS))
+    ...line.stops.flatMap((stop, at) =>
+      drawn.stops[at] ? stroke(pointAt(stop, 0), pointAt(stopCentres[at], -STOP_LABELS)) : []
     ),
     ...jumped
       .filter((at) => Math.abs(hopCentres[at] - line.middles[at]) > LABEL_GAP)

@@ -129,13 +129,16 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
       {summary.pictures.map((picture) => (
         <Illustration key={picture.kind} picture={picture} />
       ))}
-      {number && <MeaningButton number={number} />}
       {number && (
-        <Button
-          icon={Calculator}
-          label={t('form.toCalculator', { number: shownInSum(number, answer) })}
-          onPress={() => sendToCalculator(number)}
-        />
+        <View style={[flexStyles.wrap, styles.actions]}>
+          <MeaningButton kind="bare" number={number} />
+          <Button
+            kind="bare"
+            icon={Calculator}
+            label={t('form.toCalculator', { number: shownInSum(number, answer) })}
+            onPress={() => sendToCalculator(number)}
+          />
+        </View>
       )}
     </Card>
   );
@@ -144,6 +147,7 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.snug },
   headlines: { flex: 1, minHeight: MIN_TAP_SIZE, justifyContent: 'center' },
+  actions: { rowGap: 0, columnGap: SPACE.loose, marginVertical: -SPACE.hair },
   row: { paddingVertical: SPACE.hair, rowGap: 0 },
   total: { borderTopWidth: 2 },
   amount: { marginLeft: 'auto', flexShrink: 1 },
