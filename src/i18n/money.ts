@@ -30,13 +30,18 @@ export function amountWriter(
 }
 
 /** What is written on a note or coin: "$5", "20c". */
-export function faceValue({ cents }: Denomination, currency: Currency, language: Language): string {
+export function faceValue(
+  { kind, cents }: Denomination,
+  currency: Currency,
+  language: Language
+): string {
   const { symbol, onCoins } = CURRENCIES[currency];
-  if (cents < 100) return cents + template(language, `money.onCoins.${onCoins}`);
-  const wholes = String(cents / 100);
-  return symbol === 'CHF'
-    ? wholes + template(language, 'money.onCoins.fr')
-    : amountWriter({ currency }, language)(wholes, 0);
+  const isMinor = cents < 100;
+  const number = String(isMinor ? cents : cents / 100);
+  const unit = template(language, `money.onCoins.${isMinor ? onCoins : 'fr'}`);
+  // Francs have no short sign, and "50 Rp." on one line would need a huge coin.
+  if (symbol === currency) return number + (kind === 'coin' ? '\n' : NO_BREAK) + unit;
+  return isMinor ? number + unit : amountWriter({ currency }, language)(number, 0);
 }
 
 /** No unit is named, but the cents are still one number: "seven point thirty". */

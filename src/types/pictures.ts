@@ -84,6 +84,13 @@ export interface BarModel {
   readonly unknown?: 'first' | 'second' | 'whole';
 }
 
+export interface CashGroup {
+  readonly label?: Phrase;
+  readonly piles: readonly Pile[];
+  /** It is in place of those above, not as well as them. */
+  readonly isAlternative?: boolean;
+}
+
 interface Drawings {
   barModel: BarModel;
   frames: { counters: readonly Fill[] };
@@ -97,7 +104,7 @@ interface Drawings {
   digits: { chart: DigitChartPicture };
   /** `bare` leaves out the fractions, where they already stand beside the picture. */
   pies: { amounts: readonly PieAmount[]; sign?: string; bare?: boolean };
-  cash: { currency: Currency; groups: readonly { label?: Phrase; piles: readonly Pile[] }[] };
+  cash: { currency: Currency; groups: readonly CashGroup[] };
   square: { portions: readonly Portion[] };
   bars: { bars: readonly { label: PhraseValue; portions: readonly Portion[] }[] };
   /** A week runs from Monday to Sunday, with null for the days of another month. */

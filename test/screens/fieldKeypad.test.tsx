@@ -66,6 +66,8 @@ describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
       if (!screen.queryByTestId('box-in-use')) fireEvent(box(label), 'focus');
       // A row that has just been added is in use already.
       else if (labelInUse() !== label) await next();
+      // In a basket, the first "next" adds a row and the second leaves it empty.
+      if (labelInUse() !== label) await next();
       expect([labelInUse(), box(label).props.inputMode]).toEqual([
         label,
         isName ? undefined : 'none',

@@ -42,6 +42,10 @@ const ENTRIES = {
   number: ({ label }, text) => [{ box: t(label), text }],
   time: ({ label }, { text }) => [{ box: t(label), text }],
   currency: () => [],
+  tip: ({ label }, { unit, text }) => [
+    { control: t(`ask.split.tipAs.${unit}`) },
+    { box: t(label), text },
+  ],
   date({ label }, date) {
     const pageOf = (day) => Math.floor(parseInt(day, 10) / 20);
     const pages = pageOf(date) - pageOf(translator.today);

@@ -84,6 +84,7 @@ const SAVED_VALUES = {
   ),
   time: joined(padded(23), ':', padded(59)),
   currency: fc.constantFrom(...CURRENCY_CODES),
+  tip: fc.oneof(prices, joined(upTo(30), '%')),
   date: dates,
   onOrBack: fc.oneof(...[14, 70, 900, 40_000].map((max) => fc.integer({ min: -max, max }))),
   measure: fc.oneof(upTo(12), upTo(1000), decimals, fractions),

@@ -37,6 +37,7 @@ import { OptionalField } from './OptionalField';
 import { Shortcuts } from './Shortcuts';
 import { SwitchField } from './SwitchField';
 import { TimeField } from './TimeField';
+import { TipField } from './TipField';
 import { UnitField } from './UnitField';
 
 const timeEms = ({ uses24Hours, toInputText }: Translator): number =>
@@ -48,6 +49,7 @@ const FIELD_PARTS: {
   number: { Input: NumberField, Below: Shortcuts, ems: () => 5.5 },
   time: { Input: TimeField, ems: timeEms },
   currency: { Input: CurrencyField },
+  tip: { Input: TipField },
   date: { Input: DateField },
   onOrBack: { Input: OnOrBackField },
   switch: { Input: SwitchField },

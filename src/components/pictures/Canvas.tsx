@@ -23,7 +23,7 @@ export interface Label {
   readonly points?: number;
 }
 
-const widestLine = (text: string, points: number, theme: AppTheme): number =>
+export const widestLine = (text: string, points: number, theme: AppTheme): number =>
   Math.max(...text.split('\n').map((line) => theme.estimateTextWidth(line, points)));
 
 export const labelPoints = (theme: AppTheme): number => theme.scaleFont('small');

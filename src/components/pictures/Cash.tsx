@@ -11,6 +11,7 @@ import { CASH_COLOURS, CASH_INK } from '@/theme/cashColours';
 import type { Denomination, Pile } from '@/types/money';
 import type { PictureOf } from '@/types/pictures';
 
+import { widestLine } from './Canvas';
 import { each } from './paths';
 
 /** More of one kind than this are drawn once, with "× n". */
@@ -29,8 +30,10 @@ type Labelled = Pile & { readonly text: string };
 function scaleFor(kind: Denomination['kind'], piles: readonly Labelled[], theme: AppTheme): number {
   const { scale, margin } = SHAPES[kind];
   const points = theme.scaleFont(SHAPES[kind].text);
-  const needed = ({ text, millimetres }: Labelled): number =>
-    (theme.estimateTextWidth(text, points) + margin) / millimetres;
+  function needed({ text, millimetres }: Labelled): number {
+    const secondLine = text.includes('\n') ? 2 * points : 0;
+    return (Math.hypot(widestLine(text, points, theme), secondLine) + margin) / millimetres;
+  }
   return Math.max(scale, ...piles.filter((pile) => pile.kind === kind).map(needed));
 }
 
@@ -45,7 +48,7 @@ function Piece({ pile, scale }: { readonly pile: Labelled; readonly scale: numbe
       style={[styles.piece, styles[kind], { width, height, backgroundColor: CASH_COLOURS[colour] }]}
     >
       {centre && <View style={[styles.centre, { backgroundColor: CASH_COLOURS[centre] }]} />}
-      <AppText points={points} bold style={styles.value}>
+      <AppText points={points} bold tight style={styles.value}>
         {text}
       </AppText>
     </View>
@@ -77,8 +80,14 @@ export function Cash({ currency, groups }: PictureOf<'cash'>): ReactElement {
 
   return (
     <View style={styles.groups}>
-      {groups.map(({ label }, at) => (
-        <View key={at} style={flexStyles.stack}>
+      {groups.map(({ label, isAlternative }, at) => (
+        <View
+          key={at}
+          style={[
+            flexStyles.stack,
+            isAlternative && [styles.ruled, { borderColor: theme.palette.edge }],
+          ]}
+        >
           {label && <Sentence value={label} silent />}
           <View style={flexStyles.wrap}>{labelled[at].flatMap(renderPile)}</View>
         </View>
@@ -91,6 +100,7 @@ const RIM = 5;
 
 const styles = StyleSheet.create({
   groups: { width: '100%', gap: SPACE.base },
+  ruled: { borderTopWidth: 1, paddingTop: SPACE.snug },
   piece: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -107,5 +117,5 @@ const styles = StyleSheet.create({
     left: RIM,
     borderRadius: RADII.pill,
   },
-  value: { color: CASH_INK },
+  value: { color: CASH_INK, textAlign: 'center' },
 });

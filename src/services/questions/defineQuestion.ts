@@ -20,6 +20,7 @@ import {
   type UnitOfFieldSpec,
 } from '@/services/forms';
 import type { CurrencyFieldSpec } from '@/services/forms/currencyField';
+import type { TipFieldSpec } from '@/services/forms/tipField';
 import { moneyIn, parseNumeral, refused, type ToMoney } from '@/services/numbers';
 import { type Currency, CURRENCY_CODES } from '@/types/money';
 import type { AnswerSummary, Explained, Refused } from '@/types/outcome';
@@ -31,6 +32,7 @@ export type QuestionField =
   | NumberFieldSpec
   | TimeFieldSpec
   | CurrencyFieldSpec
+  | TipFieldSpec
   | DateFieldSpec
   | OnOrBackFieldSpec
   | SwitchFieldSpec

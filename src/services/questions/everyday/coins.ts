@@ -7,7 +7,7 @@ import { phrase, type Phrase } from '@/types/phrase';
 
 import { defineQuestion } from '../defineQuestion';
 import { easyPayment, fewestPieces, fromCents, inCents, roundForCash } from './cash/counting';
-import { cashPictures, cashRoundingNotes, pileName } from './cash/pictures';
+import { type CashAmount, cashPictures, cashRoundingNotes, pileName } from './cash/pictures';
 
 /** "1 note and 2 coins". */
 function howMany(piles: readonly Pile[]): Phrase | undefined {
@@ -55,7 +55,9 @@ export const coins = defineQuestion({
     }
     recordTaking(recorder, toPay, piles, currency);
 
-    const ways = [{ cents: inCash, label: phrase('ask.coins.exactly', { price: toPay }) }];
+    const ways: CashAmount[] = [
+      { cents: inCash, label: phrase('ask.coins.exactly', { price: toPay }) },
+    ];
     const easy = inCash && easyPayment(inCash, currency);
     if (easy > inCash) {
       const paid = money(fromCents(easy));
@@ -66,7 +68,7 @@ export const coins = defineQuestion({
         toPay
       );
       ways.push(
-        { cents: easy, label: phrase('ask.coins.easy', { paid }) },
+        { cents: easy, label: phrase('ask.coins.easy', { paid }), isAlternative: true },
         { cents: easy - inCash, label: phrase('ask.coins.change', { gap }) }
       );
     }

@@ -2,7 +2,7 @@
 import { listOf, moneyIn } from '@/services/numbers';
 import type { Currency, Pile } from '@/types/money';
 import { phrase, type Phrase } from '@/types/phrase';
-import type { Picture } from '@/types/pictures';
+import type { CashGroup, Picture } from '@/types/pictures';
 
 import { fewestPieces, fromCents, roundForCash } from './counting';
 
@@ -20,14 +20,13 @@ export function cashRoundingNotes(cents: number, drawn: number, currency: Curren
     : [phrase('money.shopChooses', { cash, other: money(fromCents(other)) })];
 }
 
+export type CashAmount = Omit<CashGroup, 'piles'> & { readonly cents: number };
+
 /** One picture of all these amounts, each under its label; none if they are all 0. */
-export function cashPictures(
-  currency: Currency,
-  ...amounts: readonly { cents: number; label?: Phrase }[]
-): Picture[] {
+export function cashPictures(currency: Currency, ...amounts: readonly CashAmount[]): Picture[] {
   const groups = amounts
     .filter(({ cents }) => cents > 0)
-    .map(({ cents, label }) => ({ label, piles: fewestPieces(cents, currency) }));
+    .map(({ cents, ...group }) => ({ ...group, piles: fewestPieces(cents, currency) }));
   if (groups.length === 0) return [];
   const says = groups
     .map(({ label = phrase('money.asCash'), piles }) =>
