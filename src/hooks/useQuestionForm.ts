@@ -32,6 +32,8 @@ import { useSpeech } from './useSpeech';
 
 export interface FormField<Spec extends FieldSpec = FieldSpec & { readonly kind: string }> {
   readonly name: string;
+  /** What its input is kept under. A field inside another has none. */
+  readonly id?: string;
   readonly spec: Spec;
   readonly input: Spec['blank'];
   /** Its own input, and those that its spec depends on. */
@@ -93,7 +95,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const { today } = translator;
   const places = useStoreSelector(fixedPlaces);
   const store = useStoreApi();
-  const { addHistoryEntry, setFieldInput } = store.getState();
+  const { addHistoryEntry, setFieldInput, saveList } = store.getState();
   const [last, setLast] = useState(NO_ATTEMPT);
   const { leaveField, moveToFirstMessage } = useFieldFocus().getState();
 
@@ -130,6 +132,9 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     setLast({ ...submission, mode, inputs: sent, currency, onlyOn });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
+    for (const [name, spec] of Object.entries(fields)) {
+      if (spec.kind === 'list') saveList(fieldId(mode, name), spec, Boolean(answer));
+    }
     if (question) leaveField();
     else afterPaint(moveToFirstMessage);
     if (clarification) return speech.speakIfEnabled([clarification.refusal]);
@@ -156,12 +161,14 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       mend ? submit(inputsOf(mend, attempt.question, translator)) : setLast(NO_ATTEMPT),
     fields: Object.entries(fields).map(([name, spec]) => ({
       name,
+      id: fieldId(mode, name),
       spec,
       mode,
       error:
         attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, overlong[name] ?? spec.blank),
       onChange(input) {
         setFieldInput(fieldId(mode, name), input);
+        if (spec.kind === 'list') saveList(fieldId(mode, name), spec);
         if (last !== NO_ATTEMPT) setLast(NO_ATTEMPT);
         const tooLong = lengthError<unknown>(spec, input);
         if (tooLong) speech.announceAndSpeak([tooLong.refusal]);

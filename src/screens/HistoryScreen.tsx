@@ -34,7 +34,7 @@ export function HistoryScreen(): ReactElement {
   const { t, toFigures } = useTranslator();
   const history = useStoreSelector((state) => state.history);
   const hasUnshown = useStoreSelector((state) => Boolean(state.unrecognised.history?.length));
-  const { deleteHistoryEntry, deleteAllHistory, restoreHistoryEntry, openTab } =
+  const { deleteHistoryEntry, deleteAllHistory, deleteAllLists, restoreHistoryEntry, openTab } =
     useStoreApi().getState();
   const undo = useUndo(restoreHistoryEntry);
   const { offer } = undo;
@@ -66,6 +66,7 @@ export function HistoryScreen(): ReactElement {
 
   function clear(): void {
     deleteAllHistory();
+    deleteAllLists();
     undo.dismiss();
   }
 

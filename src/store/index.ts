@@ -9,6 +9,7 @@ import { keepDraft } from './keepDraft';
 import { type AnswerFormSlice, chosenForm, createAnswerFormSlice } from './slices/answerForm';
 import { createHistorySlice, type HistorySlice } from './slices/history';
 import { createInputSlice, type InputSlice } from './slices/input';
+import { createListsSlice, type ListsSlice } from './slices/lists';
 import { createPreferencesSlice, type PreferencesSlice } from './slices/preferences';
 import { createSavedDataSlice, type SavedDataSlice } from './slices/savedData';
 import { createShellSlice, type ShellSlice } from './slices/shell';
@@ -22,7 +23,8 @@ export type SumlightState = SavedDataSlice &
   HistorySlice &
   AnswerFormSlice &
   WithheldAnswerSlice &
-  InputSlice;
+  InputSlice &
+  ListsSlice;
 export type SumlightStore = StoreApi<SumlightState>;
 
 export function createSumlightStore(storage: KeyValueStorage): SumlightStore {
@@ -34,6 +36,7 @@ export function createSumlightStore(storage: KeyValueStorage): SumlightStore {
     ...createAnswerFormSlice(...tools),
     ...createWithheldAnswerSlice(...tools),
     ...createInputSlice(...tools),
+    ...createListsSlice(...tools),
   }));
   keepDraft(store);
   return store;

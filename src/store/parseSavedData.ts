@@ -164,6 +164,7 @@ const PARSERS: { readonly [Key in SavedKey]: Parser<SavedData[Key]> } = {
   percentPresets: goodEntries(percentPresetSchema, DEFAULT_LISTS.percentPresets),
   history: goodEntries(historyEntrySchema, [], keepsItsAnswer),
   draft: (data) => draftSchema.safeParse(data).data ?? null,
+  lists: (data) => (isRecord(data) ? data : {}),
 };
 
 export const SAVED_KEYS = Object.keys(PARSERS) as SavedKey[];

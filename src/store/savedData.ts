@@ -26,6 +26,8 @@ export interface SavedData {
   readonly history: readonly HistoryEntry[];
   /** The unfinished sum as last saved, perhaps by another browser tab. */
   readonly draft: UnfinishedSum | null;
+  /** Unfinished lists by their field's id, each checked when it is shown. Null until one is. */
+  readonly lists: Readonly<Record<string, unknown>> | null;
 }
 
 export type SavedKey = keyof SavedData;
@@ -34,7 +36,7 @@ export type SavedKey = keyof SavedData;
 export type SavedJson = Partial<Record<SavedKey, string | null>>;
 
 /** What a fresh install starts with, and resetting the settings brings back. */
-export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history' | 'draft'> = {
+export const DEFAULT_LISTS: Omit<SavedData, 'settings' | 'history' | 'draft' | 'lists'> = {
   keyLabels: [],
   taxPresets: ['10', '15', '20'].map((ratePercent, at) => ({
     id: at + 1,

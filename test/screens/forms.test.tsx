@@ -75,7 +75,7 @@ describe('Time', () => {
     expect(shown('field-partsMin')).toContain('999h');
     expect([screen.getByLabelText('Be there at').props.value, storage.writes]).toEqual([
       '25:70',
-      [],
+      ['lists'],
     ]);
     await ask({ 'Be there at': '9.10', 'It takes: Hours': '', 'It takes: Minutes': '45' });
     expect(screen.getByText('Leave at 08:25')).toBeVisible();

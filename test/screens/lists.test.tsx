@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { fill, open, shown, tap, tapId } from '../support/app';
+import { fill, open, restart, shown, tap, tapId, tapKeys } from '../support/app';
 
 const boxes = () =>
   screen.getAllByTestId('list-row').flatMap((each) => each.findAllByType('TextInput'));
@@ -88,4 +88,74 @@ test('a journey in parts gives the time to leave, and when each part starts', as
   expect(row(1)).toContain('sofar1h5min');
   await tap('Work it out');
   expect(shown('answer-card')).toMatch(/Leaveat07:55.*Part2startsat08:05/);
+});
+
+test('a week of shifts: a new row is like the last, and 9 to 5 is not taken for a night', async () => {
+  await open();
+  await tap('Everyday');
+  await tap(/^(What is my|My) pay/);
+  await tap('Start and end');
+  await fill({ 'Time worked: From': '22', 'Time worked: To': '6' });
+  await tap('Add a shift');
+  await tap('Take off a break: Shift 1');
+  for (const key of 'next 3 0 next 9 next 5 next 2 0 submit'.split(' ')) await tapId(`pad-${key}`);
+  expect(row(1)).toContain('Diditgopastmidnight?');
+  await tap(/^Use nine.* to five.* in the evening/);
+  expect([row(0), row(1)]).toEqual([
+    expect.stringContaining('sofar7h30min'),
+    expect.stringContaining('sofar15h30min'),
+  ]);
+  await tap('Work it out');
+  expect(shown('answer-card')).toContain('Yourpayis$310.00');
+});
+
+describe('an unfinished list', () => {
+  const notice = () => screen.queryByText(/^This list is from before/);
+
+  test('comes back after a restart, says so, and is gone once it has been answered', async () => {
+    const app = await openAverage();
+    await fill({ 'Number 1': '4', 'Number 2': '7.' });
+    const read = jest.spyOn(app.storage, 'getItem');
+    await restart(app);
+    expect(read).not.toHaveBeenCalledWith('lists');
+    await goToAverage();
+    expect([values(), notice()]).toEqual([['4', '7.'], expect.anything()]);
+    await tap('Start afresh');
+    expect([app.storage.saved('lists'), notice()]).toEqual([{}, null]);
+    await tap('Undo');
+    expect(app.storage.saved('lists')).toEqual({ 'average.values': ['4', '7.'] });
+    await tap('Work it out');
+    expect(app.storage.saved('lists')).toEqual({});
+  });
+
+  test('stays on leaving the screen, and the next day says that it is old', async () => {
+    await openAverage();
+    await fill({ 'Number 1': '4' });
+    for (const [hours, said] of [
+      [0, null],
+      [20, expect.anything()],
+    ]) {
+      await tapId('go-back');
+      jest.setSystemTime(Date.now() + hours * 3_600_000);
+      await tap(/^Average/);
+      expect([values(), notice()]).toEqual([['4', ''], said]);
+    }
+  });
+
+  test('of the wrong shape is not shown and costs no other, and Clear all deletes them all', async () => {
+    const { storage } = await open(
+      { afterEquals: 'stay' },
+      { lists: { 'average.values': [4], later: ['x'] } }
+    );
+    await tapKeys('1+1=');
+    await goToAverage();
+    await fill({ 'Number 2': '5' });
+    expect(storage.saved('lists')).toEqual({ 'average.values': ['', '5'], later: ['x'] });
+    for (const id of ['go-back', 'go-back', 'tab-history']) await tapId(id);
+    await tap('Clear all');
+    await tap('Yes, clear all');
+    await tapId('tab-calculator');
+    await goToAverage();
+    expect([values(), storage.saved('lists')]).toEqual([['', ''], {}]);
+  });
 });

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { checkField } from '@/services/forms';
 import { QUESTIONS } from '@/services/questions';
+import { SHIFT_FIELD } from '@/services/questions/everyday/shiftField';
 import { CURRENCY_CODES } from '@/types/money';
 
 import { dates } from './calendar';
@@ -99,6 +100,9 @@ const SAVED_VALUES = {
   name: fc.constantFrom('flour', 'kūmara', '{{most}}', '1|2', 'Äpfel 🍎'),
 };
 
+const { time, duration } = SAVED_VALUES;
+const shifts = fc.oneof(duration, fc.tuple(time, time), fc.tuple(time, time, fc.nat(90)));
+
 /** The same for those that hold other fields. */
 const SAVED_AROUND = {
   optional: ({ inner }) => fc.option(savedValuesFor(inner), { nil: undefined }),
@@ -120,7 +124,8 @@ function accepts(field, saved) {
 }
 
 function savedValuesFor(field) {
-  const values = SAVED_AROUND[field.kind]?.(field) ?? valuesFor(field);
+  const values =
+    field === SHIFT_FIELD ? shifts : (SAVED_AROUND[field.kind]?.(field) ?? valuesFor(field));
   return values.filter((saved) => accepts(field, saved));
 }
 

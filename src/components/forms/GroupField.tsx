@@ -35,7 +35,7 @@ export function GroupField(group: FormField<GroupFieldSpec> & WithErrorRef): Rea
     onChange({ ...input, [name]: changed })
   );
   const fields = Object.entries(spec.fields)
-    .filter(([name]) => spec.isInUse(name, input, translator))
+    .filter(([name]) => spec.isInUse(name, input, translator) || errorAt(error, name))
     .map(([name, inner]) => ({ name, spec: inner, error: errorAt(error, name) }));
   const ownError = error?.within ? undefined : error;
   return (

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  Button,
   flexStyles,
   InlineMessage,
   UndoSnackbar,
@@ -19,10 +20,12 @@ import {
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { useListRows } from '@/hooks/useListRows';
 import type { FormField } from '@/hooks/useQuestionForm';
+import { useSavedList } from '@/hooks/useSavedList';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
 import { errorAt, hasOneBox, isBlank, type ListFieldSpec, runningTotals } from '@/services/forms';
 import { exactText, LIMITS } from '@/services/numbers';
+import { phrase } from '@/types/phrase';
 
 import type { WithErrorRef } from './fieldParts';
 import { ListRow } from './ListRow';
@@ -41,6 +44,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
   const translator = useTranslator();
   const { t } = translator;
   const { add, change, remove, startAfresh, undo, tooMany } = useListRows(field);
+  const isOld = useSavedList(field);
   const submit = useStableCallback(field.onSubmit);
 
   // A key is painted before the totals below it. When rows move, their totals move with them.
@@ -63,6 +67,16 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
 
   return (
     <>
+      {isOld && (
+        <InlineMessage message={phrase('list.fromBefore')}>
+          <Button
+            icon={Eraser}
+            label={t('list.startAfresh')}
+            onPress={startAfresh}
+            style={flexStyles.fullWidth}
+          />
+        </InlineMessage>
+      )}
       {hasOneBox(spec) && (
         <AppText size="small" bold>
           {t(spec.label)}
@@ -99,7 +113,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
       )}
       <View style={[flexStyles.wrap, flexStyles.spread, styles.close]}>
         <RowButton label={t(spec.addLabel)} onPress={add} />
-        {last > 0 && blanks.includes(false) && (
+        {!isOld && last > 0 && blanks.includes(false) && (
           <RowButton icon={Eraser} label={t('list.startAfresh')} onPress={startAfresh} />
         )}
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, flexStyles, IconButton, SegmentedControl, TextField } from '@/components/common';
 import { type PickerView, TimePickerDialog } from '@/components/time/TimePickerDialog';
+import { useFieldLabel, useRowAround } from '@/hooks/useFieldLabel';
 import { useFieldFocus } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
@@ -31,7 +32,9 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
   const [picking, setPicking] = useState<PickerView>();
   const parsed = spec.parse(input, translator, inputs);
   const minutes = parsed.ok ? minutesOf(parsed.value) % DAY : undefined;
-  const label = t(spec.label);
+  const label = useFieldLabel(t(spec.label)).spoken;
+  // Two more chips in every row would crowd a list.
+  const hasChips = !useRowAround();
   const inputAt = (time: number): TimeInput => spec.toInput(timeText(time), translator);
   // The picker has no 24:00, so a time that it leaves unchanged is kept.
   const pick = (time: number): void =>
@@ -49,7 +52,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
       <WithMessage error={error} onMend={onChange}>
         <TextField
           keypad="time"
-          label={label}
+          label={t(spec.label)}
           value={input.text}
           helper={
             parsed.ok ? toFigures({ time: parsed.value, style: 'spokenWithDayPart' }) : undefined
@@ -75,26 +78,28 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           />
         )}
       </WithMessage>
-      <View style={[flexStyles.wrap, styles.chips]}>
-        {spec.copiesClock && (
-          <Chip label={t('time.copyClock')} onPress={() => openPicker('clock')} />
-        )}
-        <Chip
-          label={t('time.now')}
-          aria-label={`${t('time.now')}: ${label}`}
-          onPress={() => onChange(inputAt(timeOfDay(new Date())))}
-        />
-        {input.text.trim() === '' && (
-          <LastAnswerChip
-            suggest={(last) =>
-              last.kind === 'time'
-                ? { shown: { time: timeText(last.minutes) }, input: inputAt(last.minutes) }
-                : null
-            }
-            onChange={onChange}
+      {hasChips && (
+        <View style={[flexStyles.wrap, styles.chips]}>
+          {spec.copiesClock && (
+            <Chip label={t('time.copyClock')} onPress={() => openPicker('clock')} />
+          )}
+          <Chip
+            label={t('time.now')}
+            aria-label={`${t('time.now')}: ${label}`}
+            onPress={() => onChange(inputAt(timeOfDay(new Date())))}
           />
-        )}
-      </View>
+          {input.text.trim() === '' && (
+            <LastAnswerChip
+              suggest={(last) =>
+                last.kind === 'time'
+                  ? { shown: { time: timeText(last.minutes) }, input: inputAt(last.minutes) }
+                  : null
+              }
+              onChange={onChange}
+            />
+          )}
+        </View>
+      )}
       {picking && (
         <TimePickerDialog
           title={label}

@@ -6,8 +6,10 @@ export const WHOLE_INPUT: Box<string> = { read: (input) => input, write: (_, tex
 type Texts = Readonly<Record<string, string>>;
 
 /** Unless the field lists them, they are the texts of its blank input. */
-export function boxesOf({ boxes, blank }: FieldSpec): readonly Box[] {
+export function boxesOf(field: FieldSpec): readonly Box[] {
+  const { boxes, blank } = field;
   if (boxes) return boxes;
+  if (field.textsOf(blank).length === 0) return [];
   if (blank === '') return [WHOLE_INPUT];
   return Object.entries(blank ?? {})
     .filter(([, text]) => text === '')

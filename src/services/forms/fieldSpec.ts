@@ -80,7 +80,7 @@ export interface InnerField<Input = unknown, Saved = unknown, Value = unknown> e
   /** As a row: the blank one that follows this, if not simply `blank`. */
   blankAfter?(input: Input): Input;
   /** As a row: a pasted line's text for each box, if not cut at its tabs. */
-  cellsOf?(line: string): readonly string[];
+  cellsOf?(line: string, pastedInto: Input): readonly string[];
 }
 
 export function isBlank(field: FieldSpec, input: unknown): boolean {

@@ -102,9 +102,10 @@ export function runningTotals(
     const parsed = parseRow(row, input, format);
     if (!parsed.ok) break;
     const amount = runningTotal.amountOf(row.check(parsed.value));
-    // The first would only repeat its own row.
-    if (total) totals[at] = plus(total, amount);
-    total = totals[at] ?? amount;
+    // A first total would only repeat its own box, unless it is worked out from several.
+    const isShown = total || (row.kind === 'group' && rows.length > 1);
+    total = total ? plus(total, amount) : amount;
+    if (isShown) totals[at] = total;
   }
   return totals;
 }

@@ -105,7 +105,7 @@ export function pastedRows(
   const blank = row.blankAfter?.(input) ?? row.blank;
   return {
     rows: kept.map((line, at) =>
-      withCells(at === 0 ? input : blank, boxes, row.cellsOf?.(line) ?? line.split('\t'))
+      withCells(at === 0 ? input : blank, boxes, row.cellsOf?.(line, input) ?? line.split('\t'))
     ),
     leftOutNames: kept.some((line, at) => line !== lines[at]),
   };

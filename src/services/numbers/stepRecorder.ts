@@ -48,6 +48,11 @@ export class StepRecorder {
     return result;
   }
 
+  /** Takes over steps that were recorded elsewhere. */
+  include(steps: readonly Step[]): void {
+    for (const step of steps) this.steps.push({ ...step, index: this.steps.length });
+  }
+
   /** The result is money if either number is. */
   calculate(
     rule: KeyOrPhrase,

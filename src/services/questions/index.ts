@@ -14,6 +14,7 @@ export {
   QUESTIONS,
   questionSchema,
 } from './registry';
+export { shortenNames } from './shortenNames';
 export * from './submitForm';
 export * from './summariseEntry';
 export * from './stepSpeech';

@@ -1,5 +1,5 @@
 /** Past questions, newest first. */
-import type { Question } from '@/services/questions';
+import { type Question, shortenNames } from '@/services/questions';
 import type { HistoryEntry } from '@/store/savedData';
 import { newestFirst, unusedId, withAllFields } from '@/store/unrecognised';
 import type { Explained } from '@/types/outcome';
@@ -11,6 +11,7 @@ const MOST_ENTRIES = 500;
 const MOST_BYTES = 1_000_000;
 /** Lets a full history fit. */
 const MOST_ENTRY_BYTES = 1900;
+const SHORTER_NAMES = [12, 6, 3, 0];
 
 export interface HistorySlice {
   addHistoryEntry(question: Question, answer: Explained): void;
@@ -30,6 +31,27 @@ function bytesOf(entry: object): number {
 }
 
 const fits = (entry: HistoryEntry): boolean => bytesOf(entry) <= MOST_ENTRY_BYTES;
+
+function withShorterNames(entry: HistoryEntry): HistoryEntry {
+  return SHORTER_NAMES.reduce(
+    (last, length) =>
+      fits(last) ? last : { ...entry, tokens: shortenNames(entry.tokens, length) },
+    entry
+  );
+}
+
+/** Before any entry has to go for lack of room, the oldest long lists lose the ends of their names. */
+function makeRoom(entries: readonly HistoryEntry[]): readonly HistoryEntry[] {
+  const made = entries.slice(0, MOST_ENTRIES);
+  let total = made.reduce((sum, entry) => sum + bytesOf(entry) + ','.length, '['.length);
+  for (let at = made.length - 1; at >= 0 && total >= MOST_BYTES; at--) {
+    const shorter = withShorterNames(made[at]);
+    const saving = bytesOf(made[at]) - bytesOf(shorter);
+    if (saving > 0) made[at] = shorter;
+    total -= saving;
+  }
+  return made;
+}
 
 /** The newest entries that there is room for. Those from a newer release may be of any size. */
 function withinLimits(entries: readonly object[]): ReadonlySet<object> {
@@ -66,7 +88,8 @@ export function createHistoryEntry(
 }
 
 export const createHistorySlice: SliceCreator<HistorySlice> = (_set, get) => {
-  function keepNewest(entries: readonly HistoryEntry[]): void {
+  function keepNewest(all: readonly HistoryEntry[]): void {
+    const entries = makeRoom(all);
     const kept = withinLimits([...entries, ...(get().unrecognised.history ?? [])]);
     get().dropUnrecognised('history', (part) => !kept.has(part));
     get().updateAndSave({ history: entries.filter((entry) => kept.has(entry)) });

@@ -14,7 +14,7 @@ export interface SavedDataSlice extends SavedData {
   readonly unrecognised: Unrecognised;
   /** History as it was read at start-up. Checking it loads every question, so the keys come first. */
   readonly uncheckedHistory: string | null;
-  /** Reads one key, or all of them. */
+  /** Reads one key, or all that are in use. */
   load(key?: string | null): Promise<void>;
   /** Checks history if that is still to do. Every change to history must start from this. */
   checkedHistory(): SavedData['history'];
@@ -47,13 +47,16 @@ export const createSavedDataSlice =
       ...DEFAULT_LISTS,
       history: [],
       draft: null,
+      lists: null,
       // Asking the device for its language is slow, and is not needed where one is saved.
       settings: settingsFrom({ language: 'en' }),
       loaded: false,
       unrecognised: {},
       uncheckedHistory: null,
       async load(only) {
-        const saved = await writer.read(SAVED_KEYS.filter((key) => !only || key === only));
+        const saved = await writer.read(
+          SAVED_KEYS.filter((key) => (only ? key === only : key !== 'lists' || get().lists))
+        );
         if (get().loaded) return set(checked(saved));
         const { history = null, ...rest } = saved;
         // If settings cannot be read this is no fresh install, so there is no welcome.

@@ -80,11 +80,13 @@ describe('a span of time', () => {
 });
 
 test('any decimal hours on a payslip give exactly hours times rate', () => {
+  const { row } = definitionOf('pay').fields.shifts;
   check(
     fc.property(joined(upTo(200), '.', upTo(9), upTo(99)), decimals, (hours, hourlyRate) => {
-      const ask = (durationMin) => send('pay', { durationMin, hourlyRate });
+      const ask = (worked) => send('pay', { shifts: [{ ...row.blank, worked }], hourlyRate });
       const first = ask({ hours, minutes: '' });
-      const { question } = first.answer ? first : ask(first.fieldErrors.durationMin.mends[1].input);
+      const doubt = first.fieldErrors?.shifts.within.error.within.error;
+      const { question } = doubt ? ask(doubt.mends[1].input) : first;
       const reopened = explain(JSON.parse(JSON.stringify(question)));
       expect(exactly(reopened.result)).toBe(exactly(`${hours}*${hourlyRate}`));
     }),

@@ -14,10 +14,8 @@ import { check, decimals, joined, upTo, withBareAmounts, written } from '../../s
 /** A question with its fields in the order of its form. */
 function asking(text) {
   const [mode, ...values] = text.split(' ');
-  const fields = Object.entries(definitionOf(mode).fields).map(([name, { kind }], at) => [
-    name,
-    kind === 'duration' ? parseInt(values[at]) : values[at],
-  ]);
+  if (mode === 'pay') return { mode, durationMin: Number(values[0]), hourlyRate: values[1] };
+  const fields = Object.keys(definitionOf(mode).fields).map((name, at) => [name, values[at]]);
   return { mode, ...Object.fromEntries(fields) };
 }
 

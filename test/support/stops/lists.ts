@@ -1,4 +1,15 @@
-export async function listStops({ visit, ask }) {
-  await visit('pay', () => ask('pay', '7', '45', '23.50'));
-  await visit('average', () => ask('average', '-4', '12.5'));
+export async function listStops({ visit, ask, tap, tapLast, tapId, fill, words }) {
+  await visit('pay', async () => {
+    await fill('7', '45', '23.50');
+    await tap(words.ask.pay.addShift);
+    await tapLast(words.ask.pay.way.times);
+    await tap(words.time.addBreak);
+    await tapId('pad-hide');
+    await ask('pay', '7', '45', '22:00', '06:00', '', '30');
+  });
+  await visit('average', async () => {
+    await fill('1', '2');
+    await tap(words.list.startAfresh);
+    await ask('average', '-4', '12.5');
+  });
 }

@@ -26,10 +26,11 @@ const inParts = defineQuestion({
   solve({ end, partsMin: parts }) {
     if (totalMinutes(parts) > LONGEST_MINUTES)
       return { refusal: DURATION_TOO_LONG, field: 'partsMin' };
-    const adding = new StepRecorder();
-    const whole = countFrom(end, recordDurationSum(adding, parts), 'countBack');
+    const recorder = new StepRecorder();
+    const whole = countFrom(end, recordDurationSum(recorder, parts), 'countBack');
     if (parts.length === 1) return whole;
 
+    recorder.include(whole.steps);
     const starts = parts.map((_, at) => end - totalMinutes(parts.slice(at)));
     const eachPart = starts.map((start, at) =>
       phrase('time.countBack.partStarts', {
@@ -40,7 +41,7 @@ const inParts = defineQuestion({
     const { notes = [], pictures } = whole.summary;
     return {
       ...whole,
-      steps: [...adding.steps, ...whole.steps].map((step, index) => ({ ...step, index })),
+      steps: recorder.steps,
       summary: {
         ...whole.summary,
         notes: [...notes, ...eachPart.slice(1)],

@@ -64,6 +64,24 @@ export function recordDurationSum(recorder: StepRecorder, durations: readonly nu
   return recordTotal(recorder, 'time.addDurations.together', [hours, minutes]);
 }
 
+/** The steps from a start to its end, and then taking off the break. */
+export function recordSpan(start: number, span: number, rest: number): StepRecorder {
+  const jumps = timeJumpsOf(start, span, 1);
+  const recorder = recordJumps('difference', jumps, ({ from, to, minutes }) =>
+    phrase('time.difference.line', { from: atTime(from), to: atTime(to), result: { minutes } })
+  );
+  const sizes = jumps.map((jump) => jump.minutes);
+  recordTotal(recorder, 'rule.addJumps', sizes);
+  if (rest > 0) {
+    const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
+    recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
+      line: phrase('time.difference.breakLine', values),
+      time: { kind: 'break', span, rest },
+    });
+  }
+  return recorder;
+}
+
 function durationAnswer(
   minutes: number,
   recorder: StepRecorder,
@@ -90,7 +108,7 @@ interface Choice {
 }
 
 /** What else an end before its start may mean, if it did not go past midnight. */
-function otherReadings(start: number, end: number): Choice[] {
+export function otherReadings(start: number, end: number): Choice[] {
   const choices: Choice[] = [];
   const offer = (time: PhraseValue, changes: Choice['changes']): number =>
     choices.push({ label: phrase('time.didYouMean', { time }), changes });
@@ -138,24 +156,11 @@ export const difference = defineQuestion({
     if (rest > span)
       return { refusal: phrase('time.breakTooLong', { span: lasting(span) }), field: 'breakMin' };
 
-    const jumps = timeJumpsOf(start, span, 1);
-    const recorder = recordJumps('difference', jumps, ({ from, to, minutes }) =>
-      phrase('time.difference.line', { from: atTime(from), to: atTime(to), result: { minutes } })
-    );
-    const sizes = jumps.map((jump) => jump.minutes);
-    recordTotal(recorder, 'rule.addJumps', sizes);
-
+    const recorder = recordSpan(start, span, rest);
     const times = { from: atGivenTime(start), to: atGivenTime(end) };
     const addsDay = span > minutesBetween(start, end, false);
     let asked = phrase(addsDay ? 'time.difference.askedNextDay' : 'time.difference.asked', times);
-    if (rest > 0) {
-      const values = { span: lasting(span), rest: lasting(rest), result: lasting(span - rest) };
-      recorder.record('time.difference.takeBreak', `${span}-${rest}`, String(span - rest), {
-        line: phrase('time.difference.breakLine', values),
-        time: { kind: 'break', span, rest },
-      });
-      asked = phrase('time.difference.askedWithBreak', { asked, rest: lasting(rest) });
-    }
+    if (rest > 0) asked = phrase('time.difference.askedWithBreak', { asked, rest: lasting(rest) });
     return durationAnswer(span - rest, recorder, asked, spanPictures(start, span, rest));
   },
 });
