@@ -56,6 +56,8 @@ export function useCalendarPages(
   const opening = chosen ?? today;
   const [shown, setShown] = useState(isInYears(opening) ? opening : dateAt(FIRST_YEAR, 1));
   const [changedTo, show] = useState<CalendarView>();
+  /** Looking through the years picks none of them. */
+  const [browsed, setBrowsed] = useState(shown);
   const view = changedTo ?? 'days';
   const monthName = (date: string): string => toFigures({ date, style: 'month', withYear: false });
 
@@ -110,19 +112,23 @@ export function useCalendarPages(
       const cells = Array.from({ length: MONTHS_IN_YEAR }, (_, at) => monthCell(at + 1));
       return { heading: String(yearOf(shown)), columns: 2, cells };
     }
-    const first = yearOf(shown) - (yearOf(shown) % YEARS_ON_PAGE);
+    const first = yearOf(browsed) - (yearOf(browsed) % YEARS_ON_PAGE);
     const cells = Array.from({ length: YEARS_ON_PAGE }, (_, at) => yearCell(first + at));
     return { heading: `${first}–${first + YEARS_ON_PAGE - 1}`, columns: 4, cells };
   }
 
-  const turned = (way: number): string => monthsAfter(shown, way * MONTHS_ON_PAGE[view]);
+  const [onPage, setOnPage] = view === 'years' ? [browsed, setBrowsed] : [shown, setShown];
+  const turned = (way: number): string => monthsAfter(onPage, way * MONTHS_ON_PAGE[view]);
   return {
     ...page(),
     view,
     year: String(yearOf(shown)),
     viewChanged: changedTo !== undefined,
-    show,
+    show(next) {
+      setBrowsed(shown);
+      show(next);
+    },
     canTurn: (way) => isInYears(turned(way)),
-    turn: (way) => setShown(turned(way)),
+    turn: (way) => setOnPage(turned(way)),
   };
 }

@@ -1,7 +1,8 @@
 import { translatorFor, TRANSLATORS, written } from '../support/sums';
 
 test('a date has its weekday and its month, and any year but this one', () => {
-  const inEach = (date) => TRANSLATORS.map(({ toFigures }) => toFigures({ date }));
+  const inEach = (date) =>
+    TRANSLATORS.map(({ toFigures }) => toFigures({ date }).replace(/\s/g, ' '));
   expect(inEach('2027-01-25')).toEqual([
     'Monday 25 January',
     'Rāhina, te 25 o Kohitātea',

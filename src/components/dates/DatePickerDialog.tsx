@@ -2,7 +2,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -17,6 +17,7 @@ import { Dialog } from '@/components/common/Dialog';
 import { type CalendarPages, useCalendarPages } from '@/hooks/useCalendarPages';
 import { AvailableWidthContext, useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
+import { WEEK } from '@/services/dates';
 import { TODAY } from '@/services/forms';
 import { FONT_SIZES, MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
 
@@ -57,10 +58,10 @@ function ViewButton({ pages, opens, text, points }: ViewButtonProps): ReactEleme
   );
 }
 
-function PageTurner({ pages }: PagesProps): ReactElement {
+function PageTurner({ pages, half }: PagesProps & { readonly half: boolean }): ReactElement {
   const { t } = useTranslator();
   const { view, heading, year } = pages;
-  const room = useAvailableWidth() - 2 * (MIN_TAP_SIZE + SPACE.snug) - CHEVRON;
+  const room = useAvailableWidth() / (half ? 2 : 1) - 2 * (MIN_TAP_SIZE + SPACE.snug) - CHEVRON;
   const points = useAppTheme().shrinkToFit(heading, FONT_SIZES.lead, room);
   const arrow = (way: 1 | -1): ReactElement => (
     <IconButton
@@ -72,7 +73,7 @@ function PageTurner({ pages }: PagesProps): ReactElement {
     />
   );
   return (
-    <View style={flexStyles.gaplessRow}>
+    <View style={styles.turner}>
       {arrow(-1)}
       <LiveRegion words={view === 'days' ? `${heading} ${year}` : heading} style={flexStyles.fill}>
         {view === 'days' ? (
@@ -88,36 +89,41 @@ function PageTurner({ pages }: PagesProps): ReactElement {
   );
 }
 
+interface ColumnProps extends PropsWithChildren {
+  /** Takes the left half, on a phone on its side. */
+  readonly beside?: ReactNode;
+}
+
 /** It takes most of the dialog's margins, so that each day is as wide as it can be. */
-function Pages({ pages, onSide }: PagesProps & { readonly onSide: boolean }): ReactElement {
-  const { view, heading, cells, columns, viewChanged, year } = pages;
-  const { scaleFont, fontSpec } = useAppTheme();
-  const width = (useAvailableWidth() + 2 * SPACE.snug) / (onSide ? 2 : 1);
-  // Every page is as high as the longest month, so that the arrows stay under the finger.
-  const minHeight = MOST_WEEKS * MIN_TAP_SIZE + Math.round(scaleFont('small') * fontSpec.leading);
+function CalendarColumn({ beside, children }: ColumnProps): ReactElement {
+  const onSide = useWindowLayout().shape === 'side';
+  const whole = useAvailableWidth() + 2 * SPACE.snug;
+  const width = onSide ? Math.max(whole / 2, WEEK * MIN_TAP_SIZE) : whole;
   return (
-    <AvailableWidthContext value={width}>
-      <View style={[styles.pages, onSide && flexStyles.columns]}>
-        <View style={[flexStyles.stack, { width }]}>
-          <PageTurner pages={pages} />
-          {onSide && (
-            <View style={styles.underMonth}>
-              <ViewButton pages={pages} opens="years" text={year} />
-            </View>
-          )}
-        </View>
-        <View style={{ width, minHeight }}>
-          {view === 'days' && <WeekdayRow />}
-          <CalendarGrid
-            key={view}
-            label={heading}
-            cells={cells}
-            columns={columns}
-            takesFocus={viewChanged}
-          />
-        </View>
+    <View style={styles.column}>
+      {onSide && <View style={styles.beside}>{beside}</View>}
+      <View style={{ width }}>
+        <AvailableWidthContext value={width}>{children}</AvailableWidthContext>
       </View>
-    </AvailableWidthContext>
+    </View>
+  );
+}
+
+function Page({ pages }: PagesProps): ReactElement {
+  const { view, heading, cells, columns, viewChanged } = pages;
+  const { scaleFont, fontSpec } = useAppTheme();
+  // Every page is as high as the longest month, so that the arrows stay under the finger.
+  const forWeekdays = view === 'days' ? 0 : Math.round(scaleFont('small') * fontSpec.leading);
+  return (
+    <View style={{ minHeight: MOST_WEEKS * MIN_TAP_SIZE + forWeekdays }}>
+      <CalendarGrid
+        key={view}
+        label={heading}
+        cells={cells}
+        columns={columns}
+        takesFocus={viewChanged}
+      />
+    </View>
   );
 }
 
@@ -139,24 +145,35 @@ export function DatePickerDialog({ title, chosen, onPick, onClose }: Props): Rea
     onClose();
   }
   const pages = useCalendarPages(chosen, finish);
+  const turner = <PageTurner pages={pages} half={onSide} />;
+  const yearButton = <ViewButton pages={pages} opens="years" text={pages.year} />;
 
   return (
     <TextScaleLimit most={height / LOW_WINDOW}>
       <Dialog
         broad={onSide}
         title={title}
-        besideTitle={!onSide && <ViewButton pages={pages} opens="years" text={pages.year} />}
+        besideTitle={onSide ? turner : yearButton}
+        pinned={
+          <CalendarColumn>
+            {!onSide && turner}
+            {pages.view === 'days' && <WeekdayRow />}
+          </CalendarColumn>
+        }
         onClose={onClose}
         confirm={{ kind: 'outlined', label: t('date.today'), onPress: () => finish(TODAY) }}
       >
-        <Pages pages={pages} onSide={onSide} />
+        <CalendarColumn beside={yearButton}>
+          <Page pages={pages} />
+        </CalendarColumn>
       </Dialog>
     </TextScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
-  pages: { marginHorizontal: -SPACE.snug, rowGap: SPACE.hair },
+  column: { flexDirection: 'row', marginHorizontal: -SPACE.snug },
+  beside: { flex: 1, paddingHorizontal: SPACE.snug },
+  turner: { ...flexStyles.gaplessRow, paddingVertical: SPACE.hair },
   viewButton: { paddingHorizontal: SPACE.tight },
-  underMonth: { marginHorizontal: MIN_TAP_SIZE },
 });

@@ -11,7 +11,7 @@ import {
 } from './calendar';
 
 export interface DateJump {
-  /** `days` stay within a month or a week. `intoMonth` joins a date and the end of the month before it. */
+  /** `intoMonth` joins a date and the end of the month before it. */
   readonly name: 'days' | 'weeks' | 'toMonthEnd' | 'month' | 'months' | 'intoMonth' | 'years';
   readonly from: string;
   readonly to: string;

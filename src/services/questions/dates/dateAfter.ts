@@ -148,12 +148,13 @@ export const dateAfter = defineQuestion({
   group: 'time',
   fields: {
     date: dateField('field.fromDate', TODAY),
-    count: onOrBackField('field.howMany'),
     unit: choiceField('field.countIn', {
       schema: z.enum(UNITS),
       choices: () => UNITS,
       nameOf: (unit) => phrase(`ask.dateAfter.unit.${unit}`),
     }),
+    // Last, so that its keypad's "work it out" ends the form.
+    count: onOrBackField('field.howMany'),
   },
   solve({ date, count, unit }) {
     const to = dateReached(date, count, unit);

@@ -1,6 +1,7 @@
 /** A span of days as a picture: on the calendar if it is short, or else as bars to scale. */
 import {
   type DateJump,
+  dateJump,
   dayOf,
   daysAfter,
   daysFrom,
@@ -80,7 +81,13 @@ export function spanPicture(span: Span, jumps: readonly DateJump[]): Picture {
   const dayOne = dateIn(span, daysAfter(span.from, directionOf(span)), 'relative');
   const captions = [phrase('date.picture.dayOne', { date: dayOne })];
   if (goesByWeeks(span.from, span.to)) return { ...calendarOf(span), captions };
-  const parts = jumps.map((jump) => {
+  // Beside years, single months would be too thin to see.
+  const [first, ...rest] = jumps;
+  const drawn =
+    first.name === 'years' && rest.length > 1
+      ? [first, dateJump('days', first.to, span.to)]
+      : jumps;
+  const parts = drawn.map((jump) => {
     const days = lengthOf(jump.days);
     const length =
       jump.name === 'years'
