@@ -1,5 +1,5 @@
 /** Days, months or years to pick from. Arrow keys move along its rows and columns. */
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, flexStyles, LabelledPressable } from '@/components/common';
@@ -8,6 +8,40 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { inRows } from '@/services/dates';
 import { moveFocusTo, onKeys } from '@/services/device';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
+
+interface CellProps {
+  readonly cell: CalendarCell;
+  readonly points: number;
+  readonly ref: Ref<View>;
+  readonly onArrow: (across: number, down: number) => void;
+}
+
+function Cell({ cell, points, ref, onArrow }: CellProps): ReactElement {
+  const { chosen, current } = cell;
+  const colours = useAppTheme().boxColours(chosen ? 'accent' : 'card', current ? 'ink' : undefined);
+  return (
+    <LabelledPressable
+      ref={ref}
+      role="radio"
+      aria-checked={chosen}
+      label={cell.label}
+      testID={cell.id}
+      onPress={cell.pick}
+      style={[styles.cell, colours]}
+      {...onKeys({
+        ' ': cell.pick,
+        ArrowLeft: () => onArrow(-1, 0),
+        ArrowRight: () => onArrow(1, 0),
+        ArrowUp: () => onArrow(0, -1),
+        ArrowDown: () => onArrow(0, 1),
+      })}
+    >
+      <AppText points={points} tight bold colour={chosen ? 'onAccent' : 'accent'}>
+        {cell.text}
+      </AppText>
+    </LabelledPressable>
+  );
+}
 
 interface Props {
   readonly label: string;
@@ -25,41 +59,23 @@ export function CalendarGrid({ label, cells, columns, takesFocus }: Props): Reac
   const [start] = useState(() => (takesFocus ? cells.findIndex((cell) => cell?.start) : -1));
   useEffect(() => focusCell(views.current[start]), [start]);
 
-  function renderCell(at: number): ReactElement {
-    const cell = cells[at];
-    if (!cell) return <View key={at} style={[styles.cell, boxColours('card')]} />;
-    const { chosen, current } = cell;
-    const moveBy = (places: number) => () => focusCell(views.current[at + places]);
-    return (
-      <LabelledPressable
-        key={at}
-        ref={(view) => void (views.current[at] = view)}
-        role="radio"
-        aria-checked={chosen}
-        label={cell.label}
-        testID={cell.id}
-        onPress={cell.pick}
-        style={[styles.cell, boxColours(chosen ? 'accent' : 'card', current ? 'ink' : undefined)]}
-        {...onKeys({
-          ' ': cell.pick,
-          ArrowLeft: moveBy(-1),
-          ArrowRight: moveBy(1),
-          ArrowUp: moveBy(-columns),
-          ArrowDown: moveBy(columns),
-        })}
-      >
-        <AppText points={points} tight bold colour={chosen ? 'onAccent' : 'accent'}>
-          {cell.text}
-        </AppText>
-      </LabelledPressable>
-    );
-  }
-
   return (
     <View role="radiogroup" aria-label={label}>
       {inRows([...cells.keys()], columns).map((row) => (
         <View key={row[0]} style={flexStyles.columns}>
-          {row.map(renderCell)}
+          {row.map((at) =>
+            cells[at] ? (
+              <Cell
+                key={at}
+                cell={cells[at]}
+                points={points}
+                ref={(view) => void (views.current[at] = view)}
+                onArrow={(across, down) => focusCell(views.current[at + across + down * columns])}
+              />
+            ) : (
+              <View key={at} style={[styles.cell, boxColours('card')]} />
+            )
+          )}
         </View>
       ))}
     </View>
