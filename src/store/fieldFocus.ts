@@ -110,7 +110,9 @@ export function createFieldFocus(): FieldFocusStore {
       moveToFirstMessage() {
         const current = fieldInUse(get());
         const first = get().fields.find(({ messageId }) => messageId);
-        if (current && first && first.messageId !== current.messageId) get().moveTo(first);
+        // The keys would type into a box that the message has pushed out of sight.
+        if (!first) get().leaveField();
+        else if (current && first.messageId !== current.messageId) get().moveTo(first);
       },
       leaveField() {
         focusedId = null;

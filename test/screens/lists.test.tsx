@@ -99,7 +99,8 @@ test('a week of shifts: a new row is like the last, and 9 to 5 is not taken for 
   await tap('Add a shift');
   await tap('Take off a break: Shift 1');
   for (const key of 'next 3 0 next 9 next 5 next 2 0 submit'.split(' ')) await tapId(`pad-${key}`);
-  expect(row(1)).toContain('Diditgopastmidnight?');
+  expect(row(1)).toContain('alongshift,pastmidnight');
+  expect(screen.queryByTestId('pad-0')).toBeNull();
   await tap(/^Use nine.* to five.* in the evening/);
   expect([row(0), row(1)]).toEqual([
     expect.stringContaining('sofar7h30min'),

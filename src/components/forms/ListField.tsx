@@ -1,12 +1,6 @@
 /** The one list: its rows, the buttons under them, and Undo where the change was made. */
 import Eraser from 'lucide-react-native/icons/eraser';
-import {
-  Fragment,
-  type PropsWithChildren,
-  type ReactElement,
-  useDeferredValue,
-  useMemo,
-} from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -23,13 +17,14 @@ import type { FormField } from '@/hooks/useQuestionForm';
 import { useSavedList } from '@/hooks/useSavedList';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
-import { errorAt, hasOneBox, isBlank, type ListFieldSpec, runningTotals } from '@/services/forms';
-import { exactText, LIMITS } from '@/services/numbers';
+import { errorAt, hasOneBox, isBlank, type ListFieldSpec } from '@/services/forms';
+import { LIMITS } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
 
 import type { WithErrorRef } from './fieldParts';
 import { ListRow } from './ListRow';
 import { RowButton } from './rowControls';
+import { WithRunningTotals } from './RunningTotals';
 
 function InView({ reason, children }: PropsWithChildren<{ reason: unknown }>): ReactElement {
   return (
@@ -47,14 +42,6 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
   const isOld = useSavedList(field);
   const submit = useStableCallback(field.onSubmit);
 
-  // A key is painted before the totals below it. When rows move, their totals move with them.
-  const lagging = useDeferredValue(rows);
-  const counted = lagging.length === rows.length ? lagging : rows;
-  const totals = useMemo(
-    () => runningTotals(spec, counted, translator).map((total) => total && exactText(total)),
-    [spec, counted, translator]
-  );
-
   const blanks = rows.map((input) => isBlank(spec.row, input));
   const last = rows.length - 1;
   const nextAdds = spec.nextAddsRow && !blanks[last] && rows.length < LIMITS.listRows;
@@ -66,7 +53,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
     );
 
   return (
-    <>
+    <WithRunningTotals list={spec} rows={rows}>
       {isOld && (
         <InlineMessage message={phrase('list.fromBefore')}>
           <Button
@@ -90,7 +77,6 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
             at={at}
             input={input}
             isOnly={last === 0}
-            soFar={totals[at]}
             offersLastAnswer={at === blanks.indexOf(true)}
             addRow={at === last && nextAdds ? add : undefined}
             change={change}
@@ -117,7 +103,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
           <RowButton icon={Eraser} label={t('list.startAfresh')} onPress={startAfresh} />
         )}
       </View>
-    </>
+    </WithRunningTotals>
   );
 }
 

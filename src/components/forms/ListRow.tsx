@@ -3,29 +3,27 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { flexStyles } from '@/components/common';
-import { Sentence } from '@/components/notation/Sentence';
 import { type RowAround, RowAroundContext } from '@/hooks/useFieldLabel';
 import type { RowActions } from '@/hooks/useListRows';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
 import { hasOneBox, type ListFieldSpec, rowName } from '@/services/forms';
-import { parseRational } from '@/services/numbers';
 import { SPACE, useAppTheme } from '@/theme';
-import { phrase } from '@/types/phrase';
 
 import { InOrder, LoneField } from './FieldGrid';
 import type { WithErrorRef } from './fieldParts';
 import { RemoveButton, RowHeading } from './rowControls';
+import { TotalSoFar } from './RunningTotals';
 
 /** The least width of a box, and of the total beside it. */
-const CELL_EMS = 5;
+const BOX_EMS = 5.8;
+const TOTAL_EMS = 4.4;
+/** What a box needs beside its figures, for its padding and a currency sign. */
+const SIGN_EMS = 2.6;
 /** The edge of a box, which the button beside it lacks. */
 const BOX_EDGE = 3;
 const NO_INPUTS = {};
-
-/** A new total does not redraw the boxes. */
-const RowBoxes = memo(LoneField);
 
 interface Props
   extends
@@ -36,14 +34,12 @@ interface Props
   readonly list: ListFieldSpec;
   readonly at: number;
   readonly isOnly: boolean;
-  /** In plain form. */
-  readonly soFar?: string;
 }
 
 export const ListRow = memo(function ListRow(props: Props): ReactElement {
-  const { list, at, isOnly, soFar, offersLastAnswer, addRow, change, remove, ...field } = props;
+  const { list, at, isOnly, offersLastAnswer, addRow, change, remove, ...field } = props;
   const translator = useTranslator();
-  const { scaleFont, palette } = useAppTheme();
+  const { scaleFont, estimateTextWidth, palette } = useAppTheme();
   const name = translator.toFigures(rowName(list, at, isOnly));
   const label = translator.t(list.row.label);
   const narrow = hasOneBox(list);
@@ -55,14 +51,10 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
   const removeRow = useStableCallback(() => remove(at));
   const onRemove = isOnly ? undefined : removeRow;
 
-  const total = soFar && list.runningTotal?.shown(parseRational(soFar), translator);
-  const totalSoFar = total ? (
-    <Sentence value={phrase('list.soFar', { total })} size="small" colour="quiet" />
-  ) : null;
   const boxes = (
     <InOrder at={at}>
       <RowAroundContext value={around}>
-        <RowBoxes {...field} name={name} spec={list.row} inputs={NO_INPUTS} onChange={onChange} />
+        <LoneField {...field} name={name} spec={list.row} inputs={NO_INPUTS} onChange={onChange} />
       </RowAroundContext>
     </InOrder>
   );
@@ -77,7 +69,7 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
         ]}
       >
         <RowHeading name={name} onRemove={onRemove}>
-          {totalSoFar}
+          <TotalSoFar list={list} at={at} />
         </RowHeading>
         {boxes}
       </View>
@@ -85,12 +77,20 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
   }
   // A message needs the full width.
   const hasTotal = list.runningTotal && !field.error;
-  const cell = [flexStyles.inWrap, { flexBasis: CELL_EMS * scaleFont('lead') }];
+  const em = scaleFont('lead');
+  // A long number stays whole, and sends its total to the next line.
+  const typed = estimateTextWidth(list.row.textsOf(field.input).join(''), em) + SIGN_EMS * em;
+  const boxCell = [flexStyles.inWrap, { flexBasis: Math.max(BOX_EMS * em, typed) }];
+  const totalCell = [flexStyles.inWrap, { flexBasis: TOTAL_EMS * em }];
   return (
-    <View testID="list-row" style={flexStyles.columns}>
+    <View testID="list-row" style={[flexStyles.columns, onRemove && styles.toEdge]}>
       <View style={[flexStyles.fill, flexStyles.grid, styles.close]}>
-        <View style={cell}>{boxes}</View>
-        {hasTotal && <View style={[cell, totalSoFar && styles.total]}>{totalSoFar}</View>}
+        <View style={boxCell}>{boxes}</View>
+        {hasTotal && (
+          <View style={totalCell}>
+            <TotalSoFar list={list} at={at} style={styles.total} />
+          </View>
+        )}
       </View>
       <View style={styles.remove}>
         <RemoveButton name={name} onRemove={onRemove} />
@@ -102,6 +102,7 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, marginTop: SPACE.hair },
   close: { rowGap: 0 },
-  total: { alignItems: 'flex-end', paddingVertical: SPACE.base },
+  total: { paddingVertical: SPACE.base },
+  toEdge: { marginRight: -SPACE.snug },
   remove: { paddingTop: BOX_EDGE },
 });

@@ -14,7 +14,7 @@ export {
   type ListFieldSpec,
   rowName,
   type Rows,
-  runningTotals,
+  runningTotalsFor,
   TOO_MANY_ROWS,
   usedRows,
 } from './listField';

@@ -88,26 +88,35 @@ export const listField = <Saved, Value>(
   mapInner: (saved, change) => saved.map((each) => mapSaved(row, each, change)),
 });
 
-/** The total down to each row. It stops at a row that cannot be read, so it is never too small. */
-export function runningTotals(
+/**
+ * Gives the total down to each row, and reads no row twice. The totals stop at a row that cannot
+ * be read, so that none is too small.
+ */
+export function runningTotalsFor(
   { row, runningTotal }: ListFieldSpec,
-  rows: Rows,
   format: InputFormat
-): (Rational | undefined)[] {
-  const totals: Rational[] = [];
-  if (!runningTotal) return totals;
-  let total: Rational | undefined;
-  for (const [at, input] of rows.entries()) {
-    if (isBlank(row, input)) continue;
+): (rows: Rows) => (Rational | undefined)[] {
+  if (!runningTotal) return () => [];
+  const amounts = new Map<unknown, Rational | false>();
+  const amountIn = (input: unknown): Rational | false => {
     const parsed = parseRow(row, input, format);
-    if (!parsed.ok) break;
-    const amount = runningTotal.amountOf(row.check(parsed.value));
-    // A first total would only repeat its own box, unless it is worked out from several.
-    const isShown = total || (row.kind === 'group' && rows.length > 1);
-    total = total ? plus(total, amount) : amount;
-    if (isShown) totals[at] = total;
-  }
-  return totals;
+    return parsed.ok && runningTotal.amountOf(row.check(parsed.value));
+  };
+  return (rows) => {
+    const totals: Rational[] = [];
+    let total: Rational | undefined;
+    for (const [at, input] of rows.entries()) {
+      if (isBlank(row, input)) continue;
+      const amount = amounts.get(input) ?? amountIn(input);
+      if (!amount) break;
+      amounts.set(input, amount);
+      // A first total would only repeat its own box, unless it is worked out from several.
+      const isShown = total || (row.kind === 'group' && rows.length > 1);
+      total = total ? plus(total, amount) : amount;
+      if (isShown) totals[at] = total;
+    }
+    return totals;
+  };
 }
 
 /** Rows of a single box stand under one heading. Any other row has a heading of its own. */

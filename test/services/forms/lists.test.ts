@@ -9,7 +9,7 @@ import {
   optionalField,
   parseField,
   pastedRows,
-  runningTotals,
+  runningTotalsFor,
   withLinesRestored,
 } from '@/services/forms';
 import { exactText } from '@/services/numbers';
@@ -22,7 +22,7 @@ const prices = listField('field.price', price, {
   runningTotal: { amountOf: ({ value }) => value, shown: exactText },
 });
 const totals = (rows) =>
-  Array.from(runningTotals(prices, rows, format), (sum) => sum && exactText(sum));
+  Array.from(runningTotalsFor(prices, format)(rows), (sum) => sum && exactText(sum));
 
 describe('a pasted column', () => {
   test.each([

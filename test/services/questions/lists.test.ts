@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { pastedRows, runningTotals } from '@/services/forms';
+import { pastedRows, runningTotalsFor } from '@/services/forms';
 import { definitionOf, explain, submitForm, summarySentences } from '@/services/questions';
 import { DAY, dialText, timeText } from '@/services/time';
 
@@ -151,7 +151,7 @@ describe('pay', () => {
         const { result } = explain({ mode: 'pay', shifts, hourlyRate });
         expect(exactly(result)).toBe(exactly(`${tenths}/600*${hourlyRate}`));
         if (rows.length === 1) return;
-        const last = runningTotals(list, list.toInput(shifts, CLOCKS[24]), CLOCKS[24]).at(-1);
+        const last = runningTotalsFor(list, CLOCKS[24])(list.toInput(shifts, CLOCKS[24])).at(-1);
         expect(last.numerator * 10n).toBe(BigInt(tenths) * last.denominator);
       }),
       60

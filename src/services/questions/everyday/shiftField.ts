@@ -110,7 +110,7 @@ export const SHIFT_FIELD: GroupFieldSpec<SavedShift, Shift> = {
     const span = spanBetween(start, end);
     // 22:00 to 6:00 is a night's work, but 9:00 to 5:00 is seldom twenty hours.
     if (span > HALF_DAY && span > minutesBetween(start, end, false) && !confirmed)
-      return refused('time.midnight', readings(from, to, input, format));
+      return refused('ask.pay.longNight', readings(from, to, input, format));
     if (rest && rest > span) return errorWithin('breakMin', refused(breakTooLong(span)));
     return { ok: true, value: rest ? [from, to, rest] : [from, to] };
   },
