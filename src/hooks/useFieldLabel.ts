@@ -8,6 +8,8 @@ export interface RowAround {
   readonly label: string;
   /** It is one narrow box among many, so only the box in use has its number in words. */
   readonly narrow?: boolean;
+  /** It says all that its boxes hold in one line, so they have no words of their own. */
+  readonly hasOwnWords?: boolean;
   readonly offersLastAnswer?: boolean;
   /** For "next" in its last box. */
   readonly addRow?: () => void;

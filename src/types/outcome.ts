@@ -115,6 +115,13 @@ export type AnswerValue =
   | { readonly kind: 'date'; readonly date: string; readonly number?: undefined }
   | { readonly kind: 'time'; readonly minutes: number; readonly number?: undefined };
 
+export interface NamedAmount {
+  readonly name: PhraseValue;
+  readonly amount: PhraseValue;
+  /** Given where `amount` was rounded. */
+  readonly exact?: PhraseValue;
+}
+
 /** The answer to a question asked in words, rounded and ready to show. */
 export interface AnswerSummary {
   /** The question and its answer in brief, for history. */
@@ -126,6 +133,10 @@ export interface AnswerSummary {
   readonly notes?: readonly Phrase[];
   /** Amounts that add up to the last one. */
   readonly receipt?: readonly { readonly label: Phrase; readonly amount: Money }[];
+  /** What to measure out. */
+  readonly amounts?: readonly NamedAmount[];
+  /** In small print, under the pictures. */
+  readonly footnotes?: readonly Phrase[];
   readonly pictures: readonly Picture[];
   readonly value?: AnswerValue;
 }
@@ -160,6 +171,8 @@ export interface Explained {
   readonly pieces?: readonly string[];
   /** For a time of day: how many midnights were passed, negative when counting back. */
   readonly daysLater?: number;
+  /** Which of two packs is cheaper. */
+  readonly verdict?: 'first' | 'same' | 'second';
   readonly summary?: AnswerSummary;
 }
 

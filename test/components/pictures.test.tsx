@@ -26,7 +26,7 @@ import { inOneUnit, sizes, twoUnitsOf } from '../support/measures';
 import { anyQuestion } from '../support/questions';
 import { holds, roughly } from '../support/reference';
 import { shownAsAnswer, shownInStep } from '../support/statements';
-import { joined, operators, sum, translatorFor, upTo } from '../support/sums';
+import { joined, operators, sum, translatorFor, upTo, withBareAmounts } from '../support/sums';
 
 const translator = translatorFor('en');
 const themeAt = (textSize) =>
@@ -191,7 +191,8 @@ const CHECKS = {
     }
   },
   calendar: (picture, _, root) => checkCalendar(picture, root, palette),
-  bars({ bars, legend, says }, _, root) {
+  bars(picture, _, root) {
+    const { bars, legend, says } = withBareAmounts(picture);
     if (says.key === 'date.picture.bars') return checkDateBars(bars, canvasesIn(root), shaded);
     const widths = canvasesIn(root)
       .slice(0, bars.length)
@@ -207,7 +208,9 @@ const CHECKS = {
     }
     if (bars.length === 2) {
       // The amount is the last value in a bar's label, and may be rounded.
-      const [a, b] = bars.map(({ label }) => label.values[translator.runs(label).at(-1).name]);
+      const [a, b] = bars
+        .map(({ label }) => label.values[translator.runs(label).findLast(({ name }) => name).name])
+        .map((amount) => amount.measure ?? amount);
       const [x, y] = [first, second].map((length) => `~${length.toFixed(2)}`);
       expect([a, y, b, x, holds(`${a}*${y}=${b}*${x}`)]).toContain(true);
       return;

@@ -31,6 +31,15 @@ const sameSize = ({ one, many }) => `${inOneUnit(one)}=${inOneUnit(many)}`;
 const converted = ({ found }, { question }) =>
   sameSize({ one: found, many: { measure: question.amount, unit: question.from } });
 
+const forPeople = (people, shown, { serves, ingredients }) =>
+  `${ingredients[0][0].split(' ')[0]}/${serves}*${people}=${shown.measure ?? shown}`;
+const packCosts =
+  (pack) =>
+  ({ unit, cost }, { question }) => {
+    const size = inOneUnit({ measure: question[`${pack}Size`], unit: question[`${pack}Unit`] });
+    return `${question[`${pack}Price`]}/${size}*${inOneUnit(unit)}=${cost}`;
+  };
+
 export const CLAIMS = {
   'rule.share': (values) => share({ ...values, part: values.share }),
   'rule.shareAsTimes': (values) => `${values.share}=${values.factor}`,
@@ -68,14 +77,10 @@ export const CLAIMS = {
   'ask.convert.answer': converted,
   'ask.convert.also': ({ amount }, context) =>
     !/about|pinch/.test(JSON.stringify(amount)) && converted({ found: amount }, context),
-  'ask.recipe.each': ({ each, serves, amount, eating, found }) => [
-    `${each}*${serves}=${amount}`,
-    `${each}*${eating}=${found}`,
-  ],
-  'ask.cheaper.firstCosts': ({ unit, cost }, { question }) =>
-    `${question.firstPrice}/${question.firstSize}*${unit}=${cost}`,
-  'ask.cheaper.secondCosts': ({ unit, cost }, { question }) =>
-    `${question.secondPrice}/${question.secondSize}*${unit}=${cost}`,
+  'ask.recipe.each': ({ each }, { question }) => forPeople('1', each, question),
+  'ask.recipe.bar': ({ people, needed }, { question }) => forPeople(people, needed, question),
+  'ask.cheaper.firstCosts': packCosts('first'),
+  'ask.cheaper.secondCosts': packCosts('second'),
   ...DATE_CLAIMS,
   'workings.rewritten': rewritten,
   'ask.compare.sameAs': rewritten,

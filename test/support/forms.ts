@@ -32,14 +32,16 @@ export const wayTo = ({ mode, topic, group }) =>
     startingWith(`ask.${mode}.title`),
   ];
 
-const choosing = (label, unit) => [
-  { control: new RegExp(`${t(label)}, unit`) },
+const boxOf = ({ label, section }) => (section ? `${t(section.title)}: ` : '') + t(label);
+
+const choosing = (field, unit) => [
+  { control: new RegExp(`${boxOf(field)}, unit`) },
   { control: new RegExp(`^${t(`unit.name.${unit}`)}( \\(|$)`) },
 ];
 
 /** For each kind of field, the controls to press and the text to type in each box. */
 const ENTRIES = {
-  number: ({ label }, text) => [{ box: t(label), text }],
+  number: (field, text) => [{ box: boxOf(field), text }],
   time: ({ label }, { text }) => [{ box: t(label), text }],
   currency: () => [],
   tip: ({ label }, { unit, text }) => [
@@ -62,8 +64,11 @@ const ENTRIES = {
     { control: t(`date.count.${direction}`) },
     { box: t(label), text },
   ],
-  measure: ({ label }, { text, unit }) => [{ box: t(label), text }, ...choosing(label, unit)],
-  unit: ({ label }, unit) => choosing(label, unit),
+  measure: (field, { text, unit }) => [
+    { box: boxOf(field), text },
+    ...(unit ? choosing(field, unit) : []),
+  ],
+  unit: choosing,
   unitOf: () => [],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
@@ -112,7 +117,9 @@ export function exampleFor(definition) {
         entriesFor(field, inputs[name])
       );
       // Nobody types a price as a fraction, so its keypad has no key for that.
-      if (entries.some(({ keypad, text }) => /decimal|whole/.test(keypad) && text?.includes('/')))
+      if (
+        entries.some(({ keypad, text }) => /decimal|whole|pack/.test(keypad) && text?.includes('/'))
+      )
         return [];
       // The currency is that of whichever device the test runs on.
       const { currency: _, ...typed } = question;

@@ -97,7 +97,7 @@ const SAVED_VALUES = {
     minutes,
     fc.nat(4000).map((hundredths) => (hundredths * 6) / 10)
   ),
-  name: fc.constantFrom('flour', 'kūmara', '{{most}}', '1|2', 'Äpfel 🍎'),
+  name: fc.constantFrom('flour', 'kūmara', '$&', '1|2', 'Äpfel 🍎'),
 };
 
 const { time, duration } = SAVED_VALUES;
@@ -105,6 +105,11 @@ const shifts = fc.oneof(duration, fc.tuple(time, time), fc.tuple(time, time, fc.
 
 /** The same for those that hold other fields. */
 const SAVED_AROUND = {
+  measure: ({ unitField }) =>
+    joined(
+      SAVED_VALUES.measure,
+      unitField ? '' : fc.constantFrom('', ' g', ' cup', ' tspUS', ' item')
+    ),
   optional: ({ inner }) => fc.option(savedValuesFor(inner), { nil: undefined }),
   group: ({ fields }) =>
     fc

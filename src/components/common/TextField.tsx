@@ -46,7 +46,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { language } = useTranslator();
   const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
   const { isShown, spoken } = useFieldLabel(label);
-  const hasHelper = !useRowAround()?.narrow || inUse;
+  const row = useRowAround();
+  const hasHelper = !row?.hasOwnWords && (!row?.narrow || inUse);
   const labelled = useRef<View>(null);
   const alone = useMemo(() => [labelled], []);
   const { views = alone } = useContext(BoxGroupContext);

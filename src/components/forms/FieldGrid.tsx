@@ -6,6 +6,7 @@ import { flexStyles } from '@/components/common';
 import { FieldOrderContext } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
+import type { OptionalFieldSpec } from '@/services/forms';
 import { orderWithin } from '@/store/fieldFocus';
 import { useAppTheme } from '@/theme';
 
@@ -19,9 +20,15 @@ export function InOrder({ at, children }: PropsWithChildren<{ at: number }>): Re
   return <FieldOrderContext value={order}>{children}</FieldOrderContext>;
 }
 
+/** An optional field with no button is drawn as the field inside it. */
+function drawnKind(spec: GridField['spec']): string {
+  const { inner, addLabel } = spec as Partial<OptionalFieldSpec>;
+  return inner && !addLabel ? inner.kind : spec.kind;
+}
+
 /** A signed box takes any answer whole, and in half a row its last digits would be hidden. */
 const canShareRow = ({ spec }: GridField, parts: PartsByKind): boolean =>
-  Boolean(parts[spec.kind].ems) && !('use' in spec && spec.use === 'signed');
+  Boolean(parts[drawnKind(spec)].ems) && !('use' in spec && spec.use === 'signed');
 
 function groupIntoRows<Field extends GridField>(
   fields: readonly Field[],
@@ -58,25 +65,24 @@ function FieldRow<Field extends GridField>(props: RowProps<Field>): ReactElement
   const parts = useFieldParts();
   // Both get the wider one's basis, so they stay equal. A label's letter is about 0.42 of these ems.
   const ems = fields.flatMap(({ spec }) => [
-    parts[spec.kind].ems?.(translator) ?? 0,
+    parts[drawnKind(spec)].ems?.(translator) ?? 0,
     0.42 * translator.t(spec.label).length,
   ]);
   const firstWrong = fields.find(({ error }) => error);
-  // A message needs the full width.
-  const flexBasis = firstWrong ? '100%' : Math.max(...ems) * scaleFont('lead');
-  const cell = [flexStyles.stack, flexStyles.inWrap, { flexBasis } as const];
   return (
     <>
       <View style={flexStyles.grid}>
         {fields.map((field, at) => {
-          const { Input, holdsFields } = parts[field.spec.kind];
+          const { Input, holdsFields, extraEms = 0 } = parts[field.spec.kind];
+          // A message needs the full width.
+          const flexBasis = firstWrong ? '100%' : (Math.max(...ems) + extraEms) * scaleFont('lead');
           const ref = field === firstWrong ? errorRef : null;
           return (
             <View
               key={field.spec.label}
               ref={holdsFields ? null : ref}
               testID={`field-${field.name}`}
-              style={cell}
+              style={[flexStyles.stack, flexStyles.inWrap, { flexBasis }]}
             >
               <InOrder at={order + at}>{renderPart(field, Input, ref)}</InOrder>
             </View>

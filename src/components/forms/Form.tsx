@@ -12,6 +12,7 @@ import {
   useFormField,
 } from '@/hooks/useQuestionForm';
 import { type Translator, useTranslator } from '@/i18n';
+import type { FormSection } from '@/services/forms';
 import { isStory, type QuestionField } from '@/services/questions';
 
 import { ChoiceField } from './ChoiceField';
@@ -19,7 +20,7 @@ import { ClarificationDialog } from './ClarificationDialog';
 import { CurrencyField } from './CurrencyField';
 import { DateField } from './DateField';
 import { DurationField } from './DurationField';
-import { FieldGrid } from './FieldGrid';
+import { FieldGrid, InOrder } from './FieldGrid';
 import {
   type FieldParts,
   FieldPartsContext,
@@ -34,7 +35,8 @@ import { NameField } from './NameField';
 import { NumberField } from './NumberField';
 import { OnOrBackField } from './OnOrBackField';
 import { OptionalField } from './OptionalField';
-import { Shortcuts } from './Shortcuts';
+import { SectionCard } from './SectionCard';
+import { KitchenFractions, Shortcuts } from './Shortcuts';
 import { SwitchField } from './SwitchField';
 import { TimeField } from './TimeField';
 import { TipField } from './TipField';
@@ -54,10 +56,10 @@ const FIELD_PARTS: {
   onOrBack: { Input: OnOrBackField },
   switch: { Input: SwitchField },
   choice: { Input: ChoiceField },
-  measure: { Input: MeasureField },
+  measure: { Input: MeasureField, Below: KitchenFractions, ems: () => 5.5, extraEms: 3 },
   unit: { Input: UnitField },
   duration: { Input: DurationField },
-  name: { Input: NameField },
+  name: { Input: NameField, ems: () => 5.5 },
   optional: { Input: OptionalField, holdsFields: true },
   group: { Input: GroupField, holdsFields: true },
   list: { Input: ListField, holdsFields: true },
@@ -87,25 +89,34 @@ export function Form({ form, foldsSteps, children }: Props): ReactElement {
   const firstRef = useScrollIntoView(first?.error);
   const wide = useIsWide();
   const waiting = wide && <EmptyState icon={ListOrdered} text={t('form.willShow')} />;
+  const sections = [...new Set(fields.flatMap(({ spec }) => spec.section ?? []))];
+  const fieldsIn = (section?: FormSection): FieldOfForm[] =>
+    fields.filter(({ spec }) => spec.section === section);
+  const renderFields = (some: readonly FieldOfForm[]): ReactElement => (
+    <FieldPartsContext value={FIELD_PARTS as unknown as PartsByKind}>
+      <FieldGrid
+        fields={some}
+        errorRef={first && some.includes(first) ? firstRef : null}
+        renderPart={(field, Part, ref) => <FieldPart field={field} Part={Part} errorRef={ref} />}
+      />
+    </FieldPartsContext>
+  );
   return (
     <BesideOrBelow
       beside={wide}
       right={answer ? <FormAnswer answer={answer} foldsSteps={foldsSteps} /> : waiting}
     >
+      {sections.map((section, at) => (
+        <SectionCard key={section.title} section={section} fields={fieldsIn(section)}>
+          <InOrder at={at}>{renderFields(fieldsIn(section))}</InOrder>
+        </SectionCard>
+      ))}
       <Card>
         {children}
         {isStory(mode) ? (
           <StoryFields mode={mode} fields={fields} errorRef={firstRef} />
         ) : (
-          <FieldPartsContext value={FIELD_PARTS as unknown as PartsByKind}>
-            <FieldGrid
-              fields={fields}
-              errorRef={firstRef}
-              renderPart={(field, Part, ref) => (
-                <FieldPart field={field} Part={Part} errorRef={ref} />
-              )}
-            />
-          </FieldPartsContext>
+          renderFields(fieldsIn(undefined))
         )}
         <Button kind="filled" label={t('form.workItOut')} onPress={form.submit} />
         {clarification && (

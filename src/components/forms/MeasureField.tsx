@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { flexStyles, NumberWords, TextField } from '@/components/common';
+import { useFieldLabel, useRowAround } from '@/hooks/useFieldLabel';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
@@ -23,16 +24,22 @@ import { LastAnswerChip } from './LastAnswerChip';
 import { UnitChip } from './UnitChip';
 import { WithMessage } from './WithMessage';
 
-/** With less room than this for the number, the chip goes under it. */
-const NUMBER_EMS = 3.2;
+const LEAST_EMS = 2.2;
+const BOX_PADDING = SPACE.snug + SPACE.tight;
 
 export function MeasureField(field: FormField<MeasureFieldSpec>): ReactElement {
   const { spec, input, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const { t } = translator;
   const [inWords] = useSetting('numbersInWords');
-  const flexBasis = NUMBER_EMS * useAppTheme().scaleFont('lead');
-  const soFar = inWords && measureSoFar(spec, input, translator);
+  const { scaleFont, estimateTextWidth } = useAppTheme();
+  const points = scaleFont('lead');
+  // The chip goes under the box before it would hide a digit.
+  const flexBasis =
+    Math.max(LEAST_EMS * points, estimateTextWidth(input.text, points)) + BOX_PADDING;
+  const { spoken } = useFieldLabel(t(spec.label));
+  const hasWords = !useRowAround()?.hasOwnWords && inWords;
+  const soFar = hasWords && measureSoFar(spec, input, translator);
   const restUnit = restUnitIn(spec, input);
   return (
     <>
@@ -50,7 +57,7 @@ export function MeasureField(field: FormField<MeasureFieldSpec>): ReactElement {
             </View>
             <View style={styles.chip}>
               <UnitChip
-                fieldName={t(spec.label)}
+                fieldName={spoken}
                 units={spec.units}
                 chosen={unitIn(spec, input)}
                 optional={!spec.unitField}

@@ -1,15 +1,19 @@
 /** Chips under a row of fields that fill one of them: preset rates, and a cook's fractions. */
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button, Chip, flexStyles, RadioGroup } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
+import { FieldOrderContext, useFieldFocus } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { usePresets } from '@/hooks/useSetting';
 import { type Translator, useTranslator } from '@/i18n';
-import { type NumberFieldSpec, withFraction } from '@/services/forms';
+import { type MeasureFieldSpec, type NumberFieldSpec, withFraction } from '@/services/forms';
+import { isMetric } from '@/services/measures';
 import { type Preset, useStoreApi } from '@/store';
+import { fieldInUse } from '@/store/fieldFocus';
 
 type Props = FormField<NumberFieldSpec>;
 
@@ -59,15 +63,23 @@ function Rates({ spec, input, onChange }: Props): ReactElement {
   );
 }
 
-function Fractions({ input, onChange }: Props): ReactElement {
+/** For an ingredient that is still blank, or is being typed. Grams need none. */
+export function KitchenFractions(field: FormField<MeasureFieldSpec>): ReactElement | null {
+  const { spec, input, onChange } = field;
   const { toSpeechText, toInputText } = useTranslator();
+  const order = useContext(FieldOrderContext);
+  const inUse = useStore(useFieldFocus(), (focus) => fieldInUse(focus)?.order.startsWith(order));
+  const isWanted = (inUse || input.text === '') && !(input.unit && isMetric(input.unit));
+  if (spec.keypad !== 'fraction' || !isWanted) return null;
   return (
     <View style={flexStyles.wrap}>
       {KITCHEN_FRACTIONS.map((fraction) => (
         <Chip
           key={fraction}
           label={toSpeechText(fraction)}
-          onPress={() => onChange(toInputText(withFraction(input, fraction)))}
+          onPress={() =>
+            onChange({ ...input, text: toInputText(withFraction(input.text, fraction)) })
+          }
         >
           <Sentence value={fraction} bold colour="accent" silent />
         </Chip>
@@ -78,8 +90,7 @@ function Fractions({ input, onChange }: Props): ReactElement {
 
 export function Shortcuts(field: Props): ReactElement | null {
   const { use } = field.spec;
-  if (use === 'percent' || use === 'tax') return <Rates {...field} />;
-  return use === 'measure' ? <Fractions {...field} /> : null;
+  return use === 'percent' || use === 'tax' ? <Rates {...field} /> : null;
 }
 
 const styles = StyleSheet.create({

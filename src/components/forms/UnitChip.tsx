@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Chip, flexStyles, LabelledRadioGroup } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
+import { useFieldFocus } from '@/hooks/useKeypadDock';
 import { useTranslator } from '@/i18n';
 import { deviceRegion } from '@/services/device';
 import { inGroups, unitName } from '@/services/measures';
-import { RADII, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 import type { Unit } from '@/types/units';
 
@@ -64,7 +65,13 @@ export function UnitChip(props: Props): ReactElement {
   const { t, toFigures } = useTranslator();
   const { palette } = useAppTheme();
   const [open, setOpen] = useState(false);
+  const { leaveField } = useFieldFocus().getState();
   const name = chosen ? unitName(chosen) : phrase('unit.choose');
+
+  function show(): void {
+    leaveField();
+    setOpen(true);
+  }
 
   function choose(unit: Unit | null): void {
     setOpen(false);
@@ -75,7 +82,7 @@ export function UnitChip(props: Props): ReactElement {
     <>
       <Chip
         label={t('unit.of', { field: { text: fieldName }, unit: name })}
-        onPress={() => setOpen(true)}
+        onPress={show}
         style={[flexStyles.ownWidth, styles.chip]}
       >
         <AppText bold colour="accent" style={flexStyles.shrink}>
@@ -89,6 +96,6 @@ export function UnitChip(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingRight: SPACE.tight, gap: 2, borderRadius: RADII.dialog },
+  chip: { paddingRight: SPACE.tight, gap: 2 },
   chevron: { flexShrink: 0 },
 });

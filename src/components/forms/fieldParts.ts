@@ -18,6 +18,8 @@ export interface FieldParts<Field = FormField> {
   readonly Below?: ComponentType<Field>;
   /** For a field that can share its row: the least width of its box, in ems. */
   readonly ems?: (translator: Translator) => number;
+  /** How much wider than its neighbour it is, for what stands beside its box. */
+  readonly extraEms?: number;
 }
 
 export type PartsByKind = Readonly<Record<string, FieldParts>>;

@@ -4,6 +4,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountList } from '@/components/answer/AmountList';
 import { DURATION_FORMS, type DurationForm, FormChips } from '@/components/answer/FormChips';
 import { MeaningButton } from '@/components/answer/MeaningButton';
 import {
@@ -125,9 +126,13 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
         ))}
       </View>
       {decimal && <FormChips forms={DURATION_FORMS} chosen={form} onChoose={chooseForm} />}
+      {summary.amounts && <AmountList amounts={summary.amounts} />}
       {summary.receipt && <Receipt rows={summary.receipt} />}
       {summary.pictures.map((picture) => (
         <Illustration key={picture.kind} picture={picture} />
+      ))}
+      {summary.footnotes?.map((note) => (
+        <Sentence key={note.key} value={note} size="small" colour="quiet" />
       ))}
       {number && (
         <View style={[flexStyles.wrap, styles.actions]}>

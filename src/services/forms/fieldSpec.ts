@@ -41,8 +41,16 @@ type SavedChange = (field: FieldSpec & { readonly kind: string }, saved: unknown
 
 export type FieldResult<Value, Input> = ParseResult<Value, FieldError<Input>>;
 
+/** Fields that stand together on a card of their own, ahead of any others. */
+export interface FormSection {
+  readonly title: KeyTaking;
+  /** All that they hold, to be said in words. */
+  soFar(form: FormInputs, format: InputFormat): PhraseValue | undefined;
+}
+
 export interface FieldSpec<Input = unknown, Saved = unknown, Value = unknown> {
   readonly label: KeyTaking;
+  readonly section?: FormSection;
   /** Fields with the same id keep what was typed from one question to the next. */
   readonly sharedId?: string;
   /** The other fields that it is read in the light of, and so is redrawn with. */

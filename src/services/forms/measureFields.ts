@@ -15,7 +15,6 @@ import {
 } from '@/services/measures';
 import {
   isCount,
-  LIMITS,
   opposite,
   parseNumeral,
   rational,
@@ -28,7 +27,14 @@ import type { AnswerValue } from '@/types/outcome';
 import { type KeyTaking, phrase, type PhraseValue } from '@/types/phrase';
 import { type Unit, UNITS } from '@/types/units';
 
-import type { FieldResult, FieldSpec, FormInputs, InputFormat, Suggestion } from './fieldSpec';
+import type {
+  FieldResult,
+  FieldSpec,
+  FormInputs,
+  InnerField,
+  InputFormat,
+  Suggestion,
+} from './fieldSpec';
 import { type Amount, numberField, type NumberFieldSpec } from './numberFields';
 
 export interface MeasureInput {
@@ -53,7 +59,7 @@ interface MeasureOptions {
 }
 
 export interface MeasureFieldSpec
-  extends FieldSpec<MeasureInput, string, MeasureValue>, MeasureOptions {
+  extends InnerField<MeasureInput, string, MeasureValue>, MeasureOptions {
   readonly kind: 'measure';
   /** Reads each of its numbers. */
   readonly number: NumberFieldSpec;
@@ -71,14 +77,16 @@ export interface UnitOfFieldSpec extends FieldSpec<null, Unit | undefined, Unit 
 
 const BLANK: MeasureInput = { text: '', unit: null, rest: '' };
 
+const unitsTyped = ({ units }: MeasureFieldSpec, text: string): Unit[] =>
+  unitsNamed(parseTypedMeasure(text).unit, units);
+
 /** A typed unit wins. Where its word has several sizes, as "cup" has, the chip tells which. */
 export function unitIn(
-  { units }: MeasureFieldSpec,
+  field: MeasureFieldSpec,
   { text, unit }: MeasureInput,
   region: string | null = null
 ): Unit | undefined {
-  const typed = text.length > LIMITS.sumLength ? '' : parseTypedMeasure(text).unit;
-  const named = unitsNamed(typed, units);
+  const named = unitsTyped(field, text);
   return unit && named.includes(unit) ? unit : (localUnit(named, region) ?? unit ?? undefined);
 }
 
@@ -99,14 +107,20 @@ const joined = ({ packs, amount, unit, rest, restUnit }: TypedMeasure): string =
 
 /** A chosen unit takes the place of a typed one. */
 export function withUnit(input: MeasureInput, unit: Unit | null): MeasureInput {
-  const typed = input.text.length <= LIMITS.sumLength && parseTypedMeasure(input.text);
-  const text = typed && typed.unit && !typed.rest ? joined({ ...typed, unit: '' }) : input.text;
+  const typed = parseTypedMeasure(input.text);
+  const text = typed.unit && !typed.rest ? joined({ ...typed, unit: '' }) : input.text;
   return { ...input, text, unit };
+}
+
+/** Moves a typed unit out of the box and on to its chip. */
+function tidied(field: MeasureFieldSpec, input: MeasureInput): MeasureInput {
+  const unit = unitsTyped(field, input.text).length > 0 && unitIn(field, input);
+  return unit ? withUnit(input, unit) : input;
 }
 
 /** The unit of the second box, while that is shown. */
 export function restUnitIn(field: MeasureFieldSpec, input: MeasureInput): Unit | undefined {
-  const unit = field.takesRest && input.text.length <= LIMITS.sumLength && unitIn(field, input);
+  const unit = field.takesRest && unitIn(field, input);
   return unit && !parseTypedMeasure(input.text).rest ? SMALLER_UNITS[unit] : undefined;
 }
 
@@ -162,8 +176,8 @@ export function measureSoFar(
   input: MeasureInput,
   format: InputFormat
 ): PhraseValue | undefined {
-  const read = input.text.length <= LIMITS.sumLength && readMeasure(field, input, format);
-  return read && read.ok ? asGiven(read.value, read.value.unit) : undefined;
+  const read = readMeasure(field, input, format);
+  return read.ok ? asGiven(read.value, read.value.unit) : undefined;
 }
 
 export function suggestMeasure(
@@ -211,6 +225,11 @@ export function measureField(label: KeyTaking, options: MeasureOptions): Measure
     number: numberField(label, { use: 'measure', zero }),
     blank: BLANK,
     schema: z.string(),
+    inputSchema: z.object({ text: z.string(), unit: z.nullable(z.enum(UNITS)), rest: z.string() }),
+    boxes: [
+      { read: ({ text }) => text, write: (input, text) => tidied(field, { ...input, text }) },
+    ],
+    afterSubmit: (input) => tidied(field, input),
     textsOf: ({ text, rest }) => [text + rest],
     parse(input, format) {
       const read = readMeasure(field, input, format);

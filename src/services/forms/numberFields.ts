@@ -50,7 +50,7 @@ export interface Amount {
 
 /** `signed` is any number at all: it may be negative, a fraction or a percentage. */
 export type NumberUse =
-  'number' | 'signed' | 'price' | 'cash' | 'count' | 'size' | 'measure' | 'percent' | 'tax';
+  'number' | 'signed' | 'price' | 'cash' | 'count' | 'measure' | 'percent' | 'tax';
 
 /** The kinds of earlier answer that make sense in each. */
 const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][]>> = {
@@ -59,7 +59,6 @@ const SUITABLE_ANSWERS: Readonly<Record<NumberUse, readonly AnswerValue['kind'][
   price: ['number', 'money'],
   cash: ['number', 'money'],
   count: ['number'],
-  size: ['number', 'measure'],
   measure: ['number', 'measure'],
   percent: ['percent'],
   tax: ['percent'],
@@ -71,7 +70,6 @@ const KEYPADS: Readonly<Record<NumberUse, KeypadKind>> = {
   price: 'decimal',
   cash: 'decimal',
   count: 'whole',
-  size: 'decimal',
   measure: 'fraction',
   percent: 'fraction',
   tax: 'decimal',

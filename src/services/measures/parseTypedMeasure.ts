@@ -1,5 +1,5 @@
 /** Takes an amount apart as people type it or packs print it: `1.2kg`, `6 × 330 ml`, `5'7"`. */
-import { LETTER, normaliseTyping } from '@/services/numbers';
+import { LETTER, LIMITS, normaliseTyping } from '@/services/numbers';
 import { type Unit, UNITS } from '@/types/units';
 
 const TEASPOON = 'tsp|teaspoon|tl|teeloffel|kokoiti|tipune';
@@ -95,6 +95,8 @@ function splitAtUnit(text: string): string[] {
 }
 
 export function parseTypedMeasure(typed: string): TypedMeasure {
+  if (typed.length > LIMITS.sumLength)
+    return { packs: '', amount: typed, unit: '', rest: '', restUnit: '' };
   const text = normaliseTyping(typed)
     .replace(/[℃℉]/g, (sign) => sign.normalize('NFKC'))
     .replace(/[º˚]/g, '°')

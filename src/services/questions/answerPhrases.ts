@@ -8,7 +8,7 @@ import {
   previousAnswerToken,
   tokenise,
 } from '@/services/numbers';
-import type { AnswerSummary, Explained, Step } from '@/types/outcome';
+import type { AnswerSummary, Explained, NamedAmount, Step } from '@/types/outcome';
 import { phrase, type Phrase, type PhraseValue } from '@/types/phrase';
 import type { SumQuestion } from '@/types/question';
 
@@ -75,14 +75,22 @@ export function inDecimalHours(summary: AnswerSummary): AnswerSummary | null {
 export const shownInSum = (number: string, { inFractions }: Explained): string =>
   inFractions || !fractionParts(number) ? asWorking(number, true) : asDecimal(number);
 
+/** A lone amount is already in its headline. */
+export const listedAmounts = (amounts: readonly NamedAmount[]): readonly NamedAmount[] =>
+  amounts.length > 1 ? amounts : [];
+
 export const summarySentences = ({
   headlines,
   notes = [],
+  amounts = [],
+  footnotes = [],
   receipt = [],
   pictures,
 }: AnswerSummary): PhraseValue[] => [
   ...headlines,
   ...notes,
+  ...listedAmounts(amounts).flatMap(({ name, amount }) => [name, amount]),
+  ...footnotes,
   ...receipt.flatMap(({ label, amount }) => [label, amount]),
   // No sentence names the notes and coins.
   ...pictures.flatMap(({ kind, says }) => (kind === 'cash' ? says : [])),

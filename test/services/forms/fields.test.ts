@@ -96,9 +96,9 @@ test('any decimal hours on a payslip give exactly hours times rate', () => {
 
 describe('the last answer', () => {
   test.each([
-    ['recipe', 'amount', 'number', '1|3', '1/3'],
-    ['recipe', 'amount', 'number', '~1.41421356', '≈ 1.414'],
-    ['recipe', 'amount', 'money', '182.13', undefined],
+    ['convert', 'amount', 'number', '1|3', '1/3'],
+    ['convert', 'amount', 'number', '~1.41421356', '≈ 1.414'],
+    ['convert', 'amount', 'money', '182.13', undefined],
     ['recipe', 'serves', 'money', '4.00', undefined],
     ['recipe', 'serves', 'number', '2.5', undefined],
     ['recipe', 'serves', 'number', '5000', undefined],
@@ -111,7 +111,7 @@ describe('the last answer', () => {
     ['addTax', 'rate', 'percent', '150%', undefined],
   ])('%s %s takes the %s %s as %s', (mode, name, kind, number, input) => {
     const field = definitionOf(mode).fields[name];
-    expect(field.suggest({ kind, number }, CLOCKS[24])?.input).toBe(input);
+    expect((field.number ?? field).suggest({ kind, number }, CLOCKS[24])?.input).toBe(input);
   });
 
   test('keeps its exact value, with either separator', () => {

@@ -1,7 +1,21 @@
-export async function measureStops({ visit, ask, dock }) {
-  await visit('recipe', () => ask('recipe', '4', '6', '3/4'));
+export async function measureStops({ visit, ask, dock, fill, tap, tapId, pause, words }) {
+  await visit('convert', async () => {
+    await tap(words.field.toChange);
+    await pause('units');
+    await tapId('unit-ft');
+    await tap(`${words.field.changeInto},`);
+    await tapId('unit-cm');
+    await ask('convert-line', '5', '7');
+    await ask('convert-digits', '1.25 m');
+  });
+  await visit('recipe', async () => {
+    await fill('4', '6', '3/4 cup milk ¶ 1 egg ¶ 111 g flour');
+    await tap(words.form.workItOut);
+    await tap(words.measure.exactly);
+    await pause('recipe');
+  });
   await visit('cheaper', async () => {
-    await dock('pushed', 3, '6.50');
-    await ask('cheaper', '750', '4.20', '1200', '6.50');
+    await dock('pushed', 2, '6*330');
+    await ask('cheaper', '1.5 l', '4.20', '6 × 330 ml', '6.50');
   });
 }

@@ -1,5 +1,14 @@
 /** Which pack is cheaper: what the same amount of each would cost. */
-import { numberField, priceField } from '@/services/forms';
+import {
+  asGiven,
+  asOneMeasure,
+  convertMeasure,
+  inAllPacks,
+  isMetric,
+  largerFirst,
+  mismatchOf,
+  sizeNotes,
+} from '@/services/measures';
 import {
   asDecimal,
   CENT_PLACES,
@@ -12,9 +21,14 @@ import {
   StepRecorder,
 } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
+import type { Unit } from '@/types/units';
 
 import { defineQuestion } from '../defineQuestion';
 import { barsComparing } from './comparingBars';
+import { packFields } from './packFields';
+
+const PACKS = ['first', 'second'] as const;
+const [FIRST, SECOND] = PACKS.map(packFields);
 
 /** Cents, or as many more places as it takes to tell two prices from 0 and from each other. */
 function placesApart(a: Rational, b: Rational): number {
@@ -23,31 +37,53 @@ function placesApart(a: Rational, b: Rational): number {
   return places;
 }
 
+/** The metric one or else the smaller one, as the other size then comes to a number that ends. */
+function commonUnit(a: Unit, b: Unit): Unit {
+  const [larger, smaller] = largerFirst(a, b);
+  return isMetric(larger) && !isMetric(smaller) ? larger : smaller;
+}
+
 export const cheaper = defineQuestion({
   mode: 'cheaper',
   topic: 'everyday',
   group: 'money',
   fields: {
-    firstSize: numberField('field.firstSize', { use: 'size', zero: 'everyday.noSize' }),
-    firstPrice: priceField('field.firstPrice'),
-    secondSize: numberField('field.secondSize', { use: 'size', zero: 'everyday.noSize' }),
-    secondPrice: priceField('field.secondPrice'),
+    firstSize: FIRST.size,
+    firstPrice: FIRST.price,
+    secondSize: SECOND.size,
+    secondPrice: SECOND.price,
+    firstUnit: FIRST.unit,
+    secondUnit: SECOND.unit,
   },
   solve(values, { money }) {
-    // Grams and millilitres are easier to compare by the hundred.
-    const sizes = [values.firstSize, values.secondSize];
-    const unit = sizes.every(({ value }) => leadingPlace(value) >= 2) ? '100' : '1';
+    const { firstUnit, secondUnit } = values;
+    if (!firstUnit !== !secondUnit)
+      return { field: firstUnit ? 'secondSize' : 'firstSize', refusal: phrase('measure.noUnit') };
+    const units: [Unit, Unit] | undefined = firstUnit && secondUnit && [firstUnit, secondUnit];
+    const mismatch = units && mismatchOf(...units);
+    if (mismatch) return { field: 'secondSize', refusal: mismatch };
+    const common = units && commonUnit(...units);
 
     const recorder = new StepRecorder();
-    const [first, second] = (['first', 'second'] as const).map((name) => {
-      const size = exactText(values[`${name}Size`].value);
+    const sizes = PACKS.map((name) => {
+      const [given, own] = [values[`${name}Size`], values[`${name}Unit`]];
+      if (!own || !common) return inAllPacks(recorder, given);
+      return convertMeasure(asOneMeasure(recorder, given, own), common, recorder).measure;
+    }).map(parseRational);
+    // Grams and millilitres are easier to compare by the hundred.
+    const lot = sizes.every((size) => leadingPlace(size) >= 2) ? '100' : '1';
+    const unit = asGiven({ text: lot }, common);
+
+    const [first, second] = PACKS.map((name, at) => {
       const price = money(values[`${name}Price`].value);
+      const size = exactText(sizes[at]);
       const forOne = recorder.calculate(`ask.cheaper.${name}ForOne`, price, 'divide', size);
       const cost =
-        unit === '1'
+        lot === '1'
           ? forOne
-          : recorder.calculate('ask.cheaper.forHundred', forOne, 'multiply', unit);
-      const offer = phrase('ask.cheaper.offer', { size, price });
+          : recorder.calculate(phrase('ask.cheaper.forHundred', { unit }), forOne, 'multiply', lot);
+      const given = asGiven(values[`${name}Size`], values[`${name}Unit`]);
+      const offer = phrase('ask.cheaper.offer', { size: given, price });
       return { name, offer, forOne: parseRational(forOne.exact), cost: parseRational(cost.exact) };
     });
 
@@ -60,12 +96,14 @@ export const cheaper = defineQuestion({
     const headline = phrase(`ask.cheaper.verdict.${verdict}`);
     return {
       result: exactText((verdict === 'second' ? second : first).forOne),
+      verdict,
       steps: recorder.steps,
       summary: {
         asked: phrase('ask.cheaper.asked', { first: first.offer, second: second.offer }),
         found: headline,
         headlines: [headline],
         notes: [phrase('ask.cheaper.note')],
+        footnotes: sizeNotes(units ?? []),
         pictures: [barsComparing(bar(first), bar(second))],
       },
     };

@@ -105,10 +105,8 @@ export const convert = defineQuestion({
         asked: phrase('ask.convert.asked', { amount: asGiven(amount, from), unit: unitName(to) }),
         found,
         headlines: [phrase('ask.convert.answer', { found })],
-        notes: [
-          ...(said ? [phrase('ask.convert.also', { amount: asMeasuredOut(said) })] : []),
-          ...sizeNotes([from, to, ...(said?.parts.map(({ unit }) => unit) ?? [])]),
-        ],
+        notes: said && [phrase('ask.convert.also', { amount: asMeasuredOut(said) })],
+        footnotes: sizeNotes([from, to, ...(said?.parts.map(({ unit }) => unit) ?? [])]),
         pictures: [chart || doubleLine(given, to)],
         value: { kind: 'measure', number: result, unit: to },
       },
