@@ -16,6 +16,7 @@ import type { PhraseValue } from '@/types/phrase';
 
 import { useSetting } from './useSetting';
 import { useSpeech } from './useSpeech';
+import { useStableCallback } from './useStableCallback';
 
 /** What Previous, Read and Next do. A direction is missing where there is nothing that way. */
 export interface Stepping {
@@ -61,16 +62,21 @@ export function useOpenMethod(
   const methodsOf = useMethodsOf(answer, form);
   const methods = useMemo(() => (step ? methodsOf(step) : []), [step, methodsOf]);
   const [reached, setReached] = useState<Pick<OpenMethod, 'method' | 'at'>>();
-  const method = step && methodToOpen(step, methods, chosen);
-  if (!step || !method) return null;
-  const touched = reached?.method === method;
-  const at = touched ? reached.at : 0;
 
   function goTo(to: number, within: Method): void {
     setReached({ method: within, at: to });
     speech.announceAndSpeak(sentenceAndFact(within.moves[to]));
   }
 
+  const choose = useStableCallback((other: Method) => {
+    if (step) setChosen(withChosenMethod(chosen, step, other));
+    goTo(0, other);
+  });
+
+  const method = step && methodToOpen(step, methods, chosen);
+  if (!method) return null;
+  const touched = reached?.method === method;
+  const at = touched ? reached.at : 0;
   return {
     methods,
     method,
@@ -81,9 +87,6 @@ export function useOpenMethod(
       onPrevious: at > 0 ? () => goTo(at - 1, method) : undefined,
       onNext: at < method.moves.length - 1 ? () => goTo(at + 1, method) : undefined,
     },
-    choose(other) {
-      setChosen(withChosenMethod(chosen, step, other));
-      goTo(0, other);
-    },
+    choose,
   };
 }

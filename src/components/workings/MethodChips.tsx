@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Chip, RadioGroup } from '@/components/common';
 import type { OpenMethod } from '@/hooks/useOpenMethod';
@@ -6,7 +6,7 @@ import { useTranslator } from '@/i18n';
 
 type Props = Pick<OpenMethod, 'methods' | 'method' | 'choose'>;
 
-export function MethodChips({ methods, method, choose }: Props): ReactElement | null {
+export const MethodChips = memo(function MethodChips({ methods, method, choose }: Props): ReactElement | null {
   const { t } = useTranslator();
   if (methods.length < 2) return null;
   return (
@@ -21,4 +21,4 @@ export function MethodChips({ methods, method, choose }: Props): ReactElement | 
       ))}
     </RadioGroup>
   );
-}
+});

@@ -1,5 +1,5 @@
 /** A label on a move's picture: real text, plain or marked as new, found or hidden. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, flexStyles } from '@/components/common';
@@ -8,14 +8,11 @@ import { useTranslator } from '@/i18n';
 import { type ColourRole, RADII, useAppTheme } from '@/theme';
 
 import { Arriving } from './Arriving';
-import { isMarked, MARK_COLOURS, type PlacedLabel } from './drawing';
+import { isMarked, isSameData, MARK_COLOURS, type PlacedLabel } from './drawing';
 import { LABEL_PADDING, labelRuns, labelSize } from './labelText';
 
-const ALIGNMENTS = {
-  left: { share: 0, justifyContent: 'flex-start' },
-  centre: { share: 0.5, justifyContent: 'center' },
-  right: { share: 1, justifyContent: 'flex-end' },
-} as const;
+/** How much of a label lies to the left of its point. */
+const SHARES = { left: 0, centre: 0.5, right: 1 };
 
 const MARKED_TEXT = { new: 'ink', found: 'ink', hidden: 'accent' } as const;
 
@@ -44,21 +41,33 @@ function DigitsInColumns({ figures, columnWidth, ...font }: DigitsProps): ReactE
   });
 }
 
-export function DrawnLabel(label: PlacedLabel & { readonly points: number }): ReactElement {
-  const { state, value = '', sizedAs, sign, at, align, points, columnWidth, slidesBy } = label;
+function Label(label: PlacedLabel & { readonly points: number }): ReactElement {
+  const { state, value = '', sizedAs, sign, at, points, columnWidth, slidesBy } = label;
+  const align = label.align ?? 'centre';
   const theme = useAppTheme();
   const translator = useTranslator();
   const size = labelSize(label, points, theme, translator);
-  const { share, justifyContent } = ALIGNMENTS[align ?? 'centre'];
   const inColumns = columnWidth && columnWidth * String(sizedAs).replace('.', '').length;
   // Widths are estimates, so the text has some room to spare.
   const width = inColumns ?? size.width + points;
-  const place = [
-    styles.place,
-    { ...size, width, left: at[0] - share * width, top: at[1] - size.height / 2, justifyContent },
-  ];
+  const left = at[0] - SHARES[align] * width;
   const plainColour = label.colour ?? (label.guide ? 'quiet' : 'ink');
   const font = { points, colour: isMarked(state) ? MARKED_TEXT[state] : plainColour };
+  const runs = columnWidth ? [] : labelRuns(value, sign, translator);
+
+  // Most labels are plain text, which needs no view around it.
+  if (state === 'plain' && runs.length === 1 && typeof runs[0] === 'string') {
+    const top = at[1] - Math.round(points * theme.fontSpec.tightLeading) / 2;
+    const style = [styles.bare, TEXT_ALIGNMENTS[align], { width, left, top }];
+    return (
+      <AppText testID="label-plain" bold tight {...font} style={style}>
+        {runs[0]}
+      </AppText>
+    );
+  }
+
+  const box = { width, height: size.height, left, top: at[1] - size.height / 2 };
+  const place = [styles.place, ROW_ALIGNMENTS[align], box];
   const padded = [styles.padded, state === 'hidden' && { minWidth: size.width }];
   const content = (
     <View testID={`label-${state}`} style={[styles.text, inColumns ? { width } : padded]}>
@@ -74,7 +83,7 @@ export function DrawnLabel(label: PlacedLabel & { readonly points: number }): Re
       {columnWidth ? (
         <DigitsInColumns figures={String(value)} columnWidth={columnWidth} {...font} />
       ) : (
-        labelRuns(value, sign, translator).map((run, key) =>
+        runs.map((run, key) =>
           typeof run === 'string' ? (
             <AppText key={key} bold tight {...font}>
               {run}
@@ -94,7 +103,22 @@ export function DrawnLabel(label: PlacedLabel & { readonly points: number }): Re
   );
 }
 
+export const DrawnLabel = memo(Label, isSameData);
+
+const TEXT_ALIGNMENTS = StyleSheet.create({
+  left: { textAlign: 'left' },
+  centre: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const ROW_ALIGNMENTS = StyleSheet.create({
+  left: { justifyContent: 'flex-start' },
+  centre: { justifyContent: 'center' },
+  right: { justifyContent: 'flex-end' },
+});
+
 const styles = StyleSheet.create({
+  bare: { position: 'absolute', paddingHorizontal: LABEL_PADDING.across },
   place: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
   text: {
     flexDirection: 'row',

@@ -1,12 +1,12 @@
 /** A drawing's shapes. Those that arrive get a layer of their own, so that the phone can move it. */
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Shape } from '../Canvas';
 import type { Point } from '../paths';
 import { Arriving } from './Arriving';
-import { type Drawing, isMarked, MARK_COLOURS, type PlacedShape } from './drawing';
+import { type Drawing, isMarked, isSameData, MARK_COLOURS, type PlacedShape } from './drawing';
 
 const SMALLEST = 0.2;
 /** A mark is heavier as well as coloured, so that colour never stands alone. */
@@ -45,34 +45,32 @@ function renderShape(shape: PlacedShape, key: number): ReactElement {
   );
 }
 
-export function ShapeLayers({ shapes, width, height }: Omit<Drawing, 'labels'>): ReactElement[] {
-  return inLayers(shapes).map((layer, at) => {
-    const [{ state, slidesBy, growsFrom }] = layer;
-    const drawn = (
-      <Svg width={width} height={height}>
-        {layer.map(renderShape)}
-      </Svg>
-    );
-    if (!isMarked(state)) {
-      return (
-        <View key={at} style={StyleSheet.absoluteFill}>
-          {drawn}
-        </View>
-      );
-    }
-    // A view scales about its centre, so it is shifted to keep the point of growth still.
-    const offset: Point | undefined = growsFrom
-      ? [(growsFrom[0] - width / 2) * (1 - SMALLEST), (growsFrom[1] - height / 2) * (1 - SMALLEST)]
-      : slidesBy;
-    return (
-      <Arriving
-        key={`${at} ${layer.map(({ d }) => d)}`}
-        offset={offset}
-        scale={growsFrom && SMALLEST}
-        style={StyleSheet.absoluteFill}
-      >
-        {drawn}
-      </Arriving>
-    );
-  });
+type Props = Omit<Drawing, 'labels'>;
+
+const Layer = memo(function Layer({ shapes, width, height }: Props): ReactElement {
+  const [{ state, slidesBy, growsFrom }] = shapes;
+  const drawn = (
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      {shapes.map(renderShape)}
+    </Svg>
+  );
+  if (!isMarked(state)) return drawn;
+  // A view scales about its centre, so it is shifted to keep the point of growth still.
+  const offset: Point | undefined = growsFrom
+    ? [(growsFrom[0] - width / 2) * (1 - SMALLEST), (growsFrom[1] - height / 2) * (1 - SMALLEST)]
+    : slidesBy;
+  return (
+    <Arriving
+      key={shapes.map(({ d }) => d).join()}
+      offset={offset}
+      scale={growsFrom && SMALLEST}
+      style={StyleSheet.absoluteFill}
+    >
+      {drawn}
+    </Arriving>
+  );
+}, isSameData);
+
+export function ShapeLayers({ shapes, ...size }: Props): ReactElement[] {
+  return inLayers(shapes).map((layer, at) => <Layer key={at} shapes={layer} {...size} />);
 }
