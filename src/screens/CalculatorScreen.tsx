@@ -6,6 +6,7 @@ import { Pane } from '@/components/common';
 import { Display } from '@/components/display/Display';
 import { Keypad } from '@/components/keypad/Keypad';
 import { StepsBeside } from '@/components/workings/StepsBeside';
+import { WorkingsWarmUp } from '@/components/workings/WorkingsWarmUp';
 import { useCalculator } from '@/hooks/useCalculator';
 import { useWindowLayout } from '@/hooks/useLayout';
 import { SPACE } from '@/theme';
@@ -37,6 +38,7 @@ export function CalculatorScreen(): ReactElement {
         {!onSide && keys}
       </Pane>
       {share < 1 && <Pane share={1 - share}>{onSide ? keys : <StepsBeside />}</Pane>}
+      <WorkingsWarmUp />
     </View>
   );
 }
