@@ -86,7 +86,7 @@ const pathsIn = (frame) => layersIn(frame).flatMap(({ drawing }) => pathsUnder(d
 
 const paintOf = (frame) =>
   JSON.stringify([
-    labelsIn(frame).map((label) => [label.props.testID, textIn(label), label.parent.left]),
+    labelsIn(frame).map((label) => [label.props.testID, textIn(label), label.x - frame.x]),
     pathsIn(frame).map(({ props }) => [props.d, props.fill, props.stroke]),
   ]);
 
@@ -94,7 +94,9 @@ function* frameFaults({ fact = '', answer }, frame, before) {
   yield* faultsIn(frame);
   const labels = labelsIn(frame);
   for (const label of labels) {
-    if (isOutside(label, frame)) yield `${textIn(label)} is outside the frame`;
+    // A label that is only text has a wider box than it needs.
+    if ((label.lines ?? [label]).some((part) => isOutside(part, frame)))
+      yield `${textIn(label)} is outside the frame`;
     if (label.props.testID === 'label-plain') continue;
     const others = labels.filter((other) => other !== label).flatMap(textsIn);
     for (const other of others.filter(({ lines }) => lines.some((line) => overlap(line, label))))

@@ -4,7 +4,7 @@ import { layOutWindows, settleLayout } from './device';
 import { faultsIn } from './faults';
 import { savePicture } from './picture';
 import { user } from './user';
-import { open, resize } from '../support/app';
+import { open, resize, shown } from '../support/app';
 
 async function look(name) {
   await settleLayout();
@@ -28,7 +28,7 @@ test.each([640, 568])('at 360 × %d', async (height) => {
     for (let move = 1; ; move++) {
       const { boxWith, faults } = await look(`${height} ${sum} ${move}`);
       found.push(...faults);
-      expect(boxWith('move-in-use')).toBeDefined();
+      expect(textIn(boxWith('move-in-use'))).toContain('Let me try');
       places.add(['move-picture', 'step-next'].map(boxWith).map(placeOf).join(' '));
       if (textIn(boxWith('step-next')) === 'Done') break;
       await user.tapId('step-next');
@@ -58,4 +58,27 @@ test('at 360 × 640, a low picture leaves room for the answer, and giving up sho
   expect((await look('tall picture')).faults).toEqual([]);
   await user.tap('Show the answer');
   expect(await answerIsWhole('given up')).toBe(true);
+});
+
+test('at 360 × 640, the answer card offers its other forms and stays in sight', async () => {
+  await open();
+  resize(360, 640);
+  await user.type('187/12=');
+  for (const form of ['Fraction', 'Left over']) {
+    await user.tap(`Change to: ${form}`);
+    const { boxWith, faults } = await look(form);
+    const back = boxWith('go-back');
+    expect([faults, boxWith('answer-card').y >= back.y + back.height]).toEqual([[], true]);
+  }
+  expect(shown('answer-card')).toContain('15,with7leftover');
+});
+
+test('an answer card that has to give way to a move is not left half cut', async () => {
+  await open({ language: 'de', font: 'dyslexic' });
+  resize(360, 640);
+  await user.type('1|2+1|3=');
+  const { boxWith, faults } = await look('tall answer');
+  const [card, back] = ['answer-card', 'go-back'].map(boxWith);
+  expect(faults).toEqual([]);
+  expect(card.y + card.height).toBeLessThanOrEqual(back.parent.y + back.parent.height);
 });

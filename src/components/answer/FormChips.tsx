@@ -1,4 +1,5 @@
 /** The ways to write an answer. They close up to stay on one line, and wrap if that is not enough. */
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +10,9 @@ import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { answerInForm } from '@/services/questions';
 import { formChoice, useStoreApi } from '@/store';
-import { SPACE } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { AnswerForm } from '@/types/outcome';
+import { phrase } from '@/types/phrase';
 
 export const DURATION_FORMS = ['hoursAndMinutes', 'decimalHours'] as const;
 
@@ -64,20 +66,52 @@ export function FormChips<Form extends AnswerForm | DurationForm>({
   );
 }
 
-export function SumFormChips({ shown }: { readonly shown: AnsweredSum }): ReactElement | null {
+interface SumProps {
+  readonly shown: AnsweredSum;
+}
+
+function useChooseForm({ question, answer }: AnsweredSum): (form: AnswerForm) => void {
   const store = useStoreApi();
   const speech = useSpeech();
-  const { question, answer, forms, form } = shown;
-
-  function choose(chosen: AnswerForm): void {
-    store.getState().chooseAnswerForm(question, answer, chosen);
+  return (form) => {
+    store.getState().chooseAnswerForm(question, answer, form);
     speech.announceAndSpeak([answerInForm(answer, formChoice(store.getState(), question)).value]);
-  }
+  };
+}
 
+export function SumFormChips({ shown }: SumProps): ReactElement | null {
+  const choose = useChooseForm(shown);
+  const { forms, form } = shown;
   return forms.length > 1 ? <FormChips forms={forms} chosen={form} onChoose={choose} /> : null;
 }
 
+/** Where there is room for only one chip, it offers each of the other forms in turn. */
+export function NextFormChip({
+  shown,
+  iconOnly,
+}: SumProps & { readonly iconOnly: boolean }): ReactElement {
+  const { t } = useTranslator();
+  const choose = useChooseForm(shown);
+  const { forms, form } = shown;
+  const next = forms[(forms.indexOf(form) + 1) % forms.length];
+  return (
+    <Chip
+      label={t('answer.changeTo', { form: phrase(`answer.form.${next}`) })}
+      onPress={() => choose(next)}
+      style={styles.next}
+    >
+      <ArrowRightLeft size={16} color={useAppTheme().palette.accent} />
+      {!iconOnly && (
+        <AppText size="small" bold colour="accent">
+          {t(`answer.form.${next}`)}
+        </AppText>
+      )}
+    </Chip>
+  );
+}
+
 const styles = StyleSheet.create({
+  next: { paddingHorizontal: 10 },
   close: { gap: SPACE.hair },
   narrow: { flexGrow: 1, gap: 2, paddingHorizontal: 6 },
 });

@@ -78,11 +78,12 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
         if (!contentRef.current) return;
         view.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
           const { frame, offset } = sizes.current;
+          if (frame === 0) return;
           // As little as it takes. Of a view too tall to fit, the top is shown.
           const least = Math.max(from ?? offset, top + height + CUE_HEIGHT - frame);
           const y = Math.max(0, Math.min(top - CUE_HEIGHT, least));
           if (rest.length > 0) show(rest, y);
-          else if (frame > 0) scroller.current?.scrollTo({ y, animated });
+          else scroller.current?.scrollTo({ y, animated });
         });
       }
       lastTarget.current = views;

@@ -1,7 +1,7 @@
 /** A step's sum before and after, with the part that is worked on and what it becomes. */
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -15,6 +15,9 @@ import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
+
+import { BelowFold } from './BelowFold';
+import { isLongSum } from './room';
 
 const SIZES = [FONT_SIZES.headline, FONT_SIZES.title, FONT_SIZES.lead];
 const ROW_SIZES = [FONT_SIZES.title, FONT_SIZES.lead, 18];
@@ -123,12 +126,15 @@ export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement 
   const fitting = sizeThatFits(balance ? before : widest, SIZES, availableWidth, theme);
   if (fitting && !balance) return <Funnelled above={above} below={below} points={fitting} />;
 
+  const After = isLongSum(step) && step.index === 0 ? BelowFold : Fragment;
   const points = fitting ?? theme.scaleFont('lead');
   return (
     <View style={styles.stacked}>
       <WrappedNotation centred glyphs={before} points={points} mark={part} />
       <ArrowDown size={24} color={theme.palette.annotation} />
-      <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
+      <After>
+        <WrappedNotation centred glyphs={after} points={points} mark={result} markAs="became" />
+      </After>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 /** A method's current move with its dots, sized for the room around it and kept in sight. */
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { flexStyles } from '@/components/common';
 import { useAvailableWidth, useWindowLayout } from '@/hooks/useLayout';
@@ -12,7 +12,7 @@ import type { Phrase } from '@/types/phrase';
 import { fitMoves } from './fitMoves';
 import { DOTS_HEIGHT, MoveDots } from './MoveDots';
 import { MoveView } from './MoveView';
-import { useMoveInView, useVisibleHeight } from './room';
+import { useButtonFitsWithMove, useFitsAboveMove, useMoveInView, useVisibleHeight } from './room';
 
 /** Children are buttons, which stay in sight with the move. */
 interface Props extends PropsWithChildren {
@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
   /** Given while the learner is being asked for this move's number. */
   readonly typed?: string;
   readonly hint?: Phrase;
+  /** It stays in sight with the move too, unless the move needs all the room. */
+  readonly button?: ReactNode;
 }
 
 export function FittedMove({
@@ -34,13 +36,16 @@ export function FittedMove({
   trying,
   typed,
   hint,
+  button,
   children,
 }: Props): ReactElement {
   const theme = useAppTheme();
   const translator = useTranslator();
   const width = useAvailableWidth();
   const windowHeight = useWindowLayout().height;
-  const below = DOTS_HEIGHT + (trying || children ? MIN_TAP_SIZE : 0);
+  const keepsButton = useButtonFitsWithMove() && !children && !hint;
+  const isTall = useFitsAboveMove('methodChips');
+  const below = DOTS_HEIGHT + (trying || children || keepsButton ? MIN_TAP_SIZE : 0);
   const height = useVisibleHeight() - below - SPACE.loose;
   const { moves } = method;
   const layout = useMemo(() => {
@@ -52,16 +57,27 @@ export function FittedMove({
   const { wholeRef, factRef } = useMoveInView(
     useMemo(() => inUse && [move, layout, hint], [inUse, move, layout, hint])
   );
+  const sharesRow = keepsButton && !isTall && Boolean(button);
   return (
-    <View
-      ref={wholeRef}
-      collapsable={false}
-      testID={inUse && !hint ? 'move-in-use' : undefined}
-      style={flexStyles.closeStack}
-    >
-      <MoveView move={move} typed={typed} hint={hint} factRef={factRef} {...layout} />
-      <MoveDots at={at} total={moves.length} />
-      {children}
-    </View>
+    <>
+      <View
+        ref={wholeRef}
+        collapsable={false}
+        testID={inUse && !hint ? 'move-in-use' : undefined}
+        style={flexStyles.closeStack}
+      >
+        <MoveView move={move} typed={typed} hint={hint} factRef={factRef} {...layout} />
+        <View style={sharesRow ? [flexStyles.wrap, styles.shared] : flexStyles.stack}>
+          <MoveDots at={at} total={moves.length} close={sharesRow} />
+          {keepsButton && button}
+        </View>
+        {children}
+      </View>
+      {!keepsButton && button}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  shared: { justifyContent: 'space-around', rowGap: 0, marginTop: -SPACE.tight },
+});

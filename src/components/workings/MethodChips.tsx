@@ -6,7 +6,11 @@ import { useTranslator } from '@/i18n';
 
 type Props = Pick<OpenMethod, 'methods' | 'method' | 'choose'>;
 
-export const MethodChips = memo(function MethodChips({ methods, method, choose }: Props): ReactElement | null {
+export const MethodChips = memo(function MethodChips({
+  methods,
+  method,
+  choose,
+}: Props): ReactElement | null {
   const { t } = useTranslator();
   if (methods.length < 2) return null;
   return (

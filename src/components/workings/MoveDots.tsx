@@ -10,12 +10,23 @@ import { useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 export const DOTS_HEIGHT = 14;
-const WIDEST_PITCH = 16;
+const PITCH = { widest: 16, close: 10 };
+/** What dots that are close take of a row, if they can. */
+const CLOSE_SHARE = 0.3;
 
-export function MoveDots({ at, total }: Readonly<Record<'at' | 'total', number>>): ReactElement {
+interface Props {
+  readonly at: number;
+  readonly total: number;
+  /** They leave room for a button beside them. */
+  readonly close?: boolean;
+}
+
+export function MoveDots({ at, total, close }: Props): ReactElement {
   const { accent } = useAppTheme().palette;
   const label = useTranslator().toSpeechText(phrase('workings.moveOf', { number: at + 1, total }));
-  const pitch = Math.min(WIDEST_PITCH, useAvailableWidth() / total);
+  const spread = useAvailableWidth() / total;
+  const wanted = close ? Math.max(PITCH.close, spread * CLOSE_SHARE) : spread;
+  const pitch = Math.min(PITCH.widest, wanted, spread);
   const dots = Array.from({ length: total }, (_, index) =>
     disc([(index + 0.5) * pitch, DOTS_HEIGHT / 2], pitch * 0.27)
   );

@@ -2,8 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { memo, type ReactElement, useContext, useEffect } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, flexStyles } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
@@ -13,11 +13,12 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
 import { type Method, roughEstimateFor } from '@/services/methods';
 import { hasTurns, stepTurn } from '@/services/methods/letMeTry';
-import { useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 import type { Explained, Step } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
 
 import { AllMoves } from './AllMoves';
+import { BelowFold } from './BelowFold';
 import { FittedMove } from './FittedMove';
 import { MethodChips } from './MethodChips';
 import { useFitsAboveMove } from './room';
@@ -34,15 +35,9 @@ interface MethodProps extends StepOfAnswer {
   readonly method: Method;
 }
 
-const TryButton = memo(function TryButton({
-  method,
-  step,
-  answer,
-  question,
-}: MethodProps): ReactElement | null {
+const TryButton = memo(function TryButton({ step, answer, question }: StepOfAnswer): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  if (!hasTurns(method) && !stepTurn(step, answer)) return null;
   return (
     <Button
       kind="bare"
@@ -78,6 +73,7 @@ interface Props extends StepOfAnswer {
 
 export function ShowMeHow({ ownButtons, ...about }: Props): ReactElement | null {
   const open = useContext(OpenMethodContext);
+  const [firstMethods] = useState(open?.methods);
   const speech = useSpeech();
   const chipsAbove = useFitsAboveMove('methodChips');
   // An only step's method opens by itself, and must not talk over the answer.
@@ -89,17 +85,33 @@ export function ShowMeHow({ ownButtons, ...about }: Props): ReactElement | null 
 
   if (!open) return null;
   const { method, at, touched, stepping } = open;
-  // Under a form or a tall answer in words, scrolling to the move would take the answer away.
-  const leadsPage = !ownButtons && !about.answer.summary;
+  const canTry = hasTurns(method) || stepTurn(about.step, about.answer) !== undefined;
+  // Under a form, a tall answer in words or one that has just changed its form, scrolling to the
+  // move would take the answer away.
+  const leadsPage = !ownButtons && !about.answer.summary && open.methods === firstMethods;
+  const chips = <MethodChips methods={open.methods} method={method} choose={open.choose} />;
+  const notes = <MethodNotes method={method} {...about} />;
   return (
-    <View testID="method" style={flexStyles.stack}>
-      {chipsAbove && <MethodChips {...open} />}
-      <FittedMove method={method} at={at} inUse={leadsPage || openedByTap || touched}>
+    <View testID="method" style={[flexStyles.stack, !chipsAbove && styles.closeUp]}>
+      {chipsAbove && chips}
+      <FittedMove
+        method={method}
+        at={at}
+        inUse={leadsPage || openedByTap || touched}
+        button={canTry && <TryButton {...about} />}
+      >
         {ownButtons && <StepBar {...stepping} />}
       </FittedMove>
-      <TryButton method={method} {...about} />
-      {!chipsAbove && <MethodChips {...open} />}
-      <MethodNotes method={method} {...about} />
+      {chipsAbove ? (
+        notes
+      ) : (
+        <BelowFold>
+          {chips}
+          {notes}
+        </BelowFold>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ closeUp: { marginTop: -SPACE.hair } });

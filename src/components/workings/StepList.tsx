@@ -4,12 +4,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { pageStyles } from '@/components/common';
 import { ScrollIntoViewContext } from '@/components/common/ScrollArea';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
 import { afterPaint } from '@/services/device';
 import type { AnswerForm, Explained, Step } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
 
-import { VisibleHeightContext } from './room';
+import { cardsInSight, VisibleHeightContext } from './room';
 import { StandaloneStepCard, StepCard } from './StepCard';
 import { useListScrolling } from './useListScrolling';
 
@@ -26,9 +27,6 @@ interface Props {
   readonly footer?: ReactElement | null;
 }
 
-/** One card of a sum this long fills a screen. */
-const LONG_SUM = 60;
-
 export const StepList = memo(function StepList({
   current,
   open = false,
@@ -39,6 +37,7 @@ export const StepList = memo(function StepList({
 }: Props): ReactElement {
   const { steps } = about.answer;
   const list = useRef<FlatList<Step>>(null);
+  const windowHeight = useWindowLayout().height;
   const animated = !usePrefersReducedMotion();
   const { height, startRef, scrollIntoView, listProps } = useListScrolling(
     list,
@@ -85,7 +84,7 @@ export const StepList = memo(function StepList({
           ListFooterComponent={footer}
           contentContainerStyle={pageStyles.body}
           tabIndex={0}
-          initialNumToRender={steps[0]?.before.length > LONG_SUM ? 1 : 3}
+          initialNumToRender={cardsInSight(steps, windowHeight)}
           maxToRenderPerBatch={3}
           windowSize={7}
           onScrollToIndexFailed={({ index, averageItemLength }) => {

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SumFormChips } from '@/components/answer/FormChips';
+import { NextFormChip, SumFormChips } from '@/components/answer/FormChips';
 import { MeaningButton } from '@/components/answer/MeaningButton';
 import { AccessibleGroup, Card, flexStyles, InWords } from '@/components/common';
 import { AnswerLine } from '@/components/notation/AnswerLine';
@@ -12,6 +12,7 @@ import { rowWidth } from '@/components/notation/measure';
 import { NotationLabel } from '@/components/notation/Notation';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
+import { useFirstOnOneLine } from '@/hooks/useFirstThatFits';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import type { AnsweredSum } from '@/hooks/useShownAnswer';
 import { useTranslator } from '@/i18n';
@@ -79,12 +80,30 @@ export function SumCard({ shown, brief }: Props): ReactElement {
   // Only "= 25" reads on from its sum. "? = 2" and "3, with 2 left over" start a line.
   const readsOn = !solved && typeof value === 'string';
   const beside = readsOn ? rowWidth(typedGlyphs(question), theme.scaleFont('lead'), theme) : 0;
+  const offersForm = Boolean(brief) && shown.forms.length > 1;
+  const [iconOnly, { rowProps, childRef }] = useFirstOnOneLine([false, true], shown);
+  const line = (
+    <AnswerLine
+      shown={shown}
+      largest={offersForm ? FONT_SIZES.headline : FONT_SIZES.big}
+      beside={beside}
+    />
+  );
   return (
     <Card testID="answer-card" style={styles.card}>
-      <View style={readsOn ? [flexStyles.wrap, styles.close] : styles.stacked}>
+      <View
+        style={[flexStyles.wrap, styles.close, !readsOn && !offersForm && styles.stacked]}
+        {...(offersForm && rowProps)}
+      >
         <AskedSum question={question} />
-        <AnswerLine shown={shown} largest={FONT_SIZES.big} beside={beside} />
+        {readsOn && line}
+        {offersForm && (
+          <View ref={childRef} collapsable={false} style={styles.corner}>
+            <NextFormChip shown={shown} iconOnly={iconOnly} />
+          </View>
+        )}
       </View>
+      {!readsOn && <View style={styles.under}>{line}</View>}
       {!brief && <AnswerDetails shown={shown} />}
     </Card>
   );
@@ -108,5 +127,13 @@ const styles = StyleSheet.create({
   asked: { maxWidth: '100%', paddingVertical: SPACE.hair },
   close: { rowGap: 0 },
   stacked: { paddingTop: SPACE.hair },
+  under: { marginTop: -SPACE.hair },
+  corner: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    marginRight: -SPACE.tight,
+    paddingTop: SPACE.hair,
+  },
   words: { rowGap: SPACE.hair },
 });

@@ -12,6 +12,7 @@ import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
 
 import { AnswerSummaryCard } from './AnswerSummaryCard';
+import { BelowFold } from './BelowFold';
 import { useFitsAboveMove } from './room';
 import { StepBar } from './StepBar';
 import { StepList } from './StepList';
@@ -51,9 +52,11 @@ function Walkthrough({ question, answer, split, onDone }: WalkProps): ReactEleme
       <View style={flexStyles.stack}>
         {answer.steps.length === 0 && <AppText colour="quiet">{t('workings.noSteps')}</AppText>}
         {brief && shown && (
-          <Card>
-            <AnswerDetails shown={shown} />
-          </Card>
+          <BelowFold>
+            <Card>
+              <AnswerDetails shown={shown} />
+            </Card>
+          </BelowFold>
         )}
         <CheckCard {...answer} />
       </View>

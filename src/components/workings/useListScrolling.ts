@@ -4,7 +4,8 @@ import type { FlatList, ScrollViewProps, View } from 'react-native';
 
 import type { ScrollIntoViewContext } from '@/components/common/ScrollArea';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
-import { afterPaint, measureOnPage } from '@/services/device';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { afterPaint, type Edges, measureOnPage } from '@/services/device';
 import { SPACE } from '@/theme';
 
 type ViewRef = RefObject<View | null>;
@@ -16,6 +17,24 @@ interface ListScrolling {
   readonly startRef: ViewRef;
   readonly scrollIntoView: ContextType<typeof ScrollIntoViewContext>;
   readonly listProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+}
+
+/** Scrolls as little as it takes, but never stops half way through the header. */
+function offsetToShow(
+  parts: readonly Edges[],
+  header: Edges,
+  from: number,
+  height: number
+): number {
+  const showing = (wanted: number): number =>
+    parts.reduce(
+      (at, { top, bottom }) => Math.min(top - SPACE.hair, Math.max(at, bottom - height)),
+      wanted
+    );
+  const now = header.top + from;
+  const least = showing(now);
+  const cutsHeader = least > now + SPACE.tight && least < header.bottom;
+  return Math.max(0, (cutsHeader ? showing(header.bottom + SPACE.tight) : least) - header.top);
 }
 
 /** When `header` changes, as much of the list's start is shown as keeps the last views in sight. */
@@ -32,14 +51,10 @@ export function useListScrolling<Item>(
   const showKept = useCallback(
     async (from: number) => {
       const views = [startRef, ...kept.current].flatMap(({ current }) => current ?? []);
-      if (views.length < 2 || height === 0) return;
+      if (!startRef.current || height === 0) return;
       const [start, ...parts] = await Promise.all(views.map((view) => measureOnPage(view)));
-      const onPage = parts.reduce(
-        (at, { top, bottom }) =>
-          Math.min(top - SPACE.hair, Math.max(at, bottom + SPACE.hair - height)),
-        start.top + from
-      );
-      list.current?.scrollToOffset({ offset: Math.max(0, onPage - start.top), animated });
+      const to = offsetToShow(parts, start, from, height);
+      if (to !== offset.current) list.current?.scrollToOffset({ offset: to, animated });
     },
     [list, height, animated]
   );
@@ -54,7 +69,8 @@ export function useListScrolling<Item>(
     },
     [showKept]
   );
-  useEffect(() => afterPaint(() => showKept(0)), [header, showKept]);
+  const showStart = useStableCallback(() => void showKept(0));
+  useEffect(() => afterPaint(showStart), [header, showStart]);
 
   return {
     height,

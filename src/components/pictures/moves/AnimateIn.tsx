@@ -21,7 +21,11 @@ export function AnimateIn({ from, style, children }: AnimateInProps): ReactEleme
     return { progress: value, motion: { opacity: between(from.opacity, 1), transform } };
   });
   useEffect(() => {
-    const spring = Animated.spring(progress, { toValue: 1, useNativeDriver: true, ...MOTION.arrive });
+    const spring = Animated.spring(progress, {
+      toValue: 1,
+      useNativeDriver: true,
+      ...MOTION.arrive,
+    });
     spring.start();
     return () => spring.stop();
   }, [progress]);

@@ -73,7 +73,8 @@ export const isMarked = (state: ItemState = 'plain'): state is 'new' | 'found' |
 export const unmarked = (state: ItemState): ItemState => (state === 'absent' ? state : 'plain');
 
 /** Each move places everything anew. What comes out the same need not be rendered again. */
-export const isSameData = (a: object, b: object): boolean => JSON.stringify(a) === JSON.stringify(b);
+export const isSameData = (a: object, b: object): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);
 
 export const MARK_COLOURS = {
   new: { fill: 'stepHighlight', stroke: 'stepHighlightEdge' },

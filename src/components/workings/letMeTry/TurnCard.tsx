@@ -60,6 +60,9 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
   const going = !isFinished(attempt);
   const isWorkedStep = !method && !turn;
   const offersHelp = going && answer.steps.length > 1 && stepTurn(step, answer) !== undefined;
+  const showAnswer = going && (
+    <Button kind="bare" icon={Eye} label={t('letMeTry.showAnswer')} onPress={trying.showAnswer} />
+  );
   return (
     <Card testID="step-card" outlined aria-current="step">
       <TurnHeading trying={trying}>
@@ -77,6 +80,7 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
           at={at}
           typed={turn && typed}
           hint={hint}
+          button={showAnswer}
         />
       )}
       {!method && turn && <StepQuestion attempt={attempt} turn={turn} />}
@@ -91,14 +95,7 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
           onToggle={trying.toggleMoves}
         />
       )}
-      {going && (
-        <Button
-          kind="bare"
-          icon={Eye}
-          label={t('letMeTry.showAnswer')}
-          onPress={trying.showAnswer}
-        />
-      )}
+      {!method && showAnswer}
       {going && method && <MethodChips methods={methods} method={method} choose={trying.choose} />}
     </Card>
   );
