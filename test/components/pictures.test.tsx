@@ -215,6 +215,10 @@ const CHECKS = {
       expect([a, y, b, x, holds(`${a}*${y}=${b}*${x}`)]).toContain(true);
       return;
     }
+    if (says.key === 'ask.enough.eachPart') {
+      const lengths = bars[0].portions.map(({ share }) => expect.closeTo(share * first));
+      return expect(widths[0]).toEqual(lengths);
+    }
     const { whole, parts, length } = says.values;
     if (whole) {
       const paid = legend.filter(({ title }) => typeof title === 'string' && roughly(whole) > 0);
