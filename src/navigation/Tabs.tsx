@@ -31,7 +31,9 @@ const SCREENS: Readonly<Record<TabName, ComponentType>> = {
   settings: lazyScreen('SettingsScreen'),
 };
 
+/** The wait before a hidden tab is built: after the one before it, and after a key. */
 const BUILD_PAUSE_MS = 400;
+const TYPING_PAUSE_MS = 3000;
 
 const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): ReactElement {
   const Content = SCREENS[tab];
@@ -41,7 +43,8 @@ const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): R
 export function Tabs(): ReactElement {
   const { shape, width } = useWindowLayout();
   const current = useStoreSelector((state) => state.tab);
-  const { openTab } = useStoreApi().getState();
+  const store = useStoreApi();
+  const { openTab } = store.getState();
   const [opened, setOpened] = useState<readonly TabName[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
 
@@ -54,16 +57,26 @@ export function Tabs(): ReactElement {
   const widthOf = (tab: TabName): number =>
     shape === 'side' && !(docked && tab === current) ? width - RAIL_WIDTH : width;
 
-  // The other tabs are built one by one in the background, so that opening one only shows it.
+  // Building a tab takes far longer than showing it, so they are built ahead, while nobody types.
   useEffect(() => {
     const next = TABS.find((tab) => !opened.includes(tab));
     if (!next) return undefined;
     const build = (): void => setOpened((built) => [...new Set([...built, next])]);
     // If the network drops before they arrive, the calculator must carry on undisturbed.
     const arrived = loadLazyScreens();
-    const timer = setTimeout(async () => (await arrived) && startTransition(build), BUILD_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [opened]);
+    const buildIn = (pause: number): ReturnType<typeof setTimeout> =>
+      setTimeout(async () => (await arrived) && startTransition(build), pause);
+    let timer = buildIn(BUILD_PAUSE_MS);
+    const unsubscribe = store.subscribe(({ calculator, fieldInputs }, before) => {
+      if (calculator === before.calculator && fieldInputs === before.fieldInputs) return;
+      clearTimeout(timer);
+      timer = buildIn(TYPING_PAUSE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [opened, store]);
 
   // Android's Back goes to the calculator before it leaves the app.
   useFocusEffect(

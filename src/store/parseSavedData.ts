@@ -31,7 +31,7 @@ const textUpTo = (length: number): z.ZodMiniString<string> => z.string().check(z
 const within = ({ least, most }: { least: number; most: number }): z.core.$ZodCheck<number> =>
   z.refine((value) => value >= least && value <= most);
 
-const flag = (initial: boolean): z.ZodMiniType<boolean> => z.catch(z.boolean(), initial);
+const [offAtFirst, onAtFirst] = [false, true].map((initial) => z.catch(z.boolean(), initial));
 
 const rate = (list: keyof typeof RATE_FIELDS): z.ZodMiniType<string> =>
   z.coerce.string().check(z.refine((plain) => checkField(RATE_FIELDS[list], plain).ok));
@@ -48,17 +48,17 @@ const settingsSchema = z.object({
   shadeStrength: z.catch(z.int().check(within(RANGES.shadeStrength)), 60),
   speechRate: z.catch(z.number().check(within(RANGES.speechRate)), 1),
   decimalPlaces: z.catch(z.int().check(within(RANGES.decimalPlaces)), 2),
-  readAloud: flag(false),
-  separatorChosen: flag(false),
-  simpleKeypad: flag(false),
-  wordsOnKeys: flag(true),
-  numbersInWords: flag(true),
-  vibration: flag(true),
+  readAloud: offAtFirst,
+  separatorChosen: offAtFirst,
+  simpleKeypad: offAtFirst,
+  wordsOnKeys: onAtFirst,
+  numbersInWords: onAtFirst,
+  vibration: onAtFirst,
   toldNoVoice: z.catch(z.array(z.enum(CHOICES.language)), []),
   divisionForm: z.catch(z.enum(DIVISION_FORMS), 'decimal'),
   chosenMethods: z.catch(z.record(z.string(), z.string()), {}),
-  hadHistory: flag(false),
-  onboarded: flag(false),
+  hadHistory: offAtFirst,
+  onboarded: offAtFirst,
 });
 
 /** The good settings in `data`, with defaults for all the others. */
@@ -68,47 +68,58 @@ export function settingsFrom(data: unknown): Settings {
   return { id: 1, ...found, decimalSeparator };
 }
 
-const keyLabelSchema = z.object({
-  key: z.enum(WORDED_KEYS),
-  label: textUpTo(LONGEST_TEXT.keyWord).check(z.minLength(1)),
-  language: z.enum(CHOICES.language),
-});
+// The schemas below are lazy, as most starts need none of them before the keys.
+
+const keyLabelSchema = z.lazy(() =>
+  z.object({
+    key: z.enum(WORDED_KEYS),
+    label: textUpTo(LONGEST_TEXT.keyWord).check(z.minLength(1)),
+    language: z.enum(CHOICES.language),
+  })
+);
 
 const presetFields = { id: z.int(), sortOrder: z.catch(z.int(), 0) };
-const percentPresetSchema = z.object({ ...presetFields, value: rate('percentPresets') });
-const taxPresetSchema = z.object({
-  ...presetFields,
-  name: z.catch(textUpTo(LONGEST_TEXT.presetName), ''),
-  ratePercent: rate('taxPresets'),
-});
-
-const historyEntrySchema = z.object({
-  id: z.number(),
-  createdAt: z.string().check(z.refine((time) => !Number.isNaN(Date.parse(time)))),
-  kind: z.enum(ANSWER_KINDS),
-  inputText: z.catch(z.string(), ''),
-  // Lazy, so that checking the settings does not load every question.
-  tokens: z.lazy(() => questionSchema),
-  result: z.catch(z.string(), ''),
-  form: z.catch(z.optional(z.enum(ANSWER_FORMS)), undefined),
-  steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
-});
-
-const draftSchema = z
-  .object({
-    text: z.string(),
-    cursor: z.int().check(z.gte(0)),
-    carried: z.optional(z.string()),
-    typed: z.optional(
-      z.object({
-        text: z.string(),
-        over: z.int().check(z.gte(0)),
-        separator: z.enum(CHOICES.decimalSeparator),
-        uses24Hours: z.boolean(),
-      })
-    ),
+const percentPresetSchema = z.lazy(() =>
+  z.object({ ...presetFields, value: rate('percentPresets') })
+);
+const taxPresetSchema = z.lazy(() =>
+  z.object({
+    ...presetFields,
+    name: z.catch(textUpTo(LONGEST_TEXT.presetName), ''),
+    ratePercent: rate('taxPresets'),
   })
-  .check(z.refine((draft) => isTypable(draft) && (draft.typed?.over ?? 0) <= draft.cursor));
+);
+
+const historyEntrySchema = z.lazy(() =>
+  z.object({
+    id: z.number(),
+    createdAt: z.string().check(z.refine((time) => !Number.isNaN(Date.parse(time)))),
+    kind: z.enum(ANSWER_KINDS),
+    inputText: z.catch(z.string(), ''),
+    tokens: questionSchema,
+    result: z.catch(z.string(), ''),
+    form: z.catch(z.optional(z.enum(ANSWER_FORMS)), undefined),
+    steps: z.catch(z.custom<unknown[]>(Array.isArray), []),
+  })
+);
+
+const draftSchema = z.lazy(() =>
+  z
+    .object({
+      text: z.string(),
+      cursor: z.int().check(z.gte(0)),
+      carried: z.optional(z.string()),
+      typed: z.optional(
+        z.object({
+          text: z.string(),
+          over: z.int().check(z.gte(0)),
+          separator: z.enum(CHOICES.decimalSeparator),
+          uses24Hours: z.boolean(),
+        })
+      ),
+    })
+    .check(z.refine((draft) => isTypable(draft) && (draft.typed?.over ?? 0) <= draft.cursor))
+);
 
 const isRecord = (data: unknown): data is UnrecognisedPart =>
   typeof data === 'object' && data !== null && !Array.isArray(data);
@@ -163,7 +174,7 @@ const PARSERS: { readonly [Key in SavedKey]: Parser<SavedData[Key]> } = {
   taxPresets: goodEntries(taxPresetSchema, DEFAULT_LISTS.taxPresets),
   percentPresets: goodEntries(percentPresetSchema, DEFAULT_LISTS.percentPresets),
   history: goodEntries(historyEntrySchema, [], keepsItsAnswer),
-  draft: (data) => draftSchema.safeParse(data).data ?? null,
+  draft: (data) => (data ? (draftSchema.safeParse(data).data ?? null) : null),
   lists: (data) => (isRecord(data) ? data : {}),
 };
 

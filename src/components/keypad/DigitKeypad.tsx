@@ -88,6 +88,7 @@ export function DigitKeypad({ kind, onKey, otherAction, mainAction }: Props): Re
           share={share}
           height={height - 2 * margin}
           margin={margin}
+          settings={settings}
         />
       </LabelledPressable>
     );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, flexStyles } from '@/components/common';
 import { useAvailableWidth } from '@/hooks/useLayout';
-import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import {
   type AppTheme,
@@ -16,6 +15,7 @@ import {
   useAppTheme,
 } from '@/theme';
 import { isDigit, type KeyName } from '@/types/keys';
+import type { Settings } from '@/types/settings';
 
 import { KeySign } from './KeySign';
 import { PairedDots } from './PairedDots';
@@ -65,14 +65,22 @@ interface Props {
   readonly share: number;
   readonly margin: number;
   readonly height: number;
+  /** From the keypad, so that no key listens to the store by itself. */
+  readonly settings: Pick<Settings, 'wordsOnKeys' | 'layout'>;
 }
 
-export function KeyFace({ name, ownWord, icon: Icon, share, margin, height }: Props): ReactElement {
+export function KeyFace({
+  name,
+  ownWord,
+  icon: Icon,
+  share,
+  margin,
+  height,
+  settings,
+}: Props): ReactElement {
   const width = useAvailableWidth() * share - 2 * margin;
   const theme = useAppTheme();
   const { keyWord } = useTranslator();
-  const [worded] = useSetting('wordsOnKeys');
-  const [layout] = useSetting('layout');
   const [fill, edge, ink] = coloursOf(name);
   const cap = [keyFaceStyles.cap, { height, margin }, theme.boxColours(fill, edge)];
 
@@ -84,7 +92,7 @@ export function KeyFace({ name, ownWord, icon: Icon, share, margin, height }: Pr
         <AppText bold points={Math.min(theme.scaleFont('headline'), tallest)}>
           {name}
         </AppText>
-        {layout === 'magnitude' && (
+        {settings.layout === 'magnitude' && (
           <View
             style={[
               keyFaceStyles.dots,
@@ -101,7 +109,9 @@ export function KeyFace({ name, ownWord, icon: Icon, share, margin, height }: Pr
   const word = ownWord ?? keyWord(name);
   const inside = height - 4;
   const { tightLeading } = theme.fontSpec;
-  const fit = worded && fitWord(word, width - 4, (inside - SMALLEST_SIGN) / tightLeading, theme);
+  const fit =
+    settings.wordsOnKeys &&
+    fitWord(word, width - 4, (inside - SMALLEST_SIGN) / tightLeading, theme);
   const wordHeight = fit ? fit.lines * Math.round(fit.points * tightLeading) : 0;
   const size = Math.min(LARGEST_SIGN, inside - wordHeight);
   return (

@@ -25,6 +25,7 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
   const [layout] = useSetting('layout');
   const [digitKeys] = useSetting('digitKeys');
   const [simpleKeypad] = useSetting('simpleKeypad');
+  const [wordsOnKeys] = useSetting('wordsOnKeys');
   const { rows, rowHeight, rampHeight } = keypadLayout(
     { layout, digitKeys, simpleKeypad },
     height,
@@ -56,7 +57,13 @@ export const Keypad = memo(function Keypad({ height, onKey }: Props): ReactEleme
                 onPress={() => onKey(key)}
                 style={{ width: `${share * 100}%` }}
               >
-                <KeyFace name={key} share={share} height={rowHeight - 2 * margin} margin={margin} />
+                <KeyFace
+                  name={key}
+                  share={share}
+                  height={rowHeight - 2 * margin}
+                  margin={margin}
+                  settings={{ layout, wordsOnKeys }}
+                />
               </LabelledPressable>
             );
           })}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, InlineMessage, LabelledPressable, LabelledRadioGroup } from '@/components/common';
 import { Dialog } from '@/components/common/Dialog';
 import { KeyFace } from '@/components/keypad/KeyFace';
+import { useSetting } from '@/hooks/useSetting';
 import { suggestedWords, useTranslator } from '@/i18n';
 import { useStoreApi } from '@/store';
 import { RADII, useAppTheme } from '@/theme';
@@ -54,6 +55,8 @@ export function KeyLabelEditor(): ReactElement {
   const { setKeyLabel } = useStoreApi().getState();
   const [key, setKey] = useState<WordedKey>('add');
   const [writing, setWriting] = useState(false);
+  const [layout] = useSetting('layout');
+  const [wordsOnKeys] = useSetting('wordsOnKeys');
   const suggestions = suggestedWords(language, key);
   const word = keyWord(key);
   const title = t('settings.keyWords.wordFor', { sign: KEY_SIGNS[key] });
@@ -76,7 +79,13 @@ export function KeyLabelEditor(): ReactElement {
             {name === key && (
               <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor }]} />
             )}
-            <KeyFace name={name} share={1 / 3} margin={5} height={54} />
+            <KeyFace
+              name={name}
+              share={1 / 3}
+              margin={5}
+              height={54}
+              settings={{ layout, wordsOnKeys }}
+            />
           </LabelledPressable>
         ))}
       </LabelledRadioGroup>
