@@ -48,7 +48,8 @@ export function RootStack(): ReactElement {
       >
         {onboarded ? (
           <>
-            <Screen name="Tabs" component={Tabs} />
+            {/* Each tab has a dock of its own. */}
+            <Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
             <Screen name="Workings" getComponent={() => WorkingsScreen} />
             <Screen name="Solve" getComponent={() => WorkingsScreen} />
             <Screen name="LetMeTry" getComponent={() => LetMeTryScreen} />

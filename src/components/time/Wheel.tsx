@@ -1,5 +1,5 @@
 /** An endless wheel of hours or minutes, with the middle row bold. A tapped row goes there. */
-import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, useCallback, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { type StoreApi, useStore } from 'zustand';
@@ -72,17 +72,70 @@ interface Props {
   readonly unit: 'hours' | 'minutes';
 }
 
+const PARTS = {
+  hours: { part: 0, size: HOUR, count: 24 },
+  minutes: { part: 1, size: 1, count: HOUR },
+};
+
+/** The value in the middle row, and what any value is called. */
+function useValue({
+  pickedTime,
+  unit,
+}: Props): [number, (shown: number) => Omit<RowProps, 'middle'>] {
+  const { toFigures, uses24Hours } = useTranslator();
+  return [
+    useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[PARTS[unit].part]),
+    (shown) =>
+      unit === 'hours' && !uses24Hours
+        ? { name: String(dialHour(shown)), half: toFigures(halfPhrase(shown * HOUR)) }
+        : { name: twoDigits(shown) },
+  ];
+}
+
+function Rows(wheel: Props): ReactElement[] {
+  const [value, wordsFor] = useValue(wheel);
+  return OFFSETS.map((offset) => wrapped(value + offset, PARTS[wheel.unit].count)).map((shown) => (
+    <Row key={shown} {...wordsFor(shown)} middle={shown === value} />
+  ));
+}
+
+interface AdjustableProps extends Props, PropsWithChildren {
+  readonly label: string;
+  readonly onTurn: (rows: number) => void;
+}
+
+/** The wheel as a screen reader or a keyboard knows it. */
+function Adjustable({ label, onTurn, children, ...wheel }: AdjustableProps): ReactElement {
+  const [value, wordsFor] = useValue(wheel);
+  const { name, half } = wordsFor(value);
+  return (
+    <View
+      accessible
+      accessibilityLanguage={useTranslator().language}
+      accessibilityRole="adjustable"
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onTurn(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={PARTS[wheel.unit].count - 1}
+      aria-valuenow={value}
+      aria-valuetext={[name, half].join(' ').trim()}
+      tabIndex={0}
+      {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
+      style={half ? styles.wide : styles.narrow}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** It does not follow the value itself, so a turn sets up neither the gesture nor the slide again. */
 export function Wheel({ pickedTime, unit }: Props): ReactElement {
-  const { t, toFigures, language, uses24Hours } = useTranslator();
   const { boxColours } = useAppTheme();
-  const label = t(`time.${unit}`);
-  const [part, size, count] = unit === 'hours' ? [0, HOUR, 24] : [1, 1, HOUR];
-  const value = useStore(pickedTime, (minutes) => hoursAndMinutes(minutes)[part]);
-  const hasHalves = unit === 'hours' && !uses24Hours;
-  const nameOf = (shown: number): string =>
-    hasHalves ? String(dialHour(shown)) : twoDigits(shown);
-  const halfAt = (shown: number): string | undefined =>
-    hasHalves ? toFigures(halfPhrase(shown * HOUR)) : undefined;
+  const label = useTranslator().t(`time.${unit}`);
+  const { part, size, count } = PARTS[unit];
   // A wheel changes only its own part; the steppers carry into the hour.
   const onTurn = useCallback(
     (rows: number) =>
@@ -103,38 +156,23 @@ export function Wheel({ pickedTime, unit }: Props): ReactElement {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        accessibilityLanguage={language}
-        accessibilityRole="adjustable"
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onTurn(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={count - 1}
-        aria-valuenow={value}
-        aria-valuetext={[nameOf(value), halfAt(value)].join(' ').trim()}
-        tabIndex={0}
-        {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
-        style={[styles.wheel, hasHalves && styles.wide, { height }]}
-      >
-        <View style={[styles.band, boxColours('accentSoft', 'accent')]} />
-        <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
-          {OFFSETS.map((offset) => wrapped(value + offset, count)).map((shown) => (
-            <Row key={shown} name={nameOf(shown)} half={halfAt(shown)} middle={shown === value} />
-          ))}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <Adjustable pickedTime={pickedTime} unit={unit} label={label} onTurn={onTurn}>
+      <GestureDetector gesture={gesture}>
+        <View style={[styles.frame, { height }]}>
+          <View style={[styles.band, boxColours('accentSoft', 'accent')]} />
+          <Animated.View style={[styles.rows, { transform: [{ translateY: slide.offset }] }]}>
+            <Rows pickedTime={pickedTime} unit={unit} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </Adjustable>
   );
 }
 
 const styles = StyleSheet.create({
-  wheel: { flex: 1, maxWidth: 130, justifyContent: 'center', overflow: 'hidden' },
+  narrow: { flex: 1, maxWidth: 130 },
   wide: { flex: 2, maxWidth: 260 },
+  frame: { justifyContent: 'center', overflow: 'hidden' },
   band: {
     position: 'absolute',
     left: 0,
