@@ -127,6 +127,8 @@ export interface AnswerSummary {
   /** The question and its answer in brief, for history. */
   readonly asked: PhraseValue;
   readonly found: PhraseValue;
+  /** A first part of the answer. On its card it takes the place of `asked`. */
+  readonly leadIn?: Phrase;
   readonly headlines: readonly PhraseValue[];
   /** `found` as the headline writes it, where a note takes the place of its "≈". */
   readonly headlineNumber?: string | MoneySum;

@@ -115,7 +115,7 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
   return (
     <Card testID="answer-card">
       <View>
-        <Sentence value={summary.asked} />
+        <Sentence value={summary.leadIn ?? summary.asked} />
         <View style={styles.top}>
           <Headlines headlines={summary.headlines} number={isOneNumber ? number : undefined} />
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />

@@ -80,6 +80,7 @@ export const listedAmounts = (amounts: readonly NamedAmount[]): readonly NamedAm
   amounts.length > 1 ? amounts : [];
 
 export const summarySentences = ({
+  leadIn,
   headlines,
   notes = [],
   amounts = [],
@@ -87,6 +88,7 @@ export const summarySentences = ({
   receipt = [],
   pictures,
 }: AnswerSummary): PhraseValue[] => [
+  ...(leadIn ? [leadIn] : []),
   ...headlines,
   ...notes,
   ...listedAmounts(amounts).flatMap(({ name, amount }) => [name, amount]),

@@ -89,6 +89,10 @@ test.each([
   expect(easy && worth(easy)).toBe(pence);
 });
 
+test('the easy way never breaks a 1000-franc note', () => {
+  expect(worth(paying('508.85', 'CHF').summary.pictures[0].groups[1])).toBe(51_000);
+});
+
 test('reading the answer aloud names each note and coin', () => {
   const said = translatorFor('en').toSpeechText(...summarySentences(paying('5.40', 'NZD').summary));
   expect(said).toContain(

@@ -115,7 +115,7 @@ const basket = defineQuestion({
     recordCountingUp(recorder, stops, gap, money);
 
     const values = { price, paid: money(paid), gap, count: prices.length };
-    const reply = verdict === 'short' ? 'no' : 'yes';
+    const reply = phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes', values);
     const detail = phrase(`ask.enough.${verdict}`, values);
     const bars = barsComparing(
       [phrase('ask.enough.costs', values), total],
@@ -129,7 +129,10 @@ const basket = defineQuestion({
       summary: {
         asked: phrase('ask.enough.asked', values),
         found: detail,
-        headlines: [phrase(`ask.enough.${reply}`, values), detail],
+        // A basket's reply gives its total, and only one amount should stand out.
+        ...(prices.length > 1
+          ? { leadIn: reply, headlines: [detail] }
+          : { headlines: [reply, detail] }),
         headlineNumber: verdict === 'exact' ? undefined : gap,
         notes,
         pictures: pictures.length > 0 ? pictures : withoutCoins,

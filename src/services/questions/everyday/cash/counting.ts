@@ -27,10 +27,13 @@ export function fewestPieces(cents: number, currency: Currency): Pile[] {
   });
 }
 
+/** Nobody should be told to break a 1000-franc note. */
+const LARGEST_HANDY_NOTE = 10_000;
+
 /** What to hand over without counting coins: one note, or two if one would be far too much. */
 export function easyPayment(cents: number, currency: Currency): number {
   const notes = DENOMINATIONS[currency].flatMap((piece) =>
-    piece.kind === 'note' ? piece.cents : []
+    piece.kind === 'note' && piece.cents <= LARGEST_HANDY_NOTE ? piece.cents : []
   );
   const smallest = Math.min(...notes);
   const leastOf = (totals: number[]): number =>
