@@ -33,7 +33,7 @@ const SCREENS: Readonly<Record<TabName, ComponentType>> = {
 
 /** The wait before a hidden tab is built: after the one before it, and after a key. */
 const BUILD_PAUSE_MS = 400;
-const TYPING_PAUSE_MS = 3000;
+const TYPING_PAUSE_MS = 1000;
 
 const TabScreen = memo(function TabScreen({ tab }: { readonly tab: TabName }): ReactElement {
   const Content = SCREENS[tab];

@@ -22,8 +22,8 @@ const isRow = ({ style }) => style.flexDirection?.startsWith('row');
 function leavesParent(box) {
   const { parent, style } = box;
   // A wheel's rows are meant to run on out of sight.
-  if (!parent || style.position === 'absolute' || parent.props.accessibilityRole === 'adjustable')
-    return false;
+  const inWheel = parent?.parent?.props.accessibilityRole === 'adjustable';
+  if (!parent || style.position === 'absolute' || inWheel) return false;
   const margins = Object.keys(style).filter((name) => /^margin/.test(name) && style[name] < 0);
   const slack = SLACK - Math.min(0, ...margins.map((name) => style[name]));
   const scrolls = parent.scroll && (isRow(parent) ? 'across' : 'down');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { open, shown, tap, tapId, tapKeys } from '../support/app';
+import { open, SEEN_ONLY, shown, tap, tapId, tapKeys } from '../support/app';
 
 jest.mock('@/screens/EverydayScreen', () => ({
   EverydayScreen() {
@@ -28,4 +28,16 @@ test('only Android has a Back that returns to the calculator', async () => {
   expect(screen.getByRole('tab', { selected: true })).toHaveTextContent(
     Platform.OS === 'android' ? 'Calculator' : 'Time'
   );
+});
+
+test('hidden tabs are built only once typing has paused', async () => {
+  const timeForm = () => screen.queryByLabelText('Pick the time: From', SEEN_ONLY);
+  await open();
+  for (const key of '12+34') {
+    await tapKeys(key);
+    await act(() => jest.advanceTimersByTimeAsync(600));
+  }
+  expect(timeForm()).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(600));
+  expect(timeForm()).not.toBeNull();
 });

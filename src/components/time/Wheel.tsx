@@ -124,7 +124,7 @@ function Adjustable({ label, onTurn, children, ...wheel }: AdjustableProps): Rea
       aria-valuetext={[name, half].join(' ').trim()}
       tabIndex={0}
       {...onKeys({ ArrowUp: () => onTurn(1), ArrowDown: () => onTurn(-1) })}
-      style={half ? styles.wide : styles.narrow}
+      style={[styles.wheel, half !== undefined && styles.wide]}
     >
       {children}
     </View>
@@ -170,9 +170,9 @@ export function Wheel({ pickedTime, unit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  narrow: { flex: 1, maxWidth: 130 },
+  wheel: { flex: 1, maxWidth: 130, overflow: 'hidden' },
   wide: { flex: 2, maxWidth: 260 },
-  frame: { justifyContent: 'center', overflow: 'hidden' },
+  frame: { justifyContent: 'center' },
   band: {
     position: 'absolute',
     left: 0,
