@@ -18,7 +18,8 @@ export function Announcer(): ReactElement {
   const text = turn % 2 === 0 ? words : words + NO_BREAK;
   return (
     <LiveRegion words={text} style={styles.unseen} testID="announcer">
-      {Platform.OS !== 'ios' && <AppText>{text}</AppText>}
+      {/* In a box one point wide, each letter would be laid out on a line of its own. */}
+      {Platform.OS !== 'ios' && <AppText numberOfLines={1}>{text}</AppText>}
     </LiveRegion>
   );
 }
