@@ -82,3 +82,14 @@ test('an answer card that has to give way to a move is not left half cut', async
   expect(faults).toEqual([]);
   expect(card.y + card.height).toBeLessThanOrEqual(back.parent.y + back.parent.height);
 });
+
+test.each(['4003-1278', '347*26'])('%s heads its turn whole, above its button', async (sum) => {
+  await open({ afterEquals: 'letMeTry' });
+  resize(360, 640);
+  await user.type(`${sum}=`);
+  const { boxWith, faults } = await look(`${sum} heading`);
+  const { parent: title } = boxWith('go-back');
+  expect(faults).toEqual([]);
+  expect(boxWith('turn-heading').y).toBeGreaterThanOrEqual(title.y + title.height);
+  expect(textIn(boxWith('move-in-use'))).toContain('Show the answer');
+});

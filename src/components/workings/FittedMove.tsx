@@ -14,6 +14,9 @@ import { DOTS_HEIGHT, MoveDots } from './MoveDots';
 import { MoveView } from './MoveView';
 import { useButtonFitsWithMove, useFitsAboveMove, useMoveInView, useVisibleHeight } from './room';
 
+/** The height left for the line that says whose turn it is. */
+const TURN_HEADING = 44;
+
 /** Children are buttons, which stay in sight with the move. */
 interface Props extends PropsWithChildren {
   readonly method: Method;
@@ -43,10 +46,12 @@ export function FittedMove({
   const translator = useTranslator();
   const width = useAvailableWidth();
   const windowHeight = useWindowLayout().height;
-  const keepsButton = useButtonFitsWithMove() && !children && !hint;
+  const isRoomy = useButtonFitsWithMove();
+  const keepsButton = isRoomy && !children && !hint;
   const isTall = useFitsAboveMove('methodChips');
   const below = DOTS_HEIGHT + (trying || children || keepsButton ? MIN_TAP_SIZE : 0);
-  const height = useVisibleHeight() - below - SPACE.loose;
+  const above = trying && isRoomy ? TURN_HEADING : 0;
+  const height = useVisibleHeight() - above - below - SPACE.loose;
   const { moves } = method;
   const layout = useMemo(() => {
     const turns = trying ? moves.flatMap(({ turn }) => turn ?? []) : [];

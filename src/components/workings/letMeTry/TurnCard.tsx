@@ -33,13 +33,13 @@ interface Props {
   readonly headedBySum?: boolean;
 }
 
-function TurnHeading({ trying, children }: PropsWithChildren<Pick<Props, 'trying'>>): ReactElement {
+function TurnHeading({ trying, headedBySum, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslator();
   // The same for every stage's words, so that the row wraps for all of them or for none.
   const flexBasis = useAppTheme().scaleFont('body') * 5;
   return (
-    <View style={flexStyles.gaplessRow}>
-      <View testID="turn-heading" style={[flexStyles.wrap, flexStyles.fill]}>
+    <View style={[flexStyles.gaplessRow, headedBySum && styles.low]}>
+      <View testID="turn-heading" style={[flexStyles.wrap, flexStyles.fill, styles.words]}>
         <AvailableWidthContext value={useAvailableWidth() - MIN_TAP_SIZE}>
           {children}
         </AvailableWidthContext>
@@ -65,7 +65,7 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
   );
   return (
     <Card testID="step-card" outlined aria-current="step">
-      <TurnHeading trying={trying}>
+      <TurnHeading trying={trying} headedBySum={headedBySum}>
         {headedBySum && shown ? (
           <UnansweredSum shown={shown} />
         ) : (
@@ -101,4 +101,8 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ read: { marginVertical: -10, marginRight: -SPACE.snug } });
+const styles = StyleSheet.create({
+  low: { marginTop: -SPACE.tight, marginBottom: -SPACE.snug },
+  words: { rowGap: 0 },
+  read: { marginVertical: -10, marginRight: -SPACE.snug },
+});
