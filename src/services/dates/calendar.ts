@@ -1,4 +1,5 @@
 /** Dates on the calendar, written `YYYY-MM-DD`. They have no time or zone, and sort as text. */
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -6,7 +7,8 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
-import { inUtc } from './utc';
+/** Local time may lack a day: Samoa had no 30 December 2011. */
+const inUtc = (date: string): Date => new UTCDateMini(date);
 
 export const WEEK = 7;
 export const MONTHS_IN_YEAR = 12;
