@@ -75,7 +75,7 @@ export interface ClockArc {
 }
 
 /** A whole and its parts, as two bars of the same length. */
-export interface BarModel {
+export interface PartWholeBars {
   readonly wholeFill: Fill;
   readonly wholeFirst: boolean;
   readonly parts: readonly Portion[];
@@ -92,7 +92,7 @@ export interface CashGroup {
 }
 
 interface Drawings {
-  barModel: BarModel;
+  barModel: PartWholeBars;
   frames: { counters: readonly Fill[] };
   /** Stops run from left to right, with a hop between each two. */
   jumps: { stops: readonly PhraseValue[]; hops: readonly Hop[]; backwards: boolean };

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
-import type { BarModel, Portion } from '@/types/pictures';
+import type { PartWholeBars, Portion } from '@/types/pictures';
 
 import { Canvas, Shape } from './Canvas';
 import { Filled, laidEndToEnd } from './PartWhole';
@@ -13,7 +13,7 @@ const TIE = 14;
 /** The middles of the boxes that stand beside the parts, and of the one beside the whole. */
 const BOX_PLACES = { first: 0.25, second: 0.75, whole: 0.5 };
 
-interface Props extends BarModel {
+interface Props extends PartWholeBars {
   readonly barHeight?: number;
   /** Draws a line from each amount towards its box. */
   readonly tied?: boolean;

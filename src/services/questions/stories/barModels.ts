@@ -1,6 +1,6 @@
 /** The five kinds of word problem, and the bars that stand for each. */
 import { ONE, type Rational, repeated, shareOf } from '@/services/numbers';
-import type { BarModel, Fill, Portion } from '@/types/pictures';
+import type { Fill, PartWholeBars, Portion } from '@/types/pictures';
 
 export type StoryNumber = 'first' | 'second' | 'whole';
 
@@ -39,7 +39,7 @@ export type StoryMode = keyof typeof STORIES;
 export const isStory = (mode: string): mode is StoryMode => mode in STORIES;
 
 type Known = Readonly<Partial<Record<StoryNumber, Rational>>>;
-type Parts = Pick<BarModel, 'parts' | 'places'>;
+type Parts = Pick<PartWholeBars, 'parts' | 'places'>;
 
 /** What is drawn until the numbers are known. */
 const BLANK = { firstShare: 0.6, groups: 4 };
@@ -71,7 +71,7 @@ function equalGroups({ fills: { second: fill } }: Story, { first }: Known): Part
   };
 }
 
-export function barModelOf(mode: StoryMode, known: Known, unknown?: StoryNumber): BarModel {
+export function barModelOf(mode: StoryMode, known: Known, unknown?: StoryNumber): PartWholeBars {
   const story: Story = STORIES[mode];
   return {
     ...(story.operator === 'add' ? twoParts : equalGroups)(story, known),
@@ -81,5 +81,5 @@ export function barModelOf(mode: StoryMode, known: Known, unknown?: StoryNumber)
   };
 }
 
-export const blankBarModel = (mode: StoryMode): BarModel =>
+export const blankBarModel = (mode: StoryMode): PartWholeBars =>
   barModelOf(mode, {}, STORIES[mode].usuallyFinds);

@@ -1,12 +1,16 @@
 /** The bars for what is typed so far, so that the picture in the form is to scale. */
 import { type FormInputs, type InputFormat, NUMBER_FIELD, parseField } from '@/services/forms';
 import { parseRational } from '@/services/numbers';
-import type { BarModel } from '@/types/pictures';
+import type { PartWholeBars } from '@/types/pictures';
 
 import { submitForm } from '../submitForm';
 import { barModelOf, type StoryMode, type StoryNumber } from './barModels';
 
-export function typedBarModel(mode: StoryMode, inputs: FormInputs, format: InputFormat): BarModel {
+export function typedBarModel(
+  mode: StoryMode,
+  inputs: FormInputs,
+  format: InputFormat
+): PartWholeBars {
   const unknown = (Object.keys(inputs) as StoryNumber[]).filter((name) => !inputs[name]).at(-1);
   const [picture] =
     submitForm(mode, inputs, format, { places: null }).answer?.summary?.pictures ?? [];
