@@ -8,7 +8,7 @@ import { inputsOf, submitForm } from '@/services/questions';
 
 import { questionsFor } from './questions';
 
-const translator = createTranslator({
+export const translator = createTranslator({
   language: 'en',
   keyLabels: [],
   today: localDate(),
@@ -104,6 +104,10 @@ const ENTRIES = {
 const entriesFor = (field, input) =>
   ENTRIES[field.kind](field, input).map((entry) => ({ keypad: field.keypad, ...entry }));
 
+/** What to press and type so that a form's fields hold these inputs. */
+export const entriesOf = ({ fields }, inputs) =>
+  Object.entries(inputs).flatMap(([name, input]) => entriesFor(fields[name], input));
+
 /** Of some questions that have an answer, the one that takes the most different keys to type. */
 export function exampleFor(definition) {
   const examples = fc
@@ -113,9 +117,7 @@ export function exampleFor(definition) {
       const { question, answer } = submitForm(sample.mode, inputs, translator, { places: null });
       // Typed by hand, decimal hours are asked about.
       if (!answer || JSON.stringify(inputs).includes('knownDecimal')) return [];
-      const entries = Object.entries(definition.fields).flatMap(([name, field]) =>
-        entriesFor(field, inputs[name])
-      );
+      const entries = entriesOf(definition, inputs);
       // Nobody types a price as a fraction, so its keypad has no key for that.
       if (
         entries.some(({ keypad, text }) => /decimal|whole|pack/.test(keypad) && text?.includes('/'))
