@@ -1,5 +1,6 @@
 /** The text fields of one screen or dialog, and which of them is in use. */
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { afterPaint, afterPress } from '@/services/device';
 import type { FieldKey, KeypadKind } from '@/types/keys';
@@ -23,8 +24,9 @@ export interface FocusableField {
 }
 
 interface FieldFocus {
-  readonly fields: readonly FocusableField[];
   readonly idInUse: string | null;
+  readonly inUse?: FocusableField;
+  readonly next?: FocusableField;
   setField(field: FocusableField): void;
   removeField(id: string): void;
   fieldFocused(id: string): void;
@@ -50,14 +52,9 @@ export const orderWithin = (outer: string, at: number): string =>
 const byOrder = (a: FocusableField, b: FocusableField): number =>
   Number(a.order > b.order) - Number(a.order < b.order);
 
-export const fieldInUse = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
-  fields.find(({ id }) => id === idInUse);
+export const fieldInUse = ({ inUse }: FieldFocus): FocusableField | undefined => inUse;
 
-const nextField = ({ fields, idInUse }: FieldFocus): FocusableField | undefined =>
-  fields.at(fields.findIndex(({ id }) => id === idInUse) + 1);
-
-export const hasNext = (state: FieldFocus): boolean =>
-  Boolean(fieldInUse(state)?.addRow ?? nextField(state));
+export const hasNext = ({ inUse, next }: FieldFocus): boolean => Boolean(inUse?.addRow ?? next);
 
 export const dockedKeypad = (state: FieldFocus): KeypadKind | undefined =>
   fieldInUse(state)?.keypad;
@@ -66,20 +63,31 @@ export function createFieldFocus(): FieldFocusStore {
   // `idInUse` follows this once no finger is down, and skips the gap between one field and the next.
   let focusedId: string | null = null;
   let awaitedOrder: string | null = null;
+  // Kept out of the state: a long list has 200, and each would be told of all the others.
+  const fields = new Map<string, FocusableField>();
+  const inOrder = (): FocusableField[] => [...fields.values()].sort(byOrder);
 
   return createStore<FieldFocus>((set, get) => {
-    const follow = (): void => set({ idInUse: focusedId });
+    function update(idInUse = get().idInUse): void {
+      const inUse = idInUse === null ? undefined : fields.get(idInUse);
+      const next = inUse && inOrder().find((_, at, all) => all[at - 1] === inUse);
+      const state = { ...get(), idInUse, inUse, next };
+      if (!shallow(state, get())) set(state);
+    }
+    const follow = (): void => update(focusedId);
     return {
-      fields: [],
       idInUse: null,
       setField(field) {
-        const byId = new Map([...get().fields, field].map((each) => [each.id, each]));
-        set({ fields: [...byId.values()].sort(byOrder) });
+        fields.set(field.id, field);
+        update();
         if (awaitedOrder === null || !field.order.startsWith(awaitedOrder)) return;
         awaitedOrder = null;
         get().moveTo(field);
       },
-      removeField: (id) => set({ fields: get().fields.filter((field) => field.id !== id) }),
+      removeField(id) {
+        fields.delete(id);
+        update();
+      },
       fieldFocused(id) {
         focusedId = id;
         afterPress(follow);
@@ -99,8 +107,8 @@ export function createFieldFocus(): FieldFocusStore {
         follow();
       },
       moveToNext() {
-        const next = nextField(get());
-        const addRow = fieldInUse(get())?.addRow;
+        const { inUse, next } = get();
+        const addRow = inUse?.addRow;
         if (addRow && addRow !== next?.addRow) addRow();
         else if (next) get().moveTo(next);
       },
@@ -109,7 +117,7 @@ export function createFieldFocus(): FieldFocusStore {
       },
       moveToFirstMessage() {
         const current = fieldInUse(get());
-        const first = get().fields.find(({ messageId }) => messageId);
+        const first = inOrder().find(({ messageId }) => messageId);
         // The keys would type into a box that the message has pushed out of sight.
         if (!first) get().leaveField();
         else if (current && first.messageId !== current.messageId) get().moveTo(first);

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { fill, open, restart, shown, tap, tapId, tapKeys } from '../support/app';
+import { fill, open, restart, settle, shown, tap, tapId, tapKeys } from '../support/app';
 
 const boxes = () =>
   screen.getAllByTestId('list-row').flatMap((each) => each.findAllByType('TextInput'));
@@ -76,6 +76,38 @@ test('a 51st row gets a message, and the list stays as it was', async () => {
   await paste('Number 3', '1\n2');
   expect(shown('field-values')).toContain('nothingwaspasted');
   expect(values()).toEqual(column);
+});
+
+describe('a basket of 50 prices', () => {
+  async function openBasket() {
+    await open({ currency: 'NZD' }, { lists: { 'enough.prices': Array(50).fill('1') } });
+    await tap('Everyday');
+    await act(async () => fireEvent.press(screen.getByLabelText(/^Is it enough/)));
+  }
+  const totals = () => screen.getAllByTestId('list-row').map((each) => shown(each).split('far')[1]);
+  const totalsFrom = (first) =>
+    Array.from({ length: 50 }, (_, at) => (at > 0 ? `$${first + at}.00` : undefined));
+
+  test('opens with a screenful of rows, and the others follow', async () => {
+    await openBasket();
+    expect(totals()).toEqual(totalsFrom(1).slice(0, 13));
+    await settle();
+    expect(totals()).toEqual(totalsFrom(1));
+    expect(screen.getByLabelText('so far fifty dollars')).toBeVisible();
+  });
+
+  test('changes the totals in sight at once, and the others as the page scrolls', async () => {
+    await openBasket();
+    await settle();
+    await fill({ 'Price 1': '7' });
+    expect(totals().slice(0, 14)).toEqual(totalsFrom(7).slice(0, 14));
+    fireEvent.scroll(screen.getByTestId('field-prices'), {
+      nativeEvent: { contentOffset: { y: 1 } },
+    });
+    expect(totals()).toEqual(totalsFrom(7));
+    fireEvent.press(screen.getByLabelText('Remove Price 1'));
+    expect(totals()).toEqual(totalsFrom(1).slice(0, 49));
+  });
 });
 
 test('a journey in parts gives the time to leave, and when each part starts', async () => {

@@ -2,28 +2,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup, AppText, Collapsible } from '@/components/common';
+import { AccessibleGroup, AppText, BelowFold, Collapsible } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
+import { useRowsInSight } from '@/hooks/useRowsInSight';
 import { useTranslator } from '@/i18n';
 import { listedAmounts } from '@/services/questions';
 import { SPACE, useAppTheme } from '@/theme';
 import type { NamedAmount } from '@/types/outcome';
 
-function Rows({ rows }: { readonly rows: readonly NamedAmount[] }): ReactElement {
+const LEAST_ROW_HEIGHT = 66;
+
+function Row({ name, amount, ruled }: NamedAmount & { readonly ruled: boolean }): ReactElement {
   const { toFigures, toSpeechText } = useTranslator();
-  const ruled = { borderTopWidth: 1, borderColor: useAppTheme().palette.hairline };
+  const rule = { borderTopWidth: 1, borderColor: useAppTheme().palette.hairline };
+  return (
+    <AccessibleGroup label={toSpeechText(name, amount)} style={[styles.row, ruled && rule]}>
+      <AppText>{toFigures(name)}</AppText>
+      <Sentence value={amount} size="lead" bold silent />
+    </AccessibleGroup>
+  );
+}
+
+function Rows({ rows }: { readonly rows: readonly NamedAmount[] }): ReactElement {
   return (
     <View>
-      {rows.map(({ name, amount }, at) => (
-        <AccessibleGroup
-          key={at}
-          label={toSpeechText(name, amount)}
-          style={[styles.row, at > 0 && ruled]}
-        >
-          <AppText>{toFigures(name)}</AppText>
-          <Sentence value={amount} size="lead" bold silent />
-        </AccessibleGroup>
-      ))}
+      <BelowFold inSight={useRowsInSight(LEAST_ROW_HEIGHT)}>
+        {rows.map((row, at) => (
+          <Row key={at} {...row} ruled={at > 0} />
+        ))}
+      </BelowFold>
     </View>
   );
 }

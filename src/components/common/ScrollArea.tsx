@@ -17,6 +17,7 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import type { Fit } from '@/hooks/useFirstThatFits';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useAppTheme } from '@/theme';
 
 const CUE_HEIGHT = 16;
@@ -40,6 +41,18 @@ export function useScrollIntoView(reason: unknown, around?: readonly ViewRef[]):
     [reason, around, scrollIntoView]
   );
   return target;
+}
+
+const ScrollListenersContext = createContext(new Set<() => void>());
+
+/** Calls the listener whenever the area around it scrolls. */
+export function useOnScroll(listener: () => void): void {
+  const listeners = useContext(ScrollListenersContext);
+  const latest = useStableCallback(listener);
+  useEffect(() => {
+    listeners.add(latest);
+    return () => void listeners.delete(latest);
+  }, [listeners, latest]);
 }
 
 function Cue({ edge }: { readonly edge: 'top' | 'bottom' }): ReactElement {
@@ -69,6 +82,7 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
   useImperativeHandle(fit?.contentRef, () => contentRef.current!, []);
   const sizes = useRef({ frame: 0, content: 0, offset: 0 });
   const lastTarget = useRef<readonly ViewRef[]>(null);
+  const [listeners] = useState(() => new Set<() => void>());
   const [moreAbove, setMoreAbove] = useState(false);
   const [moreBelow, setMoreBelow] = useState(false);
 
@@ -98,7 +112,8 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
 
   function update(changes: Partial<typeof sizes.current>): void {
     const { frame, content, offset } = Object.assign(sizes.current, changes);
-    if (!('offset' in changes)) fit?.checkFit();
+    if ('offset' in changes) listeners.forEach((listener) => listener());
+    else fit?.checkFit();
     // The keyboard has come or gone, or a sum has pushed its cursor onto a new line.
     const moved = changes.frame || (cued && changes.content);
     if (moved && lastTarget.current) scrollIntoView(lastTarget.current);
@@ -128,7 +143,9 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
           onLayout={({ nativeEvent }) => update({ content: nativeEvent.layout.height })}
           style={[styles.content, contentStyle]}
         >
-          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+          <ScrollIntoViewContext value={scrollIntoView}>
+            <ScrollListenersContext value={listeners}>{children}</ScrollListenersContext>
+          </ScrollIntoViewContext>
         </View>
       </ScrollView>
       {moreAbove && <Cue edge="top" />}

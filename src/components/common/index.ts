@@ -2,6 +2,7 @@
 export { AccessibleGroup } from './AccessibleGroup';
 export { Announcer } from './Announcer';
 export { AppText, type AppTextProps, Caption, Heading } from './AppText';
+export { BelowFold } from './BelowFold';
 export { Button, type ButtonProps, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, type ChipProps } from './Chip';
@@ -21,7 +22,7 @@ export { Pane } from './Pane';
 export { LabelledRadioGroup, RadioGroup } from './RadioGroup';
 export { ReadButton } from './ReadButton';
 export { ScreenErrorBoundary } from './ScreenErrorBoundary';
-export { ScrollArea, useScrollIntoView } from './ScrollArea';
+export { ScrollArea, useOnScroll, useScrollIntoView } from './ScrollArea';
 export { SegmentedControl } from './SegmentedControl';
 export { BesideOrBelow, SideBySide } from './SideBySide';
 export { NoticeSnackbar, UndoSnackbar } from './Snackbar';

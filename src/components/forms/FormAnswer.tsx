@@ -3,9 +3,11 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, Collapsible, useScrollIntoView } from '@/components/common';
+import { BelowFold, Card, Collapsible, useScrollIntoView } from '@/components/common';
 import { AnswerSummaryCard } from '@/components/workings/AnswerSummaryCard';
+import { cardsInSight } from '@/components/workings/room';
 import { StandaloneStepCard } from '@/components/workings/StepCard';
+import { useWindowLayout } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { SPACE } from '@/theme';
 import type { Explained } from '@/types/outcome';
@@ -21,6 +23,9 @@ export function FormAnswer({ answer, foldsSteps }: Props): ReactElement {
   const answerRef = useScrollIntoView(answer);
   const [opened, setOpened] = useState(false);
   const stepsRef = useScrollIntoView(opened);
+  const { shape, height } = useWindowLayout();
+  // Under a form, the page scrolls only as far as the answer.
+  const inSight = opened || shape === 'wide' ? cardsInSight(answer.steps, height) : 1;
   return (
     <>
       {answer.summary && (
@@ -39,10 +44,13 @@ export function FormAnswer({ answer, foldsSteps }: Props): ReactElement {
             />
           </Card>
         )}
-        {(opened || !foldsSteps) &&
-          answer.steps.map((step) => (
-            <StandaloneStepCard key={step.index} step={step} answer={answer} />
-          ))}
+        {(opened || !foldsSteps) && (
+          <BelowFold inSight={inSight}>
+            {answer.steps.map((step) => (
+              <StandaloneStepCard key={step.index} step={step} answer={answer} />
+            ))}
+          </BelowFold>
+        )}
       </View>
     </>
   );

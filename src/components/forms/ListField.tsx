@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  BelowFold,
   Button,
   flexStyles,
   InlineMessage,
@@ -14,6 +15,7 @@ import {
 import { RefusalMessage } from '@/components/notation/RefusalMessage';
 import { useListRows } from '@/hooks/useListRows';
 import type { FormField } from '@/hooks/useQuestionForm';
+import { useRowsInSight } from '@/hooks/useRowsInSight';
 import { useSavedList } from '@/hooks/useSavedList';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
@@ -25,6 +27,9 @@ import type { WithErrorRef } from './fieldParts';
 import { ListRow } from './ListRow';
 import { RowButton } from './rowControls';
 import { WithRunningTotals } from './RunningTotals';
+
+/** The least heights of a row with its gap. */
+const ROW_HEIGHTS = { oneBox: 62, withHeading: 130 };
 
 function InView({ reason, children }: PropsWithChildren<{ reason: unknown }>): ReactElement {
   return (
@@ -41,6 +46,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
   const { add, change, remove, startAfresh, undo, tooMany } = useListRows(field);
   const isOld = useSavedList(field);
   const submit = useStableCallback(field.onSubmit);
+  const inSight = useRowsInSight(ROW_HEIGHTS[hasOneBox(spec) ? 'oneBox' : 'withHeading']);
 
   const blanks = rows.map((input) => isBlank(spec.row, input));
   const last = rows.length - 1;
@@ -53,7 +59,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
     );
 
   return (
-    <WithRunningTotals list={spec} rows={rows}>
+    <WithRunningTotals list={spec} rows={rows} inSight={inSight}>
       {isOld && (
         <InlineMessage message={phrase('list.fromBefore')}>
           <Button
@@ -70,28 +76,30 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
         </AppText>
       )}
       {undoAt(0)}
-      {rows.map((input, at) => (
-        <Fragment key={at}>
-          <ListRow
-            list={spec}
-            at={at}
-            input={input}
-            isOnly={last === 0}
-            offersLastAnswer={at === blanks.indexOf(true)}
-            addRow={at === last && nextAdds ? add : undefined}
-            change={change}
-            remove={remove}
-            onSubmit={submit}
-            {...(error?.within?.at === at && { error: errorAt(error, at), errorRef })}
-          />
-          {tooMany?.at === at && (
-            <InView reason={tooMany}>
-              <InlineMessage message={tooMany.message} />
-            </InView>
-          )}
-          {undoAt(at + 1)}
-        </Fragment>
-      ))}
+      <BelowFold inSight={error ? rows.length : inSight}>
+        {rows.map((input, at) => (
+          <Fragment key={at}>
+            <ListRow
+              list={spec}
+              at={at}
+              input={input}
+              isOnly={last === 0}
+              offersLastAnswer={at === blanks.indexOf(true)}
+              addRow={at === last && nextAdds ? add : undefined}
+              change={change}
+              remove={remove}
+              onSubmit={submit}
+              {...(error?.within?.at === at && { error: errorAt(error, at), errorRef })}
+            />
+            {tooMany?.at === at && (
+              <InView reason={tooMany}>
+                <InlineMessage message={tooMany.message} />
+              </InView>
+            )}
+            {undoAt(at + 1)}
+          </Fragment>
+        ))}
+      </BelowFold>
       {error && !error.within && (
         <View ref={errorRef} collapsable={false}>
           <RefusalMessage error={error} onMend={onChange} />

@@ -1,6 +1,6 @@
 /** One row of a list, with the total so far and the button that removes it. */
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { flexStyles } from '@/components/common';
 import { type RowAround, RowAroundContext } from '@/hooks/useFieldLabel';
@@ -36,7 +36,7 @@ interface Props
   readonly isOnly: boolean;
 }
 
-export const ListRow = memo(function ListRow(props: Props): ReactElement {
+function Row(props: Props): ReactElement {
   const { list, at, isOnly, offersLastAnswer, addRow, change, remove, ...field } = props;
   const translator = useTranslator();
   const { scaleFont, estimateTextWidth, palette } = useAppTheme();
@@ -97,9 +97,19 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
       </View>
     </View>
   );
+}
+
+export const ListRow = memo(function ListRow(props: Props): ReactElement {
+  return (
+    <View style={styles.apart}>
+      <Row {...props} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
+  // Yoga lays out only the row that has changed. In nested flex boxes, a browser lays out them all.
+  apart: Platform.select<object>({ web: { display: 'block' }, default: {} }),
   ruled: { borderTopWidth: 1, marginTop: SPACE.hair },
   close: { rowGap: 0 },
   total: { paddingVertical: SPACE.base },

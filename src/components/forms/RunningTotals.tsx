@@ -1,62 +1,83 @@
 /** A list's totals, which change without redrawing the rows around them. */
 import {
   createContext,
-  memo,
   type PropsWithChildren,
   type ReactElement,
   useContext,
+  useLayoutEffect,
   useMemo,
+  useRef,
+  useState,
 } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
-import { AppText } from '@/components/common';
+import { AccessibleGroup, AppText, useOnScroll } from '@/components/common';
 import { useTranslator } from '@/i18n';
-import { type ListFieldSpec, type Rows, runningTotalsFor } from '@/services/forms';
+import { type ListFieldSpec, onlyChangedRow, type Rows, runningTotalsFor } from '@/services/forms';
 import type { Rational } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
 
-const TotalsContext = createContext<readonly (Rational | undefined)[]>([]);
+type Totals = readonly (Rational | undefined)[];
+
+const TotalsContext = createContext<StoreApi<Totals>>(null as never);
 
 interface Props extends PropsWithChildren {
   readonly list: ListFieldSpec;
   readonly rows: Rows;
+  /** The most rows that can be seen together. */
+  readonly inSight: number;
 }
 
-export function WithRunningTotals({ list, rows, children }: Props): ReactElement {
+/**
+ * A key in the first row changes every total. The row that is being changed is in sight, so totals
+ * more than a screen below it are not, and they wait until the page scrolls or has more room.
+ */
+export function WithRunningTotals({ list, rows, inSight, children }: Props): ReactElement {
   const translator = useTranslator();
   const totalsOf = useMemo(() => runningTotalsFor(list, translator), [list, translator]);
   const totals = useMemo(() => totalsOf(rows), [totalsOf, rows]);
-  return <TotalsContext value={totals}>{children}</TotalsContext>;
+  const [shown] = useState(() => createStore<Totals>(() => totals));
+  const rowsBefore = useRef(rows);
+
+  useLayoutEffect(() => {
+    const last = (onlyChangedRow(rowsBefore.current, rows) ?? Infinity) + inSight;
+    rowsBefore.current = rows;
+    shown.setState((before) => rows.map((_, at) => (at <= last ? totals : before)[at]), true);
+  }, [rows, totals, inSight, shown]);
+  useOnScroll(() => shown.setState(totals, true));
+
+  return <TotalsContext value={shown}>{children}</TotalsContext>;
 }
 
-type TotalProps = Pick<Props, 'list'> & Pick<TextProps, 'style'>;
+interface TotalProps extends Pick<Props, 'list'>, Pick<ViewProps, 'style'> {
+  readonly at: number;
+}
 
-// A key in the first row changes 49 of these, so each is one text and no more.
-const Total = memo(function Total(props: TotalProps & Rational): ReactElement {
-  const { list, style, ...sum } = props;
+export function TotalSoFar({ list, at, style }: TotalProps): ReactElement | null {
   const translator = useTranslator();
-  const soFar = phrase('list.soFar', { total: list.runningTotal!.shown(sum, translator) });
-  return (
-    <AppText size="small" colour="quiet" style={[styles.total, style]}>
-      {translator.runs(soFar).map((run, at) =>
-        typeof run === 'string' ? (
-          run
-        ) : (
-          <AppText key={at} size="small" colour="quiet" bold>
-            {translator.toFigures(run.value)}
-          </AppText>
-        )
-      )}
-    </AppText>
+  const total = useStore(
+    useContext(TotalsContext),
+    useShallow((totals) => totals[at])
   );
-});
-
-export function TotalSoFar({
-  at,
-  ...rest
-}: TotalProps & { readonly at: number }): ReactElement | undefined {
-  const total = useContext(TotalsContext)[at];
-  return total && <Total {...rest} {...total} />;
+  if (!total || !list.runningTotal) return null;
+  const soFar = phrase('list.soFar', { total: list.runningTotal.shown(total, translator) });
+  return (
+    <AccessibleGroup label={translator.toSpeechText(soFar)} style={[styles.group, style]}>
+      <AppText size="small" colour="quiet" style={styles.total}>
+        {translator.runs(soFar).map((run, place) =>
+          typeof run === 'string' ? (
+            run
+          ) : (
+            <AppText key={place} size="small" colour="quiet" bold>
+              {translator.toFigures(run.value)}
+            </AppText>
+          )
+        )}
+      </AppText>
+    </AccessibleGroup>
+  );
 }
 
-const styles = StyleSheet.create({ total: { textAlign: 'right', maxWidth: '100%' } });
+const styles = StyleSheet.create({ group: { maxWidth: '100%' }, total: { textAlign: 'right' } });

@@ -10,6 +10,7 @@ import { MeaningButton } from '@/components/answer/MeaningButton';
 import {
   AccessibleGroup,
   AppText,
+  BelowFold,
   Button,
   Card,
   flexStyles,
@@ -19,6 +20,7 @@ import {
 } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { Illustration } from '@/components/pictures/Illustration';
+import { useRowsInSight } from '@/hooks/useRowsInSight';
 import { useSpeech } from '@/hooks/useSpeech';
 import { useTranslator } from '@/i18n';
 import { inDecimalHours, shownInSum, summarySentences } from '@/services/questions';
@@ -29,6 +31,8 @@ import { isMoney } from '@/types/money';
 import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import { isMeasure } from '@/types/units';
+
+const LEAST_NOTE_HEIGHT = 22;
 
 interface HeadlinesProps extends Pick<AnswerSummary, 'headlines'> {
   /** The exact number that they give, if any. */
@@ -121,9 +125,11 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
         {(isOneNumber || value?.kind === 'duration') && <InWords value={found} />}
-        {summary.notes?.map((note, at) => (
-          <Sentence key={at} value={note} />
-        ))}
+        <BelowFold inSight={useRowsInSight(LEAST_NOTE_HEIGHT)}>
+          {summary.notes?.map((note, at) => (
+            <Sentence key={at} value={note} />
+          ))}
+        </BelowFold>
       </View>
       {decimal && <FormChips forms={DURATION_FORMS} chosen={form} onChoose={chooseForm} />}
       {summary.amounts && <AmountList amounts={summary.amounts} />}

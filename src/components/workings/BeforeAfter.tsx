@@ -5,7 +5,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { flexStyles } from '@/components/common';
+import { BelowFold, flexStyles } from '@/components/common';
 import { withCurrencySigns } from '@/components/notation/currencyGlyphs';
 import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/notation/glyphs';
 import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
@@ -16,7 +16,6 @@ import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
 import type { Step } from '@/types/outcome';
 
-import { BelowFold } from './BelowFold';
 import { isLongSum } from './room';
 
 const SIZES = [FONT_SIZES.headline, FONT_SIZES.title, FONT_SIZES.lead];

@@ -5,7 +5,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { memo, type ReactElement, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, flexStyles } from '@/components/common';
+import { BelowFold, Button, flexStyles } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
 import { OpenMethodContext } from '@/hooks/useOpenMethod';
 import { useSpeech } from '@/hooks/useSpeech';
@@ -18,7 +18,6 @@ import type { Explained, Step } from '@/types/outcome';
 import type { SumQuestion } from '@/types/question';
 
 import { AllMoves } from './AllMoves';
-import { BelowFold } from './BelowFold';
 import { FittedMove } from './FittedMove';
 import { MethodChips } from './MethodChips';
 import { useFitsAboveMove } from './room';

@@ -2,7 +2,15 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Body, Card, flexStyles, InlineMessage, SideBySide } from '@/components/common';
+import {
+  AppText,
+  BelowFold,
+  Body,
+  Card,
+  flexStyles,
+  InlineMessage,
+  SideBySide,
+} from '@/components/common';
 import { OpenMethodContext } from '@/hooks/useOpenMethod';
 import { useShownAnswer } from '@/hooks/useShownAnswer';
 import { useWalkthrough } from '@/hooks/useWalkthrough';
@@ -12,7 +20,6 @@ import { fixedPlaces, useStoreSelector } from '@/store';
 import type { Explained } from '@/types/outcome';
 
 import { AnswerSummaryCard } from './AnswerSummaryCard';
-import { BelowFold } from './BelowFold';
 import { useFitsAboveMove } from './room';
 import { StepBar } from './StepBar';
 import { StepList } from './StepList';

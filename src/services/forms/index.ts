@@ -12,6 +12,7 @@ export {
   hasOneBox,
   listField,
   type ListFieldSpec,
+  onlyChangedRow,
   rowName,
   type Rows,
   runningTotalsFor,

@@ -119,6 +119,12 @@ export function runningTotalsFor(
   };
 }
 
+/** The place of the one row in which two lists differ, if that is all they differ in. */
+export function onlyChangedRow(before: Rows, after: Rows): number | undefined {
+  const changed = [...after.keys()].filter((at) => after[at] !== before[at]);
+  return changed.length === 1 && before.length === after.length ? changed[0] : undefined;
+}
+
 /** Rows of a single box stand under one heading. Any other row has a heading of its own. */
 export const hasOneBox = ({ row }: ListFieldSpec): boolean =>
   row.kind !== 'group' && boxesOf(row).length === 1;
