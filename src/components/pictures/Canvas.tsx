@@ -1,5 +1,5 @@
 /** The drawing surface and marks that all pictures share. Labels are real text laid over it. */
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -70,6 +70,9 @@ interface ShapeProps {
   readonly dashed?: boolean;
 }
 
+/** Most shapes of a picture stay as they are from one move to the next. */
+const MemoPath = memo(Path);
+
 /** Many marks of one kind are drawn as one path, which is far cheaper than one element each. */
 export function Shape({
   d,
@@ -82,7 +85,7 @@ export function Shape({
   const path = typeof d === 'string' ? d : d.join('');
   if (path === '') return null;
   return (
-    <Path
+    <MemoPath
       d={path}
       fill={fill ? palette[fill] : 'none'}
       stroke={palette[stroke]}

@@ -95,9 +95,9 @@ function Label(label: PlacedLabel & { readonly points: number }): ReactElement {
       )}
     </View>
   );
-  if (!isMarked(state)) return <View style={place}>{content}</View>;
+  if (!isMarked(state) || !slidesBy) return <View style={place}>{content}</View>;
   return (
-    <Arriving key={state} offset={slidesBy} scale={slidesBy ? 1 : 0.8} style={place}>
+    <Arriving key={state} offset={slidesBy} style={place}>
       {content}
     </Arriving>
   );
