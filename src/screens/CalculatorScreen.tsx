@@ -1,6 +1,6 @@
 /** The greeting, the display and the keys, arranged for the shape of the window. */
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Pane } from '@/components/common';
 import { Display } from '@/components/display/Display';
@@ -38,7 +38,7 @@ export function CalculatorScreen(): ReactElement {
         {!onSide && keys}
       </Pane>
       {share < 1 && <Pane share={1 - share}>{onSide ? keys : <StepsBeside />}</Pane>}
-      <WorkingsWarmUp />
+      {Platform.OS === 'web' && <WorkingsWarmUp />}
     </View>
   );
 }

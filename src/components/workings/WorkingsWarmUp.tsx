@@ -1,6 +1,6 @@
 /**
- * Start-up leaves the workings' code unloaded, and loading it is half of what a first "=" costs.
- * So, while the learner types a first sum, workings are rendered once, unseen, and thrown away.
+ * A browser compiles code when it first runs, which is much of what a first "=" costs there. So
+ * workings are rendered once after start-up, unseen, and thrown away. Phones get compiled code.
  */
 import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
