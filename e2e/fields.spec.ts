@@ -7,7 +7,7 @@ test('a wheel row and a numeral can be tapped', async ({ page }) => {
   const user = touch(page);
   await openApp(page);
   await user.press('Time');
-  await user.press('Pick the time: From');
+  await user.press('Choose the time: From');
   await page.getByRole('slider', { name: 'Minutes' }).tap({ position: { x: 50, y: 180 } });
   await expect(page.getByTestId('picked-time')).toHaveText('12:02');
   await user.press('Clock');

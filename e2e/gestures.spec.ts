@@ -44,7 +44,7 @@ for (const [way, drags] of Object.entries(DRAGS)) {
     const user = touch(page);
     async function set(field, time) {
       await user.fill(field, '');
-      await user.press(`Pick the time: ${field}`);
+      await user.press(`Choose the time: ${field}`);
       await user.press(way);
       await drags[time]?.(page);
       await expect(page.getByTestId('picked-time')).toHaveText(time);

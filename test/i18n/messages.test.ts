@@ -52,3 +52,15 @@ test('a count chooses between singular and plural', () => {
     'zwei Stunden und zwei Minuten',
   ]);
 });
+
+/** The words that docs/languages.md replaces, so that one idea keeps one word. */
+const SECOND_WORDS = {
+  en: /\b(pick|results?|fields?|press|exchange|removed?(?! tax)|(hour|minute) hand)\b/i,
+  de: /Antwort|[Ee]ntfern(en?|t)\b|Merkzahl|Stundenzeiger|\b(Schreib|Ziehe|Zähl|Setz|Füll|Starte|Addiere) /,
+  mi: /whakautu|patohia|panoni|iti ake|kawea iho|ringa (hāora|meneti)/i,
+};
+
+test.each(Object.entries({ en, mi, de }))('%s has one word for each idea', (language, file) => {
+  const hasSecondWord = ([, text]) => SECOND_WORDS[language].test(text.replace(/\{\{\w+\}\}/g, ''));
+  expect(flat(file).filter(hasSecondWord)).toEqual([]);
+});

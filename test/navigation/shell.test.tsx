@@ -31,7 +31,7 @@ test('only Android has a Back that returns to the calculator', async () => {
 });
 
 test('hidden tabs are built only once typing has paused', async () => {
-  const timeForm = () => screen.queryByLabelText('Pick the time: From', SEEN_ONLY);
+  const timeForm = () => screen.queryByLabelText('Choose the time: From', SEEN_ONLY);
   await open();
   for (const key of '12+34') {
     await tapKeys(key);

@@ -13,8 +13,8 @@ async function openQuestion(title) {
 test('days are counted from today, and nothing says so once that is past', async () => {
   const app = await openQuestion(/^How many days/);
   await tap('Work it out');
-  expect(screen.getByText('Tap the box and pick a date.')).toBeVisible();
-  await tap('To: Pick a date');
+  expect(screen.getByText('Tap the box and choose a date.')).toBeVisible();
+  await tap('To: Choose a date');
   await tap('Monday the twenty-fifth of January');
   await tap('Work it out');
   expect(shown('answer-card')).toMatch(/In18days.*Tomorrowisday1/);

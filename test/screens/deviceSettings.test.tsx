@@ -15,7 +15,7 @@ test.each([
   const spring = jest.spyOn(Animated, 'spring');
   await open();
   await tapId('tab-time');
-  await tap('Pick the time: From');
+  await tap('Choose the time: From');
   await act(() =>
     fireGestureHandler(
       getByGestureTestId('Hours'),

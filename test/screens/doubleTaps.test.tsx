@@ -41,7 +41,7 @@ test('opening the time picker by a double tap turns no wheel', async () => {
   await open();
   await touch('tab-time', LATER);
   const nativeEvent = { pageX: 150, pageY: 300, timestamp };
-  fireEvent.press(screen.getByLabelText('Pick the time: From'), { nativeEvent });
+  fireEvent.press(screen.getByLabelText('Choose the time: From'), { nativeEvent });
   const row = { y: 140, absoluteX: 150, absoluteY: 300 };
   for (const time of ['12:00', '13:00']) {
     act(() => fireGestureHandler(getByGestureTestId('Hours-tap'), [row]));

@@ -92,7 +92,7 @@ test('the keypad replaces the tabs, with only the keys that the box needs', asyn
   expect(keysShown()).toMatch(/9 point delete hide next$/);
   await tap('next');
   expect(keysShown()).toMatch(/9 delete hide submit$/);
-  await tap('Remove Break');
+  await tap('Delete Break');
   expect(screen.getByTestId('tab-time')).toBeVisible();
 });
 

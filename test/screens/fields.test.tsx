@@ -62,7 +62,7 @@ test('the next day goes off with new times, and asks before it gives more than a
 test('a wheel row and a numeral can be tapped, and the middle of a hand dragged', async () => {
   await openTime();
   await fill({ From: '02:20' });
-  await tap('Pick the time: From');
+  await tap('Choose the time: From');
   touch('Hours-tap', { y: 140 });
   expect(shown('picked-time')).toBe('03:20');
   await tap('Clock');

@@ -16,7 +16,7 @@ describe('Time', () => {
   test('check 7: 09:45 to 12:00, set on wheels and by steps, is 2 h 15 min', async () => {
     const { storage } = await open();
     await tapId('tab-time');
-    await tap('Pick the time: From');
+    await tap('Choose the time: From');
     drag('Hours', { absoluteY: 0 }, { absoluteY: 120 });
     drag('Minutes', { absoluteY: 0 }, { absoluteY: 560 });
     await tap('Minutes: less');
@@ -40,7 +40,7 @@ describe('Time', () => {
     await open();
     await tapId('tab-time');
     await fill({ From: '21:45' });
-    await tap('Pick the time: From');
+    await tap('Choose the time: From');
     await tap('Clock');
     drag('hands', { x: 50, y: 130 }, { x: 80, y: 60 }, { x: 130, y: 40 });
     await tap('Done');
@@ -92,7 +92,7 @@ describe('Time', () => {
       'Duration 3: Minutes': '25',
     });
     expect(shown(screen.getAllByTestId('list-row')[1])).toContain('Thisrowisempty');
-    await tap('Remove Duration 2');
+    await tap('Delete Duration 2');
     await tap('Work it out');
     expect(shown('answer-card')).toMatch(/^50min\+1h25min2h15min/);
   });

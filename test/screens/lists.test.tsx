@@ -37,7 +37,7 @@ test('"next" adds a row after each number, and the blank last row is left out', 
 test('Undo brings back a removed row, a cleared list and a paste, and keeps what was typed since', async () => {
   await openAverage();
   await paste('Number 1', '100\r\n200\r\n300\r\n');
-  await tap('Remove Number 2');
+  await tap('Delete Number 2');
   await fill({ 'Number 2': '333' });
   await tap('Undo');
   expect(values()).toEqual(['100', '200', '333']);
@@ -105,7 +105,7 @@ describe('a basket of 50 prices', () => {
       nativeEvent: { contentOffset: { y: 1 } },
     });
     expect(totals()).toEqual(totalsFrom(7));
-    fireEvent.press(screen.getByLabelText('Remove Price 1'));
+    fireEvent.press(screen.getByLabelText('Delete Price 1'));
     expect(totals()).toEqual(totalsFrom(1).slice(0, 49));
   });
 });

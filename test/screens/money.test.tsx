@@ -60,7 +60,7 @@ test('with no sign, "Which coins?" asks for a currency and remembers it', async 
   const { storage } = await visit(/^Which coins/, { currency: 'none' });
   await fill({ 'It costs': '250.03' });
   await tap('Work it out');
-  expect(shown('field-currency')).toContain('Tapthemoneythatyouuse.');
+  expect(shown('field-currency')).toContain('Tapthecurrencythatyouuse.');
   await tap('Pounds');
   await tap('Work it out');
   expect(shown('picture-cash')).toContain('Thesemake£250.03£50×52p1p');

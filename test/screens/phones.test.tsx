@@ -41,7 +41,7 @@ test('a hidden History keeps its views, so that its swipes attach', async () => 
 test("a dialog's gesture root is outside its scroll", async () => {
   await open();
   await tapId('tab-time');
-  await tap('Pick the time: From');
+  await tap('Choose the time: From');
   const root = screen.UNSAFE_getByType(Modal).findByType(GestureHandlerRootView);
   expect(within(root.findByType(ScrollView)).getAllByRole('adjustable')).toHaveLength(2);
 });
@@ -52,7 +52,7 @@ test('the steppers speak their new value', async () => {
   await tap('Speed: more');
   expectSpoken('Fast');
   await tapId('tab-time');
-  await tap('Pick the time: From');
+  await tap('Choose the time: From');
   await tap('Minutes: more');
   expectSpoken('12:01');
 });

@@ -34,7 +34,7 @@ test('a removed break comes back with what was typed in it', async () => {
   await tapId('tab-time');
   await tap(/break/);
   await fill({ 'Break: Minutes': '45' });
-  await tap('Remove Break');
+  await tap('Delete Break');
   expect(screen.queryByDisplayValue('45')).toBeNull();
   await tap('Undo');
   expect(screen.getByDisplayValue('45')).toBeVisible();

@@ -1,6 +1,6 @@
 /** The heading of a row, and the buttons that add and remove one. */
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,8 +17,8 @@ interface Props {
 }
 
 export function RemoveButton({ name, onRemove }: Props): ReactElement | undefined {
-  const label = useTranslator().t('common.remove', { name: { text: name } });
-  return onRemove && <IconButton icon={X} label={label} onPress={onRemove} />;
+  const label = useTranslator().t('common.delete', { name: { text: name } });
+  return onRemove && <IconButton icon={Trash} label={label} onPress={onRemove} />;
 }
 
 interface HeadingProps extends PropsWithChildren<Props> {

@@ -176,10 +176,10 @@ test.each([
     '25.1.2027',
     '',
     'today',
-  ].map((date) => [date, 'There is no such date. Pick one on the calendar.']),
+  ].map((date) => [date, 'There is no such date. Choose one on the calendar.']),
   ...['1899-12-31', '2200-01-01', '0050-01-01'].map((date) => [
     date,
-    'Pick a date from 1900 to 2199.',
+    'Choose a date from 1900 to 2199.',
   ]),
 ])('%j gets a plain message', (date, message) => {
   const refusals = [between('2027-01-07', date), after(date, 1, 'day')].map(

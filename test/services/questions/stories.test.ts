@@ -25,7 +25,7 @@ test.each([
 
 test.each([
   [{ mode: 'takeAway', whole: '5' }, 'first', 'Fill in the two numbers'],
-  [{ mode: 'takeAway', whole: '5', first: '2', second: '3' }, 'second', 'Empty the box'],
+  [{ mode: 'takeAway', whole: '5', first: '2', second: '3' }, 'second', 'Clear the box'],
   [{ mode: 'howManyMore', whole: '8', first: '15' }, 'first', '15 is more than 8'],
   [{ mode: 'shareOut', whole: '8', first: '0' }, 'first', 'more than 0'],
 ])('%j is refused', (question, field, message) => {
