@@ -8,6 +8,7 @@ import {
   type FieldError,
   type FieldSpec,
   type FormInputs,
+  inputsReadBy,
   lengthError,
   TODAY,
 } from '@/services/forms';
@@ -65,25 +66,24 @@ interface Attempt extends Submission {
   readonly currency?: string;
   /** After midnight, a field that says "Today" means another date. */
   readonly onlyOn?: string;
+  /** The fixed places that its answer was worked out to. */
+  readonly places?: number | null;
 }
 
 const NO_ATTEMPT: Attempt = {};
 
-function inputsIn(typed: FormInputs, mode: FormMode, names?: readonly string[]): FormInputs {
-  const { fields } = definitionOf(mode);
+function inputsIn(typed: FormInputs, mode: FormMode): FormInputs {
   return Object.fromEntries(
-    (names ?? Object.keys(fields)).map((name) => [
+    Object.entries(definitionOf(mode).fields).map(([name, { blank }]) => [
       name,
-      typed[fieldId(mode, name)] ?? fields[name].blank,
+      typed[fieldId(mode, name)] ?? blank,
     ])
   );
 }
 
 export function useFormField({ mode, ...field }: FieldOfForm): FormField {
-  const { dependsOn = [] } = field.spec;
-  const names = dependsOn === 'all' ? undefined : [field.name, ...dependsOn];
   const inputs = useStoreSelector(
-    useShallow(({ fieldInputs }) => inputsIn(fieldInputs, mode, names))
+    useShallow(({ fieldInputs }) => inputsReadBy(field, inputsIn(fieldInputs, mode)))
   );
   return { ...field, inputs, input: inputs[field.name] };
 }
@@ -118,7 +118,11 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   );
 
   const answered = attempt.answer && attempt.question;
-  const outcome = useMemo(() => answered && explainRounded(places, answered), [answered, places]);
+  const outcome = useMemo(
+    () =>
+      answered && (attempt.places === places ? attempt.answer : explainRounded(places, answered)),
+    [attempt, answered, places]
+  );
 
   function submit(changes: FormInputs = {}): void {
     const inputs = inputsIn(store.getState().fieldInputs, mode);
@@ -129,7 +133,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     const submission = submitForm(mode, sent, translator, { places });
     const { currency } = store.getState().settings;
     const onlyOn = Object.values(sent).includes(TODAY) ? today : undefined;
-    setLast({ ...submission, mode, inputs: sent, currency, onlyOn });
+    setLast({ ...submission, mode, inputs: sent, currency, onlyOn, places });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
     for (const [name, spec] of Object.entries(fields)) {

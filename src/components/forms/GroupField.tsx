@@ -1,32 +1,28 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { FormField } from '@/hooks/useQuestionForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslator } from '@/i18n';
-import { errorAt, type FormInputs, type GroupFieldSpec } from '@/services/forms';
+import { errorAt, type GroupFieldSpec, inputsReadBy } from '@/services/forms';
 
 import { FieldGrid } from './FieldGrid';
 import type { FieldParts, WithErrorRef } from './fieldParts';
 import { WithMessage } from './WithMessage';
 
-interface PartProps extends Omit<FormField, 'inputs' | 'onChange'>, WithErrorRef {
+interface PartProps extends Omit<FormField, 'onChange'>, WithErrorRef {
   readonly Part: FieldParts['Input'];
-  /** Only for a field that depends on others, so that a key redraws no more than it must. */
-  readonly inputs?: FormInputs;
   readonly onChange: (name: string, input: unknown) => void;
 }
 
+const isSame = (a: PartProps, b: PartProps): boolean =>
+  shallow(a.inputs, b.inputs) && shallow(a, { ...b, inputs: a.inputs });
+
 const GroupPart = memo(function GroupPart(props: PartProps): ReactElement {
-  const { Part, onChange, inputs, ...field } = props;
-  return (
-    <Part
-      {...field}
-      inputs={inputs ?? { [field.name]: field.input }}
-      onChange={(input) => onChange(field.name, input)}
-    />
-  );
-});
+  const { Part, onChange, ...field } = props;
+  return <Part {...field} onChange={(input) => onChange(field.name, input)} />;
+}, isSame);
 
 export function GroupField(group: FormField<GroupFieldSpec> & WithErrorRef): ReactElement {
   const { spec, input, error, errorRef, onChange, onSubmit } = group;
@@ -49,7 +45,7 @@ export function GroupField(group: FormField<GroupFieldSpec> & WithErrorRef): Rea
               {...field}
               Part={Part}
               input={input[field.name]}
-              inputs={field.spec.dependsOn && input}
+              inputs={inputsReadBy(field, input)}
               errorRef={ref}
               onChange={change}
               onSubmit={onSubmit}

@@ -1,11 +1,11 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/common';
 import { flexStyles } from '@/components/common/flexStyles';
 import { useRowAround } from '@/hooks/useFieldLabel';
 import { useTranslator } from '@/i18n';
 import type { Suggestion } from '@/services/forms';
-import { summariseEntry } from '@/services/questions';
+import { valueOfEntry } from '@/services/questions';
 import { useStoreSelector } from '@/store';
 import type { AnswerValue } from '@/types/outcome';
 
@@ -20,7 +20,7 @@ export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): Reac
   const row = useRowAround();
   const isOffered = !row || row.offersLastAnswer;
   const newest = useStoreSelector(({ history }) => (isOffered ? history.at(0) : undefined));
-  const answer = useMemo(() => newest && summariseEntry(newest).value, [newest]);
+  const answer = newest && valueOfEntry(newest);
   const suggestion = answer && suggest(answer);
   if (!suggestion) return null;
   const label = t('form.useLast', { value: suggestion.shown });

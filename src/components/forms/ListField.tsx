@@ -29,7 +29,9 @@ import { RowButton } from './rowControls';
 import { WithRunningTotals } from './RunningTotals';
 
 /** The least heights of a row with its gap. */
-const ROW_HEIGHTS = { oneBox: 62, withHeading: 130 };
+const ROW_HEIGHTS = { oneBox: 62, withHeading: 138 };
+/** As a form opens, what stands above its list takes the room of this many. */
+const ROWS_ABOVE = 2;
 
 function InView({ reason, children }: PropsWithChildren<{ reason: unknown }>): ReactElement {
   return (
@@ -48,6 +50,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
   const submit = useStableCallback(field.onSubmit);
   const inSight = useRowsInSight(ROW_HEIGHTS[hasOneBox(spec) ? 'oneBox' : 'withHeading']);
 
+  const atOnce = error ? rows.length : Math.max(spec.blank.length, inSight - ROWS_ABOVE);
   const blanks = rows.map((input) => isBlank(spec.row, input));
   const last = rows.length - 1;
   const nextAdds = spec.nextAddsRow && !blanks[last] && rows.length < LIMITS.listRows;
@@ -76,7 +79,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
         </AppText>
       )}
       {undoAt(0)}
-      <BelowFold inSight={error ? rows.length : inSight}>
+      <BelowFold inSight={atOnce}>
         {rows.map((input, at) => (
           <Fragment key={at}>
             <ListRow

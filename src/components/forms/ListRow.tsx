@@ -108,8 +108,19 @@ export const ListRow = memo(function ListRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  // Yoga lays out only the row that has changed. In nested flex boxes, a browser lays out them all.
-  apart: Platform.select<object>({ web: { display: 'block' }, default: {} }),
+  // A phone lays out and paints only the row that has changed. A browser has to be told that it may.
+  apart: Platform.select<object>({
+    web: {
+      display: 'block',
+      contain: 'paint',
+      // That clips, so it takes in the remove button and the focus rings.
+      paddingHorizontal: SPACE.base,
+      marginHorizontal: -SPACE.base,
+      paddingVertical: SPACE.hair,
+      marginVertical: -SPACE.hair,
+    },
+    default: {},
+  }),
   ruled: { borderTopWidth: 1, marginTop: SPACE.hair },
   close: { rowGap: 0 },
   total: { paddingVertical: SPACE.base },

@@ -32,7 +32,8 @@ import type { AnswerSummary, Explained } from '@/types/outcome';
 import { phrase } from '@/types/phrase';
 import { isMeasure } from '@/types/units';
 
-const LEAST_NOTE_HEIGHT = 22;
+const NOTE_HEIGHT = 22;
+const LINES_ABOVE_NOTES = 5;
 
 interface HeadlinesProps extends Pick<AnswerSummary, 'headlines'> {
   /** The exact number that they give, if any. */
@@ -99,7 +100,8 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
   const inForm = (wanted: DurationForm): AnswerSummary =>
     (wanted === 'decimalHours' && decimal) || usual;
   const summary = inForm(form);
-  const { value } = summary;
+  const { value, notes = [], pictures } = summary;
+  const notesInSight = useRowsInSight(NOTE_HEIGHT) - LINES_ABOVE_NOTES;
   // 2 h 15 min is not one number until it is shown as 2.25 hours.
   const number = decimal && summary === usual ? undefined : value?.number;
   const found = summary.headlineNumber ?? summary.found;
@@ -125,8 +127,8 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
           <ReadButton label={t('form.readAnswer')} speechText={summarySentences(summary)} />
         </View>
         {(isOneNumber || value?.kind === 'duration') && <InWords value={found} />}
-        <BelowFold inSight={useRowsInSight(LEAST_NOTE_HEIGHT)}>
-          {summary.notes?.map((note, at) => (
+        <BelowFold inSight={notesInSight}>
+          {notes.map((note, at) => (
             <Sentence key={at} value={note} />
           ))}
         </BelowFold>
@@ -134,9 +136,11 @@ export function AnswerSummaryCard({ answer, summary: usual }: Props): ReactEleme
       {decimal && <FormChips forms={DURATION_FORMS} chosen={form} onChoose={chooseForm} />}
       {summary.amounts && <AmountList amounts={summary.amounts} />}
       {summary.receipt && <Receipt rows={summary.receipt} />}
-      {summary.pictures.map((picture) => (
-        <Illustration key={picture.kind} picture={picture} />
-      ))}
+      <BelowFold inSight={notes.length > notesInSight ? 0 : pictures.length}>
+        {pictures.map((picture) => (
+          <Illustration key={picture.kind} picture={picture} />
+        ))}
+      </BelowFold>
       {summary.footnotes?.map((note) => (
         <Sentence key={note.key} value={note} size="small" colour="quiet" />
       ))}

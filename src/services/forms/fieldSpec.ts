@@ -96,6 +96,15 @@ export function isBlank(field: FieldSpec, input: unknown): boolean {
   return texts.length > 0 ? texts.every((text) => text.trim() === '') : input === field.blank;
 }
 
+/** A field's own input and those that it depends on. A change in any other leaves it as it is. */
+export function inputsReadBy(
+  { name, spec: { dependsOn = [] } }: { readonly name: string; readonly spec: FieldSpec },
+  all: FormInputs
+): FormInputs {
+  if (dependsOn === 'all') return all;
+  return Object.fromEntries([name, ...dependsOn].map((each) => [each, all[each]]));
+}
+
 /** A saved value with that of each innermost field changed. */
 export const mapSaved = (
   field: Parameters<SavedChange>[0],

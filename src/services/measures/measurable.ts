@@ -33,11 +33,11 @@ const KITCHEN_SETS: readonly (readonly Unit[])[] = [
 ];
 
 /** What can be measured between one whole number and the next. */
-const WHOLES = ['0', '1'];
-const HALVES = ['0', '1|2', '1'];
-const QUARTERS = ['0', '1|4', '1|2', '3|4', '1'];
-const CUP_MARKS = ['0', '1|4', '1|3', '1|2', '2|3', '3|4', '1'];
-const SMALL_SPOONS = ['0', '1|8', '1|4', '1|2', '3|4', '1'];
+const WHOLES = ['0', '1'].map(parseRational);
+const HALVES = ['0', '1|2', '1'].map(parseRational);
+const QUARTERS = ['0', '1|4', '1|2', '3|4', '1'].map(parseRational);
+const CUP_MARKS = ['0', '1|4', '1|3', '1|2', '2|3', '3|4', '1'].map(parseRational);
+const SMALL_SPOONS = ['0', '1|8', '1|4', '1|2', '3|4', '1'].map(parseRational);
 
 /** With more than these, a cook loses count. */
 const MOST_SPOONS = rational(8n);
@@ -47,15 +47,15 @@ const NEAR_ENOUGH = rational(3n, 100n);
 const distance = (a: Rational, b: Rational): Rational => absRational(minus(a, b));
 const isBelow = (value: Rational, limit: bigint): boolean => compare(value, rational(limit)) < 0;
 
-const marksAround = (value: Rational, marks: readonly string[]): Rational[] =>
-  marks.map((mark) => plus(floorTo(value, 0), parseRational(mark)));
+const marksAround = (value: Rational, marks: readonly Rational[]): Rational[] =>
+  marks.map((mark) => plus(floorTo(value, 0), mark));
 
-const nearestMark = (value: Rational, marks: readonly string[]): Rational =>
+const nearestMark = (value: Rational, marks: readonly Rational[]): Rational =>
   marksAround(value, marks).reduce((best, mark) =>
     compare(distance(mark, value), distance(best, value)) <= 0 ? mark : best
   );
 
-const markBelow = (value: Rational, marks: readonly string[]): Rational =>
+const markBelow = (value: Rational, marks: readonly Rational[]): Rational =>
   marksAround(value, marks).reduce((best, mark) => (compare(mark, value) <= 0 ? mark : best));
 
 const inFractions = (value: Rational, unit: Unit): Measure => ({
@@ -117,7 +117,7 @@ function inMetric(value: Rational, unit: Unit): Measure {
     : { measure: exactText(inBase), unit: base };
 }
 
-function marksFor(value: Rational, unit: Unit): readonly string[] {
+function marksFor(value: Rational, unit: Unit): readonly Rational[] {
   if (unit !== 'item') return isBelow(value, 20n) ? QUARTERS : WHOLES;
   if (isBelow(value, 1n)) return CUP_MARKS;
   return isBelow(value, 2n) ? HALVES : WHOLES;

@@ -69,9 +69,11 @@ function inBaseUnits(count: string, unit: Unit): Rational {
   return isBase(unit) ? value : times(value, inBaseUnits(...DEFINITIONS[unit]));
 }
 
+const sizes: Record<string, Rational> = {};
+
 /** How many of `other` make one `unit`. */
 export const sizeIn = (unit: Unit, other: Unit): Rational =>
-  dividedBy(inBaseUnits('1', unit), inBaseUnits('1', other));
+  (sizes[`${unit} ${other}`] ??= dividedBy(inBaseUnits('1', unit), inBaseUnits('1', other)));
 
 export const unitName = (unit: Unit): Phrase => phrase(`unit.name.${unit}`, { count: 2 });
 

@@ -47,3 +47,11 @@ export function summariseEntry(
   if (!outcome.ok) return { asked: outcome.refusal, found: '' };
   return outcome.summary ?? summariseSum(tokens as SumQuestion, outcome, choice);
 }
+
+/** Each empty box asks for the newest entry's answer, and a list of 50 is slow to work out. */
+const values = new WeakMap<SavedAnswer, EntrySummary['value']>();
+
+export function valueOfEntry(entry: SavedAnswer): EntrySummary['value'] {
+  if (!values.has(entry)) values.set(entry, summariseEntry(entry).value);
+  return values.get(entry);
+}
