@@ -70,6 +70,24 @@ test.each([
   }
 );
 
+test.each(['1|1|2*2|1|3', '2|3*1|1|4', '2|2|3*1|1|2', '3|4*2|2|5'])(
+  'the squares for %s are shaded as far as its answer, in every move',
+  (text) => {
+    const [{ moves, result }] = methodsFor(stepsOf(text)[0]);
+    for (const { picture } of moves) {
+      const [blue, yellow] = shadedIn({ ...picture, lines: [] });
+      expect(blue + yellow).toBeCloseTo(roughly(result), 6);
+    }
+  }
+);
+
+test.each(['2|3/4|5', '3|4/1|1|2'])('the pieces for %s are equally long in every row', (text) => {
+  const { moves } = methodsFor(stepsOf(text)[0])[0];
+  const { rows } = moves.find(({ picture }) => picture.rows[2].strips[0].state === 'new').picture;
+  const [first, ...others] = rows.map(({ length, strips }) => length / strips[0].columns);
+  expect(others).toEqual([expect.closeTo(first, 6), expect.closeTo(first, 6)]);
+});
+
 test('three quarters of an amount shades three quarters of its bar', () => {
   expect(shadedIn(lastPicture('3|4*12'))[0]).toBeCloseTo(0.75, 6);
 });

@@ -96,10 +96,12 @@ function* methodFaults(step, { result, moves }) {
   const labels = labelsOn(first.picture).filter(({ guide }) => !guide);
   const setOut = [first.sentence, first.picture.says, first.fact ?? ''].flatMap(numbersIn);
   // 22.5 ÷ 1.5 is set out as 225 ÷ 15, and that 15 is not its answer.
-  const scaled = /=([\d.]+\/\d+)$/.exec(moves[1]?.fact)?.[1] ?? '';
+  const scaled = /=([\d.]+\/\d+)$/.exec(first.fact)?.[1] ?? '';
+  // Nor is the 10 by which both numbers of 600 ÷ 60 are divided.
+  const factor = scaled && String(first.sentence.values?.factor);
   const durations = step.time ? numbersIn({ values: { ...step.line.values, result: '' } }) : [];
   const sums = [step.before, asWorking(step.before, false)];
-  const isInSum = [...sums, ...step.operands, ...durations, scaled].some((text) =>
+  const isInSum = [...sums, ...step.operands, ...durations, scaled, factor].some((text) =>
     text.includes(size)
   );
   const isGiven = () =>

@@ -3,6 +3,8 @@ import {
   asTerm,
   compare,
   INVERSE,
+  isCount,
+  isWhole,
   OPERATE,
   unsigned,
   type WrittenNumber,
@@ -11,7 +13,14 @@ import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
 import type { Phrase } from '@/types/phrase';
 
-import { addMethods, belowZeroOnLine, MOST_ON_FRAMES, subtractMethods } from './adding';
+import {
+  addMethods,
+  belowZeroOnLine,
+  countUp,
+  lotsBelowZero,
+  MOST_ON_FRAMES,
+  subtractMethods,
+} from './adding';
 import {
   type AdditiveOperator,
   equation,
@@ -20,6 +29,7 @@ import {
   type MethodPlan,
   type MovePlan,
   say,
+  withoutEmpty,
   wrapMethod,
   writtenLike,
 } from './builders';
@@ -29,12 +39,21 @@ import { multiplyMethods } from './multiplying';
 
 /** Up to this size, a sum that goes below zero is best seen on the line. */
 const MOST_ON_LINE = 100;
+const MOST_JUMPS = 5;
 
 const ADDITIVE_METHODS = { add: addMethods, subtract: subtractMethods } as const;
 const DECIMAL_METHODS = { multiply: multiplyMethods, divide: divideMethods } as const;
 
 const sumText = (a: WrittenNumber, operator: BasicOperator, b: WrittenNumber): string =>
   a.plain + KEY_SIGNS[operator] + asTerm(b.plain);
+
+const isDecimal = ({ fraction, value }: WrittenNumber): boolean => !fraction && !isWhole(value);
+
+/** A plain whole number, of either sign, whose size lies between these two. */
+const hasSizeIn = (number: WrittenNumber, least: number, most: number): boolean => {
+  const size = unsigned(number);
+  return isCount(size) && size.value.numerator >= least && isWholeUpTo(size.value, most);
+};
 
 /** The last move of a method that found only the answer's figures. */
 const answerMove = (sentence: Phrase, asked: string, answer: string): MovePlan => ({
@@ -95,6 +114,8 @@ function belowZeroMethods(
       const plan = wrapMethod([{ sentence: reason, note: asked }], method, [last]);
       return { ...plan, name: 'moves.adding.name.signRule' };
     });
+  // A line cannot be read if it has a decimal at one stop and a fraction at the next.
+  if ([a, b].some(({ fraction }) => fraction) && [a, b].some(isDecimal)) return byRule;
   return areUpTo(MOST_ON_LINE) ? [line, ...byRule] : [...byRule, line];
 }
 
@@ -107,7 +128,16 @@ function additiveMethods(
     const turned = [a, INVERSE[operator], unsigned(b)] as const;
     const fact = equation(sumText(a, operator, b), sumText(...turned));
     const turn = { sentence: say(`moves.signs.negative.${operator}`), fact, note: fact.plain };
-    return additiveMethods(...turned).map((method) => wrapMethod([turn], method));
+    const byRule = additiveMethods(...turned).map((method) => wrapMethod([turn], method));
+    // The gap from −2 up to 5 shows why 5 − (−2) is 5 + 2.
+    const isGap =
+      operator === 'subtract' &&
+      !a.negative &&
+      [a, b].every((number) => hasSizeIn(number, 1, MOST_ON_FRAMES));
+    return withoutEmpty(
+      isGap && countUp({ a: a.value, operator, b: b.value, textOf: writtenLike(a, b) }),
+      ...byRule
+    );
   }
   const belowZero = a.negative || OPERATE[operator](a.value, b.value).numerator < 0n;
   return (belowZero ? belowZeroMethods : aboveZeroMethods)(a, operator, b);
@@ -125,9 +155,16 @@ export function basicMethods(
   const asked = sumText(a, operator, b);
   const differ = a.negative !== b.negative;
   const leaveOut: MovePlan = { sentence: say('moves.signs.sizesFirst'), note: asked };
-  return methods.map((method) => {
+  const byRule = methods.map((method) => {
     const rule = say(differ ? 'moves.signs.oneNegative' : 'moves.signs.twoNegatives');
     const putBack = answerMove(rule, asked, (differ ? '-' : '') + method.result);
     return wrapMethod([leaveOut], method, [putBack]);
   });
+  const [lot, lots] = a.negative ? [a, b] : [b, a];
+  const areFewLots =
+    operator === 'multiply' &&
+    differ &&
+    hasSizeIn(lots, 2, MOST_JUMPS) &&
+    hasSizeIn(lot, 1, MOST_ON_FRAMES);
+  return withoutEmpty(areFewLots && lotsBelowZero(asked, lots.value.numerator, lot), ...byRule);
 }

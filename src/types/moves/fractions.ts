@@ -31,13 +31,15 @@ export interface StripRow {
   readonly before: LabelSlot;
   readonly after: LabelSlot;
   readonly strips: readonly CutWhole[];
+  /** Of each strip, as a share of the longest in the picture. */
+  readonly length: number;
   /** Numbers the groups. A span is in wholes along the row, and lies on one strip. */
   readonly counts: readonly { readonly span: Span; readonly label: PictureLabel }[];
 }
 
 export interface StripsPicture {
   readonly kind: 'strips';
-  /** The sum and its answer. Two times tables may stand in their place for a while. */
+  /** The sum and its answer. Two named times tables may stand in their place for a while. */
   readonly heading: readonly PictureLabel[];
   readonly multiples: readonly (readonly PictureLabel[])[];
   readonly rows: readonly StripRow[];
@@ -85,6 +87,12 @@ export interface UnitSquarePicture {
   readonly lines: readonly SquareLine[];
 }
 
+/** The same for sides longer than one: rows of squares, each of them one whole. */
+export interface RectanglePicture extends Pick<UnitSquarePicture, 'top' | 'side' | 'lines'> {
+  readonly kind: 'rectangle';
+  readonly squares: readonly (readonly CutWhole[])[];
+}
+
 export interface PanCounter extends PictureItem {
   readonly gone: boolean;
   /** Given for a box that holds the "?". */
@@ -117,5 +125,6 @@ export type FractionsPicture =
   | EquivalentPicture
   | AmountBarPicture
   | UnitSquarePicture
+  | RectanglePicture
   | BalancePicture
   | LatestLinesPicture;

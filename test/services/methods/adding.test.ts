@@ -26,6 +26,8 @@ test.each([
   ['59-29', '29=20+9 59-20=39 39-9=30'],
   ['47+36', '36=30+6 47+30=77 77+3=80 80+3=83'],
   ['87+30', '87+10=97 97+10=107 107+10=117'],
+  ['5--2', '-2+2=0 0+5=5 2+5=7'],
+  ['-6*3', '0-6=-6 -6-6=-12 -12-6=-18'],
   ['76+70', '76+20=96 96+10=106 106+40=146'],
   ['213+70', '213+50=263 263+20=283'],
   ['94-20', '94-10=84 84-10=74'],
@@ -119,4 +121,19 @@ test('the learner is asked for the size of a jump', () => {
   expect([written(sentence), fact, answer]).toEqual(['How big is this jump?', '30+?=50', '20']);
   expect(calculation).toEqual({ operator: 'add', operands: ['30', '?'], result: '50' });
   expect(written(picture.says)).toContain('The jumps: 3, then ?');
+});
+
+test('a jump that would change several digits of a long number is cut up, and comes after columns', () => {
+  expect(namesFor('98765+5000')).toEqual(['columns', 'jumps.add']);
+  expect(factsIn(methodsFor(stepsOf('98765+5000')[0])[1])).toBe(
+    '98765+1000=99765 99765+1000=100765 100765+3000=103765'
+  );
+});
+
+test('no number line mixes decimals and fractions', () => {
+  expect(namesFor('-4.9+1|2')).toEqual(['signRule']);
+});
+
+test('a line has a tick where a stop is still to come', () => {
+  expect(best('60-15').moves[0].picture.gaps[0].ticks).toEqual([0, 0.2, 0.4, 0.6, 0.8, 1]);
 });

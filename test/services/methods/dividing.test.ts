@@ -6,7 +6,16 @@ import { answerInForm } from '@/services/questions';
 
 import { stepsOf } from '../../support/families';
 import { roughly } from '../../support/reference';
-import { check, decimals, operators, sum, upTo, wholes, written } from '../../support/sums';
+import {
+  check,
+  decimals,
+  operators,
+  sum,
+  translatorFor,
+  upTo,
+  wholes,
+  written,
+} from '../../support/sums';
 
 const methodsOf = (text, form) => methodsFor(stepsOf({ text, form })[0]);
 const nameOf = ({ name }) => name.split('.').at(-1);
@@ -120,4 +129,17 @@ describe('a size check', () => {
       300
     );
   });
+});
+
+test('German brings no digit down where the dividend has none left', () => {
+  const { toFigures } = translatorFor('de');
+  const [{ moves }] = methodsFor(stepsOf('7/8')[0], 'de');
+  const sentences = moves.map(({ sentence }) => toFigures(sentence)).join();
+  expect(sentences).toContain('Häng eine Null an.');
+  expect(sentences).not.toContain('herunter');
+});
+
+test('a division that is drawn with easier numbers says so from its first move', () => {
+  const [{ picture }] = methodsOf('630/90')[0].moves;
+  expect(picture.notes.flatMap(({ value }) => value ?? [])).toEqual(['630/90=63/9']);
 });

@@ -17,7 +17,11 @@ test.each([
   ['4.5/0.5', '0.5=1|2 4.5=9|2 4.5/0.5=9'],
   ['36/0.25', '0.25=1|4 1=4|4 36*4=144'],
   ['3|4/2', '3|4=6|8 6|8/2=3|8'],
-  ['2|3/4|5', '2|3/4|5=2|3*5|4 2|3*5|4=1|3*5|2 1*5=5 3*2=6 1|3*5|2=5|6'],
+  ['2|3/4|5', '2|3=10|15 4|5=12|15 10|15/12|15=10/12 10/12=10|12 10|12=5|6'],
+  ['1|1|2*2|1|3', '2*3=6 3*7=21 1|1|2*2|1|3=21|6 21|6=3|3|6 3|3|6=3|1|2'],
+  ['6*0.25', '0.25=1|4 6*1|4=6|4 6|4=1|2|4 1|2|4=1|1|2 1|1|2=1.5'],
+  ['10*0.75', '0.75*10=7.5'],
+  ['150*0.25', '0.25=1|4 150/4=37.5'],
   ['1|2=?|4', '2*2=4 1|2=2|4'],
   ['10%+5%', '10%+5%=15%'],
   ['15%*80', '80/10=8 8/2=4 8+4=12'],
@@ -37,6 +41,27 @@ test('3¼ − 1⅔ says why twelfths, cuts the pieces and breaks one whole', () 
     'Take away 8 of the twelfths.',
     'Take away one whole.',
   ]);
+});
+
+test('a fraction is flipped only after seeing how often it fits into one whole', () => {
+  const [, reason, flip] = methodsFor(stepsOf('2|3/4|5')[0]).at(-1).moves;
+  expect([reason.fact, flip.fact]).toEqual(['1/4|5=5|4', '2|3/4|5=2|3*5|4']);
+  expect(written(reason.sentence)).toBe('One whole has 5 pieces, and each lot takes 4.');
+});
+
+test.each([
+  ['1|2+1|3', ['2 times table: 2 4 6', '3 times table: 3 6']],
+  ['1|3+1|10', ['3 times table: 3 6 9 … 27 30', '10 times table: 10 20 30']],
+])('the times tables for %s are named', (text, tables) => {
+  const { multiples } = best(text).moves[1].picture;
+  expect(multiples.map((table) => table.map(({ value }) => written(value)).join(' '))).toEqual(
+    tables
+  );
+});
+
+test('the strips for five lots of a fraction are not labelled as one lot', () => {
+  const [{ before }] = best('5*2|3').moves[1].picture.rows;
+  expect(before.flatMap(({ value }) => value ?? [])).toEqual(['5*2|3']);
 });
 
 test('a method ends in a decimal where its step does', () => {
@@ -73,6 +98,20 @@ test.each([
     .filter(({ state, fill }) => state !== 'absent' && fill === 'first')
     .map(({ across, down }) => [across[1] - across[0], down[1] - down[0]]);
   expect(sizes).toEqual(Array(quarters).fill([0.5, 0.5]));
+});
+
+test('12.5% is a quarter of the square, and then half of that', () => {
+  const shaded = ({ picture }) =>
+    picture.square.patches.filter(({ state, fill }) => state !== 'absent' && fill === 'first');
+  expect(best('12.5%*64').moves.flatMap(shaded)).toMatchObject([
+    { across: [0, 0.5], down: [0, 0.5] },
+    { across: [0, 0.5], down: [0, 0.25] },
+  ]);
+});
+
+test('fifteenths are simplified over strips', () => {
+  const { rows } = best('10|15').moves.at(-1).picture;
+  expect(rows.map(([strip]) => strip.columns)).toEqual([15, 3]);
 });
 
 test('a part of a part opens with both of its numbers', () => {

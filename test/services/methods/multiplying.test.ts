@@ -62,3 +62,15 @@ test('nobody is asked for the digits of √50', () => {
   expect(moves.flatMap(({ turn }) => turn?.answer ?? [])).toEqual(['49', '64']);
   expect(result).toBe('~7.071');
 });
+
+test('five rows are one of two labelled halves, and nothing is crossed out', () => {
+  const { brackets, blocks } = methodsOf('5*5')[0].moves.at(-1).picture;
+  const beside = brackets.flatMap(({ side, label }) => (side === 'right' && label.value) || []);
+  expect(beside).toEqual(['50/2', '25', '25']);
+  expect(blocks.filter(({ crossed }) => crossed)).toEqual([]);
+});
+
+test('a row is named only once it is begun, since a carry stands there until then', () => {
+  const { rows } = columnsOf('347*26').moves[1].picture;
+  expect(rows.flatMap(({ caption }) => caption.value ?? [])).toEqual(['347*6']);
+});

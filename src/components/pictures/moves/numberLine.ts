@@ -60,11 +60,13 @@ function axisShapes({ gaps }: NumberLinePicture, axis: Axis): PlacedShape[] {
 
 function stopLayers(stops: readonly PictureLabel[], rows: LabelRows, axis: Axis): Layer[] {
   const top = axis.y + STOP_DROP;
-  return rows.place(axis.stops, axis.width).map(({ x, row }, at) => {
+  return rows.place(axis.stops, axis.width).map(({ x, row, passes, meets }, at) => {
     const point: Point = [axis.stops[at], axis.y];
     const labelTop = top + row * rows.rowHeight;
     const isApart = rows.rows > 1 || Math.abs(x - point[0]) > rows.widths[at] / 4;
-    const leader = isApart ? stroke(point, [x, top], [x, labelTop + 1]) : '';
+    const leader = isApart
+      ? stroke(point, [passes, top], [passes, labelTop], [meets, labelTop + 2])
+      : '';
     const state = unmarked(stops[at].state);
     return {
       shapes: [
@@ -106,7 +108,7 @@ function jumpLayers(jumps: readonly Jump[], rows: LabelRows, axis: Axis): Layer[
     return { middle: axis.stops[from] + reach, reach, height };
   });
   const middles = arcs.map(({ middle }) => middle);
-  return rows.place(middles, axis.width).map(({ x, row }, at) => {
+  return rows.place(middles, axis.width).map(({ x, row, passes, meets }, at) => {
     const [jump, arc, half] = [jumps[at], arcs[at], rows.widths[at] / 2];
     if (jump.inside) {
       const beside = axis.stops[jump.to] + Math.sign(arc.reach) * (half + ARC_GAP);
@@ -122,7 +124,7 @@ function jumpLayers(jumps: readonly Jump[], rows: LabelRows, axis: Axis): Layer[
     const bottom = clear - row * rows.rowHeight;
     const peak: Point = [arc.middle, base - arc.height];
     const isApart = Math.abs(x - arc.middle) > half / 2 || peak[1] - bottom > 2 * ARC_GAP;
-    const leader = isApart ? stroke(peak, [x, clear], [x, bottom]) : '';
+    const leader = isApart ? stroke(peak, [passes, clear], [passes, bottom], [meets, bottom]) : '';
     return {
       shapes: [
         { d: leader, state: unmarked(jump.size.state), stroke: 'quiet', weight: 1 },

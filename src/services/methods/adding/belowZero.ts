@@ -1,5 +1,13 @@
 /** Jumps that start or end below zero, and a number's opposite. */
-import { absRational, INVERSE, unsigned, type WrittenNumber, ZERO } from '@/services/numbers';
+import {
+  absRational,
+  INVERSE,
+  repeated,
+  times,
+  unsigned,
+  type WrittenNumber,
+  ZERO,
+} from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 
 import {
@@ -8,9 +16,11 @@ import {
   isZero,
   type MethodPlan,
   missingSecond,
+  type MovePlan,
   numberLine,
   planMethod,
   say,
+  whole,
 } from '../builders';
 import { inOneJump, withZero } from './easySums';
 import { lastMove, resultOf, splitMove, startAt, type Sum, withFactAsNote } from './sum';
@@ -81,6 +91,33 @@ export function belowZeroOnLine(sum: Sum): MethodPlan {
   if (isZero(a) || isZero(end))
     return inOneJump(sum, say(`moves.adding.jump.${operator}`, { size: textOf(b) }));
   return a.numerator * end.numerator < 0n ? throughZero(sum) : stayingBelow(sum);
+}
+
+/** A few lots of a negative number, as equal jumps back from zero. */
+export function lotsBelowZero(asked: string, lots: bigint, lot: WrittenNumber): MethodPlan {
+  const size = unsigned(lot);
+  const route = repeated(lot.value, lots + 1n).map((each, at) => times(each, whole(at)));
+  const start = { sentence: say('moves.signs.lotsBelow', { lots, size }), note: asked };
+  const jumps = route.slice(0, -1).map((from, at, { length }): MovePlan => ({
+    sentence: say('moves.adding.jump.subtract', { size }),
+    question: say('moves.adding.askLanding'),
+    fact: fact(from, 'subtract', size.value),
+    note: at === length - 1 ? (found) => `${asked}=${found}` : undefined,
+  }));
+  return planMethod('moves.adding.name.line', [start, ...jumps], (now) =>
+    numberLine({
+      stops: route.map((at, index) => ({
+        at,
+        label: index === 0 ? now.marked(now.label(at), start) : now.found(jumps[index - 1]),
+      })),
+      jumps: jumps.map((jump, at) => ({
+        ...now.item(jump),
+        from: route[at],
+        to: route[at + 1],
+        size: { ...now.label(size, jump), sign: '-' },
+      })),
+    })
+  );
 }
 
 /** The number is negative. */

@@ -1,5 +1,5 @@
 /** Subtracting as a shopkeeper does: count up from the smaller number, then add the jumps. */
-import { compare, gapsIn, stopsUpTo } from '@/services/numbers';
+import { compare, gapsIn, stopsUpTo, ZERO } from '@/services/numbers';
 
 import {
   fact,
@@ -16,9 +16,9 @@ import type { Sum } from './sum';
 /** More jumps than this are easier to add with the biggest first. */
 const MOST_ADDED_IN_TURN = 3;
 
-/** `a` is more than `b`, which is more than zero. */
+/** `a` is more than zero, and more than `b`. From below zero, it rests at zero. */
 export function countUp({ a, b, textOf }: Sum): MethodPlan {
-  const route = stopsUpTo(b, a);
+  const route = b.numerator < 0n ? [b, ZERO, a] : stopsUpTo(b, a);
   const sizes = gapsIn(route);
   const several = sizes.length > 1;
   const inTurn = sizes.length <= MOST_ADDED_IN_TURN;

@@ -15,13 +15,14 @@ import { countUp } from './countUp';
 import { byDoubling, byHalving } from './doubles';
 import { inOneJump, oneStep, withZero } from './easySums';
 import { FRAME } from './framePicture';
-import { byJumps } from './jumps';
+import { byJumps, regroupsInside } from './jumps';
 import { roundFirst } from './roundFirst';
 import { biggerFirst, partsIn, resultOf, type Sum } from './sum';
 import { addOnFrames, countsIn, takeOnFrames } from './tenFrames';
 import { inUnits } from './units';
 
-export { belowZeroOnLine, negateMethods } from './belowZero';
+export { belowZeroOnLine, lotsBelowZero, negateMethods } from './belowZero';
+export { countUp } from './countUp';
 export { roundMethods } from './rounding';
 
 export const MOST_ON_FRAMES = 2 * FRAME;
@@ -47,9 +48,10 @@ function bestFirst(sum: Sum, mental: readonly MentalMethod[]): MethodPlan[] {
 function jumping(sum: Sum): MentalMethod {
   const { a, b } = biggerFirst(sum);
   const parts = partsIn(b);
+  const isShort = parts === 1 || (parts === 2 && isWhole(a) && isWhole(b));
   return {
     plan: parts <= MOST_PARTS && byJumps(sum),
-    easy: parts === 1 || (parts === 2 && isWhole(a) && isWhole(b)),
+    easy: isShort && !regroupsInside(biggerFirst(sum)),
   };
 }
 

@@ -37,21 +37,38 @@ import {
 } from './sum';
 
 const MOST_COUNTED = 5;
+/** More jumps than this do not fit on one line as a sum. */
+const MOST_LISTED = 4;
 /** Longer numbers leave no room to label each stop. */
 const MOST_COUNTED_DIGITS = 3;
 
+/** How many of `b`'s units go before the next place changes. */
+function roomIn({ a, operator, b }: Sum): number {
+  const own = digitAt(a, lastPlace(b));
+  return operator === 'add' ? 9 - own : own;
+}
+
+const isLong = ({ a }: Sum): boolean => placesIn(a).length > MOST_COUNTED_DIGITS;
+
+/** Like 98 765 + 5 000, where a jump changes several digits in the middle of a long number. */
+export const regroupsInside = (sum: Sum): boolean =>
+  isLong(sum) &&
+  placeParts(sum.b).some(
+    (b) => lastPlace(sum.a) < lastPlace(b) && digitAt(b, lastPlace(b)) > roomIn({ ...sum, b })
+  );
+
 /** Like 87 + 30, where one jump would be the sum itself, with no ticks to count it on. */
-const isCounted = ({ a, b }: Sum): boolean =>
-  partsIn(b) === 1 &&
-  lastPlace(a) < lastPlace(b) &&
-  digitAt(b, lastPlace(b)) > 1 &&
-  placesIn(a).length <= MOST_COUNTED_DIGITS;
+function isCounted(sum: Sum): boolean {
+  const { a, b } = sum;
+  const isSeveralUnits = partsIn(b) === 1 && digitAt(b, lastPlace(b)) > 1;
+  return isSeveralUnits && lastPlace(a) < lastPlace(b) && (!isLong(sum) || regroupsInside(sum));
+}
 
 /** A few tens go one at a time. Of many, the one that crosses a hundred goes alone. */
-function unitsInJumps({ a, operator, b }: Sum): number[] {
-  const [own, count] = [a, b].map((value) => digitAt(value, lastPlace(b)));
-  if (count <= MOST_COUNTED) return repeated(1, count);
-  const room = operator === 'add' ? 9 - own : own;
+function unitsInJumps(sum: Sum): number[] {
+  const count = digitAt(sum.b, lastPlace(sum.b));
+  if (count <= MOST_COUNTED && !isLong(sum)) return repeated(1, count);
+  const room = roomIn(sum);
   if (count <= room) return [MOST_COUNTED, count - MOST_COUNTED];
   return [room, 1, count - room - 1].filter((units) => units > 0);
 }
@@ -120,7 +137,10 @@ export function byJumps(sum: Sum): MethodPlan {
       sentence: say(`moves.adding.${isRest ? 'jumpRest' : 'jump'}.${operator}`, { size }),
       question: say('moves.adding.askLanding'),
       fact: fact(route[at], operator, length, textOf),
-      note: isRest ? `${textOf(b)}=${sizes.map(textOf).join('+')}` : undefined,
+      note:
+        isRest && sizes.length <= MOST_LISTED
+          ? `${textOf(b)}=${sizes.map(textOf).join('+')}`
+          : undefined,
     };
   });
 

@@ -19,7 +19,7 @@ import {
 import type { Described, NumberLinePicture, PictureItem, PictureLabel } from '@/types/moves';
 import type { Phrase } from '@/types/phrase';
 
-import { isSame, whole } from './amounts';
+import { isSame, isZero, whole } from './amounts';
 import { say, shownIn } from './say';
 
 interface LinePlan {
@@ -44,10 +44,12 @@ function tickUnit(values: readonly Rational[], length: Rational): Rational | und
   return unitOf(Math.max(finest, leadingPlace(dividedBy(length, whole(2)))));
 }
 
+/** Its ends have ticks too, so that none is missing where a stop is still to come. */
 function ticksIn(start: Rational, gap: Rational, unit: Rational): number[] {
   const ticks: number[] = [];
   const behind = minus(times(floorTo(dividedBy(start, unit), 0), unit), start);
-  for (let along = plus(behind, unit); compare(along, gap) < 0; along = plus(along, unit))
+  const first = isZero(behind) ? behind : plus(behind, unit);
+  for (let along = first; compare(along, gap) <= 0; along = plus(along, unit))
     ticks.push(shareOf(along, gap));
   return ticks;
 }

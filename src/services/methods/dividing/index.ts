@@ -50,9 +50,9 @@ function byScalingBoth(division: Division, places: number): MethodPlan[] {
   const sentence = say(places > 0 ? 'moves.dividing.multiplyBoth' : 'moves.dividing.divideBoth', {
     factor: unitOf(Math.abs(places)),
   });
-  const start = { sentence: say('moves.dividing.makeEasier'), note: division.asked };
+  // The drawing is of the easier sum, so it never stands under the first one alone.
   return withoutCounters({ ...division, a, b }).map((method) =>
-    wrapMethod([start, { sentence, fact, note: fact.plain }], method)
+    wrapMethod([{ sentence, fact, note: fact.plain }], method)
   );
 }
 

@@ -56,6 +56,9 @@ function fitMove({ b }: Division, { amount, digit }: Stage, instead?: Phrase): M
   return { sentence, question, fact: missingFirst(whole(digit), 'multiply', b) };
 }
 
+/** The dividend's own digit or an added zero, each without and with the point before it. */
+const NEXT_DIGIT = { given: ['next', 'tenths'], added: ['zero', 'zeroTenths'] } as const;
+
 function workStage(
   division: Division,
   stage: Stage,
@@ -78,7 +81,7 @@ function workStage(
   if (short && digit === 0n && left > 0n && !isLast)
     return inOne({ ...fit, sentence: say('moves.dividing.written.noFitCarry', { b, amount }) });
   const used = amount - left;
-  const into = place === 0 ? 'tenths' : 'next';
+  const into = NEXT_DIGIT[place <= -placesOf(a) ? 'added' : 'given'][Number(place === 0)];
   const next = { digit: digitAt(a, place - 1) };
   const bringDown = !isLast &&
     !short &&

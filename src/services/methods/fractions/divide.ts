@@ -13,6 +13,7 @@ import { equation, finding, type MethodPlan, type MovePlan, say } from '../build
 import { inWriting } from './inWriting';
 import { asPlainFractions, multiplyAcross } from './multiply';
 import {
+  allPieces,
   amountAfter,
   asOneFraction,
   commonSize,
@@ -60,6 +61,38 @@ export function byCountingFits(a: WrittenNumber, b: WrittenNumber): MethodPlan |
     [
       { start: first, stages: [...cutFirst, counted], counted },
       { start: second, stages: cutSecond, fill: 'second' },
+    ]
+  );
+}
+
+/** Where it does not fit evenly: the pieces are laid into strips that are as long as the divisor. */
+export function byMeasuring(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefined {
+  const pair = [a, b].map(piecesOf);
+  const size = commonSize(pair[0], pair[1]);
+  const fits = dividedBy(a.value, b.value);
+  const [have, lot] = pair.map((own) => (allPieces(own) * size) / own.size);
+  const longest = lot > size ? lot : size;
+  if (isWhole(b.value) || isWhole(fits) || !fitsStrips(pair, longest, [a.value, b.value, fits]))
+    return undefined;
+
+  const cuts = pair.map((start) => asOneFraction(start, size));
+  const [counts, answer] = [`${have}/${lot}`, oneFraction(have, lot)];
+  const measure: MovePlan = {
+    sentence: say('moves.fractions.fit.measure', { lot }),
+    fact: equation(`${have}|${size}/${lot}|${size}`, counts),
+  };
+  const filled = say('moves.fractions.fit.eachPiece', { share: oneFraction(1n, lot).text });
+  const stages = [stage(counts, answer, filled), ...simplified(answer)];
+  const opening = { sentence: say('moves.fractions.fit.start', { a, b }) };
+  const [whole, length] = [size, lot].map((pieces) => Number(pieces) / Number(longest));
+  return onStrips(
+    HOW_MANY_FIT,
+    `${a.plain}/${b.plain}`,
+    [opening, ...movesOf(cuts.flat()), measure, ...movesOf(stages)],
+    [
+      { start: pair[0], stages: cuts[0], length: whole },
+      { start: pair[1], stages: cuts[1], length: whole, fill: 'second' },
+      { start: { ...answer, text: counts }, stages, length, from: measure },
     ]
   );
 }
@@ -118,8 +151,16 @@ export function bySharing(a: WrittenNumber, b: WrittenNumber): MethodPlan | unde
 
 export function byFlipping(a: WrittenNumber, b: WrittenNumber): MethodPlan {
   const [[first, second], ready] = asPlainFractions(a, b);
+  const flipped = oneFraction(second.size, second.count);
+  const inOneWhole = stage(
+    `1/${second.text}`,
+    flipped,
+    second.size === 1n
+      ? say('moves.fractions.flip.shareWhole', { shares: second.count })
+      : say('moves.fractions.flip.fillWhole', { size: second.size, lot: second.count })
+  );
   const flip: MovePlan = {
-    sentence: say('moves.fractions.flip.turn'),
+    sentence: say('moves.fractions.flip.turn', { flipped: flipped.text }),
     question: say('moves.fractions.flip.ask'),
     fact: finding(
       String(second.size),
@@ -129,7 +170,8 @@ export function byFlipping(a: WrittenNumber, b: WrittenNumber): MethodPlan {
   return inWriting('moves.fractions.name.flip', `${a.plain}/${b.plain}`, [
     { sentence: say('moves.fractions.flip.start') },
     ...ready,
+    inOneWhole.move,
     flip,
-    ...multiplyAcross(first, oneFraction(second.size, second.count)),
+    ...multiplyAcross(first, flipped),
   ]);
 }

@@ -1,4 +1,4 @@
-/** The 100-square, shaded row by row, or in quarters where those are all it needs. */
+/** The 100-square, shaded row by row, or in quarters where those and their halves are all it needs. */
 import { inTurn, type Rational, roughSize } from '@/services/numbers';
 import type { Described, Patch, PictureItem, SquareLine, UnitSquarePicture } from '@/types/moves';
 import type { PhraseValue } from '@/types/phrase';
@@ -39,17 +39,20 @@ const QUARTERS: readonly Pick<Patch, 'across' | 'down'>[] = [
 ];
 
 const quartersOf = ({ state, fill, from, to }: ShadedSquares): Patch[] =>
-  QUARTERS.slice(roughSize(from) / QUARTER, roughSize(to) / QUARTER).map((quarter) => ({
-    ...quarter,
-    state,
-    fill,
-  }));
+  QUARTERS.flatMap(({ across, down: [top] }, at): Patch[] => {
+    const [start, end] = [from, to].map((rate) =>
+      Math.max(0, Math.min(1, roughSize(rate) / QUARTER - at))
+    );
+    return start < end ? [{ state, fill, across, down: [top + start / 2, top + end / 2] }] : [];
+  });
 
 /** Two and a half rows do not look like a quarter. */
 function patchesFor(shaded: readonly ShadedSquares[]): Patch[] {
   const ends = shaded.flatMap(({ from, to }) => [from, to].map(roughSize));
   const endsAtEvery = (step: number): boolean => ends.every((end) => end % step === 0);
-  return shaded.flatMap(endsAtEvery(QUARTER) && !endsAtEvery(2 * QUARTER) ? quartersOf : rowsOf);
+  return shaded.flatMap(
+    endsAtEvery(QUARTER / 2) && !endsAtEvery(2 * QUARTER) ? quartersOf : rowsOf
+  );
 }
 
 export const hundredSquare = (

@@ -32,12 +32,14 @@ export function inWriting(
   // Each of these moves pushes the lines up by one.
   const pushes = moves.slice(kept);
   return planMethod(name, [{ ...opening, note: sum }, ...moves], (now) => {
+    // The tops and the bottoms may need the same fact, and the first would give the second away.
+    const asked = moves.find((move) => now.reached(move) && !now.answered(move));
     const lines = moves.slice(0, kept).map((_, row) =>
       moves.slice(row, row + pushes.length + 1).map((move, pushed) => {
         const until = pushes[pushed];
         if (pushed > 0 && row < kept - 1)
           return shownIf(
-            now.reached(pushes[pushed - 1]),
+            now.reached(pushes[pushed - 1]) && !(asked && lineOf(asked) === lineOf(move)),
             now.label(lineOf(move), undefined, until)
           );
         return asResult(move.line ? now.found(move, move.line, until) : now.fact(move, until));

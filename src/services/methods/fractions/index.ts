@@ -1,11 +1,26 @@
 /** Chooses the methods for fractions and percentages, and for the steps of an equation. */
-import { isPlainNumber, ONE, parseNumber, type WrittenNumber } from '@/services/numbers';
+import {
+  isPlainNumber,
+  isWhole,
+  ONE,
+  parseNumber,
+  times,
+  type WrittenNumber,
+} from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator, Step } from '@/types/outcome';
 
-import { isSame, isZero, type MethodPlan, say, withoutEmpty } from '../builders';
+import {
+  isSame,
+  isWholeUpTo,
+  isZero,
+  type MethodPlan,
+  say,
+  whole,
+  withoutEmpty,
+} from '../builders';
 import { onBalance } from './balance';
-import { byCountingFits, byFillingOneWhole, byFlipping, bySharing } from './divide';
+import { byCountingFits, byFillingOneWhole, byFlipping, byMeasuring, bySharing } from './divide';
 import { byMatchingTops, bySimplifying, inOtherPieces } from './equivalent';
 import { inWriting } from './inWriting';
 import { asLots, byTopsAndBottoms } from './multiply';
@@ -14,14 +29,21 @@ import { partOfAPart } from './partOfPart';
 import { byEasyParts } from './percentOf';
 import { asHundredths, byCountingSquares } from './percents';
 import { mixedNumber, movesOf, piecesOf, simplified, stage } from './pieces';
+import { asRectangle } from './rectangle';
 import { bySameSizePieces } from './sameSize';
 
 export { balancePicture } from './balance';
 export { endingAsStepDoes } from './stepForm';
 
+const MOST_LOTS = 12;
+
 /** Halves and quarters, which are easier as fractions than as decimals. */
 const isEasyDecimal = ({ value }: WrittenNumber): boolean =>
   value.denominator === 2n || value.denominator === 4n;
+
+/** Like 6 × 0.25, where the quarters can be counted. */
+const areFewLots = (lots: WrittenNumber, lot: WrittenNumber): boolean =>
+  isWholeUpTo(lots.value, MOST_LOTS) && isEasyDecimal(lot) && piecesOf(lot).wholes === 0n;
 
 /** The number that a sum with 0 or 1 simply comes to. */
 function withoutWorking(
@@ -47,16 +69,22 @@ function atAGlance(sum: string, answer: WrittenNumber): MethodPlan {
 function productMethods(a: WrittenNumber, b: WrittenNumber): MethodPlan[] {
   const of = (share: WrittenNumber, amount: WrittenNumber): MethodPlan | undefined =>
     share.fraction || isEasyDecimal(share) ? ofAnAmount(share, amount) : undefined;
-  const pictured = [partOfAPart(a, b), of(a, b) ?? of(b, a)];
-  if (!a.fraction && !b.fraction) return withoutEmpty(...pictured);
-  return withoutEmpty(...pictured, asLots(a, b) ?? byTopsAndBottoms(a, b));
+  const [square, bar] = [partOfAPart(a, b), of(a, b) ?? of(b, a)];
+  if (a.fraction || b.fraction)
+    return withoutEmpty(square ?? asRectangle(a, b), bar, asLots(a, b) ?? byTopsAndBottoms(a, b));
+  // Times ten only moves the digits.
+  if ([a, b].some(({ value }) => isSame(value, whole(10)))) return [];
+  const lots = (areFewLots(a, b) || areFewLots(b, a)) && asLots(a, b);
+  return isWhole(times(a.value, b.value))
+    ? withoutEmpty(bar, lots)
+    : withoutEmpty(square, lots, bar);
 }
 
 function quotientMethods(a: WrittenNumber, b: WrittenNumber): MethodPlan[] {
   const isPiece = b.fraction !== null || isEasyDecimal(b);
   const fitting = byCountingFits(a, b) ?? (isPiece && byFillingOneWhole(a, b));
   if (!a.fraction && !b.fraction) return withoutEmpty(fitting);
-  return withoutEmpty(fitting, bySharing(a, b), byFlipping(a, b));
+  return withoutEmpty(fitting, byMeasuring(a, b), bySharing(a, b), byFlipping(a, b));
 }
 
 /** Neither number is negative. Decimals come here too, since 4.5 ÷ 0.5 is best seen as halves. */

@@ -33,13 +33,15 @@ export function beforeAndAfter(
 ): Record<'before' | 'after', LabelSlot> {
   const stages = all.filter(({ write }) => write);
   const begins = stages.map(({ lead, move }) => lead ?? move);
-  const later = stages
-    .slice(0, -1)
-    .map(({ amount }, at) =>
-      shownIf(now.reached(begins[at + 1]), now.label(amount.text, undefined, begins[at + 2]))
-    );
+  const earlier = [start, ...stages.map(({ amount }) => amount)];
+  const later = stages.map(({ madeFrom }, at) =>
+    shownIf(
+      now.reached(begins[at]),
+      now.label(madeFrom ?? earlier[at].text, undefined, begins[at + 1])
+    )
+  );
   return {
-    before: [now.marked(now.label(start.text, undefined, begins[1]), opening), ...later],
+    before: [now.marked(now.label(start.text, undefined, begins[0]), opening), ...later],
     after: stages.map(({ move, write }, at) => asResult(now.found(move, write, begins[at + 1]))),
   };
 }

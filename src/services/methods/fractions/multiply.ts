@@ -1,5 +1,6 @@
 /** Multiplying fractions: so many lots of one, or tops and bottoms. */
 import {
+  exactText,
   highestCommonFactor,
   isCount,
   isWhole,
@@ -12,6 +13,7 @@ import { inWriting } from './inWriting';
 import {
   allPieces,
   amountAfter,
+  asDecimal,
   askPieces,
   asOneFraction,
   movesOf,
@@ -25,7 +27,7 @@ import { fitsStrips, inGroups, onStrips } from './strips';
 
 /** Applies where one number is whole and the other is not. */
 export function asLots(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefined {
-  const [number, lot] = a.fraction ? [b, a] : [a, b];
+  const [number, lot] = isCount(a) ? [a, b] : [b, a];
   if (!isCount(number) || isWhole(lot.value)) return undefined;
   const lots = number.value.numerator;
   const start = piecesOf(lot);
@@ -33,18 +35,25 @@ export function asLots(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefin
   const { count, size, text } = amountAfter(start, ready);
   const all = oneFraction(lots * count, size);
   const sentence = say('moves.fractions.takeLots', { lots });
+  const tidied = simplified(all);
+  const product = times(a.value, b.value);
+  const lotsText = `${number.plain}*${text}`;
   const stages = [
     ...ready,
     {
-      ...stage(`${number.plain}*${text}`, all, sentence, askPieces(size)),
+      ...stage(lotsText, all, sentence, askPieces(size)),
+      madeFrom: lotsText,
       shading: () => inGroups(lots, count),
     },
-    ...simplified(all),
+    ...tidied,
+    ...(lot.fraction || isWhole(product)
+      ? []
+      : [asDecimal(amountAfter(all, tidied), exactText(product))]),
   ];
   const moves = [{ sentence: say('moves.fractions.oneLot') }, ...movesOf(stages)];
   const name: MethodPlan['name'] = 'moves.fractions.name.lots';
   const plan = [name, `${a.plain}*${b.plain}`, moves] as const;
-  const drawn = fitsStrips([start], size, [times(a.value, b.value)]);
+  const drawn = fitsStrips([start], size, [product]);
   return drawn ? onStrips(...plan, [{ start, stages }]) : inWriting(...plan);
 }
 
@@ -85,12 +94,16 @@ export function multiplyAcross(first: Pieces, second: Pieces): MovePlan[] {
   ];
 }
 
-/** Each number as one fraction, and the moves that make it so. */
+/** Each number as one fraction, and the moves that make it so, once if both are alike. */
 export function asPlainFractions(...numbers: WrittenNumber[]): [Pieces[], MovePlan[]] {
   const starts = numbers.map(piecesOf);
   return [
     starts.map((start) => oneFraction(allPieces(start), start.size)),
-    movesOf(starts.flatMap((start) => asOneFraction(start))),
+    movesOf(
+      starts
+        .slice(starts[0].text === starts[1].text ? 1 : 0)
+        .flatMap((start) => asOneFraction(start))
+    ),
   ];
 }
 

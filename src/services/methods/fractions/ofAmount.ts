@@ -25,13 +25,13 @@ import { asWholesAndPieces, movesOf, piecesOf } from './pieces';
 
 const NAME = 'moves.fractions.name.ofAmount';
 
-/** Applies where the share is below one, and its parts come out evenly. */
+/** Applies where the share is below one, and its parts have no more places than the sum. */
 export function ofAnAmount(share: WrittenNumber, of: WrittenNumber): MethodPlan | undefined {
   const pieces = piecesOf(share);
   const { wholes, count, size } = pieces;
   const part = dividedBy(of.value, whole(size));
-  if (of.fraction || wholes > 0n || count >= size || placesOf(part) > writtenPlaces(of.figures))
-    return undefined;
+  const places = Math.max(writtenPlaces(of.figures), share.fraction ? 0 : placesOf(share.value));
+  if (of.fraction || wholes > 0n || count >= size || placesOf(part) > places) return undefined;
 
   const [amount, each] = [of.value, part].map(textLike(of));
   const sum = say('moves.fractions.of', { share, amount });

@@ -11,25 +11,16 @@ import {
 } from '@/services/numbers';
 import type { CutWhole, Patch, SquareLine } from '@/types/moves';
 
-import {
-  equation,
-  fact,
-  type MethodPlan,
-  type MovePlan,
-  planMethod,
-  say,
-  shownIn,
-  whole,
-} from '../builders';
+import { fact, type MethodPlan, type MovePlan, planMethod, say, shownIn, whole } from '../builders';
 import { asResult } from './labels';
 import {
+  asDecimal,
   askPieces,
   joinPieces,
   oneFraction,
   type Pieces,
   piecesOf,
   stage,
-  type Stage,
 } from './pieces';
 
 /** A fraction below one with few enough pieces to count, or a number of tenths. */
@@ -43,7 +34,11 @@ function sideOf(number: WrittenNumber, inTenths: boolean): Pieces | undefined {
 const shareIn = ({ count, size }: Pieces): number => Number(count) / Number(size);
 
 /** The same small pieces, moved so that they fill bigger ones. */
-function gathered(down: Pieces, across: Pieces, { count, size }: Pieces): Omit<CutWhole, 'state'> {
+export function gathered(
+  down: Pieces,
+  across: Pieces,
+  { count, size }: Pieces
+): Omit<CutWhole, 'state'> {
   const tall = highestCommonFactor((down.size * across.size) / size, down.size);
   const rows = Number(down.size / tall);
   const columns = Number(size) / rows;
@@ -63,16 +58,6 @@ function gathered(down: Pieces, across: Pieces, { count, size }: Pieces): Omit<C
     earlier: { columns: Number(across.size), rows: Number(down.size) },
   };
 }
-
-const asDecimal = (amount: Pieces, decimal: string): Stage => ({
-  amount,
-  write: (found) => found,
-  move: {
-    sentence: say('moves.fractions.asDecimal'),
-    question: say('moves.fractions.ask.decimal'),
-    fact: equation(amount.text, decimal),
-  },
-});
 
 /** Neither number is zero. */
 export function partOfAPart(a: WrittenNumber, b: WrittenNumber): MethodPlan | undefined {

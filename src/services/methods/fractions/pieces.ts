@@ -3,7 +3,7 @@ import { highestCommonFactor, type WrittenNumber } from '@/services/numbers';
 import type { Phrase, PhraseValue } from '@/types/phrase';
 import type { Fill } from '@/types/pictures';
 
-import { finding, type MovePlan, say } from '../builders';
+import { equation, finding, type MovePlan, say } from '../builders';
 
 /** Not simplified: two quarters is 2 pieces of size 4. `text` is how it is written. */
 export interface Pieces {
@@ -27,6 +27,8 @@ export interface Stage {
   /** Where its strips show more than the amount itself. Only drawn shading is worked out. */
   readonly shading?: () => Shading[];
   readonly cutAs?: Pieces;
+  /** Stands before its strips, where the amount before it would not describe them. */
+  readonly madeFrom?: string;
 }
 
 export const oneFraction = (count: bigint, size: bigint): Pieces => ({
@@ -100,6 +102,16 @@ export function asWholesAndPieces({ wholes, count, size, text }: Pieces): Stage[
   const way = count > 0n && text.includes('.') ? 'asFraction' : 'moreSimply';
   return [stage(text, amount, say(`moves.fractions.${way}`))];
 }
+
+export const asDecimal = (amount: Pieces, decimal: string): Stage => ({
+  amount,
+  write: (found) => found,
+  move: {
+    sentence: say('moves.fractions.asDecimal'),
+    question: say('moves.fractions.ask.decimal'),
+    fact: equation(amount.text, decimal),
+  },
+});
 
 export function asOneFraction(start: Pieces, size: bigint = start.size): Stage[] {
   const amount = oneFraction((allPieces(start) * size) / start.size, size);

@@ -2,7 +2,13 @@
 import { listOf, plus, repeated, type WrittenNumber } from '@/services/numbers';
 import { KEY_SIGNS } from '@/types/keys';
 
-import { type AdditiveOperator, type MethodPlan, say, withoutEmpty } from '../builders';
+import {
+  type AdditiveOperator,
+  type MethodPlan,
+  say,
+  type Sayable,
+  withoutEmpty,
+} from '../builders';
 import { inWriting, type WrittenMove } from './inWriting';
 import { shownIf } from './labels';
 import {
@@ -25,6 +31,7 @@ import {
 import { fitsStrips, onStrips } from './strips';
 
 const NAME = 'moves.fractions.name.sameSize';
+const MOST_LISTED = 5;
 
 /** Why twelfths: where the two bottoms' times tables meet. */
 const findCommonSize = (first: bigint, second: bigint, size: bigint): WrittenMove => ({
@@ -33,6 +40,16 @@ const findCommonSize = (first: bigint, second: bigint, size: bigint): WrittenMov
   finds: String(size),
   line: (found) => listOf([first, second].map((own) => `${own}*${size / own}=${found}`)),
 });
+
+/** A times table's name, and its numbers below the one where it meets the other. */
+function tableBefore(meeting: bigint, step: bigint): Sayable[] {
+  const all = repeated(step, meeting / step - 1n).map((_, at) => step * BigInt(at + 1));
+  const listed =
+    all.length > MOST_LISTED
+      ? [...all.slice(0, MOST_LISTED - 2), { text: '…' }, meeting - step]
+      : all;
+  return [say('moves.fractions.table', { step }), ...listed];
+}
 
 /** Exchanges until there are enough pieces, and enough wholes, to take from. */
 function exchange(start: Pieces, taken: Pieces): Stage[] {
@@ -136,8 +153,8 @@ export function bySameSizePieces(
     if (!meeting) return [];
     const until = worked[0][0].move;
     return pair.map((own) => [
-      ...repeated(own.size, size / own.size - 1n).map((step, at) =>
-        shownIf(now.reached(meeting), now.label(step * BigInt(at + 1), undefined, until))
+      ...tableBefore(size, own.size).map((entry) =>
+        shownIf(now.reached(meeting), now.label(entry, undefined, until))
       ),
       now.found(meeting, undefined, until),
     ]);

@@ -36,6 +36,9 @@ export interface RowPlan {
   readonly sign?: PictureLabel['sign'];
   /** The stage whose groups are numbered. */
   readonly counted?: Stage;
+  /** For a row that comes later, and for strips that are shorter than another row's. */
+  readonly from?: MovePlan;
+  readonly length?: number;
 }
 
 /** Equal groups in alternating fills. */
@@ -44,7 +47,7 @@ export const inGroups = (groups: bigint, each: bigint): Shading[] =>
 
 /** How many pieces each strip has. A decimal has not been cut yet. */
 function cutsOf({ wholes, count, size, text }: Pieces): number[] {
-  const cut = repeated(text.includes('|') ? Number(size) : 1, (count + size - 1n) / size);
+  const cut = repeated(text.includes('.') ? 1 : Number(size), (count + size - 1n) / size);
   return wholes + count === 0n ? [Number(size)] : [...repeated(1, wholes), ...cut];
 }
 
@@ -57,7 +60,10 @@ function spansOf(shading: readonly Shading[], size: bigint): Span[] {
   });
 }
 
-export function stripsAt(now: Moment, { start, stages, fill = 'first' }: RowPlan): CutWhole[] {
+export function stripsAt(
+  now: Moment,
+  { start, stages, fill = 'first', from: arrival }: RowPlan
+): CutWhole[] {
   const reached = stages.filter(({ move }) => now.reached(move));
   const latest = reached.at(-1);
   const amount = amountAfter(start, reached);
@@ -71,15 +77,17 @@ export function stripsAt(now: Moment, { start, stages, fill = 'first' }: RowPlan
 
   return repeated(0, Math.max(...lengths)).map((_, strip): CutWhole => {
     const columns = cuts[strip];
-    if (!columns) return { state: 'absent', columns: 1, rows: 1, patches: [] };
+    const own = now.item(arrival);
+    if (!columns || own.state === 'absent')
+      return { state: 'absent', columns: 1, rows: 1, patches: [] };
     const patches = spans.flatMap(([from, to], at): CutWhole['patches'] => {
       const across: Span = [Math.max(0, from - strip), Math.min(1, to - strip)];
-      const own = shading[at][1];
-      const state = isNew && own !== fill && own !== 'empty' ? 'new' : 'plain';
-      return across[0] < across[1] ? [{ state, across, down: [0, 1], fill: own }] : [];
+      const [, shade] = shading[at];
+      const state = isNew && shade !== fill && shade !== 'empty' ? 'new' : 'plain';
+      return across[0] < across[1] ? [{ state, across, down: [0, 1], fill: shade }] : [];
     });
     const before = earlier[strip] ?? columns;
-    if (before === columns) return { state: 'plain', columns, rows: 1, patches };
+    if (before === columns) return { ...own, columns, rows: 1, patches };
     return { state: 'new', columns, rows: 1, patches, earlier: { columns: before, rows: 1 } };
   });
 }
@@ -100,7 +108,7 @@ function countsOf(now: Moment, { move, shading, amount }: Stage): StripRow['coun
 
 function describe({ rows, multiples }: StripsPicture): Phrase {
   const amounts = inTurn(rows.flatMap((row) => shownIn([...row.before, ...row.after]).slice(-1)));
-  const [first = [], second] = multiples.map(shownIn);
+  const [first = [], second] = multiples.map(([, ...numbers]) => shownIn(numbers));
   if (first.length === 0) return say('moves.fractions.says.strips', { amounts });
   const tables = { first: inTurn(first), second: inTurn(second) };
   return say('moves.fractions.says.stripsAndTables', { amounts, ...tables });
@@ -127,10 +135,13 @@ export function onStrips(
       heading,
       multiples,
       rows: rows.map((row) => {
-        const { before, after } = beforeAndAfter(now, moves[0], row.start, row.stages);
+        const { from = moves[0], length = 1 } = row;
+        const { before, after } = beforeAndAfter(now, from, row.start, row.stages);
+        const isThere = now.item(row.from).state !== 'absent';
         return {
-          before: before.map((label) => ({ ...label, sign: row.sign })),
+          before: before.map((label) => ({ ...shownIf(isThere, label), sign: row.sign })),
           after,
+          length,
           strips: stripsAt(now, row),
           counts: row.counted ? countsOf(now, row.counted) : [],
         };

@@ -81,7 +81,7 @@ function writtenRows(working: Working, now: Moment): ProductRow[] {
     digits: written(entries).map((digit, at, { length }) =>
       now.marked(digit, total[length - 1 - at].move)
     ),
-    caption: now.guide(caption),
+    caption: { ...now.label(caption, entries[0].move), guide: true },
   }));
   return [...added, answer];
 }

@@ -5,6 +5,7 @@ import {
   fact,
   isSame,
   type MethodPlan,
+  type Moment,
   type MovePlan,
   planMethod,
   say,
@@ -12,6 +13,8 @@ import {
   withoutEmpty,
 } from '../builders';
 import { bracket, equalRows, isInTables, seeAsRows } from './shared';
+
+type Brackets = ReturnType<typeof bracket>[];
 
 const TEN = whole(10);
 
@@ -113,19 +116,36 @@ function fromTenRows(rows: number, size: Rational): MethodPlan {
     ...ask(rows),
     fact: fact(times(TEN, size), halved ? 'divide' : 'subtract', operand),
   };
+  const inHalves = (now: Moment): Brackets => [
+    bracket('right', now.found(ten, undefined, back), [0, 1], 1),
+    bracket('right', now.label(`${ten.fact?.result}/2`, back), [0, 1], 1),
+    bracket(
+      'right',
+      now.label(times(whole(rows), size), back, now.answered(back) ? undefined : back),
+      [1]
+    ),
+  ];
+  const oneFewer = (now: Moment): Brackets => [
+    bracket('right', now.marked(now.found(ten), back), [0, 1], 1),
+    bracket('right', { ...now.label(size, back), sign: '-' }, [1]),
+  ];
   return planMethod('moves.multiplying.name.rows', [start, ten, back], (now) => {
     const wanted = now.label(rows, undefined, now.reached(back) ? undefined : ten);
     return equalRows(whole(rows), size, {
       blocks: [
         { ...now.item(), rows },
-        { ...now.item(ten), rows: 10 - rows, second: true, crossed: now.item(back) },
+        {
+          ...now.item(ten),
+          rows: 10 - rows,
+          second: true,
+          crossed: halved ? undefined : now.item(back),
+        },
       ],
       brackets: [
         bracket('top', now.marked(now.label(size), start)),
         bracket('left', now.marked(wanted, start)),
         bracket('left', now.label(10, ten, back), [0, 1]),
-        bracket('right', now.marked(now.found(ten), back), [0, 1], 1),
-        bracket('right', { ...now.label(operand, back), sign: halved ? '/' : '-' }, [1]),
+        ...(halved ? inHalves(now) : oneFewer(now)),
         bracket('right', now.found(back)),
       ],
     });

@@ -63,10 +63,5 @@ export function timeline({ stops, jumps, total }: TimelinePlan): Described<Numbe
     sizes.length === 0
       ? say('moves.time.says', { stops: shown })
       : say('moves.time.saysJumps', { stops: shown, jumps: inTurn(sizes) });
-  // Hours are counted along the ticks, so none may be missing where a stop is still to come.
-  const gaps = line.gaps.map((gap, at) => ({
-    ...gap,
-    ticks: [...gap.ticks, ...[0, 1].filter((end) => places[at + end] % tick === 0)],
-  }));
-  return { ...line, gaps, says };
+  return { ...line, says };
 }

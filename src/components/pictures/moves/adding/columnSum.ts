@@ -5,12 +5,15 @@ import type { PhraseValue } from '@/types/phrase';
 import { total } from '../../lineScale';
 import { type Point, stroke } from '../../paths';
 import type { Drawing, PlacedLabel, PlacedShape, Room, Size } from '../drawing';
+import { withLargerDigits } from '../largerDigits';
 import { band, crossing, roundedBox } from '../marks';
 import type { Area } from './blocks';
 import { columnBlockShapes, dividers, leastBlockWidths } from './columnBlocks';
 
 /** The least height in which two rows of blocks can be counted. */
 const LEAST_BLOCKS = 44;
+/** Digits any larger would take too much from the blocks. */
+const DIGIT_SCALES = [1.22, 1.1];
 /** Keeps the edge of a band inside the drawing, and digits clear of the rule. */
 const EDGE = 2;
 /** The room for a decimal point, between two columns. */
@@ -157,7 +160,7 @@ function crossingsOf(
     });
 }
 
-export function drawColumnSum(picture: ColumnSumPicture, room: Room): Drawing {
+function drawColumns(picture: ColumnSumPicture, room: Room): Drawing {
   const { columns, equals } = picture;
   const full = gridFor(
     picture,
@@ -204,3 +207,6 @@ export function drawColumnSum(picture: ColumnSumPicture, room: Room): Drawing {
     ],
   };
 }
+
+export const drawColumnSum = (picture: ColumnSumPicture, room: Room): Drawing =>
+  withLargerDigits(room, (digits) => drawColumns(picture, digits), DIGIT_SCALES);

@@ -4,6 +4,7 @@ import type { DivisionPicture } from '@/types/moves';
 import { total } from '../../lineScale';
 import { stroke } from '../../paths';
 import type { Drawing, PlacedLabel, Room } from '../drawing';
+import { withLargerDigits } from '../largerDigits';
 import { band } from '../marks';
 import {
   type Columns,
@@ -15,7 +16,7 @@ import {
   signLabel,
   textWidth,
 } from './columns';
-import { withFactList } from './factList';
+import { wholeListSize, withFactList } from './factList';
 import { minusRoom, subtractionMarks } from './subtractions';
 
 /** On each side of the bracket's lines. */
@@ -143,10 +144,17 @@ function drawOnOneLine(picture: DivisionPicture, room: Room): Drawing {
     { shapes: [], labels },
     answer
   );
-  return withFactList(working, [free, columns.rowHeight + BRACKET_GAP], picture, room);
+  // A list that is too long for the room under the answer stands beside it, if it can.
+  const [top, list] = [columns.rowHeight + BRACKET_GAP, wholeListSize(picture, room)];
+  const isBeside =
+    top + list.height > room.height && (!room.tight || working.width + list.width <= room.width);
+  return withFactList(working, isBeside ? [working.width, 0] : [free, top], picture, room);
 }
 
 export function drawDivision(picture: DivisionPicture, room: Room): Drawing {
-  if (room.language.writtenLayout === 'oneLine') return drawOnOneLine(picture, room);
-  return picture.short ? drawShort(picture, room) : drawLong(picture, room);
+  if (room.language.writtenLayout === 'oneLine')
+    return withLargerDigits(room, (digits) => drawOnOneLine(picture, digits));
+  return picture.short
+    ? drawShort(picture, room)
+    : withLargerDigits(room, (digits) => drawLong(picture, digits));
 }

@@ -2,12 +2,19 @@
 import type { DivisionPicture, PictureLabel } from '@/types/moves';
 
 import type { Point } from '../../paths';
-import type { Drawing, PlacedLabel, PlacedShape, Room } from '../drawing';
+import type { Drawing, PlacedLabel, PlacedShape, Room, Size } from '../drawing';
 import { LABEL_PADDING } from '../labelText';
 import { roundedBox } from '../marks';
 
 const GAP = { least: 6, most: 28 } as const;
 const FEWEST_ROWS = 4;
+
+/** The least room in which every fact is written out. */
+export function wholeListSize({ list }: DivisionPicture, room: Room): Size {
+  const { width, height } = room.sizeOf(list[list.length - 1].fact, room.smallPoints);
+  const padding = 2 * LABEL_PADDING.down;
+  return { width: GAP.least + width + 1, height: list.length * (height - padding) + padding };
+}
 
 /** `free` is the top left corner of the room that the working leaves. */
 export function withFactList(
@@ -29,7 +36,8 @@ export function withFactList(
   const rows = Math.min(list.length, Math.max(FEWEST_ROWS, Math.floor(down / least)));
   const pitch = Math.max(least, Math.min(1.5 * least, Math.floor(down / rows)));
   const height = rows * pitch + 2 * LABEL_PADDING.down;
-  const first = Math.max(0, Math.min(inUse.fact + 2, list.length) - rows);
+  // A list that is cut short shows its start or its end, so that it seldom moves.
+  const first = inUse.fact + 2 <= rows ? 0 : Math.min(inUse.fact, list.length - rows);
   const shown = list.slice(first, first + rows);
   const gap = Math.max(GAP.least, Math.min(GAP.most, GAP.least + spare - width));
   const left = Math.max(free + gap, working.width - width - 1);

@@ -6,13 +6,14 @@ import { drawBalance } from './balance';
 import { drawEquivalent } from './equivalent';
 import { drawLatestLines } from './latestLines';
 import { drawStrips } from './strips';
-import { drawUnitSquare } from './unitSquare';
+import { drawRectangle, drawUnitSquare } from './unitSquare';
 
 export const FRACTIONS_DRAWERS: Drawers<FractionsPicture> = {
   strips: drawStrips,
   equivalent: drawEquivalent,
   amountBar: drawAmountBar,
   unitSquare: drawUnitSquare,
+  rectangle: drawRectangle,
   balance: drawBalance,
   latestLines: drawLatestLines,
 };

@@ -93,7 +93,7 @@ export function drawStrips(picture: StripsPicture, room: Room): Drawing {
     const areas = row.strips.map((_, at): Area => [
       left + (at % inLine) * across,
       first + Math.floor(at / inLine) * pitch,
-      across - GAP,
+      (across - GAP) * row.length,
       pitch - GAP,
     ]);
     // Beside the first strip, since the others may come later.

@@ -7,7 +7,6 @@ import { type Drawing, type PlacedLabel, type Room, type Size, unmarked } from '
 import { roundedBox } from '../marks';
 import { slotSize, slotState } from './slots';
 
-const BETWEEN_TABLES = 16;
 /** Each table has the colour of its row of strips. */
 const TABLE_GROUNDS = ['accentSoft', 'messageBox'] as const;
 
@@ -30,28 +29,17 @@ function measureLine(labels: readonly PictureLabel[], room: Room, points: number
   };
 }
 
-const sideBySide = (lines: readonly Line[]): number =>
-  total(lines.map(({ width }) => width)) + BETWEEN_TABLES;
-
 export function drawHeading({ heading, multiples }: StripsPicture, room: Room): Drawing {
   const sum = measureLine(heading, room, room.points);
-  const [large, small] = [room.points, room.smallPoints].map((points) =>
-    multiples.map((table) => measureLine(table, room, points))
-  );
-  // One number above another looks like a fraction, so the tables share a line if they can.
-  const inOneLine = [large, small].find((lines) => sideBySide(lines) <= room.width);
-  const tables = inOneLine ?? small;
+  const tables = multiples.map((table) => measureLine(table, room, room.smallPoints));
   const widest = Math.max(0, ...tables.map((table) => table.width));
-  const tablesHeight = total(tables.slice(0, inOneLine ? 1 : 2).map((table) => table.height + 2));
+  const tablesHeight = total(tables.map((table) => table.height + 2));
   const width = Math.max(room.width, sum.width, widest);
   const height = Math.max(sum.height, tablesHeight);
-  const [x, y] = [
-    (width - (inOneLine ? sideBySide(tables) : widest)) / 2,
-    (height - tablesHeight) / 2,
-  ];
-  const corners = tables.map((_, at): Point =>
-    inOneLine ? [x + at * (tables[0].width + BETWEEN_TABLES), y] : [x, y + (at * tablesHeight) / 2]
-  );
+  const corners = tables.map((_, at): Point => [
+    (width - widest) / 2,
+    (height + (at - 1) * tablesHeight) / 2,
+  ]);
   return {
     width,
     height,

@@ -1,15 +1,22 @@
-/** A square that is one whole, with a fraction along each edge, or a list of its parts beside it. */
-import type { BracedShare, CutWhole, SquareLine, UnitSquarePicture } from '@/types/moves';
+/** Squares that are one whole each, with a number along each edge, or a list of parts beside them. */
+import type {
+  BracedShare,
+  CutWhole,
+  RectanglePicture,
+  SquareLine,
+  UnitSquarePicture,
+} from '@/types/moves';
 import type { Fill } from '@/types/pictures';
 
 import { total } from '../../lineScale';
-import { arrowhead, type Point, stroke } from '../../paths';
+import { arrowhead, box, type Point, stroke } from '../../paths';
 import { type Drawing, type PlacedShape, type Room, type Size, unmarked } from '../drawing';
 import { type PlacedWhole, wholeShapes } from './cutWholes';
 import { brace, BRACE, placeSlot, slotSize, slotState } from './slots';
 
 const EDGE = 2;
 const GAP = 8;
+const BETWEEN_SQUARES = 5;
 const SWATCH = 12;
 const ARROW = 14;
 /** The least side of the square: before text shrinks, and once it cannot. */
@@ -61,20 +68,54 @@ function measureList(lines: readonly SquareLine[], room: Room): List {
   return { width: amountStart + amounts.width, height: total(heights), place };
 }
 
-export function drawUnitSquare(
-  { square, top, side, lines }: UnitSquarePicture,
+/** The last line beside the others, for a list that has more width than height to use. */
+function measureLowList(lines: readonly SquareLine[], room: Room): List {
+  const [first, last] = [lines.slice(0, -1), lines.slice(-1)].map((some) =>
+    measureList(some, room)
+  );
+  return {
+    width: first.width + last.width,
+    height: Math.max(first.height, last.height),
+    place([x, y]) {
+      const [left, right] = [first.place([x, y]), last.place([x + first.width, y])];
+      return {
+        shapes: [...left.shapes, ...right.shapes],
+        labels: [...left.labels, ...right.labels],
+      };
+    },
+  };
+}
+
+export function drawRectangle(
+  { squares, top, side, lines }: Omit<RectanglePicture, 'kind'>,
   room: Room
 ): Drawing {
-  const list = measureList(lines, room);
-  if (!square) return { width: list.width, height: list.height, ...list.place([0, 0]) };
   const x = side ? room.sizeOf(side.label).width + BRACE : EDGE;
   const above = top ? room.sizeOf(top.label).height + BRACE : EDGE;
-  const spare = Math.min(room.width - x - GAP - list.width, room.height - above - EDGE);
-  const length = Math.max(room.tight ? LEAST_SIDE : ROOMY_SIDE, Math.floor(spare));
-  const height = Math.max(list.height, above + length + EDGE);
-  const y = above + (height - above - length - EDGE) / 2;
-  const listTop = Math.min(height - list.height, y + (length - list.height) / 2);
-  const listed = list.place([x + length + GAP, Math.max(0, listTop)]);
+  const [columns, rows] = [squares[0].length, squares.length];
+  // One row of squares needs the whole width, so its list goes beneath.
+  const isLow = rows === 1 && columns > 1;
+  const list = (isLow ? measureLowList : measureList)(lines, room);
+  const [beside, beneath] = isLow ? [EDGE, GAP + list.height] : [GAP + list.width, EDGE];
+  const spare = Math.min(
+    (room.width - x - beside) / columns,
+    (room.height - above - beneath) / rows
+  );
+  const length = Math.floor(Math.max((room.tight ? LEAST_SIDE : ROOMY_SIDE) / columns, spare));
+  const between = columns > 1 ? BETWEEN_SQUARES : 0;
+  const [across, down] = [columns, rows].map((count) => count * length - between);
+  const height = Math.max(list.height, above + down + beneath);
+  const y = above + (height - above - down - beneath) / 2;
+  const listTop = Math.min(height - list.height, y + (down - list.height) / 2);
+  const listed = list.place(
+    isLow ? [EDGE, y + down + GAP] : [x + across + GAP, Math.max(0, listTop)]
+  );
+  const wholes = squares.flatMap((line, row) =>
+    line.map((whole, column): PlacedWhole => ({
+      whole,
+      area: [x + column * length, y + row * length, length - between, length - between],
+    }))
+  );
 
   const braced = ({ label }: BracedShare, d: string): PlacedShape => ({
     d,
@@ -84,13 +125,13 @@ export function drawUnitSquare(
   const shapes = [...listed.shapes];
   const labels = [...listed.labels];
   if (top) {
-    const end = top.share * length;
+    const end = top.share * across;
     const size = room.sizeOf(top.label);
     shapes.push(braced(top, brace([x, y - 4], [x + end, y - 4], [0, -4])));
     labels.push({ ...top.label, at: [x + end / 2, y - BRACE - size.height / 2] });
   }
   if (side) {
-    const end = side.share * length;
+    const end = side.share * down;
     const lowEnough = room.sizeOf(side.label).height / 2 - BRACE;
     shapes.push(braced(side, brace([x - 4, y], [x - 4, y + end], [-4, 0])));
     labels.push({
@@ -100,9 +141,15 @@ export function drawUnitSquare(
     });
   }
   return {
-    width: x + length + GAP + list.width,
+    width: Math.max(x + across + beside, EDGE + list.width),
     height,
-    shapes: [...shapes, ...wholeShapes([{ whole: square, area: [x, y, length, length] }])],
+    shapes: [...shapes, ...wholeShapes(wholes)],
     labels,
   };
+}
+
+export function drawUnitSquare({ square, ...rest }: UnitSquarePicture, room: Room): Drawing {
+  if (square) return drawRectangle({ ...rest, squares: [[square]] }, room);
+  const { width, height, place } = measureList(rest.lines, room);
+  return { width, height, ...place([0, 0]) };
 }

@@ -4,10 +4,11 @@ import type { ColumnProductPicture, PictureLabel, ProductRow } from '@/types/mov
 import { each, stroke } from '../../paths';
 import type { Drawing, PlacedLabel, Room } from '../drawing';
 import { LABEL_PADDING } from '../labelText';
+import { withLargerDigits } from '../largerDigits';
 import { decimalMark, signLabel } from './parts';
 
-/** A single row leaves room for larger digits. */
-const SHORT_SCALE = 1.35;
+/** The fact is repeated under the picture, so here it gives way to the digits. */
+const ASIDE_SCALE = 0.88;
 const RULE_GAP = 4;
 /** Between the marks on two digits, for a decimal point. */
 const POINT_ROOM = 6;
@@ -20,11 +21,13 @@ interface Line extends ProductRow {
   readonly shift: number;
 }
 
-export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Drawing {
+function drawColumns(picture: ColumnProductPicture, room: Room, points: number): Drawing {
   const { rows, carries, working } = picture;
   const [top, multiplier] = picture.factors;
   const oneLine = room.language.writtenLayout === 'oneLine';
   const isLong = rows.length > 1;
+  // The plus waits for its row, where a carry from the row above may stand until then.
+  const isAdding = isLong && rows[rows.length - 2].caption?.state !== 'absent';
   // Carries have the line under the last partial product, so the total stands below that.
   const first = oneLine ? 1 : 2;
   const last = first + rows.length;
@@ -47,10 +50,11 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
     ...lines.map(({ digits, shift }) => digits.length + shift)
   );
 
-  const points = Math.round(room.points * (isLong ? 1 : SHORT_SCALE));
   const digit = room.sizeOf(top.digits[0], points);
-  const pointsOf = ({ guide }: PictureLabel): number => (guide ? room.smallPoints : room.points);
-  const asides = [...working, ...rows.flatMap(({ caption }) => caption ?? [])];
+  const pointsOf = ({ guide }: PictureLabel): number =>
+    Math.max(room.smallPoints, guide ? 0 : Math.round(ASIDE_SCALE * room.points));
+  // A sum on one line is wide and low, so its facts stand beneath it.
+  const asides = [...(oneLine ? [] : working), ...rows.flatMap(({ caption }) => caption ?? [])];
   const aside =
     RULE_GAP + Math.max(...asides.map((label) => room.sizeOf(label, pointsOf(label)).width));
   const roomy = digit.width + POINT_ROOM;
@@ -66,6 +70,9 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
   const y = (line: number): number =>
     digit.height / 2 + line * pitch + gap * rules.filter((rule) => rule <= line).length;
   const height = y(last) + digit.height / 2;
+  const beneath = (oneLine ? working : []).map((label) => room.sizeOf(label, pointsOf(label)));
+  const under = Math.max(0, ...beneath.map((size) => size.height));
+  const width = Math.max(right + aside, ...beneath.map((size) => size.width));
 
   const beside = (label: PictureLabel, line: number): PlacedLabel => ({
     ...label,
@@ -75,8 +82,8 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
   });
   const above = (line: number): number => y(line) - (pitch + gap) / 2;
   return {
-    width: right + aside,
-    height,
+    width,
+    height: height + under,
     shapes: [
       {
         d: each(count + 1, (at) => stroke([x(at - 0.5), 0], [x(at - 0.5), height])),
@@ -97,7 +104,7 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
         }))
       ),
       { ...signLabel('*'), points, at: [x(timesPlace), y(first - 1)] },
-      { ...signLabel('+', isLong ? 'plain' : 'absent'), at: [x(plusPlace), y(last - 2)] },
+      { ...signLabel('+', isAdding ? 'plain' : 'absent'), points, at: [x(plusPlace), y(last - 2)] },
       ...carries.map(({ under, place, label }): PlacedLabel => ({
         ...label,
         points: room.smallPoints,
@@ -105,7 +112,14 @@ export function drawColumnProduct(picture: ColumnProductPicture, room: Room): Dr
         at: [x(place), y(first + under + 1)],
       })),
       ...lines.flatMap(({ caption, line }) => (caption ? beside(caption, line) : [])),
-      ...working.map((label) => beside(label, oneLine ? last : 0.5)),
+      ...working.map((label): PlacedLabel =>
+        oneLine
+          ? { ...label, points: pointsOf(label), at: [width / 2, height + under / 2] }
+          : beside(label, 0.5)
+      ),
     ],
   };
 }
+
+export const drawColumnProduct = (picture: ColumnProductPicture, room: Room): Drawing =>
+  withLargerDigits(room, ({ points }) => drawColumns(picture, room, points));
