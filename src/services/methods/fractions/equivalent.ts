@@ -1,7 +1,6 @@
 /** Equivalent fractions: the same amount in other pieces. */
 import {
   inTurn,
-  LIMITS,
   parseNumber,
   type Rational,
   roughSize,
@@ -38,6 +37,7 @@ import { stripsAt } from './strips';
 
 /** Their strips stand side by side. */
 const MOST_WHOLES = 5;
+const MOST_PIECES_IN_LINE = 60;
 
 /** The move before a change of size, which finds what to multiply or divide by. */
 function findFactor(from: Pieces, to: Pieces): MovePlan | undefined {
@@ -64,7 +64,10 @@ function withArrows(
   const opening: MovePlan = { sentence: say(`moves.fractions.equivalent.start.${name}`) };
   const moves = [opening, ...movesOf(stages)];
   const drawn =
-    roughSize(value) <= MOST_WHOLES && amounts.every(({ size }) => size <= LIMITS.pieDenominator);
+    roughSize(value) <= MOST_WHOLES &&
+    amounts.every(
+      ({ size }) => Number(size) * Math.max(1, Math.ceil(roughSize(value))) <= MOST_PIECES_IN_LINE
+    );
 
   return planMethod(`moves.fractions.name.${name}`, moves, (now) => {
     const { before, after } = beforeAndAfter(now, opening, start, stages);

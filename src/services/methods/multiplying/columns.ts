@@ -77,11 +77,11 @@ function writtenRows(working: Working, now: Moment): ProductRow[] {
     point: places > 0 ? { state: now.answered(finish) ? 'plain' : 'absent', places } : undefined,
     caption: now.found(finish),
   };
-  const added = (total.length > 0 ? partials : []).map(({ entries, caption }) => ({
+  const added = (total.length > 0 ? partials : []).map(({ entries, caption }, row) => ({
     digits: written(entries).map((digit, at, { length }) =>
       now.marked(digit, total[length - 1 - at].move)
     ),
-    caption: { ...now.label(caption, entries[0].move), guide: true },
+    caption: { ...now.label(caption, row > 0 ? entries[0].move : undefined), guide: true },
   }));
   return [...added, answer];
 }

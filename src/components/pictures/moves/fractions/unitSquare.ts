@@ -9,7 +9,7 @@ import type {
 import type { Fill } from '@/types/pictures';
 
 import { total } from '../../lineScale';
-import { arrowhead, box, type Point, stroke } from '../../paths';
+import { arrowhead, type Point, stroke } from '../../paths';
 import { type Drawing, type PlacedShape, type Room, type Size, unmarked } from '../drawing';
 import { type PlacedWhole, wholeShapes } from './cutWholes';
 import { brace, BRACE, placeSlot, slotSize, slotState } from './slots';
