@@ -88,6 +88,11 @@ export function Heading({
   );
 }
 
+/** The name above a box or a group of choices. */
+export function FieldLabel(props: AppTextProps): ReactElement {
+  return <AppText size="small" bold {...props} />;
+}
+
 export function Caption(props: AppTextProps): ReactElement {
   return <AppText size="small" colour="quiet" {...props} />;
 }

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { arrowsMoveFocus } from '@/services/device';
 
-import { AppText } from './AppText';
+import { FieldLabel } from './AppText';
 import { flexStyles } from './flexStyles';
 import { GroupLabelContext } from './LabelledPressable';
 
@@ -23,9 +23,7 @@ export function RadioGroup({ label, style = flexStyles.wrap, children }: GroupPr
 export function LabelledRadioGroup(group: GroupProps): ReactElement {
   return (
     <View style={flexStyles.stack}>
-      <AppText size="small" bold>
-        {group.label}
-      </AppText>
+      <FieldLabel>{group.label}</FieldLabel>
       <RadioGroup {...group} />
     </View>
   );

@@ -14,7 +14,7 @@ import { type TextFieldOptions, useTextField } from '@/hooks/useTextField';
 import { useTranslator } from '@/i18n';
 import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, FieldLabel } from './AppText';
 import { flexStyles } from './flexStyles';
 import { NumberWords } from './InWords';
 import { useScrollIntoView } from './ScrollArea';
@@ -62,11 +62,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const colours = boxColours('card', inUse ? 'accent' : 'edge');
   return (
     <View ref={labelled} style={flexStyles.closeStack}>
-      {isShown && (
-        <AppText size="small" bold aria-hidden>
-          {label}
-        </AppText>
-      )}
+      {isShown && <FieldLabel aria-hidden>{label}</FieldLabel>}
       <View
         ref={box}
         collapsable={false}

@@ -1,7 +1,7 @@
 /** The shared parts, but for Dialog and ConfirmButton: the keypad in them is built from these. */
 export { AccessibleGroup } from './AccessibleGroup';
 export { Announcer } from './Announcer';
-export { AppText, type AppTextProps, Caption, Heading } from './AppText';
+export { AppText, type AppTextProps, Caption, FieldLabel, Heading } from './AppText';
 export { BelowFold } from './BelowFold';
 export { Button, type ButtonProps, IconButton } from './Button';
 export { Card } from './Card';

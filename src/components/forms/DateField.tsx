@@ -13,7 +13,7 @@ import { MIN_TAP_SIZE, RADII, SPACE, useAppTheme } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 import { LastAnswerChip } from './LastAnswerChip';
-import { WithMessage } from './WithMessage';
+import { PickerField } from './PickerField';
 
 export function DateField(field: FormField<DateFieldSpec>): ReactElement {
   const { name, spec, input, error, onChange } = field;
@@ -35,27 +35,22 @@ export function DateField(field: FormField<DateFieldSpec>): ReactElement {
 
   return (
     <>
-      <WithMessage error={error} onMend={onChange}>
-        <View style={flexStyles.closeStack}>
-          <AppText size="small" bold aria-hidden>
-            {label}
-          </AppText>
-          <LabelledPressable
-            testID={`pick-${name}`}
-            label={`${label}: ${toSpeechText(...lines)}`}
-            onPress={openPicker}
-            style={[styles.box, boxColours('card', 'edge')]}
-          >
-            <View style={flexStyles.fill}>
-              <AppText bold={parsed.ok} colour={parsed.ok ? 'ink' : 'quiet'}>
-                {toFigures(lines[0])}
-              </AppText>
-              {lines[1] && <Caption>{toFigures(lines[1])}</Caption>}
-            </View>
-            <CalendarDays size={24} color={palette.accent} />
-          </LabelledPressable>
-        </View>
-      </WithMessage>
+      <PickerField label={label} error={error} onMend={onChange}>
+        <LabelledPressable
+          testID={`pick-${name}`}
+          label={`${label}: ${toSpeechText(...lines)}`}
+          onPress={openPicker}
+          style={[styles.box, boxColours('card', 'edge')]}
+        >
+          <View style={flexStyles.fill}>
+            <AppText bold={parsed.ok} colour={parsed.ok ? 'ink' : 'quiet'}>
+              {toFigures(lines[0])}
+            </AppText>
+            {lines[1] && <Caption>{toFigures(lines[1])}</Caption>}
+          </View>
+          <CalendarDays size={24} color={palette.accent} />
+        </LabelledPressable>
+      </PickerField>
       {input === spec.blank && (
         <LastAnswerChip
           suggest={(last) =>

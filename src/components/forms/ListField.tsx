@@ -4,9 +4,9 @@ import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
   BelowFold,
   Button,
+  FieldLabel,
   flexStyles,
   InlineMessage,
   UndoSnackbar,
@@ -73,11 +73,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
           />
         </InlineMessage>
       )}
-      {hasOneBox(spec) && (
-        <AppText size="small" bold>
-          {t(spec.label)}
-        </AppText>
-      )}
+      {hasOneBox(spec) && <FieldLabel>{t(spec.label)}</FieldLabel>}
       {undoAt(0)}
       <BelowFold inSight={atOnce}>
         {rows.map((input, at) => (
