@@ -173,3 +173,25 @@ test('a failed save shows a notice, and the change still applies', async () => {
   expect(screen.getAllByText(/may not be kept/)[0]).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Large' })).toBeChecked();
 });
+
+test('what supporters change most comes first, and needs no unfolding', async () => {
+  await open();
+  await tapId('tab-settings');
+  const names = (role) =>
+    screen.getAllByRole(role, SEEN_ONLY).map(({ props }) => props.accessibilityLabel);
+  expect(names('radio').slice(0, 6)).toEqual([
+    'English',
+    'Te reo Māori',
+    'Deutsch',
+    'Open the workings',
+    'Stay on the calculator',
+    'Let me try',
+  ]);
+  expect(names('radio')).toEqual(expect.arrayContaining(['Two wide rows', '24-hour']));
+  expect(names('switch')).toEqual([
+    'Numbers in words',
+    'Read aloud',
+    'Simple keypad',
+    'Words on keys',
+  ]);
+});

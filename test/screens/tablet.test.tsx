@@ -52,3 +52,18 @@ test('a form keeps its answer and an open method through a turn', async () => {
   expect(shown('answer-card')).toContain('92');
   expect(openMethods()).toBe(1);
 });
+
+test('History names the question that was asked, and when', async () => {
+  const { storage } = await open({ clock: 'h24' });
+  resize(1024, 768);
+  await tapId('tab-percent');
+  await fill({ 'Of this number': '80' });
+  await tap('25%');
+  await tap('Work it out');
+  await tapId('tab-history');
+  await tapId('history-open');
+  const [{ createdAt }] = storage.saved('history');
+  const time = new Date(createdAt).toTimeString().slice(0, 5);
+  expect(screen.getByRole('heading', { name: 'What is a percent of a number?' })).toBeVisible();
+  expect(screen.getByText(`Done at ${time}`)).toBeVisible();
+});

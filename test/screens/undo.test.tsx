@@ -23,7 +23,7 @@ test('deleted rates and quick percents come back in turn, to their places', asyn
   await tap('Delete 15%');
   await tap('Reset all settings');
   expect(
-    screen.getByText(/language, font, text size, appearance, shading, key layout/)
+    screen.getByText(/what follows =, greeting, font, text size, appearance, shading, key layout/)
   ).toBeVisible();
   await tap('Yes, reset');
   expect(undoButton()).toBeNull();

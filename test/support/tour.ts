@@ -232,11 +232,7 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
   await show('two-rows', 'r9');
   await tapId('tab-settings');
   await tap(words.settings.layout.traditional);
-  for (const fold of [
-    words.settings.decimalMode.fixed,
-    words.settings.moreNumbers,
-    words.settings.percentPresets.title,
-  ]) {
+  for (const fold of [words.settings.decimalMode.fixed, words.settings.percentPresets.title]) {
     await tap(fold);
   }
   await pause('settings-numbers');

@@ -1,16 +1,13 @@
 /** One past question. A tap reopens it; a swipe or the bin deletes it. */
 import type { LucideIcon } from 'lucide-react-native';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Clock from 'lucide-react-native/icons/clock';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Percent from 'lucide-react-native/icons/percent';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CircleIcon, flexStyles, LabelledPressable } from '@/components/common';
+import { QUESTION_ICONS } from '@/components/forms/QuestionCards';
 import { Sentence } from '@/components/notation/Sentence';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { useFormChoice } from '@/hooks/useShownAnswer';
@@ -22,14 +19,11 @@ import { phrase } from '@/types/phrase';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
-const KIND_ICONS: Readonly<Record<HistoryEntry['kind'], LucideIcon>> = {
-  arithmetic: Calculator,
-  unknown: Scale,
-  time: Clock,
-  percent: Percent,
-  tax: ReceiptText,
-  everyday: Lightbulb,
-};
+/** A question keeps the icon that it was chosen by. */
+function iconFor({ kind, tokens }: HistoryEntry): LucideIcon {
+  if (tokens.mode !== 'sum') return QUESTION_ICONS[tokens.mode];
+  return kind === 'unknown' ? Scale : Calculator;
+}
 
 interface Props {
   readonly entry: HistoryEntry;
@@ -67,7 +61,7 @@ export const HistoryRow = memo(function HistoryRow({
             onPress={() => onOpen(entry)}
             style={styles.opener}
           >
-            <CircleIcon icon={KIND_ICONS[entry.kind]} />
+            <CircleIcon icon={iconFor(entry)} />
             <View style={flexStyles.fill}>
               <AvailableWidthContext value={useAvailableWidth() - 2 * MIN_TAP_SIZE}>
                 <Sentence value={asked} silent />

@@ -3,14 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AccessibleGroup,
   Button,
   Caption,
   Collapsible,
-  flexStyles,
   useScrollIntoView,
 } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
@@ -18,6 +17,7 @@ import { useCopy } from '@/hooks/useCopy';
 import { DIGIT_GAP, NO_BREAK, type Translator, useTranslator } from '@/i18n';
 import { type Method, sentenceAndFact } from '@/services/methods';
 import { unhyphenated } from '@/services/words';
+import { SPACE } from '@/theme';
 import { phrase } from '@/types/phrase';
 
 function asText({ name, moves }: Method, { t, toFigures }: Translator): string {
@@ -34,7 +34,7 @@ function MoveList({ method }: { readonly method: Method }): ReactElement {
   const { t, toFigures, toSpeechText } = translator;
   const { copied, copy } = useCopy(t('workings.movesCopied'));
   return (
-    <View ref={useScrollIntoView(true)} testID="all-moves" style={flexStyles.stack}>
+    <View ref={useScrollIntoView(true)} testID="all-moves" style={styles.list}>
       {method.moves.map((move, at, { length }) => {
         const place = phrase('workings.moveOf', { number: at + 1, total: length });
         return (
@@ -65,3 +65,5 @@ export function AllMoves({ method }: { readonly method: Method }): ReactElement 
     </Collapsible>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: SPACE.base } });

@@ -26,8 +26,12 @@ const MOVE_WITH_BUTTON = 420;
 
 const useTextScale = (): number => useAppTheme().scaleFont('body') / FONT_SIZES.body;
 
+/** Height that the workings would have on a screen of their own, but not where they are. */
+export const ReservedHeightContext = createContext(0);
+
 export function useFitsAboveMove(what: keyof typeof HEIGHTS_NEEDED): boolean {
-  return useWindowLayout().height >= HEIGHTS_NEEDED[what] * useTextScale();
+  const height = useWindowLayout().height - useContext(ReservedHeightContext);
+  return height >= HEIGHTS_NEEDED[what] * useTextScale();
 }
 
 export function useButtonFitsWithMove(): boolean {
