@@ -153,7 +153,7 @@ export const ANSWER_KINDS = [
 ] as const;
 
 /** The ways to write a sum's answer, in the order of their chips. */
-export const ANSWER_FORMS = ['decimal', 'fraction', 'leftOver', 'percent', 'moreDigits'] as const;
+export const ANSWER_FORMS = ['decimal', 'leftOver', 'fraction', 'percent', 'moreDigits'] as const;
 
 export type AnswerForm = (typeof ANSWER_FORMS)[number];
 

@@ -36,6 +36,20 @@ test('a story gives its sum, its picture follows the numbers, and its steps wait
   expect(storage.saved('history')).toMatchObject([{ result: '15', tokens: { mode: 'takeAway' } }]);
 });
 
+test('sweets are shared whole, and one tap makes room for the next story', async () => {
+  await open();
+  for (const name of ['Everyday', /^Which sum do I do/, /^Share out/]) await tap(name);
+  await fill({ 'To share': '24', People: '5' });
+  for (const name of ['Work it out', 'See the steps']) await tap(name);
+  expect(shown('answer-card')).toContain('Eachgets:4Leftover:4');
+  expect(shown('step-card')).toContain('4,with4leftover');
+
+  await tap('Empty the boxes');
+  await fill({ People: '3', 'Each gets': '6' });
+  await tap('Work it out');
+  expect(shown('answer-card')).toContain('Toshare:18');
+});
+
 test('a copied clock gives both hands, words and both kinds of time', async () => {
   await open({ clock: 'h24' });
   for (const name of ['Everyday', 'What time is that?', 'Copy a clock']) await tap(name);

@@ -73,13 +73,17 @@ function wholeDivision({
   return { amount, groups };
 }
 
-function withLeftOver(answer: Explained): Phrase | null {
+export function wholeAndLeftOver(answer: Explained): Record<'whole' | 'left', string> | null {
   const division = wholeDivision(answer);
   if (!division) return null;
   const { amount, groups } = division;
   if (amount < groups || amount % groups === 0n || amount >= MOST_TO_SHARE) return null;
-  const values = { whole: String(amount / groups), left: String(amount % groups) };
-  return phrase('answer.leftOver', values);
+  return { whole: String(amount / groups), left: String(amount % groups) };
+}
+
+function withLeftOver(answer: Explained): Phrase | null {
+  const values = wholeAndLeftOver(answer);
+  return values && phrase('answer.leftOver', values);
 }
 
 function unrounded({ result }: Explained, percent: boolean): string {
@@ -161,6 +165,7 @@ export function stepInForm(
   form: AnswerForm,
   places: number | null = null
 ): Step {
+  if (given.form) return given;
   const inFractions = answer.inFractions || form === 'fraction';
   const step: Step =
     given.operation === 'divide' ? { ...given, form: inFractions ? 'fraction' : 'decimal' } : given;

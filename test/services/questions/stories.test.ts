@@ -16,7 +16,10 @@ test.each([
   [{ mode: 'howManyMore', whole: '15', first: '8' }, 'Difference: 7', '15 − 8 = 7'],
   [{ mode: 'equalGroups', first: '5', second: '4' }, 'Altogether: 20', '5 × 4 = 20'],
   [{ mode: 'equalGroups', second: '4', whole: '20' }, 'Groups: 5', '20 ÷ 4 = 5'],
-  [{ mode: 'shareOut', whole: '17', first: '5' }, 'Each gets: 3.4', '3, with 2 left over'],
+  [{ mode: 'shareOut', whole: '24', first: '5' }, 'Each gets: 4', 'money: 4.8'],
+  [{ mode: 'shareOut', whole: '24', second: '5' }, 'People: 4', 'Left over: 4'],
+  [{ mode: 'shareOut', whole: '7.50', first: '2' }, 'Each gets: 3.75', '7.50 ÷ 2 = 3.75'],
+  [{ mode: 'equalGroups', second: '4', whole: '22' }, 'Groups: 5', '6 groups'],
 ])('%j', (question, headline, detail) => {
   const [first, ...rest] = summarySentences(explain(question).summary).map(written);
   expect(first).toBe(headline);
@@ -31,6 +34,13 @@ test.each([
 ])('%j is refused', (question, field, message) => {
   const { refusal } = explain(question);
   expect([refusal.field, written(refusal)]).toEqual([field, expect.stringContaining(message)]);
+});
+
+test('what is left over is drawn apart, and the steps end with it', () => {
+  const { summary, steps } = explain({ mode: 'shareOut', whole: '24', first: '5' });
+  const drawn = summary.pictures[0].parts.map(({ share, fill }) => [Math.round(share * 24), fill]);
+  expect(drawn).toEqual([...Array(5).fill([4, 'first']), [4, 'second']]);
+  expect(written(steps.at(-1).line)).toBe('24 ÷ 5 is 4, with 4 left over');
 });
 
 test('whichever number is found, the two smaller ones make the whole', () => {

@@ -38,7 +38,7 @@ export type StoryMode = keyof typeof STORIES;
 
 export const isStory = (mode: string): mode is StoryMode => mode in STORIES;
 
-type Known = Readonly<Partial<Record<StoryNumber, Rational>>>;
+type Known = Readonly<Partial<Record<StoryNumber | 'leftOver', Rational>>>;
 type Parts = Pick<PartWholeBars, 'parts' | 'places'>;
 
 /** What is drawn until the numbers are known. */
@@ -58,15 +58,18 @@ function twoParts({ fills }: Story, { first, whole }: Known): Parts {
   };
 }
 
-function equalGroups({ fills: { second: fill } }: Story, { first }: Known): Parts {
+export const LEFT_OVER_FILL = 'second';
+
+function equalGroups({ fills: { second: fill } }: Story, { first, whole, leftOver }: Known): Parts {
   const groups = first ? shareOf(first, ONE) : BLANK.groups;
-  const [full, share] = [Math.floor(groups), 1 / groups];
+  const grouped = whole && leftOver ? 1 - shareOf(leftOver, whole) : 1;
+  const [full, share] = [Math.floor(groups), grouped / groups];
   const group: Portion = { share, fill };
-  if (groups > MOST_GROUPS)
-    return { parts: [{ share: 1 - share, fill }, group], places: { second: 1 - share / 2 } };
-  const partGroup = groups > full ? [{ share: 1 - full * share, fill: 'second' } as const] : [];
+  const rest: Portion = { share: 1 - full * share, fill: LEFT_OVER_FILL };
+  const fullGroups =
+    full > MOST_GROUPS ? [{ share: (full - 1) * share, fill }, group] : repeated(group, full);
   return {
-    parts: [...repeated(group, full), ...partGroup],
+    parts: leftOver || groups > full ? [...fullGroups, rest] : fullGroups,
     places: full > 0 ? { second: (full - 0.5) * share } : {},
   };
 }

@@ -5,11 +5,11 @@ import { explainSum } from '@/services/sums';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
-import type { Picture } from '@/types/pictures';
+import type { Fill, Picture } from '@/types/pictures';
 
-import { answerInForm, shownAnswer } from '../answerForms';
+import { shownAnswer, stepInForm, wholeAndLeftOver } from '../answerForms';
 import { defineQuestion, type ModeOptions, type Solution } from '../defineQuestion';
-import { barModelOf, STORIES, type StoryMode, type StoryNumber } from './barModels';
+import { barModelOf, LEFT_OVER_FILL, STORIES, type StoryMode, type StoryNumber } from './barModels';
 
 const INVERSES = { add: 'subtract', multiply: 'divide' } as const;
 
@@ -24,21 +24,44 @@ function fieldsFor(mode: StoryMode): Record<StoryNumber, OptionalFieldSpec<strin
 
 type Amounts = Readonly<Record<StoryNumber, Amount>>;
 
-const named = (mode: StoryMode, name: StoryNumber, { text }: Amount): Phrase =>
-  phrase('story.named', { name: phrase(`ask.${mode}.${name}`), number: text });
+const named = (mode: StoryMode, name: StoryNumber, number: string): Phrase =>
+  phrase('story.named', { name: phrase(`ask.${mode}.${name}`), number });
 
-function pictureOf(mode: StoryMode, amounts: Amounts): Picture {
+const amountOf = (text: string): Amount => ({ text, value: parseRational(text) });
+
+function pictureOf(mode: StoryMode, amounts: Amounts, leftOver?: Amount): Picture {
   const { operator, fills } = STORIES[mode];
   const { first, second, whole } = amounts;
-  const title = (name: StoryNumber): Phrase => named(mode, name, amounts[name]);
   const drawn: StoryNumber[] =
     operator === 'add' ? ['first', 'second', 'whole'] : ['second', 'whole'];
+  const legend: { fill: Fill; title: Phrase }[] = drawn.map((name) => ({
+    fill: fills[name],
+    title: named(mode, name, amounts[name].text),
+  }));
+  if (leftOver)
+    legend.push({
+      fill: LEFT_OVER_FILL,
+      title: phrase('story.leftOver', { number: leftOver.text }),
+    });
+  const known = { first: first.value, second: second.value, whole: whole.value };
   return {
     kind: 'barModel',
-    ...barModelOf(mode, { first: first.value, second: second.value, whole: whole.value }),
-    legend: drawn.map((name) => ({ fill: fills[name], title: title(name) })),
-    says: phrase('story.picture', { numbers: listOf(drawn.map(title)) }),
+    ...barModelOf(mode, { ...known, leftOver: leftOver?.value }),
+    legend,
+    says: phrase('story.picture', { numbers: listOf(legend.map(({ title }) => title)) }),
   };
+}
+
+/** A story does not say what becomes of the rest: sweets stay, money is split, people need a seat. */
+function otherReadings(
+  mode: StoryMode,
+  unknown: StoryNumber,
+  full: string,
+  exact: string
+): Phrase[] {
+  if (unknown === 'second') return [phrase('story.splitRest', { number: exact })];
+  const number = String(BigInt(full) + 1n);
+  return mode === 'equalGroups' ? [phrase('story.holdAll', { number })] : [];
 }
 
 function solveStory(
@@ -61,28 +84,37 @@ function solveStory(
   const worked = explainSum({ mode: 'sum', text: sum });
   if (!worked.ok) return { refusal: worked.refusal, field: b.name };
   const { result, steps, inFractions, twoPlaces } = worked;
-  const found = shownAnswer(worked, places);
-  const answer = { value: parseRational(result), text: found };
-  const { form, value: leftOver } = answerInForm(worked, { places, chosen: 'leftOver' });
+  const exact = shownAnswer(worked, places);
+  const division = wholeAndLeftOver(worked);
+  const found = division ? phrase('answer.leftOver', division) : exact;
+  const answer = division
+    ? amountOf(division.whole)
+    : { value: parseRational(result), text: exact };
   const { first = answer, second = answer, whole = answer } = given;
+  const working = asWorking(sum, true);
   return {
     result,
-    steps,
+    steps: division ? steps.map((step) => stepInForm(step, worked, 'leftOver')) : steps,
     inFractions,
     twoPlaces,
     summary: {
       asked: phrase('story.asked', {
-        title: phrase(`ask.${mode}.title`),
-        sum: asWorking(sum, true),
+        first: named(mode, a.name, a.text),
+        second: named(mode, b.name, b.text),
       }),
       found,
-      headlines: [named(mode, unknown, answer)],
-      notes: [
-        ...(form === 'leftOver' ? [phrase('story.wholeThings', { leftOver })] : []),
-        phrase(`story.why.${operator}`, { sum: `${asWorking(sum, true)}=${found}` }),
+      headlines: [
+        named(mode, unknown, answer.text),
+        ...(division ? [phrase('story.leftOver', { number: division.left })] : []),
       ],
-      pictures: [pictureOf(mode, { first, second, whole })],
-      value: { kind: 'number', number: result },
+      notes: [
+        phrase(`story.why.${operator}`, { sum: division ? working : `${working}=${exact}` }),
+        ...(division ? otherReadings(mode, unknown, division.whole, exact) : []),
+      ],
+      pictures: [
+        pictureOf(mode, { first, second, whole }, division ? amountOf(division.left) : undefined),
+      ],
+      value: division ? undefined : { kind: 'number', number: result },
     },
   };
 }
