@@ -22,7 +22,8 @@ export const flexStyles = StyleSheet.create({
   // For useFirstOnOneLine: every child is as tall as its line.
   oneLine: { flexDirection: 'row', flexWrap: 'wrap' },
   // Shares a wrapping row. With flexShrink, Yoga would drop its flexBasis and never wrap it.
-  inWrap: { flexGrow: 1, maxWidth: '100%' },
+  // At exactly 100%, a rounding error can put a lone child over its limit, so that it never grows.
+  inWrap: { flexGrow: 1, maxWidth: '100.001%' },
   fullWidth: { width: '100%' },
   ownWidth: { alignSelf: 'flex-start' },
   spread: { justifyContent: 'space-between' },

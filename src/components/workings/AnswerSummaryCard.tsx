@@ -165,5 +165,5 @@ const styles = StyleSheet.create({
   actions: { rowGap: 0, columnGap: SPACE.loose, marginVertical: -SPACE.hair },
   row: { paddingVertical: SPACE.hair, rowGap: 0 },
   total: { borderTopWidth: 2 },
-  amount: { marginLeft: 'auto', flexShrink: 1 },
+  amount: { ...flexStyles.inWrap, textAlign: 'right' },
 });
