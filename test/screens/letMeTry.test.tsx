@@ -53,6 +53,14 @@ test('a wrong number stays with a hint, and "show me" gives that move alone', as
   expect([shown('move-fact'), screen.queryByTestId('message-in-use')]).toEqual(['30+20=50', null]);
 });
 
+test('after a miss, the right number can be typed with nothing deleted', async () => {
+  await open(TRYING);
+  await tapKeys('52-27=');
+  await give('4');
+  await give('3');
+  expect([shown('move-fact'), screen.queryByTestId('message-in-use')]).toEqual(['27+3=30', null]);
+});
+
 test('going back leaves the sum unanswered, also beside the keys', async () => {
   const { speechEngine } = await open(TRYING);
   resize(1024, 768);

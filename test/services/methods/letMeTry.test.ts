@@ -124,3 +124,16 @@ test.each(Object.keys(FAMILIES))('each turn in %s can be answered on its keypad'
     }
   }
 });
+
+test.each([
+  ['5*7', '53', ['3', '5'], '35'],
+  ['5*7', '53', ['4', '0'], '40'],
+  ['5*7', '36', ['delete', '5'], '35'],
+  ['40*20', '8', ['0', '0'], '800'],
+  ['2*11', '2', ['2', '2'], '22'],
+  ['1|2*1|3', '1|', ['5'], '1|5'],
+])('for %s, a checked %s and then %j gives %s', (sum, missed, keys, typed) => {
+  const asked = attemptAt({ answer: answerTo(sum), methodsOf: () => [] }, 0, {}, false);
+  const tried = [...missed].map((sign) => SIGN_KEYS[sign] ?? sign).reduce(afterKey, asked);
+  expect(keys.reduce(afterKey, afterEnter(tried, {})).typed).toBe(typed);
+});

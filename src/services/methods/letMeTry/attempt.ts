@@ -27,6 +27,8 @@ export interface Attempt extends Position {
   readonly stage: 'asking' | 'right' | 'shown';
   /** In plain form, and perhaps half typed. */
   readonly typed: string;
+  /** Nothing has been typed since the last check. */
+  readonly checked?: boolean;
   readonly hint?: Phrase;
 }
 
@@ -97,11 +99,21 @@ function edited(typed: string, key: FieldKey): string {
   return key === 'colon' ? typed : typed + (isDigit(key) ? key : KEY_SIGNS[key]);
 }
 
+/** After a miss, a digit begins the next try, unless it is one that the number lacked: 80 for 800. */
+function beginsNewTry({ checked, typed }: Attempt, key: FieldKey, turn: AnyTurn): boolean {
+  if (!checked || !isDigit(key) || !isPlainNumber(typed)) return false;
+  if (turn.answer.startsWith(key)) return true;
+  return !turn.answer.startsWith(typed + key) && hintAbout(typed + key, turn) !== null;
+}
+
 export function afterKey(attempt: Attempt, key: FieldKey): Attempt {
   if (isFinished(attempt)) return attempt;
-  if (attempt.stage !== 'asking') return { ...attempt, hint: phrase('letMeTry.hint.goOn') };
-  const typed = edited(attempt.typed, key);
-  return HALF_TYPED.test(typed) && typed.length <= LONGEST_TYPED ? { ...attempt, typed } : attempt;
+  const turn = openTurn(attempt);
+  if (!turn) return { ...attempt, hint: phrase('letMeTry.hint.goOn') };
+  const typed = edited(beginsNewTry(attempt, key, turn) ? '' : attempt.typed, key);
+  return HALF_TYPED.test(typed) && typed.length <= LONGEST_TYPED
+    ? { ...attempt, typed, checked: false }
+    : attempt;
 }
 
 /** Checks the number that is being asked for, or else goes on to the next move or step. */
@@ -109,7 +121,7 @@ export function afterEnter(attempt: Attempt, chosen: ChosenMethods): Attempt {
   const turn = openTurn(attempt);
   if (turn) {
     const hint = hintAbout(attempt.typed, turn) ?? undefined;
-    return { ...attempt, hint, stage: hint ? 'asking' : 'right' };
+    return { ...attempt, hint, checked: true, stage: hint ? 'asking' : 'right' };
   }
   if (isFinished(attempt)) return attempt;
   return attempt.at < lastMove(attempt)
