@@ -14,6 +14,7 @@ import {
   useState,
 } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { Fit } from '@/hooks/useFirstThatFits';
 import { usePrefersReducedMotion } from '@/hooks/usePrefersReducedMotion';
@@ -82,6 +83,8 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
   useImperativeHandle(fit?.contentRef, () => contentRef.current!, []);
   const sizes = useRef({ frame: 0, content: 0, offset: 0 });
   const lastTarget = useRef<readonly ViewRef[]>(null);
+  // A box asks at every key. It is not measured again until something has scrolled or changed size.
+  const inSight = useRef<{ views: readonly ViewRef[]; askedAgain?: boolean }>(null);
   const [listeners] = useState(() => new Set<() => void>());
   const [moreAbove, setMoreAbove] = useState(false);
   const [moreBelow, setMoreBelow] = useState(false);
@@ -96,13 +99,16 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
           // As little as it takes. Of a view too tall to fit, the top is shown.
           const least = Math.max(from ?? offset, top + height + CUE_HEIGHT - frame);
           const y = Math.max(0, Math.min(top - CUE_HEIGHT, least));
-          if (rest.length > 0) show(rest, y);
-          else scroller.current?.scrollTo({ y, animated });
+          if (rest.length > 0) return show(rest, y);
+          inSight.current = y === offset && !cued ? { views } : null;
+          scroller.current?.scrollTo({ y, animated });
         });
       }
       lastTarget.current = views;
+      if (inSight.current && shallow(inSight.current.views, views))
+        inSight.current.askedAgain = true;
       // A cued area looks again when its content grows, so it need not measure while all fits.
-      if (!cued || sizes.current.content > sizes.current.frame) show(views);
+      else if (!cued || sizes.current.content > sizes.current.frame) show(views);
       return () => {
         if (lastTarget.current === views) lastTarget.current = null;
       };
@@ -114,8 +120,9 @@ export function ScrollArea({ cued, focusable, fit, contentStyle, children }: Pro
     const { frame, content, offset } = Object.assign(sizes.current, changes);
     if ('offset' in changes) listeners.forEach((listener) => listener());
     else fit?.checkFit();
-    // The keyboard has come or gone, or a sum has pushed its cursor onto a new line.
-    const moved = changes.frame || (cued && changes.content);
+    // The keyboard has come or gone, or a key has added a line.
+    const moved = changes.frame || ((cued || inSight.current?.askedAgain) && changes.content);
+    inSight.current = null;
     if (moved && lastTarget.current) scrollIntoView(lastTarget.current);
     if (!cued || frame === 0) return;
     setMoreAbove(offset > 1 && content > frame + 1);

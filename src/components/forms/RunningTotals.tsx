@@ -15,11 +15,18 @@ import { useShallow } from 'zustand/shallow';
 
 import { AccessibleGroup, AppText, useOnScroll } from '@/components/common';
 import { useTranslator } from '@/i18n';
-import { type ListFieldSpec, onlyChangedRow, type Rows, runningTotalsFor } from '@/services/forms';
-import type { Rational } from '@/services/numbers';
+import {
+  type ListFieldSpec,
+  onlyChangedRow,
+  type Rows,
+  runningTotalsFor,
+  type TotalAt,
+} from '@/services/forms';
+import { repeated } from '@/services/numbers';
 import { phrase } from '@/types/phrase';
 
-type Totals = readonly (Rational | undefined)[];
+/** For each row, the totals that it takes its own from. */
+type Totals = readonly TotalAt[];
 
 const TotalsContext = createContext<StoreApi<Totals>>(null as never);
 
@@ -37,7 +44,7 @@ interface Props extends PropsWithChildren {
 export function WithRunningTotals({ list, rows, inSight, children }: Props): ReactElement {
   const translator = useTranslator();
   const totalsOf = useMemo(() => runningTotalsFor(list, translator), [list, translator]);
-  const totals = useMemo(() => totalsOf(rows), [totalsOf, rows]);
+  const totals = useMemo(() => repeated(totalsOf(rows), rows.length), [totalsOf, rows]);
   const [shown] = useState(() => createStore<Totals>(() => totals));
   const rowsBefore = useRef(rows);
 
@@ -59,7 +66,7 @@ export function TotalSoFar({ list, at, style }: TotalProps): ReactElement | null
   const translator = useTranslator();
   const total = useStore(
     useContext(TotalsContext),
-    useShallow((totals) => totals[at])
+    useShallow((totals) => totals.at(at)?.(at))
   );
   if (!total || !list.runningTotal) return null;
   const soFar = phrase('list.soFar', { total: list.runningTotal.shown(total, translator) });

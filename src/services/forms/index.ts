@@ -17,6 +17,7 @@ export {
   type Rows,
   runningTotalsFor,
   TOO_MANY_ROWS,
+  type TotalAt,
   usedRows,
 } from './listField';
 export { nameField, type NameFieldSpec } from './nameField';

@@ -88,34 +88,45 @@ export const listField = <Saved, Value>(
   mapInner: (saved, change) => saved.map((each) => mapSaved(row, each, change)),
 });
 
+export type TotalAt = (at: number) => Rational | undefined;
+
 /**
- * Gives the total down to each row, and reads no row twice. The totals stop at a row that cannot
- * be read, so that none is too small.
+ * Gives the total down to a row. It reads no row twice, nor before it has to. The totals stop at a
+ * row that cannot be read, so that none is too small.
  */
 export function runningTotalsFor(
   { row, runningTotal }: ListFieldSpec,
   format: InputFormat
-): (rows: Rows) => (Rational | undefined)[] {
-  if (!runningTotal) return () => [];
+): (rows: Rows) => TotalAt {
+  if (!runningTotal) return () => () => undefined;
   const amounts = new Map<unknown, Rational | false>();
   const amountIn = (input: unknown): Rational | false => {
     const parsed = parseRow(row, input, format);
     return parsed.ok && runningTotal.amountOf(row.check(parsed.value));
   };
-  return (rows) => {
-    const totals: Rational[] = [];
+  function* totalsIn(rows: Rows): Generator<Rational | undefined, undefined> {
     let total: Rational | undefined;
-    for (const [at, input] of rows.entries()) {
-      if (isBlank(row, input)) continue;
+    for (const input of rows) {
+      if (isBlank(row, input)) {
+        yield undefined;
+        continue;
+      }
       const amount = amounts.get(input) ?? amountIn(input);
-      if (!amount) break;
+      if (!amount) return;
       amounts.set(input, amount);
       // A first total would only repeat its own box, unless it is worked out from several.
-      const isShown = total || (row.kind === 'group' && rows.length > 1);
+      const isShown = total !== undefined || (row.kind === 'group' && rows.length > 1);
       total = total ? plus(total, amount) : amount;
-      if (isShown) totals[at] = total;
+      yield isShown ? total : undefined;
     }
-    return totals;
+  }
+  return (rows) => {
+    const unread = totalsIn(rows);
+    const totals: (Rational | undefined)[] = [];
+    return (at) => {
+      while (totals.length <= at) totals.push(unread.next().value);
+      return totals[at];
+    };
   };
 }
 

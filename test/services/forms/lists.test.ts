@@ -21,8 +21,11 @@ const price = cashField('field.price');
 const prices = listField('field.price', price, {
   runningTotal: { amountOf: ({ value }) => value, shown: exactText },
 });
-const totals = (rows) =>
-  Array.from(runningTotalsFor(prices, format)(rows), (sum) => sum && exactText(sum));
+function totals(rows) {
+  const totalAt = runningTotalsFor(prices, format)(rows);
+  const all = rows.map((_, at) => totalAt(at) && exactText(totalAt(at)));
+  return all.slice(0, all.findLastIndex(Boolean) + 1);
+}
 
 describe('a pasted column', () => {
   test.each([

@@ -151,7 +151,9 @@ describe('pay', () => {
         const { result } = explain({ mode: 'pay', shifts, hourlyRate });
         expect(exactly(result)).toBe(exactly(`${tenths}/600*${hourlyRate}`));
         if (rows.length === 1) return;
-        const last = runningTotalsFor(list, CLOCKS[24])(list.toInput(shifts, CLOCKS[24])).at(-1);
+        const last = runningTotalsFor(list, CLOCKS[24])(list.toInput(shifts, CLOCKS[24]))(
+          shifts.length - 1
+        );
         expect(last.numerator * 10n).toBe(BigInt(tenths) * last.denominator);
       }),
       60
