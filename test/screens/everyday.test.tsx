@@ -44,7 +44,7 @@ test('sweets are shared whole, and one tap makes room for the next story', async
   expect(shown('answer-card')).toContain('Eachgets:4Leftover:4');
   expect(shown('step-card')).toContain('4,with4leftover');
 
-  await tap('Empty the boxes');
+  await tap('Start afresh');
   await fill({ People: '3', 'Each gets': '6' });
   await tap('Work it out');
   expect(shown('answer-card')).toContain('Toshare:18');

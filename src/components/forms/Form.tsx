@@ -3,7 +3,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { BesideOrBelow, Button, Card, EmptyState, useScrollIntoView } from '@/components/common';
-import { EmptyBoxesButton } from '@/components/everyday/EmptyBoxesButton';
+import { StartAfreshButton } from '@/components/everyday/StartAfreshButton';
 import { StoryFields } from '@/components/everyday/StoryFields';
 import { useIsWide } from '@/hooks/useLayout';
 import {
@@ -120,7 +120,7 @@ export function Form({ form, foldsSteps, children }: Props): ReactElement {
           renderFields(fieldsIn(undefined))
         )}
         <Button kind="filled" label={t('form.workItOut')} onPress={form.submit} />
-        {isStory(mode) && <EmptyBoxesButton fields={fields} />}
+        {isStory(mode) && <StartAfreshButton fields={fields} />}
         {clarification && (
           <ClarificationDialog clarification={clarification} onChoose={form.clarify} />
         )}

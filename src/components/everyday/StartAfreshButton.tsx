@@ -11,7 +11,7 @@ interface Props {
   readonly fields: readonly FieldOfForm[];
 }
 
-export function EmptyBoxesButton({ fields }: Props): ReactElement | null {
+export function StartAfreshButton({ fields }: Props): ReactElement | null {
   const { t } = useTranslator();
   const filled = useStoreSelector(({ fieldInputs }) =>
     fields.some(({ id }) => id && fieldInputs[id])
@@ -21,7 +21,7 @@ export function EmptyBoxesButton({ fields }: Props): ReactElement | null {
     <Button
       kind="bare"
       icon={Eraser}
-      label={t('story.emptyBoxes')}
+      label={t('list.startAfresh')}
       onPress={() => fields.forEach(({ onChange }) => onChange(''))}
     />
   );
