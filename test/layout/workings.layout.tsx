@@ -64,7 +64,7 @@ test('at 360 × 640, the answer card offers its other forms and stays in sight',
   await open();
   resize(360, 640);
   await user.type('187/12=');
-  for (const form of ['Left over', 'Fraction', 'Decimal', 'Left over']) {
+  for (const form of ['Left over', 'Fraction', 'More digits', 'Decimal', 'Left over']) {
     await user.tap(`Change to: ${form}`);
     const { boxWith, faults } = await look(form);
     const back = boxWith('go-back');
