@@ -2,6 +2,7 @@ const { projects } = require('./jest.config');
 
 module.exports = {
   testTimeout: 240_000,
+  maxWorkers: '100%',
   projects: projects
     .filter(({ preset }) => preset)
     .map((phone) => ({
