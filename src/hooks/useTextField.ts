@@ -14,7 +14,7 @@ import { useRowAround } from './useFieldLabel';
 import { BoxGroupContext, FieldOrderContext, useFieldFocus } from './useKeypadDock';
 import { useStableCallback } from './useStableCallback';
 
-export interface TextFieldOptions {
+export interface TextFieldOptions extends Pick<FocusableField, 'seldomUsed'> {
   readonly value: string;
   readonly onChangeText: (text: string) => void;
   /** Types with the learner's keypad in place of the system's keyboard. */
@@ -31,7 +31,7 @@ interface JoinedField {
 }
 
 export function useTextField(options: TextFieldOptions): JoinedField {
-  const { value, onChangeText, keypad, onEnter, submitKey = 'workItOut' } = options;
+  const { value, onChangeText, keypad, onEnter, seldomUsed, submitKey = 'workItOut' } = options;
   const id = useId();
   const ref = useRef<TextInput>(null);
   const order = useContext(FieldOrderContext);
@@ -53,8 +53,21 @@ export function useTextField(options: TextFieldOptions): JoinedField {
       selectAll();
     }
     const blur = (): void => ref.current?.blur();
-    setField({ id, order, keypad, submitKey, messageId, addRow, focus, blur, press, submit });
-  }, [id, order, keypad, submitKey, messageId, addRow, press, submit, selectAll, setField]);
+    const actions = { addRow, focus, blur, press, submit };
+    setField({ id, order, keypad, submitKey, seldomUsed, messageId, ...actions });
+  }, [
+    id,
+    order,
+    keypad,
+    submitKey,
+    seldomUsed,
+    messageId,
+    addRow,
+    press,
+    submit,
+    selectAll,
+    setField,
+  ]);
   useLayoutEffect(() => () => removeField(id), [id, removeField]);
 
   /** A tap selects the number too. A second tap places the caret. */

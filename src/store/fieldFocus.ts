@@ -16,6 +16,8 @@ export interface FocusableField {
   readonly messageId?: string;
   /** For the boxes of a list's last row: adds the row that "next" goes on to. */
   readonly addRow?: () => void;
+  /** When its row is added, typing starts in a later box. */
+  readonly seldomUsed?: boolean;
   /** Selects what is there, as Tab does, so that a new number does not join the old one. */
   focus(): void;
   blur(): void;
@@ -80,7 +82,8 @@ export function createFieldFocus(): FieldFocusStore {
       setField(field) {
         fields.set(field.id, field);
         update();
-        if (awaitedOrder === null || !field.order.startsWith(awaitedOrder)) return;
+        if (awaitedOrder === null || field.seldomUsed || !field.order.startsWith(awaitedOrder))
+          return;
         awaitedOrder = null;
         get().moveTo(field);
       },

@@ -89,9 +89,9 @@ test('the keypad replaces the tabs, with only the keys that the box needs', asyn
   await tap('next');
   expect(keysShown()).toMatch(/9 colon delete hide submit$/);
   await tap('Take off a break');
-  expect(keysShown()).toMatch(/9 point delete hide next$/);
-  await tap('next');
   expect(keysShown()).toMatch(/9 delete hide submit$/);
+  fireEvent(box('Break: Hours'), 'focus');
+  expect(keysShown()).toMatch(/9 point delete hide next$/);
   await tap('Delete Break');
   expect(screen.getByTestId('tab-time')).toBeVisible();
 });

@@ -116,7 +116,7 @@ test('a journey in parts gives the time to leave, and when each part starts', as
   await tap(/When do I leave/);
   await fill({ 'Be there at': '9:00', 'It takes: Minutes': '10' });
   await tap('Add a part of the journey');
-  await fill({ 'Part 2: Minutes': '55' });
+  for (const key of '55') await tapId(`pad-${key}`);
   expect(row(1)).toContain('sofar1h5min');
   await tap('Work it out');
   expect(shown('answer-card')).toMatch(/Leaveat07:55.*Part2startsat08:05/);
@@ -130,7 +130,7 @@ test('a week of shifts: a new row is like the last, and 9 to 5 is not taken for 
   await fill({ 'Time worked: From': '22', 'Time worked: To': '6' });
   await tap('Add a shift');
   await tap('Take off a break: Shift 1');
-  for (const key of 'next 3 0 next 9 next 5 next 2 0 submit'.split(' ')) await tapId(`pad-${key}`);
+  for (const key of '3 0 next 9 next 5 next 2 0 submit'.split(' ')) await tapId(`pad-${key}`);
   expect(row(1)).toContain('alongshift,pastmidnight');
   expect(screen.queryByTestId('pad-0')).toBeNull();
   await tap(/^Use nine.* to five.* in the evening/);

@@ -40,11 +40,19 @@ export function TextField(props: TextFieldProps): ReactElement {
     keypad,
     onEnter,
     submitKey,
+    seldomUsed,
     ...input
   } = props;
   const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
   const { language } = useTranslator();
-  const { inUse, inputProps } = useTextField({ value, onChangeText, keypad, onEnter, submitKey });
+  const { inUse, inputProps } = useTextField({
+    value,
+    onChangeText,
+    keypad,
+    onEnter,
+    submitKey,
+    seldomUsed,
+  });
   const { isShown, spoken } = useFieldLabel(label);
   const row = useRowAround();
   const hasHelper = !row?.hasOwnWords && (!row?.narrow || inUse);

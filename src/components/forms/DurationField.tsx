@@ -32,6 +32,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
                   keypad={unit === 'hours' ? 'decimal' : 'whole'}
                   label={t(`time.${unit}`)}
                   aria-label={`${spoken}: ${t(`time.${unit}`)}`}
+                  seldomUsed={unit === 'hours' && spec.usuallyMinutes}
                   value={input[unit]}
                   onChangeText={(text) => onChange({ ...input, [unit]: text })}
                   onEnter={onSubmit}

@@ -19,6 +19,8 @@ export interface DurationFieldSpec extends InnerField<DurationInput, number, num
   readonly kind: 'duration';
   /** A payslip's 7.33 hours is kept exactly, though it is no whole number of minutes. */
   readonly takesDecimals?: boolean;
+  /** Someone who adds a break and types 30 does not mean hours. */
+  readonly usuallyMinutes?: boolean;
 }
 
 function toDurationInput(duration: number, format: InputFormat): DurationInput {
@@ -37,7 +39,7 @@ export const suggestDuration = (
 
 export const durationField = (
   label: KeyTaking,
-  options: Pick<DurationFieldSpec, 'sharedId' | 'takesDecimals'> = {}
+  options: Pick<DurationFieldSpec, 'sharedId' | 'takesDecimals' | 'usuallyMinutes'> = {}
 ): DurationFieldSpec => ({
   kind: 'duration',
   label,

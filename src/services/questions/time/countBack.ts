@@ -18,10 +18,14 @@ const inParts = defineQuestion({
   group: 'time',
   fields: {
     end: timeField('field.arrive'),
-    partsMin: listField('field.takes', durationField('time.countBack.part'), {
-      addLabel: 'time.countBack.addPart',
-      runningTotal: MINUTES_SO_FAR,
-    }),
+    partsMin: listField(
+      'field.takes',
+      durationField('time.countBack.part', { usuallyMinutes: true }),
+      {
+        addLabel: 'time.countBack.addPart',
+        runningTotal: MINUTES_SO_FAR,
+      }
+    ),
   },
   solve({ end, partsMin: parts }) {
     if (totalMinutes(parts) > LONGEST_MINUTES)

@@ -131,7 +131,10 @@ export function otherReadings(start: number, end: number): Choice[] {
   return [...choices, { label: phrase('time.swap'), changes: swapped }];
 }
 
-export const BREAK_FIELD = optionalField(durationField('field.break'), 'time.addBreak');
+export const BREAK_FIELD = optionalField(
+  durationField('field.break', { usuallyMinutes: true }),
+  'time.addBreak'
+);
 
 export const MINUTES_SO_FAR = {
   amountOf: (minutes: number): Rational => rational(BigInt(minutes)),
