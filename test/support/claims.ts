@@ -74,7 +74,8 @@ export const CLAIMS = {
   'measure.degrees.multiply': ({ factor }) => `${factor}=9/5`,
   'measure.degrees.divide': ({ factor }) => `${factor}=9/5`,
   'measure.doubleLine': ({ top, bottom }) => sameSize({ one: top, many: bottom }),
-  'ask.convert.answer': converted,
+  'ask.convert.answer': ({ found }, context) =>
+    found.key !== 'measure.about' && converted({ found }, context),
   'ask.convert.also': ({ amount }, context) =>
     !/about|pinch/.test(JSON.stringify(amount)) && converted({ found: amount }, context),
   'ask.recipe.each': ({ each }, { question }) => forPeople('1', each, question),

@@ -56,11 +56,11 @@ test.each([
   [
     '170 cm ft',
     '5|220|381',
-    'about 5.577 feet; You can also say about 5 feet 7 inches.',
+    'That is about 5 feet 7 inches; You can also say about 5.577 feet.',
     'doubleLine',
   ],
-  ['182.5 cm ft', '5|1505|1524', 'You can also say about 6 feet.', 'doubleLine'],
-  ['100 min h', '1|2|3', 'You can also say 1 h 40 min.', 'doubleLine'],
+  ['182.5 cm ft', '5|1505|1524', 'That is about 6 feet', 'doubleLine'],
+  ['100 min h', '1|2|3', 'That is 1 h 40 min', 'doubleLine'],
   ['5|7|12 ft cm', '170.18', 'That is 170.18 cm', 'doubleLine'],
   ['6*330 ml l', '1.98', 'That is 1.98 L', 'digits'],
   ['-40 C F', '-40', 'That is −40 °F', 'doubleLine'],
@@ -68,7 +68,7 @@ test.each([
   ['2 cup ml', '500', 'Here, 1 cup is 250 ml.', 'doubleLine'],
   ['2 tbspAU ml', '40', 'Here, 1 Australian tablespoon is 20 ml.', 'doubleLine'],
   ['1 pintUS ml', '473.176473', 'Here, 1 US pint is about 473.18 ml.', 'doubleLine'],
-  ['280 ml cup', '1.12', 'You can also say 1 cup and 2 tablespoons.', 'doubleLine'],
+  ['280 ml cup', '1.12', 'That is 1 cup and 2 tablespoons', 'doubleLine'],
 ])('%s is %s', (text, result, sentences, picture) => {
   const answer = asking(text);
   expect(answer.result).toBe(result);
@@ -79,6 +79,7 @@ test.each([
 
 test.each([
   ['5|7|12 ft cm', '5 × 12 = 60; 60 + 7 = 67; 67 × 2.54 = 170.18'],
+  ['135 min h', '135 ÷ 60 = 2.25; 0.25 × 60 = 15'],
   ['212 F C', '212 − 32 = 180; 180 ÷ 1.8 = 100'],
   ['3 cup tbsp', '3 × 250 = 750; 750 ÷ 15 = 50'],
 ])('the steps of %s are %s', (text, steps) => {
@@ -99,4 +100,17 @@ test.each([
   const { refusal } = asking(text);
   expect(refusal.field).toBe(field);
   expect(written(refusal)).toContain(message);
+});
+
+test.each([
+  ['350 F C', 'On an oven, use 180 °C.'],
+  ['425 F C', 'On an oven, use 220 °C.'],
+  ['200 C F', 'On an oven, use 400 °F.'],
+  ['500 F C', ''],
+  ['100 C F', ''],
+  ['101 F C', ''],
+  ['30 min h', ''],
+  ['20 cm ft', 'You can also say about 8 inches.'],
+])('the note for %s is "%s"', (text, note) => {
+  expect(asking(text).summary.notes.map(written).join()).toBe(note);
 });

@@ -15,17 +15,24 @@ import {
   mismatchOf,
   movedDigits,
   shortened,
+  sizeIn,
   sizeNotes,
+  SMALLER_UNITS,
   unitName,
 } from '@/services/measures';
 import {
   asDecimal,
   compare,
+  dividedBy,
   exactText,
+  floorTo,
   isWhole,
+  minus,
   parseNumeral,
   parseRational,
   type Rational,
+  rational,
+  roundedUnits,
   StepRecorder,
   writtenPlaces,
 } from '@/services/numbers';
@@ -61,6 +68,33 @@ function recordRounding(recorder: StepRecorder, exact: string, shown: string): v
   });
 }
 
+/** How the .577 of 5.577 feet comes to 7 inches. */
+function recordRest(recorder: StepRecorder, value: Rational, unit: Unit): void {
+  const smaller = SMALLER_UNITS[unit];
+  if (!smaller) return;
+  const rest = recorder.calculate(
+    phrase('ask.convert.rest', { unit: unitName(smaller) }),
+    exactText(minus(value, floorTo(value, 0))),
+    'multiply',
+    exactText(sizeIn(unit, smaller))
+  );
+  recordRounding(recorder, rest, asDecimal(rest, 0));
+}
+
+const OVEN_DIALS: Readonly<Partial<Record<Unit, { least: bigint; most: bigint; step: bigint }>>> = {
+  C: { least: 110n, most: 260n, step: 10n },
+  F: { least: 225n, most: 500n, step: 25n },
+};
+
+/** No oven can be set to 176.67 °C. */
+function ovenNotes(value: Rational, unit: Unit): Phrase[] {
+  const dial = OVEN_DIALS[unit];
+  if (!dial) return [];
+  const mark = roundedUnits(dividedBy(value, rational(dial.step)), 0) * dial.step;
+  if (mark < dial.least || mark > dial.most || compare(rational(mark), value) === 0) return [];
+  return [phrase('ask.convert.oven', { setting: { measure: String(mark), unit } })];
+}
+
 const AMOUNT = measureField('field.toChange', {
   units: UNITS.filter((unit) => unit !== 'item'),
   keypad: 'measure',
@@ -90,14 +124,22 @@ export const convert = defineQuestion({
     const lastStep = recorder.steps.at(-1);
     const movesDigits = isMetric(from) && isMetric(to);
     // These add next to no digits, so all of them are shown.
-    const found =
+    const decimal =
       movesDigits || kindOf(to) === 'temperature'
         ? { measure: asDecimal(result), unit: to }
         : shortened({ measure: result, unit: to });
-    recordRounding(recorder, result, found.measure);
+    recordRounding(recorder, result, decimal.measure);
 
     const chart = movesDigits && from !== to && lastStep && movedDigits(lastStep, from, to);
     const said = asPeopleSayIt(value, to);
+    const saidIn = said?.parts[0].unit;
+    // "30 min" is no answer to what 30 min is in hours.
+    const forms = said && saidIn !== from ? [decimal, asMeasuredOut(said)] : [decimal];
+    if (saidIn === to && forms.length > 1) {
+      forms.reverse();
+      recordRest(recorder, value, to);
+    }
+    const [found, also] = forms;
     return {
       result,
       steps: recorder.steps,
@@ -105,7 +147,7 @@ export const convert = defineQuestion({
         asked: phrase('ask.convert.asked', { amount: asGiven(amount, from), unit: unitName(to) }),
         found,
         headlines: [phrase('ask.convert.answer', { found })],
-        notes: said && [phrase('ask.convert.also', { amount: asMeasuredOut(said) })],
+        notes: also ? [phrase('ask.convert.also', { amount: also })] : ovenNotes(value, to),
         footnotes: sizeNotes([from, to, ...(said?.parts.map(({ unit }) => unit) ?? [])]),
         pictures: [chart || doubleLine(given, to)],
         value: { kind: 'measure', number: result, unit: to },
