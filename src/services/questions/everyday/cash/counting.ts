@@ -29,6 +29,8 @@ export function fewestPieces(cents: number, currency: Currency): Pile[] {
 
 /** Nobody should be told to break a 1000-franc note. */
 const LARGEST_HANDY_NOTE = 10_000;
+/** More than this is hard to check at a till. */
+const MOST_EASY_CHANGE = 1000;
 
 /** What to hand over without counting coins: one note, or two if one would be far too much. */
 export function easyPayment(cents: number, currency: Currency): number {
@@ -41,5 +43,5 @@ export function easyPayment(cents: number, currency: Currency): number {
   const one = leastOf(notes);
   const two = leastOf(notes.flatMap((first) => notes.map((second) => first + second)));
   if (two === Infinity) return Math.ceil(cents / smallest) * smallest;
-  return two !== cents && one <= 2 * cents ? one : Math.min(one, two);
+  return two !== cents && one - cents <= MOST_EASY_CHANGE ? one : Math.min(one, two);
 }
