@@ -68,3 +68,12 @@ test('a date that was found can be counted on from', async () => {
   expect(screen.getByRole('radio', { name: 'Count back' })).toBeChecked();
   expect(shown('answer-card')).toContain('3daysbeforeThursday18FebruaryMonday15February');
 });
+
+test('a number of days is not offered as money', async () => {
+  await openQuestion(/^How many days/);
+  await tapId('pick-to');
+  for (const name of [/twentieth/, 'Work it out', 'Back', /^Split a bill/]) await tap(name);
+  expect(screen.queryByText(/^Last answer/)).toBeNull();
+  for (const name of ['Back', /^Change units/]) await tap(name);
+  expect(screen.getByText(/^Last answer: 13.days/)).toBeVisible();
+});

@@ -90,7 +90,7 @@ export const daysBetween = defineQuestion({
         headlines: [headline],
         notes: inLargerUnits(count, years),
         pictures: [spanPicture(span, jumps)],
-        value: { kind: 'number', number: String(count) },
+        value: { kind: 'measure', number: String(count), unit: 'day' },
       },
     };
   },
