@@ -192,3 +192,12 @@ describe('an unfinished list', () => {
     expect([values(), storage.saved('lists')]).toEqual([['', ''], {}]);
   });
 });
+
+test('an ingredient with no amount is told what to do', async () => {
+  await open();
+  await tap('Everyday');
+  await tap(/^Scale a recipe/);
+  await paste('In the recipe: Amount', '2 eggs\nsalt');
+  await tap('Work it out');
+  expect(row(1)).toContain('asforsalt,deletethisrow');
+});

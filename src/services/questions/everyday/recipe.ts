@@ -2,7 +2,9 @@
 import * as z from 'zod/mini';
 
 import {
+  errorWithin,
   groupField,
+  isBlank,
   listField,
   measureField,
   type MeasureValue,
@@ -30,6 +32,7 @@ import {
   parseNumeral,
   parseRational,
   rational,
+  refused,
   StepRecorder,
   times,
 } from '@/services/numbers';
@@ -160,12 +163,21 @@ function summaryOfMany({ length }: readonly Scaled[], people: People): AnswerSum
   };
 }
 
-const INGREDIENT = {
-  ...groupField('field.ingredient', {
-    amount: measureField('field.amount', { units: KITCHEN_UNITS, keypad: 'fraction' }),
-    name: optionalField(nameField('field.ofWhat')),
-  }),
-  cellsOf: (line: string) => parseIngredient(line, KITCHEN_UNITS),
+const AMOUNT_AND_NAME = groupField('field.ingredient', {
+  amount: measureField('field.amount', { units: KITCHEN_UNITS, keypad: 'fraction' }),
+  name: optionalField(nameField('field.ofWhat')),
+});
+
+const INGREDIENT: typeof AMOUNT_AND_NAME = {
+  ...AMOUNT_AND_NAME,
+  cellsOf: (line) => parseIngredient(line, KITCHEN_UNITS),
+  // "Salt" needs no amount, but "half an onion" has one that would be left unscaled.
+  parse(input, format) {
+    const { amount, name } = AMOUNT_AND_NAME.fields;
+    return isBlank(amount, input.amount) && !isBlank(name, input.name)
+      ? errorWithin('amount', refused('ask.recipe.noAmount'))
+      : AMOUNT_AND_NAME.parse(input, format);
+  },
 };
 
 const wholeRecipe = defineQuestion({
