@@ -27,6 +27,8 @@ export interface TextFieldProps
   /** A unit or a button, inside the box after the text. */
   readonly after?: ReactNode;
   readonly helper?: string;
+  /** Shown while the box is not in use: 8:30 for a typed 830. */
+  readonly formatted?: string;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
@@ -35,6 +37,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     before,
     after,
     helper,
+    formatted,
     value,
     onChangeText,
     keypad,
@@ -93,6 +96,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           placeholderTextColor={palette.quiet}
           style={[styles.input, before ? styles.afterSign : null, textStyle]}
           {...inputProps}
+          value={inUse ? value : (formatted ?? value)}
           {...input}
         />
         {typeof after === 'string' ? (

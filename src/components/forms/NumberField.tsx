@@ -6,7 +6,7 @@ import type { FormField } from '@/hooks/useQuestionForm';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
 import { unitAround } from '@/i18n/fieldUnit';
-import type { NumberFieldSpec } from '@/services/forms';
+import { type NumberFieldSpec, withBothCents } from '@/services/forms';
 
 import { LastAnswerChip } from './LastAnswerChip';
 import { WithMessage } from './WithMessage';
@@ -23,6 +23,7 @@ export function NumberField(field: FormField<NumberFieldSpec>): ReactElement {
           keypad={spec.keypad}
           label={translator.t(spec.label)}
           value={input}
+          formatted={spec.holdsMoney && parsed.ok ? withBothCents(input) : undefined}
           {...unitAround(spec, input, translator)}
           helper={
             inWords && parsed.ok

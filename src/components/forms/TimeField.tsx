@@ -54,6 +54,7 @@ export function TimeField(field: FormField<TimeFieldSpec>): ReactElement {
           keypad="time"
           label={t(spec.label)}
           value={input.text}
+          formatted={parsed.ok ? spec.toInput(parsed.value, translator).text : undefined}
           helper={
             parsed.ok ? toFigures({ time: parsed.value, style: 'spokenWithDayPart' }) : undefined
           }

@@ -269,3 +269,7 @@ export function withFraction(input: string, fraction: string): string {
   const whole = /^\s*(\d+)(\s|$)/.exec(input)?.[1];
   return whole ? `${whole}|${fraction}` : fraction;
 }
+
+/** Beside 3.99, a price of 4.5 looks like the smaller one. */
+export const withBothCents = (input: string): string =>
+  input.replace(/^[\d×]*[.,]\d(?=×|$)/, (price) => `${price}0`);

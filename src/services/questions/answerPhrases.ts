@@ -4,6 +4,7 @@ import {
   asWorking,
   fractionParts,
   isWhole,
+  moneyIn,
   parseRational,
   previousAnswerToken,
   tokenise,
@@ -71,9 +72,12 @@ export function inDecimalHours(summary: AnswerSummary): AnswerSummary | null {
   return { ...summary, found, headlines: [found] };
 }
 
-/** An exact number as the calculator would show it. */
-export const shownInSum = (number: string, { inFractions }: Explained): string =>
-  inFractions || !fractionParts(number) ? asWorking(number, true) : asDecimal(number);
+/** An exact number as the calculator would show it. Money keeps its sign, to be recognised. */
+export function shownInSum(number: string, { inFractions, summary }: Explained): PhraseValue {
+  const shown = inFractions || !fractionParts(number) ? asWorking(number, true) : asDecimal(number);
+  const currency = summary?.value?.kind === 'money' && summary.value.currency;
+  return currency ? moneyIn(currency)(shown) : shown;
+}
 
 /** A lone amount is already in its headline. */
 export const listedAmounts = (amounts: readonly NamedAmount[]): readonly NamedAmount[] =>
