@@ -201,3 +201,28 @@ test('an ingredient with no amount is told what to do', async () => {
   await tap('Work it out');
   expect(row(1)).toContain('asforsalt,deletethisrow');
 });
+
+test('a basket takes several of one thing, and writes out the cents of a finished price', async () => {
+  const { storage } = await open({ currency: 'NZD' });
+  await tap('Everyday');
+  await tap(/^Is it enough/);
+  fireEvent(boxes()[0], 'focus');
+  const keys =
+    '4 point 5 next 2 multiply 3 point 9 9 next 1 point 2 multiply 3 next next 2 0 submit';
+  for (const key of keys.split(' ')) await tapId(`pad-${key}`);
+  expect(values()).toEqual(['4.50', '2×3.99', '1.20×3', '']);
+  expect(shown('answer-card')).toMatch(/costs\$16\.08.*changeis\$3\.92.*Use\$3\.92inthecalculator/);
+  expect(storage.saved('history')[0].tokens.prices).toEqual(['4.5', '2*3.99', '3*1.2']);
+});
+
+test('a finished time is written as a time, and is as it was typed when it is changed', async () => {
+  await open();
+  await tapId('tab-time');
+  const from = () => screen.getByLabelText('From');
+  fireEvent(from(), 'focus');
+  for (const key of '8 3 0 next'.split(' ')) await tapId(`pad-${key}`);
+  expect(from().props.value).toBe('08:30');
+  fireEvent(from(), 'focus');
+  await settle();
+  expect(from().props).toMatchObject({ value: '830', selection: { start: 0, end: 3 } });
+});

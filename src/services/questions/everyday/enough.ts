@@ -26,12 +26,13 @@ import type { Portion } from '@/types/pictures';
 
 import { defineQuestion } from '../defineQuestion';
 import { withEarlierForm } from '../earlierForm';
+import { BASKET_FIELD } from './basketField';
 import { inCents, roundForCash } from './cash/counting';
 import { cashPictures, cashRoundingNotes } from './cash/pictures';
 import { barsComparing } from './comparingBars';
 
-function totalOnly(prices: readonly Rational[], price: Money): AnswerSummary {
-  const values = { price, count: prices.length };
+function totalOnly(prices: readonly Rational[], price: Money, count: number): AnswerSummary {
+  const values = { price, count };
   const total = parseRational(price.exact);
   const portions = prices.map((each): Portion => ({ share: shareOf(each, total), fill: 'first' }));
   const says = phrase('ask.enough.eachPart');
@@ -88,7 +89,7 @@ const basket = defineQuestion({
   topic: 'everyday',
   group: 'money',
   fields: {
-    prices: listField('field.costs', cashField('field.price'), {
+    prices: listField('field.costs', BASKET_FIELD, {
       addLabel: 'ask.enough.addPrice',
       nextAddsRow: true,
       runningTotal: {
@@ -101,12 +102,23 @@ const basket = defineQuestion({
   solve(given, { money, currency }) {
     const prices = given.prices.map(({ value }) => value);
     const recorder = new StepRecorder();
-    const price = prices
-      .map(money)
+    const count = given.prices.reduce((all, row) => all + row.count, 0);
+    const price = given.prices
+      .map((row) =>
+        row.count > 1
+          ? recorder.calculate(
+              'ask.enough.timesCount',
+              money(parseRational(row.text)),
+              'multiply',
+              `${row.count}`
+            )
+          : money(row.value)
+      )
       .reduce((soFar, next) => recorder.calculate('ask.enough.addNext', soFar, 'add', next));
     const total = parseRational(price.exact);
     const { steps } = recorder;
-    if (!given.paid) return { result: exactText(total), steps, summary: totalOnly(prices, price) };
+    if (!given.paid)
+      return { result: exactText(total), steps, summary: totalOnly(prices, price, count) };
 
     const paid = given.paid.value;
     const verdict = (['short', 'exact', 'change'] as const)[compare(paid, total) + 1];
@@ -114,7 +126,7 @@ const basket = defineQuestion({
     const gap = money(absRational(minus(paid, total)));
     recordCountingUp(recorder, stops, gap, money);
 
-    const values = { price, paid: money(paid), gap, count: prices.length };
+    const values = { price, paid: money(paid), gap, count };
     const reply = phrase(verdict === 'short' ? 'ask.enough.no' : 'ask.enough.yes', values);
     const detail = phrase(`ask.enough.${verdict}`, values);
     const bars = barsComparing(
@@ -130,9 +142,7 @@ const basket = defineQuestion({
         asked: phrase('ask.enough.asked', values),
         found: detail,
         // A basket's reply gives its total, and only one amount should stand out.
-        ...(prices.length > 1
-          ? { leadIn: reply, headlines: [detail] }
-          : { headlines: [reply, detail] }),
+        ...(count > 1 ? { leadIn: reply, headlines: [detail] } : { headlines: [reply, detail] }),
         headlineNumber: verdict === 'exact' ? undefined : gap,
         notes,
         pictures: pictures.length > 0 ? pictures : withoutCoins,
