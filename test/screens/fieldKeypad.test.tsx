@@ -58,12 +58,12 @@ describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
     const next = () =>
       keysShown() ? press('next') : fireEvent(box(labelInUse()), 'submitEditing');
     for (const name of wayTo(definition)) await press(name);
-    for (const { control, box: label, text, isName } of entries) {
+    for (const { control, box: label, text, isName, needsTap } of entries) {
       if (control) {
         await press(control);
         continue;
       }
-      if (!screen.queryByTestId('box-in-use')) fireEvent(box(label), 'focus');
+      if (needsTap || !screen.queryByTestId('box-in-use')) fireEvent(box(label), 'focus');
       // A row that has just been added is in use already.
       else if (labelInUse() !== label) await next();
       // In a basket, the first "next" adds a row and the second leaves it empty.

@@ -72,10 +72,11 @@ const ENTRIES = {
   unitOf: () => [],
   switch: ({ label }, { on }) => (on ? [{ control: startingWith(label) }] : []),
   choice: ({ nameOf }, choice) => [{ control: translator.toFigures(nameOf(choice)) }],
-  duration: ({ label }, input) =>
+  duration: ({ label, usuallyMinutes }, input) =>
     ['hours', 'minutes'].map((unit) => ({
       box: `${t(label)}: ${t(`time.${unit}`)}`,
       text: input[unit],
+      needsTap: usuallyMinutes && unit === 'hours',
     })),
   name: ({ label }, text) => [{ box: t(label), text, isName: true }],
   optional({ inner, addLabel }, input) {
