@@ -10,7 +10,8 @@ export function unitAround(
   typed: string,
   { getCurrency, language }: Translator
 ): Partial<CurrencySign> {
-  const needsSign = holdsMoney && moneySignsIn(typed).length === 0;
+  // In `$2×3.99`, the count would look like the price.
+  const needsSign = holdsMoney && !typed.includes('×') && moneySignsIn(typed).length === 0;
   const { before, after } = currencySign(needsSign ? getCurrency() : undefined, language);
   return { before: before || undefined, after: after.trim() || unit || undefined };
 }

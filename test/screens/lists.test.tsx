@@ -211,6 +211,7 @@ test('a basket takes several of one thing, and writes out the cents of a finishe
     '4 point 5 next 2 multiply 3 point 9 9 next 1 point 2 multiply 3 next next 2 0 submit';
   for (const key of keys.split(' ')) await tapId(`pad-${key}`);
   expect(values()).toEqual(['4.50', '2×3.99', '1.20×3', '']);
+  expect(row(1)).toBe('sofar$12.48');
   expect(shown('answer-card')).toMatch(/costs\$16\.08.*changeis\$3\.92.*Use\$3\.92inthecalculator/);
   expect(storage.saved('history')[0].tokens.prices).toEqual(['4.5', '2*3.99', '3*1.2']);
 });
