@@ -1,5 +1,5 @@
 /** A duration, as a box for hours and a box for minutes. */
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, flexStyles, InWords, TextField } from '@/components/common';
@@ -13,12 +13,17 @@ import { useAppTheme } from '@/theme';
 import { LastAnswerChip } from './LastAnswerChip';
 import { WithMessage } from './WithMessage';
 
+/** It takes its width from the text inside `WithMessage`, which may have given way to the keypad. */
+function BoxCell({ children }: PropsWithChildren): ReactElement {
+  const flexBasis = 5 * useAppTheme().scaleFont('small');
+  return <View style={[flexStyles.inWrap, { flexBasis }]}>{children}</View>;
+}
+
 export function DurationField(field: FormField<DurationFieldSpec>): ReactElement {
   const { spec, input, error, onChange, onSubmit } = field;
   const translator = useTranslator();
   const { t } = translator;
   const { isShown, spoken } = useFieldLabel(t(spec.label));
-  const flexBasis = 5 * useAppTheme().scaleFont('small');
   const parsed = spec.parse(input, translator);
   return (
     <>
@@ -27,7 +32,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
           {isShown && <AppText bold>{t(spec.label)}</AppText>}
           <View style={flexStyles.wrap}>
             {(['hours', 'minutes'] as const).map((unit) => (
-              <View key={unit} style={[flexStyles.inWrap, { flexBasis }]}>
+              <BoxCell key={unit}>
                 <TextField
                   keypad={unit === 'hours' ? 'decimal' : 'whole'}
                   label={t(`time.${unit}`)}
@@ -37,7 +42,7 @@ export function DurationField(field: FormField<DurationFieldSpec>): ReactElement
                   onChangeText={(text) => onChange({ ...input, [unit]: text })}
                   onEnter={onSubmit}
                 />
-              </View>
+              </BoxCell>
             ))}
           </View>
           {parsed.ok && <InWords value={{ minutes: parsed.value }} />}
