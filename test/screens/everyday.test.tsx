@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { QUESTIONS } from '@/services/questions';
 
 import en from '../../src/i18n/en.json';
+import saved from '../fixtures/saved-1.1.json';
 import { fill, open, shown, tap } from '../support/app';
 import { drawnClock } from '../support/clock';
 import { boxesIn, pathsIn } from '../support/drawnShapes';
@@ -59,4 +60,11 @@ test('a copied clock gives both hands, words and both kinds of time', async () =
   expect(shown('answer-card')).toContain("nineo'clockintheevening");
   expect(shown('answer-card')).toContain('12-hourclock:9:00pm24-hourclock:21:00');
   expect(drawnClock()).toEqual({ hands: [9, 12], arcs: [] });
+});
+
+test('an unfinished sum and list from version 1.1 are put back', async () => {
+  await open({}, { draft: saved.draft, lists: saved.lists });
+  expect(shown('sum-line')).toBe('12+9');
+  for (const name of ['Everyday', 'Is it enough?']) await tap(name);
+  expect(screen.getByDisplayValue('4.50')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { createSumlightStore } from '@/store';
 import { createHistoryEntry } from '@/store/slices/history';
 
 import fixture from '../fixtures/saved-1.0.json';
+import laterFixture from '../fixtures/saved-1.1.json';
 import { MemoryStorage } from '../support/memoryStorage';
 
 const pause = (time = 0) => new Promise((done) => setTimeout(done, time));
@@ -54,11 +55,15 @@ describe('before history has been checked', () => {
   });
 });
 
-test('data saved by version 1.0 loads whole, and every entry reopens', async () => {
-  const { state } = await start(fixture);
-  const { settings, ...lists } = fixture;
-  expect(state().settings).toMatchObject({ ...settings, appearance: 'device' });
-  for (const [key, value] of Object.entries(lists)) expect(state()[key]).toEqual(value);
+test.each([
+  ['1.0', fixture],
+  ['1.1', laterFixture],
+])('data saved by version %s loads whole, and every entry reopens', async (_, saved) => {
+  const { state } = await start(saved);
+  // Lists are read only when one is shown.
+  const { settings, lists: _lists, ...others } = saved;
+  expect(state().settings).toMatchObject({ appearance: 'device', ...settings });
+  for (const [key, value] of Object.entries(others)) expect(state()[key]).toEqual(value);
   for (const { tokens, result } of state().history) expect(explain(tokens).result).toBe(result);
 });
 
