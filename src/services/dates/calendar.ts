@@ -1,5 +1,4 @@
 /** Dates on the calendar, written `YYYY-MM-DD`. They have no time or zone, and sort as text. */
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -7,8 +6,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
-/** Local time may lack a day: Samoa had no 30 December 2011. */
-const inUtc = (date: string): Date => new UTCDateMini(date);
+import { inUtc } from './utc';
 
 export const WEEK = 7;
 export const MONTHS_IN_YEAR = 12;
