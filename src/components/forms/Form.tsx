@@ -60,7 +60,7 @@ const FIELD_PARTS: {
   measure: { Input: MeasureField, Below: KitchenFractions, ems: () => 5.5, extraEms: 3 },
   unit: { Input: UnitField },
   duration: { Input: DurationField },
-  name: { Input: NameField, ems: () => 5.5 },
+  name: { Input: NameField, ems: () => 7 },
   optional: { Input: OptionalField, holdsFields: true },
   group: { Input: GroupField, holdsFields: true },
   list: { Input: ListField, holdsFields: true },
