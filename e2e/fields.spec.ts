@@ -21,6 +21,7 @@ test('the first message in a long list comes into view, each time', async ({ pag
   await user.press('Time');
   await user.press(/^Add durations/);
   for (let row = 2; row < 9; row++) await user.press('Add another');
+  await user.fill('Duration 1: Hours', '1');
   for (const row of [2, 1]) {
     await user.fill(`Duration ${row}: Hours`, '7.30');
     for (let tries = 0; tries < 2; tries++) {

@@ -164,7 +164,7 @@ test('among 50 rows, a key redraws only its own', async () => {
   await tap(/^Add durations/);
   const addRow = screen.getByLabelText('Add another');
   for (let row = 2; row < 50; row++) fireEvent.press(addRow);
-  for (const row of [1, 40]) fireEvent.changeText(box(`Duration ${row}: Hours`), '1');
+  for (const row of [1, 32]) fireEvent.changeText(box(`Duration ${row}: Hours`), '1');
   fireEvent(box('Duration 30: Minutes'), 'focus');
   const drawn = () =>
     screen.UNSAFE_root.findAll(({ type }) => type === 'TextInput' || type === 'Text').map(
