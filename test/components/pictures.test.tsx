@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
+import { StyleSheet } from 'react-native';
 
 import { Illustration } from '@/components/pictures/Illustration';
 import { AvailableWidthContext } from '@/hooks/useLayout';
@@ -46,7 +47,7 @@ function draw(element, width = 296, textSize = 'normal') {
 
 const total = (numbers) => numbers.reduce((a, b) => a + b, 0);
 const shaded = (paths) => filledWith(paths, palette.firstAmount, palette.secondAmount);
-const sizeOf = (value) => value.minutes ?? roughly(value);
+const sizeOf = (value) => value.minutes ?? roughly(value.exact ?? value);
 
 function checkJumps({ stops, hops, backwards }, paths, root) {
   const dots = discsIn(paths);
@@ -142,7 +143,18 @@ const CHECKS = {
   doubleLine: checkDoubleLine,
   digits({ says }, _, root) {
     const digits = says.values.numbers.list.join('').replaceAll('.', '');
-    expect(withoutSpaces(root)).toContain(`${digits}Thetoprow`);
+    const inReadingOrder = root
+      .findAll(
+        ({ type, props }) => typeof type === 'string' && StyleSheet.flatten(props.style)?.top > 0
+      )
+      .map((label) => ({ text: withoutSpaces(label), ...StyleSheet.flatten(label.props.style) }))
+      .sort((a, b) => (Math.abs(a.top - b.top) > 10 ? a.top - b.top : a.left - b.left));
+    expect(
+      inReadingOrder
+        .map(({ text }) => text)
+        .join('')
+        .slice(-digits.length)
+    ).toBe(digits);
   },
   cash({ groups }, _, root) {
     const piles = groups.flatMap((group) => group.piles);

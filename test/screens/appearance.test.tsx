@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
@@ -32,12 +32,14 @@ beforeEach(() => useColorScheme.mockReturnValue('dark'));
 test('the app follows the device until the user chooses, and keeps that choice', async () => {
   const app = await open();
   await tapId('tab-settings');
-  expect(screen.getByRole('radio', { name: 'As the device' })).toBeChecked();
+  // The clock has the same choice, further down.
+  const [asDevice] = screen.getAllByRole('radio', { name: 'As the device' });
+  expect(asDevice).toBeChecked();
   expect(look()).toEqual(DARK);
   await tap('Light');
   expect(look()).toEqual(LIGHT);
   expect(told).toHaveBeenLastCalledWith('light');
-  await tap('As the device');
+  await act(async () => fireEvent.press(asDevice));
   expect(look()).toEqual(DARK);
   expect(told).toHaveBeenLastCalledWith('unspecified');
 

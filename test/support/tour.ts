@@ -54,9 +54,9 @@ export async function tour({ tap, tapLast, tapId, type, waitForId, ...user }, la
     await tapId('pad-hide');
   };
   /** Opens a question from the Everyday list, and comes back. */
-  const visit = async (mode, use) => {
+  const visit = async (mode, stops) => {
     await tap(words.ask[mode].title);
-    await use();
+    await stops();
     await tapId('go-back');
   };
   const nextMove = () => tapId('step-next');

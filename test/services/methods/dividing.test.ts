@@ -135,7 +135,7 @@ test('German brings no digit down where the dividend has none left', () => {
   const { toFigures } = translatorFor('de');
   const [{ moves }] = methodsFor(stepsOf('7/8')[0], 'de');
   const sentences = moves.map(({ sentence }) => toFigures(sentence)).join();
-  expect(sentences).toContain('Häng eine Null an.');
+  expect(sentences).toContain('Hänge eine Null an.');
   expect(sentences).not.toContain('herunter');
 });
 
