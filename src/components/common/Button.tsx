@@ -38,7 +38,11 @@ export function Button({
       {Icon && <Icon size={iconOnly ? 24 : 20} color={palette[colour]} style={styles.icon} />}
       {children ??
         (!iconOnly && (
-          <AppText bold colour={colour} style={[flexStyles.shrink, flexStyles.centred]}>
+          <AppText
+            bold
+            colour={colour}
+            style={[flexStyles.shrink, (box || !Icon) && flexStyles.centred]}
+          >
             {rest.label}
           </AppText>
         ))}
