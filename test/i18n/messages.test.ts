@@ -53,7 +53,7 @@ test('a count chooses between singular and plural', () => {
   ]);
 });
 
-/** The words that docs/languages.md replaces, so that one idea keeps one word. */
+/** The words to avoid, so that one idea keeps one word. */
 const SECOND_WORDS = {
   en: /\b(pick|results?|fields?|press|exchange|removed?(?! tax)|(hour|minute) hand)\b/i,
   de: /Antwort|[Ee]ntfern(en?|t)\b|Merkzahl|Stundenzeiger|\b(Schreib|Ziehe|Zähl|Setz|Füll|Starte|Addiere) /,
