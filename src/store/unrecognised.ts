@@ -6,6 +6,9 @@ export type UnrecognisedPart = Readonly<Record<string, unknown>>;
 
 export type Unrecognised = Readonly<Partial<Record<SavedKey, readonly UnrecognisedPart[]>>>;
 
+export const isRecord = (data: unknown): data is UnrecognisedPart =>
+  typeof data === 'object' && data !== null && !Array.isArray(data);
+
 /** Each entry that was read, with all its fields: also those that checking it left out. */
 export const originals = new WeakMap<object, object>();
 

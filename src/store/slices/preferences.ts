@@ -2,8 +2,8 @@
 import { LANGUAGES } from '@/services/words';
 import type { PercentPreset, Settings, TaxPreset, WordedKey } from '@/types/settings';
 
-import { settingsFrom } from '../parseSavedData';
 import { DEFAULT_LISTS } from '../savedData';
+import { settingsFrom } from '../settingsFrom';
 import { unusedId, withAllFields } from '../unrecognised';
 import type { SliceCreator } from './savedData';
 

@@ -3,8 +3,9 @@ import type { StateCreator } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/storage';
 
-import { parseSavedData, SAVED_KEYS, settingsFrom } from '../parseSavedData';
+import { parseSavedData, SAVED_KEYS } from '../parseSavedData';
 import { DEFAULT_LISTS, type SavedData, type SavedJson, type SavedKey } from '../savedData';
+import { settingsFrom } from '../settingsFrom';
 import { StorageWriter } from '../storageWriter';
 import { type Unrecognised, type UnrecognisedPart, withUnrecognised } from '../unrecognised';
 import type { ShellSlice } from './shell';
