@@ -43,7 +43,7 @@ interface Props extends NotationStyle {
   readonly padding?: number;
 }
 
-function Run({ text, start, padding, points, colour, light, targets }: Props): ReactElement {
+function renderRun({ text, start, padding, points, colour, light, targets }: Props): ReactElement {
   return (
     <AppText
       ref={targets?.refFor({ start, end: start + 1 })}
@@ -58,7 +58,7 @@ function Run({ text, start, padding, points, colour, light, targets }: Props): R
 }
 
 /** Phones do not say where a character lies in a text, so each that can be tapped is its own text. */
-const Character = memo(Run);
+const Character = memo(renderRun);
 
 /** For a parent that is a row. */
 export function Figures({ text, start, padding, ...style }: Props): ReactNode {
@@ -80,7 +80,7 @@ export function Figures({ text, start, padding, ...style }: Props): ReactNode {
       </>
     );
   }
-  if (!targets) return <Run text={shown} start={start} {...font} />;
+  if (!targets) return renderRun({ text: shown, start, ...font });
 
   function renderCharacters(part: string, from: number): ReactElement[] {
     const drawn = from === 0 ? caretAt(start) : [];

@@ -1,6 +1,6 @@
 /** A sum as it is written on paper. One part of it may be marked. */
 import { type PropsWithChildren, type ReactElement, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { FONT_SIZES, RADII, SPACE, useAppTheme } from '@/theme';
@@ -11,7 +11,7 @@ import { Caret, type NotationStyle } from './Figures';
 import { type Glyph, splitAround, termsOf, withoutLongBars } from './glyphs';
 import { rowWidth } from './measure';
 import { RootBars } from './RootSign';
-import { Term } from './Term';
+import { renderInRow, Term } from './Term';
 
 /** The part being worked on is boxed; what it became is underlined. */
 type Marking = 'working' | 'became';
@@ -41,17 +41,21 @@ export function Marked({ as, overlong, children }: MarkedProps): ReactElement {
   );
 }
 
-interface Props extends Omit<NotationStyle, 'targets' | 'breakAt'> {
+interface Props extends Omit<NotationStyle, 'cursor' | 'targets' | 'breakAt'> {
   readonly glyphs: readonly Glyph[];
-  /** Given while the sum can be edited. */
-  readonly targets?: CursorTargets;
   readonly mark?: TextRange;
   readonly markAs?: Marking;
-  readonly centred?: boolean;
+  readonly box?: StyleProp<ViewStyle>;
+}
+
+interface WrappedProps extends Props {
+  /** The room on a line. A term that is wider breaks inside. */
+  readonly wrapAt?: number;
+  /** Given while the sum can be edited. */
+  readonly targets?: CursorTargets;
+  readonly cursor?: number;
   /** Where a line breaks at the cursor, it is drawn at the start of the second line. */
   readonly cursorLeads?: boolean;
-  /** Given this, it fills its parent and wraps, and a term that is wider breaks inside. */
-  readonly wrapAt?: number;
 }
 
 function cursorHolder(
@@ -66,54 +70,25 @@ function cursorHolder(
   return leading ? (after ?? before) : (before ?? after);
 }
 
-export function Notation(props: Props): ReactElement {
-  const { glyphs, mark, markAs = 'working', centred, wrapAt, cursor, cursorLeads, targets } = props;
-  const { points, colour, light, found, typed } = props;
-  const style = { points, colour, light, found, typed };
-  const theme = useAppTheme();
-  const wraps = wrapAt !== undefined;
-  const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
-    wraps && rowWidth(part, points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
-  const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor, cursorLeads);
-  const parts = splitAround(glyphs, mark);
-  const termsByPart = parts.map(termsOf);
-  const terms = termsByPart.flat();
-  // Terms after the cursor count from the end, so they keep their keys when a term is put in.
-  const edited = holding ? terms.findIndex((term) => term.includes(holding)) : terms.length;
-  const keyOf = (at: number): number => (at <= edited ? at : at - terms.length);
-  useLayoutEffect(() =>
-    terms.forEach(([{ start }], at) => targets?.ofTerm(keyOf(at)).startAt(start))
-  );
+interface LineProps extends NotationStyle, Pick<Props, 'markAs'> {
+  /** Before the mark, inside it and after it. */
+  readonly parts: readonly ReactElement[][];
+  readonly firstMarked?: Glyph;
+  /** What is marked needs more than one line. */
+  readonly overlong?: boolean;
+  readonly box?: StyleProp<ViewStyle>;
+}
 
-  const [before, marked, after] = termsByPart.map((part) => {
-    const first = terms.indexOf(part[0]);
-    return part.map((term, at) => {
-      const key = keyOf(first + at);
-      const holder = holding && key === edited ? term.indexOf(holding) : -1;
-      const breaks = wraps && isOverlong(term, part === termsByPart[1]);
-      return (
-        <Term
-          key={key}
-          glyphs={term}
-          holder={holder}
-          breakAt={breaks ? wrapAt - MARK_WIDTH - SPACE.tight : undefined}
-          cursor={holder < 0 ? undefined : cursor}
-          targets={targets?.ofTerm(key)}
-          {...style}
-        />
-      );
-    });
-  });
-  const [firstMarked] = parts[1];
-  const overlong = isOverlong(parts[1], true);
+function renderLine(line: LineProps): ReactElement {
+  const { parts, firstMarked, markAs = 'working', overlong, box, ...style } = line;
+  const [before, marked, after] = parts;
   const markedPart = firstMarked && (
     <Marked as={markAs} overlong={overlong}>
       {marked}
     </Marked>
   );
   return (
-    <View style={[styles.line, wraps && styles.wrapped, centred && styles.centred]}>
-      {cursor === 0 && !holding && <Caret points={points} />}
+    <View style={[styles.line, box]}>
       {before}
       {firstMarked?.under && !overlong ? (
         <View style={styles.line}>
@@ -128,25 +103,82 @@ export function Notation(props: Props): ReactElement {
   );
 }
 
+/** On one line. */
+export function Notation({ glyphs, mark, markAs, box, ...style }: Props): ReactElement {
+  const split = splitAround(glyphs, mark);
+  const parts = split.map((part) => part.map((glyph, at) => renderInRow(glyph, style, at)));
+  return renderLine({ parts, firstMarked: split[1][0], markAs, box, ...style });
+}
+
+/** Each term has a view of its own, so that it stays on one line and is drawn again by itself. */
+function NotationInTerms(props: WrappedProps & { readonly wrapAt: number }): ReactElement {
+  const { glyphs, mark, markAs, box, wrapAt, cursor, cursorLeads, targets, ...style } = props;
+  const { points } = style;
+  const theme = useAppTheme();
+  const isOverlong = (part: readonly Glyph[], inMark: boolean): boolean =>
+    rowWidth(part, points, theme) + (inMark ? MARK_WIDTH : 0) > wrapAt;
+  const holding = cursor === undefined ? undefined : cursorHolder(glyphs, cursor, cursorLeads);
+  const split = splitAround(glyphs, mark);
+  const termsByPart = split.map(termsOf);
+  const terms = termsByPart.flat();
+  // Terms after the cursor count from the end, so they keep their keys when a term is put in.
+  const edited = holding ? terms.findIndex((term) => term.includes(holding)) : terms.length;
+  const keyOf = (at: number): number => (at <= edited ? at : at - terms.length);
+  useLayoutEffect(() =>
+    terms.forEach(([{ start }], at) => targets?.ofTerm(keyOf(at)).startAt(start))
+  );
+
+  const parts = termsByPart.map((part) => {
+    const first = terms.indexOf(part[0]);
+    return part.map((term, at) => {
+      const key = keyOf(first + at);
+      const holder = holding && key === edited ? term.indexOf(holding) : -1;
+      const breaks = isOverlong(term, part === termsByPart[1]);
+      return (
+        <Term
+          key={key}
+          glyphs={term}
+          holder={holder}
+          breakAt={breaks ? wrapAt - MARK_WIDTH - SPACE.tight : undefined}
+          cursor={holder < 0 ? undefined : cursor}
+          targets={targets?.ofTerm(key)}
+          {...style}
+        />
+      );
+    });
+  });
+  if (cursor === 0 && !holding) parts[0].unshift(<Caret key="caret" points={points} />);
+  const overlong = isOverlong(split[1], true);
+  return renderLine({ parts, firstMarked: split[1][0], markAs, overlong, box, ...style });
+}
+
 /** As wide as its parent. It wraps before operators, and shrinks before it would break a term. */
-export function WrappedNotation(sum: Props): ReactElement {
+export function WrappedNotation({
+  centred,
+  ...sum
+}: WrappedProps & { readonly centred?: boolean }): ReactElement {
   const theme = useAppTheme();
   const availableWidth = useAvailableWidth();
   const { wrapAt = availableWidth } = sum;
   const room = wrapAt - SPACE.hair - (sum.mark ? MARK_WIDTH : 0);
+  const box = [styles.wrapped, centred && styles.centred];
+  if (!sum.targets && rowWidth(sum.glyphs, sum.points, theme) <= room)
+    return <Notation {...sum} box={box} />;
   const glyphs = withoutLongBars(
     sum.glyphs,
     (term) => rowWidth(term, Math.max(FONT_SIZES.small, sum.points * ROOT_SHRINK), theme) > room
   );
   const widest = Math.max(...termsOf(glyphs).map((term) => rowWidth(term, sum.points, theme)));
   const fitting = Math.max(FONT_SIZES.small, Math.floor((sum.points * room) / widest));
-  return (
-    <Notation {...sum} glyphs={glyphs} points={Math.min(sum.points, fitting)} wrapAt={wrapAt} />
-  );
+  const points = Math.min(sum.points, fitting);
+  return <NotationInTerms {...sum} glyphs={glyphs} points={points} wrapAt={wrapAt} box={box} />;
 }
 
 /** In a picture or a sentence: on one line if that fits, or else wrapped. */
-export function NotationLabel({ wrapAt = Infinity, ...sum }: Props): ReactElement {
+export function NotationLabel({
+  wrapAt,
+  ...sum
+}: Props & { readonly wrapAt: number }): ReactElement {
   if (rowWidth(sum.glyphs, sum.points, useAppTheme()) <= wrapAt) return <Notation {...sum} />;
   return (
     <View style={{ width: wrapAt, maxWidth: '100%' }}>

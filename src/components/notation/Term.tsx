@@ -7,7 +7,7 @@ import { RADII, useAppTheme } from '@/theme';
 import type { TextRange } from '@/types/outcome';
 
 import { Caret, Figures, type NotationStyle } from './Figures';
-import { cursorRange, type Glyph, glyphsOf, isSameTerm } from './glyphs';
+import { cursorRange, type Glyph, glyphsOf, isSameTerm, isStacked } from './glyphs';
 import {
   fractionPoints,
   GAP_WIDTH,
@@ -48,18 +48,15 @@ interface PartProps extends NotationStyle {
   readonly start: number;
 }
 
-/** Figures, or the boxed "?" that stands for them. */
-function Part(part: PartProps): ReactElement {
+function Unknown(part: PartProps): ReactElement {
   const { palette } = useAppTheme();
-  if (part.text !== '?' || part.found) return <Figures {...part} />;
-  const box = { minWidth: part.points * UNKNOWN_WIDTH, borderColor: palette.accent };
+  const { points, typed } = part;
+  const box = { minWidth: points * UNKNOWN_WIDTH, borderColor: palette.accent };
   return (
     <Unit {...part} end={part.start + 1} box={[styles.unknown, box]}>
-      {part.typed ? (
+      {typed ? (
         <View style={[styles.term, styles.typed]}>
-          {glyphsOf(part.typed).map((glyph, at) => (
-            <DrawnGlyph key={at} glyph={glyph} points={part.points} colour="accent" />
-          ))}
+          {glyphsOf(typed).map((glyph, at) => renderGlyph(glyph, { points, colour: 'accent' }, at))}
         </View>
       ) : (
         <Figures {...part} {...UNEDITABLE} colour="accent" light={false} />
@@ -68,11 +65,16 @@ function Part(part: PartProps): ReactElement {
   );
 }
 
-function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps): ReactElement {
+/** Figures, or the boxed "?" that stands for them. */
+function renderPart(text: string, start: number, style: NotationStyle, key?: number): ReactElement {
+  const Part = text === '?' && !style.found ? Unknown : Figures;
+  return <Part key={key} {...style} text={text} start={start} />;
+}
+
+function Fraction({ glyph: { text, start, numeral }, ...style }: GlyphProps): ReactElement | null {
   const { palette } = useAppTheme();
-  const fraction = numeral?.fraction;
-  if (!fraction) return <Part text={text} start={start} {...style} />;
-  const { whole, numerator, denominator } = fraction;
+  if (!numeral?.fraction) return null;
+  const { whole, numerator, denominator } = numeral.fraction;
   const small = { ...style, points: fractionPoints(style.points) };
   const percentStart = start + numeral.figures.length;
   const bottomStart = percentStart - denominator.length;
@@ -81,50 +83,58 @@ function NumberGlyph({ glyph: { text, start, numeral }, ...style }: GlyphProps):
   const cursor = style.cursor === percentStart ? undefined : style.cursor;
   return (
     <>
-      {whole !== '' && <Part text={whole} start={start} {...style} />}
+      {whole !== '' && renderPart(whole, start, style)}
       <View
         ref={style.targets?.refFor({ start: topStart, end: percentStart, group: true })}
         style={[styles.stack, text.includes('?') && styles.spaced]}
       >
-        <View style={styles.term}>
-          <Part text={numerator} start={topStart} {...small} />
-        </View>
+        <View style={styles.term}>{renderPart(numerator, topStart, small)}</View>
         <View style={[styles.bar, { backgroundColor: palette[style.colour ?? 'ink'] }]} />
-        <View style={styles.term}>
-          <Part text={denominator} start={bottomStart} {...small} />
-        </View>
+        <View style={styles.term}>{renderPart(denominator, bottomStart, small)}</View>
       </View>
       {numeral.percent && <Figures text="%" start={percentStart} {...style} cursor={cursor} />}
     </>
   );
 }
 
-function DrawnGlyph({ glyph, ...style }: GlyphProps): ReactElement {
-  const { boxColours } = useAppTheme();
+/** The ring that waits for a sign. */
+function Gap({ glyph: { start, end }, ...style }: GlyphProps): ReactElement {
+  const colours = useAppTheme().boxColours('accentSoft', 'accent');
+  const size = { width: style.points * GAP_WIDTH, marginHorizontal: style.points * OPERATOR_GAP };
+  return <Unit {...style} start={start} end={end} box={[styles.gap, size, colours]} />;
+}
+
+function renderGlyph(glyph: Glyph, style: NotationStyle, key?: number): ReactElement {
   const { text, kind, start, end } = glyph;
-  const { points } = style;
-  const run = { ...style, text, start };
-  if (text === '^') return <Figures text="" start={end} {...style} />;
-  if (text === GAP) {
-    const size = { width: points * GAP_WIDTH, marginHorizontal: points * OPERATOR_GAP };
-    return <Unit {...run} end={end} box={[styles.gap, size, boxColours('accentSoft', 'accent')]} />;
-  }
+  if (text === '^') return renderPart('', end, style, key);
+  if (text === GAP) return <Gap key={key} glyph={glyph} {...style} />;
   if (kind === 'added') {
     return (
-      <Unit {...style} {...cursorRange(glyph)} box={styles.term}>
-        <Figures {...run} {...UNEDITABLE} padding={text === '~' ? 3 : 0} />
+      <Unit key={key} {...style} {...cursorRange(glyph)} box={styles.term}>
+        <Figures
+          {...style}
+          {...UNEDITABLE}
+          text={text}
+          start={start}
+          padding={text === '~' ? 3 : 0}
+        />
       </Unit>
     );
   }
-  if (kind === 'operator') return <Figures {...run} padding={points * OPERATOR_GAP} />;
-  if (text.length === end - start || !style.targets)
-    return <NumberGlyph glyph={glyph} {...style} />;
+  if (kind === 'operator') {
+    const padding = style.points * OPERATOR_GAP;
+    return <Figures key={key} {...style} text={text} start={start} padding={padding} />;
+  }
   // A rounded number's digits are not those of the sum.
-  return (
-    <Unit {...run} end={end} box={styles.term}>
-      <NumberGlyph glyph={glyph} {...style} {...UNEDITABLE} />
-    </Unit>
-  );
+  if (style.targets && text.length !== end - start) {
+    return (
+      <Unit key={key} {...style} start={start} end={end} box={styles.term}>
+        {renderGlyph(glyph, { ...style, ...UNEDITABLE })}
+      </Unit>
+    );
+  }
+  if (isStacked(glyph)) return <Fraction key={key} glyph={glyph} {...style} />;
+  return renderPart(text, start, style, key);
 }
 
 interface Props extends NotationStyle {
@@ -142,7 +152,7 @@ function renderRaised(glyph: Glyph, style: NotationStyle, key?: number): ReactEl
       <RootSign glyph={glyph} root={root} {...style} />
     </Unit>
   ) : (
-    <DrawnGlyph key={key} glyph={glyph} {...style} points={points} />
+    renderGlyph(glyph, { ...style, points }, key)
   );
   if (level === 0) return drawn;
   return (
@@ -168,18 +178,19 @@ function GlyphInRoot({ glyph, ...style }: GlyphProps): ReactElement {
   );
 }
 
+/** For a parent that is a row. */
+export function renderInRow(glyph: Glyph, style: NotationStyle, key: number): ReactElement {
+  if (glyph.under) return <GlyphInRoot key={key} glyph={glyph} {...style} />;
+  return renderRaised(glyph, style, key);
+}
+
 function TermOf({ glyphs, holder, cursor = 0, ...style }: Props): ReactElement {
   const [{ start }] = glyphs;
   return (
     <View style={[styles.term, style.breakAt !== undefined && styles.overlong]}>
       {glyphs.map((inSum, at) => {
         const glyph = { ...inSum, start: inSum.start - start, end: inSum.end - start };
-        const own = at === holder ? { ...style, cursor: cursor - start } : style;
-        return glyph.under ? (
-          <GlyphInRoot key={at} glyph={glyph} {...own} />
-        ) : (
-          renderRaised(glyph, own, at)
-        );
+        return renderInRow(glyph, at === holder ? { ...style, cursor: cursor - start } : style, at);
       })}
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { flexStyles } from '@/components/common';
 import { glyphsOf } from '@/components/notation/glyphs';
 import { rowWidth } from '@/components/notation/measure';
-import { MARK_WIDTH, Marked, NotationLabel } from '@/components/notation/Notation';
+import { MARK_WIDTH, Marked, Notation, NotationLabel } from '@/components/notation/Notation';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { SPACE, useAppTheme } from '@/theme';
 import type { LineMark, LineScale, PictureOf } from '@/types/pictures';
@@ -44,7 +44,7 @@ function ScaleLabels({ width, ...scale }: LineScale & { readonly width: number }
     <View style={flexStyles.gaplessRow}>
       {renderEnd('low')}
       {halfway && sizeOf(halfway) <= spare && (
-        <NotationLabel glyphs={glyphsOf(halfway)} points={points} colour="quiet" light />
+        <Notation glyphs={glyphsOf(halfway)} points={points} colour="quiet" light />
       )}
       {renderEnd('high')}
     </View>

@@ -11,6 +11,7 @@ import { type Glyph, isStacked, splitAround, workingGlyphs } from '@/components/
 import { heightUnderRoots, rowWidth, sizeThatFits } from '@/components/notation/measure';
 import { MARK_WIDTH, Marked, Notation, WrappedNotation } from '@/components/notation/Notation';
 import { RootBars } from '@/components/notation/RootSign';
+import { renderInRow } from '@/components/notation/Term';
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { useTranslator } from '@/i18n';
 import { FONT_SIZES, SPACE, useAppTheme } from '@/theme';
@@ -21,6 +22,7 @@ import { isLongSum } from './room';
 const SIZES = [FONT_SIZES.headline, FONT_SIZES.title, FONT_SIZES.lead];
 const ROW_SIZES = [FONT_SIZES.title, FONT_SIZES.lead, 18];
 const FUNNEL = 20;
+const FUNNEL_OVERLAP = 2;
 const ARROW = 20;
 
 /** Before the mark, inside it and after it. */
@@ -47,24 +49,24 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
   const [from, to] = [top, bottom].map((width) => (42 * width) / Math.max(top, bottom));
   const funnel = `M${-from} 0H${from}L${to} 10H${-to}z`;
 
-  const cell = (line: Thirds, column: number): ReactElement => {
-    const sum = <Notation glyphs={line[column]} points={points} />;
+  function cell(line: Thirds, column: number): ReactElement {
+    const drawn = line[column].map((glyph, at) => renderInRow(glyph, { points }, at));
     return (
-      <View style={[styles.cell, column === 1 && styles.marked, { minHeight: heightOf(line) }]}>
-        {column === 1 ? <Marked as={line === above ? 'working' : 'became'}>{sum}</Marked> : sum}
+      <View style={[styles.cell, CELLS[column], { minHeight: heightOf(line) }]}>
+        {column === 1 ? <Marked as={line === above ? 'working' : 'became'}>{drawn}</Marked> : drawn}
         {column === 1 && <RootBars glyph={line[1][0]} points={points} />}
       </View>
     );
-  };
+  }
   return (
     <View style={styles.columns}>
-      {(['flex-end', 'center', 'flex-start'] as const).map(
-        (alignItems, column) =>
+      {CELLS.map(
+        (_, column) =>
           above[column].length + below[column].length > 0 && (
-            <View key={column} style={{ alignItems }}>
+            <View key={column} style={column !== 1 && styles.besideFunnel}>
               {cell(above, column)}
-              <View style={styles.funnel}>
-                {column === 1 && (
+              {column === 1 && (
+                <View style={styles.funnel}>
                   <Svg
                     style={StyleSheet.absoluteFill}
                     width="100%"
@@ -74,8 +76,8 @@ function Funnelled({ above, below, points }: FunnelProps): ReactElement {
                   >
                     <Path d={funnel} fill={theme.palette.stepHighlight} opacity={0.55} />
                   </Svg>
-                )}
-              </View>
+                </View>
+              )}
               {cell(below, column)}
             </View>
           )
@@ -141,8 +143,12 @@ export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', justifyContent: 'center' },
   oneRow: { justifyContent: 'center', gap: SPACE.hair },
-  cell: { justifyContent: 'center', zIndex: 1 },
-  marked: { alignSelf: 'stretch', alignItems: 'center' },
-  funnel: { alignSelf: 'stretch', height: FUNNEL, marginVertical: -2 },
+  cell: { ...flexStyles.gaplessRow, zIndex: 1 },
+  before: { justifyContent: 'flex-end' },
+  marked: { justifyContent: 'center' },
+  funnel: { height: FUNNEL, marginVertical: -FUNNEL_OVERLAP },
+  besideFunnel: { gap: FUNNEL - 2 * FUNNEL_OVERLAP },
   stacked: { alignItems: 'center', gap: SPACE.tight },
 });
+
+const CELLS = [styles.before, styles.marked, null];

@@ -1,4 +1,6 @@
 /** Lays a move's picture out with the largest text at which it fits its frame. */
+import { shallow } from 'zustand/shallow';
+
 import type { Translator } from '@/i18n';
 import { LANGUAGES } from '@/services/words';
 import { type AppTheme, FONT_SIZES, SPACE } from '@/theme';
@@ -40,8 +42,7 @@ export interface FittedPicture extends Size {
 
 export const NOTES_GAP = SPACE.hair;
 
-/** No smaller than the frame. It is larger only where the smallest readable text does not fit. */
-export function fitPicture(
+function layOut(
   picture: MovePicture,
   frame: Size,
   theme: AppTheme,
@@ -85,3 +86,16 @@ export function fitPicture(
     height: Math.max(frame.height, above + drawing.height),
   };
 }
+
+/** A picture is measured before it is drawn, mostly in the same frame. */
+const lastFits = new WeakMap<MovePicture, { inputs: unknown[]; fitted: FittedPicture }>();
+
+/** No smaller than the frame. It is larger only where the smallest readable text does not fit. */
+export const fitPicture: typeof layOut = (picture, frame, theme, translator) => {
+  const inputs = [frame.width, frame.height, theme, translator];
+  const last = lastFits.get(picture);
+  if (last && shallow(last.inputs, inputs)) return last.fitted;
+  const fitted = layOut(picture, frame, theme, translator);
+  lastFits.set(picture, { inputs, fitted });
+  return fitted;
+};
