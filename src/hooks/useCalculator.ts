@@ -63,8 +63,7 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       return [answerSentence(question, answer, shown)];
     }
 
-    function openWorkings(): void {
-      const { draft, answer } = store.getState().calculator;
+    function openWorkings({ draft, answer }: CalculatorState): void {
       navigation.navigate(screenFor(answer?.kind), { question: questionOf(draft) });
     }
 
@@ -80,8 +79,11 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
         navigation.navigate('LetMeTry', { answer, question: questionOf(draft) });
         return;
       }
+      const isAnswered = key === 'equals' && answer && !message;
+      // Once it is covered, the calculator draws its own answer after the workings.
+      if (isAnswered && afterEquals !== 'stay' && !workingsBeside) openWorkings(next);
       change(() => next);
-      if (key !== 'equals' || !answer || message) {
+      if (!isAnswered) {
         if (note && note !== state.calculator.note) speech.announceAndSpeak([note]);
         else if (!message) speech.speakIfEnabled(isDigit(key) ? [key] : key);
         return;
@@ -89,7 +91,6 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       const question = questionOf(draft);
       if (isNewAnswer) afterPaint(() => state.addHistoryEntry(question, answer));
       speech.announceAndSpeak(spokenAnswer(question, answer));
-      if (afterEquals !== 'stay' && !workingsBeside) openWorkings();
     }
 
     function press(key: KeyName): void {
@@ -137,7 +138,7 @@ export function useCalculator(workingsBeside: boolean): CalculatorActions {
       type,
       mend,
       paste,
-      openWorkings,
+      openWorkings: () => openWorkings(store.getState().calculator),
       readAloud,
       moveCursor: (to) =>
         updateCalculator((calculator) =>

@@ -22,6 +22,7 @@ import { createFieldFocus, dockedKeypad } from '@/store/fieldFocus';
 
 import { lazyScreen, loadLazyScreens } from './lazyScreen';
 import { RAIL_WIDTH, TabBar } from './TabBar';
+import { TabStore } from './TabStore';
 
 const SCREENS: Readonly<Record<TabName, ComponentType>> = {
   calculator: CalculatorScreen,
@@ -63,9 +64,8 @@ export function Tabs(): ReactElement {
     if (!next) return undefined;
     const build = (): void => setOpened((built) => [...new Set([...built, next])]);
     // If the network drops before they arrive, the calculator must carry on undisturbed.
-    const arrived = loadLazyScreens();
     const buildIn = (pause: number): ReturnType<typeof setTimeout> =>
-      setTimeout(async () => (await arrived) && startTransition(build), pause);
+      setTimeout(async () => (await loadLazyScreens()) && startTransition(build), pause);
     let timer = buildIn(BUILD_PAUSE_MS);
     const unsubscribe = store.subscribe(({ calculator, fieldInputs }, before) => {
       if (calculator === before.calculator && fieldInputs === before.fieldInputs) return;
@@ -100,11 +100,13 @@ export function Tabs(): ReactElement {
             collapsable={false}
             style={[StyleSheet.absoluteFill, tab !== current && styles.away]}
           >
-            <AvailableWidthContext value={widthOf(tab)}>
-              <KeypadDock focus={focuses[tab]}>
-                <TabScreen tab={tab} />
-              </KeypadDock>
-            </AvailableWidthContext>
+            <TabStore tab={tab}>
+              <AvailableWidthContext value={widthOf(tab)}>
+                <KeypadDock focus={focuses[tab]}>
+                  <TabScreen tab={tab} />
+                </KeypadDock>
+              </AvailableWidthContext>
+            </TabStore>
           </View>
         ))}
       </View>

@@ -1,6 +1,6 @@
 /** The one store, made of slices. */
-import { createContext, useContext } from 'react';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { FormChoice, Question } from '@/services/questions';
 import type { KeyValueStorage } from '@/services/storage';
@@ -47,8 +47,14 @@ export const StoreContext = createContext<SumlightStore>(null as never);
 /** For handlers, which read the state when they run and cause no redraw. */
 export const useStoreApi = (): SumlightStore => useContext(StoreContext);
 
-export const useStoreSelector = <Picked>(pick: (state: SumlightState) => Picked): Picked =>
-  useStore(useStoreApi(), pick);
+/** Set where selectors are to hear of changes later than the store tells them. */
+export const SubscribeContext = createContext<((listener: () => void) => () => void) | null>(null);
+
+export function useStoreSelector<Picked>(pick: (state: SumlightState) => Picked): Picked {
+  const store = useStoreApi();
+  const subscribe = useContext(SubscribeContext) ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => pick(store.getState()));
+}
 
 /** The user's fixed decimal places, or null for automatic. */
 export const fixedPlaces = ({ settings }: SumlightState): number | null =>
