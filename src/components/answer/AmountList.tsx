@@ -11,6 +11,8 @@ import { SPACE, useAppTheme } from '@/theme';
 import type { NamedAmount } from '@/types/outcome';
 
 const LEAST_ROW_HEIGHT = 66;
+/** The question and the headline take the room of this many. */
+const ROWS_ABOVE = 1;
 
 function Row({ name, amount, ruled }: NamedAmount & { readonly ruled: boolean }): ReactElement {
   const { toFigures, toSpeechText } = useTranslator();
@@ -26,7 +28,7 @@ function Row({ name, amount, ruled }: NamedAmount & { readonly ruled: boolean })
 function Rows({ rows }: { readonly rows: readonly NamedAmount[] }): ReactElement {
   return (
     <View>
-      <BelowFold inSight={useRowsInSight(LEAST_ROW_HEIGHT)}>
+      <BelowFold inSight={useRowsInSight(LEAST_ROW_HEIGHT) - ROWS_ABOVE}>
         {rows.map((row, at) => (
           <Row key={at} {...row} ruled={at > 0} />
         ))}

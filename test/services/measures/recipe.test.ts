@@ -71,6 +71,18 @@ test.each([
   expect(written(scaled(serves, eating, [amount]).summary.headlines[0])).toBe(`You need ${needed}`);
 });
 
+test.each(['250 g', '2 lb', '0.75 kg'])('two thirds of %s shows no second amount', (given) => {
+  const { pictures, value } = scaled('6', '4', [given]).summary;
+  expect(written(pictures[0].says).match(/[\d.]*\d/g)).toEqual(['6', '4']);
+  expect([pictures[0].captions, value]).toEqual([undefined, undefined]);
+});
+
+test('an amount that is measured just as it was worked out is pictured and passed on', () => {
+  const { pictures, value } = scaled('6', '4', ['300 g']).summary;
+  expect(written(pictures[0].says)).toContain('200 g');
+  expect(value).toEqual({ kind: 'measure', number: '200', unit: 'g' });
+});
+
 test('a whole recipe counts its eggs, keeps names as text and says which cup it means', () => {
   const { summary } = scaled(
     '6',

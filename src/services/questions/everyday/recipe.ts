@@ -128,9 +128,16 @@ function peopleBars(people: People, labels: readonly Phrase[]): PictureOf<'bars'
   };
 }
 
-function summaryOfOne(scaled: Scaled, people: People): AnswerSummary {
-  const { given, amount: found, forOne, result, inFractions } = scaled;
-  const [serves, eating] = people.map(String);
+const barsOfPeople = (people: People): PictureOf<'bars'> =>
+  peopleBars(
+    people,
+    people.map((count) =>
+      phrase('ask.recipe.forPeople', { people: String(count), count: Number(count) })
+    )
+  );
+
+function barsOfAmounts(scaled: Scaled, people: People): PictureOf<'bars'> {
+  const { given, forOne, result, inFractions } = scaled;
   const withUnit = (measure: string): PhraseValue =>
     given.unit ? { measure, unit: given.unit } : measure;
   const amounts = [given.packs ? exactText(given.value) : given.text, result];
@@ -141,25 +148,30 @@ function summaryOfOne(scaled: Scaled, people: People): AnswerSummary {
     })
   );
   const each = phrase('ask.recipe.each', { each: withUnit(asWorking(forOne, inFractions)) });
+  return { ...peopleBars(people, labels), captions: [each] };
+}
+
+function summaryOfOne(scaled: Scaled, people: People): AnswerSummary {
+  const { given, unit, amount: found, result, parts, exact } = scaled;
+  const [serves, eating] = people.map(String);
+  // Beside "about 165 g" or "1 cup and 2 tablespoons", the worked number would look like a second answer.
+  const isAsWorked = !exact && parts.every((part) => part.unit === unit);
   return {
     asked: phrase('ask.recipe.asked', { amount: asGiven(given, given.unit), serves, eating }),
     found,
     headlines: [phrase('ask.recipe.answer', { found })],
-    pictures: [{ ...peopleBars(people, labels), captions: [each] }],
-    value: { kind: 'measure', number: result, unit: given.unit },
+    pictures: [isAsWorked ? barsOfAmounts(scaled, people) : barsOfPeople(people)],
+    value: isAsWorked ? { kind: 'measure', number: result, unit: given.unit } : undefined,
   };
 }
 
 function summaryOfMany({ length }: readonly Scaled[], people: People): AnswerSummary {
   const [serves, eating] = people.map(String);
-  const labels = people.map((count) =>
-    phrase('ask.recipe.forPeople', { people: String(count), count: Number(count) })
-  );
   return {
     asked: phrase('ask.recipe.askedWhole', { serves, eating }),
     found: phrase('ask.recipe.ingredients', { number: length }),
     headlines: [phrase('ask.recipe.youNeed')],
-    pictures: [peopleBars(people, labels)],
+    pictures: [barsOfPeople(people)],
   };
 }
 
