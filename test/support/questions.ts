@@ -115,8 +115,7 @@ const SAVED_AROUND = {
     fc
       .tuple(...Object.values(fields).map(savedValuesFor))
       .map((cells) => cells.map((cell) => cell ?? null)),
-  list: ({ row }) =>
-    fc.array(row.use === 'signed' ? signed : savedValuesFor(row), { minLength: 1, maxLength: 4 }),
+  list: ({ row }) => fc.array(savedValuesFor(row), { minLength: 1, maxLength: 4 }),
 };
 
 function valuesFor({ schema, use, kind }) {

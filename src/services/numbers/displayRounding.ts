@@ -75,11 +75,14 @@ export function withMoreDigits(plain: string): string {
   return roundForDisplay(numeral, shownPlaces(size, numeral.approximate, MORE_DIGITS)).plain;
 }
 
-/** A long number, with enough places to see which way it rounds to cents or fixed places. */
-export function beforeRounding(plain: string): string {
+/** A long number, with enough digits to see which way it rounds to these places. */
+export function beforeRounding(plain: string, places: number): string {
   const numeral = parseNumeral(plain);
   const size = withoutDoubtfulDigits(numeral);
-  return roundForDisplay(numeral, placesSafeToRound(size, placesFor(size, BEFORE_ROUNDING))).plain;
+  const usual = placesFor(size, BEFORE_ROUNDING);
+  const safe = placesSafeToRound(size, usual);
+  // A step would round that many digits a second time, so it gets the rounded number itself.
+  return roundForDisplay(numeral, safe > Math.max(usual, PLACES_SHOWN_WHOLE) ? places : safe).plain;
 }
 
 /** 3.7 as 3.70, where a typed number had two places. Any other number stays as it is. */

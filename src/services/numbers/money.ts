@@ -19,7 +19,7 @@ export function moneyIn(currency?: Currency): ToMoney {
   function fromValue(value: Rational): Money {
     const exact = moneyText(value);
     // Nobody pays 33⅓, so an amount that does not end is shown as a rounded decimal.
-    const money = placesOf(value) <= PLACES_SHOWN_WHOLE ? exact : beforeRounding(exact);
+    const money = placesOf(value) <= PLACES_SHOWN_WHOLE ? exact : beforeRounding(exact, 2);
     return { money, exact, currency };
   }
   return (amount) => {

@@ -155,7 +155,7 @@ function stepResult(
   const decimal = parseNumeral(result).fraction ? asDecimal(result) : asWorking(result, false);
   // Beside an answer fixed at ≈ 20.9, a step that ended in ≈ 20.95 would look wrongly rounded.
   const roundsAgain = places !== null && decimal !== result && parseNumeral(decimal).approximate;
-  return roundsAgain ? beforeRounding(result) : withSecondPlace(decimal, twoPlaces);
+  return roundsAgain ? beforeRounding(result, places) : withSecondPlace(decimal, twoPlaces);
 }
 
 /** The last step ends in the answer's own form, so that the two never look like different numbers. */

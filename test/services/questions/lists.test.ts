@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 
 import { pastedRows, runningTotalsFor } from '@/services/forms';
-import { definitionOf, explain, submitForm, summarySentences } from '@/services/questions';
+import {
+  definitionOf,
+  explain,
+  stepInForm,
+  submitForm,
+  summarySentences,
+} from '@/services/questions';
 import { DAY, dialText, timeText } from '@/services/time';
 
 import { exactly } from '../../support/reference';
@@ -24,6 +30,11 @@ describe('an average', () => {
   ])('of %s is %s', (values, result, sentence) => {
     const answer = average(values.split(' '));
     expect([answer.result, said(answer)]).toEqual([result, expect.stringContaining(sentence)]);
+  });
+
+  test('a hair under halfway, its last step does not look as if it rounds up', () => {
+    const answer = average(['0.13', '-0.000000000001']);
+    expect(stepInForm(answer.steps.at(-1), answer, 'decimal', 2).after).toBe('~0.06');
   });
 
   test.each([
