@@ -6,6 +6,7 @@ import {
   isBlank,
   type ListFieldSpec,
   pastedRows,
+  rowName,
   type Rows,
   TOO_MANY_ROWS,
   usedRows,
@@ -36,6 +37,7 @@ interface ListRows extends RowActions {
   /** Why the last rows could not be added. It stands under row `at`. */
   readonly tooMany?: { readonly at: number; readonly message: Phrase };
   readonly undo: Undo<RowChange>;
+  repeatLast(): void;
   startAfresh(): void;
 }
 
@@ -86,6 +88,12 @@ export function useListRows({ spec, input, onChange }: FormField<ListFieldSpec>)
       if (rows.length >= LIMITS.listRows) return refuseRows(rows.length - 1, TOO_MANY_ROWS);
       focusWhenAdded(orderWithin(order, rows.length));
       setRows([...rows, row.blankAfter?.(rows.at(-1)) ?? row.blank]);
+    }),
+    repeatLast: useStableCallback(() => {
+      const rows = usedRows(row, latest.current);
+      if (rows.length >= LIMITS.listRows) return refuseRows(rows.length - 1, TOO_MANY_ROWS);
+      moveRows([...rows, rows.at(-1)]);
+      speech.announceAndSpeak([rowName(spec, rows.length, false)]);
     }),
     change: useStableCallback((at, changed) => {
       const rows = latest.current;

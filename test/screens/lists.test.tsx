@@ -142,6 +142,16 @@ test('a week of shifts: a new row is like the last, and 9 to 5 is not taken for 
   expect(shown('answer-card')).toContain('Yourpayis$310.00');
 });
 
+test('the same shift is added again without typing it, in place of a blank row', async () => {
+  await open();
+  for (const name of ['Everyday', /^(What is my|My) pay/, 'Start and end']) await tap(name);
+  expect(screen.queryByText('Same shift again')).toBeNull();
+  await fill({ 'Time worked: From': '9:00', 'Time worked: To': '16:30' });
+  for (const name of ['Same shift again', 'Add a shift', 'Same shift again']) await tap(name);
+  expect(screen.getAllByTestId('list-row')).toHaveLength(3);
+  expect(row(2)).toContain('sofar22h30min');
+});
+
 describe('an unfinished list', () => {
   const notice = () => screen.queryByText(/^This list is from before/);
 

@@ -1,4 +1,5 @@
 /** The one list: its rows, the buttons under them, and Undo where the change was made. */
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
   const { spec, input: rows, error, errorRef, onChange } = field;
   const translator = useTranslator();
   const { t } = translator;
-  const { add, change, remove, startAfresh, undo, tooMany } = useListRows(field);
+  const { add, repeatLast, change, remove, startAfresh, undo, tooMany } = useListRows(field);
   const isOld = useSavedList(field);
   const submit = useStableCallback(field.onSubmit);
   const inSight = useRowsInSight(ROW_HEIGHTS[hasOneBox(spec) ? 'oneBox' : 'withHeading']);
@@ -106,6 +107,9 @@ export function ListField(field: FormField<ListFieldSpec> & WithErrorRef): React
       )}
       <View style={[flexStyles.wrap, flexStyles.spread, styles.close]}>
         <RowButton label={t(spec.addLabel)} onPress={add} />
+        {spec.repeatLabel && blanks.includes(false) && (
+          <RowButton icon={CopyPlus} label={t(spec.repeatLabel)} onPress={repeatLast} />
+        )}
         {!isOld && last > 0 && blanks.includes(false) && (
           <RowButton icon={Eraser} label={t('list.startAfresh')} onPress={startAfresh} />
         )}

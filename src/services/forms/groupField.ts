@@ -84,8 +84,13 @@ export function groupField<Fields extends InnerFields>(
       }
       return { ok: true, value: compact(cells) };
     },
-    afterSubmit: (input, format) =>
-      byName((field, _, name) => field.afterSubmit?.(input[name], format, input) ?? input[name]),
+    afterSubmit(input, format) {
+      const sent = byName(
+        (field, _, name) => field.afterSubmit?.(input[name], format, input) ?? input[name]
+      );
+      // A row that is the same object is not drawn again.
+      return entries.every(([name]) => sent[name] === input[name]) ? input : sent;
+    },
     toInput: (cells, format) => byName((field, at) => field.toInput(cell(cells, at), format)),
     check: (cells) => byName((field, at) => field.check(cell(cells, at))) as ValuesOf<Fields>,
     mapInner: (cells, change) =>

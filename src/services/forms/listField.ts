@@ -21,6 +21,8 @@ export type Rows = readonly unknown[];
 
 interface ListOptions<Value> {
   readonly addLabel: KeyTaking;
+  /** For a list whose rows are often alike: the button that copies the last one. */
+  readonly repeatLabel?: KeyTaking;
   /** How many rows it opens with. One, unless given. */
   readonly opensWith?: number;
   /** For a list that is usually long: "next" in a filled last row adds another. */

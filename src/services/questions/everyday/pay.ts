@@ -112,6 +112,7 @@ const forShifts = defineQuestion({
   fields: {
     shifts: listField('field.worked', SHIFT_FIELD, {
       addLabel: 'ask.pay.addShift',
+      repeatLabel: 'ask.pay.sameShift',
       runningTotal: { amountOf: exactMinutes, shown: asDuration },
     }),
     hourlyRate: priceField('field.hourlyRate'),
