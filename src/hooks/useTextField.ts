@@ -14,7 +14,7 @@ import { useRowAround } from './useFieldLabel';
 import { BoxGroupContext, FieldOrderContext, useFieldFocus } from './useKeypadDock';
 import { useStableCallback } from './useStableCallback';
 
-export interface TextFieldOptions extends Pick<FocusableField, 'seldomUsed'> {
+export interface TextFieldOptions extends Pick<FocusableField, 'seldomUsed' | 'endsForm'> {
   readonly value: string;
   readonly onChangeText: (text: string) => void;
   /** Types with the learner's keypad in place of the system's keyboard. */
@@ -31,7 +31,15 @@ interface JoinedField {
 }
 
 export function useTextField(options: TextFieldOptions): JoinedField {
-  const { value, onChangeText, keypad, onEnter, seldomUsed, submitKey = 'workItOut' } = options;
+  const {
+    value,
+    onChangeText,
+    keypad,
+    onEnter,
+    seldomUsed,
+    endsForm,
+    submitKey = 'workItOut',
+  } = options;
   const id = useId();
   const ref = useRef<TextInput>(null);
   const order = useContext(FieldOrderContext);
@@ -54,13 +62,14 @@ export function useTextField(options: TextFieldOptions): JoinedField {
     }
     const blur = (): void => ref.current?.blur();
     const actions = { addRow, focus, blur, press, submit };
-    setField({ id, order, keypad, submitKey, seldomUsed, messageId, ...actions });
+    setField({ id, order, keypad, submitKey, seldomUsed, endsForm, messageId, ...actions });
   }, [
     id,
     order,
     keypad,
     submitKey,
     seldomUsed,
+    endsForm,
     messageId,
     addRow,
     press,

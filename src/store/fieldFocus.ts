@@ -18,6 +18,8 @@ export interface FocusableField {
   readonly addRow?: () => void;
   /** When its row is added, typing starts in a later box. */
   readonly seldomUsed?: boolean;
+  /** The boxes after it are not needed, so its main key sends the form. */
+  readonly endsForm?: boolean;
   /** Selects what is there, as Tab does, so that a new number does not join the old one. */
   focus(): void;
   blur(): void;
@@ -56,7 +58,8 @@ const byOrder = (a: FocusableField, b: FocusableField): number =>
 
 export const fieldInUse = ({ inUse }: FieldFocus): FocusableField | undefined => inUse;
 
-export const hasNext = ({ inUse, next }: FieldFocus): boolean => Boolean(inUse?.addRow ?? next);
+export const hasNext = ({ inUse, next }: FieldFocus): boolean =>
+  !inUse?.endsForm && Boolean(inUse?.addRow ?? next);
 
 export const dockedKeypad = (state: FieldFocus): KeypadKind | undefined =>
   fieldInUse(state)?.keypad;

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/services/questions';
 
 import en from '../../src/i18n/en.json';
 import saved from '../fixtures/saved-1.1.json';
-import { fill, open, shown, tap } from '../support/app';
+import { fill, open, shown, tap, tapId } from '../support/app';
 import { drawnClock } from '../support/clock';
 import { boxesIn, pathsIn } from '../support/drawnShapes';
 
@@ -45,10 +45,30 @@ test('sweets are shared whole, and one tap makes room for the next story', async
   expect(shown('answer-card')).toContain('Eachgets:4Leftover:4');
   expect(shown('step-card')).toContain('4,with4leftover');
 
+  for (const name of ['Start afresh', 'Undo']) await tap(name);
+  expect(screen.getByDisplayValue('24')).toBeVisible();
   await tap('Start afresh');
   await fill({ People: '3', 'Each gets': '6' });
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   await tap('Work it out');
   expect(shown('answer-card')).toContain('Toshare:18');
+});
+
+test.each([
+  ['2 0 next 5 submit', 'Left:15'],
+  ['2 0 next next 5 submit', 'Wentaway:15'],
+])('the keys %s finish a story after its second number', async (keys, answer) => {
+  await open();
+  for (const name of ['Everyday', /^Which sum do I do/, /^Take away/]) await tap(name);
+  fireEvent(screen.getByLabelText('At the start'), 'focus');
+  for (const key of keys.split(' ')) await tapId(`pad-${key}`);
+  expect(shown('answer-card')).toContain(answer);
+});
+
+test('the stories can be read aloud', async () => {
+  const { speechEngine } = await open();
+  for (const name of ['Everyday', /^Which sum do I do/, 'Read the stories aloud']) await tap(name);
+  expect(speechEngine.queue.at(-1)).toMatch(/Put together.*Take away.*Share out/);
 });
 
 test('a copied clock gives both hands, words and both kinds of time', async () => {

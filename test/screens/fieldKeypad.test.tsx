@@ -63,6 +63,8 @@ describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
         await press(control);
         continue;
       }
+      // A story ends at its second number.
+      if (!text && screen.queryByTestId('pad-submit')) continue;
       if (needsTap || !screen.queryByTestId('box-in-use')) fireEvent(box(label), 'focus');
       // A row that has just been added is in use already.
       else if (labelInUse() !== label) await next();

@@ -44,6 +44,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     onEnter,
     submitKey,
     seldomUsed,
+    endsForm,
     ...input
   } = props;
   const { palette, fontSpec, scaleFont, boxColours } = useAppTheme();
@@ -55,6 +56,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     onEnter,
     submitKey,
     seldomUsed,
+    endsForm,
   });
   const { isShown, spoken } = useFieldLabel(label);
   const row = useRowAround();

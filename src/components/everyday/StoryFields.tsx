@@ -2,36 +2,23 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { AccessibleGroup, AppText, flexStyles, TextField } from '@/components/common';
+import { AccessibleGroup, AppText, flexStyles } from '@/components/common';
 import { InOrder } from '@/components/forms/FieldGrid';
 import { LastAnswerChip } from '@/components/forms/LastAnswerChip';
+import { NumberBox } from '@/components/forms/NumberField';
 import { WithMessage } from '@/components/forms/WithMessage';
 import { BarModelPicture } from '@/components/pictures/BarModelPicture';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { type FieldOfForm, type FormField, useFormField } from '@/hooks/useQuestionForm';
-import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n';
-import { numberField } from '@/services/forms';
+import type { NumberFieldSpec, OptionalFieldSpec } from '@/services/forms';
 import { type StoryMode, typedBarModel } from '@/services/questions';
 import { SPACE } from '@/theme';
 
-const ANY_AMOUNT = numberField('field.number');
-
-function StoryBox({ spec, input, onChange, onSubmit }: FormField): ReactElement {
-  const translator = useTranslator();
-  const [inWords] = useSetting('numbersInWords');
-  const parsed = ANY_AMOUNT.parse(String(input), translator);
-  return (
-    <TextField
-      keypad={ANY_AMOUNT.keypad}
-      label={translator.t(spec.label)}
-      placeholder="?"
-      value={String(input)}
-      helper={inWords && parsed.ok ? translator.toWords(parsed.value) : undefined}
-      onChangeText={onChange}
-      onEnter={onSubmit}
-    />
-  );
+/** Each of a story's fields is an optional number. */
+function useNumberField(field: FieldOfForm): FormField<NumberFieldSpec> {
+  const { spec, input, ...rest } = useFormField(field);
+  return { ...rest, spec: (spec as OptionalFieldSpec).inner, input } as FormField<NumberFieldSpec>;
 }
 
 interface Props {
@@ -43,13 +30,14 @@ interface Props {
 export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): ReactElement {
   const translator = useTranslator();
   const width = useAvailableWidth();
-  const fields = [useFormField(a), useFormField(b), useFormField(c)];
+  const fields = [useNumberField(a), useNumberField(b), useNumberField(c)];
   const inputs = Object.fromEntries(fields.map(({ name, input }) => [name, input]));
   const model = typedBarModel(mode, inputs, translator);
   const firstWrong = fields.find(({ error }) => error);
   const [firstEmpty, otherEmpty] = fields.filter(({ input }) => !input);
+  const [, second, third] = fields.filter(({ input }) => input);
 
-  function renderRow(row: readonly FormField[]): ReactElement {
+  function renderRow(row: typeof fields): ReactElement {
     const { error, onChange } = row.find((field) => field.error) ?? row[0];
     return (
       <View ref={firstWrong && row.includes(firstWrong) ? errorRef : null} collapsable={false}>
@@ -59,7 +47,7 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
               <View key={field.name} testID={`field-${field.name}`} style={flexStyles.fill}>
                 <AvailableWidthContext value={width / row.length}>
                   <InOrder at={fields.indexOf(field)}>
-                    <StoryBox {...field} />
+                    <NumberBox {...field} placeholder="?" endsForm={!third && field === second} />
                   </InOrder>
                 </AvailableWidthContext>
               </View>
@@ -83,7 +71,7 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
       </View>
       {otherEmpty && (
         <LastAnswerChip
-          suggest={(last) => ANY_AMOUNT.suggest(last, translator)}
+          suggest={(last) => firstEmpty.spec.suggest(last, translator)}
           onChange={firstEmpty.onChange}
         />
       )}

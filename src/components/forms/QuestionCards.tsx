@@ -1,7 +1,9 @@
 /** A grid of questions in plain words, for someone who does not know which sum to do. */
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlignStartVertical from 'lucide-react-native/icons/align-start-vertical';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Bus from 'lucide-react-native/icons/bus';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -16,11 +18,14 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Merge from 'lucide-react-native/icons/merge';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
+import Scissors from 'lucide-react-native/icons/scissors';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Split from 'lucide-react-native/icons/split';
 import Tag from 'lucide-react-native/icons/tag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
@@ -57,11 +62,11 @@ export const QUESTION_ICONS: Readonly<Record<FormMode, LucideIcon>> = {
   recipe: CookingPot,
   cheaper: Scale,
   compare: ArrowLeftRight,
-  putTogether: CirclePlus,
-  takeAway: CircleMinus,
-  howManyMore: ArrowLeftRight,
-  equalGroups: Grid2x2,
-  shareOut: Users,
+  putTogether: Merge,
+  takeAway: Scissors,
+  howManyMore: AlignStartVertical,
+  equalGroups: Boxes,
+  shareOut: Split,
   round: EqualApproximately,
   average: ChartNoAxesColumn,
 };

@@ -99,8 +99,8 @@ export function lineBetween(
   return { kind: 'between', low, high, value, share, parts, says };
 }
 
-/** More cuts than this would blur together, so the run is drawn uncut. */
-const MOST_CUTS = 24;
+/** More cuts than this would blur together. */
+export const MOST_CUTS = 24;
 
 /** `count` equal portions of a bar that is `outOf` portions long. */
 export function equalPortions(count: bigint, outOf: bigint, fill: Fill): Portion[] {

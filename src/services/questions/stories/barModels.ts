@@ -1,5 +1,5 @@
 /** The five kinds of word problem, and the bars that stand for each. */
-import { ONE, type Rational, repeated, shareOf } from '@/services/numbers';
+import { MOST_CUTS, ONE, type Rational, repeated, shareOf } from '@/services/numbers';
 import type { Fill, PartWholeBars, Portion } from '@/types/pictures';
 
 export type StoryNumber = 'first' | 'second' | 'whole';
@@ -44,9 +44,6 @@ type Parts = Pick<PartWholeBars, 'parts' | 'places'>;
 /** What is drawn until the numbers are known. */
 const BLANK = { firstShare: 0.6, groups: 4 };
 
-/** More groups than this would blur together, so only the last one is cut off. */
-const MOST_GROUPS = 24;
-
 function twoParts({ fills }: Story, { first, whole }: Known): Parts {
   const share = first && whole ? shareOf(first, whole) : BLANK.firstShare;
   return {
@@ -67,7 +64,7 @@ function equalGroups({ fills: { second: fill } }: Story, { first, whole, leftOve
   const group: Portion = { share, fill };
   const rest: Portion = { share: 1 - full * share, fill: LEFT_OVER_FILL };
   const fullGroups =
-    full > MOST_GROUPS ? [{ share: (full - 1) * share, fill }, group] : repeated(group, full);
+    full > MOST_CUTS ? [{ share: (full - 1) * share, fill }, group] : repeated(group, full);
   return {
     parts: leftOver || groups > full ? [...fullGroups, rest] : fullGroups,
     places: full > 0 ? { second: (full - 0.5) * share } : {},
