@@ -10,7 +10,8 @@ export interface RowAround {
   readonly narrow?: boolean;
   /** It says all that its boxes hold in one line, so they have no words of their own. */
   readonly hasOwnWords?: boolean;
-  readonly offersLastAnswer?: boolean;
+  /** Under each of its blank boxes, or only under the one in use. */
+  readonly offersLastAnswer?: boolean | 'inUse';
   /** For "next" in its last box. */
   readonly addRow?: () => void;
 }

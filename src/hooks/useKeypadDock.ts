@@ -1,6 +1,7 @@
 /** What a keypad dock and a form tell the fields inside them. */
 import { createContext, type RefObject, useContext } from 'react';
 import type { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { FieldFocusStore } from '@/store/fieldFocus';
 
@@ -27,3 +28,9 @@ const HEIGHT_NEEDED = 440;
 
 /** The largest text scale at which those fit beside the keypad. Below 1, even normal text is tight. */
 export const useScaleThatFitsKeypad = (): number => useContext(HeightLeftContext) / HEIGHT_NEEDED;
+
+/** Whether the box in use belongs to the field around the caller. */
+export function useIsFieldInUse(): boolean {
+  const order = useContext(FieldOrderContext);
+  return useStore(useFieldFocus(), ({ inUse }) => Boolean(inUse?.order.startsWith(order)));
+}

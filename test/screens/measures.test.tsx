@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fill, open, restart, shown, tap, tapId } from '../support/app';
+import { fill, open, restart, shown, tap, tapId, tapKeys } from '../support/app';
 
 async function openQuestion(title) {
   const app = await open({ currency: 'NZD' });
@@ -26,6 +26,17 @@ test('packs are compared only once both have a unit, and a multipack needs only 
   await tap('millilitres (ml)');
   await tap('Work it out');
   expect(screen.getByText('The second is cheaper')).toBeVisible();
+});
+
+test('of the four boxes for packs, only the one in use offers the last answer', async () => {
+  await open({ currency: 'NZD', afterEquals: 'stay' });
+  await tapKeys('3+4=');
+  for (const name of ['Everyday', /^Which is cheaper/]) await tap(name);
+  expect(screen.queryByText(/^Last answer/)).toBeNull();
+  fireEvent(screen.getByLabelText('Second pack: Price'), 'focus');
+  expect(screen.getAllByText(/^Last answer/)).toHaveLength(1);
+  await tap('Last answer: $7.00');
+  expect(screen.getByLabelText('Second pack: Price')).toHaveDisplayValue(/^7/);
 });
 
 test('a pasted recipe survives a restart, and has its exact amounts a tap away', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/common';
 import { flexStyles } from '@/components/common/flexStyles';
 import { useRowAround } from '@/hooks/useFieldLabel';
+import { useIsFieldInUse } from '@/hooks/useKeypadDock';
 import { useTranslator } from '@/i18n';
 import type { Suggestion } from '@/services/forms';
 import { valueOfEntry } from '@/services/questions';
@@ -18,7 +19,8 @@ interface Props<Input> {
 export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): ReactElement | null {
   const { t } = useTranslator();
   const row = useRowAround();
-  const isOffered = !row || row.offersLastAnswer;
+  const inUse = useIsFieldInUse();
+  const isOffered = !row || (row.offersLastAnswer === 'inUse' ? inUse : row.offersLastAnswer);
   const newest = useStoreSelector(({ history }) => (isOffered ? history.at(0) : undefined));
   const answer = newest && valueOfEntry(newest);
   const suggestion = answer && suggest(answer);

@@ -25,7 +25,7 @@ export function SectionCard({ children, ...props }: PropsWithChildren<Props>): R
   const title = useTranslator().t(props.section.title);
   const [inWords] = useSetting('numbersInWords');
   const around = useMemo(
-    (): RowAround => ({ name: title, label: title, hasOwnWords: true, offersLastAnswer: true }),
+    (): RowAround => ({ name: title, label: title, hasOwnWords: true, offersLastAnswer: 'inUse' }),
     [title]
   );
   return (

@@ -1,19 +1,17 @@
 /** Chips under a row of fields that fill one of them: preset rates, and a cook's fractions. */
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button, Chip, flexStyles, RadioGroup } from '@/components/common';
 import { Sentence } from '@/components/notation/Sentence';
-import { FieldOrderContext, useFieldFocus } from '@/hooks/useKeypadDock';
+import { useIsFieldInUse } from '@/hooks/useKeypadDock';
 import type { FormField } from '@/hooks/useQuestionForm';
 import { usePresets } from '@/hooks/useSetting';
 import { type Translator, useTranslator } from '@/i18n';
 import { type MeasureFieldSpec, type NumberFieldSpec, withFraction } from '@/services/forms';
 import { isMetric } from '@/services/measures';
 import { type Preset, useStoreApi } from '@/store';
-import { fieldInUse } from '@/store/fieldFocus';
 
 type Props = FormField<NumberFieldSpec>;
 
@@ -67,8 +65,7 @@ function Rates({ spec, input, onChange }: Props): ReactElement {
 export function KitchenFractions(field: FormField<MeasureFieldSpec>): ReactElement | null {
   const { spec, input, onChange } = field;
   const { toSpeechText, toInputText } = useTranslator();
-  const order = useContext(FieldOrderContext);
-  const inUse = useStore(useFieldFocus(), (focus) => fieldInUse(focus)?.order.startsWith(order));
+  const inUse = useIsFieldInUse();
   const isWanted = (inUse || input.text === '') && !(input.unit && isMetric(input.unit));
   if (spec.keypad !== 'fraction' || !isWanted) return null;
   return (
