@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { PushedPage } from '@/components/common';
-import { AskedCard } from '@/components/workings/letMeTry/AskedCard';
+import { AskedCard, UnansweredSum } from '@/components/workings/letMeTry/AskedCard';
 import { TurnCard } from '@/components/workings/letMeTry/TurnCard';
 import { WithTurnKeypad } from '@/components/workings/letMeTry/WithTurnKeypad';
 import { useFitsAboveMove } from '@/components/workings/room';
@@ -19,8 +19,9 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
   const beside = useWindowLayout().shape === 'side';
   const answered = isFinished(trying.attempt);
   const cardFits = useFitsAboveMove('askedCard');
-  // On a short phone the move would push a card above it half out of sight.
+  // On a short phone the move would push a card above it out of sight.
   const headedBySum = !cardFits && !answered && trying.shown !== null && answer.steps.length === 1;
+  const title = t(answer.kind === 'unknown' ? 'workings.solve' : 'workings.title');
 
   function openSteps(): void {
     if (question && fromStep === undefined)
@@ -31,7 +32,7 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
   return (
     <PushedPage
       broad={beside}
-      title={t(answer.kind === 'unknown' ? 'workings.solve' : 'workings.title')}
+      title={headedBySum && trying.shown ? <UnansweredSum shown={trying.shown} /> : title}
     >
       <WithTurnKeypad
         trying={trying}
@@ -40,7 +41,7 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
         onDone={navigation.goBack}
       >
         {!headedBySum && <AskedCard answer={answer} shown={trying.shown} answered={answered} />}
-        <TurnCard trying={trying} headedBySum={headedBySum} />
+        <TurnCard trying={trying} />
       </WithTurnKeypad>
     </PushedPage>
   );

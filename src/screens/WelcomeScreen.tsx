@@ -61,19 +61,21 @@ export function WelcomeScreen(): ReactElement {
           <ShieldCheck size={20} color={palette.quiet} />
           <Caption style={flexStyles.fill}>{t('welcome.privacy')}</Caption>
         </View>
-        <Button
-          kind="filled"
-          icon={ArrowRight}
-          iconAfter
-          label={t('welcome.start')}
-          onPress={() => updateSettings({ greeting, onboarded: true })}
-        />
       </Body>
+      <Button
+        kind="filled"
+        icon={ArrowRight}
+        iconAfter
+        label={t('welcome.start')}
+        onPress={() => updateSettings({ greeting, onboarded: true })}
+        style={styles.start}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   top: { marginTop: SPACE.base },
+  start: { marginHorizontal: SPACE.base, marginVertical: SPACE.tight },
   promise: { marginTop: 'auto' },
 });

@@ -123,14 +123,14 @@ test('a saved "steps first" becomes "Let me try", and is saved as that', async (
   expect(storage.saved('settings').afterEquals).toBe('letMeTry');
 });
 
-test('on a short phone the sum heads its only step, until its answer is reached', async () => {
+test('on a short phone a sum of one step is the title, until its answer is reached', async () => {
   await open(TRYING);
   resize(360, 640);
   await tapKeys('52-27=');
-  expect([shown('turn-heading'), screen.queryByTestId('answer-card')]).toEqual([
-    '52−27=?Yourturn',
-    null,
-  ]);
+  expect(shown(screen.getByLabelText('fifty-two, minus twenty-seven, equals what'))).toBe(
+    '52−27=?'
+  );
+  expect([shown('turn-heading'), screen.queryByTestId('answer-card')]).toEqual(['Yourturn', null]);
   await tap('Show the answer');
   expect(shown('answer-card')).toBe('52−27=25');
 });

@@ -9,7 +9,7 @@ import { AvailableWidthContext, useAvailableWidth, useWindowLayout } from '@/hoo
 import { useOpeningFocus } from '@/hooks/useOpeningFocus';
 import { useTranslator } from '@/i18n';
 import { listenToKeyboard } from '@/services/device';
-import { SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
+import { MIN_TAP_SIZE, SPACE, useAppTheme, WIDEST_PAGE } from '@/theme';
 
 import { Heading } from './AppText';
 import { flexStyles } from './flexStyles';
@@ -36,7 +36,8 @@ export function Column({ broad, children }: ColumnProps): ReactElement {
 }
 
 interface PageProps extends ColumnProps {
-  readonly title: string;
+  /** Words, or a sum. */
+  readonly title: string | ReactElement;
   /** Stands at the end of a tab's title row. */
   readonly action?: ReactNode;
 }
@@ -49,9 +50,15 @@ function PageTitle({ title }: Pick<PageProps, 'title'>): ReactElement {
   );
   return (
     <TextScaleLimit most={scale}>
-      <Heading level={1} size={scale < 1 ? 'body' : 'title'}>
-        {title}
-      </Heading>
+      {typeof title === 'string' ? (
+        <Heading level={1} size={scale < 1 ? 'body' : 'title'}>
+          {title}
+        </Heading>
+      ) : (
+        <View role="heading" aria-level={1}>
+          {title}
+        </View>
+      )}
     </TextScaleLimit>
   );
 }
@@ -97,7 +104,9 @@ export function PushedPage({ title, broad, children }: Omit<PageProps, 'action'>
           <ChevronLeft size={28} color={useAppTheme().palette.ink} />
         </LabelledPressable>
         <View ref={heading} accessible tabIndex={-1} style={flexStyles.shrink}>
-          <PageTitle title={title} />
+          <AvailableWidthContext value={useAvailableWidth() - MIN_TAP_SIZE - SPACE.base}>
+            <PageTitle title={title} />
+          </AvailableWidthContext>
         </View>
       </View>
       {children}

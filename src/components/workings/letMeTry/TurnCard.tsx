@@ -14,35 +14,30 @@ import {
   ReadButton,
 } from '@/components/common';
 import { Balance } from '@/components/pictures/Balance';
-import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import type { LetMeTry } from '@/hooks/useLetMeTry';
 import { useTranslator } from '@/i18n';
 import { offersMethod } from '@/services/methods';
 import { isFinished, openTurn, stepTurn } from '@/services/methods/letMeTry';
-import { MIN_TAP_SIZE, SPACE, useAppTheme } from '@/theme';
+import { SPACE, useAppTheme } from '@/theme';
 
 import { FittedMove } from '../FittedMove';
 import { MethodChips } from '../MethodChips';
+import { useFitsAboveMove } from '../room';
 import { StepBadge, StepChange } from '../StepChange';
-import { UnansweredSum } from './AskedCard';
 import { StepQuestion } from './StepQuestion';
 
 interface Props {
   readonly trying: LetMeTry;
-  /** The sum stands in place of the step's number. */
-  readonly headedBySum?: boolean;
 }
 
-function TurnHeading({ trying, headedBySum, children }: PropsWithChildren<Props>): ReactElement {
+function TurnHeading({ trying, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslator();
   // The same for every stage's words, so that the row wraps for all of them or for none.
   const flexBasis = useAppTheme().scaleFont('body') * 5;
   return (
-    <View style={[flexStyles.gaplessRow, headedBySum && styles.low]}>
+    <View style={[flexStyles.gaplessRow, !useFitsAboveMove('askedCard') && styles.low]}>
       <View testID="turn-heading" style={[flexStyles.wrap, flexStyles.fill, styles.words]}>
-        <AvailableWidthContext value={useAvailableWidth() - MIN_TAP_SIZE}>
-          {children}
-        </AvailableWidthContext>
+        {children}
         <AppText bold style={[flexStyles.inWrap, { flexBasis }]}>
           {t(`letMeTry.stage.${trying.attempt.stage}`)}
         </AppText>
@@ -52,7 +47,7 @@ function TurnHeading({ trying, headedBySum, children }: PropsWithChildren<Props>
   );
 }
 
-export function TurnCard({ trying, headedBySum }: Props): ReactElement {
+export function TurnCard({ trying }: Props): ReactElement {
   const { t } = useTranslator();
   const { attempt, shown } = trying;
   const { answer, step, methods, method, at, typed, hint } = attempt;
@@ -65,12 +60,8 @@ export function TurnCard({ trying, headedBySum }: Props): ReactElement {
   );
   return (
     <Card testID="step-card" outlined aria-current="step">
-      <TurnHeading trying={trying} headedBySum={headedBySum}>
-        {headedBySum && shown ? (
-          <UnansweredSum shown={shown} />
-        ) : (
-          !isWorkedStep && <StepBadge step={step} />
-        )}
+      <TurnHeading trying={trying}>
+        {!isWorkedStep && answer.steps.length > 1 && <StepBadge step={step} />}
       </TurnHeading>
       {method && (
         <FittedMove
