@@ -26,10 +26,10 @@ function recordTap(tap: Tap | null, repeatable: boolean, drawnAfter: Tap | null)
   return counts;
 }
 
-/** For a tap from the gesture library, which has no time of its own. */
-export function gestureTapCounts(x: number, y: number): boolean {
+/** For a tap that is no press, and so has no time of its own. */
+export function gestureTapCounts(x: number, y: number, repeatable: boolean = false): boolean {
   const time = lastTap ? lastTap.time + performance.now() - lastTap.heardAt : 0;
-  return recordTap(y ? { x, y, time } : null, false, null);
+  return recordTap(y ? { x, y, time } : null, repeatable, null);
 }
 
 /** Gives a check to make once for each press: false means that the press is to be ignored. */

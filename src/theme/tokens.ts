@@ -11,6 +11,7 @@ export const FONT_SIZES = {
   headline: 28,
   big: 32,
   huge: 40,
+  giant: 64,
 } as const;
 
 export type FontSizeName = keyof typeof FONT_SIZES;

@@ -2,6 +2,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { CursorTargets } from '@/components/notation/cursorTargets';
+
 import { open, settle, shown, tapKeys } from '../support/app';
 
 let timestamp = 0;
@@ -27,6 +29,21 @@ test('what has just appeared under the finger ignores a quick second tap', async
   await touch('step-next', LATER);
   await touch('key-7');
   expect(shown('sum-line')).toBe('2+3×4');
+});
+
+test('the second half of a double tap on Back leaves the answer and the cursor alone', async () => {
+  await open();
+  await tapKeys('2+3=');
+  await touch('go-back', LATER);
+  const event = { nativeEvent: { pageX: 300, pageY: 700 }, preventDefault() {} };
+  const placeAt = jest.spyOn(CursorTargets.prototype, 'placeAt').mockResolvedValue([1, false]);
+  for (const cursors of [0, 1]) {
+    fireEvent(screen.getByTestId('sum-line'), 'responderRelease', event);
+    timestamp += 450;
+    await act(() => jest.advanceTimersByTimeAsync(450));
+    expect(screen.queryAllByTestId('cursor')).toHaveLength(cursors);
+  }
+  placeAt.mockRestore();
 });
 
 test('keys count every tap, also on either side of their shared edge', async () => {

@@ -27,9 +27,9 @@ test('No to midnight keeps the same Modal', async () => {
 
 test('a hidden History keeps its views, so that its swipes attach', async () => {
   await open({ afterEquals: 'stay' });
+  await tapKeys('1+1=');
   await tapId('tab-history');
   await tapId('tab-calculator');
-  await tapKeys('1+1=');
   expect(screen.queryByTestId('history-row')).toBeNull();
   const styles = ancestorsOf(screen.getByTestId('history-row', SEEN_ONLY)).map(({ props }) =>
     StyleSheet.flatten(props.style)

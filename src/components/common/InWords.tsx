@@ -11,9 +11,17 @@ export function NumberWords(text: AppTextProps): ReactElement {
   return <AppText colour="quiet" android_hyphenationFrequency="normal" {...text} />;
 }
 
+interface Props extends Pick<AppTextProps, 'size'> {
+  readonly value: PhraseValue;
+}
+
 /** A value spelt out under its figures. Screen readers already hear the figures as these words. */
-export function InWords({ value }: { readonly value: PhraseValue }): ReactElement | null {
+export function InWords({ value, size }: Props): ReactElement | null {
   const { toWords } = useTranslator();
   const [shown] = useSetting('numbersInWords');
-  return shown ? <NumberWords aria-hidden>{toWords(value)}</NumberWords> : null;
+  return shown ? (
+    <NumberWords aria-hidden size={size}>
+      {toWords(value)}
+    </NumberWords>
+  ) : null;
 }

@@ -16,7 +16,7 @@ import { useWindowLayout } from '@/hooks/useLayout';
 import { useCalculatorAnswer } from '@/hooks/useShownAnswer';
 import { loneNumber } from '@/services/typing';
 import { hasNeverSaved, useStoreApi, useStoreSelector } from '@/store';
-import { SPACE } from '@/theme';
+import { SPACE, WIDEST_PAGE } from '@/theme';
 
 import { CursorButtons } from './CursorButtons';
 import { Greeting } from './Greeting';
@@ -40,11 +40,16 @@ export function Display({ actions }: { readonly actions: CalculatorActions }): R
   const notice = useStoreSelector((state) => state.notice);
   const shown = useCalculatorAnswer();
   const upright = cursorInside ? 'mending' : 'typing';
-  const typing = useWindowLayout().shape === 'side' ? 'typingSideways' : upright;
+  const { shape, width, height } = useWindowLayout();
+  const typing = shape === 'side' ? 'typingSideways' : upright;
   const unanswered = offersExamples ? 'examples' : typing;
   const answered = shown && (shown.forms.length > 1 ? 'answerWithForms' : 'answer');
   const [layout, fit] = useFirstThatFits(
-    displayLayouts(message ? 'message' : (answered ?? unanswered), notice !== null, cursorInside),
+    displayLayouts(message ? 'message' : (answered ?? unanswered), {
+      notice: notice !== null,
+      cursorButtons: cursorInside,
+      onTablet: width >= WIDEST_PAGE && height > width,
+    }),
     [
       unanswered,
       isLoneNumber,

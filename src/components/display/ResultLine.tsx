@@ -90,9 +90,9 @@ export const ResultLine = memo(function ResultLine({
           <AnswerActions shown={shown} iconOnly onSteps={actions.openWorkings} />
         )}
       </View>
-      {layout.answerWords && <InWords value={shown.value} />}
+      {layout.answerWords && <InWords value={shown.value} size={layout.wordSize} />}
       {layout.buttonWords && (
-        <View style={styles.controls}>
+        <View style={[styles.controls, layout.wordSize !== 'body' && styles.roomy]}>
           {layout.formChips && <SumFormChips shown={shown} />}
           <AnswerActions shown={shown} onSteps={actions.openWorkings} />
         </View>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   buttons: { rowGap: 0 },
   paste: { marginLeft: 'auto' },
   controls: { gap: 6, paddingVertical: 2 },
+  roomy: { paddingVertical: SPACE.tight },
   answered: { borderTopWidth: 1, paddingTop: SPACE.hair },
   line: { ...flexStyles.gaplessRow, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -40,7 +40,9 @@ export function SumFigures({ actions, largest, width, onDrawn }: Props): ReactEl
 
   const shown = shownSum(questionOf(draft));
   const glyphs = typedGlyphs(draft);
-  const sizes = [FONT_SIZES.huge, FONT_SIZES.big].filter((size) => size <= largest);
+  const sizes = [FONT_SIZES.giant, FONT_SIZES.huge, FONT_SIZES.big].filter(
+    (size) => size <= largest
+  );
   const points =
     (shown.length < LONGEST_LINE && sizeThatFits(glyphs, sizes, width, theme)) ||
     theme.scaleFont(Math.min(FONT_SIZES.title, largest));

@@ -2,7 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, NumberWords } from '@/components/common';
+import { AppText, type AppTextProps, NumberWords } from '@/components/common';
 import { useTranslator } from '@/i18n';
 import { shownSum } from '@/services/questions';
 import { questionOf } from '@/services/typing';
@@ -14,11 +14,13 @@ interface TermWords {
   number: string;
 }
 
-const SpeltTerm = memo(function SpeltTerm({ link, number }: TermWords): ReactElement {
+type Props = Pick<AppTextProps, 'size'>;
+
+const SpeltTerm = memo(function SpeltTerm({ link, number, size }: TermWords & Props): ReactElement {
   return (
-    <NumberWords style={styles.term}>
+    <NumberWords size={size} style={styles.term}>
       {link !== '' && (
-        <AppText bold colour="accent">
+        <AppText size={size} bold colour="accent">
           {link}
         </AppText>
       )}
@@ -39,13 +41,13 @@ function groupIntoTerms(spoken: readonly Spoken[]): TermWords[] {
   return terms;
 }
 
-export function SumWords(): ReactElement {
+export function SumWords({ size }: Props): ReactElement {
   const draft = useStoreSelector(({ calculator }) => calculator.draft);
   const terms = groupIntoTerms(useTranslator().sumWords(shownSum(questionOf(draft))));
   return (
     <View testID="sum-words" aria-hidden style={styles.words}>
       {terms.map((term, at) => (
-        <SpeltTerm key={at} {...term} />
+        <SpeltTerm key={at} size={size} {...term} />
       ))}
     </View>
   );

@@ -58,7 +58,7 @@ export function TypedSum({ actions, layout, isLoneNumber, onDrawn }: Props): Rea
       </View>
       {isEmpty
         ? !message && layout.prompt && <AppText colour="quiet">{t('calculator.prompt')}</AppText>
-        : inWords && layout.sumWords && <SumWords />}
+        : inWords && layout.sumWords && <SumWords size={layout.wordSize} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 /** How the display gives way on a small phone, so that the sum and its answer or message stay whole. */
-import { FONT_SIZES, LARGEST_TEXT_SCALE } from '@/theme';
+import { FONT_SIZES, type FontSizeName, LARGEST_TEXT_SCALE } from '@/theme';
 
 const ROOMY = {
   largestSum: FONT_SIZES.huge as number,
   largestAnswer: FONT_SIZES.huge as number,
+  wordSize: 'body' as FontSizeName,
   sumWords: true,
   answerWords: true,
   buttonWords: true,
@@ -37,6 +38,12 @@ const startingWith = (first: Change, ...changes: readonly Change[]): DisplayLayo
   );
 
 const givingUp = (...changes: readonly Change[]): DisplayLayout[] => startingWith({}, ...changes);
+
+const ON_TABLET: Change = {
+  largestSum: FONT_SIZES.giant,
+  largestAnswer: FONT_SIZES.giant,
+  wordSize: 'title',
+};
 
 const SMALLER_ANSWER: Change = {
   largestSum: FONT_SIZES.title,
@@ -124,10 +131,10 @@ const DISPLAY_LAYOUTS = {
  */
 export function displayLayouts(
   showing: keyof typeof DISPLAY_LAYOUTS,
-  notice: boolean,
-  cursorButtons: boolean
+  { notice, cursorButtons, onTablet }: Record<'notice' | 'cursorButtons' | 'onTablet', boolean>
 ): DisplayLayout[] {
-  const plain = DISPLAY_LAYOUTS[showing];
+  const usual = DISPLAY_LAYOUTS[showing];
+  const plain = onTablet ? [{ ...usual[0], ...ON_TABLET }, ...usual] : usual;
   const layouts = cursorButtons ? plain.map((layout) => ({ ...layout, cursorButtons })) : plain;
   const whole = layouts.filter(({ reasons }) => reasons);
   return [

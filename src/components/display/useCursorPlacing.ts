@@ -4,6 +4,7 @@ import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import { CursorTargets } from '@/components/notation/cursorTargets';
 import type { CalculatorActions } from '@/hooks/useCalculator';
+import { gestureTapCounts } from '@/hooks/useDoubleTapGuard';
 
 interface CursorPlacing {
   readonly targets: CursorTargets;
@@ -20,10 +21,9 @@ export function useCursorPlacing({ moveCursor }: CalculatorActions): CursorPlaci
   async function place(event: GestureResponderEvent): Promise<void> {
     // A browser would go on to click whatever the new layout puts under the finger.
     event.preventDefault();
-    const [offset, leading] = await targets.placeAt(
-      event.nativeEvent.pageX,
-      event.nativeEvent.pageY
-    );
+    const { pageX, pageY } = event.nativeEvent;
+    if (!gestureTapCounts(pageX, pageY, true)) return;
+    const [offset, leading] = await targets.placeAt(pageX, pageY);
     setLeadingAt(leading ? offset : null);
     moveCursor(() => offset);
   }

@@ -15,7 +15,7 @@ import { glyphsOf } from './glyphs';
 import { OPERATOR_GAP, sizeThatFits } from './measure';
 import { Notation } from './Notation';
 
-const SIZES = [FONT_SIZES.huge, FONT_SIZES.big, FONT_SIZES.headline, FONT_SIZES.title];
+const SIZES = [Infinity, FONT_SIZES.huge, FONT_SIZES.big, FONT_SIZES.headline, FONT_SIZES.title];
 /** A long answer gives up the user's text size, and shrinks this far, before it scrolls. */
 const LAST_SIZES = [FONT_SIZES.title, FONT_SIZES.lead, 18, FONT_SIZES.body];
 
