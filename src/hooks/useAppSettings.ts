@@ -1,6 +1,6 @@
 /** Turns the settings and the device's own choices into the theme and the translator. */
 import { isLoaded, loadAsync } from 'expo-font';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AppState, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { createTranslator, type Translator } from '@/i18n';
@@ -11,7 +11,7 @@ import {
   deviceUses24Hours,
 } from '@/services/device';
 import { deviceCurrency } from '@/services/device/currency';
-import { useStoreSelector } from '@/store';
+import { useStoreApi, useStoreSelector } from '@/store';
 import { type AppTheme, buildTheme, FONTS } from '@/theme';
 import type { Currency } from '@/types/money';
 import type { Settings } from '@/types/settings';
@@ -82,7 +82,7 @@ export function useTranslatorFromSettings(): Translator {
   useEffect(() => declareLanguage(language), [language]);
 
   const uses24Hours = clock === 'device' ? device24Hours : clock === 'h24';
-  return useMemo(
+  const translator = useMemo(
     () =>
       createTranslator({
         language,
@@ -95,4 +95,13 @@ export function useTranslatorFromSettings(): Translator {
       }),
     [language, decimalSeparator, signs, uses24Hours, keyLabels, today, getCurrency]
   );
+
+  const { reformatFieldInputs } = useStoreApi().getState();
+  const before = useRef(translator);
+  useLayoutEffect(() => {
+    reformatFieldInputs([before.current, translator]);
+    before.current = translator;
+  }, [reformatFieldInputs, translator]);
+
+  return translator;
 }

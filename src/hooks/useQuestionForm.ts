@@ -1,6 +1,6 @@
 /** The state of a form: what is typed, what is wrong with it, and its answer. */
 import { useMemo, useState } from 'react';
-import { shallow, useShallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/shallow';
 
 import { useTranslator } from '@/i18n';
 import { afterPaint } from '@/services/device';
@@ -8,9 +8,13 @@ import {
   type FieldError,
   type FieldSpec,
   type FormInputs,
+  inNewFormat,
+  type InputFormat,
   inputsReadBy,
+  isSameInput,
   lengthError,
   TODAY,
+  writesAlike,
 } from '@/services/forms';
 import {
   definitionOf,
@@ -19,6 +23,7 @@ import {
   type FormMode,
   type FormQuestion,
   inputsAfterSubmit,
+  inputsIn,
   inputsOf,
   subjectOf,
   type Submission,
@@ -62,6 +67,7 @@ interface Attempt extends Submission {
   readonly mode?: FormMode;
   /** It stands only while the fields hold these. Another screen may fill them in too. */
   readonly inputs?: FormInputs;
+  readonly format?: InputFormat;
   /** The Currency setting at the time. */
   readonly currency?: string;
   /** After midnight, a field that says "Today" means another date. */
@@ -72,15 +78,6 @@ interface Attempt extends Submission {
 
 const NO_ATTEMPT: Attempt = {};
 
-function inputsIn(typed: FormInputs, mode: FormMode): FormInputs {
-  return Object.fromEntries(
-    Object.entries(definitionOf(mode).fields).map(([name, { blank }]) => [
-      name,
-      typed[fieldId(mode, name)] ?? blank,
-    ])
-  );
-}
-
 export function useFormField({ mode, ...field }: FieldOfForm): FormField {
   const inputs = useStoreSelector(
     useShallow(({ fieldInputs }) => inputsReadBy(field, inputsIn(fieldInputs, mode)))
@@ -89,7 +86,7 @@ export function useFormField({ mode, ...field }: FieldOfForm): FormField {
 }
 
 export function useQuestionForm(mode: FormMode): QuestionForm {
-  const { fields } = definitionOf(mode);
+  const { fields, holdsMoney } = definitionOf(mode);
   const speech = useSpeech();
   const translator = useTranslator();
   const { today } = translator;
@@ -98,6 +95,21 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const { addHistoryEntry, setFieldInput, saveList } = store.getState();
   const [last, setLast] = useState(NO_ATTEMPT);
   const { leaveField, moveToFirstMessage } = useFieldFocus().getState();
+
+  // The fields are about to be rewritten, and the answer still stands.
+  if (
+    last.answer &&
+    last.mode &&
+    last.inputs &&
+    last.format &&
+    !writesAlike(last.format, translator)
+  ) {
+    const inputs = inNewFormat(definitionOf(last.mode).fields, last.inputs, [
+      last.format,
+      translator,
+    ]);
+    setLast({ ...last, inputs, format: translator });
+  }
 
   const overlong = useStoreSelector(
     useShallow(({ fieldInputs }) =>
@@ -110,9 +122,9 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   );
   const attempt = useStoreSelector(({ fieldInputs, settings }) =>
     last.mode === mode &&
-    last.currency === settings.currency &&
+    (!holdsMoney || last.currency === settings.currency) &&
     (last.onlyOn ?? today) === today &&
-    shallow(last.inputs, inputsIn(fieldInputs, mode))
+    isSameInput(last.inputs, inputsIn(fieldInputs, mode))
       ? last
       : NO_ATTEMPT
   );
@@ -133,7 +145,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
     const submission = submitForm(mode, sent, translator, { places });
     const { currency } = store.getState().settings;
     const onlyOn = Object.values(sent).includes(TODAY) ? today : undefined;
-    setLast({ ...submission, mode, inputs: sent, currency, onlyOn, places });
+    setLast({ ...submission, mode, inputs: sent, format: translator, currency, onlyOn, places });
 
     const { question, answer, fieldErrors = {}, clarification } = submission;
     for (const [name, spec] of Object.entries(fields)) {

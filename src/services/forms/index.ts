@@ -23,3 +23,4 @@ export {
 export { nameField, type NameFieldSpec } from './nameField';
 export { CLOSED, optionalField, type OptionalFieldSpec } from './optionalField';
 export { mayHaveLostLines, pastedRows, withLinesRestored } from './pastedRows';
+export { type FormatChange, inNewFormat, isSameInput, writesAlike } from './inNewFormat';

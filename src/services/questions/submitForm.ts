@@ -12,7 +12,7 @@ import type { Explained, Refused } from '@/types/outcome';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import type { QuestionField, SolveOptions } from './defineQuestion';
-import { definitionOf, type FormMode, type FormQuestion } from './registry';
+import { definitionOf, fieldId, type FormMode, type FormQuestion } from './registry';
 
 export interface Submission {
   readonly question?: FormQuestion;
@@ -24,6 +24,16 @@ export interface Submission {
 
 const fieldsOf = (mode: FormMode): [string, FieldSpec][] =>
   Object.entries(definitionOf(mode).fields);
+
+/** A form's inputs by name, from all that are kept by id. */
+export function inputsIn(typed: FormInputs, mode: FormMode): FormInputs {
+  return Object.fromEntries(
+    Object.entries(definitionOf(mode).fields).map(([name, { blank }]) => [
+      name,
+      typed[fieldId(mode, name)] ?? blank,
+    ])
+  );
+}
 
 export function submitForm(
   mode: FormMode,

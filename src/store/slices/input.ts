@@ -1,8 +1,15 @@
 /** What is being typed. It lives here so that it survives going to another screen and back. */
 import type { StateCreator } from 'zustand';
 
-import type { InputFormat } from '@/services/forms';
-import { definitionOf, fieldId, type FormMode, inputsOf } from '@/services/questions';
+import { type FormatChange, inNewFormat, type InputFormat, writesAlike } from '@/services/forms';
+import {
+  definitionOf,
+  fieldId,
+  type FormMode,
+  inputsIn,
+  inputsOf,
+  QUESTIONS,
+} from '@/services/questions';
 import { BLANK_CALCULATOR, type CalculatorState, type TimeQuestion } from '@/services/typing';
 
 export interface InputSlice {
@@ -16,6 +23,7 @@ export interface InputSlice {
   startForm(mode: FormMode, input: unknown): void;
   updateCalculator(change: (calculator: CalculatorState) => CalculatorState): void;
   setFieldInput(id: string, input: unknown): void;
+  reformatFieldInputs(change: FormatChange): void;
 }
 
 export const createInputSlice: StateCreator<InputSlice> = (set, get) => ({
@@ -35,5 +43,15 @@ export const createInputSlice: StateCreator<InputSlice> = (set, get) => ({
   },
   setFieldInput: (id, input) =>
     set(({ fieldInputs }) => ({ fieldInputs: { ...fieldInputs, [id]: input } })),
+  reformatFieldInputs(change) {
+    const typed = get().fieldInputs;
+    if (Object.keys(typed).length === 0 || writesAlike(...change)) return;
+    const rewritten = QUESTIONS.flatMap(({ mode, fields }) =>
+      Object.entries(inNewFormat(fields, inputsIn(typed, mode), change)).map(
+        ([name, input]) => [fieldId(mode, name), input] as const
+      )
+    );
+    set({ fieldInputs: Object.fromEntries(rewritten.filter(([id]) => id in typed)) });
+  },
   updateCalculator: (change) => set(({ calculator }) => ({ calculator: change(calculator) })),
 });
