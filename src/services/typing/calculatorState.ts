@@ -52,8 +52,11 @@ export interface CalculatorState {
   readonly note?: Phrase;
   /** What was last typed on a keyboard or pasted. It lapses as soon as `draft` is replaced. */
   readonly typed?: TypedText;
-  /** The sum that √ made of an answer. It too lapses as soon as `draft` is replaced. */
-  readonly rootOfAnswer?: Draft;
+  /**
+   * A sum that ends in an answer, which √ went over or another screen sent, and that sum without it.
+   * It too lapses as soon as `draft` is replaced.
+   */
+  readonly endsInAnswer?: Readonly<Record<'draft' | 'without', Draft>>;
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
   readonly past: readonly {
     readonly draft: Draft;
@@ -100,19 +103,20 @@ export function continueFromAnswer({ result, inFractions, twoPlaces }: Explained
   return draftOf(asTerm(exact), typable ? undefined : size.plain);
 }
 
-/** What a sign carries on from and a number replaces: an answer, or the root just put over one. */
+const beforeAnswer = ({ draft, endsInAnswer }: CalculatorState): Draft | undefined =>
+  draft === endsInAnswer?.draft ? endsInAnswer.without : undefined;
+
+/** What a sign carries on from and a number replaces: an answer, alone or at the end of a sum. */
 export function standingAnswer(state: CalculatorState): Draft | undefined {
   if (state.answer) return continueFromAnswer(state.answer);
-  return state.draft === state.rootOfAnswer ? state.draft : undefined;
+  return beforeAnswer(state) && state.draft;
 }
 
 /** What is typed on next: the sum so far or, after an answer, a new one. */
-export function openDraft({ draft, answer, rootOfAnswer }: CalculatorState): Draft {
+export function openDraft(state: CalculatorState): Draft {
+  const { draft, answer } = state;
   // After the answer 5, the keys √ 1 6 mean √16 and never √516.
-  if (!answer)
-    return draft === rootOfAnswer
-      ? draftOf(draft.text.slice(0, draft.text.lastIndexOf(ROOT) + 1))
-      : draft;
+  if (!answer) return beforeAnswer(state) ?? draft;
   const otherSide = answer.kind === 'arithmetic' ? continueFromAnswer(answer) : undefined;
   return { ...BLANK_CALCULATOR.draft, otherSide };
 }
@@ -172,7 +176,12 @@ function stepOverGap(state: CalculatorState): CalculatorState {
 
 function applyDelete(state: CalculatorState): CalculatorState {
   const { draft, answer } = state;
-  if (answer) return applyEdit(state, () => withCursor(draft, Infinity));
+  // Someone who expects the last digit to go would type on after it, so this says that it has not.
+  if (answer)
+    return {
+      ...applyEdit(state, () => withCursor(draft, Infinity)),
+      message: refused('typing.reopened'),
+    };
   return isAfterPartingGap(draft) ? stepOverGap(state) : applyEdit(state, () => deleted(draft));
 }
 
@@ -187,14 +196,19 @@ function applyOperatorKey(state: CalculatorState, sign: string, simple: boolean)
 }
 
 function withRootOver(state: CalculatorState, answer: Draft): CalculatorState {
-  const next = applyEdit(state, () => withCursor(inserted(withCursor(answer, 0), ROOT), Infinity));
-  return withNote({ ...next, rootOfAnswer: next.draft }, phrase('typing.rootOfAnswer'));
+  const front = openDraft(state);
+  const next = applyEdit(state, () =>
+    withCursor(inserted(withCursor(answer, front.text.length), ROOT), Infinity)
+  );
+  if (next.message) return next;
+  const endsInAnswer = { draft: next.draft, without: draftOf(front.text + ROOT, front.carried) };
+  return withNote({ ...next, endsInAnswer }, phrase('typing.rootOfAnswer'));
 }
 
 function applyCharacter(state: CalculatorState, character: string): CalculatorState {
   const answer = standingAnswer(state);
   if (answer && character === ROOT) return withRootOver(state, answer);
-  const carriesOn = answer && (character === '%' || character === '|');
+  const carriesOn = answer && '%|)'.includes(character);
   const start = carriesOn ? answer : openDraft(state);
   // Only a whole number can be a fraction's top. After ½, another bar would make a mixed number.
   if (carriesOn && character === '|' && (start.carried || !isCount(parseNumeral(start.text))))
@@ -253,8 +267,9 @@ export function insertAnswer(state: CalculatorState, answer: Explained): Calcula
   const { text, carried } = state.draft;
   const joins = !state.answer && /[-+*/^r(=]$/.test(text) && !(carried && sent.carried);
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
-  if (joins && fits)
-    return applyEdit(state, () => draftOf(text + sent.text, carried ?? sent.carried));
-  const next = applyEdit(state, () => sent);
-  return state.answer || text === '' ? next : { ...next, message: refused('typing.undoRestores') };
+  const without = joins && fits ? draftOf(text, carried) : BLANK_CALCULATOR.draft;
+  const draft = draftOf(without.text + sent.text, without.carried ?? sent.carried);
+  const next = { ...applyEdit(state, () => draft), endsInAnswer: { draft, without } };
+  const isLost = !state.answer && text !== without.text;
+  return isLost ? { ...next, message: refused('typing.undoRestores') } : next;
 }

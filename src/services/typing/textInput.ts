@@ -55,7 +55,7 @@ function read(input: TextInput, stage: SumContext['stage']): ParsedSum & { start
     };
   };
   const onward = fromAnswer && readAt(fromAnswer);
-  return onward && /^(?!\*\?)[-+*/^%]/.test(onward.plain) ? onward : readAt(input.start);
+  return onward && /^(?!\*\?)[-+*/^%)]/.test(onward.plain) ? onward : readAt(input.start);
 }
 
 function withText(

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { typedGlyphs } from '@/components/notation/glyphs';
 import { changeIn, shownAnswer, shownSum } from '@/services/questions';
-import { applyPaste, BLANK_CALCULATOR, questionOf } from '@/services/typing';
+import { applyPaste, BLANK_CALCULATOR, insertAnswer, questionOf } from '@/services/typing';
 
 import { press, typed } from '../../support/keypad';
 import { check, translatorFor, written } from '../../support/sums';
@@ -131,4 +131,27 @@ test('no sequence of keys crashes, shows NaN, or hides a typed character', () =>
     ),
     400
   );
+});
+
+test.each([
+  ['', '5', '5'],
+  ['', '+5', '115+5'],
+  ['200-', '5', '200-5'],
+  ['2*(3+', ')', '2*(3+115)'],
+  ['200-', 'r', '200-r115'],
+  ['200-', 'r9', '200-r9'],
+])(
+  'with "%s" waiting, no digit joins an answer that is sent: %s gives %s',
+  (waiting, keys, text) => {
+    const sent = insertAnswer(typed(waiting), typed('100+15=').answer);
+    expect([...keys].reduce((state, key) => press(state, key), sent).draft.text).toBe(text);
+  }
+);
+
+test('delete after an answer says that it has taken nothing out of the sum', () => {
+  expect(typed('20+15=D')).toMatchObject({
+    draft: { text: '20+15' },
+    message: { refusal: { key: 'typing.reopened' } },
+  });
+  expect(typed('20+15=DD6')).toMatchObject({ draft: { text: '20+16' }, message: null });
 });
