@@ -39,6 +39,15 @@ test('of the four boxes for packs, only the one in use offers the last answer', 
   expect(screen.getByLabelText('Second pack: Price')).toHaveDisplayValue(/^7/);
 });
 
+test('1⅓ cups copied key by key is asked about, and its rounded answer says "about"', async () => {
+  await openQuestion(/^Scale a recipe/);
+  await fill({ 'Recipe is for': '6', 'Cooking for': '4', 'In the recipe: Amount': '11/3 cups' });
+  await tap('Work it out');
+  expect(screen.getByRole('button', { name: /three and two thirds/ })).toBeVisible();
+  for (const name of [/one and (a|one) third/, 'Work it out']) await tap(name);
+  expect(shown('answer-card')).toContain('Youneedabout34cupand2tablespoons');
+});
+
 test('a pasted recipe survives a restart, and has its exact amounts a tap away', async () => {
   const app = await openQuestion(/^Scale a recipe/);
   await fill({ 'Recipe is for': '6', 'Cooking for': '4' });

@@ -86,7 +86,8 @@ export function Sentence({
   /** Text cannot hold a stacked fraction, so such a sentence is laid out word by word. */
   function renderByWord(run: Run, at: number): ReactElement | ReactElement[] {
     if (typeof run === 'string') {
-      const words = (at > 0 ? run.replace(SUFFIX, '') : run).match(/[^ \n]+|\n/g) ?? [];
+      const followsValue = typeof runs[at - 1] === 'object';
+      const words = (followsValue ? run.replace(SUFFIX, '') : run).match(/[^ \n]+|\n/g) ?? [];
       return words.map((word, key) =>
         word === '\n' ? <View key={key} style={flexStyles.fullWidth} /> : renderText(word, key)
       );

@@ -120,6 +120,12 @@ function checkAmount(text: string, { use, zero, most, places }: NumberOptions): 
   return { value, text: parseNumeral(text).figures };
 }
 
+/** Someone who copies 1½ from a recipe key by key types 11/2. */
+function asRunTogether(plain: string): string | undefined {
+  const [, whole, top, bottom] = /^([1-9]\d?)([1-7])\|([2348])$/.exec(plain) ?? [];
+  return top < bottom ? `${whole}|${top}|${bottom}` : undefined;
+}
+
 function parseAmount(
   input: string,
   use: NumberUse,
@@ -140,6 +146,14 @@ function parseAmount(
   if (!parsed.ok) return { ...parsed, mends: parsed.mends.map(offer) };
   if ((use === 'percent' || use === 'tax') && moneySignsIn(input).length > 0)
     return refused('percent.notMoney');
+  const mixed = use === 'measure' && asRunTogether(parsed.value);
+  if (mixed) {
+    const readings = [mixed, fractionText(parseRational(parsed.value))];
+    return refused(
+      phrase('number.twoWays', { typed: { text: input.trim() } }),
+      readings.map(offer)
+    );
+  }
   if (use !== 'percent' || input.includes('%') || fractionParts(parsed.value)?.whole !== '')
     return { ok: true, value: marked(parsed.value) };
   // "1/3" is more often a third off than a third of one percent.
