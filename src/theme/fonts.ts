@@ -14,6 +14,8 @@ export interface FontSpec {
   readonly files: Readonly<Record<string, FontSource>>;
   readonly regular: Weight;
   readonly bold: Weight;
+  /** In place of a bold ÷ whose dots run into its bar, so that it reads as +. */
+  readonly divideSign?: Weight;
   /** Line heights in ems: for running text, the least that clips no accent, and the font's own. */
   readonly leading: number;
   readonly tightLeading: number;
@@ -54,6 +56,7 @@ export const FONTS: Readonly<Record<Settings['font'], FontSpec>> = {
     },
     regular: { fontFamily: 'OpenDyslexic' },
     bold: { fontFamily: 'OpenDyslexic-Bold' },
+    divideSign: { fontFamily: 'OpenDyslexic' },
     leading: 1.55,
     tightLeading: 1.45,
     ownLeading: 1.75,

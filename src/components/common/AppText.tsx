@@ -1,10 +1,11 @@
 /** The one text component: it applies the chosen font, size and colours. */
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
 import { useAvailableWidth } from '@/hooks/useLayout';
 import { DIGIT_GAP, NO_BREAK, useTranslator } from '@/i18n';
 import { type ColourRole, FONT_SIZES, type FontSizeName, useAppTheme } from '@/theme';
+import type { FontSpec } from '@/theme/fonts';
 
 import { flexStyles } from './flexStyles';
 
@@ -45,6 +46,16 @@ function withGaps(text: string, points: number, noBreakWidth: number): ReactNode
   );
 }
 
+function inFont(text: string, points: number, { noBreak, divideSign }: FontSpec): ReactNode {
+  if (!divideSign || !text.includes('÷')) return withGaps(text, points, noBreak);
+  return text.split('÷').map((part, at) => (
+    <Fragment key={at}>
+      {at > 0 && <Text style={divideSign}>÷</Text>}
+      {withGaps(part, points, noBreak)}
+    </Fragment>
+  ));
+}
+
 export function AppText({
   size = 'body',
   points,
@@ -66,7 +77,7 @@ export function AppText({
       style={[theme.textStyleFor(shown, bold, colour, tight), style]}
       {...rest}
     >
-      {text ? withGaps(text, shown, theme.fontSpec.noBreak) : children}
+      {text ? inFont(text, shown, theme.fontSpec) : children}
     </Text>
   );
 }

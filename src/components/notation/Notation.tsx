@@ -34,7 +34,13 @@ export function Marked({ as, overlong, children }: MarkedProps): ReactElement {
   return (
     <View
       testID={`mark-${as}`}
-      style={[styles.line, styles.mark, overlong && styles.wrapped, styles[as], colours]}
+      style={[
+        styles.line,
+        styles.mark,
+        overlong && [styles.wrapped, styles.flush],
+        styles[as],
+        colours,
+      ]}
     >
       {children}
     </View>
@@ -191,7 +197,13 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   wrapped: { width: '100%', flexWrap: 'wrap' },
   centred: { justifyContent: 'center' },
-  mark: { maxWidth: '100%', paddingHorizontal: SPACE.tight, borderRadius: RADII.key },
+  mark: {
+    maxWidth: '100%',
+    marginHorizontal: 2,
+    paddingHorizontal: SPACE.tight - 2,
+    borderRadius: RADII.key,
+  },
+  flush: { marginHorizontal: 0 },
   working: { borderWidth: 2 },
   became: {
     borderBottomWidth: 3,

@@ -28,6 +28,10 @@ const ARROW = 20;
 /** Before the mark, inside it and after it. */
 type Thirds = readonly (readonly Glyph[])[];
 
+/** Columns would pull an exponent away from its number. */
+const partsPower = ([before, marked, after]: Thirds): boolean =>
+  (before.at(-1)?.level ?? 0) < marked[0]?.level || after[0]?.level > (marked.at(-1)?.level ?? 0);
+
 interface FunnelProps {
   readonly above: Thirds;
   readonly below: Thirds;
@@ -125,7 +129,8 @@ export function BeforeAfter({ step, inFractions, oneRow }: Props): ReactElement 
       : below[at]
   );
   const fitting = sizeThatFits(balance ? before : widest, SIZES, availableWidth, theme);
-  if (fitting && !balance) return <Funnelled above={above} below={below} points={fitting} />;
+  if (fitting && !balance && !partsPower(below))
+    return <Funnelled above={above} below={below} points={fitting} />;
 
   const After = isLongSum(step) && step.index === 0 ? BelowFold : Fragment;
   const points = fitting ?? theme.scaleFont('lead');
