@@ -93,7 +93,7 @@ export function TurnCard({ trying }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  low: { marginTop: -SPACE.tight, marginBottom: -SPACE.snug },
+  low: { minHeight: 36, marginTop: -SPACE.tight, marginBottom: -SPACE.snug },
   words: { rowGap: 0 },
   read: { marginVertical: -10, marginRight: -SPACE.snug },
 });
