@@ -65,6 +65,24 @@ test.each([
   expect(shown('answer-card')).toContain(answer);
 });
 
+test('only whole people share, and numbers that do not fit together are not drawn', async () => {
+  await open();
+  for (const name of ['Everyday', /^Which sum do I do/, /^Share out/]) await tap(name);
+  await fill({ 'To share': '20.5', 'Each gets': '6' });
+  await tap('Work it out');
+  expect(shown('answer-card')).toContain('People:3Leftover:2.5');
+
+  for (const [boxes, message] of [
+    [{ 'Each gets': '30' }, /^30 is more than 20.5/],
+    [{ 'Each gets': '', People: '2.5' }, en.everyday.wholePeople],
+  ]) {
+    await fill(boxes);
+    await tap('Work it out');
+    expect(screen.getAllByText(message)[0]).toBeVisible();
+    expect(screen.queryByTestId('story-bars')).toBeNull();
+  }
+});
+
 test('the stories can be read aloud', async () => {
   const { speechEngine } = await open();
   for (const name of ['Everyday', /^Which sum do I do/, 'Read the stories aloud']) await tap(name);

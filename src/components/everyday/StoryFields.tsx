@@ -58,15 +58,23 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
     );
   }
 
+  // No bars would be true of numbers that do not fit together.
+  const isRefused = firstWrong && second;
   const above = model.wholeFirst ? 1 : 2;
   return (
     <>
       <AppText>{translator.t('story.fillTwo')}</AppText>
-      <View>
+      <View style={isRefused && flexStyles.stack}>
         {renderRow(fields.slice(0, above))}
-        <AccessibleGroup role="img" label={translator.t(`ask.${mode}.example`)} testID="story-bars">
-          <BarModelPicture {...model} tied />
-        </AccessibleGroup>
+        {!isRefused && (
+          <AccessibleGroup
+            role="img"
+            label={translator.t(`ask.${mode}.example`)}
+            testID="story-bars"
+          >
+            <BarModelPicture {...model} tied />
+          </AccessibleGroup>
+        )}
         {renderRow(fields.slice(above))}
       </View>
       {otherEmpty && (

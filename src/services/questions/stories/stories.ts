@@ -1,6 +1,17 @@
 /** "Which sum do I do?": any two numbers of a story give the sum for the third. */
 import { type Amount, numberField, optionalField, type OptionalFieldSpec } from '@/services/forms';
-import { asWorking, compare, listOf, parseRational } from '@/services/numbers';
+import {
+  asWorking,
+  compare,
+  dividedBy,
+  exactText,
+  fractionText,
+  listOf,
+  minus,
+  parseRational,
+  rational,
+  times,
+} from '@/services/numbers';
 import { explainSum } from '@/services/sums';
 import { KEY_SIGNS } from '@/types/keys';
 import type { BasicOperator } from '@/types/outcome';
@@ -13,11 +24,19 @@ import { barModelOf, LEFT_OVER_FILL, STORIES, type StoryMode, type StoryNumber }
 
 const INVERSES = { add: 'subtract', multiply: 'divide' } as const;
 
+const countsPeople = (mode: StoryMode, name: StoryNumber): boolean =>
+  mode === 'shareOut' && name === 'first';
+
 function fieldsFor(mode: StoryMode): Record<StoryNumber, OptionalFieldSpec<string, Amount>> {
   const { operator, usuallyFinds } = STORIES[mode];
   const zero = operator === 'multiply' ? 'story.notZero' : undefined;
   const [first, second, whole] = (['first', 'second', 'whole'] as const).map((name) =>
-    optionalField(numberField(`ask.${mode}.${name}`, { zero }))
+    optionalField(
+      numberField(`ask.${mode}.${name}`, {
+        zero,
+        places: countsPeople(mode, name) ? [0, 'everyday.wholePeople'] : undefined,
+      })
+    )
   );
   return usuallyFinds === 'whole' ? { first, second, whole } : { whole, first, second };
 }
@@ -64,6 +83,19 @@ function otherReadings(
   return mode === 'equalGroups' ? [phrase('story.holdAll', { number })] : [];
 }
 
+/** There is no part of a person, even where what is shared is no whole number. */
+function fullShares(
+  all: Amount,
+  each: Amount,
+  inFractions?: boolean
+): ReturnType<typeof wholeAndLeftOver> {
+  const { numerator, denominator } = dividedBy(all.value, each.value);
+  if (denominator === 1n) return null;
+  const whole = numerator / denominator;
+  const left = minus(all.value, times(rational(whole), each.value));
+  return { whole: String(whole), left: (inFractions ? fractionText : exactText)(left) };
+}
+
 function solveStory(
   given: Partial<Amounts>,
   { mode, places }: ModeOptions<StoryMode>
@@ -77,7 +109,8 @@ function solveStory(
   const joins = STORIES[mode].operator;
   const operator: BasicOperator = unknown === 'whole' ? joins : INVERSES[joins];
   const [a, b] = known[1].name === 'whole' ? [known[1], known[0]] : known;
-  if (operator === 'subtract' && compare(a.value, b.value) < 0)
+  const findsPeople = countsPeople(mode, unknown);
+  if ((operator === 'subtract' || findsPeople) && compare(a.value, b.value) < 0)
     return { refusal: phrase('story.tooBig', { result: b.text, less: a.text }), field: b.name };
 
   const sum = a.text + KEY_SIGNS[operator] + b.text;
@@ -85,7 +118,8 @@ function solveStory(
   if (!worked.ok) return { refusal: worked.refusal, field: b.name };
   const { result, steps, inFractions, twoPlaces } = worked;
   const exact = shownAnswer(worked, places);
-  const division = wholeAndLeftOver(worked);
+  const ofWholes = wholeAndLeftOver(worked);
+  const division = ofWholes ?? (findsPeople ? fullShares(a, b, inFractions) : null);
   const found = division ? phrase('answer.leftOver', division) : exact;
   const answer = division
     ? amountOf(division.whole)
@@ -94,7 +128,7 @@ function solveStory(
   const working = asWorking(sum, true);
   return {
     result,
-    steps: division ? steps.map((step) => stepInForm(step, worked, 'leftOver')) : steps,
+    steps: ofWholes ? steps.map((step) => stepInForm(step, worked, 'leftOver')) : steps,
     inFractions,
     twoPlaces,
     summary: {
@@ -108,7 +142,7 @@ function solveStory(
         ...(division ? [phrase('story.leftOver', { number: division.left })] : []),
       ],
       notes: [
-        phrase(`story.why.${operator}`, { sum: division ? working : `${working}=${exact}` }),
+        phrase(`story.why.${operator}`, { sum: ofWholes ? working : `${working}=${exact}` }),
         ...(division ? otherReadings(mode, unknown, division.whole, exact) : []),
       ],
       pictures: [
