@@ -134,3 +134,11 @@ test('on a short phone a sum of one step is the title, until its answer is reach
   await tap('Show the answer');
   expect(shown('answer-card')).toBe('52−27=25');
 });
+
+test('a try at −3² ends by showing the minus back in front of its 9', async () => {
+  await open(TRYING);
+  await tapKeys('-3^2=');
+  expect(shown('step-card')).not.toContain('−9');
+  await tap('Show the answer');
+  expect(shown('step-card')).toMatch(/−9$/);
+});

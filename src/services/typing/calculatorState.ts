@@ -56,7 +56,11 @@ export interface CalculatorState {
    * A sum that ends in an answer, which √ went over or another screen sent, and that sum without it.
    * It too lapses as soon as `draft` is replaced.
    */
-  readonly endsInAnswer?: Readonly<Record<'draft' | 'without', Draft>>;
+  readonly endsInAnswer?: {
+    readonly draft: Draft;
+    readonly without: Draft;
+    readonly wasSent?: boolean;
+  };
   /** Oldest first. Answers are worked out again on undo, so that their steps are not kept. */
   readonly past: readonly {
     readonly draft: Draft;
@@ -214,7 +218,9 @@ function applyCharacter(state: CalculatorState, character: string): CalculatorSt
   if (carriesOn && character === '|' && (start.carried || !isCount(parseNumeral(start.text))))
     return withNote(applyOperatorKey(state, '/', false), phrase('typing.barDivides'));
   const next = applyEdit(state, () => withCharacter(start, character));
-  return answer ? next : withNote(next, state.note);
+  if (!answer) return withNote(next, state.note);
+  const dropsSent = !carriesOn && state.endsInAnswer?.wasSent && !state.answer;
+  return dropsSent ? { ...next, message: next.message ?? refused('typing.sentReplaced') } : next;
 }
 
 function applyUndo(state: CalculatorState): CalculatorState {
@@ -269,7 +275,10 @@ export function insertAnswer(state: CalculatorState, answer: Explained): Calcula
   const fits = text.length + sent.text.length <= LIMITS.sumLength;
   const without = joins && fits ? draftOf(text, carried) : BLANK_CALCULATOR.draft;
   const draft = draftOf(without.text + sent.text, without.carried ?? sent.carried);
-  const next = { ...applyEdit(state, () => draft), endsInAnswer: { draft, without } };
+  const next = {
+    ...applyEdit(state, () => draft),
+    endsInAnswer: { draft, without, wasSent: true },
+  };
   const isLost = !state.answer && text !== without.text;
   return isLost ? { ...next, message: refused('typing.undoRestores') } : next;
 }

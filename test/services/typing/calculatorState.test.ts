@@ -148,6 +148,12 @@ test.each([
   }
 );
 
+test('a digit that replaces a sent answer says so, and undo brings that back', () => {
+  const replaced = press(insertAnswer(typed('10-'), typed('1+2=').answer), '5');
+  expect(replaced.message.refusal.key).toBe('typing.sentReplaced');
+  expect(press(replaced, 'U').draft.text).toBe('10-3');
+});
+
 test('delete after an answer says that it has taken nothing out of the sum', () => {
   expect(typed('20+15=D')).toMatchObject({
     draft: { text: '20+15' },
