@@ -60,7 +60,7 @@ export const LEFT_OVER_FILL = 'second';
 function equalGroups({ fills: { second: fill } }: Story, { first, whole, leftOver }: Known): Parts {
   const groups = first ? shareOf(first, ONE) : BLANK.groups;
   const grouped = whole && leftOver ? 1 - shareOf(leftOver, whole) : 1;
-  const [full, share] = [Math.floor(groups), grouped / groups];
+  const [full, share] = [Math.floor(groups), groups && grouped / groups];
   const group: Portion = { share, fill };
   const rest: Portion = { share: 1 - full * share, fill: LEFT_OVER_FILL };
   const fullGroups =

@@ -24,19 +24,11 @@ import { barModelOf, LEFT_OVER_FILL, STORIES, type StoryMode, type StoryNumber }
 
 const INVERSES = { add: 'subtract', multiply: 'divide' } as const;
 
-const countsPeople = (mode: StoryMode, name: StoryNumber): boolean =>
-  mode === 'shareOut' && name === 'first';
-
 function fieldsFor(mode: StoryMode): Record<StoryNumber, OptionalFieldSpec<string, Amount>> {
   const { operator, usuallyFinds } = STORIES[mode];
   const zero = operator === 'multiply' ? 'story.notZero' : undefined;
   const [first, second, whole] = (['first', 'second', 'whole'] as const).map((name) =>
-    optionalField(
-      numberField(`ask.${mode}.${name}`, {
-        zero,
-        places: countsPeople(mode, name) ? [0, 'everyday.wholePeople'] : undefined,
-      })
-    )
+    optionalField(numberField(`ask.${mode}.${name}`, { zero }))
   );
   return usuallyFinds === 'whole' ? { first, second, whole } : { whole, first, second };
 }
@@ -51,8 +43,9 @@ const amountOf = (text: string): Amount => ({ text, value: parseRational(text) }
 function pictureOf(mode: StoryMode, amounts: Amounts, leftOver?: Amount): Picture {
   const { operator, fills } = STORIES[mode];
   const { first, second, whole } = amounts;
+  const groups: StoryNumber[] = first.value.numerator > 0n ? ['second'] : [];
   const drawn: StoryNumber[] =
-    operator === 'add' ? ['first', 'second', 'whole'] : ['second', 'whole'];
+    operator === 'add' ? ['first', 'second', 'whole'] : [...groups, 'whole'];
   const legend: { fill: Fill; title: Phrase }[] = drawn.map((name) => ({
     fill: fills[name],
     title: named(mode, name, amounts[name].text),
@@ -109,8 +102,7 @@ function solveStory(
   const joins = STORIES[mode].operator;
   const operator: BasicOperator = unknown === 'whole' ? joins : INVERSES[joins];
   const [a, b] = known[1].name === 'whole' ? [known[1], known[0]] : known;
-  const findsPeople = countsPeople(mode, unknown);
-  if ((operator === 'subtract' || findsPeople) && compare(a.value, b.value) < 0)
+  if (operator === 'subtract' && compare(a.value, b.value) < 0)
     return { refusal: phrase('story.tooBig', { result: b.text, less: a.text }), field: b.name };
 
   const sum = a.text + KEY_SIGNS[operator] + b.text;
@@ -118,6 +110,7 @@ function solveStory(
   if (!worked.ok) return { refusal: worked.refusal, field: b.name };
   const { result, steps, inFractions, twoPlaces } = worked;
   const exact = shownAnswer(worked, places);
+  const findsPeople = mode === 'shareOut' && unknown === 'first';
   const ofWholes = wholeAndLeftOver(worked);
   const division = ofWholes ?? (findsPeople ? fullShares(a, b, inFractions) : null);
   const found = division ? phrase('answer.leftOver', division) : exact;
