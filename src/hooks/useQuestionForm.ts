@@ -78,6 +78,14 @@ interface Attempt extends Submission {
 
 const NO_ATTEMPT: Attempt = {};
 
+/** The fields are about to be rewritten in this format, and an answer still stands. */
+function rewritten(attempt: Attempt, format: InputFormat): Attempt {
+  const { mode, inputs, answer, format: before } = attempt;
+  if (!answer || !mode || !inputs || !before) return NO_ATTEMPT;
+  const { fields } = definitionOf(mode);
+  return { ...attempt, format, inputs: inNewFormat(fields, inputs, [before, format]) };
+}
+
 export function useFormField({ mode, ...field }: FieldOfForm): FormField {
   const inputs = useStoreSelector(
     useShallow(({ fieldInputs }) => inputsReadBy(field, inputsIn(fieldInputs, mode)))
@@ -96,20 +104,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
   const [last, setLast] = useState(NO_ATTEMPT);
   const { leaveField, moveToFirstMessage } = useFieldFocus().getState();
 
-  // The fields are about to be rewritten, and the answer still stands.
-  if (
-    last.answer &&
-    last.mode &&
-    last.inputs &&
-    last.format &&
-    !writesAlike(last.format, translator)
-  ) {
-    const inputs = inNewFormat(definitionOf(last.mode).fields, last.inputs, [
-      last.format,
-      translator,
-    ]);
-    setLast({ ...last, inputs, format: translator });
-  }
+  if (last.format && !writesAlike(last.format, translator)) setLast(rewritten(last, translator));
 
   const overlong = useStoreSelector(
     useShallow(({ fieldInputs }) =>

@@ -22,8 +22,8 @@ export function TabStore({ tab, children }: Props): ReactElement {
 
   useLayoutEffect(() => {
     const notify = (): void => listeners.forEach((listener) => listener());
-    return store.subscribe((state) => {
-      if (state.tab !== tab) return;
+    return store.subscribe((state, before) => {
+      if (state.tab !== tab && before.tab !== tab) return;
       if (navigation.isFocused()) notify();
       else afterPaint(notify);
     });

@@ -12,6 +12,8 @@ import { useTranslator } from '@/i18n';
 import { screenFor, type ScreenProps } from '@/routes';
 import { isFinished } from '@/services/methods/letMeTry';
 
+const LONGEST_TITLE = 20;
+
 export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): ReactElement {
   const { t } = useTranslator();
   const { answer, question, fromStep } = route.params;
@@ -19,8 +21,9 @@ export function LetMeTryScreen({ route, navigation }: ScreenProps<'LetMeTry'>): 
   const beside = useWindowLayout().shape === 'side';
   const answered = isFinished(trying.attempt);
   const cardFits = useFitsAboveMove('askedCard');
+  const isShort = answer.steps.length === 1 && answer.steps[0].before.length <= LONGEST_TITLE;
   // On a short phone the move would push a card above it out of sight.
-  const headedBySum = !cardFits && !answered && trying.shown !== null && answer.steps.length === 1;
+  const headedBySum = !cardFits && !answered && trying.shown !== null && isShort;
   const title = t(answer.kind === 'unknown' ? 'workings.solve' : 'workings.title');
 
   function openSteps(): void {

@@ -19,7 +19,8 @@ export function moneyIn(currency?: Currency): ToMoney {
   function fromValue(value: Rational): Money {
     const exact = moneyText(value);
     // Nobody pays 33⅓, so an amount that does not end is shown as a rounded decimal.
-    const money = placesOf(value) <= PLACES_SHOWN_WHOLE ? exact : beforeRounding(exact, 2);
+    const money =
+      placesOf(value) <= PLACES_SHOWN_WHOLE ? exact : beforeRounding(exact, CENT_PLACES);
     return { money, exact, currency };
   }
   return (amount) => {
