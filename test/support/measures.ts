@@ -1,4 +1,4 @@
-/** A second table of units, copied from the sources that docs/maths.md names. Each size is a sum. */
+/** A second table of units, copied from the sources that units.ts names. Each size is a sum. */
 import * as fc from 'fast-check';
 
 import { decimals, fractions, joined, upTo } from './sums';

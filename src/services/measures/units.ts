@@ -1,4 +1,7 @@
-/** What each unit is, by its exact definition. docs/maths.md names the sources. */
+/**
+ * What each unit is, by its exact definition. They are from Unicode CLDR's units.xml, which follows
+ * NIST SP 1038, and spoons from https://ourdailycalc.com/blog/cooking-measurement-conversion.
+ */
 import { dividedBy, parseRational, type Rational, times } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
 import { type Unit, UNIT_GROUPS, type UnitGroup, type UnitKind } from '@/types/units';

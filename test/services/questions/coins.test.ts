@@ -4,7 +4,7 @@ import { explain, summarySentences } from '@/services/questions';
 
 import { check, translatorFor, written } from '../../support/sums';
 
-/** In cents, from the sources in docs/maths.md. */
+/** In cents, from the sources that denominations.ts names. */
 const IN_USE = {
   NZD: [10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000],
   AUD: [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000],

@@ -1,4 +1,17 @@
-/** The notes and coins in everyday use, largest first. Their sources are in docs/maths.md. */
+/**
+ * The notes and coins in everyday use, largest first. The US $2 note and $1 coin, both 50¢ coins and
+ * the €500 note are too rare. Euros are not rounded, though some countries' shops round to 5c.
+ * The drawn sizes and most colours are model-written from memory. The rest is from Unicode CLDR's
+ * `cashRounding`, Simple English Wikipedia's "Swiss franc", and:
+ *
+ * NZD https://smoney.com.au/ufaq/denominations-5
+ * AUD https://asitours.com/travel-tips/currency/ and https://satteltdiehuehner.com/tag/nzd/
+ * USD https://web.archive.org/web/20220816003325/https://www.usa.gov/currency
+ * CAD https://www.smoney.com.au/ufaq-category/cad/
+ * GBP http://www.anglik.net/money.htm
+ * EUR https://api.hnb.hr/en/currency/euro-banknotes/banknotes-denominations
+ *     and http://www.euradvantage.org/characteristics.php
+ */
 import type { CashColour, Currency, Denomination } from '@/types/money';
 
 const note = (value: number, millimetres: number, colour: CashColour): Denomination => ({
