@@ -57,7 +57,7 @@ describe.each(['magnitude', 'traditional'])('on the %s keypad', (layout) => {
     const press = (name) => act(async () => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
     const next = () =>
       keysShown() ? press('next') : fireEvent(box(labelInUse()), 'submitEditing');
-    for (const name of wayTo(definition)) await press(name);
+    for (const name of wayTo(definition)) await tap(name, /button|radio|tab/);
     for (const { control, box: label, text, isName, needsTap } of entries) {
       if (control) {
         await press(control);
