@@ -142,3 +142,19 @@ test('a try at −3² ends by showing the minus back in front of its 9', async (
   await tap('Show the answer');
   expect(shown('step-card')).toMatch(/−9$/);
 });
+
+test('after the moves for 3², a try at −3² asks for the answer with its sign', async () => {
+  await open(TRYING);
+  await tapKeys('-3^2=');
+  for (const number of ['6', '9']) {
+    await give(number);
+    await tapId('pad-next');
+  }
+  expect(shown('step-card')).toContain('withitssign');
+  await give('9');
+  expect(shown('step-card')).toContain('Lookatthesign');
+  await tapId('pad-minus');
+  await tapId('pad-check');
+  expect(shown('step-card')).toMatch(/^Thatisright.*−9$/);
+  expect(shown('answer-card')).toMatch(/=−9$/);
+});

@@ -54,8 +54,6 @@ export function TurnCard({ trying }: Props): ReactElement {
   const turn = openTurn(attempt);
   const going = !isFinished(attempt);
   const isWorkedStep = !method && !turn;
-  // The moves for −3² end at 9, so the step has to show where −9 comes from.
-  const keepsMinus = step.after.slice(0, step.resultStart) === '-';
   const offersHelp = going && answer.steps.length > 1 && stepTurn(step, answer) !== undefined;
   const showAnswer = going && (
     <Button kind="bare" icon={Eye} label={t('letMeTry.showAnswer')} onPress={trying.showAnswer} />
@@ -77,9 +75,7 @@ export function TurnCard({ trying }: Props): ReactElement {
         />
       )}
       {!method && turn && <StepQuestion attempt={attempt} turn={turn} />}
-      {(isWorkedStep || (!going && keepsMinus)) && (
-        <StepChange step={step} answer={answer} form={shown?.form} />
-      )}
+      {isWorkedStep && <StepChange step={step} answer={answer} form={shown?.form} />}
       {isWorkedStep && <Balance step={step} />}
       {isWorkedStep && hint && <InlineMessage message={hint} />}
       {offersHelp && offersMethod(step) && (

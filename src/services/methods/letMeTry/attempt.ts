@@ -8,7 +8,7 @@ import type { ChosenMethods } from '@/types/settings';
 
 import { methodToOpen } from '../chosenMethod';
 import { hintAbout } from './slips';
-import { type AnyTurn, stepTurn } from './stepTurn';
+import { type AnyTurn, keepsMinus, stepTurn } from './stepTurn';
 
 interface Source {
   readonly answer: Explained;
@@ -88,9 +88,13 @@ export function attemptAt(
   return opened.method && hasTurns(opened.method) ? opened : whole;
 }
 
+/** The moves find only the marked part, so a turn at the whole step follows them. */
+const movesEndShort = ({ method, step }: Position): boolean => Boolean(method) && keepsMinus(step);
+
 export const isFinished = (attempt: Attempt): boolean =>
   attempt.stage !== 'asking' &&
   attempt.at === lastMove(attempt) &&
+  !movesEndShort(attempt) &&
   attempt.step === attempt.answer.steps.at(-1);
 
 function edited(typed: string, key: FieldKey): string {
@@ -124,8 +128,9 @@ export function afterEnter(attempt: Attempt, chosen: ChosenMethods): Attempt {
     return { ...attempt, hint, checked: true, stage: hint ? 'asking' : 'right' };
   }
   if (isFinished(attempt)) return attempt;
-  return attempt.at < lastMove(attempt)
-    ? arriveAt({ ...attempt, at: attempt.at + 1 })
+  if (attempt.at < lastMove(attempt)) return arriveAt({ ...attempt, at: attempt.at + 1 });
+  return movesEndShort(attempt)
+    ? withoutMoves(attempt)
     : attemptAt(attempt, attempt.step.index + 1, chosen);
 }
 
@@ -137,7 +142,8 @@ export const afterShowMe = (attempt: Attempt, chosen: ChosenMethods): Attempt =>
 export function afterShowAnswer(attempt: Attempt): Attempt {
   const { answer } = attempt;
   const step = answer.steps[answer.steps.length - 1];
-  const last = step === attempt.step ? attempt : withoutMoves({ ...attempt, step });
+  const last =
+    step === attempt.step && !movesEndShort(attempt) ? attempt : withoutMoves({ ...attempt, step });
   return { ...last, at: lastMove(last), stage: 'shown', hint: undefined };
 }
 

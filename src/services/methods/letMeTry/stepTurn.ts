@@ -9,6 +9,10 @@ export type AnyTurn = Omit<Turn, 'picture'> & Partial<Pick<Turn, 'picture'>>;
 
 const isBasic = (operation: string): operation is BasicOperator => operation in OPERATE;
 
+/** In −3², the marked part makes 9 and the sum makes −9. */
+export const keepsMinus = ({ after, resultStart }: Step): boolean =>
+  resultStart === 1 && after.startsWith('-') && isPlainNumber(after);
+
 /** None for a step that only rearranges, or whose outcome is not a number. */
 export function stepTurn(step: Step, explained: Explained): AnyTurn | undefined {
   const { steps, kind, result, inFractions = false } = explained;
@@ -16,6 +20,11 @@ export function stepTurn(step: Step, explained: Explained): AnyTurn | undefined 
   if (step.line || (!operation && step.index < steps.length - 1)) return undefined;
   if (!operation && kind === 'unknown')
     return { sentence: phrase('letMeTry.askMissing'), answer: result };
+
+  if (keepsMinus(step)) {
+    const fact = `${asWorking(before, inFractions)}=?`;
+    return { sentence: phrase('moves.signs.askSigned'), fact, answer: after };
+  }
 
   const answer = after.slice(step.resultStart, step.resultEnd).replace(/[()]/g, '');
   if (!isPlainNumber(answer)) return undefined;
