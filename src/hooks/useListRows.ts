@@ -47,7 +47,8 @@ const spliced = (rows: Rows, at: number, count: number, added: Rows = []): Rows 
   ...rows.slice(at + count),
 ];
 
-export function useListRows({ spec, input, onChange }: FormField<ListFieldSpec>): ListRows {
+export function useListRows(field: FormField<ListFieldSpec>): ListRows {
+  const { spec, input, isAnswered, onChange } = field;
   const { row } = spec;
   const translator = useTranslator();
   const speech = useSpeech();
@@ -79,6 +80,8 @@ export function useListRows({ spec, input, onChange }: FormField<ListFieldSpec>)
   }
 
   const undo = useUndo(({ undone }: RowChange) => moveRows(undone(latest.current)));
+  // After an answer, Undo would mix an old list into a finished one.
+  if (isAnswered && undo.last) undo.dismiss();
 
   return {
     tooMany,

@@ -45,6 +45,8 @@ export interface FormField<Spec extends FieldSpec = FieldSpec & { readonly kind:
   /** Its own input, and those that its spec depends on. */
   readonly inputs: FormInputs;
   readonly error?: FieldError<Spec['blank']>;
+  /** Its form shows an answer. */
+  readonly isAnswered?: boolean;
   /** Any change takes the answer and the messages away. */
   onChange(input: Spec['blank']): void;
   onSubmit(): void;
@@ -175,6 +177,7 @@ export function useQuestionForm(mode: FormMode): QuestionForm {
       id: fieldId(mode, name),
       spec,
       mode,
+      isAnswered: Boolean(answered),
       error:
         attempt.fieldErrors?.[name] ?? lengthError<unknown>(spec, overlong[name] ?? spec.blank),
       onChange(input) {

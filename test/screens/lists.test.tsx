@@ -50,6 +50,19 @@ test('Undo brings back a removed row, a cleared list and a paste, and keeps what
   expect(values()).toEqual(['', '5']);
 });
 
+test('a cleared list is on offer only until the next answer', async () => {
+  await openAverage();
+  await fill({ 'Number 1': '8', 'Number 2': '6' });
+  for (const name of ['Work it out', 'Start afresh', 'Undo']) await tap(name);
+  expect(values()).toEqual(['8', '6']);
+  await tap('Start afresh');
+  await fill({ 'Number 1': '1', 'Number 2': '3' });
+  await tap('Work it out');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  await fill({ 'Number 2': '5' });
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('if the clipboard cannot be read, a flattened column is asked about', async () => {
   await openAverage();
   await paste('Number 1', '100\n200', '');
