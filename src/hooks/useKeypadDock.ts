@@ -3,7 +3,7 @@ import { createContext, type RefObject, useContext } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { FieldFocusStore } from '@/store/fieldFocus';
+import { type FieldFocusStore, orderWithin } from '@/store/fieldFocus';
 
 export const FieldFocusContext = createContext<FieldFocusStore>(null as never);
 
@@ -33,4 +33,13 @@ export const useScaleThatFitsKeypad = (): number => useContext(HeightLeftContext
 export function useIsFieldInUse(): boolean {
   const order = useContext(FieldOrderContext);
   return useStore(useFieldFocus(), ({ inUse }) => Boolean(inUse?.order.startsWith(order)));
+}
+
+/** The place of the box in use among so many inside the caller, or −1. */
+export function usePlaceInUse(count: number): number {
+  const order = useContext(FieldOrderContext);
+  const orders = Array.from({ length: count }, (_, at) => orderWithin(order, at));
+  return useStore(useFieldFocus(), ({ inUse }) =>
+    orders.findIndex((each) => inUse?.order.startsWith(each))
+  );
 }

@@ -4,7 +4,7 @@ import { QUESTIONS } from '@/services/questions';
 
 import en from '../../src/i18n/en.json';
 import saved from '../fixtures/saved-1.1.json';
-import { fill, open, shown, tap, tapId } from '../support/app';
+import { fill, open, shown, tap, tapId, tapKeys } from '../support/app';
 import { drawnClock } from '../support/clock';
 import { boxesIn, pathsIn } from '../support/drawnShapes';
 
@@ -53,6 +53,18 @@ test('sweets are shared whole, and one tap makes room for the next story', async
   await tap('Work it out');
   expect(shown('answer-card')).toContain('Toshare:18');
 });
+
+test.each(['To share', 'People', 'Each gets'])(
+  'the last answer goes into "%s" when that is in use',
+  async (label) => {
+    await open({ afterEquals: 'stay' });
+    await tapKeys('6*8=');
+    for (const name of ['Everyday', /^Which sum do I do/, /^Share out/]) await tap(name);
+    fireEvent(screen.getByLabelText(label), 'focus');
+    await tap('Last answer: 48');
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('48');
+  }
+);
 
 test.each([
   ['2 0 next 5 submit', 'Left:15'],

@@ -8,6 +8,7 @@ import { LastAnswerChip } from '@/components/forms/LastAnswerChip';
 import { NumberBox } from '@/components/forms/NumberField';
 import { WithMessage } from '@/components/forms/WithMessage';
 import { BarModelPicture } from '@/components/pictures/BarModelPicture';
+import { usePlaceInUse } from '@/hooks/useKeypadDock';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { type FieldOfForm, type FormField, useFormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
@@ -34,7 +35,9 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
   const inputs = Object.fromEntries(fields.map(({ name, input }) => [name, input]));
   const model = typedBarModel(mode, inputs, translator);
   const firstWrong = fields.find(({ error }) => error);
-  const [firstEmpty, otherEmpty] = fields.filter(({ input }) => !input);
+  const inUse = fields[usePlaceInUse(fields.length)];
+  const empty = fields.filter(({ input }) => !input);
+  const toFill = empty.includes(inUse) ? inUse : empty[0];
   const [, second, third] = fields.filter(({ input }) => input);
 
   function renderRow(row: typeof fields): ReactElement {
@@ -77,10 +80,10 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
         )}
         {renderRow(fields.slice(above))}
       </View>
-      {otherEmpty && (
+      {empty.length > 1 && (
         <LastAnswerChip
-          suggest={(last) => firstEmpty.spec.suggest(last, translator)}
-          onChange={firstEmpty.onChange}
+          suggest={(last) => toFill.spec.suggest(last, translator)}
+          onChange={toFill.onChange}
         />
       )}
     </>
