@@ -47,6 +47,8 @@ test('the same pack in another unit is the same value', () => {
 test.each([
   ['750 g 4.20', '1.2 kg 6.50', 'second', '1.2 × 1 000 = 1 200', 'First: 100 g for 0.56'],
   ['6*330 ml 9.90', '1.5 l 8', 'first', '6 × 330 = 1 980', 'First: 100 ml for 0.50'],
+  ['6*330 ml 8.99', '2 l 9', 'second', '6 × 330 = 1 980', 'First: 1 000 ml for about 4.54'],
+  ['50 item 4.10', '25 item 2.10', 'first', '4.10 ÷ 50 = 0.082', 'First: 10 items for 0.82'],
   ['12 item 6', '6 item 3', 'same', '6.00 ÷ 12 = 0.50', 'First: 1 item for 0.50'],
 ])('%s against %s is the %s', (first, second, verdict, step, label) => {
   const answer = asking(first, second);

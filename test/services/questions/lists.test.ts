@@ -147,6 +147,15 @@ describe('pay', () => {
     );
   });
 
+  test.each([
+    [8, 8, 'Each whole hour earns 20.00'],
+    [37, 1, '37 whole hours, at 20.00 each'],
+  ])('the bar for %i hours has %i parts, and says what one is', (hours, parts, title) => {
+    const [{ bars, legend }] = explain({ mode: 'pay', shifts: [hours * 60], hourlyRate: '20' })
+      .summary.pictures;
+    expect([bars[0].portions.length, written(legend[0].title)]).toEqual([parts, title]);
+  });
+
   test('is all the minutes times the rate, which the last running total shows too', () => {
     const timed = fc
       .tuple(fc.nat(DAY - 1), fc.integer({ min: 60, max: 720 }), fc.nat(60))

@@ -76,9 +76,12 @@ test('the 100-square is left out beyond 100%', () => {
   expect(explain(asking('of 150 80')).summary.pictures).toEqual([]);
 });
 
-test('prices that differ by less than a cent are shown apart', () => {
-  const [{ bars }] = explain(asking('cheaper 1000 5.01 1000 5.02')).summary.pictures;
-  expect(bars.map(({ label }) => label.values.cost.money)).toEqual(['0.501', '0.502']);
+test.each([
+  ['1000 5.01 1000 5.02', ['5.01', '5.02']],
+  ['10000 50.01 10000 50.02', ['0.5001', '0.5002']],
+])('prices that differ by less than a cent are shown apart: %s', (packs, costs) => {
+  const [{ bars }] = explain(asking(`cheaper ${packs}`)).summary.pictures;
+  expect(bars.map(({ label }) => label.values.cost.money)).toEqual(costs);
 });
 
 test.each([

@@ -13,12 +13,15 @@ import {
   asDecimal,
   CENT_PLACES,
   compare,
+  dividedBy,
   exactText,
   leadingPlace,
   parseRational,
   type Rational,
+  rational,
   rounded,
   StepRecorder,
+  times,
 } from '@/services/numbers';
 import { phrase, type Phrase } from '@/types/phrase';
 import type { Unit } from '@/types/units';
@@ -35,6 +38,16 @@ function placesApart(a: Rational, b: Rational): number {
   let places = Math.max(CENT_PLACES, -leadingPlace(a), -leadingPlace(b));
   while (compare(a, b) !== compare(rounded(a, places), rounded(b, places))) places++;
   return places;
+}
+
+/** How much of each is priced. Grams go by the hundred, and ten times that may avoid parts of a cent. */
+function lotFor(sizes: readonly Rational[], prices: readonly Rational[]): bigint {
+  const usual = sizes.every((size) => leadingPlace(size) >= 2) ? 100n : 1n;
+  const isToldInCents = (lot: bigint): boolean => {
+    const [a, b] = prices.map((price, at) => dividedBy(times(price, rational(lot)), sizes[at]));
+    return placesApart(a, b) === CENT_PLACES;
+  };
+  return [usual, usual * 10n].find(isToldInCents) ?? usual;
 }
 
 /** The metric one or else the smaller one, as the other size then comes to a number that ends. */
@@ -70,18 +83,18 @@ export const cheaper = defineQuestion({
       if (!own || !common) return inAllPacks(recorder, given);
       return convertMeasure(asOneMeasure(recorder, given, own), common, recorder).measure;
     }).map(parseRational);
-    // Grams and millilitres are easier to compare by the hundred.
-    const lot = sizes.every((size) => leadingPlace(size) >= 2) ? '100' : '1';
+    const prices = PACKS.map((name) => values[`${name}Price`].value);
+    const lot = String(lotFor(sizes, prices));
     const unit = asGiven({ text: lot }, common);
 
     const [first, second] = PACKS.map((name, at) => {
-      const price = money(values[`${name}Price`].value);
+      const price = money(prices[at]);
       const size = exactText(sizes[at]);
       const forOne = recorder.calculate(`ask.cheaper.${name}ForOne`, price, 'divide', size);
       const cost =
         lot === '1'
           ? forOne
-          : recorder.calculate(phrase('ask.cheaper.forHundred', { unit }), forOne, 'multiply', lot);
+          : recorder.calculate(phrase('ask.cheaper.forLot', { unit }), forOne, 'multiply', lot);
       const given = asGiven(values[`${name}Size`], values[`${name}Unit`]);
       const offer = phrase('ask.cheaper.offer', { size: given, price });
       return { name, offer, forOne: parseRational(forOne.exact), cost: parseRational(cost.exact) };

@@ -52,7 +52,12 @@ function hoursBar(total: Rational, rate: Money): Picture {
     ...hour,
     share: hour.share * wholeShare,
   }));
-  const legend: LegendRow[] = [{ fill: 'first', title: phrase('ask.pay.eachHour', { rate }) }];
+  // Too many hours to mark make one block, which must not pass for one hour.
+  const title =
+    portions.length < hours
+      ? phrase('ask.pay.allHours', { hours, rate })
+      : phrase('ask.pay.eachHour', { rate });
+  const legend: LegendRow[] = [{ fill: 'first', title }];
   if (minutes > 0) {
     portions.push({ share: 1 - wholeShare, fill: 'second' });
     legend.push({

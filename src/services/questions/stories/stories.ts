@@ -136,6 +136,7 @@ function solveStory(
       ],
       notes: [
         phrase(`story.why.${operator}`, { sum: ofWholes ? working : `${working}=${exact}` }),
+        ...(division && !ofWholes ? [phrase('story.fullShares', { number: division.whole })] : []),
         ...(division ? otherReadings(mode, unknown, division.whole, exact) : []),
       ],
       pictures: [
