@@ -1,7 +1,7 @@
 /** Paints sheets with one row of moves for each step. `npm run filmstrips` says which. */
 import { readdirSync, rmSync } from 'node:fs';
 
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/common';
 import { PictureFrame } from '@/components/pictures/moves/PictureFrame';
@@ -17,7 +17,10 @@ const SHEET_WIDTH = 2000;
 const ROWS_ON_SHEET = 5;
 const MARGIN = 6;
 
-const request = JSON.parse(process.env.SUMLIGHT_FILMSTRIPS ?? '{"questions":["52-27"],"look":{}}');
+// Both phones paint the sample at the same time, so each needs its own folder.
+const SAMPLE = { questions: ['52-27'], look: {}, out: `sample-${Platform.OS}` };
+
+const request = JSON.parse(process.env.SUMLIGHT_FILMSTRIPS ?? 'null') ?? SAMPLE;
 const look = lookOf(request.look);
 const { width, height, theme, translator } = look;
 const inRow = Math.floor(SHEET_WIDTH / (width + 3 * MARGIN));

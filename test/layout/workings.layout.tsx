@@ -1,4 +1,6 @@
 /** On a small phone every move is whole in view, and neither its picture nor Next shifts. */
+import { Platform } from 'react-native';
+
 import { allIn, textIn } from './boxes';
 import { layOutWindows, settleLayout } from './device';
 import { faultsIn } from './faults';
@@ -9,8 +11,8 @@ import { open, resize, shown } from '../support/app';
 async function look(name) {
   await settleLayout();
   const windows = layOutWindows();
-  if (process.env.SUMLIGHT_PICTURES)
-    await savePicture(`build/layout/workings/${name.replace(/\W/g, '_')}.png`, windows);
+  const path = `build/layout/${Platform.OS}-workings/${name.replace(/\W/g, '_')}.png`;
+  if (process.env.SUMLIGHT_PICTURES) await savePicture(path, windows);
   const boxWith = (id) => allIn(windows[0]).find(({ props }) => props.testID === id);
   return { boxWith, faults: faultsIn(windows[0]).map((fault) => `${name}: ${fault}`) };
 }
