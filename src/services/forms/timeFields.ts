@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 
 import { refuse, refused } from '@/services/numbers';
 import {
+  certainTime,
+  type Clues,
   DAY,
   givenTimeText,
   type Half,
@@ -32,24 +34,28 @@ export interface TimeFieldSpec extends InnerField<TimeInput, string, number> {
 const BLANK_TIME: TimeInput = { text: '' };
 
 /** `start` is given for a time that ends a span. */
-function parseTime(
-  { text, tappedHalf, picked }: TimeInput,
-  format: InputFormat,
-  start?: TimeInput
-): FieldResult<string, never> {
-  const typed = parseTypedTime(text);
-  if (!typed.ok) return typed;
-  if (picked) return { ok: true, value: givenTimeText(typed.value.minutes) };
-
+function cluesFor({ tappedHalf }: TimeInput, format: InputFormat, start?: TimeInput): Clues {
   const after = start && parseTime(start, format);
   // Someone who starts at "10 pm" is telling 12-hour time, whatever their clock shows.
   const typedStart = start && parseTypedTime(start.text);
   const startHasHalf = typedStart?.ok && typedStart.value.notation === 'withHalf';
-  const minutes = likelyTime(typed.value, {
+  return {
     uses24Hours: format.uses24Hours && !startHasHalf,
     tappedHalf: format.uses24Hours ? undefined : tappedHalf,
     after: after?.ok ? minutesOf(after.value) : undefined,
-  });
+  };
+}
+
+function parseTime(
+  input: TimeInput,
+  format: InputFormat,
+  start?: TimeInput
+): FieldResult<string, never> {
+  const typed = parseTypedTime(input.text);
+  if (!typed.ok) return typed;
+  const minutes = input.picked
+    ? typed.value.minutes
+    : likelyTime(typed.value, cluesFor(input, format, start));
   return { ok: true, value: givenTimeText(minutes) };
 }
 
@@ -92,6 +98,14 @@ function spanIn(form: FormInputs | undefined, format: InputFormat): Span | undef
   const from = parseTime(timeIn(form, 'start'), format);
   const to = parseTime(timeIn(form, 'end'), format, timeIn(form, 'start'));
   return from.ok && to.ok ? { from: from.value, to: to.value } : undefined;
+}
+
+/** The end's half of the day comes only from its start. */
+export function isEndGuessed(form: FormInputs, format: InputFormat): boolean {
+  const end = timeIn(form, 'end');
+  const typed = parseTypedTime(end.text);
+  const clues = cluesFor(end, format, timeIn(form, 'start'));
+  return typed.ok && !end.picked && certainTime(typed.value, clues) === undefined;
 }
 
 const isOnFor = ({ on, usedWith }: SwitchInput, span?: Span): boolean =>

@@ -96,6 +96,9 @@ describe('pay', () => {
     [24, '16:00', '0:00', '480'],
     [24, '24:00', '6:00', '360'],
     [24, '6:00', '22:00', '960'],
+    [24, '7:00', '7:30', '30'],
+    [12, '7 pm', '7:30 pm', '30'],
+    [12, '3', '5', '120'],
   ])('%i-hour clock: %s to %s is %s minutes', (clock, from, to, minutes) => {
     expect(send(clock, shift(from, to)).answer.result).toBe(minutes);
   });
@@ -117,6 +120,18 @@ describe('pay', () => {
     const { mends } = send(24, shift(from, to)).fieldErrors.shifts.within.error;
     expect(
       mends.map(({ shown, input }) => `${written(shown)} ${send(24, input).answer.result}`)
+    ).toEqual(offers);
+  });
+
+  test.each([
+    [12, '19', '730', ['19:00 to 19:30 30', '19:00 to 07:30 the next day 750']],
+    [12, '7', '8', ['07:00 to 08:00 60', '07:00 to 20:00 780']],
+    [12, '11 pm', '12', ['23:00 to 00:00 the next day 60', '23:00 to 12:00 the next day 780']],
+    [24, '7 pm', '8', ['19:00 to 20:00 60', '19:00 to 08:00 the next day 780']],
+  ])('%i-hour clock: %s to %s may be short or long', (clock, from, to, offers) => {
+    const { mends } = send(clock, shift(from, to)).fieldErrors.shifts.within.error;
+    expect(
+      mends.map(({ shown, input }) => `${written(shown)} ${send(clock, input).answer.result}`)
     ).toEqual(offers);
   });
 

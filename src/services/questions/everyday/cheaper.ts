@@ -40,6 +40,10 @@ function placesApart(a: Rational, b: Rational): number {
   return places;
 }
 
+/** Within one part in a hundred, which the bars cannot show. */
+const isClose = (a: Rational, b: Rational): boolean =>
+  compare(times(a, rational(99n, 100n)), b) < 0 && compare(times(b, rational(99n, 100n)), a) < 0;
+
 /** How much of each is priced. Grams go by the hundred, and ten times that may avoid parts of a cent. */
 function lotFor(sizes: readonly Rational[], prices: readonly Rational[]): bigint {
   const usual = sizes.every((size) => leadingPlace(size) >= 2) ? 100n : 1n;
@@ -115,7 +119,12 @@ export const cheaper = defineQuestion({
         asked: phrase('ask.cheaper.asked', { first: first.offer, second: second.offer }),
         found: headline,
         headlines: [headline],
-        notes: [phrase('ask.cheaper.note')],
+        notes: [
+          ...(verdict !== 'same' && isClose(first.cost, second.cost)
+            ? [phrase('ask.cheaper.close')]
+            : []),
+          phrase('ask.cheaper.note'),
+        ],
         footnotes: sizeNotes(units ?? []),
         pictures: [barsComparing(bar(first), bar(second))],
       },

@@ -9,11 +9,12 @@ import {
   groupField,
   type GroupFieldSpec,
   type InputFormat,
+  isEndGuessed,
   SPAN_FIELDS,
   type Suggestion,
 } from '@/services/forms';
 import { refuse, refused } from '@/services/numbers';
-import { DAY, HALF_DAY, minutesBetween, minutesOf } from '@/services/time';
+import { DAY, HALF_DAY, HOUR, minutesBetween, minutesOf, timeText } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import { BREAK_FIELD, otherReadings } from '../time/durations';
@@ -59,19 +60,38 @@ function spanBetween(start: number, end: number): number {
 const breakTooLong = (minutes: number): Phrase =>
   phrase('time.breakTooLong', { span: { minutes } });
 
+interface Reading {
+  readonly start: string;
+  readonly end: string;
+  readonly nextDay: boolean;
+}
+
 /** What a shift of over twelve hours through the night may mean, the likeliest first. */
-function readings(
-  from: string,
-  to: string,
-  input: FormInputs,
-  format: InputFormat
-): Suggestion<FormInputs>[] {
-  const changes = otherReadings(minutesOf(from), minutesOf(to)).map((other) => other.changes);
+function readingsOfLong(start: string, end: string): Reading[] {
+  const changes = otherReadings(minutesOf(start), minutesOf(end)).map((other) => other.changes);
   // The last is that the times are the wrong way round, which equal times cannot be.
   const [swapped] = changes.splice(-1);
   changes.splice(1, 0, { nextDay: true });
-  if (from !== to) changes.push(swapped);
-  return changes.map(({ start = from, end = to, nextDay = false }) => ({
+  if (start !== end) changes.push(swapped);
+  return changes.map((changed) => ({ start, end, nextDay: false, ...changed }));
+}
+
+/** Under this, a bare end may as well be twelve hours later: 7 to 7:30 is a nurse's shift. */
+const SHORT_SHIFT = 2 * HOUR;
+
+const readingsOfShort = (start: number, span: number): Reading[] =>
+  [start + span, start + span + HALF_DAY].map((end) => ({
+    start: timeText(start),
+    end: timeText(end),
+    nextDay: end >= DAY,
+  }));
+
+const offered = (
+  readings: readonly Reading[],
+  input: FormInputs,
+  format: InputFormat
+): Suggestion<FormInputs>[] =>
+  readings.map(({ start, end, nextDay }) => ({
     shown: phrase(nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked', {
       from: { time: start },
       to: { time: end },
@@ -83,7 +103,6 @@ function readings(
       nextDay: { on: nextDay, usedWith: { from: start, to: end } },
     },
   }));
-}
 
 const BETWEEN_TIMES = /\t|[-–—]| (?:to|until|bis|ki) /i;
 const BREAK_IN_MINUTES = /^[1-9][05]$/;
@@ -110,7 +129,12 @@ export const SHIFT_FIELD: GroupFieldSpec<SavedShift, Shift> = {
     const span = spanBetween(start, end);
     // 22:00 to 6:00 is a night's work, but 9:00 to 5:00 is seldom twenty hours.
     if (span > HALF_DAY && span > minutesBetween(start, end, false) && !confirmed)
-      return refused('ask.pay.longNight', readings(from, to, input, format));
+      return refused('ask.pay.longNight', offered(readingsOfLong(from, to), input, format));
+    if (span < SHORT_SHIFT && isEndGuessed(input, format))
+      return refused(
+        'ask.pay.shortOrLong',
+        offered(readingsOfShort(start % DAY, span), input, format)
+      );
     if (rest && rest > span) return errorWithin('breakMin', refused(breakTooLong(span)));
     return { ok: true, value: rest ? [from, to, rest] : [from, to] };
   },
