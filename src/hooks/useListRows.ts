@@ -57,6 +57,7 @@ export function useListRows(field: FormField<ListFieldSpec>): ListRows {
   const [tooMany, setTooMany] = useState<ListRows['tooMany']>();
   // A second change may come before the first has been drawn.
   const latest = useRef(input);
+  const justCleared = useRef(false);
   useLayoutEffect(() => {
     latest.current = input;
   });
@@ -99,6 +100,9 @@ export function useListRows(field: FormField<ListFieldSpec>): ListRows {
       speech.announceAndSpeak([rowName(spec, rows.length, false)]);
     }),
     change: useStableCallback((at, changed) => {
+      // Once a new list is begun, Undo would pass for a way to take back a typo.
+      if (justCleared.current) undo.dismiss();
+      justCleared.current = false;
       const rows = latest.current;
       const pasted = pastedRows(row, changed, translator);
       if (!pasted) return setRows(spliced(rows, at, 1, [changed]));
@@ -121,7 +125,12 @@ export function useListRows(field: FormField<ListFieldSpec>): ListRows {
     startAfresh: useStableCallback(() => {
       const cleared = latest.current;
       moveRows(spec.blank);
-      undo.offer({ at: 0, undone: (now) => [...cleared, ...usedRows(row, now)] }, 'list.cleared');
+      justCleared.current = true;
+      function undone(): Rows {
+        justCleared.current = false;
+        return cleared;
+      }
+      undo.offer({ at: 0, undone }, 'list.cleared');
     }),
   };
 }
