@@ -158,3 +158,21 @@ test('after the moves for 3², a try at −3² asks for the answer with its sign
   expect(shown('step-card')).toMatch(/^Thatisright.*−9$/);
   expect(shown('answer-card')).toMatch(/=−9$/);
 });
+
+test.each([
+  ['3', 'minus 5'],
+  ['5', 'minus 5'],
+  ['5', 'minus'],
+  ['minus 5 5', 'minus 5'],
+])('for 3 − 8, after a try of "%s" the keys "%s" are right', async (miss, keys) => {
+  await open(TRYING);
+  await tapKeys('3-8+1=');
+  for (const key of `${miss} check ${keys} check`.split(' ')) await tapId(`pad-${key}`);
+  expect(shown('step-card')).toContain('Thatisright');
+});
+
+test('a try at (−3)² has a minus key, so that the keypad does not give the sign away', async () => {
+  await open(TRYING);
+  await tapKeys('(-3)^2=');
+  expect(screen.getByTestId('pad-minus')).toBeVisible();
+});

@@ -27,8 +27,8 @@ export interface Attempt extends Position {
   readonly stage: 'asking' | 'right' | 'shown';
   /** In plain form, and perhaps half typed. */
   readonly typed: string;
-  /** Nothing has been typed since the last check. */
-  readonly checked?: boolean;
+  /** Until a digit follows a check: the sign that has been typed for the next try. */
+  readonly nextSign?: string;
   readonly hint?: Phrase;
 }
 
@@ -51,6 +51,7 @@ const arriveAt = (position: Position): Attempt => ({
   ...position,
   stage: turnOf(position) ? 'asking' : 'shown',
   typed: '',
+  nextSign: undefined,
   hint: undefined,
 });
 
@@ -104,20 +105,23 @@ function edited(typed: string, key: FieldKey): string {
 }
 
 /** After a miss, a digit begins the next try, unless it is one that the number lacked: 80 for 800. */
-function beginsNewTry({ checked, typed }: Attempt, key: FieldKey, turn: AnyTurn): boolean {
-  if (!checked || !isDigit(key) || !isPlainNumber(typed)) return false;
-  if (turn.answer.startsWith(key)) return true;
-  return !turn.answer.startsWith(typed + key) && hintAbout(typed + key, turn) !== null;
+function typedBefore(key: FieldKey, { nextSign, typed }: Attempt, turn: AnyTurn): string {
+  if (nextSign === undefined || !isDigit(key) || !isPlainNumber(typed)) return typed;
+  if (turn.answer.startsWith(nextSign + key)) return nextSign;
+  const goesOn = turn.answer.startsWith(typed + key) || hintAbout(typed + key, turn) === null;
+  return goesOn ? typed : nextSign;
 }
 
 export function afterKey(attempt: Attempt, key: FieldKey): Attempt {
   if (isFinished(attempt)) return attempt;
   const turn = openTurn(attempt);
   if (!turn) return { ...attempt, hint: phrase('letMeTry.hint.goOn') };
-  const typed = edited(beginsNewTry(attempt, key, turn) ? '' : attempt.typed, key);
-  return HALF_TYPED.test(typed) && typed.length <= LONGEST_TYPED
-    ? { ...attempt, typed, checked: false }
-    : attempt;
+  const typed = edited(typedBefore(key, attempt, turn), key);
+  if (!HALF_TYPED.test(typed) || typed.length > LONGEST_TYPED) return attempt;
+  // Minus may mend the last try's sign, or begin the next try.
+  const { nextSign } = attempt;
+  const waits = key === 'minus' && nextSign !== undefined;
+  return { ...attempt, typed, nextSign: waits ? edited(nextSign, key) : undefined };
 }
 
 /** Checks the number that is being asked for, or else goes on to the next move or step. */
@@ -125,7 +129,7 @@ export function afterEnter(attempt: Attempt, chosen: ChosenMethods): Attempt {
   const turn = openTurn(attempt);
   if (turn) {
     const hint = hintAbout(attempt.typed, turn) ?? undefined;
-    return { ...attempt, hint, checked: true, stage: hint ? 'asking' : 'right' };
+    return { ...attempt, hint, nextSign: '', stage: hint ? 'asking' : 'right' };
   }
   if (isFinished(attempt)) return attempt;
   if (attempt.at < lastMove(attempt)) return arriveAt({ ...attempt, at: attempt.at + 1 });
@@ -152,6 +156,9 @@ export function keypadFor({ answer, step, method }: Attempt): KeypadKind {
   const numbers = [stepTurn(step, answer), ...(method?.moves.map(turnAt) ?? [])].flatMap((turn) =>
     turn ? parseNumber(turn.answer) : []
   );
-  if (numbers.some(({ negative, percent }) => negative || percent)) return 'signed';
+  // Without a minus key, (−3)² would give its sign away.
+  const mayBeNegative = step.operands.some((operand) => operand.startsWith('-'));
+  if (mayBeNegative || numbers.some(({ negative, percent }) => negative || percent))
+    return 'signed';
   return numbers.every(({ value, fraction }) => isWhole(value) && !fraction) ? 'whole' : 'fraction';
 }
