@@ -1,5 +1,5 @@
 /** What a keypad dock and a form tell the fields inside them. */
-import { createContext, type RefObject, useContext } from 'react';
+import { createContext, type RefObject, useContext, useState } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -35,11 +35,14 @@ export function useIsFieldInUse(): boolean {
   return useStore(useFieldFocus(), ({ inUse }) => Boolean(inUse?.order.startsWith(order)));
 }
 
-/** The place of the box in use among so many inside the caller, or −1. */
-export function usePlaceInUse(count: number): number {
+/** The place of the box last in use among so many inside the caller, or −1. */
+export function usePlaceLastUsed(count: number): number {
   const order = useContext(FieldOrderContext);
   const orders = Array.from({ length: count }, (_, at) => orderWithin(order, at));
-  return useStore(useFieldFocus(), ({ inUse }) =>
+  const place = useStore(useFieldFocus(), ({ inUse }) =>
     orders.findIndex((each) => inUse?.order.startsWith(each))
   );
+  const [last, setLast] = useState(place);
+  if (place >= 0 && place !== last) setLast(place);
+  return last;
 }

@@ -4,7 +4,7 @@ import { QUESTIONS } from '@/services/questions';
 
 import en from '../../src/i18n/en.json';
 import saved from '../fixtures/saved-1.1.json';
-import { fill, open, shown, tap, tapId, tapKeys } from '../support/app';
+import { fill, open, settle, shown, tap, tapId, tapKeys } from '../support/app';
 import { drawnClock } from '../support/clock';
 import { boxesIn, pathsIn } from '../support/drawnShapes';
 
@@ -65,6 +65,18 @@ test.each(['To share', 'People', 'Each gets'])(
     expect(screen.getByLabelText(label)).toHaveDisplayValue('48');
   }
 );
+
+test('the last answer goes once into the box last used, though the keypad is hidden', async () => {
+  await open({ afterEquals: 'stay' });
+  await tapKeys('6*8=');
+  for (const name of ['Everyday', /^Which sum do I do/, /^Take away/]) await tap(name);
+  fireEvent(screen.getByLabelText('Left'), 'focus');
+  await settle();
+  await tapId('pad-hide');
+  await tap('Last answer: 48');
+  expect(screen.getByLabelText('Left')).toHaveDisplayValue('48');
+  expect(screen.queryByRole('button', { name: 'Last answer: 48' })).toBeNull();
+});
 
 test.each([
   ['2 0 next 5 submit', 'Left:15'],

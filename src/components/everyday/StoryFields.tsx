@@ -8,13 +8,14 @@ import { LastAnswerChip } from '@/components/forms/LastAnswerChip';
 import { NumberBox } from '@/components/forms/NumberField';
 import { WithMessage } from '@/components/forms/WithMessage';
 import { BarModelPicture } from '@/components/pictures/BarModelPicture';
-import { usePlaceInUse } from '@/hooks/useKeypadDock';
+import { usePlaceLastUsed } from '@/hooks/useKeypadDock';
 import { AvailableWidthContext, useAvailableWidth } from '@/hooks/useLayout';
 import { type FieldOfForm, type FormField, useFormField } from '@/hooks/useQuestionForm';
 import { useTranslator } from '@/i18n';
-import type { NumberFieldSpec, OptionalFieldSpec } from '@/services/forms';
+import type { NumberFieldSpec, OptionalFieldSpec, Suggestion } from '@/services/forms';
 import { type StoryMode, typedBarModel } from '@/services/questions';
 import { SPACE } from '@/theme';
+import type { AnswerValue } from '@/types/outcome';
 
 /** Each of a story's fields is an optional number. */
 function useNumberField(field: FieldOfForm): FormField<NumberFieldSpec> {
@@ -35,10 +36,15 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
   const inputs = Object.fromEntries(fields.map(({ name, input }) => [name, input]));
   const model = typedBarModel(mode, inputs, translator);
   const firstWrong = fields.find(({ error }) => error);
-  const inUse = fields[usePlaceInUse(fields.length)];
+  const lastUsed = fields[usePlaceLastUsed(fields.length)];
   const empty = fields.filter(({ input }) => !input);
-  const toFill = empty.includes(inUse) ? inUse : empty[0];
+  const toFill = empty.includes(lastUsed) ? lastUsed : empty[0];
   const [, second, third] = fields.filter(({ input }) => input);
+
+  function suggestOnce(last: AnswerValue): Suggestion<string> | null {
+    const suggestion = toFill.spec.suggest(last, translator);
+    return fields.some(({ input }) => input === suggestion?.input) ? null : suggestion;
+  }
 
   function renderRow(row: typeof fields): ReactElement {
     const { error, onChange } = row.find((field) => field.error) ?? row[0];
@@ -80,12 +86,7 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
         )}
         {renderRow(fields.slice(above))}
       </View>
-      {empty.length > 1 && (
-        <LastAnswerChip
-          suggest={(last) => toFill.spec.suggest(last, translator)}
-          onChange={toFill.onChange}
-        />
-      )}
+      {empty.length > 1 && <LastAnswerChip suggest={suggestOnce} onChange={toFill.onChange} />}
     </>
   );
 }

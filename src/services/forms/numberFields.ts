@@ -254,12 +254,13 @@ export const priceField = (label: KeyTaking, options?: NumberOptions): NumberFie
 export const cashField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>
   numberField(label, { use: 'cash', places: [CENT_PLACES, 'everyday.wholeCents'], ...options });
 
+export const WHOLE_PEOPLE: NumberOptions = { use: 'count', places: [0, 'everyday.wholePeople'] };
+
 export const peopleField = (label: KeyTaking): NumberFieldSpec =>
   numberField(label, {
-    use: 'count',
+    ...WHOLE_PEOPLE,
     zero: 'everyday.noPeople',
     most: [LIMITS.people, 'everyday.tooManyPeople'],
-    places: [0, 'everyday.wholePeople'],
   });
 
 export const percentField = (label: KeyTaking, options?: NumberOptions): NumberFieldSpec =>

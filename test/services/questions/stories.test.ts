@@ -32,6 +32,7 @@ test.each([
   [{ mode: 'takeAway', whole: '5', first: '2', second: '3' }, 'second', 'Clear the box'],
   [{ mode: 'howManyMore', whole: '8', first: '15' }, 'first', '15 is more than 8'],
   [{ mode: 'shareOut', whole: '8', first: '0' }, 'first', 'more than 0'],
+  [{ mode: 'shareOut', second: '3', first: '1|1|9' }, 'first', 'whole number of people'],
 ])('%j is refused', (question, field, message) => {
   const { refusal } = explain(question);
   expect([refusal.field, written(refusal)]).toEqual([field, expect.stringContaining(message)]);

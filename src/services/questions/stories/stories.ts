@@ -1,5 +1,11 @@
 /** "Which sum do I do?": any two numbers of a story give the sum for the third. */
-import { type Amount, numberField, optionalField, type OptionalFieldSpec } from '@/services/forms';
+import {
+  type Amount,
+  numberField,
+  optionalField,
+  type OptionalFieldSpec,
+  WHOLE_PEOPLE,
+} from '@/services/forms';
 import {
   asWorking,
   compare,
@@ -24,11 +30,16 @@ import { barModelOf, LEFT_OVER_FILL, STORIES, type StoryMode, type StoryNumber }
 
 const INVERSES = { add: 'subtract', multiply: 'divide' } as const;
 
+const isPeople = (mode: StoryMode, name: StoryNumber): boolean =>
+  mode === 'shareOut' && name === 'first';
+
 function fieldsFor(mode: StoryMode): Record<StoryNumber, OptionalFieldSpec<string, Amount>> {
   const { operator, usuallyFinds } = STORIES[mode];
   const zero = operator === 'multiply' ? 'story.notZero' : undefined;
   const [first, second, whole] = (['first', 'second', 'whole'] as const).map((name) =>
-    optionalField(numberField(`ask.${mode}.${name}`, { zero }))
+    optionalField(
+      numberField(`ask.${mode}.${name}`, { zero, ...(isPeople(mode, name) && WHOLE_PEOPLE) })
+    )
   );
   return usuallyFinds === 'whole' ? { first, second, whole } : { whole, first, second };
 }
@@ -110,7 +121,7 @@ function solveStory(
   if (!worked.ok) return { refusal: worked.refusal, field: b.name };
   const { result, steps, inFractions, twoPlaces } = worked;
   const exact = shownAnswer(worked, places);
-  const findsPeople = mode === 'shareOut' && unknown === 'first';
+  const findsPeople = isPeople(mode, unknown);
   const ofWholes = wholeAndLeftOver(worked);
   const division = ofWholes ?? (findsPeople ? fullShares(a, b, inFractions) : null);
   const found = division ? phrase('answer.leftOver', division) : exact;
