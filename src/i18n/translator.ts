@@ -2,7 +2,14 @@
 import { createContext, useContext } from 'react';
 
 import { exactText, unitOf } from '@/services/numbers';
-import { type LinkName, piecesName, type Spoken, sumInWords, unhyphenated } from '@/services/words';
+import {
+  LANGUAGES,
+  type LinkName,
+  piecesName,
+  type Spoken,
+  sumInWords,
+  unhyphenated,
+} from '@/services/words';
 import type { NamedKey } from '@/types/keys';
 import type { Currency, MoneySum } from '@/types/money';
 import {
@@ -58,6 +65,7 @@ function placeName(language: Language, place: number): PhraseValue {
 
 export function createTranslator(settings: TranslatorSettings): Translator {
   const { language, keyLabels, uses24Hours } = settings;
+  const { before } = LANGUAGES[language];
   const marks = marksFor(settings);
   const links: Record<string, string> = {};
   // The display asks twice for each key: once for its words and once for its spoken name.
@@ -86,7 +94,11 @@ export function createTranslator(settings: TranslatorSettings): Translator {
     if (typeof value === 'number') return again(String(value));
     if ('key' in value) {
       return (inWords ? runsOf(language, value) : runs(value))
-        .map((run) => (typeof run === 'string' ? run : again(run.value)))
+        .map((run, at, all) => {
+          if (typeof run === 'string') return run;
+          const [text, rest] = [again(run.value), all[at + 1]];
+          return inWords && before && typeof rest === 'string' ? before(text, rest) : text;
+        })
         .join('');
     }
     if ('money' in value) return renderMoney(value, inWords);

@@ -64,3 +64,16 @@ test.each(Object.entries({ en, mi, de }))('%s has one word for each idea', (lang
   const hasSecondWord = ([, text]) => SECOND_WORDS[language].test(text.replace(/\{\{\w+\}\}/g, ''));
   expect(flat(file).filter(hasSecondWord)).toEqual([]);
 });
+
+test('German says "ein" or "eine" for one of anything', () => {
+  const { toWords } = translatorFor('de');
+  const said = flat(de)
+    .filter(([key]) => key.endsWith('_one'))
+    .map(([key, text]) => {
+      const names = [...text.matchAll(/\{\{(\w+)/g)].map(([, name]) => [name, '1']);
+      const values = { ...Object.fromEntries(names), count: 1 };
+      return toWords({ key: key.replace(/_one$/, ''), values });
+    });
+  expect(said).toEqual(expect.arrayContaining(['Für eine Person', 'ein Zehner']));
+  expect(said.filter((text) => /eins(-| \p{Lu})/u.test(text))).toEqual([]);
+});

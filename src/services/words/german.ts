@@ -27,6 +27,10 @@ const ODD_DAYS: Readonly<Record<number, string>> = {
 const FEMININE_UNITS = 'oz mi s min h week cup flozUK flozUS gallonUK gallonUS';
 const NEUTER_UNITS = 'item mg g kg lb yd C F pintUK pintUS quartUS';
 
+/** What the messages count in ones. */
+const TAKES_EINE = /^ (Person|Stelle|Stunde|Minute|Million)\b/;
+const TAKES_EIN = /^(-mal| (Einer|Zehn|Hundert|Tausend|Stück\b))/;
+
 const isAmong = (units: string, unit: Unit): boolean => units.split(' ').includes(unit);
 
 const joined = (...parts: readonly (string | false)[]): string =>
@@ -106,6 +110,10 @@ export const german: LanguageTable = {
     return spaced(counted.replace(/ein halb$/, half), name);
   },
   counting: (count) => ending(belowThousand(count), 'eine'),
+  before(words, rest) {
+    if (words !== SMALL[1]) return words;
+    return TAKES_EINE.test(rest) ? 'eine' : TAKES_EIN.test(rest) ? 'ein' : words;
+  },
   clock: (hour, minute) =>
     spaced(ending(belowThousand(hour), 'ein'), 'Uhr', minute > 0 && belowThousand(minute)),
   spokenClock(hour, minute, next) {

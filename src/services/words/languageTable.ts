@@ -32,6 +32,8 @@ export interface LanguageTable {
   measure(parts: SpokenMeasure): string;
   /** A number as it stands before a unit such as hours. */
   counting(count: number): string;
+  /** A number's words as they stand before the rest of a message, if that changes them. */
+  before?(words: string, rest: string): string;
   /** A time on a 12-hour dial. */
   clock(hour: number, minute: number): string;
   /** The same as people say it, such as "quarter to four". `next` is the hour that follows. */
