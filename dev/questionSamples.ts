@@ -114,7 +114,7 @@ const SAMPLES: Record<FormMode, object[]> = {
   takeAway: story,
   howManyMore: story,
   equalGroups: story,
-  shareOut: story,
+  shareOut: [story[0], { first: '1234567890123456789012345678', whole: HUGE }],
 };
 
 export function sampleOf(mode: FormMode, size: (typeof SIZES)[number]) {

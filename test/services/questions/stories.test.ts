@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { explain, modesIn, summarySentences } from '@/services/questions';
+import { explain, modesIn, submitForm, summarySentences } from '@/services/questions';
 
 import { holds } from '../../support/reference';
-import { check, decimals, fractions, upTo, written } from '../../support/sums';
+import { check, decimals, fractions, translatorFor, upTo, written } from '../../support/sums';
 
 test.each([
   [
@@ -32,10 +32,15 @@ test.each([
   [{ mode: 'takeAway', whole: '5', first: '2', second: '3' }, 'second', 'Clear the box'],
   [{ mode: 'howManyMore', whole: '8', first: '15' }, 'first', '15 is more than 8'],
   [{ mode: 'shareOut', whole: '8', first: '0' }, 'first', 'more than 0'],
-  [{ mode: 'shareOut', second: '3', first: '1|1|9' }, 'first', 'whole number of people'],
 ])('%j is refused', (question, field, message) => {
   const { refusal } = explain(question);
   expect([refusal.field, written(refusal)]).toEqual([field, expect.stringContaining(message)]);
+});
+
+test('part of a person cannot be typed', () => {
+  const inputs = { whole: '', first: '1 1/9', second: '3' };
+  const { fieldErrors } = submitForm('shareOut', inputs, translatorFor('en'), { places: null });
+  expect(written(fieldErrors.first.refusal)).toBe('Use a whole number of people.');
 });
 
 test('what is left over is drawn apart, and the steps end with it', () => {

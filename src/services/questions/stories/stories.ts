@@ -2,8 +2,10 @@
 import {
   type Amount,
   numberField,
+  type NumberFieldSpec,
   optionalField,
   type OptionalFieldSpec,
+  parseField,
   WHOLE_PEOPLE,
 } from '@/services/forms';
 import {
@@ -33,15 +35,26 @@ const INVERSES = { add: 'subtract', multiply: 'divide' } as const;
 const isPeople = (mode: StoryMode, name: StoryNumber): boolean =>
   mode === 'shareOut' && name === 'first';
 
+function fieldFor(mode: StoryMode, name: StoryNumber): NumberFieldSpec {
+  const zero = STORIES[mode].operator === 'multiply' ? 'story.notZero' : undefined;
+  const field = numberField(`ask.${mode}.${name}`, { zero });
+  if (!isPeople(mode, name)) return field;
+  // Only what is typed must be whole, so that every saved entry still opens.
+  const people = numberField(field.label, { zero, ...WHOLE_PEOPLE });
+  return {
+    ...people,
+    parse: (input, format) => parseField(people, input, format),
+    check: field.check,
+  };
+}
+
 function fieldsFor(mode: StoryMode): Record<StoryNumber, OptionalFieldSpec<string, Amount>> {
-  const { operator, usuallyFinds } = STORIES[mode];
-  const zero = operator === 'multiply' ? 'story.notZero' : undefined;
   const [first, second, whole] = (['first', 'second', 'whole'] as const).map((name) =>
-    optionalField(
-      numberField(`ask.${mode}.${name}`, { zero, ...(isPeople(mode, name) && WHOLE_PEOPLE) })
-    )
+    optionalField(fieldFor(mode, name))
   );
-  return usuallyFinds === 'whole' ? { first, second, whole } : { whole, first, second };
+  return STORIES[mode].usuallyFinds === 'whole'
+    ? { first, second, whole }
+    : { whole, first, second };
 }
 
 type Amounts = Readonly<Record<StoryNumber, Amount>>;
