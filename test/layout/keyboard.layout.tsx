@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { allIn, ancestorsOf } from './boxes';
+import { allIn, ancestorsOf, textIn } from './boxes';
 import { layOutWindows, settleLayout } from './device';
 import { faultsIn } from './faults';
-import { open, resize, tap, tapId } from '../support/app';
+import { fill, open, resize, tap, tapId } from '../support/app';
 
 test('a focused field stays in view when the keyboard takes the lower half', async () => {
   const label = 'Duration 2: Minutes';
@@ -32,4 +32,20 @@ test('above the tallest keypad on the smallest phone, a box is seen with its mes
   await settleLayout();
   expect(screen.getByTestId('message-in-use')).toBeVisible();
   expect(faultsIn(layOutWindows()[0])).toEqual([]);
+});
+
+test('a question about a shift comes into view with all of its choices', async () => {
+  await open({ clock: 'h12' });
+  resize(360, 640);
+  for (const name of ['Everyday', /^What is my pay/, /Start and end/]) await tap(name);
+  await fill({ 'Time worked: From': '19', 'Time worked: To': '730', 'Pay for one hour': '20' });
+  await settleLayout();
+  await tap('Work it out');
+  await settleLayout();
+  const choices = allIn(layOutWindows()[0]).filter(
+    (box) => box.props.role === 'button' && textIn(box).startsWith('Use ')
+  );
+  const page = ancestorsOf(choices[0]).find(({ scroll }) => scroll);
+  const inView = ({ y, height }) => y >= page.y && y + height <= page.y + page.height;
+  expect(choices.map(inView)).toEqual([true, true]);
 });

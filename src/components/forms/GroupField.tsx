@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import type { FormField } from '@/hooks/useQuestionForm';
@@ -35,24 +34,22 @@ export function GroupField(group: FormField<GroupFieldSpec> & WithErrorRef): Rea
     .map(([name, inner]) => ({ name, spec: inner, error: errorAt(error, name) }));
   const ownError = error?.within ? undefined : error;
   return (
-    <View ref={ownError && errorRef} collapsable={false}>
-      <WithMessage error={ownError} onMend={onChange}>
-        <FieldGrid
-          fields={fields}
-          errorRef={errorRef}
-          renderPart={(field, Part, ref) => (
-            <GroupPart
-              {...field}
-              Part={Part}
-              input={input[field.name]}
-              inputs={inputsReadBy(field, input)}
-              errorRef={ref}
-              onChange={change}
-              onSubmit={onSubmit}
-            />
-          )}
-        />
-      </WithMessage>
-    </View>
+    <WithMessage error={ownError} onMend={onChange} messageRef={errorRef}>
+      <FieldGrid
+        fields={fields}
+        errorRef={errorRef}
+        renderPart={(field, Part, ref) => (
+          <GroupPart
+            {...field}
+            Part={Part}
+            input={input[field.name]}
+            inputs={inputsReadBy(field, input)}
+            errorRef={ref}
+            onChange={change}
+            onSubmit={onSubmit}
+          />
+        )}
+      />
+    </WithMessage>
   );
 }

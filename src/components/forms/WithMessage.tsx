@@ -1,5 +1,5 @@
 /** A field's boxes with their message. Beside the keypad, both give way until they fit. */
-import { type PropsWithChildren, type ReactElement, useId, useMemo, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, type Ref, useId, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,9 +12,12 @@ import { fieldInUse } from '@/store/fieldFocus';
 interface Props<Input> extends PropsWithChildren {
   readonly error?: FieldError<Input>;
   readonly onMend: (input: Input) => void;
+  /** For boxes that, with their message, may be taller than the window. */
+  readonly messageRef?: Ref<View>;
 }
 
-export function WithMessage<Input>({ error, onMend, children }: Props<Input>): ReactElement {
+export function WithMessage<Input>(props: Props<Input>): ReactElement {
+  const { error, onMend, messageRef, children } = props;
   const view = useRef<View>(null);
   const id = useId();
   const message = useRef<View>(null);
@@ -30,7 +33,9 @@ export function WithMessage<Input>({ error, onMend, children }: Props<Input>): R
         <BoxGroupContext value={group}>{children}</BoxGroupContext>
         {error && (
           <View ref={message} id={id} testID={inUse ? 'message-in-use' : undefined}>
-            <RefusalMessage error={error} onMend={onMend} dense={scale < 1} />
+            <View ref={messageRef} collapsable={false}>
+              <RefusalMessage error={error} onMend={onMend} dense={scale < 1} />
+            </View>
           </View>
         )}
       </TextScaleLimit>
