@@ -61,7 +61,7 @@ test.each(['To share', 'People', 'Each gets'])(
     await tapKeys('6*8=');
     for (const name of ['Everyday', /^Which sum do I do/, /^Share out/]) await tap(name);
     fireEvent(screen.getByLabelText(label), 'focus');
-    await tap('Last answer: 48');
+    await tap(`Last answer for “${label}”: 48`);
     expect(screen.getByLabelText(label)).toHaveDisplayValue('48');
   }
 );
@@ -73,9 +73,9 @@ test('the last answer goes once into the box last used, though the keypad is hid
   fireEvent(screen.getByLabelText('Left'), 'focus');
   await settle();
   await tapId('pad-hide');
-  await tap('Last answer: 48');
+  await tap('Last answer for “Left”: 48');
   expect(screen.getByLabelText('Left')).toHaveDisplayValue('48');
-  expect(screen.queryByRole('button', { name: 'Last answer: 48' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Last answer/ })).toBeNull();
 });
 
 test.each([

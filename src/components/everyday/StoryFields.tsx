@@ -86,7 +86,9 @@ export function StoryFields({ mode, fields: [a, b, c], errorRef }: Props): React
         )}
         {renderRow(fields.slice(above))}
       </View>
-      {empty.length > 1 && <LastAnswerChip suggest={suggestOnce} onChange={toFill.onChange} />}
+      {empty.length > 1 && (
+        <LastAnswerChip name={toFill.spec.label} suggest={suggestOnce} onChange={toFill.onChange} />
+      )}
     </>
   );
 }

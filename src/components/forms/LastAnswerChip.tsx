@@ -9,14 +9,21 @@ import type { Suggestion } from '@/services/forms';
 import { valueOfEntry } from '@/services/questions';
 import { useStoreSelector } from '@/store';
 import type { AnswerValue } from '@/types/outcome';
+import { type KeyTaking, phrase } from '@/types/phrase';
 
 interface Props<Input> {
   /** Null where such an answer does not suit the field. */
   readonly suggest: (answer: AnswerValue) => Suggestion<Input> | null;
   readonly onChange: (input: Input) => void;
+  /** The box that it fills, where that is not the one above it. */
+  readonly name?: KeyTaking;
 }
 
-export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): ReactElement | null {
+export function LastAnswerChip<Input>({
+  suggest,
+  onChange,
+  name,
+}: Props<Input>): ReactElement | null {
   const { t } = useTranslator();
   const row = useRowAround();
   const inUse = useIsFieldInUse();
@@ -25,7 +32,10 @@ export function LastAnswerChip<Input>({ suggest, onChange }: Props<Input>): Reac
   const answer = newest && valueOfEntry(newest);
   const suggestion = answer && suggest(answer);
   if (!suggestion) return null;
-  const label = t('form.useLast', { value: suggestion.shown });
+  const value = suggestion.shown;
+  const label = name
+    ? t('form.useLastFor', { name: phrase(name), value })
+    : t('form.useLast', { value });
   return (
     <Chip label={label} onPress={() => onChange(suggestion.input)} style={flexStyles.ownWidth} />
   );

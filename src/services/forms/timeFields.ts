@@ -100,12 +100,12 @@ function spanIn(form: FormInputs | undefined, format: InputFormat): Span | undef
   return from.ok && to.ok ? { from: from.value, to: to.value } : undefined;
 }
 
-/** The end's half of the day comes only from its start. */
-export function isEndGuessed(form: FormInputs, format: InputFormat): boolean {
-  const end = timeIn(form, 'end');
-  const typed = parseTypedTime(end.text);
-  const clues = cluesFor(end, format, timeIn(form, 'start'));
-  return typed.ok && !end.picked && certainTime(typed.value, clues) === undefined;
+/** Nothing that the user did says which half of the day it is in. */
+export function isGuessed(name: 'start' | 'end', form: FormInputs, format: InputFormat): boolean {
+  const input = timeIn(form, name);
+  const typed = parseTypedTime(input.text);
+  const clues = cluesFor(input, format, name === 'end' ? timeIn(form, 'start') : undefined);
+  return typed.ok && !input.picked && certainTime(typed.value, clues) === undefined;
 }
 
 const isOnFor = ({ on, usedWith }: SwitchInput, span?: Span): boolean =>

@@ -119,7 +119,9 @@ describe('pay', () => {
   ])('%s to %s is asked about', (from, to, offers) => {
     const { mends } = send(24, shift(from, to)).fieldErrors.shifts.within.error;
     expect(
-      mends.map(({ shown, input }) => `${written(shown)} ${send(24, input).answer.result}`)
+      mends.map(
+        ({ shown, input }) => `${written(shown.values.times)} ${send(24, input).answer.result}`
+      )
     ).toEqual(offers);
   });
 
@@ -127,12 +129,24 @@ describe('pay', () => {
     [12, '19', '730', ['19:00 to 19:30 30', '19:00 to 07:30 the next day 750']],
     [12, '7', '8', ['07:00 to 08:00 60', '07:00 to 20:00 780']],
     [12, '11 pm', '12', ['23:00 to 00:00 the next day 60', '23:00 to 12:00 the next day 780']],
+    [12, '630', '7:30 am', ['06:30 to 07:30 60', '18:30 to 07:30 the next day 780']],
+    [12, '5', '6 pm', ['17:00 to 18:00 60', '05:00 to 18:00 780']],
     [24, '7 pm', '8', ['19:00 to 20:00 60', '19:00 to 08:00 the next day 780']],
   ])('%i-hour clock: %s to %s may be short or long', (clock, from, to, offers) => {
     const { mends } = send(clock, shift(from, to)).fieldErrors.shifts.within.error;
     expect(
-      mends.map(({ shown, input }) => `${written(shown)} ${send(clock, input).answer.result}`)
+      mends.map(
+        ({ shown, input }) => `${written(shown.values.times)} ${send(clock, input).answer.result}`
+      )
     ).toEqual(offers);
+  });
+
+  test('each choice says how long it is, and a night shift stays one when its start is retyped', () => {
+    const choices = (row) => send(12, row).fieldErrors.shifts.within.error.mends;
+    const [, { shown, input }] = choices(shift('19', '730'));
+    expect(written(shown)).toBe('19:00 to 07:30 the next day (12 h 30 min)');
+    const start = { text: '730', tappedHalf: input.start.tappedHalf };
+    expect(send(12, { ...input, start }).answer.result).toBe('720');
   });
 
   test('a shift of up to twelve hours, typed as on a dial, is never taken for a longer night', () => {

@@ -9,12 +9,12 @@ import {
   groupField,
   type GroupFieldSpec,
   type InputFormat,
-  isEndGuessed,
+  isGuessed,
   SPAN_FIELDS,
   type Suggestion,
 } from '@/services/forms';
 import { refuse, refused } from '@/services/numbers';
-import { DAY, HALF_DAY, HOUR, minutesBetween, minutesOf, timeText } from '@/services/time';
+import { DAY, HALF_DAY, halfOf, HOUR, minutesBetween, minutesOf, timeText } from '@/services/time';
 import { phrase, type Phrase } from '@/types/phrase';
 
 import { BREAK_FIELD, otherReadings } from '../time/durations';
@@ -76,15 +76,18 @@ function readingsOfLong(start: string, end: string): Reading[] {
   return changes.map((changed) => ({ start, end, nextDay: false, ...changed }));
 }
 
-/** Under this, a bare end may as well be twelve hours later: 7 to 7:30 is a nurse's shift. */
+/** Under this, a guessed time may as well be twelve hours out: 7 to 7:30 is a nurse's shift. */
 const SHORT_SHIFT = 2 * HOUR;
 
-const readingsOfShort = (start: number, span: number): Reading[] =>
-  [start + span, start + span + HALF_DAY].map((end) => ({
-    start: timeText(start),
-    end: timeText(end),
-    nextDay: end >= DAY,
-  }));
+function readingsOfShort(start: number, span: number, guessed: 'start' | 'end'): Reading[] {
+  const reading = (from: number, length: number): Reading => ({
+    start: timeText(from),
+    end: timeText(from + length),
+    nextDay: (from % DAY) + length >= DAY,
+  });
+  const longStart = guessed === 'start' ? start + HALF_DAY : start;
+  return [reading(start, span), reading(longStart, span + HALF_DAY)];
+}
 
 const offered = (
   readings: readonly Reading[],
@@ -92,13 +95,20 @@ const offered = (
   format: InputFormat
 ): Suggestion<FormInputs>[] =>
   readings.map(({ start, end, nextDay }) => ({
-    shown: phrase(nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked', {
-      from: { time: start },
-      to: { time: end },
+    shown: phrase('ask.pay.reading', {
+      times: phrase(nextDay ? 'time.difference.askedNextDay' : 'time.difference.asked', {
+        from: { time: start },
+        to: { time: end },
+      }),
+      length: { minutes: spanBetween(minutesOf(start), minutesOf(end)) },
     }),
     input: {
       ...input,
-      start: FIELDS.start.toInput(start, format),
+      // A night shift stays one when its start is corrected.
+      start: {
+        ...FIELDS.start.toInput(start, format),
+        tappedHalf: nextDay ? halfOf(minutesOf(start) % DAY) : undefined,
+      },
       end: FIELDS.end.toInput(end, format),
       nextDay: { on: nextDay, usedWith: { from: start, to: end } },
     },
@@ -130,10 +140,13 @@ export const SHIFT_FIELD: GroupFieldSpec<SavedShift, Shift> = {
     // 22:00 to 6:00 is a night's work, but 9:00 to 5:00 is seldom twenty hours.
     if (span > HALF_DAY && span > minutesBetween(start, end, false) && !confirmed)
       return refused('ask.pay.longNight', offered(readingsOfLong(from, to), input, format));
-    if (span < SHORT_SHIFT && isEndGuessed(input, format))
+    const guessed =
+      span < SHORT_SHIFT &&
+      (['end', 'start'] as const).find((name) => isGuessed(name, input, format));
+    if (guessed)
       return refused(
         'ask.pay.shortOrLong',
-        offered(readingsOfShort(start % DAY, span), input, format)
+        offered(readingsOfShort(start, span, guessed), input, format)
       );
     if (rest && rest > span) return errorWithin('breakMin', refused(breakTooLong(span)));
     return { ok: true, value: rest ? [from, to, rest] : [from, to] };
