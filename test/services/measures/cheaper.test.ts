@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { changeIn, explain } from '@/services/questions';
+import { changeIn, explain, summarySentences } from '@/services/questions';
 
 import { inOneUnit, sizes, twoUnitsOf } from '../../support/measures';
 import { evaluate, roughly } from '../../support/reference';
@@ -55,6 +55,16 @@ test.each([
   expect(answer.verdict).toBe(verdict);
   expect(written(changeIn(answer.steps[0], false)[0])).toBe(step);
   expect(written(answer.summary.pictures[0].bars[0].label)).toBe(label);
+});
+
+test.each([
+  ['3.99', true],
+  ['4.01', true],
+  ['3.992', false],
+  ['3.90', false],
+])('beside 500 g for 4.99, 400 g for %s is called close: %s', (price, isClose) => {
+  const { summary } = asking('500 g 4.99', `400 g ${price}`);
+  expect(summarySentences(summary).map(written).join().includes('very small')).toBe(isClose);
 });
 
 test('weight is not compared with volume, nor a unit with none', () => {

@@ -87,6 +87,12 @@ describe('pay', () => {
   });
   const send = (clock, ...shifts) =>
     submitForm('pay', { shifts, hourlyRate: '60' }, CLOCKS[clock], { places: null });
+  const choicesFor = (clock, from, to) =>
+    send(clock, shift(from, to)).fieldErrors.shifts.within.error.mends;
+  const offersFor = (clock, from, to) =>
+    choicesFor(clock, from, to).map(
+      ({ shown, input }) => `${written(shown.values.times)} ${send(clock, input).answer.result}`
+    );
 
   test.each([
     [12, '9', '5', '480'],
@@ -117,12 +123,7 @@ describe('pay', () => {
     ],
     ['8:00', '8:00', ['08:00 to 20:00 720', '08:00 to 08:00 the next day 1440']],
   ])('%s to %s is asked about', (from, to, offers) => {
-    const { mends } = send(24, shift(from, to)).fieldErrors.shifts.within.error;
-    expect(
-      mends.map(
-        ({ shown, input }) => `${written(shown.values.times)} ${send(24, input).answer.result}`
-      )
-    ).toEqual(offers);
+    expect(offersFor(24, from, to)).toEqual(offers);
   });
 
   test.each([
@@ -133,17 +134,11 @@ describe('pay', () => {
     [12, '5', '6 pm', ['17:00 to 18:00 60', '05:00 to 18:00 780']],
     [24, '7 pm', '8', ['19:00 to 20:00 60', '19:00 to 08:00 the next day 780']],
   ])('%i-hour clock: %s to %s may be short or long', (clock, from, to, offers) => {
-    const { mends } = send(clock, shift(from, to)).fieldErrors.shifts.within.error;
-    expect(
-      mends.map(
-        ({ shown, input }) => `${written(shown.values.times)} ${send(clock, input).answer.result}`
-      )
-    ).toEqual(offers);
+    expect(offersFor(clock, from, to)).toEqual(offers);
   });
 
   test('each choice says how long it is, and a night shift stays one when its start is retyped', () => {
-    const choices = (row) => send(12, row).fieldErrors.shifts.within.error.mends;
-    const [, { shown, input }] = choices(shift('19', '730'));
+    const [, { shown, input }] = choicesFor(12, '19', '730');
     expect(written(shown)).toBe('19:00 to 07:30 the next day (12 h 30 min)');
     const start = { text: '730', tappedHalf: input.start.tappedHalf };
     expect(send(12, { ...input, start }).answer.result).toBe('720');
